@@ -1,0 +1,40 @@
+const english = require('./locales/en.json');
+
+const BRAND_COLOR = '#1740E0';
+const APPLICATION_ID = 'org.example.bitcoindollarwallet';
+const usageText = english.ios;
+
+module.exports = {
+  name: 'Bitcoin Dollar Wallet',
+  slug: 'bitcoin-dollar-wallet',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  scheme: ['bitcoindollarwallet'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  locales: { en: './locales/en.json', es: './locales/es.json' },
+  ios: { bundleIdentifier: APPLICATION_ID },
+  android: {
+    package: APPLICATION_ID,
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: './assets/coins.png', backgroundColor: BRAND_COLOR },
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_CONTACTS',
+    ],
+  },
+  plugins: [
+    [
+      'expo-camera',
+      { cameraPermission: usageText.NSCameraUsageDescription, microphonePermission: false, recordAudioAndroid: false },
+    ],
+    ['expo-contacts', { contactsPermission: usageText.NSContactsUsageDescription }],
+    ['expo-image-picker', { photosPermission: usageText.NSPhotoLibraryUsageDescription, microphonePermission: false }],
+    ['expo-localization', { supportedLocales: ['es', 'en'] }],
+    ['expo-secure-store', { faceIDPermission: usageText.NSFaceIDUsageDescription, configureAndroidBackup: false }],
+    ['expo-splash-screen', { image: './assets/coins.png', imageWidth: 260, backgroundColor: BRAND_COLOR }],
+  ],
+};

@@ -1,0 +1,64 @@
+import { focusManager, onlineManager, QueryClient, useIsRestoring, useQueryClient } from '@tanstack/react-query';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { isDefiniteRejection } from '@wallet/api';
+import { type ReactNode, useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import { useDevice } from '../device/device-services.ts';
+import { useSession } from '../session/session-store.ts';
+import { createPersistOptions, type PersistOptions } from './persisted-cache.ts';
+
+/** Lets the components of one screen share a response. */
+const STALE_TIME_MS = 1000;
+
+function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        staleTime: STALE_TIME_MS,
+        retry: (failureCount, error) => failureCount < 1 && !isDefiniteRejection(error),
+      },
+      // The default mode would queue a mutation while offline and send it later. Its variables can include a PIN.
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+}
+
+/** Renders `children` once the cache is restored, and erases the cache whenever there is no session. */
+function RestoredCache({
+  persistOptions,
+  children,
+}: {
+  persistOptions: PersistOptions;
+  children: ReactNode;
+}): ReactNode {
+  const queryClient = useQueryClient();
+  const isRestoring = useIsRestoring();
+  const isSignedOut = useSession() === null;
+
+  useEffect(() => {
+    if (isSignedOut && !isRestoring) {
+      queryClient.clear();
+      void persistOptions.persister.removeClient();
+    }
+  }, [isRestoring, isSignedOut, persistOptions, queryClient]);
+
+  return isRestoring ? null : children;
+}
+
+export function QueryProvider({ children }: { children: ReactNode }): ReactNode {
+  const { network, storage } = useDevice();
+  const [queryClient] = useState(createQueryClient);
+  const [persistOptions] = useState(() => createPersistOptions(storage));
+
+  useEffect(() => network.subscribe((isOnline) => onlineManager.setOnline(isOnline)), [network]);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+      <RestoredCache persistOptions={persistOptions}>{children}</RestoredCache>
+    </PersistQueryClientProvider>
+  );
+}

@@ -1,0 +1,83 @@
+import type { ComponentType } from 'react';
+import { createRequiredContext } from '../state/create-required-context.ts';
+import type { KeyValueStorage } from '../state/load-persisted-store.ts';
+
+export type PermissionStatus = 'undetermined' | 'granted' | 'denied';
+
+export interface PermissionService {
+  getPermission: () => Promise<PermissionStatus>;
+  requestPermission: () => Promise<PermissionStatus>;
+}
+
+export interface Clock {
+  getNow: () => Date;
+}
+
+export type BiometricType = 'faceId' | 'fingerprint';
+
+export interface BiometricsService {
+  /** Returns null if the device has no enrolled biometrics that can protect a secret. */
+  getType: () => Promise<BiometricType | null>;
+  /** Returns false if the user cancels or the device refuses. */
+  saveToken: (token: string, prompt: string) => Promise<boolean>;
+  /** Returns null if the user cancels, the check fails or the enrollment has changed. */
+  readToken: (prompt: string) => Promise<string | null>;
+  deleteToken: () => Promise<void>;
+}
+
+export interface QrScannerProps {
+  onScan: (text: string) => void;
+}
+
+export interface CameraService extends PermissionService {
+  /** Fills its parent with the camera's view, and calls `onScan` repeatedly while a QR code is visible. */
+  QrScanner: ComponentType<QrScannerProps>;
+}
+
+/** Both methods return a JPEG in Base64, scaled down for upload, or null if the user cancels. */
+export interface PhotosService {
+  takePhoto: (facing: 'front' | 'back') => Promise<string | null>;
+  pickPhoto: () => Promise<string | null>;
+}
+
+export interface AddressBookEntry {
+  name: string;
+  phoneNumbers: string[];
+}
+
+export interface ContactsService extends PermissionService {
+  listEntries: () => Promise<AddressBookEntry[]>;
+}
+
+export interface Confirmation {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel: string;
+}
+
+export type HapticFeedback = 'key' | 'success' | 'failure';
+
+/** Everything that the app needs from the phone. An entry point passes in the implementations. */
+export interface DeviceServices {
+  alerts: { requestConfirmation: (confirmation: Confirmation) => Promise<boolean> };
+  biometrics: BiometricsService;
+  camera: CameraService;
+  clipboard: { readText: () => Promise<string>; writeText: (text: string) => Promise<unknown> };
+  clock: Clock;
+  contacts: ContactsService;
+  haptics: { playFeedback: (feedback: HapticFeedback) => void };
+  /** `listener` receives the link that launched the app, and each later one. */
+  links: { subscribe: (listener: (url: string) => void) => () => void; openSettings: () => Promise<void> };
+  locale: { getLanguageTags: () => readonly string[] };
+  /** `listener` receives the current state, and each change. */
+  network: { subscribe: (listener: (isOnline: boolean) => void) => () => void };
+  photos: PhotosService;
+  random: { generateUuid: () => string };
+  secureStorage: KeyValueStorage;
+  sharing: { shareText: (text: string) => Promise<unknown> };
+  splashScreen: { hide: () => void };
+  storage: KeyValueStorage;
+}
+
+export const [DeviceContext, useDevice] = createRequiredContext<DeviceServices>('Device');

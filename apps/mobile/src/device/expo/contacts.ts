@@ -1,0 +1,14 @@
+import { Contact, ContactField, getPermissionsAsync, requestPermissionsAsync } from 'expo-contacts';
+import type { ContactsService } from '../device-services.ts';
+import { createPermissionService } from './permissions.ts';
+
+export const contacts: ContactsService = {
+  ...createPermissionService(getPermissionsAsync, requestPermissionsAsync),
+  async listEntries() {
+    const details = await Contact.getAllDetails([ContactField.FULL_NAME, ContactField.PHONES]);
+    return details.map(({ fullName, phones }) => ({
+      name: fullName ?? '',
+      phoneNumbers: phones.flatMap((phone) => phone.number ?? []),
+    }));
+  },
+};

@@ -1,0 +1,41 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
+import * as Clipboard from 'expo-clipboard';
+import { randomUUID } from 'expo-crypto';
+import { getLocales } from 'expo-localization';
+import * as SplashScreen from 'expo-splash-screen';
+import { Share } from 'react-native';
+import type { DeviceServices } from '../device-services.ts';
+import { requestConfirmation } from './alerts.ts';
+import { biometrics } from './biometrics.ts';
+import { camera } from './camera.tsx';
+import { contacts } from './contacts.ts';
+import { playFeedback } from './haptics.ts';
+import { links } from './links.ts';
+import { photos } from './photos.ts';
+import { secureStorage } from './secure-storage.ts';
+
+export function createExpoServices(): DeviceServices {
+  void SplashScreen.preventAutoHideAsync();
+  // The app's own requests show whether the server is reachable, so NetInfo need not poll a third party.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+
+  return {
+    alerts: { requestConfirmation },
+    biometrics,
+    camera,
+    clipboard: { readText: () => Clipboard.getStringAsync(), writeText: (text) => Clipboard.setStringAsync(text) },
+    clock: { getNow: () => new Date() },
+    contacts,
+    haptics: { playFeedback },
+    links,
+    locale: { getLanguageTags: () => getLocales().map((locale) => locale.languageTag) },
+    network: { subscribe: (listener) => NetInfo.addEventListener((state) => listener(state.isConnected !== false)) },
+    photos,
+    random: { generateUuid: randomUUID },
+    secureStorage,
+    sharing: { shareText: (message) => Share.share({ message }) },
+    splashScreen: { hide: SplashScreen.hide },
+    storage: AsyncStorage,
+  };
+}

@@ -1,0 +1,101 @@
+import type { Quote, WalletSelector } from '@wallet/api';
+import { type Currency, formatAmount, getBalance, getInputCurrency, getOtherCurrency } from '@wallet/domain';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Card } from '../../ui/Card.tsx';
+import { Circle } from '../../ui/Circle.tsx';
+import { CurrencyIcon } from '../../ui/CurrencyIcon.tsx';
+import { DetailRow } from '../../ui/DetailRow.tsx';
+import { IconCircle } from '../../ui/IconCircle.tsx';
+import { Column } from '../../ui/layout.tsx';
+import { Skeleton } from '../../ui/Skeleton.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { useIsCompact } from '../../ui/theme.ts';
+import { formatRate } from '../transactions/index.ts';
+import { useWallet } from '../wallet/index.ts';
+
+interface AmountCardProps {
+  label: string;
+  amount: number;
+  currency: Currency;
+  balanceText: string | undefined;
+}
+
+function AmountCard({ label, amount, currency, balanceText }: AmountCardProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Card style={[styles.card, { paddingVertical: useIsCompact() ? 12 : 20 }]}>
+      <Column accessible fillsWidth gap={2}>
+        <Text variant="caption" color="textMuted">
+          {label}
+        </Text>
+        <Text variant="hero" shrinksToFit>
+          {formatAmount(amount, currency)}
+        </Text>
+        <Text variant="caption" color="textMuted">
+          {[t(`wallet.currencies.${currency}`), balanceText].filter(Boolean).join(' · ')}
+        </Text>
+      </Column>
+      <CurrencyIcon currency={currency} size={40} />
+    </Card>
+  );
+}
+
+export function QuoteSummary({ quote, walletId }: WalletSelector & { quote: Quote }): ReactNode {
+  const { t } = useTranslation();
+  const { data: wallet } = useWallet(walletId);
+  const inputCurrency = getInputCurrency(quote.direction);
+  const outputCurrency = getOtherCurrency(inputCurrency);
+  const availableText =
+    wallet && t('wallet.available', { amount: formatAmount(getBalance(wallet, inputCurrency), inputCurrency) });
+  const afterText =
+    wallet &&
+    t('convert.balanceAfter', {
+      amount: formatAmount(getBalance(wallet, outputCurrency) + quote.outputAmount, outputCurrency),
+    });
+  return (
+    <>
+      <Column>
+        <AmountCard
+          label={t('convert.input')}
+          amount={quote.inputAmount}
+          currency={inputCurrency}
+          balanceText={availableText}
+        />
+        <Column align="center" style={styles.arrow}>
+          <Circle size={44} color="background">
+            <IconCircle icon={ArrowDown} tone="solid" size={36} />
+          </Circle>
+        </Column>
+        <AmountCard
+          label={t('convert.output')}
+          amount={quote.outputAmount}
+          currency={outputCurrency}
+          balanceText={afterText}
+        />
+      </Column>
+      <Column style={styles.details}>
+        <DetailRow label={t('transactions.fields.rate')} value={formatRate(quote.rate)} />
+        <DetailRow label={t('transactions.fields.fee')} value={formatAmount(0, 'USD')} />
+      </Column>
+    </>
+  );
+}
+
+export function QuoteSkeleton(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Column accessible aria-busy aria-label={t('common.loading')} gap={8}>
+      <Skeleton width="100%" height={124} color="surface" />
+      <Skeleton width="100%" height={124} color="surface" />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: 20, flexDirection: 'row', alignItems: 'center' },
+  arrow: { marginVertical: -18, zIndex: 1 },
+  details: { paddingHorizontal: 4 },
+});

@@ -1,0 +1,2 @@
+export { ConvertAmountScreen } from './ConvertAmountScreen.tsx';
+export { ConvertQuoteScreen } from './ConvertQuoteScreen.tsx';

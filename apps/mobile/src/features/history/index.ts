@@ -1,0 +1,2 @@
+export { HistoryFilterScreen } from './HistoryFilterScreen.tsx';
+export { HistoryScreen } from './HistoryScreen.tsx';

@@ -1,0 +1,106 @@
+import type { WalletSelector } from '@wallet/api';
+import { convertRoundingDown, type Currency, formatAmount, formatEquivalent } from '@wallet/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useMaskAmount } from '../../state/use-mask-amount.ts';
+import { CurrencyIcon } from '../../ui/CurrencyIcon.tsx';
+import { Column, Row } from '../../ui/layout.tsx';
+import { Skeleton } from '../../ui/Skeleton.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { createThemedStyles } from '../../ui/theme.ts';
+import { SIZES, TEXT_VARIANTS } from '../../ui/tokens.ts';
+import { useRate } from '../rates/index.ts';
+import { useWallet } from '../wallet/index.ts';
+
+/** Shows a skeleton while `amount` is undefined. */
+function BalanceText({ amount, variant }: { amount: string | undefined; variant: 'amount' | 'heading' }): ReactNode {
+  const maskAmount = useMaskAmount();
+  if (amount === undefined) {
+    return <Skeleton width="60%" height={TEXT_VARIANTS[variant].lineHeight} color="gradientSurface" />;
+  }
+  return (
+    <Text variant={variant} color="white" shrinksToFit>
+      {maskAmount(amount)}
+    </Text>
+  );
+}
+
+function formatTotal(usdCents: number, btcSats: number, centsPerBtc: number | null): string {
+  if (centsPerBtc === null) {
+    return formatAmount(usdCents, 'USD');
+  }
+  return usdCents === 0
+    ? formatEquivalent(btcSats, 'BTC', centsPerBtc)
+    : formatAmount(usdCents + convertRoundingDown(btcSats, 'BTC', centsPerBtc), 'USD');
+}
+
+/** The total in dollars, or the dollar balance alone while there is no rate. */
+export function HeadlineBalance(): ReactNode {
+  const { t } = useTranslation();
+  const { data: wallet } = useWallet();
+  const { centsPerBtc } = useRate();
+  return (
+    <Column accessible testID="headline-balance">
+      <Text variant="caption" color="onGradientMuted">
+        {t(wallet && centsPerBtc === null ? 'wallet.balanceNames.USD' : 'home.totalBalance')}
+      </Text>
+      <BalanceText variant="amount" amount={wallet && formatTotal(wallet.usdCents, wallet.btcSats, centsPerBtc)} />
+    </Column>
+  );
+}
+
+function BalanceTile({
+  currency,
+  balance,
+  caption,
+}: {
+  currency: Currency;
+  balance: number | undefined;
+  caption: string;
+}): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Column accessible testID={`balance-${currency}`} fillsWidth style={styles.tile}>
+      <Row gap={6} style={styles.tileHeader}>
+        <CurrencyIcon currency={currency} size={18} />
+        <Text variant="caption" color="white" shrinksToFit style={styles.tileName}>
+          {t(`wallet.currencies.${currency}`)}
+        </Text>
+      </Row>
+      <BalanceText variant="heading" amount={balance === undefined ? undefined : formatAmount(balance, currency)} />
+      <Text variant="caption" color="onGradientMuted" shrinksToFit>
+        {caption}
+      </Text>
+    </Column>
+  );
+}
+
+export function BalanceTiles({ walletId }: WalletSelector): ReactNode {
+  const { t } = useTranslation();
+  const maskAmount = useMaskAmount();
+  const { data: wallet } = useWallet(walletId);
+  const { centsPerBtc, isUnavailable } = useRate();
+  const dollarValue = wallet && centsPerBtc ? maskAmount(formatEquivalent(wallet.btcSats, 'BTC', centsPerBtc)) : '';
+  return (
+    <Row gap={12} align="stretch">
+      <BalanceTile currency="USD" balance={wallet?.usdCents} caption={t('home.available')} />
+      <BalanceTile
+        currency="BTC"
+        balance={wallet?.btcSats}
+        caption={isUnavailable ? t('home.priceUnavailable') : dollarValue}
+      />
+    </Row>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  tile: {
+    borderRadius: SIZES.fieldRadius,
+    paddingHorizontal: 14,
+    paddingVertical: 12,
+    backgroundColor: colors.gradientSurface,
+  },
+  tileHeader: { marginBottom: 4 },
+  tileName: { flexShrink: 1 },
+}));

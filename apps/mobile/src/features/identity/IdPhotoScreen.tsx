@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScreenProps } from '../../routes/index.ts';
+import { Button } from '../../ui/Button.tsx';
+import { PhotoStep } from './PhotoStep.tsx';
+
+export function IdPhotoScreen({ navigation, route }: ScreenProps<'IdPhoto'>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <PhotoStep
+      kind="idPhoto"
+      renderAction={(idPhoto) => (
+        <Button
+          label={t('common.continue')}
+          onPress={() => navigation.navigate('Selfie', { ...route.params, idPhoto })}
+        />
+      )}
+    />
+  );
+}

@@ -1,0 +1,88 @@
+import { useMutation } from '@tanstack/react-query';
+import Camera from 'lucide-react-native/icons/camera';
+import CameraOff from 'lucide-react-native/icons/camera-off';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDevice } from '../../device/device-services.ts';
+import { usePermission } from '../../device/use-permission.ts';
+import { Banner } from '../../ui/Banner.tsx';
+import { Button } from '../../ui/Button.tsx';
+import { Circle } from '../../ui/Circle.tsx';
+import { Heading } from '../../ui/Heading.tsx';
+import { Icon } from '../../ui/Icon.tsx';
+import { Column, Row } from '../../ui/layout.tsx';
+import { ErrorMessage } from '../../ui/messages.tsx';
+import { Screen } from '../../ui/Screen.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { PhotoFrame, type PhotoKind } from './PhotoFrame.tsx';
+import { StepProgress } from './StepProgress.tsx';
+
+function PhotoTips({ kind }: { kind: PhotoKind }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Column gap={12} style={{ paddingVertical: 8 }}>
+      {(['framing', 'lighting', 'clarity'] as const).map((tip) => (
+        <Row key={tip} gap={12}>
+          <Circle size={24} color="successTint">
+            <Icon icon={Check} size={14} color="success" strokeWidth={3} />
+          </Circle>
+          <Text style={{ flex: 1 }}>{t(`identity.${kind}.${tip}`)}</Text>
+        </Row>
+      ))}
+    </Column>
+  );
+}
+
+interface PhotoStepProps {
+  kind: PhotoKind;
+  /** Renders the footer's main action once there is a photo. */
+  renderAction: (photo: string) => ReactNode;
+}
+
+/** One identity photo, from the camera or the photo library. */
+export function PhotoStep({ kind, renderAction }: PhotoStepProps): ReactNode {
+  const { t } = useTranslation();
+  const { links, photos } = useDevice();
+  const { status, requestPermission } = usePermission('camera');
+  const capture = useMutation({ mutationFn: (getPhoto: () => Promise<string | null>) => getPhoto() });
+
+  async function takePhoto(): Promise<string | null> {
+    return (await requestPermission()) === 'granted' ? photos.takePhoto(kind === 'selfie' ? 'front' : 'back') : null;
+  }
+
+  const footer = capture.data ? (
+    <>
+      {renderAction(capture.data)}
+      <Button variant="secondary" label={t('identity.replacePhoto')} onPress={capture.reset} />
+    </>
+  ) : (
+    <>
+      {status === 'denied' && (
+        <Banner icon={CameraOff} message={t('identity.cameraDenied')} onPress={() => void links.openSettings()} />
+      )}
+      <ErrorMessage message={capture.isError ? t('identity.photoFailed') : null} isCentered />
+      {status !== 'denied' && (
+        <Button
+          icon={Camera}
+          label={t('identity.takePhoto')}
+          onPress={() => capture.mutate(takePhoto)}
+          isBusy={capture.isPending}
+        />
+      )}
+      <Button
+        variant={status === 'denied' ? 'primary' : 'secondary'}
+        label={t('identity.upload')}
+        onPress={() => capture.mutate(photos.pickPhoto)}
+      />
+    </>
+  );
+  return (
+    <Screen footer={footer}>
+      <StepProgress step={kind} />
+      <Heading title={t(`identity.${kind}.title`)} description={t(`identity.${kind}.description`)} />
+      <PhotoFrame kind={kind} photo={capture.data} />
+      <PhotoTips kind={kind} />
+    </Screen>
+  );
+}

@@ -1,0 +1,21 @@
+import type { KycStatus } from '@wallet/domain';
+import type { LucideIcon } from 'lucide-react-native';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import type { Tone } from '../../ui/tokens.ts';
+
+interface KycAppearance {
+  icon: LucideIcon;
+  tone: Tone;
+  textKey: Exclude<KycStatus, 'none'>;
+}
+
+const PENDING: KycAppearance = { icon: Hourglass, tone: 'warning', textKey: 'pending' };
+
+export const KYC_APPEARANCES: Record<KycStatus, KycAppearance> = {
+  none: PENDING,
+  pending: PENDING,
+  approved: { icon: BadgeCheck, tone: 'success', textKey: 'approved' },
+  rejected: { icon: CircleAlert, tone: 'danger', textKey: 'rejected' },
+};

@@ -1,0 +1,70 @@
+import { type Currency, formatAmount } from '@wallet/domain';
+import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Card } from '../../ui/Card.tsx';
+import { CurrencyIcon } from '../../ui/CurrencyIcon.tsx';
+import { Icon } from '../../ui/Icon.tsx';
+import { Column, Row } from '../../ui/layout.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { SIZES } from '../../ui/tokens.ts';
+import { Touchable } from '../../ui/Touchable.tsx';
+
+interface BalanceSelectorProps {
+  currency: Currency;
+  /** Undefined while it loads. */
+  balance: number | undefined;
+  onSwitch: () => void;
+  trailing: ReactNode;
+}
+
+/** Shows the balance that an amount is taken from, and switches to the other one when pressed. */
+export function BalanceSelector({ currency, balance, onSwitch, trailing }: BalanceSelectorProps): ReactNode {
+  const { t } = useTranslation();
+  const name = t(`wallet.currencies.${currency}`);
+  const availability =
+    balance === undefined ? t('common.loading') : t('wallet.available', { amount: formatAmount(balance, currency) });
+  return (
+    <Card style={styles.card}>
+      <Touchable
+        label={`${name}, ${availability}, ${t('wallet.switchBalance')}`}
+        onPress={onSwitch}
+        style={styles.balance}
+      >
+        <CurrencyIcon currency={currency} size={36} />
+        <Column style={styles.texts}>
+          <Row gap={4}>
+            <Text weight="semibold">{name}</Text>
+            <Icon icon={ChevronsUpDown} size={14} color="textMuted" />
+          </Row>
+          <Text variant="caption" color="textMuted">
+            {availability}
+          </Text>
+        </Column>
+      </Touchable>
+      {trailing}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    paddingVertical: 6,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: 0,
+  },
+  balance: {
+    paddingRight: 8,
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: SIZES.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+  },
+  texts: { flexShrink: 1 },
+});

@@ -1,0 +1,15 @@
+export { AmountEntry } from './AmountEntry.tsx';
+export { NoteField } from './NoteField.tsx';
+export {
+  type DisplayedTransaction,
+  loadUnconfirmedPayments,
+  type UnconfirmedPayments,
+  UnconfirmedPaymentsContext,
+  useUnconfirmedPayments,
+  useUnconfirmedTransactions,
+} from './unconfirmed-payments.ts';
+export { UnconfirmedPaymentResolver } from './UnconfirmedPaymentResolver.tsx';
+export { useAmountInput } from './use-amount-input.ts';
+export { useShowPaymentResult } from './use-show-payment-result.ts';
+export { useSubmitPayment } from './use-submit-payment.ts';
+export { useCacheTransaction, useTransaction } from './use-transaction.ts';

@@ -1,0 +1,71 @@
+import { convertRoundingDown, type Currency, formatAmount, formatEquivalent, getOtherCurrency } from '@wallet/domain';
+import { useCallback, useState } from 'react';
+import type { KeypadKey } from '../../ui/Keypad.tsx';
+import { useRate } from '../rates/index.ts';
+import { applyKey, readAmount, toAmountText } from './amount-text.ts';
+
+interface InputState {
+  /** The balance that the amount is in. */
+  currency: Currency;
+  /** The unit that the user types in. */
+  unit: Currency;
+  text: string;
+  /** The amount before a unit switch. It applies until the next key, so that switching never changes it by rounding. */
+  exactAmount: number | null;
+}
+
+export interface AmountInput extends Omit<InputState, 'exactAmount'> {
+  /** In cents or sats of `currency`. */
+  amount: number;
+  /** The amount in the unit that is not being typed, or null without a rate. */
+  secondaryAmount: string | null;
+  pressKey: (key: KeypadKey) => void;
+  switchUnit: () => void;
+  setAmount: (amount: number, currency: Currency) => void;
+}
+
+function buildState(amount: number, currency: Currency): InputState {
+  return { currency, unit: currency, text: toAmountText(amount, currency), exactAmount: null };
+}
+
+function getAmount({ currency, unit, text, exactAmount }: InputState, centsPerBtc: number | null): number {
+  const typedAmount = readAmount(text, unit);
+  if (unit === currency) {
+    return typedAmount;
+  }
+  return exactAmount ?? (centsPerBtc ? convertRoundingDown(typedAmount, unit, centsPerBtc) : 0);
+}
+
+/** The state of an amount that is typed on the keypad, in dollars or in sats. */
+export function useAmountInput(initialCurrency: Currency): AmountInput {
+  const { centsPerBtc } = useRate();
+  const [state, setState] = useState(() => buildState(0, initialCurrency));
+  const { currency, unit, text } = state;
+  const amount = getAmount(state, centsPerBtc);
+  const equivalent = centsPerBtc ? formatEquivalent(amount, currency, centsPerBtc) : null;
+
+  const pressKey = useCallback((key: KeypadKey) => {
+    setState((current) => ({ ...current, text: applyKey(current.text, key, current.unit), exactAmount: null }));
+  }, []);
+
+  function switchUnit(): void {
+    if (unit !== currency || !centsPerBtc) {
+      setState(buildState(amount, currency));
+      return;
+    }
+    const nextUnit = getOtherCurrency(currency);
+    const nextText = toAmountText(convertRoundingDown(amount, currency, centsPerBtc), nextUnit);
+    setState({ currency, unit: nextUnit, text: nextText, exactAmount: amount });
+  }
+
+  return {
+    currency,
+    unit,
+    text,
+    amount,
+    secondaryAmount: unit === currency ? equivalent : formatAmount(amount, currency),
+    pressKey,
+    switchUnit,
+    setAmount: (nextAmount, nextCurrency) => setState(buildState(nextAmount, nextCurrency)),
+  };
+}

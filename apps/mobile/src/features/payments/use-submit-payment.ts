@@ -1,0 +1,92 @@
+import { isDefiniteRejection, type PaymentRequest, type Transaction, type WalletSelector } from '@wallet/api';
+import { useServerClock } from '../../api/server-clock.ts';
+import { useDevice } from '../../device/device-services.ts';
+import { useRequestAuthorization } from '../../session/pin-prompt.ts';
+import { useRefreshLedger } from '../wallet/index.ts';
+import { type UnconfirmedTransaction, useUnconfirmedPayments } from './unconfirmed-payments.ts';
+import { useCacheTransaction } from './use-transaction.ts';
+
+type ExpectedTransaction = Pick<Transaction, 'type' | 'rail' | 'currency' | 'amount'> &
+  Partial<Omit<Transaction, 'status'>>;
+
+interface Payment extends WalletSelector {
+  /** Shown in the PIN prompt. */
+  description: string;
+  /** What history shows for the payment if its response is lost. */
+  expectedTransaction: ExpectedTransaction;
+  sendRequest: (request: PaymentRequest) => Promise<Transaction>;
+}
+
+function buildUnconfirmedTransaction(
+  { id, walletId }: PaymentRequest,
+  expected: ExpectedTransaction,
+  now: Date,
+): UnconfirmedTransaction {
+  return {
+    id,
+    walletId,
+    isUnconfirmed: true,
+    status: 'pending',
+    feeAmount: 0,
+    outputAmount: null,
+    counterparty: '',
+    counterpartyUsername: null,
+    note: '',
+    rateUsdPerBtc: null,
+    externalRef: null,
+    createdAt: now.toISOString(),
+    updatedAt: now.toISOString(),
+    ...expected,
+  };
+}
+
+/**
+ * Returns the function through which every payment is authorized and sent. It resolves with the transaction id if the
+ * server accepted the payment or the outcome is unknown, and with null if the user canceled. It rejects only if no
+ * money moved. A request with an unknown outcome is never sent again: `UnconfirmedPaymentResolver` resolves its id.
+ */
+export function useSubmitPayment(): (payment: Payment) => Promise<string | null> {
+  const { haptics, random } = useDevice();
+  const serverClock = useServerClock();
+  const requestAuthorization = useRequestAuthorization();
+  const unconfirmedPayments = useUnconfirmedPayments();
+  const cacheTransaction = useCacheTransaction();
+  const refreshLedger = useRefreshLedger();
+
+  async function sendOnce(payment: Payment, request: PaymentRequest): Promise<string> {
+    const { id } = request;
+    let isSent = false;
+    unconfirmedPayments.inFlightIds.add(id);
+    try {
+      await unconfirmedPayments.addPayment(
+        buildUnconfirmedTransaction(request, payment.expectedTransaction, serverClock.getNow()),
+      );
+      isSent = true;
+      cacheTransaction(await payment.sendRequest(request));
+      await unconfirmedPayments.removePayment(id);
+    } catch (error) {
+      if (!isSent || isDefiniteRejection(error)) {
+        await unconfirmedPayments.removePayment(id);
+        throw error;
+      }
+    } finally {
+      unconfirmedPayments.inFlightIds.delete(id);
+      refreshLedger();
+    }
+    return id;
+  }
+
+  return async (payment) => {
+    const { description, walletId } = payment;
+    const id = random.generateUuid();
+    try {
+      return await requestAuthorization({
+        description,
+        sendRequest: (authorization) => sendOnce(payment, { id, walletId, authorization }),
+      });
+    } catch (error) {
+      haptics.playFeedback('failure');
+      throw error;
+    }
+  };
+}

@@ -1,0 +1,2 @@
+export { LanguageScreen } from './LanguageScreen.tsx';
+export { ProfileScreen } from './ProfileScreen.tsx';

@@ -1,0 +1,2 @@
+export { PriceCard } from './PriceCard.tsx';
+export { useRate } from './queries.ts';

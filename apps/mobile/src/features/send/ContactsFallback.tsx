@@ -1,0 +1,40 @@
+import Users from 'lucide-react-native/icons/users';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDevice } from '../../device/device-services.ts';
+import { usePermission } from '../../device/use-permission.ts';
+import { Button } from '../../ui/Button.tsx';
+import { Card } from '../../ui/Card.tsx';
+import { IconCircle } from '../../ui/IconCircle.tsx';
+import { ListRow } from '../../ui/ListRow.tsx';
+import { ListSkeleton } from '../../ui/Skeleton.tsx';
+import { Text } from '../../ui/Text.tsx';
+
+/** Takes the place of the contact list: the permission request, its denial, a skeleton or "no contacts". */
+export function ContactsFallback({ isLoading }: { isLoading: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const { links } = useDevice();
+  const { status, requestPermission } = usePermission('contacts');
+
+  if (!status || isLoading) {
+    return <ListSkeleton rowCount={4} />;
+  }
+  if (status === 'granted') {
+    return <Text color="textMuted">{t('send.noContacts')}</Text>;
+  }
+  const isDenied = status === 'denied';
+  return (
+    <Card variant="outlined" style={{ paddingTop: 8, gap: 8 }}>
+      <ListRow
+        leading={<IconCircle icon={Users} tone={isDenied ? 'neutral' : 'primary'} />}
+        title={t(isDenied ? 'send.contactsDeniedTitle' : 'send.contactsTitle')}
+        subtitle={t(isDenied ? 'send.contactsDenied' : 'send.contactsExplanation')}
+      />
+      <Button
+        variant="secondary"
+        label={t(isDenied ? 'common.openSettings' : 'send.allowContacts')}
+        onPress={() => void (isDenied ? links.openSettings() : requestPermission())}
+      />
+    </Card>
+  );
+}

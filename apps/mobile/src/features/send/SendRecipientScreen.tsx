@@ -1,0 +1,101 @@
+import { CURRENCIES, type Currency, formatAmount, formatPhone, getBalance } from '@wallet/domain';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import Search from 'lucide-react-native/icons/search';
+import { type ReactNode, useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDevice } from '../../device/device-services.ts';
+import type { ScreenProps } from '../../routes/index.ts';
+import { Button } from '../../ui/Button.tsx';
+import { buildHeaderButton } from '../../ui/header-options.tsx';
+import { Icon } from '../../ui/Icon.tsx';
+import { FooterNote } from '../../ui/messages.tsx';
+import { SegmentedControl } from '../../ui/SegmentedControl.tsx';
+import { TextButton } from '../../ui/TextButton.tsx';
+import { TextField } from '../../ui/TextField.tsx';
+import { usePaymentRestriction, useWallet, WalletScreen } from '../wallet/index.ts';
+import { ContactList } from './ContactList.tsx';
+import { RecentRecipients } from './RecentRecipients.tsx';
+import { useOpenDestination } from './use-open-destination.ts';
+
+function useCurrencyOptions(walletId: string | undefined): { value: Currency; label: string }[] {
+  const { t } = useTranslation();
+  const { data: wallet } = useWallet(walletId);
+  return CURRENCIES.map((value) => {
+    const name = t(`wallet.currencies.${value}`);
+    return { value, label: wallet ? `${name} · ${formatAmount(getBalance(wallet, value), value)}` : name };
+  });
+}
+
+export function SendRecipientScreen({ navigation, route }: ScreenProps<'SendRecipient'>): ReactNode {
+  const { t } = useTranslation();
+  const { clipboard } = useDevice();
+  const { walletId, destination: linkedDestination } = route.params;
+  const restriction = usePaymentRestriction();
+  const [currency, setCurrency] = useState<Currency>('USD');
+  const [text, setText] = useState('');
+  const { openDestination, clearError, errorMessage, isPending } = useOpenDestination({ walletId, currency });
+
+  function submitText(destination: string): void {
+    setText(destination);
+    if (restriction === null) {
+      openDestination(destination);
+    }
+  }
+
+  const handleLink = useEffectEvent(() => linkedDestination && submitText(linkedDestination));
+  useEffect(() => void handleLink(), []);
+  useLayoutEffect(() => {
+    const scanButton = {
+      icon: ScanLine,
+      label: t('scan.title'),
+      onPress: (): void => navigation.navigate('Scan', { walletId, currency }),
+    };
+    navigation.setOptions(buildHeaderButton('right', scanButton));
+  }, [currency, navigation, t, walletId]);
+
+  const footer = (text !== '' || restriction !== null) && (
+    <>
+      <FooterNote message={restriction} />
+      <Button
+        label={t('common.continue')}
+        onPress={() => submitText(text)}
+        isDisabled={restriction !== null}
+        isBusy={isPending}
+      />
+    </>
+  );
+  return (
+    <WalletScreen isScrollable={false} footer={footer}>
+      <SegmentedControl options={useCurrencyOptions(walletId)} selectedValue={currency} onChange={setCurrency} />
+      <TextField
+        label={t('send.destination')}
+        hidesLabel
+        placeholder={t('send.destination')}
+        value={text}
+        onChangeText={(nextText) => {
+          setText(nextText);
+          clearError();
+        }}
+        onSubmitEditing={() => submitText(text)}
+        errorMessage={errorMessage}
+        autoCapitalize="none"
+        autoCorrect={false}
+        inputMode="email"
+        returnKeyType="go"
+        leading={<Icon icon={Search} color="textMuted" />}
+        trailing={<TextButton label={t('send.paste')} onPress={() => void clipboard.readText().then(submitText)} />}
+      />
+      <ContactList
+        searchText={text}
+        onSelect={(phone) => submitText(formatPhone(phone))}
+        header={
+          <RecentRecipients
+            walletId={walletId}
+            searchText={text}
+            onSelect={(recipient) => navigation.navigate('SendAmount', { walletId, currency, recipient })}
+          />
+        }
+      />
+    </WalletScreen>
+  );
+}

@@ -1,0 +1,69 @@
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactNode, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { type QrScannerProps, useDevice } from '../../device/device-services.ts';
+import { Text } from '../../ui/Text.tsx';
+import { createThemedStyles, useTheme } from '../../ui/theme.ts';
+import { SIZES } from '../../ui/tokens.ts';
+
+/** The scanner reports a visible code on every frame. The same code counts again only after it was absent this long. */
+const RESCAN_DELAY_MS = 2000;
+const CORNERS_PATH =
+  'M2 26V14A12 12 0 0 1 14 2h12M74 2h12a12 12 0 0 1 12 12v12M98 74v12a12 12 0 0 1-12 12H74M26 98H14A12 12 0 0 1 2 86V74';
+
+/** The camera view. It runs only while its screen is focused, and calls `onScan` once per code. */
+export function Viewfinder({ onScan }: QrScannerProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { camera, clock, haptics } = useDevice();
+  const isFocused = useIsFocused();
+  const lastScanRef = useRef({ text: '', timeMs: 0 });
+
+  function handleScan(text: string): void {
+    const timeMs = clock.getNow().getTime();
+    const isRepeat = text === lastScanRef.current.text && timeMs - lastScanRef.current.timeMs < RESCAN_DELAY_MS;
+    lastScanRef.current = { text, timeMs };
+    if (!isRepeat) {
+      haptics.playFeedback('key');
+      onScan(text);
+    }
+  }
+
+  return (
+    <View style={styles.viewfinder}>
+      {isFocused && <camera.QrScanner onScan={handleScan} />}
+      <View style={styles.corners}>
+        <Svg width="100%" height="100%" viewBox="0 0 100 100">
+          <Path d={CORNERS_PATH} fill="none" stroke={colors.white} strokeWidth={2} strokeLinecap="round" />
+        </Svg>
+      </View>
+      <Text variant="label" color="white" align="center" style={styles.instruction}>
+        {t('scan.instruction')}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  viewfinder: {
+    flexGrow: 1,
+    padding: 16,
+    gap: 24,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 28,
+    overflow: 'hidden',
+    backgroundColor: colors.black,
+  },
+  corners: { width: '68%', aspectRatio: 1, pointerEvents: 'none' },
+  instruction: {
+    paddingHorizontal: 16,
+    paddingVertical: 8,
+    borderRadius: SIZES.cardRadius,
+    overflow: 'hidden',
+    backgroundColor: `${colors.black}B3`,
+  },
+}));

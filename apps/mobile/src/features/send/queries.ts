@@ -1,0 +1,54 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { Recipient } from '@wallet/api';
+import { formatPhone, normalizeForSearch, parsePhone } from '@wallet/domain';
+import { PERSISTED } from '../../api/query-options.ts';
+import { useApi } from '../../api/use-api.ts';
+import { type AddressBookEntry, useDevice } from '../../device/device-services.ts';
+import { usePermission } from '../../device/use-permission.ts';
+import { buildLedgerKey } from '../wallet/index.ts';
+
+interface Contact {
+  name: string;
+  phone: string;
+  searchableName: string;
+}
+
+export function useRecentRecipients(walletId?: string): UseQueryResult<Recipient[]> {
+  const api = useApi();
+  return useQuery({
+    ...PERSISTED,
+    queryKey: buildLedgerKey('recentRecipients', { walletId }),
+    queryFn: async () => (await api.listRecentRecipients({ walletId })).items,
+  });
+}
+
+/** Returns one contact for each distinct valid number, sorted by name. */
+function toContacts(entries: AddressBookEntry[]): Contact[] {
+  const contactsByPhone = new Map<string, Contact>();
+  for (const { name, phoneNumbers } of entries) {
+    for (const phone of phoneNumbers.flatMap((phoneNumber) => parsePhone(phoneNumber) ?? [])) {
+      contactsByPhone.set(phone, { name: name || formatPhone(phone), phone, searchableName: normalizeForSearch(name) });
+    }
+  }
+  return [...contactsByPhone.values()].sort((first, second) => (first.searchableName < second.searchableName ? -1 : 1));
+}
+
+/** Returns the contacts whose name or number contains `searchText`. The address book stays in memory, on the phone. */
+export function useContacts(searchText: string): { contacts: Contact[]; isLoading: boolean } {
+  const { listEntries } = useDevice().contacts;
+  const isGranted = usePermission('contacts').status === 'granted';
+  const { data, isLoading } = useQuery({
+    queryKey: ['contacts'],
+    queryFn: async () => toContacts(await listEntries()),
+    enabled: isGranted,
+    networkMode: 'always',
+  });
+
+  const name = normalizeForSearch(searchText);
+  const number = name.replace(/[ ()-]/g, '');
+  const contacts = isGranted && data ? data : [];
+  return {
+    contacts: contacts.filter((contact) => contact.searchableName.includes(name) || contact.phone.includes(number)),
+    isLoading,
+  };
+}

@@ -1,0 +1,181 @@
+import { screen } from '@testing-library/react-native';
+import { buildPaymentLink } from '@wallet/domain';
+import { buildErrorResponse, stubRoute } from '../../../test/api-stub.ts';
+import {
+  confirmTransfer,
+  enterPin,
+  enterTransfer,
+  fillField,
+  findButton,
+  pressControl,
+  pressKeys,
+} from '../../../test/app-driver.tsx';
+import { buildPage, buildTransaction, PIN, RECIPIENT } from '../../../test/records.ts';
+import { startApp } from '../../../test/start-app.ts';
+
+function stubTransfer() {
+  stubRoute('GET', '/transactions/:id', ({ params }) => buildTransaction(params));
+  return stubRoute('POST', '/transfers', ({ body }) => buildTransaction({ id: body.id }));
+}
+
+async function scanCode({ device }, text) {
+  await pressControl('Scan');
+  await pressControl('Turn on camera');
+  await screen.findByText('Point the camera at a QR code');
+  device.scanCode(text);
+}
+
+async function pasteText({ services }, text) {
+  await services.clipboard.writeText(text);
+  await pressControl('Send');
+  await pressControl('Paste');
+}
+
+async function openLink({ device }, url) {
+  await findButton('Send');
+  device.openLink(url);
+}
+
+describe('choosing a recipient', () => {
+  it.each([{ enterText: scanCode }, { enterText: pasteText }, { enterText: openLink }])(
+    'looks up a payment link from $enterText.name',
+    async ({ enterText }) => {
+      const lookupRoute = stubRoute('POST', '/recipients/lookup', () => RECIPIENT);
+
+      await enterText(await startApp(), buildPaymentLink('carlos'));
+
+      await findButton('Send all');
+      expect(lookupRoute.mock.calls).toMatchObject([[{ body: { destination: 'bitcoindollarwallet://pay/carlos' } }]]);
+    },
+  );
+
+  it('sends the server only the selected contact’s number', async () => {
+    const lookupRoute = stubRoute('POST', '/recipients/lookup', () => RECIPIENT);
+    const { services } = await startApp();
+    services.contacts.listEntries.mockResolvedValue([
+      { name: 'José', phoneNumbers: ['7012-3456'] },
+      { name: 'Marta', phoneNumbers: ['7000-0003'] },
+    ]);
+    await pressControl('Send');
+    await pressControl('Show my contacts');
+
+    await pressControl('José, 7012 3456');
+
+    await findButton('Send all');
+    expect(lookupRoute.mock.calls.map(([{ body }]) => body)).toEqual([{ destination: '7012 3456' }]);
+  });
+
+  it('offers Settings after contacts are denied', async () => {
+    const { services } = await startApp();
+    services.contacts.getResponse.mockReturnValue('denied');
+    await pressControl('Send');
+
+    await pressControl('Show my contacts');
+
+    expect(await findButton('Open Settings')).toBeOnTheScreen();
+  });
+
+  it('opens the amount for a recent recipient', async () => {
+    stubRoute('GET', '/recipients/recent', () => buildPage([RECIPIENT]));
+    await startApp();
+    await pressControl('Send');
+
+    await pressControl('Carlos R., @carlos');
+
+    expect(await findButton('Send all')).toBeOnTheScreen();
+  });
+
+  it('names the cause of an invalid phone number', async () => {
+    await pasteText(await startApp(), '7012-345');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/^That phone number isn’t valid/);
+  });
+});
+
+describe('the amount', () => {
+  it('converts sats that are typed for the dollar balance', async () => {
+    await startApp();
+    await enterTransfer('@carlos', '');
+    await pressControl('0 sats, switch unit');
+
+    await pressKeys('8000');
+    await pressControl('Review');
+
+    expect(await screen.findByLabelText('Total: $4.00')).toBeOnTheScreen();
+  });
+
+  it('is unchanged by switching the unit', async () => {
+    await startApp();
+    await enterTransfer('@carlos', '');
+    await pressControl(/Switch balance$/);
+    await pressKeys('39');
+
+    await pressControl('$0.01, switch unit');
+    await pressControl('Review');
+
+    expect(await screen.findByLabelText('Total: 39 sats')).toBeOnTheScreen();
+  });
+});
+
+describe('Review', () => {
+  it('warns about a first payment beside the verified name', async () => {
+    const recipient = { username: 'carlos_', displayName: 'Camilo Z.', isFirstPayment: true };
+    stubRoute('POST', '/transfers/preview', () => ({ rail: 'internal', amount: 400, feeAmount: 0, recipient }));
+    await startApp();
+    await enterTransfer('@carlos_', '4');
+
+    await pressControl('Review');
+
+    expect(await screen.findByText('To Camilo Z.')).toBeOnTheScreen();
+    expect(screen.getByText(/^This is your first payment/)).toBeOnTheScreen();
+  });
+
+  it('cannot be confirmed with a 141-character note', async () => {
+    await startApp();
+    await enterTransfer('@carlos', '4');
+    await pressControl('Review');
+
+    await fillField('Add a note', 'a'.repeat(141));
+
+    expect(await findButton('Confirm and send')).toBeDisabled();
+  });
+
+  it('shows the server’s message for a rejected payment', async () => {
+    stubRoute('POST', '/transfers', () => buildErrorResponse('insufficient_balance'));
+    await startApp();
+    await confirmTransfer('@carlos', '4');
+
+    await enterPin(PIN);
+
+    expect(await screen.findByText('Not sent. Insufficient balance')).toBeOnTheScreen();
+  });
+});
+
+describe('with biometrics on', () => {
+  async function startWithBiometrics() {
+    const app = await startApp({ biometricType: 'faceId', session: { biometricType: 'faceId' } });
+    await app.services.biometrics.saveToken('biometric-token');
+    return app;
+  }
+
+  it('authorizes with the token', async () => {
+    const transferRoute = stubTransfer();
+    await startWithBiometrics();
+
+    await confirmTransfer('@carlos', '4');
+
+    await screen.findByText('Sent to Carlos R.');
+    expect(transferRoute.mock.calls).toMatchObject([
+      [{ body: { authorization: { biometricToken: 'biometric-token' } } }],
+    ]);
+  });
+
+  it('asks for the PIN when the check is canceled', async () => {
+    const { services } = await startWithBiometrics();
+    services.biometrics.readToken.mockResolvedValue(null);
+
+    await confirmTransfer('@carlos', '4');
+
+    expect(await screen.findByText('To send $4.00 to Carlos R.')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,5 @@
+export { PhoneScreen } from './PhoneScreen.tsx';
+export { SetPinScreen } from './SetPinScreen.tsx';
+export { SignInCodeScreen } from './SignInCodeScreen.tsx';
+export { UnlockScreen } from './UnlockScreen.tsx';
+export { WelcomeScreen } from './WelcomeScreen.tsx';

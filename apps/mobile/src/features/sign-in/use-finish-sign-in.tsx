@@ -1,0 +1,28 @@
+import { type ReactNode, useState } from 'react';
+import { updateSession, useSessionStore } from '../../session/session-store.ts';
+import { useBiometrics } from '../../session/use-biometrics.ts';
+import { BiometricsOffer } from './BiometricsOffer.tsx';
+
+interface SignInCompletion {
+  /** Call with the PIN that the server accepted. Opens Home, after `biometricsOffer` if the device has biometrics. */
+  finishSignIn: (pin: string) => void;
+  /** Replaces the screen's content while it is not null. */
+  biometricsOffer: ReactNode;
+}
+
+export function useFinishSignIn(): SignInCompletion {
+  const sessionStore = useSessionStore();
+  const { availableType } = useBiometrics();
+  const [acceptedPin, setAcceptedPin] = useState<string | null>(null);
+
+  function openHome(): void {
+    void updateSession(sessionStore, { nextStep: 'home' });
+  }
+  return {
+    finishSignIn: availableType ? setAcceptedPin : openHome,
+    biometricsOffer:
+      availableType && acceptedPin ? (
+        <BiometricsOffer type={availableType} pin={acceptedPin} onDone={openHome} />
+      ) : null,
+  };
+}

@@ -1,0 +1,33 @@
+import type { Rail } from '@wallet/domain';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import Banknote from 'lucide-react-native/icons/banknote';
+import Landmark from 'lucide-react-native/icons/landmark';
+import Link from 'lucide-react-native/icons/link';
+import Zap from 'lucide-react-native/icons/zap';
+import type { ReactNode } from 'react';
+import { Avatar } from '../../ui/Avatar.tsx';
+import { IconCircle, type IconCircleProps } from '../../ui/IconCircle.tsx';
+import type { DisplayedTransaction } from '../payments/index.ts';
+
+const RAIL_ICONS: Record<Exclude<Rail, 'internal'>, IconCircleProps> = {
+  lightning: { icon: Zap, tone: 'warning' },
+  onchain: { icon: Link, tone: 'warning' },
+  bank: { icon: Landmark },
+  atm: { icon: Banknote },
+};
+
+export function TransactionIcon({
+  transaction,
+  size,
+}: {
+  transaction: DisplayedTransaction;
+  size?: number;
+}): ReactNode {
+  if (transaction.type === 'convert') {
+    return <IconCircle icon={ArrowLeftRight} size={size} />;
+  }
+  if (transaction.rail === 'internal') {
+    return <Avatar name={transaction.counterparty} size={size} />;
+  }
+  return <IconCircle {...RAIL_ICONS[transaction.rail]} size={size} />;
+}

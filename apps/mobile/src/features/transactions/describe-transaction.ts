@@ -1,0 +1,73 @@
+import {
+  formatAmount,
+  formatEquivalent,
+  getConversionDirection,
+  getOtherCurrency,
+  isIncomingType,
+  toCentsPerBtc,
+} from '@wallet/domain';
+import type { TFunction } from 'i18next';
+import type { ColorName } from '../../ui/tokens.ts';
+import type { DisplayedTransaction } from '../payments/index.ts';
+
+export const STATUS_COLORS: Record<DisplayedTransaction['status'], ColorName> = {
+  pending: 'warning',
+  completed: 'success',
+  failed: 'danger',
+  expired: 'textMuted',
+  void: 'danger',
+};
+
+interface TransactionAmounts {
+  amount: string;
+  /** Empty for a conversion, and for money that has not moved. */
+  sign: '+' | '−' | '';
+  /** The input of a conversion, or the dollar value of sats at the transaction's own rate. */
+  secondaryAmount: string | null;
+}
+
+/** Returns true if the transaction ended without moving money. */
+export function isUnsuccessful({ status }: DisplayedTransaction): boolean {
+  return status !== 'completed' && status !== 'pending';
+}
+
+export function formatRate(usdPerBtc: number): string {
+  return `1 BTC = ${formatAmount(toCentsPerBtc(usdPerBtc), 'USD')}`;
+}
+
+export function getTransactionTitle(
+  { type, rail, currency, counterparty }: DisplayedTransaction,
+  t: TFunction,
+): string {
+  if (type === 'convert') {
+    return t(`convert.directions.${getConversionDirection(currency)}`);
+  }
+  if (rail === 'lightning') {
+    return t('transactions.lightningPayment');
+  }
+  return rail === 'internal' ? counterparty : t(`transactions.types.${type}`);
+}
+
+function getSign(transaction: DisplayedTransaction): TransactionAmounts['sign'] {
+  if (isIncomingType(transaction.type)) {
+    return transaction.status === 'completed' ? '+' : '';
+  }
+  return isUnsuccessful(transaction) ? '' : '−';
+}
+
+export function getTransactionAmounts(transaction: DisplayedTransaction, t: TFunction): TransactionAmounts {
+  const { currency, outputAmount, rateUsdPerBtc } = transaction;
+  const amount = formatAmount(transaction.amount, currency);
+  if (outputAmount !== null) {
+    return {
+      amount: formatAmount(outputAmount, getOtherCurrency(currency)),
+      sign: '',
+      secondaryAmount: t('transactions.forAmount', { amount }),
+    };
+  }
+  const hasDollarValue = currency === 'BTC' && rateUsdPerBtc !== null;
+  const secondaryAmount = hasDollarValue
+    ? formatEquivalent(transaction.amount, currency, toCentsPerBtc(rateUsdPerBtc))
+    : null;
+  return { amount, sign: getSign(transaction), secondaryAmount };
+}

@@ -1,0 +1,5 @@
+export { OfflineBanner } from './OfflineBanner.tsx';
+export { buildLedgerKey, useIsOffline, useRefreshLedger, useWallet } from './queries.ts';
+export { useAccountRestriction, usePaymentRestriction } from './restrictions.ts';
+export { WalletPoller } from './WalletPoller.tsx';
+export { WalletScreen } from './WalletScreen.tsx';

@@ -1,0 +1,42 @@
+import { onlineManager, type QueryKey, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import type { Wallet } from '@wallet/api';
+import { useCallback, useSyncExternalStore } from 'react';
+import { PERSISTED } from '../../api/query-options.ts';
+import { useApi } from '../../api/use-api.ts';
+
+const WALLET_KEY = 'wallet';
+
+/** Builds the key of a query whose data changes when money moves. Such queries are refetched with the wallet. */
+export function buildLedgerKey(...parts: unknown[]): QueryKey {
+  return ['ledger', ...parts];
+}
+
+export function useWallet(walletId?: string, options?: { refetchInterval: number }): UseQueryResult<Wallet> {
+  const api = useApi();
+  return useQuery({
+    ...PERSISTED,
+    ...options,
+    queryKey: [WALLET_KEY, { walletId }],
+    queryFn: () => api.getWallet({ walletId }),
+  });
+}
+
+/** Returns a function that refetches the balances and everything under `buildLedgerKey`. */
+export function useRefreshLedger(): () => void {
+  const queryClient = useQueryClient();
+  return useCallback(() => {
+    void queryClient.invalidateQueries({ queryKey: [WALLET_KEY] });
+    void queryClient.invalidateQueries({ queryKey: buildLedgerKey() });
+  }, [queryClient]);
+}
+
+function subscribeToConnectivity(listener: () => void): () => void {
+  return onlineManager.subscribe(listener);
+}
+
+/** Returns true if the phone has no connection, or has one over which the last wallet request failed. */
+export function useIsOffline(): boolean {
+  const isConnected = useSyncExternalStore(subscribeToConnectivity, () => onlineManager.isOnline());
+  const { isError } = useWallet();
+  return !isConnected || isError;
+}

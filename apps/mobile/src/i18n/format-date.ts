@@ -1,0 +1,67 @@
+import { type Language, toLocalTime } from '@wallet/domain';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { enUS } from 'date-fns/locale/en-US';
+import { es } from 'date-fns/locale/es';
+
+const DATE_LOCALES = { en: enUS, es };
+
+const PATTERNS = {
+  en: { shortDate: 'MMM d', date: 'MMM d, yyyy', weekday: 'EEEE, MMMM d' },
+  es: { shortDate: 'd MMM', date: 'd MMM yyyy', weekday: "EEEE d 'de' MMMM" },
+};
+
+const DAY_PERIODS = { en: { morning: 'AM', afternoon: 'PM' }, es: { morning: 'a.\u00A0m.', afternoon: 'p.\u00A0m.' } };
+
+/** Indexed by the number of days before today. */
+const RECENT_DAY_NAMES = { en: ['Today', 'Yesterday'], es: ['Hoy', 'Ayer'] };
+
+// Every function here shows the country's time, whatever the phone's time zone.
+
+function formatPattern(instant: Date, patternName: keyof typeof PATTERNS.en, language: Language): string {
+  return format(toLocalTime(instant), PATTERNS[language][patternName], { locale: DATE_LOCALES[language] });
+}
+
+function countDaysBefore(instant: Date, now: Date): number {
+  return differenceInCalendarDays(toLocalTime(now), toLocalTime(instant));
+}
+
+function formatDay(instant: Date, now: Date, patternName: 'shortDate' | 'weekday', language: Language): string {
+  const isThisYear = toLocalTime(instant).getFullYear() === toLocalTime(now).getFullYear();
+  return (
+    RECENT_DAY_NAMES[language][countDaysBefore(instant, now)] ??
+    formatPattern(instant, isThisYear ? patternName : 'date', language)
+  );
+}
+
+export function formatTime(instant: Date, language: Language): string {
+  const localTime = toLocalTime(instant);
+  return `${format(localTime, 'h:mm')}\u00A0${DAY_PERIODS[language][localTime.getHours() < 12 ? 'morning' : 'afternoon']}`;
+}
+
+export function formatDateTime(instant: Date, language: Language): string {
+  return `${formatPattern(instant, 'date', language)}, ${formatTime(instant, language)}`;
+}
+
+/** Returns the time alone for today, and otherwise the date and time. */
+export function formatRecentTime(instant: Date, now: Date, language: Language): string {
+  const time = formatTime(instant, language);
+  return countDaysBefore(instant, now) === 0 ? time : `${formatPattern(instant, 'shortDate', language)}, ${time}`;
+}
+
+/** Returns the time for today, and otherwise the day. */
+export function formatTimeOrDay(instant: Date, now: Date, language: Language): string {
+  return countDaysBefore(instant, now) === 0
+    ? formatTime(instant, language)
+    : formatDay(instant, now, 'shortDate', language);
+}
+
+export function formatDayHeading(instant: Date, now: Date, language: Language): string {
+  const day = formatDay(instant, now, 'weekday', language);
+  return day.charAt(0).toUpperCase() + day.slice(1);
+}
+
+/** Formats a countdown as `m:ss`. */
+export function formatCountdown(totalSeconds: number): string {
+  return `${Math.floor(totalSeconds / 60)}:${String(totalSeconds % 60).padStart(2, '0')}`;
+}

@@ -1,0 +1,37 @@
+export const en = {
+  title: 'Convert',
+  directions: {
+    usdToBtc: 'Dollars to bitcoin',
+    btcToUsd: 'Bitcoin to dollars',
+  },
+  convertAll: 'Convert all',
+  input: 'You convert',
+  output: 'You get',
+  balanceAfter: '{{amount}} after',
+  rateLocked: 'Rate locked',
+  secondsLeft: '{{seconds}} s left',
+  confirm: 'Confirm',
+  refresh: 'Refresh quote',
+  changeAmount: 'Change amount',
+  quoteFailed: 'We couldn’t get a quote',
+  authorize: 'To convert {{input}} to {{output}}',
+};
+
+export const es: typeof en = {
+  title: 'Convertir',
+  directions: {
+    usdToBtc: 'Dólares a bitcoin',
+    btcToUsd: 'Bitcoin a dólares',
+  },
+  convertAll: 'Convertir todo',
+  input: 'Conviertes',
+  output: 'Recibes',
+  balanceAfter: '{{amount}} después',
+  rateLocked: 'Tasa fijada',
+  secondsLeft: 'Quedan {{seconds}} s',
+  confirm: 'Confirmar',
+  refresh: 'Actualizar cotización',
+  changeAmount: 'Cambiar el monto',
+  quoteFailed: 'No pudimos cotizar',
+  authorize: 'Para convertir {{input}} a {{output}}',
+};

@@ -1,0 +1,13 @@
+export * as common from './common.ts';
+export * as convert from './convert.ts';
+export * as history from './history.ts';
+export * as home from './home.ts';
+export * as identity from './identity.ts';
+export * as pin from './pin.ts';
+export * as profile from './profile.ts';
+export * as receive from './receive.ts';
+export * as scan from './scan.ts';
+export * as send from './send.ts';
+export * as signIn from './sign-in.ts';
+export * as transactions from './transactions.ts';
+export * as wallet from './wallet.ts';

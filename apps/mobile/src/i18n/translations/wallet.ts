@@ -1,0 +1,45 @@
+export const en = {
+  currencies: {
+    USD: 'Dollars',
+    BTC: 'Bitcoin',
+  },
+  balanceNames: {
+    USD: 'Dollar balance',
+    BTC: 'Bitcoin balance',
+  },
+  available: '{{amount}} available',
+  switchBalance: 'Switch balance',
+  switchUnit: '{{amount}}, switch unit',
+  enterAmount: 'Enter an amount',
+  offline: 'Offline',
+  offlineSince: 'Offline, last updated {{time}}',
+  restrictions: {
+    offline: 'You’re offline. Reconnect to move money.',
+    kycPending: 'We’re checking your ID. You can move money as soon as it’s approved.',
+    kycRejected: 'We couldn’t verify your ID. Send it again to start moving money.',
+    locked: 'Too many wrong PINs. Payments are locked until {{time}}',
+  },
+};
+
+export const es: typeof en = {
+  currencies: {
+    USD: 'Dólares',
+    BTC: 'Bitcoin',
+  },
+  balanceNames: {
+    USD: 'Saldo en dólares',
+    BTC: 'Saldo en bitcoin',
+  },
+  available: '{{amount}} disponibles',
+  switchBalance: 'Cambiar de saldo',
+  switchUnit: '{{amount}}, cambiar de unidad',
+  enterAmount: 'Ingresa un monto',
+  offline: 'Sin conexión',
+  offlineSince: 'Sin conexión, última actualización: {{time}}',
+  restrictions: {
+    offline: 'Sin conexión. Conéctate para mover dinero.',
+    kycPending: 'Estamos revisando tu DUI. Podrás mover dinero en cuanto lo aprobemos.',
+    kycRejected: 'No pudimos verificar tu DUI. Envíalo de nuevo para mover dinero.',
+    locked: 'Demasiados PIN incorrectos. Pagos bloqueados hasta las {{time}}',
+  },
+};

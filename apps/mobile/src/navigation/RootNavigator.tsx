@@ -1,0 +1,44 @@
+import { DefaultTheme, NavigationContainer, type Theme as NavigationTheme } from '@react-navigation/native';
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
+import { useDevice } from '../device/device-services.ts';
+import { useSession } from '../session/session-store.ts';
+import { useTheme } from '../ui/theme.ts';
+import type { Theme } from '../ui/tokens.ts';
+import { OnboardingNavigator } from './OnboardingNavigator.tsx';
+import { SignedOutNavigator } from './SignedOutNavigator.tsx';
+import { PendingLinkContext } from './use-open-pending-link.ts';
+import { UserNavigator } from './UserNavigator.tsx';
+
+function toNavigationTheme({ isDark, colors }: Theme): NavigationTheme {
+  const { primary, background, text, border, danger } = colors;
+  return {
+    ...DefaultTheme,
+    dark: isDark,
+    colors: { primary, background, card: background, text, border, notification: danger },
+  };
+}
+
+function RoleNavigator(): ReactNode {
+  const session = useSession();
+  if (!session) {
+    return <SignedOutNavigator />;
+  }
+  return session.nextStep === 'home' ? <UserNavigator /> : <OnboardingNavigator nextStep={session.nextStep} />;
+}
+
+export function RootNavigator(): ReactNode {
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => toNavigationTheme(theme), [theme]);
+  const { links, splashScreen } = useDevice();
+  const [url, setUrl] = useState<string | null>(null);
+  const pendingLink = useMemo(() => ({ url, clearUrl: () => setUrl(null) }), [url]);
+  useEffect(() => links.subscribe(setUrl), [links]);
+
+  return (
+    <PendingLinkContext value={pendingLink}>
+      <NavigationContainer theme={navigationTheme} onReady={splashScreen.hide}>
+        <RoleNavigator />
+      </NavigationContainer>
+    </PendingLinkContext>
+  );
+}

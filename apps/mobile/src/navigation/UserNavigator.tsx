@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConvertAmountScreen, ConvertQuoteScreen } from '../features/convert/index.ts';
+import { HistoryFilterScreen } from '../features/history/index.ts';
+import { IdentityStatusScreen } from '../features/identity/index.ts';
+import { UnconfirmedPaymentResolver } from '../features/payments/index.ts';
+import { LanguageScreen } from '../features/profile/index.ts';
+import { ReceiveScreen } from '../features/receive/index.ts';
+import { ScanScreen, SendAmountScreen, SendRecipientScreen, SendReviewScreen } from '../features/send/index.ts';
+import { PaymentResultScreen, TransactionDetailScreen } from '../features/transactions/index.ts';
+import { WalletPoller } from '../features/wallet/index.ts';
+import { PinPromptProvider } from '../session/PinPromptProvider.tsx';
+import { renderIdentityScreens } from './identity-screens.tsx';
+import { NO_HEADER_OPTIONS, SHEET_OPTIONS, Stack, useStackOptions } from './stack.ts';
+import { TabNavigator } from './TabNavigator.tsx';
+
+export function UserNavigator(): ReactNode {
+  const { t } = useTranslation();
+  const { defaultOptions, buildFlowOptions } = useStackOptions();
+  return (
+    <PinPromptProvider>
+      <WalletPoller />
+      <UnconfirmedPaymentResolver />
+      <Stack.Navigator screenOptions={defaultOptions}>
+        <Stack.Screen name="Tabs" component={TabNavigator} options={NO_HEADER_OPTIONS} />
+
+        <Stack.Screen
+          name="SendRecipient"
+          component={SendRecipientScreen}
+          options={buildFlowOptions(t('send.title'))}
+        />
+        <Stack.Screen name="Scan" component={ScanScreen} options={buildFlowOptions(t('scan.title'))} />
+        <Stack.Screen name="SendAmount" component={SendAmountScreen} />
+        <Stack.Screen name="SendReview" component={SendReviewScreen} options={{ title: t('common.review') }} />
+
+        <Stack.Screen name="Receive" component={ReceiveScreen} options={buildFlowOptions(t('receive.title'))} />
+
+        <Stack.Screen
+          name="ConvertAmount"
+          component={ConvertAmountScreen}
+          options={buildFlowOptions(t('convert.title'))}
+        />
+        <Stack.Screen name="ConvertQuote" component={ConvertQuoteScreen} options={{ title: t('convert.title') }} />
+
+        <Stack.Screen name="PaymentResult" component={PaymentResultScreen} options={NO_HEADER_OPTIONS} />
+        <Stack.Screen
+          name="TransactionDetail"
+          component={TransactionDetailScreen}
+          options={{ title: t('transactions.detailTitle') }}
+        />
+        <Stack.Screen name="HistoryFilter" component={HistoryFilterScreen} options={SHEET_OPTIONS} />
+
+        <Stack.Screen name="Language" component={LanguageScreen} options={SHEET_OPTIONS} />
+        <Stack.Screen
+          name="IdentityStatus"
+          component={IdentityStatusScreen}
+          options={{ title: t('profile.identity') }}
+        />
+        {renderIdentityScreens()}
+      </Stack.Navigator>
+    </PinPromptProvider>
+  );
+}

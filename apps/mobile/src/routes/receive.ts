@@ -1,0 +1,3 @@
+export type ReceiveRoutes = {
+  Receive: undefined;
+};

@@ -1,0 +1,13 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { HistoryFilters } from './transactions.ts';
+
+export type TabParams = {
+  Home: undefined;
+  History: HistoryFilters | undefined;
+  ScanTab: undefined;
+  Profile: undefined;
+};
+
+export type TabsRoutes = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+};

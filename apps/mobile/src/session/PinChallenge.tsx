@@ -1,0 +1,56 @@
+import { hasErrorCode } from '@wallet/api';
+import { PIN_LOCKOUT_MINUTES } from '@wallet/domain';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useIsBefore, useRemainingSeconds } from '../api/countdown.ts';
+import { formatCountdown } from '../i18n/format-date.ts';
+import { useErrorMessages } from '../i18n/use-error-messages.ts';
+import type { KeyProps } from '../ui/Keypad.tsx';
+import { Screen } from '../ui/Screen.tsx';
+import { StatusView } from '../ui/StatusView.tsx';
+import { Text } from '../ui/Text.tsx';
+import { PinEntry } from './PinEntry.tsx';
+
+function LockoutCountdown({ lockedUntil }: { lockedUntil: string }): ReactNode {
+  return (
+    <Text variant="amount" role="timer" isTabular>
+      {formatCountdown(useRemainingSeconds(lockedUntil))}
+    </Text>
+  );
+}
+
+interface PinChallengeProps {
+  description: string;
+  /** The failure of the last attempt. */
+  error: unknown;
+  onComplete: (pin: string) => Promise<void>;
+  biometricKey?: KeyProps;
+}
+
+/** Asks for the existing PIN, or shows the lockout that `error` reports until it ends. */
+export function PinChallenge({ error, ...entryProps }: PinChallengeProps): ReactNode {
+  const { t } = useTranslation();
+  const { describeError } = useErrorMessages();
+  const lockedUntil = hasErrorCode(error, 'account_locked') ? error.details.lockedUntil : undefined;
+  const isLocked = useIsBefore(lockedUntil);
+  const resetMessage = hasErrorCode(error, 'pin_reset_required') ? error.message : null;
+
+  if (isLocked || resetMessage) {
+    return (
+      <Screen>
+        <StatusView
+          icon={Lock}
+          tone="danger"
+          title={t('pin.lockedTitle')}
+          description={resetMessage ?? t('pin.lockedDescription', { minutes: PIN_LOCKOUT_MINUTES })}
+        >
+          {lockedUntil !== undefined && <LockoutCountdown lockedUntil={lockedUntil} />}
+        </StatusView>
+      </Screen>
+    );
+  }
+  return (
+    <PinEntry {...entryProps} title={t('pin.enterTitle')} errorMessage={lockedUntil ? null : describeError(error)} />
+  );
+}

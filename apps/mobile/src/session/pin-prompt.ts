@@ -1,0 +1,17 @@
+import type { Authorization } from '@wallet/api';
+import { createRequiredContext } from '../state/create-required-context.ts';
+
+export interface AuthorizationRequest<Result> {
+  /** What the user is authorizing, such as "To send $4.00 to Carlos R." */
+  description: string;
+  /** Sends the request. It is called again after each wrong PIN. */
+  sendRequest: (authorization: Authorization) => Promise<Result>;
+}
+
+/**
+ * Obtains the biometric token or the PIN and sends the request with it. Resolves with the response, or with null if
+ * the user cancels. Wrong PINs and lockouts are shown in the prompt; any other error is a rejection.
+ */
+type RequestAuthorization = <Result>(request: AuthorizationRequest<Result>) => Promise<Result | null>;
+
+export const [PinPromptContext, useRequestAuthorization] = createRequiredContext<RequestAuthorization>('PinPrompt');

@@ -1,0 +1,83 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { Icon } from './Icon.tsx';
+import { Text } from './Text.tsx';
+import { useTheme } from './theme.ts';
+import { type ColorName, SIZES, TONES } from './tokens.ts';
+import { Touchable } from './Touchable.tsx';
+
+interface ButtonColors {
+  foreground: ColorName;
+  background: ColorName;
+}
+
+type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'link' | 'onGradient' | 'linkOnGradient';
+
+const DISABLED: ButtonColors = { foreground: 'textMuted', background: 'surface' };
+const DISABLED_ON_GRADIENT: ButtonColors = { foreground: 'onGradientMuted', background: 'gradientSurface' };
+
+const VARIANT_COLORS: Record<ButtonVariant, { enabled: ButtonColors; disabled: ButtonColors }> = {
+  primary: { enabled: TONES.solid, disabled: DISABLED },
+  secondary: { enabled: TONES.neutral, disabled: DISABLED },
+  danger: { enabled: { foreground: 'danger', background: 'surface' }, disabled: DISABLED },
+  link: {
+    enabled: { foreground: 'primary', background: 'transparent' },
+    disabled: { ...DISABLED, background: 'transparent' },
+  },
+  onGradient: { enabled: { foreground: 'navy', background: 'white' }, disabled: DISABLED_ON_GRADIENT },
+  linkOnGradient: { enabled: { foreground: 'white', background: 'transparent' }, disabled: DISABLED_ON_GRADIENT },
+};
+
+interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: ButtonVariant;
+  icon?: LucideIcon;
+  isDisabled?: boolean;
+  /** Shows a spinner and ignores presses. */
+  isBusy?: boolean;
+  /** Shares a row equally with its siblings. */
+  fillsWidth?: boolean;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  isDisabled = false,
+  isBusy = false,
+  fillsWidth,
+}: ButtonProps): ReactNode {
+  const { colors } = useTheme();
+  const { foreground, background } = VARIANT_COLORS[variant][isDisabled ? 'disabled' : 'enabled'];
+  return (
+    <Touchable
+      label={label}
+      onPress={() => onPress()}
+      disabled={isDisabled || isBusy}
+      aria-busy={isBusy}
+      style={[styles.button, { backgroundColor: colors[background] }, fillsWidth && styles.inRow]}
+    >
+      {isBusy ? <ActivityIndicator color={colors[foreground]} /> : icon && <Icon icon={icon} color={foreground} />}
+      <Text weight="semibold" color={foreground} shrinksToFit style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: SIZES.buttonHeight,
+    borderRadius: SIZES.pillRadius,
+    paddingHorizontal: 28,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+  },
+  inRow: { flex: 1, paddingHorizontal: 12 },
+  label: { flexShrink: 1 },
+});

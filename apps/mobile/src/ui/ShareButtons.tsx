@@ -1,0 +1,28 @@
+import Check from 'lucide-react-native/icons/check';
+import Copy from 'lucide-react-native/icons/copy';
+import Share from 'lucide-react-native/icons/share';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDevice } from '../device/device-services.ts';
+import { Button } from './Button.tsx';
+import { Row } from './layout.tsx';
+import { useCopyText } from './use-copy-text.ts';
+
+/** The Copy and Share buttons below a QR code. Both hand over exactly `text`, so that it can be pasted into Send. */
+export function ShareButtons({ text }: { text: string }): ReactNode {
+  const { t } = useTranslation();
+  const { sharing } = useDevice();
+  const { isCopied, copyText } = useCopyText(text);
+  return (
+    <Row gap={12}>
+      <Button
+        fillsWidth
+        variant="secondary"
+        icon={isCopied ? Check : Copy}
+        label={t(isCopied ? 'common.copied' : 'common.copy')}
+        onPress={copyText}
+      />
+      <Button fillsWidth icon={Share} label={t('common.share')} onPress={() => void sharing.shareText(text)} />
+    </Row>
+  );
+}

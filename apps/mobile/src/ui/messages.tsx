@@ -1,0 +1,38 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactNode } from 'react';
+import { Icon } from './Icon.tsx';
+import { Row } from './layout.tsx';
+import { Text } from './Text.tsx';
+import { useAnnouncement } from './use-announcement.ts';
+
+interface MessageProps {
+  /** Nothing renders without one. */
+  message: string | null | undefined;
+}
+
+export function ErrorMessage({ message, isCentered }: MessageProps & { isCentered?: boolean }): ReactNode {
+  useAnnouncement(message);
+  if (!message) {
+    return null;
+  }
+  return (
+    <Row gap={8} justify={isCentered ? 'center' : 'flex-start'} style={{ alignSelf: 'stretch' }}>
+      <Icon icon={CircleAlert} size={18} color="danger" />
+      <Text role="alert" variant="label" weight="medium" color="danger" style={{ flexShrink: 1 }}>
+        {message}
+      </Text>
+    </Row>
+  );
+}
+
+/** A muted line above a footer button, such as the reason why the button is disabled. */
+export function FooterNote({ message }: MessageProps): ReactNode {
+  if (!message) {
+    return null;
+  }
+  return (
+    <Text variant="caption" color="textMuted" align="center">
+      {message}
+    </Text>
+  );
+}

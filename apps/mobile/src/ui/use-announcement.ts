@@ -1,0 +1,11 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+/** Reads `message` to screen reader users when it appears or changes. */
+export function useAnnouncement(message: string | null | undefined): void {
+  useEffect(() => {
+    if (message) {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message]);
+}

@@ -1,0 +1,40 @@
+import { getErrorMessage, getErrorStatus, SERVER_TIME_HEADER } from '@wallet/api';
+import { http, HttpResponse } from 'msw/http';
+import { setupServer } from 'msw/node';
+
+export const STUB_API_URL = 'http://127.0.0.1:59999';
+/** 9:41 AM in El Salvador. */
+export const SERVER_TIME = '2024-06-10T15:41:00Z';
+
+const server = setupServer();
+beforeAll(() => server.listen({ onUnhandledFrame: 'error' }));
+beforeEach(() => server.resetHandlers());
+afterAll(() => server.close());
+
+/**
+ * Stubs one route. `buildResponse` receives `{ body, query, params }` and returns a JSON body or a `Response`.
+ * Returns a Jest mock that records the calls.
+ */
+export function stubRoute(method, path, buildResponse) {
+  const handler = jest.fn(buildResponse);
+  server.use(
+    http[method.toLowerCase()](STUB_API_URL + path, async ({ request, params }) => {
+      const text = await request.text();
+      const query = Object.fromEntries(new URL(request.url).searchParams);
+      const result = await handler({ body: text ? JSON.parse(text) : undefined, query, params });
+      return result instanceof Response
+        ? result
+        : HttpResponse.json(result, { headers: { [SERVER_TIME_HEADER]: SERVER_TIME } });
+    }),
+  );
+  return handler;
+}
+
+export function buildErrorResponse(code, details) {
+  const body = { code, message: getErrorMessage(code, 'en', details), details };
+  return HttpResponse.json(body, { status: getErrorStatus(code), headers: { [SERVER_TIME_HEADER]: SERVER_TIME } });
+}
+
+export function dropConnection() {
+  return HttpResponse.error();
+}

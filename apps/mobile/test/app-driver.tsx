@@ -1,0 +1,71 @@
+import { render, screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { App } from '../src/App.tsx';
+
+// Actions on the rendered `<App>`, shared by the phone tests and the acceptance checks.
+
+export function storeSession(device, { token, userId, nextStep = 'home', ...fields }) {
+  const session = { token, userId, role: 'user', nextStep, biometricType: fields.biometricType };
+  return device.services.secureStorage.setItem('session', JSON.stringify({ state: { session }, version: 0 }));
+}
+
+/** Starts the app on `device`, and returns a function that closes and reopens it. */
+export async function launchApp(device, apiServices) {
+  const services = { ...device.services, ...apiServices };
+  await render(<App services={services} />);
+  return async function restartApp() {
+    await screen.unmount();
+    await render(<App services={services} />);
+  };
+}
+
+export function findButton(name) {
+  return screen.findByRole('button', { name });
+}
+
+/** Waits until the control with the accessible `name` is enabled, and presses it. */
+export async function pressControl(name, container = screen) {
+  await waitFor(() => expect(container.getByLabelText(name)).toBeEnabled());
+  await userEvent.press(container.getByLabelText(name));
+}
+
+export async function pressKeys(keys, container = screen) {
+  for (const key of keys) {
+    await pressControl(key === '.' ? 'Decimal point' : key, container);
+  }
+}
+
+export async function fillField(label, text) {
+  await userEvent.paste(await screen.findByLabelText(label), text);
+}
+
+export async function enterPin(pin) {
+  await screen.findByLabelText('0 of 6 digits entered');
+  const prompt = screen.queryByTestId('pin-prompt');
+  await pressKeys(pin, prompt ? within(prompt) : screen);
+}
+
+/** Goes from Home to the amount screen of a payment to `destination`, and types `amountKeys`. */
+export async function enterTransfer(destination, amountKeys) {
+  await pressControl('Send');
+  await fillField(/^Name, /, destination);
+  await pressControl('Continue');
+  await pressKeys(amountKeys);
+}
+
+export async function confirmTransfer(destination, amountKeys) {
+  await enterTransfer(destination, amountKeys);
+  await pressControl('Review');
+  await pressControl('Confirm and send');
+}
+
+export async function requestQuote(amountKeys) {
+  await pressControl('Convert');
+  await pressKeys(amountKeys);
+  await pressControl('Review');
+  await screen.findByText('Rate locked');
+}
+
+/** Waits until Home shows `text` in the tile of `currency`. */
+export async function findBalance(currency, text) {
+  return within(await screen.findByTestId(`balance-${currency}`)).findByText(text);
+}

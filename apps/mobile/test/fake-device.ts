@@ -1,0 +1,87 @@
+import { randomUUID } from 'node:crypto';
+import { EventEmitter } from 'node:events';
+import { useEffect } from 'react';
+
+function createFakeStorage() {
+  const values = new Map();
+  return {
+    values,
+    getItem: async (key) => values.get(key) ?? null,
+    setItem: jest.fn(async (key, value) => void values.set(key, value)),
+    removeItem: async (key) => void values.delete(key),
+  };
+}
+
+function createFakePermission() {
+  let status = 'undetermined';
+  const permission = {
+    /** The user's response to the system prompt. */
+    getResponse: jest.fn(() => 'granted'),
+    getPermission: async () => status,
+    requestPermission: async () => (status = permission.getResponse()),
+  };
+  return permission;
+}
+
+function createFakeBiometrics(type) {
+  let storedToken = null;
+  return {
+    getType: async () => type,
+    saveToken: async (token) => Boolean((storedToken = token)),
+    readToken: jest.fn(async () => storedToken),
+    deleteToken: async () => void (storedToken = null),
+  };
+}
+
+/** A phone: its `services` for `<App>`, and methods for what happens to it. Its storage outlasts a restart of the app. */
+export function createFakeDevice({ biometricType = null, languageTags = ['en-US'], getTimeMs = Date.now } = {}) {
+  const events = new EventEmitter();
+  const state = { isOnline: true, clockOffsetMs: 0, clipboardText: '' };
+
+  function subscribeTo(eventName, listener) {
+    events.on(eventName, listener);
+    return () => void events.off(eventName, listener);
+  }
+
+  function QrScanner({ onScan }) {
+    useEffect(() => subscribeTo('scan', onScan), [onScan]);
+    return null;
+  }
+
+  const services = {
+    alerts: { requestConfirmation: jest.fn(async () => true) },
+    biometrics: createFakeBiometrics(biometricType),
+    camera: { ...createFakePermission(), QrScanner },
+    clipboard: { readText: async () => state.clipboardText, writeText: async (text) => (state.clipboardText = text) },
+    clock: { getNow: () => new Date(getTimeMs() + state.clockOffsetMs) },
+    contacts: { ...createFakePermission(), listEntries: jest.fn(async () => []) },
+    haptics: { playFeedback: jest.fn() },
+    links: { subscribe: (listener) => subscribeTo('link', listener), openSettings: jest.fn(async () => {}) },
+    locale: { getLanguageTags: () => languageTags },
+    network: {
+      subscribe(listener) {
+        listener(state.isOnline);
+        return subscribeTo('network', listener);
+      },
+    },
+    photos: {
+      takePhoto: jest.fn(async () => btoa('camera photo')),
+      pickPhoto: jest.fn(async () => btoa('library photo')),
+    },
+    random: { generateUuid: randomUUID },
+    secureStorage: createFakeStorage(),
+    sharing: { shareText: jest.fn(async () => {}) },
+    splashScreen: { hide: jest.fn() },
+    storage: createFakeStorage(),
+  };
+
+  return {
+    services,
+    setOnline: (isOnline) => events.emit('network', (state.isOnline = isOnline)),
+    advanceClock: (seconds) => (state.clockOffsetMs += seconds * 1000),
+    scanCode: (text) => events.emit('scan', text),
+    openLink: (url) => events.emit('link', url),
+    /** Returns everything in the unencrypted storage as one string. */
+    dumpStorage: () => [...services.storage.values.values()].join('\n'),
+  };
+}

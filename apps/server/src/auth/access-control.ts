@@ -1,0 +1,56 @@
+import type { FastifyRequest } from 'fastify';
+import type { Context } from '../context.ts';
+import { computeHash, isSameDigest } from '../crypto/secrets.ts';
+import { ApiError } from '../http/api-error.ts';
+import type { Server } from '../http/server.ts';
+import { requireSession, type Session, type SessionRole } from './sessions.ts';
+
+type Role = SessionRole | 'treasury';
+type Caller = Session | { role: 'treasury' };
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    /** Who may call the route. A route that omits this denies everyone. */
+    roles?: readonly Role[] | 'public';
+  }
+  interface FastifyRequest {
+    caller: Caller | null;
+  }
+}
+
+async function authenticateCaller(context: Context, request: FastifyRequest): Promise<Caller> {
+  const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+  if (!token) {
+    throw new ApiError('invalid_session', 'the Authorization header has no bearer token');
+  }
+  if (isSameDigest(computeHash(token), computeHash(context.config.treasuryApiKey))) {
+    return { role: 'treasury' };
+  }
+  return requireSession(context, token);
+}
+
+/** Enforces `config.roles` on every route, before the request body is read. */
+export function registerAccessControl(server: Server, context: Context): void {
+  server.decorateRequest('caller', null);
+
+  server.addHook('preParsing', async (request) => {
+    const { roles = [] } = request.routeOptions.config;
+    if (roles === 'public' || request.is404) {
+      return;
+    }
+    const caller = await authenticateCaller(context, request);
+    if (!roles.includes(caller.role)) {
+      const code = caller.role === 'lockedUser' && roles.includes('user') ? 'pin_required' : 'forbidden';
+      throw new ApiError(code, `role=${caller.role} is not in roles=${roles.join()}`);
+    }
+    request.caller = caller;
+  });
+}
+
+/** Returns the caller's session, in a route whose roles are all session roles. */
+export function getSession({ caller, routeOptions }: FastifyRequest): Session {
+  if (!caller || caller.role === 'treasury') {
+    throw new Error(`route=${routeOptions.url} reads the session but allows a caller without one`);
+  }
+  return caller;
+}

@@ -1,0 +1,81 @@
+import type { KycStatus } from '@wallet/domain';
+import { addHours } from 'date-fns';
+import type { Context } from '../context.ts';
+import { computeHash, computeHmac, generateToken } from '../crypto/secrets.ts';
+import type { Database } from '../database/create-database.ts';
+import { ApiError } from '../http/api-error.ts';
+
+const SESSION_LIFETIME_HOURS = 30 * 24;
+
+/**
+ * `newUser`: the account has no PIN yet. `lockedUser`: the session has passed only the sign-in code.
+ * `user`: the session has also passed the PIN.
+ */
+export const SESSION_ROLES = ['newUser', 'lockedUser', 'user'] as const;
+export type SessionRole = (typeof SESSION_ROLES)[number];
+
+export interface Session {
+  id: string;
+  role: SessionRole;
+  token: string;
+  userId: string;
+  personalWalletId: string;
+  kycStatus: KycStatus;
+  pinVerifier: Buffer | null;
+  biometricTokenHash: Buffer | null;
+}
+
+/** Creates a session that has not passed the PIN, and returns its token. Only the token's hash is stored. */
+export async function createSession(database: Database, userId: string, now: Date): Promise<string> {
+  const token = generateToken();
+  await database
+    .insertInto('sessions')
+    .values({ userId, tokenHash: computeHash(token), createdAt: now, expiresAt: addHours(now, SESSION_LIFETIME_HOURS) })
+    .execute();
+  return token;
+}
+
+/** Returns the session of `token`. Throws `invalid_session` if it is unknown, revoked or expired. */
+export async function requireSession({ database, clock }: Context, token: string): Promise<Session> {
+  const row = await database
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .innerJoin('wallets', 'wallets.ownerId', 'sessions.userId')
+    .select(['sessions.id', 'sessions.userId', 'pinVerifier', 'biometricTokenHash', 'kycStatus', 'pinHash'])
+    .select('wallets.id as personalWalletId')
+    .where('tokenHash', '=', computeHash(token))
+    .where('expiresAt', '>', clock.getNow())
+    .executeTakeFirst();
+  if (!row) {
+    throw new ApiError('invalid_session', 'the bearer token is unknown, revoked or expired');
+  }
+  const { pinHash, ...session } = row;
+  const roleBeforePin = pinHash ? 'lockedUser' : 'newUser';
+  return { ...session, token, role: session.pinVerifier ? 'user' : roleBeforePin };
+}
+
+/** The key is the session token, which the database lacks, so a dump of verifiers cannot be used to test PINs. */
+export function computePinVerifier(sessionToken: string, pin: string): Buffer {
+  return computeHmac(sessionToken, pin);
+}
+
+/** Grants `session` the role `user`. Later PIN checks use the verifier instead of Argon2id. */
+export async function storePinVerifier(database: Database, session: Session, pin: string): Promise<void> {
+  await database
+    .updateTable('sessions')
+    .set({ pinVerifier: computePinVerifier(session.token, pin) })
+    .where('id', '=', session.id)
+    .execute();
+}
+
+export async function revokeSession(database: Database, sessionId: string): Promise<void> {
+  await database.deleteFrom('sessions').where('id', '=', sessionId).execute();
+}
+
+export async function revokeOtherSessions(database: Database, session: Session): Promise<void> {
+  await database.deleteFrom('sessions').where('userId', '=', session.userId).where('id', '<>', session.id).execute();
+}
+
+export async function deleteExpiredSessions({ database, clock }: Context): Promise<void> {
+  await database.deleteFrom('sessions').where('expiresAt', '<=', clock.getNow()).execute();
+}

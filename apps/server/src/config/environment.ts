@@ -1,0 +1,72 @@
+import { existsSync, readFileSync } from 'node:fs';
+import { parse as parseConnectionString } from 'pg-connection-string';
+import { z } from 'zod';
+
+const LOCAL_HOSTS = ['', 'localhost', '127.0.0.1', '::1', '[::1]'];
+
+function isEncryptedOrLocal(databaseUrl: string): boolean {
+  const { host, ssl } = parseConnectionString(databaseUrl);
+  return Boolean(ssl) || host === null || host.startsWith('/') || LOCAL_HOSTS.includes(host);
+}
+
+const keySchema = z
+  .string()
+  .regex(/^[0-9a-f]{64}$/i, { error: 'must be 64 hex digits; generate it with `openssl rand -hex 32`', abort: true })
+  .refine((key) => new Set(key).size >= 8, 'must be random; generate it with `openssl rand -hex 32`');
+
+const binaryKeySchema = keySchema.transform((key) => Buffer.from(key, 'hex'));
+
+const textFileSchema = z
+  .string()
+  .refine(existsSync, 'must be the path of an existing file')
+  .transform((path) => readFileSync(path, 'utf8'));
+
+const environmentSchema = z
+  .object({
+    DATABASE_URL: z
+      .string()
+      .regex(/^postgres(ql)?:\/\//, { error: 'must start with postgresql://', abort: true })
+      .refine(isEncryptedOrLocal, 'must have sslmode=verify-full for a database on another host'),
+    HOST: z.string().default('0.0.0.0'),
+    PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
+    LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error']).default('info'),
+    TLS_CERT_FILE: textFileSchema.optional(),
+    TLS_KEY_FILE: textFileSchema.optional(),
+    TLS_PROXY_ADDRESSES: z
+      .string()
+      .transform((list) => list.split(',').map((address) => address.trim()))
+      .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must list IP addresses or CIDR ranges')))
+      .default([]),
+    PIN_PEPPER: binaryKeySchema,
+    ENCRYPTION_KEY: binaryKeySchema,
+    HASH_KEY: binaryKeySchema,
+    TREASURY_API_KEY: keySchema,
+    HOURLY_NET_CONVERSION_LIMIT_CENTS: z.coerce.number().int().positive().default(100_000_000),
+    HOURLY_SIGN_IN_LIMIT_PER_IP: z.coerce.number().int().positive().default(100),
+    SMTP_HOST: z.string(),
+    SMTP_PORT: z.coerce.number().int().min(1).max(65_535).default(587),
+    SMTP_USER: z.string(),
+    SMTP_PASSWORD: z.string(),
+    SMTP_CA_FILE: textFileSchema.optional(),
+    SMS_FROM_ADDRESS: z.email(),
+    SMS_ADDRESS_TEMPLATE: z.string().regex(/\{digits\}.*@./, 'must look like {digits}@sms.example.com'),
+  })
+  .refine((values) => Boolean(values.TLS_CERT_FILE && values.TLS_KEY_FILE) || values.TLS_PROXY_ADDRESSES.length > 0, {
+    path: ['TLS_CERT_FILE'],
+    error: 'is required together with TLS_KEY_FILE, unless TLS_PROXY_ADDRESSES is set',
+  });
+
+/** The production settings. A `*_FILE` variable is replaced with the file's content. */
+export type Environment = z.infer<typeof environmentSchema>;
+
+/** Validates `variables`. The result lists each missing or invalid one by name and quotes no value. */
+export function parseEnvironment(variables: NodeJS.ProcessEnv): { environment: Environment } | { errors: string[] } {
+  const nonEmptyVariables = Object.fromEntries(Object.entries(variables).filter(([, value]) => value));
+  const result = environmentSchema.safeParse(nonEmptyVariables, {
+    error: (issue) => (issue.input === undefined ? 'is required' : undefined),
+  });
+  if (result.success) {
+    return { environment: result.data };
+  }
+  return { errors: result.error.issues.map((issue) => `${String(issue.path[0])}: ${issue.message}`) };
+}

@@ -1,0 +1,17 @@
+/** The settings that `createServer` and the use cases read. Each gateway has its own configuration type. */
+export interface ServerConfig {
+  /** Mixed into every PIN hash. */
+  pinPepper: Buffer;
+  /** The AES-256 key for data at rest. */
+  encryptionKey: Buffer;
+  /** The HMAC key for values that have too little entropy for a plain hash. */
+  hashKey: Buffer;
+  treasuryApiKey: string;
+  hourlyNetConversionLimitCents: number;
+  /** The limit for code requests, and separately for code checks. */
+  hourlySignInLimitPerIp: number;
+  /** Addresses or CIDR ranges of proxies whose X-Forwarded-For header is trusted. */
+  trustedProxies: string[];
+  /** Null if a proxy terminates TLS. */
+  tls: { cert: string; key: string } | null;
+}

@@ -1,0 +1,18 @@
+import type { Logger } from 'pino';
+import type { Clock } from './clock.ts';
+import type { ServerConfig } from './config/server-config.ts';
+import type { Database } from './database/create-database.ts';
+import type { SmsGateway } from './gateways/sms/sms-gateway.ts';
+
+interface Gateways {
+  sms: SmsGateway;
+}
+
+/** Every dependency of the use cases. An entry point constructs it. */
+export interface Context {
+  config: ServerConfig;
+  database: Database;
+  gateways: Gateways;
+  clock: Clock;
+  logger: Logger;
+}

@@ -1,0 +1,56 @@
+import accepts from '@fastify/accepts';
+import { SERVER_TIME_HEADER } from '@wallet/api';
+import Fastify, { type FastifyBaseLogger } from 'fastify';
+import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import { registerAccessControl } from './auth/access-control.ts';
+import type { Context } from './context.ts';
+import { registerConversionRoutes } from './features/conversions/index.ts';
+import { registerHealthRoutes } from './features/health/index.ts';
+import { registerKycRoutes } from './features/kyc/index.ts';
+import { registerRateRoutes } from './features/rates/index.ts';
+import { registerSignInRoutes } from './features/sign-in/index.ts';
+import { registerTransactionRoutes } from './features/transactions/index.ts';
+import { registerTransferRoutes } from './features/transfers/index.ts';
+import { registerTreasuryRoutes } from './features/treasury/index.ts';
+import { registerUserRoutes } from './features/users/index.ts';
+import { registerWalletRoutes } from './features/wallets/index.ts';
+import { registerErrorHandlers } from './http/error-handlers.ts';
+import { registerOpenApi } from './http/openapi.ts';
+import type { Server } from './http/server.ts';
+
+const BODY_LIMIT_BYTES = 64 * 1024;
+
+/** Builds the HTTP API. The caller starts it with `listen`. */
+export async function createServer(context: Context): Promise<Server> {
+  const logger: FastifyBaseLogger = context.logger;
+  const server: Server = Fastify({
+    https: context.config.tls,
+    loggerInstance: logger,
+    trustProxy: context.config.trustedProxies,
+    bodyLimit: BODY_LIMIT_BYTES,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  server.setValidatorCompiler(validatorCompiler);
+  server.setSerializerCompiler(serializerCompiler);
+  server.addHook('onSend', (_request, reply, _payload, done) => {
+    reply.header(SERVER_TIME_HEADER, context.clock.getNow().toISOString());
+    reply.header('cache-control', 'no-store');
+    done();
+  });
+  await server.register(accepts);
+  registerErrorHandlers(server);
+  registerAccessControl(server, context);
+  await registerOpenApi(server);
+
+  registerConversionRoutes(server, context);
+  registerHealthRoutes(server, context);
+  registerKycRoutes(server, context);
+  registerRateRoutes(server, context);
+  registerSignInRoutes(server, context);
+  registerTransactionRoutes(server, context);
+  registerTransferRoutes(server, context);
+  registerTreasuryRoutes(server, context);
+  registerUserRoutes(server, context);
+  registerWalletRoutes(server, context);
+  return server;
+}

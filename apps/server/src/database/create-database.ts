@@ -1,0 +1,41 @@
+import { CamelCasePlugin, Kysely, PostgresDialect, type Transaction } from 'kysely';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import type { Tables } from './tables/index.ts';
+
+export type Database = Kysely<Tables>;
+export type DbTransaction = Transaction<Tables>;
+
+const POOL_SIZE = 16;
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+function parseSafeInteger(text: string): number {
+  const value = Number(text);
+  if (!Number.isSafeInteger(value)) {
+    throw new RangeError(`bigint value=${text} exceeds Number.MAX_SAFE_INTEGER`);
+  }
+  return value;
+}
+
+export function createDatabase(databaseUrl: string, logger: Logger): Database {
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(pg.types.builtins.INT8, parseSafeInteger);
+  // The default parser would shift a date by the process's time zone.
+  types.setTypeParser(pg.types.builtins.DATE, String);
+
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: POOL_SIZE,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    types,
+  });
+  // An error event with no listener terminates the process. The pool emits it for idle connections only.
+  const logConnectionError = (err: Error): void => logger.warn({ err }, 'database connection failed');
+  pool.on('error', logConnectionError);
+  pool.on('connect', (client) => client.on('error', logConnectionError));
+
+  return new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+}

@@ -1,0 +1,19 @@
+import pg from 'pg';
+
+const UNIQUE_VIOLATION = '23505';
+/** The SQLSTATE classes for connection exceptions, insufficient resources and operator intervention. */
+const OUTAGE_SQLSTATE_PATTERN = /^(08|53|57)/;
+const SOCKET_ERROR_CODES = ['ECONNREFUSED', 'ECONNRESET', 'ENOENT', 'ENOTFOUND', 'EPIPE', 'ETIMEDOUT'];
+/** pg reports these failures with a message and no code. */
+const DRIVER_MESSAGE_PATTERN =
+  /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered)/;
+
+export function isUniqueViolation(error: unknown, constraintName: string): boolean {
+  return error instanceof pg.DatabaseError && error.code === UNIQUE_VIOLATION && error.constraint === constraintName;
+}
+
+export function isDatabaseOutage({ code = '', message }: NodeJS.ErrnoException): boolean {
+  return (
+    OUTAGE_SQLSTATE_PATTERN.test(code) || SOCKET_ERROR_CODES.includes(code) || DRIVER_MESSAGE_PATTERN.test(message)
+  );
+}

@@ -1,0 +1,37 @@
+import type { Currency, Rail, TransactionStatus, TransactionType } from '@wallet/domain';
+import type { Generated } from 'kysely';
+
+export interface LedgerTables {
+  accounts: { id: string; walletId: string | null; kind: string; currency: Currency; balance: number | null };
+  journalEntries: { id: string; operationId: string; kind: string; createdAt: Date };
+  postings: { entryId: string; accountId: string; currency: Currency; amount: number };
+  idempotencyRecords: { id: string; callerId: string; fingerprint: Buffer | null; createdAt: Date };
+  transactions: {
+    id: string;
+    sequenceNumber: Generated<number>;
+    walletId: string;
+    type: TransactionType;
+    currency: Currency;
+    amount: number;
+    feeAmount: Generated<number>;
+    outputAmount: number | null;
+    rail: Rail;
+    status: TransactionStatus;
+    counterparty: Generated<string>;
+    counterpartyWalletId: string | null;
+    counterpartyUsername: string | null;
+    note: Generated<string>;
+    centsPerBtc: number | null;
+    externalRef: string | null;
+    createdAt: Date;
+    updatedAt: Date;
+  };
+  reservations: {
+    transactionId: string;
+    walletId: string;
+    currency: Currency;
+    amount: number;
+    status: 'open' | 'settled' | 'released';
+  };
+  limitUsage: { key: string; periodStart: Date; usedCents: number };
+}

@@ -1,0 +1,48 @@
+import { randomUUID } from 'node:crypto';
+import type { Quote, QuoteRequest } from '@wallet/api';
+import {
+  convertRoundingDown,
+  getBalance,
+  getInputCurrency,
+  getOtherCurrency,
+  QUOTE_LIFETIME_SECONDS,
+  toUsdPerBtc,
+} from '@wallet/domain';
+import { addSeconds } from 'date-fns';
+import type { Session } from '../../auth/sessions.ts';
+import { selectApprovedWallet } from '../../auth/wallet-access.ts';
+import type { Context } from '../../context.ts';
+import { ApiError } from '../../http/api-error.ts';
+import { getTreasuryBalances } from '../../ledger/accounts.ts';
+import { getFreshCentsPerBtc } from '../rates/index.ts';
+import { checkConversionLimits } from './conversion-limits.ts';
+import { replaceQuote } from './quotes.ts';
+
+/** Locks the current rate for one conversion. It reserves nothing; the conversion checks balance, limits and inventory. */
+export async function createQuote(context: Context, session: Session, request: QuoteRequest): Promise<Quote> {
+  const { database, clock } = context;
+  const { direction, inputAmount } = request;
+  const walletId = await selectApprovedWallet(database, session, request);
+
+  const now = clock.getNow();
+  const centsPerBtc = await getFreshCentsPerBtc(database, now);
+  const inputCurrency = getInputCurrency(direction);
+  const outputAmount = convertRoundingDown(inputAmount, inputCurrency, centsPerBtc);
+  if (outputAmount === 0) {
+    throw new ApiError(
+      'conversion_too_small',
+      `inputAmount=${inputAmount} converts to zero at centsPerBtc=${centsPerBtc}`,
+    );
+  }
+  const amounts = { direction, inputAmount, outputAmount };
+  await checkConversionLimits(context, { ...amounts, walletId });
+  const inventory = getBalance(await getTreasuryBalances(database), getOtherCurrency(inputCurrency));
+  if (outputAmount > inventory) {
+    throw new ApiError('conversion_capacity_exceeded', `outputAmount=${outputAmount} exceeds inventory=${inventory}`);
+  }
+
+  const id = randomUUID();
+  const expiresAt = addSeconds(now, QUOTE_LIFETIME_SECONDS);
+  await replaceQuote(database, { ...amounts, id, walletId, centsPerBtc, status: 'open', expiresAt });
+  return { ...amounts, id, rate: toUsdPerBtc(centsPerBtc), expiresAt: expiresAt.toISOString() };
+}

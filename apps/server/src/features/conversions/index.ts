@@ -1,0 +1,4 @@
+export { createConversion } from './create-conversion.ts';
+export { createQuote } from './create-quote.ts';
+export { expireQuotes } from './quotes.ts';
+export { registerConversionRoutes } from './routes.ts';

@@ -1,0 +1,65 @@
+import type { KycRequest } from '@wallet/api';
+import { validateBirthDate } from '@wallet/domain';
+import type { Session } from '../../auth/sessions.ts';
+import type { Context } from '../../context.ts';
+import { encryptData } from '../../crypto/encryption.ts';
+import { computeHmac } from '../../crypto/secrets.ts';
+import { ApiError } from '../../http/api-error.ts';
+import { enforceRateLimit, type RateLimit } from '../../http/rate-limit.ts';
+import { startKycReview } from './drafts.ts';
+import { sanitizePhoto } from './sanitize-photo.ts';
+
+const SUBMISSION_LIMIT: RateLimit = { name: 'kycSubmission', maxRequestCount: 10, windowSeconds: 3600 };
+
+/**
+ * Stores identity details and photos, and returns the submission's id.
+ * A new user's submission is a draft until this session sets the PIN. A resubmission enters review at once.
+ */
+export async function submitKyc(context: Context, session: Session, request: KycRequest): Promise<string> {
+  const { config, database, clock } = context;
+  const now = clock.getNow();
+  const birthDateError = validateBirthDate(request.dob, now);
+  if (birthDateError) {
+    throw new ApiError(birthDateError, 'field=dob is out of range', { field: 'dob' });
+  }
+  await enforceRateLimit(context, SUBMISSION_LIMIT, session.userId);
+
+  const draft = {
+    userId: session.userId,
+    sessionId: session.id,
+    status: 'draft' as const,
+    fullName: request.fullName,
+    birthDate: request.dob,
+    nationalIdHash: computeHmac(config.hashKey, `nationalId:${request.nationalId}`),
+    encryptedNationalId: encryptData(config.encryptionKey, request.nationalId),
+    encryptedIdPhoto: encryptData(config.encryptionKey, await sanitizePhoto(request.idPhoto, 'idPhoto')),
+    encryptedSelfie: encryptData(config.encryptionKey, await sanitizePhoto(request.selfie, 'selfie')),
+    submittedAt: now,
+  };
+
+  return database.transaction().execute(async (dbTransaction) => {
+    const { kycStatus } = await dbTransaction
+      .selectFrom('users')
+      .select('kycStatus')
+      .where('id', '=', session.userId)
+      .forNoKeyUpdate()
+      .executeTakeFirstOrThrow();
+    if (kycStatus === 'pending' || kycStatus === 'approved') {
+      throw new ApiError('kyc_already_submitted', `userId=${session.userId} has kycStatus=${kycStatus}`);
+    }
+    await dbTransaction
+      .deleteFrom('kycSubmissions')
+      .where('sessionId', '=', session.id)
+      .where('status', '=', 'draft')
+      .execute();
+    const { id } = await dbTransaction
+      .insertInto('kycSubmissions')
+      .values(draft)
+      .returning('id')
+      .executeTakeFirstOrThrow();
+    if (session.role === 'user') {
+      await startKycReview(dbTransaction, session, now);
+    }
+    return id;
+  });
+}

@@ -1,0 +1,2 @@
+export { queryHistory } from './query-history.ts';
+export { registerTransactionRoutes } from './routes.ts';

@@ -1,0 +1,2 @@
+export { recordFunding } from './record-funding.ts';
+export { registerTreasuryRoutes } from './routes.ts';

@@ -1,0 +1,3 @@
+export { findOrCreateUser } from './find-or-create-user.ts';
+export { getUser } from './get-user.ts';
+export { registerUserRoutes } from './routes.ts';

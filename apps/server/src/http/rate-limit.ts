@@ -1,0 +1,43 @@
+import { addSeconds, differenceInSeconds } from 'date-fns';
+import ipaddr from 'ipaddr.js';
+import { sql } from 'kysely';
+import type { Context } from '../context.ts';
+import { ApiError } from './api-error.ts';
+
+export interface RateLimit {
+  name: string;
+  maxRequestCount: number;
+  windowSeconds: number;
+}
+
+/** Counts one request by `subject` in a window that starts at its first request. Throws `rate_limited` above `limit`. */
+export async function enforceRateLimit({ database, clock }: Context, limit: RateLimit, subject: string): Promise<void> {
+  const now = clock.getNow();
+  const { requestCount, expiresAt } = await database
+    .insertInto('rateLimits')
+    .values({ key: `${limit.name}:${subject}`, requestCount: 1, expiresAt: addSeconds(now, limit.windowSeconds) })
+    .onConflict((conflict) =>
+      conflict.column('key').doUpdateSet({
+        requestCount: sql`case when rate_limits.expires_at > ${now} then rate_limits.request_count + 1 else 1 end`,
+        expiresAt: sql`case when rate_limits.expires_at > ${now} then rate_limits.expires_at else excluded.expires_at end`,
+      }),
+    )
+    .returning(['requestCount', 'expiresAt'])
+    .executeTakeFirstOrThrow();
+
+  if (requestCount > limit.maxRequestCount) {
+    throw new ApiError('rate_limited', `limit=${limit.name} exceeded maxRequestCount=${limit.maxRequestCount}`, {
+      retryAfterSeconds: differenceInSeconds(expiresAt, now, { roundingMethod: 'ceil' }),
+    });
+  }
+}
+
+/** Returns the rate limit subject for `ipAddress`. One IPv6 subscriber controls a whole /64 network. */
+export function getIpSubject(ipAddress: string): string {
+  const address = ipaddr.process(ipAddress);
+  return address instanceof ipaddr.IPv6 ? address.parts.slice(0, 4).join(':') : address.toString();
+}
+
+export async function deleteExpiredRateLimits({ database, clock }: Context): Promise<void> {
+  await database.deleteFrom('rateLimits').where('expiresAt', '<=', clock.getNow()).execute();
+}

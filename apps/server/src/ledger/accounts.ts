@@ -1,0 +1,50 @@
+import { type Balances, CURRENCIES, type Currency } from '@wallet/domain';
+import type { Database, DbTransaction } from '../database/create-database.ts';
+
+const WALLET_ACCOUNT_KINDS = ['available', 'reserved'] as const;
+type WalletAccountKind = (typeof WALLET_ACCOUNT_KINDS)[number];
+
+/** `treasury` stores a balance, the conversion inventory. The clearing accounts and `fees` store none. */
+type SystemAccountKind = 'treasury' | 'node' | 'bank' | 'atm' | 'tax' | 'fees';
+
+/** An account's id derives from its owner, kind and currency, so no query is needed to find it. */
+export interface Account {
+  id: string;
+  currency: Currency;
+}
+
+export function getWalletAccount(walletId: string, currency: Currency, kind: WalletAccountKind = 'available'): Account {
+  return { id: `${walletId}:${kind}:${currency}`, currency };
+}
+
+export function getSystemAccount(kind: SystemAccountKind, currency: Currency): Account {
+  return { id: `${kind}:${currency}`, currency };
+}
+
+export async function createWalletAccounts(dbTransaction: DbTransaction, walletIds: string[]): Promise<void> {
+  const rows = walletIds.flatMap((walletId) =>
+    WALLET_ACCOUNT_KINDS.flatMap((kind) =>
+      CURRENCIES.map((currency) => ({ ...getWalletAccount(walletId, currency, kind), walletId, kind, balance: 0 })),
+    ),
+  );
+  await dbTransaction.insertInto('accounts').values(rows).execute();
+}
+
+async function getBalances(database: Database, getAccount: (currency: Currency) => Account): Promise<Balances> {
+  const rows = await database
+    .selectFrom('accounts')
+    .select(['currency', 'balance'])
+    .where('id', 'in', [getAccount('USD').id, getAccount('BTC').id])
+    .execute();
+  const balances = new Map(rows.map((row) => [row.currency, row.balance]));
+  return { usdCents: balances.get('USD') ?? 0, btcSats: balances.get('BTC') ?? 0 };
+}
+
+/** Returns the available balances, which exclude reservations. */
+export function getWalletBalances(database: Database, walletId: string): Promise<Balances> {
+  return getBalances(database, (currency) => getWalletAccount(walletId, currency));
+}
+
+export function getTreasuryBalances(database: Database): Promise<Balances> {
+  return getBalances(database, (currency) => getSystemAccount('treasury', currency));
+}

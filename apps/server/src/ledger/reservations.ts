@@ -1,0 +1,114 @@
+import type { Transaction } from '@wallet/api';
+import type { TransactionStatus } from '@wallet/domain';
+import type { DbTransaction } from '../database/create-database.ts';
+import type { Tables } from '../database/tables/index.ts';
+import { type Account, getWalletAccount } from './accounts.ts';
+import { buildPostings, postEntries } from './post-entries.ts';
+import { insertTransaction, type NewTransaction } from './transactions.ts';
+
+interface Settlement {
+  transactionId: string;
+  clearingAccount: Account;
+  /** What the rail paid out and charged. Their sum cannot exceed the reservation. */
+  amount: number;
+  feeAmount: number;
+  externalRef?: string;
+  settledAt: Date;
+}
+
+interface Release {
+  transactionId: string;
+  status: Exclude<TransactionStatus, 'pending' | 'completed'>;
+  releasedAt: Date;
+}
+
+/** Starts an external payment: reserves its amount and fee, and adds the pending history row. */
+export async function reserveFunds(
+  dbTransaction: DbTransaction,
+  payment: Omit<NewTransaction, 'status'>,
+): Promise<Transaction> {
+  const transaction = await insertTransaction(dbTransaction, { ...payment, status: 'pending' });
+  const { id, walletId, currency } = transaction;
+  const amount = transaction.amount + transaction.feeAmount;
+
+  await dbTransaction
+    .insertInto('reservations')
+    .values({ transactionId: id, walletId, currency, amount, status: 'open' })
+    .execute();
+  const postings = buildPostings(
+    getWalletAccount(walletId, currency),
+    getWalletAccount(walletId, currency, 'reserved'),
+    amount,
+  );
+  await postEntries(dbTransaction, [{ operationId: id, kind: 'reservation', createdAt: payment.createdAt, postings }]);
+  return transaction;
+}
+
+/** The conditional update lets exactly one of any number of concurrent calls close a reservation. */
+function closeReservation(
+  dbTransaction: DbTransaction,
+  transactionId: string,
+  status: 'settled' | 'released',
+): Promise<Tables['reservations'] | undefined> {
+  return dbTransaction
+    .updateTable('reservations')
+    .set({ status })
+    .where('transactionId', '=', transactionId)
+    .where('status', '=', 'open')
+    .returningAll()
+    .executeTakeFirst();
+}
+
+/** Completes a reserved payment and returns the unused part to the wallet. Returns false if it was already closed. */
+export async function settleReservation(dbTransaction: DbTransaction, settlement: Settlement): Promise<boolean> {
+  const { transactionId, clearingAccount, amount, feeAmount, externalRef, settledAt } = settlement;
+  const reservation = await closeReservation(dbTransaction, transactionId, 'settled');
+  if (!reservation) {
+    return false;
+  }
+  const spentAmount = amount + feeAmount;
+  if (spentAmount > reservation.amount) {
+    throw new RangeError(
+      `spentAmount=${spentAmount} exceeds reservedAmount=${reservation.amount} of transactionId=${transactionId}`,
+    );
+  }
+
+  const { walletId, currency } = reservation;
+  const postings = [
+    { account: getWalletAccount(walletId, currency, 'reserved'), amount: -reservation.amount },
+    { account: clearingAccount, amount: spentAmount },
+    { account: getWalletAccount(walletId, currency), amount: reservation.amount - spentAmount },
+  ];
+  await postEntries(dbTransaction, [
+    { operationId: transactionId, kind: 'settlement', createdAt: settledAt, postings },
+  ]);
+  await dbTransaction
+    .updateTable('transactions')
+    .set({ status: 'completed', amount, feeAmount, externalRef, updatedAt: settledAt })
+    .where('id', '=', transactionId)
+    .execute();
+  return true;
+}
+
+/** Returns a whole reservation to the wallet, after a definite failure. Returns false if it was already closed. */
+export async function releaseReservation(dbTransaction: DbTransaction, release: Release): Promise<boolean> {
+  const { transactionId, status, releasedAt } = release;
+  const reservation = await closeReservation(dbTransaction, transactionId, 'released');
+  if (!reservation) {
+    return false;
+  }
+
+  const { walletId, currency, amount } = reservation;
+  const postings = buildPostings(
+    getWalletAccount(walletId, currency, 'reserved'),
+    getWalletAccount(walletId, currency),
+    amount,
+  );
+  await postEntries(dbTransaction, [{ operationId: transactionId, kind: 'release', createdAt: releasedAt, postings }]);
+  await dbTransaction
+    .updateTable('transactions')
+    .set({ status, updatedAt: releasedAt })
+    .where('id', '=', transactionId)
+    .execute();
+  return true;
+}

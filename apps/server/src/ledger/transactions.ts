@@ -1,0 +1,48 @@
+import type { Transaction } from '@wallet/api';
+import { toUsdPerBtc } from '@wallet/domain';
+import type { Insertable, Selectable } from 'kysely';
+import type { Database, DbTransaction } from '../database/create-database.ts';
+import type { Tables } from '../database/tables/index.ts';
+
+export type TransactionRow = Selectable<Tables['transactions']>;
+export type NewTransaction = Omit<Insertable<Tables['transactions']>, 'updatedAt'>;
+
+export function toTransaction(row: TransactionRow): Transaction {
+  return {
+    id: row.id,
+    walletId: row.walletId,
+    type: row.type,
+    currency: row.currency,
+    amount: row.amount,
+    feeAmount: row.feeAmount,
+    outputAmount: row.outputAmount,
+    rail: row.rail,
+    status: row.status,
+    counterparty: row.counterparty,
+    counterpartyUsername: row.counterpartyUsername,
+    note: row.note,
+    rateUsdPerBtc: row.centsPerBtc === null ? null : toUsdPerBtc(row.centsPerBtc),
+    externalRef: row.externalRef,
+    createdAt: row.createdAt.toISOString(),
+    updatedAt: row.updatedAt.toISOString(),
+  };
+}
+
+/** Inserts the history row `transaction`, and in the same statement those of its counterparties. Returns the first. */
+export async function insertTransaction(
+  dbTransaction: DbTransaction,
+  transaction: NewTransaction,
+  ...counterpartyTransactions: NewTransaction[]
+): Promise<Transaction> {
+  const row = await dbTransaction
+    .insertInto('transactions')
+    .values([transaction, ...counterpartyTransactions].map((values) => ({ ...values, updatedAt: values.createdAt })))
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  return toTransaction(row);
+}
+
+export async function findTransaction(database: Database, transactionId: string): Promise<Transaction | null> {
+  const row = await database.selectFrom('transactions').selectAll().where('id', '=', transactionId).executeTakeFirst();
+  return row ? toTransaction(row) : null;
+}

@@ -1,0 +1,62 @@
+import { isIncomingType, TRANSACTION_TYPES } from '@wallet/domain';
+import { type RawBuilder, sql } from 'kysely';
+import type { Database } from '../database/create-database.ts';
+
+const MAX_VIOLATIONS_PER_INVARIANT = 20;
+
+/** Each query selects the `id` of every record that has the described defect. */
+const VIOLATION_QUERIES: Record<string, RawBuilder<unknown>> = {
+  'journal entry is empty or does not sum to zero': sql`
+    select journal_entries.id from journal_entries left join postings on entry_id = journal_entries.id
+    group by journal_entries.id, currency having sum(amount) is distinct from 0`,
+
+  'account balance is negative or differs from the sum of its postings': sql`
+    select id from accounts
+    left join (select account_id, sum(amount) as total from postings group by account_id) totals on account_id = id
+    where balance < 0 or balance <> coalesce(total, 0)`,
+
+  'reserved balance differs from the open reservations': sql`
+    select id from accounts
+    left join (
+      select wallet_id, currency, sum(amount) as total from reservations where status = 'open' group by 1, 2
+    ) totals using (wallet_id, currency)
+    where kind = 'reserved' and balance <> coalesce(total, 0)`,
+
+  'transaction status contradicts its reservation': sql`
+    select id from reservations join transactions on id = transaction_id
+    where (reservations.status = 'open') <> (transactions.status = 'pending')
+      or (reservations.status = 'settled') <> (transactions.status = 'completed')`,
+
+  'available balance differs from the transaction history': sql`
+    with changes as (
+      select wallet_id, currency, case
+        when type = any(${TRANSACTION_TYPES.filter(isIncomingType)}) then case when status = 'completed' then amount end
+        when status in ('pending', 'completed') then -(amount + fee_amount)
+      end as amount
+      from transactions
+      union all
+      select wallet_id, case currency when 'USD' then 'BTC' else 'USD' end, output_amount
+      from transactions where type = 'convert'
+    )
+    select id from accounts
+    left join (select wallet_id, currency, sum(amount) as total from changes group by 1, 2) totals using (wallet_id, currency)
+    where kind = 'available' and balance <> coalesce(total, 0)`,
+};
+
+/** Checks every ledger invariant on one snapshot, so it can run beside live traffic. Returns the violations. */
+export function verifyLedger(database: Database): Promise<string[]> {
+  return database
+    .transaction()
+    .setIsolationLevel('repeatable read')
+    .setAccessMode('read only')
+    .execute(async (dbTransaction) => {
+      const violations: string[] = [];
+      for (const [description, query] of Object.entries(VIOLATION_QUERIES)) {
+        const { rows } = await sql<{ id: string }>`${query} limit ${MAX_VIOLATIONS_PER_INVARIANT}`.execute(
+          dbTransaction,
+        );
+        violations.push(...rows.map(({ id }) => `${description}: id=${id}`));
+      }
+      return violations;
+    });
+}

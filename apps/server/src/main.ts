@@ -1,0 +1,65 @@
+import { systemClock } from './clock.ts';
+import { type Environment, parseEnvironment } from './config/environment.ts';
+import type { Context } from './context.ts';
+import { createLogger } from './create-logger.ts';
+import { createServer } from './create-server.ts';
+import { createWorker } from './create-worker.ts';
+import { assertDatabaseReachable } from './database/assert-database-reachable.ts';
+import { createDatabase } from './database/create-database.ts';
+import { migrateDatabase } from './database/migrate-database.ts';
+import { exitWithError } from './exit-with-error.ts';
+import { createSmtpSmsGateway } from './gateways/sms/smtp-sms-gateway.ts';
+
+function createContext(environment: Environment): Context {
+  const logger = createLogger(environment.LOG_LEVEL);
+  const { TLS_CERT_FILE: cert, TLS_KEY_FILE: key } = environment;
+  return {
+    config: {
+      pinPepper: environment.PIN_PEPPER,
+      encryptionKey: environment.ENCRYPTION_KEY,
+      hashKey: environment.HASH_KEY,
+      treasuryApiKey: environment.TREASURY_API_KEY,
+      hourlyNetConversionLimitCents: environment.HOURLY_NET_CONVERSION_LIMIT_CENTS,
+      hourlySignInLimitPerIp: environment.HOURLY_SIGN_IN_LIMIT_PER_IP,
+      trustedProxies: environment.TLS_PROXY_ADDRESSES,
+      tls: cert && key ? { cert, key } : null,
+    },
+    database: createDatabase(environment.DATABASE_URL, logger),
+    gateways: {
+      sms: createSmtpSmsGateway({
+        host: environment.SMTP_HOST,
+        port: environment.SMTP_PORT,
+        user: environment.SMTP_USER,
+        password: environment.SMTP_PASSWORD,
+        certificateAuthority: environment.SMTP_CA_FILE,
+        fromAddress: environment.SMS_FROM_ADDRESS,
+        addressTemplate: environment.SMS_ADDRESS_TEMPLATE,
+      }),
+    },
+    clock: systemClock,
+    logger,
+  };
+}
+
+const result = parseEnvironment(process.env);
+if ('errors' in result) {
+  exitWithError(['Invalid configuration; see docs/configuration.md.', ...result.errors].join('\n  '));
+}
+const { environment } = result;
+
+await assertDatabaseReachable(environment.DATABASE_URL);
+const context = createContext(environment);
+await migrateDatabase(environment.DATABASE_URL, context.logger);
+const worker = await createWorker(context, environment.DATABASE_URL);
+const server = await createServer(context);
+await server.listen({ host: environment.HOST, port: environment.PORT });
+
+async function stopServer(): Promise<void> {
+  await server.close();
+  await worker.stop();
+  await context.database.destroy();
+}
+
+for (const signal of ['SIGINT', 'SIGTERM']) {
+  process.once(signal, () => void stopServer());
+}

@@ -1,0 +1,23 @@
+import { randomBytes } from 'node:crypto';
+
+function generateKey() {
+  return randomBytes(32).toString('hex');
+}
+
+/** Builds a valid production environment in which every service address is on loopback. */
+export function buildProductionVariables(overrides) {
+  return {
+    DATABASE_URL: 'postgresql://localhost/wallet',
+    TLS_PROXY_ADDRESSES: '127.0.0.1',
+    PIN_PEPPER: generateKey(),
+    ENCRYPTION_KEY: generateKey(),
+    HASH_KEY: generateKey(),
+    TREASURY_API_KEY: generateKey(),
+    SMTP_HOST: '127.0.0.1',
+    SMTP_USER: 'wallet',
+    SMTP_PASSWORD: 'password',
+    SMS_FROM_ADDRESS: 'wallet@example.com',
+    SMS_ADDRESS_TEMPLATE: '{digits}@sms.example.com',
+    ...overrides,
+  };
+}

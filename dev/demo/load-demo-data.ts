@@ -1,0 +1,60 @@
+import { randomUUID } from 'node:crypto';
+import { getStartOfLocalDay } from '@wallet/domain';
+import { requireSession } from '@wallet/server/auth/sessions.ts';
+import { add, compareAsc, subHours } from 'date-fns';
+import type { DevContext } from '../dev-context.ts';
+import { createSampleUser } from '../sample-data/create-sample-user.ts';
+import { fundTreasury } from '../sample-data/funds.ts';
+import { SAMPLE_PIN } from '../sample-data/sample-pin.ts';
+import { CONVERSION_EVENTS } from './conversions.ts';
+import type { DemoActor, DemoEvent } from './demo-event.ts';
+import { TRANSFER_EVENTS } from './transfers.ts';
+import { DEMO_USERS, type DemoUsername } from './users.ts';
+
+const DEMO_EVENTS = [...TRANSFER_EVENTS, ...CONVERSION_EVENTS];
+const SIGN_UP_SCHEDULE = { daysAgo: 35, time: '10:20' };
+
+function getEventTime({ daysAgo, time }: Pick<DemoEvent, 'daysAgo' | 'time'>, now: Date): Date {
+  const [hours, minutes] = time.split(':').map(Number);
+  return add(subHours(getStartOfLocalDay(now), 24 * daysAgo), { hours, minutes });
+}
+
+function fixTime(context: DevContext, time: Date): DevContext {
+  return { ...context, clock: { ...context.clock, getNow: () => time } };
+}
+
+async function createDemoUsers(context: DevContext): Promise<Record<DemoUsername, DemoActor['session']>> {
+  const sessions: Record<string, DemoActor['session']> = {};
+  for (const user of DEMO_USERS) {
+    const { token } = await createSampleUser(context, user);
+    sessions[user.username] = await requireSession(context, token);
+  }
+  return sessions;
+}
+
+/** On the first start, funds the treasury and runs the demo users' histories through the use cases in time order. */
+export async function loadDemoData(context: DevContext): Promise<void> {
+  if (await context.stateStore.loadState('hasDemoData', false)) {
+    return;
+  }
+  // Saved first: an interrupted load must not credit the same users again.
+  await context.stateStore.saveState('hasDemoData', true);
+
+  const now = context.clock.getNow();
+  const signUpContext = fixTime(context, getEventTime(SIGN_UP_SCHEDULE, now));
+  await fundTreasury(signUpContext);
+  const sessions = await createDemoUsers(signUpContext);
+
+  const events = DEMO_EVENTS.toSorted((first, second) =>
+    compareAsc(getEventTime(first, now), getEventTime(second, now)),
+  );
+  for (const event of events) {
+    const time = getEventTime(event, now);
+    await context.fakes.treasuryFeed.publishPrice(time);
+    await event.execute({
+      context: fixTime(context, time),
+      session: sessions[event.username],
+      payment: { id: randomUUID(), authorization: { pin: SAMPLE_PIN } },
+    });
+  }
+}

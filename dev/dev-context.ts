@@ -1,0 +1,50 @@
+import type { Clock } from '@wallet/server/clock.ts';
+import type { ServerConfig } from '@wallet/server/config/server-config.ts';
+import type { Context } from '@wallet/server/context.ts';
+import { createDatabase } from '@wallet/server/database/create-database.ts';
+import type { Logger } from 'pino';
+import { createStateStore, type StateStore } from './database/state-store.ts';
+import { createFakeKycReviewer, type FakeKycReviewer } from './fakes/kyc-reviewer.ts';
+import { createSimulatedClock, type SimulatedClock } from './fakes/simulated-clock.ts';
+import { createFakeSmsGateway, type FakeSmsGateway } from './fakes/sms-gateway.ts';
+import { createFakeTreasuryFeed, type FakeTreasuryFeed } from './fakes/treasury-feed.ts';
+
+/** The server's context, together with the controls of the fakes behind it. */
+export interface DevContext extends Context {
+  clock: SimulatedClock;
+  stateStore: StateStore;
+  fakes: { sms: FakeSmsGateway; treasuryFeed: FakeTreasuryFeed; kycReviewer: FakeKycReviewer };
+  close: () => Promise<void>;
+}
+
+interface DevContextOptions {
+  databaseUrl: string;
+  config: ServerConfig;
+  baseClock: Clock;
+  logger: Logger;
+}
+
+/** Connects to a migrated database and constructs the fakes. It starts no timer. */
+export async function createDevContext({
+  databaseUrl,
+  config,
+  baseClock,
+  logger,
+}: DevContextOptions): Promise<DevContext> {
+  const database = createDatabase(databaseUrl, logger);
+  const stateStore = await createStateStore(database);
+  const clock = await createSimulatedClock(baseClock, stateStore);
+  const sms = createFakeSmsGateway(clock, logger);
+  const context = { config, database, gateways: { sms }, clock, logger };
+
+  return {
+    ...context,
+    stateStore,
+    fakes: {
+      sms,
+      treasuryFeed: await createFakeTreasuryFeed(context, stateStore),
+      kycReviewer: createFakeKycReviewer(context),
+    },
+    close: () => database.destroy(),
+  };
+}

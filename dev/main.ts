@@ -1,0 +1,35 @@
+import { lanNetwork } from 'lan-network';
+import QRCode from 'qrcode';
+import { printSummary } from './print-summary.ts';
+import { startBackend } from './start-backend.ts';
+import { startMetro } from './start-metro.ts';
+import { waitForStopSignal } from './wait-for-stop-signal.ts';
+
+const stopSignal = waitForStopSignal();
+const backend = await startBackend();
+
+const lanAddress =
+  process.env.REACT_NATIVE_PACKAGER_HOSTNAME ?? (await lanNetwork({ noProbe: true, noDhcp: true })).address;
+const phoneMetro = await startMetro({
+  projectDirectory: 'apps/mobile',
+  preferredPort: 8081,
+  environment: {
+    EXPO_PUBLIC_API_URL: `http://${lanAddress}:${new URL(backend.apiUrl).port}`,
+    REACT_NATIVE_PACKAGER_HOSTNAME: lanAddress,
+  },
+});
+const previewMetro = await startMetro({
+  projectDirectory: 'dev/preview',
+  preferredPort: 8082,
+  environment: { EXPO_PUBLIC_API_URL: backend.apiUrl },
+});
+
+// Expo prints its own QR code only when it owns the terminal.
+const phoneUrl = `exp://${lanAddress}:${phoneMetro.port}`;
+console.log(
+  `\nScan with a phone that has Expo Go:\n\n${await QRCode.toString(phoneUrl, { type: 'terminal', small: true })}`,
+);
+printSummary(backend, { Phone: phoneUrl, Preview: `http://localhost:${previewMetro.port}` });
+
+await Promise.race([stopSignal, phoneMetro.exit, previewMetro.exit]);
+await Promise.all([phoneMetro.stop(), previewMetro.stop(), backend.stop()]);

@@ -1,0 +1,42 @@
+import type { DeviceServices } from '@wallet/mobile/src/device/device-services.ts';
+import { biometrics } from './biometrics.ts';
+import { camera } from './camera.tsx';
+import { contacts } from './contacts.ts';
+import { pickPhoto } from './images.ts';
+import { resetPermissions } from './permissions.ts';
+import { tabStorage } from './tab-storage.ts';
+
+/** Calls `listener` now and at each of `eventNames`. Returns a function that unsubscribes. */
+function observeWindow(eventNames: string[], listener: () => void): () => void {
+  const abortController = new AbortController();
+  for (const eventName of eventNames) {
+    window.addEventListener(eventName, listener, { signal: abortController.signal });
+  }
+  listener();
+  return () => abortController.abort();
+}
+
+export function createBrowserServices(): DeviceServices {
+  return {
+    alerts: { requestConfirmation: ({ title, message }) => Promise.resolve(window.confirm(`${title}\n\n${message}`)) },
+    biometrics,
+    camera,
+    clipboard: navigator.clipboard,
+    clock: { getNow: () => new Date() },
+    contacts,
+    haptics: { playFeedback: () => undefined },
+    links: {
+      // The URL's fragment stands in for a link that opens the app.
+      subscribe: (listener) => observeWindow(['hashchange'], () => listener(window.location.hash.slice(1))),
+      openSettings: resetPermissions,
+    },
+    locale: { getLanguageTags: () => navigator.languages },
+    network: { subscribe: (listener) => observeWindow(['online', 'offline'], () => listener(navigator.onLine)) },
+    photos: { takePhoto: pickPhoto, pickPhoto },
+    random: { generateUuid: () => crypto.randomUUID() },
+    secureStorage: tabStorage,
+    sharing: { shareText: (text) => Promise.resolve(window.alert(`A phone opens its share sheet with:\n\n${text}`)) },
+    splashScreen: { hide: () => undefined },
+    storage: tabStorage,
+  };
+}

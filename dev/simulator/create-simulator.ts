@@ -1,0 +1,34 @@
+import { getErrorStatus } from '@wallet/api';
+import { ApiError } from '@wallet/server/http/api-error.ts';
+import type { Server } from '@wallet/server/http/server.ts';
+import Fastify, { type FastifyBaseLogger, type FastifyError } from 'fastify';
+import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { DevContext } from '../dev-context.ts';
+import { registerClockRoutes } from './routes/clock.ts';
+import { registerKycRoutes } from './routes/kyc.ts';
+import { registerMessageRoutes } from './routes/messages.ts';
+import { registerPageRoutes } from './routes/page.ts';
+import { registerRateRoutes } from './routes/rate.ts';
+import { registerUserRoutes } from './routes/users.ts';
+
+/** Builds the HTTP API and web page that control the fakes. It has no authentication, so it listens on loopback only. */
+export function createSimulator(context: DevContext): Server {
+  const logger: FastifyBaseLogger = context.logger;
+  const simulator = Fastify({
+    loggerInstance: logger,
+    forceCloseConnections: true,
+  }).withTypeProvider<ZodTypeProvider>();
+  simulator.setValidatorCompiler(validatorCompiler);
+  simulator.setErrorHandler<FastifyError | ApiError>((error, _request, reply) => {
+    const status = error instanceof ApiError ? getErrorStatus(error.code) : (error.statusCode ?? 500);
+    return reply.status(status).send({ code: error.code, message: error.message });
+  });
+
+  registerClockRoutes(simulator, context);
+  registerKycRoutes(simulator, context);
+  registerMessageRoutes(simulator, context);
+  registerPageRoutes(simulator);
+  registerRateRoutes(simulator, context);
+  registerUserRoutes(simulator, context);
+  return simulator;
+}

@@ -1,0 +1,29 @@
+import '@mantine/core/styles.css';
+import { Container, MantineProvider, SimpleGrid, Text, Title } from '@mantine/core';
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { createRoot } from 'react-dom/client';
+import { ClockPanel } from './panels/ClockPanel.tsx';
+import { FundsPanel } from './panels/FundsPanel.tsx';
+import { KycPanel } from './panels/KycPanel.tsx';
+import { MessagesPanel } from './panels/MessagesPanel.tsx';
+import { RatePanel } from './panels/RatePanel.tsx';
+
+createRoot(document.body.appendChild(document.createElement('main'))).render(
+  <QueryClientProvider client={new QueryClient()}>
+    <MantineProvider defaultColorScheme="auto" theme={{ primaryColor: 'indigo', primaryShade: 8, defaultRadius: 'md' }}>
+      <Container size="lg" py="xl">
+        <Title>Simulator</Title>
+        <Text c="dimmed" mb="lg">
+          Controls the fake services behind the development server.
+        </Text>
+        <SimpleGrid cols={{ base: 1, md: 2 }}>
+          <MessagesPanel />
+          <KycPanel />
+          <RatePanel />
+          <ClockPanel />
+          <FundsPanel />
+        </SimpleGrid>
+      </Container>
+    </MantineProvider>
+  </QueryClientProvider>,
+);

@@ -1,0 +1,18 @@
+import { runExpiry } from '@wallet/server/create-worker.ts';
+import type { Server } from '@wallet/server/http/server.ts';
+import { z } from 'zod';
+import type { DevContext } from '../../dev-context.ts';
+
+export function registerClockRoutes(simulator: Server, context: DevContext): void {
+  simulator.get('/clock', () => ({ now: context.clock.getNow() }));
+
+  simulator.post('/clock', {
+    schema: { body: z.object({ advanceSeconds: z.number().min(0).max(1e9) }) },
+    handler: async (request) => {
+      await context.clock.advanceTime(request.body.advanceSeconds);
+      await context.fakes.treasuryFeed.publishPrice();
+      await runExpiry(context);
+      return { now: context.clock.getNow() };
+    },
+  });
+}

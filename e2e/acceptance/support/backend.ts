@@ -1,0 +1,32 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import { createApiServices } from '@wallet/mobile/src/api/api-services.ts';
+import { launchApp, storeSession } from '@wallet/mobile/test/app-driver.tsx';
+import { createFakeDevice } from '@wallet/mobile/test/fake-device.ts';
+import { createBackendDriver } from '../../support/create-backend-driver.ts';
+
+/** The driver of this test file's own server, whose rate is fixed at 50,000 USD/BTC. */
+export const backend = {};
+let subprocess;
+
+beforeAll(async () => {
+  subprocess = fork(require.resolve('./backend-main.ts'), { execArgv: [] });
+  const [urls] = await once(subprocess, 'message');
+  Object.assign(backend, createBackendDriver(urls));
+  await backend.callSimulator('PUT', '/rate', { usdPerBtc: 50_000 });
+});
+
+afterAll(async () => {
+  subprocess.disconnect();
+  await once(subprocess, 'exit');
+});
+
+/** Starts the real app against the real server, signed in as `user` if one is given. */
+export async function openApp(user) {
+  const device = createFakeDevice();
+  if (user) {
+    await storeSession(device, user);
+  }
+  const restartApp = await launchApp(device, createApiServices(backend.apiUrl));
+  return { device, restartApp };
+}

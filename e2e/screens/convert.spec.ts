@@ -1,0 +1,33 @@
+import { test } from '../support/fixtures.ts';
+
+test('conversion', async ({ app, backend }) => {
+  const { t } = app;
+  const user = await backend.createUser({ usdCents: 124_850, btcSats: 244_480 });
+  await app.openApp(user);
+  await app.pressControl(t('convert.title'));
+  await app.captureScreen('convert-amount-empty');
+  await app.pressKeys('100');
+  await app.pressControl(t('common.review'));
+  await app.waitForText(t('convert.rateLocked'));
+  await app.captureScreen('convert-quote');
+
+  await backend.callSimulator('POST', '/clock', { advanceSeconds: 31 });
+  await app.waitForText(t('convert.refresh'));
+  await app.captureScreen('convert-quote-expired');
+
+  await app.pressControl(t('convert.refresh'));
+  await app.pressControl(t('convert.confirm'));
+  await app.enterPin(user.pin);
+  await app.waitForText(t('transactions.shareReceipt'));
+  await app.captureScreen('convert-result');
+});
+
+test('above the daily limit', async ({ app, backend }) => {
+  const { t } = app;
+  await app.openApp(await backend.createUser({ usdCents: 2_000_000 }));
+  await app.pressControl(t('convert.title'));
+  await app.pressKeys('12000');
+  await app.pressControl(t('common.review'));
+  await app.waitForText(t('convert.quoteFailed'));
+  await app.captureScreen('convert-quote-refused');
+});

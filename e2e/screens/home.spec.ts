@@ -1,0 +1,71 @@
+import { expect } from '@playwright/test';
+import { buildPaymentRequest } from '../support/create-backend-driver.ts';
+import { test } from '../support/fixtures.ts';
+
+test('content', async ({ app, demoUser }) => {
+  const { t, page } = app;
+  await app.openApp(demoUser);
+  await app.waitForText('Pupusas');
+  await app.captureScreen('home');
+
+  await app.findControl(t('home.chart'), 'img').hover();
+  await page.mouse.down();
+  await expect(page.getByText('24 h ·')).toBeHidden();
+  await app.captureScreen('home-chart-scrubbed');
+  await page.mouse.up();
+
+  await app.pressControl(t('home.hideBalances'));
+  await app.captureScreen('home-balances-hidden');
+  await app.pressControl(t('home.showBalances'));
+
+  await page.context().setOffline(true);
+  await app.captureScreen('home-offline');
+});
+
+test('loading', async ({ app, demoUser }) => {
+  await app.interceptRequests('/**', () => {});
+  await app.openApp(demoUser);
+  await app.waitForText(app.t('home.price'));
+  await app.captureScreen('home-loading');
+});
+
+test('stale rate', async ({ app, demoUser }) => {
+  await app.interceptRequests('/rates/latest', async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: { ...(await response.json()), isStale: true } });
+  });
+  await app.openApp(demoUser);
+  await app.waitForText(app.t('home.stale'));
+  await app.captureScreen('home-rate-stale');
+});
+
+test('long names and amounts', async ({ app, backend }) => {
+  const sender = await backend.createUser({ fullName: 'Maximiliano-Buenaventura Henríquez', btcSats: 12_345_678_901 });
+  const user = await backend.createUser({ usdCents: 98_765_432_109 });
+  const note = 'Pago de la mitad del terreno en Santa Tecla, como lo acordamos con la familia en diciembre';
+  await sender.api.createTransfer(
+    buildPaymentRequest(sender, { destination: user.phone, currency: 'BTC', amount: 12_345_678_901, note }),
+  );
+  await app.openApp(user);
+  await app.waitForText('Maximiliano');
+  await app.captureScreen('home-long-values');
+  await app.pressControl(/^Maximiliano/);
+  await app.captureScreen('transaction-long-values');
+});
+
+test.describe('with manual review', () => {
+  test.beforeEach(({ backend }) => backend.callSimulator('PUT', '/kyc', { isAutomatic: false }));
+  test.afterEach(({ backend }) => backend.callSimulator('PUT', '/kyc', { isAutomatic: true }));
+
+  for (const kycStatus of ['pending', 'rejected', 'approved']) {
+    test(`KYC ${kycStatus}`, async ({ app, backend }) => {
+      const { t } = app;
+      await app.openApp(await backend.createUser({ kycStatus }));
+      await app.waitForText(t('history.emptyTitle'));
+      await app.captureScreen(`home-empty-kyc-${kycStatus}`);
+      await app.pressControl(t('profile.title'), 'tab');
+      await app.pressControl(t('profile.identity'));
+      await app.captureScreen(`identity-status-${kycStatus}`);
+    });
+  }
+});

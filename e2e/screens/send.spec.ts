@@ -1,0 +1,106 @@
+import { test } from '../support/fixtures.ts';
+import { reviewTransfer, submitDestination } from '../support/steps.ts';
+
+test('recipient', async ({ app, demoUser }) => {
+  const { t } = app;
+  await app.openApp(demoUser);
+  await app.pressControl(t('send.title'));
+  await app.waitForText(t('send.recent'));
+  await app.captureScreen('send-recipient-contacts-prompt');
+  await app.pressControl(t('send.allowContacts'));
+  await app.waitForText('Beatriz Alas');
+  await app.captureScreen('send-recipient');
+
+  await app.page.context().setOffline(true);
+  await app.captureScreen('send-recipient-offline');
+  await app.page.context().setOffline(false);
+
+  await submitDestination(app, '7999 0000');
+  await app.waitForError();
+  await app.captureScreen('send-recipient-unknown');
+});
+
+test('denied permissions', async ({ app, demoUser }) => {
+  const { t } = app;
+  app.setAcceptingDialogs(false);
+  await app.openApp(demoUser);
+  await app.pressControl(t('send.title'));
+  await app.pressControl(t('send.allowContacts'));
+  await app.captureScreen('send-recipient-contacts-denied');
+  await app.pressControl(t('scan.title'));
+  await app.captureScreen('scan-camera-prompt');
+  await app.pressControl(t('scan.allowCamera'));
+  await app.captureScreen('scan-camera-denied');
+});
+
+test('scan', async ({ app, demoUser }) => {
+  const { t } = app;
+  await app.openApp(demoUser);
+  await app.pressControl(t('scan.title'));
+  await app.pressControl(t('scan.allowCamera'));
+  await app.captureScreen('scan');
+  await app.page.evaluate(() => navigator.clipboard.writeText('https://other.example/ana'));
+  await app.pressControl(t('scan.paste'));
+  await app.waitForError();
+  await app.captureScreen('scan-invalid');
+});
+
+test('payment', async ({ app, backend }) => {
+  const { t } = app;
+  const user = await backend.createUser({ usdCents: 2450 });
+  await app.openApp(user);
+  await app.pressControl(t('send.title'));
+  await submitDestination(app, '@carlos');
+  await app.pressKeys('45');
+  await app.captureScreen('send-amount-insufficient');
+  await app.pressControl(t('common.deleteDigit'));
+  await app.captureScreen('send-amount');
+  await app.pressControl(/sats,/);
+  await app.captureScreen('send-amount-in-sats');
+
+  await app.pressControl(t('common.review'));
+  await app.fillField(t('send.addNote'), 'Pupusas');
+  await app.page.keyboard.press('Enter');
+  await app.captureScreen('send-review');
+
+  await app.pressControl(t('send.confirm'));
+  await app.enterPin('135790');
+  await app.enterPin(user.pin.slice(0, 2));
+  await app.captureScreen('pin-wrong');
+  await app.pressKeys(user.pin.slice(2));
+  await app.waitForText(t('transactions.shareReceipt'));
+  await app.captureScreen('send-result');
+});
+
+test('lockout', async ({ app, backend }) => {
+  const { t } = app;
+  await app.openApp(await backend.createUser({ usdCents: 2450 }));
+  await reviewTransfer(app, '@carlos', '4');
+  await app.pressControl(t('send.confirm'));
+  for (let attemptCount = 0; attemptCount < 5; attemptCount += 1) {
+    await app.enterPin('135790');
+  }
+  await app.waitForText(t('pin.lockedTitle'));
+  await app.captureScreen('pin-locked');
+  await app.page.reload();
+  await app.waitForText(t('home.price'));
+  await app.captureScreen('home-locked');
+});
+
+test('lost request', async ({ app, backend }) => {
+  const { t } = app;
+  const user = await backend.createUser({ usdCents: 2450 });
+  await app.openApp(user);
+  await app.interceptRequests('/{transfers,transactions/*/resolve}', (route) => route.abort());
+  await reviewTransfer(app, '@carlos', '4');
+  await app.pressControl(t('send.confirm'));
+  await app.enterPin(user.pin);
+  await app.waitForText(t('transactions.unconfirmed'));
+  await app.captureScreen('send-result-pending');
+
+  await app.page.unrouteAll();
+  await app.waitForText(t('transactions.void'));
+  await app.captureScreen('send-result-not-sent');
+  await app.pressControl(t('common.done'));
+  await app.captureScreen('home-payment-not-sent');
+});

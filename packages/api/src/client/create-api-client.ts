@@ -1,0 +1,35 @@
+import { type AuthClient, createAuthClient } from './auth.ts';
+import { type ConversionsClient, createConversionsClient } from './conversions.ts';
+import { createKycClient, type KycClient } from './kyc.ts';
+import { createRatesClient, type RatesClient } from './rates.ts';
+import { type ClientOptions, createRequestSender } from './send-request.ts';
+import { createTransactionsClient, type TransactionsClient } from './transactions.ts';
+import { createTransfersClient, type TransfersClient } from './transfers.ts';
+import { createTreasuryClient, type TreasuryClient } from './treasury.ts';
+import { createUsersClient, type UsersClient } from './users.ts';
+import { createWalletsClient, type WalletsClient } from './wallets.ts';
+
+export type ApiClient = AuthClient &
+  ConversionsClient &
+  KycClient &
+  RatesClient &
+  TransactionsClient &
+  TransfersClient &
+  TreasuryClient &
+  UsersClient &
+  WalletsClient;
+
+export function createApiClient(options: ClientOptions): ApiClient {
+  const sendRequest = createRequestSender(options);
+  return {
+    ...createAuthClient(sendRequest),
+    ...createConversionsClient(sendRequest),
+    ...createKycClient(sendRequest),
+    ...createRatesClient(sendRequest),
+    ...createTransactionsClient(sendRequest),
+    ...createTransfersClient(sendRequest),
+    ...createTreasuryClient(sendRequest),
+    ...createUsersClient(sendRequest),
+    ...createWalletsClient(sendRequest),
+  };
+}

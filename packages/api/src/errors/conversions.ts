@@ -1,0 +1,45 @@
+import { DAILY_CONVERSION_LIMIT_CENTS, formatAmount, MAX_RATE_STEP_PERCENT } from '@wallet/domain';
+import type { ErrorDefinitions } from './error-definition.ts';
+
+const DAILY_LIMIT = formatAmount(DAILY_CONVERSION_LIMIT_CENTS, 'USD');
+
+export const CONVERSION_ERRORS = {
+  rate_unavailable: {
+    status: 503,
+    en: 'No bitcoin price right now. Convert is paused.',
+    es: 'No hay precio de bitcoin ahora. Convertir está en pausa.',
+  },
+  rate_step_too_large: {
+    status: 422,
+    en: `That price is more than ${MAX_RATE_STEP_PERCENT}% away from the current rate, so it wasn’t applied.`,
+    es: `Ese precio difiere más de ${MAX_RATE_STEP_PERCENT} % de la tasa actual, así que no se aplicó.`,
+  },
+  conversion_too_small: {
+    status: 422,
+    en: 'That amount is too small to convert.',
+    es: 'Ese monto es muy pequeño para convertirlo.',
+  },
+  conversion_limit_exceeded: {
+    status: 422,
+    en: ({ remainingCents = 0 }) =>
+      `You can convert up to ${DAILY_LIMIT} a day. You have ${formatAmount(remainingCents, 'USD')} left today.`,
+    es: ({ remainingCents = 0 }) =>
+      `Puedes convertir hasta ${DAILY_LIMIT} al día. Hoy te quedan ${formatAmount(remainingCents, 'USD')}.`,
+  },
+  conversion_capacity_exceeded: {
+    status: 422,
+    en: 'We can’t convert that much right now. No money moved. Try a smaller amount, or try later.',
+    es: 'No podemos convertir tanto ahora. No se movió dinero. Prueba con un monto menor o más tarde.',
+  },
+  quote_not_found: {
+    status: 404,
+    en: 'This quote is no longer available. No money moved. Refresh it to continue.',
+    es: 'Esta cotización ya no está disponible. No se movió dinero. Actualízala para continuar.',
+  },
+  quote_expired: {
+    status: 409,
+    en: 'This quote expired. No money moved. Refresh it to continue.',
+    es: 'Esta cotización venció. No se movió dinero. Actualízala para continuar.',
+  },
+  quote_already_used: { status: 409, en: 'This quote was already used.', es: 'Esta cotización ya se usó.' },
+} satisfies ErrorDefinitions;

@@ -1,0 +1,42 @@
+import type { Language } from '@wallet/domain';
+import { AUTH_ERRORS } from './auth.ts';
+import { COMMON_ERRORS } from './common.ts';
+import { CONVERSION_ERRORS } from './conversions.ts';
+import type { ErrorDefinition, ErrorDetails } from './error-definition.ts';
+import { KYC_ERRORS } from './kyc.ts';
+import { PAYMENT_ERRORS } from './payments.ts';
+import { TRANSFER_ERRORS } from './transfers.ts';
+import { USER_ERRORS } from './users.ts';
+
+const ERROR_CATALOG = {
+  ...AUTH_ERRORS,
+  ...COMMON_ERRORS,
+  ...CONVERSION_ERRORS,
+  ...KYC_ERRORS,
+  ...PAYMENT_ERRORS,
+  ...TRANSFER_ERRORS,
+  ...USER_ERRORS,
+};
+
+export type ErrorCode = keyof typeof ERROR_CATALOG;
+
+export interface ErrorBody {
+  code: ErrorCode;
+  message: string;
+  details?: ErrorDetails;
+}
+
+export function isErrorCode(value: unknown): value is ErrorCode {
+  return typeof value === 'string' && Object.hasOwn(ERROR_CATALOG, value);
+}
+
+export function getErrorStatus(code: ErrorCode): number {
+  return ERROR_CATALOG[code].status;
+}
+
+/** Returns the user's message for `code`. The server's responses and the phone's own validation both use it. */
+export function getErrorMessage(code: ErrorCode, language: Language, details: ErrorDetails = {}): string {
+  const definition: ErrorDefinition = ERROR_CATALOG[code];
+  const template = definition[language];
+  return typeof template === 'string' ? template : template(details);
+}

@@ -1,0 +1,22 @@
+import type { Language } from '@wallet/domain';
+
+/** Machine-readable values that accompany some error codes. */
+export interface ErrorDetails {
+  field?: string;
+  remainingAttempts?: number;
+  remainingCents?: number;
+  retryAfterSeconds?: number;
+  lockedUntil?: string;
+}
+
+type MessageTemplate = string | ((details: ErrorDetails) => string);
+
+/** The HTTP status of an error code, and the message that the user sees in each language. */
+export type ErrorDefinition = { status: number } & Record<Language, MessageTemplate>;
+
+export type ErrorDefinitions = Record<string, ErrorDefinition>;
+
+export function formatRetryDelay({ retryAfterSeconds = 0 }: ErrorDetails): string {
+  const minuteCount = Math.max(1, Math.ceil(retryAfterSeconds / 60));
+  return minuteCount > 60 ? `${Math.ceil(minuteCount / 60)} h` : `${minuteCount} min`;
+}

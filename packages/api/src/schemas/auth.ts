@@ -1,0 +1,31 @@
+import { normalizeInput, parsePhone, PIN_LENGTH } from '@wallet/domain';
+import { z } from 'zod';
+import { buildParsedStringSchema, failWith, idSchema } from './common.ts';
+
+export const phoneSchema = buildParsedStringSchema(parsePhone, 'invalid_phone');
+export const pinSchema = z.string(failWith('invalid_pin')).length(PIN_LENGTH).regex(/^\d+$/);
+
+export const signInCodeRequestSchema = z.object({ phone: phoneSchema });
+export type SignInCodeRequest = z.infer<typeof signInCodeRequestSchema>;
+
+export const verifyCodeRequestSchema = z.object({
+  phone: phoneSchema,
+  code: z.string().overwrite((code) => normalizeInput(code).replace(/[ -]/g, '')),
+});
+export type VerifyCodeRequest = z.infer<typeof verifyCodeRequestSchema>;
+
+export const sessionStatusSchema = z.object({
+  userId: idSchema,
+  role: z.enum(['user']),
+  nextStep: z.enum(['identity', 'setPin', 'unlock', 'home']).describe('The first incomplete step of this session'),
+});
+export type SessionStatus = z.infer<typeof sessionStatusSchema>;
+
+export const newSessionSchema = sessionStatusSchema.extend({ token: z.string() });
+export type NewSession = z.infer<typeof newSessionSchema>;
+
+export const pinRequestSchema = z.object({ pin: pinSchema });
+export type PinRequest = z.infer<typeof pinRequestSchema>;
+
+export const biometricEnrollmentSchema = z.object({ biometricToken: z.string() });
+export type BiometricEnrollment = z.infer<typeof biometricEnrollmentSchema>;

@@ -1,0 +1,48 @@
+import { RAILS, TRANSACTION_STATUSES, TRANSACTION_TYPES } from '@wallet/domain';
+import { z } from 'zod';
+import { idSchema, timestampSchema } from './common.ts';
+import { currencySchema } from './payments.ts';
+import { walletSelectorSchema } from './wallets.ts';
+
+const MAX_PAGE_SIZE = 100;
+
+export const transactionSchema = z.object({
+  id: idSchema,
+  walletId: idSchema,
+  type: z.enum(TRANSACTION_TYPES),
+  currency: currencySchema,
+  amount: z.int(),
+  feeAmount: z.int(),
+  outputAmount: z.int().nullable().describe('What a conversion credited, in the other currency'),
+  rail: z.enum(RAILS),
+  status: z.enum(TRANSACTION_STATUSES),
+  counterparty: z.string(),
+  counterpartyUsername: z.string().nullable(),
+  note: z.string(),
+  rateUsdPerBtc: z.number().nullable().describe('The rate of a conversion, or the rate when sats moved'),
+  externalRef: z.string().nullable(),
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
+});
+export type Transaction = z.infer<typeof transactionSchema>;
+
+const transactionTypeSchema = z.enum(TRANSACTION_TYPES);
+
+export const transactionQuerySchema = walletSelectorSchema.extend({
+  currency: currencySchema.optional().describe('A conversion matches both currencies'),
+  type: z
+    .union([transactionTypeSchema.transform((type) => [type]), z.array(transactionTypeSchema)])
+    .optional()
+    .describe('Repeat the parameter to match several types'),
+  from: timestampSchema.optional().describe('Created at or after'),
+  to: timestampSchema.optional().describe('Created before'),
+  since: timestampSchema.optional().describe('Created or changed after'),
+  cursor: idSchema.optional().describe('The nextCursor of the previous page'),
+  limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).optional(),
+});
+export type TransactionQuery = z.infer<typeof transactionQuerySchema>;
+
+export const resolutionSchema = z.object({
+  transaction: transactionSchema.nullable().describe('Null means that the id is void and can never move money'),
+});
+export type Resolution = z.infer<typeof resolutionSchema>;

@@ -1,0 +1,30 @@
+import { formatAmount } from './format-amount.ts';
+import { type Currency, getOtherCurrency, SATS_PER_BTC } from './money.ts';
+
+export const CONVERSION_DIRECTIONS = ['usdToBtc', 'btcToUsd'] as const;
+export type ConversionDirection = (typeof CONVERSION_DIRECTIONS)[number];
+
+export const QUOTE_LIFETIME_SECONDS = 30;
+
+export function getInputCurrency(direction: ConversionDirection): Currency {
+  return direction === 'usdToBtc' ? 'USD' : 'BTC';
+}
+
+export function getConversionDirection(inputCurrency: Currency): ConversionDirection {
+  return inputCurrency === 'USD' ? 'usdToBtc' : 'btcToUsd';
+}
+
+/** Converts `amount` of `currency` to the other currency, rounding down to the cent or sat. */
+export function convertRoundingDown(amount: number, currency: Currency, centsPerBtc: number): number {
+  const [numerator, denominator] = currency === 'USD' ? [SATS_PER_BTC, centsPerBtc] : [centsPerBtc, SATS_PER_BTC];
+  return Number((BigInt(amount) * BigInt(numerator)) / BigInt(denominator));
+}
+
+/** Formats the value of `amount` in the other currency. A non-zero value below one unit shows as `< $0.01`. */
+export function formatEquivalent(amount: number, currency: Currency, centsPerBtc: number): string {
+  const otherCurrency = getOtherCurrency(currency);
+  const equivalent = convertRoundingDown(amount, currency, centsPerBtc);
+  return amount > 0 && equivalent === 0
+    ? `< ${formatAmount(1, otherCurrency)}`
+    : formatAmount(equivalent, otherCurrency);
+}

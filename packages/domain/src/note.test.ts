@@ -1,0 +1,13 @@
+import { expect, it } from 'vitest';
+import { validateNote } from './index.ts';
+
+it.each([
+  { name: 'emoji', note: '🌮'.repeat(140) },
+  { name: 'decomposed accents', note: 'e\u0301'.repeat(140) },
+])('accepts 140 $name', ({ note }) => {
+  expect(validateNote(note)).toBeNull();
+});
+
+it('rejects an unpaired surrogate', () => {
+  expect(validateNote('a\uD83C')).toBe('invalid_note');
+});
