@@ -5,6 +5,7 @@ import { createDatabase } from '@wallet/server/database/create-database.ts';
 import type { Logger } from 'pino';
 import { createStateStore, type StateStore } from './database/state-store.ts';
 import { createFakeKycReviewer, type FakeKycReviewer } from './fakes/kyc-reviewer.ts';
+import { type FakeLnd, startFakeLnd } from './fakes/lnd/start-fake-lnd.ts';
 import { createSimulatedClock, type SimulatedClock } from './fakes/simulated-clock.ts';
 import { createFakeSmsGateway, type FakeSmsGateway } from './fakes/sms-gateway.ts';
 import { createFakeTreasuryFeed, type FakeTreasuryFeed } from './fakes/treasury-feed.ts';
@@ -13,7 +14,7 @@ import { createFakeTreasuryFeed, type FakeTreasuryFeed } from './fakes/treasury-
 export interface DevContext extends Context {
   clock: SimulatedClock;
   stateStore: StateStore;
-  fakes: { sms: FakeSmsGateway; treasuryFeed: FakeTreasuryFeed; kycReviewer: FakeKycReviewer };
+  fakes: { lnd: FakeLnd; sms: FakeSmsGateway; treasuryFeed: FakeTreasuryFeed; kycReviewer: FakeKycReviewer };
   close: () => Promise<void>;
 }
 
@@ -35,16 +36,21 @@ export async function createDevContext({
   const stateStore = await createStateStore(database);
   const clock = await createSimulatedClock(baseClock, stateStore);
   const sms = createFakeSmsGateway(clock, logger);
-  const context = { config, database, gateways: { sms }, clock, logger };
+  const lnd = await startFakeLnd({ clock, database, stateStore, logger });
+  const context = { config, database, databaseUrl, gateways: { lnd: lnd.gateway, sms }, clock, logger };
 
   return {
     ...context,
     stateStore,
     fakes: {
+      lnd,
       sms,
       treasuryFeed: await createFakeTreasuryFeed(context, stateStore),
       kycReviewer: createFakeKycReviewer(context),
     },
-    close: () => database.destroy(),
+    async close() {
+      await lnd.stop();
+      await database.destroy();
+    },
   };
 }

@@ -7,6 +7,7 @@ import { createWorker } from '@wallet/server/create-worker.ts';
 import { migrateDatabase } from '@wallet/server/database/migrate-database.ts';
 import { exitWithError } from '@wallet/server/exit-with-error.ts';
 import type { Server } from '@wallet/server/http/server.ts';
+import { startInterval } from '@wallet/server/jobs/start-interval.ts';
 import pretty from 'pino-pretty';
 import { getDatabaseUrl } from './database/database-url.ts';
 import { createDatabaseIfAbsent } from './database/manage-databases.ts';
@@ -14,7 +15,6 @@ import { loadDemoData } from './demo/load-demo-data.ts';
 import { DEV_CONFIG } from './dev-config.ts';
 import { createDevContext } from './dev-context.ts';
 import { createSimulator } from './simulator/create-simulator.ts';
-import { startInterval } from './start-interval.ts';
 
 const DEFAULT_PORTS = { PORT: 4000, SIMULATOR_PORT: 4001 };
 const PRICE_INTERVAL_MS = 30_000;
@@ -52,7 +52,7 @@ export async function startBackend(): Promise<Backend> {
   await context.fakes.treasuryFeed.publishPrice();
   const stopTreasuryFeed = startInterval(context.fakes.treasuryFeed.publishPrice, PRICE_INTERVAL_MS, logger);
   const stopKycReviewer = startInterval(context.fakes.kycReviewer.reviewDueCases, REVIEW_INTERVAL_MS, logger);
-  const worker = await createWorker(context, databaseUrl);
+  const worker = await createWorker(context);
 
   const simulator = createSimulator(context);
   const simulatorUrl = await startListening(simulator, '127.0.0.1', 'SIMULATOR_PORT');

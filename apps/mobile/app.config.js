@@ -9,7 +9,7 @@ module.exports = {
   slug: 'bitcoin-dollar-wallet',
   version: '1.0.0',
   platforms: ['ios', 'android'],
-  scheme: ['bitcoindollarwallet'],
+  scheme: ['bitcoindollarwallet', 'bitcoin', 'lightning'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',

@@ -6,12 +6,13 @@ import type { DevContext } from '../dev-context.ts';
 import { createSampleUser } from '../sample-data/create-sample-user.ts';
 import { fundTreasury } from '../sample-data/funds.ts';
 import { SAMPLE_PIN } from '../sample-data/sample-pin.ts';
+import { BITCOIN_EVENTS } from './bitcoin.ts';
 import { CONVERSION_EVENTS } from './conversions.ts';
 import type { DemoActor, DemoEvent } from './demo-event.ts';
 import { TRANSFER_EVENTS } from './transfers.ts';
 import { DEMO_USERS, type DemoUsername } from './users.ts';
 
-const DEMO_EVENTS = [...TRANSFER_EVENTS, ...CONVERSION_EVENTS];
+const DEMO_EVENTS = [...TRANSFER_EVENTS, ...CONVERSION_EVENTS, ...BITCOIN_EVENTS];
 const SIGN_UP_SCHEDULE = { daysAgo: 35, time: '10:20' };
 
 function getEventTime({ daysAgo, time }: Pick<DemoEvent, 'daysAgo' | 'time'>, now: Date): Date {

@@ -4,6 +4,7 @@ import type { Server } from '@wallet/server/http/server.ts';
 import Fastify, { type FastifyBaseLogger, type FastifyError } from 'fastify';
 import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { DevContext } from '../dev-context.ts';
+import { registerBitcoinRoutes } from './routes/bitcoin.ts';
 import { registerClockRoutes } from './routes/clock.ts';
 import { registerKycRoutes } from './routes/kyc.ts';
 import { registerMessageRoutes } from './routes/messages.ts';
@@ -24,6 +25,7 @@ export function createSimulator(context: DevContext): Server {
     return reply.status(status).send({ code: error.code, message: error.message });
   });
 
+  registerBitcoinRoutes(simulator, context);
   registerClockRoutes(simulator, context);
   registerKycRoutes(simulator, context);
   registerMessageRoutes(simulator, context);

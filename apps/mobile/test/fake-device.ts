@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
-import { useEffect } from 'react';
+import { createFakeCamera } from './fake-camera.ts';
+import { createFakePermission } from './fake-permission.ts';
 
 function createFakeStorage() {
   const values = new Map();
@@ -10,17 +11,6 @@ function createFakeStorage() {
     setItem: jest.fn(async (key, value) => void values.set(key, value)),
     removeItem: async (key) => void values.delete(key),
   };
-}
-
-function createFakePermission() {
-  let status = 'undetermined';
-  const permission = {
-    /** The user's response to the system prompt. */
-    getResponse: jest.fn(() => 'granted'),
-    getPermission: async () => status,
-    requestPermission: async () => (status = permission.getResponse()),
-  };
-  return permission;
 }
 
 function createFakeBiometrics(type) {
@@ -43,15 +33,10 @@ export function createFakeDevice({ biometricType = null, languageTags = ['en-US'
     return () => void events.off(eventName, listener);
   }
 
-  function QrScanner({ onScan }) {
-    useEffect(() => subscribeTo('scan', onScan), [onScan]);
-    return null;
-  }
-
   const services = {
     alerts: { requestConfirmation: jest.fn(async () => true) },
     biometrics: createFakeBiometrics(biometricType),
-    camera: { ...createFakePermission(), QrScanner },
+    camera: createFakeCamera((listener) => subscribeTo('scan', listener)),
     clipboard: { readText: async () => state.clipboardText, writeText: async (text) => (state.clipboardText = text) },
     clock: { getNow: () => new Date(getTimeMs() + state.clockOffsetMs) },
     contacts: { ...createFakePermission(), listEntries: jest.fn(async () => []) },

@@ -46,6 +46,7 @@ export function buildTransaction(overrides) {
     note: '',
     rateUsdPerBtc: null,
     externalRef: null,
+    failureReason: null,
     createdAt: SERVER_TIME,
     updatedAt: SERVER_TIME,
     ...overrides,

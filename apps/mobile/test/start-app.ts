@@ -2,21 +2,15 @@ import { SERVER_TIME, STUB_API_URL, stubRoute } from './api-stub.ts';
 import { launchApp, storeSession } from './app-driver.tsx';
 import { createFakeDevice } from './fake-device.ts';
 import { createFakeRateSource } from './fake-rate-source.ts';
-import { buildPage, buildUser, buildWallet, RECIPIENT } from './records.ts';
+import { buildPage, buildUser, buildWallet } from './records.ts';
+import { stubTransferRoutes } from './transfer-stubs.ts';
 
 // Each test starts with these routes, and can replace any of them with `stubRoute`.
 beforeEach(() => {
   stubRoute('GET', '/me', () => buildUser());
   stubRoute('GET', '/wallet', () => buildWallet());
   stubRoute('GET', '/transactions', () => buildPage([]));
-  stubRoute('GET', '/recipients/recent', () => buildPage([]));
-  stubRoute('POST', '/recipients/lookup', () => RECIPIENT);
-  stubRoute('POST', '/transfers/preview', ({ body }) => ({
-    rail: 'internal',
-    amount: body.amount,
-    feeAmount: 0,
-    recipient: RECIPIENT,
-  }));
+  stubTransferRoutes();
 });
 
 /** Starts the app against the stubbed API, signed in unless `session` is null. The phone's clock stands still. */

@@ -2,9 +2,11 @@ import type { Logger } from 'pino';
 import type { Clock } from './clock.ts';
 import type { ServerConfig } from './config/server-config.ts';
 import type { Database } from './database/create-database.ts';
+import type { LndGateway } from './gateways/lnd/index.ts';
 import type { SmsGateway } from './gateways/sms/sms-gateway.ts';
 
 interface Gateways {
+  lnd: LndGateway;
   sms: SmsGateway;
 }
 
@@ -12,6 +14,8 @@ interface Gateways {
 export interface Context {
   config: ServerConfig;
   database: Database;
+  /** For connections outside the pool of `database`, such as one that listens for notifications. */
+  databaseUrl: string;
   gateways: Gateways;
   clock: Clock;
   logger: Logger;

@@ -6,6 +6,7 @@ import { registerAccessControl } from './auth/access-control.ts';
 import type { Context } from './context.ts';
 import { registerConversionRoutes } from './features/conversions/index.ts';
 import { registerHealthRoutes } from './features/health/index.ts';
+import { registerInvoiceRoutes } from './features/invoices/index.ts';
 import { registerKycRoutes } from './features/kyc/index.ts';
 import { registerRateRoutes } from './features/rates/index.ts';
 import { registerSignInRoutes } from './features/sign-in/index.ts';
@@ -44,6 +45,7 @@ export async function createServer(context: Context): Promise<Server> {
 
   registerConversionRoutes(server, context);
   registerHealthRoutes(server, context);
+  registerInvoiceRoutes(server, context);
   registerKycRoutes(server, context);
   registerRateRoutes(server, context);
   registerSignInRoutes(server, context);

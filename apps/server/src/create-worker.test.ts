@@ -2,13 +2,13 @@ import { once } from 'node:events';
 import { buildKycRequest } from '@wallet/dev/sample-data/identity.ts';
 import { expect, it } from 'vitest';
 import { signInWithCode } from '../test/requests.ts';
-import { advanceTime, createTestUser, testContext, testDatabaseUrl } from '../test/test-server.ts';
+import { advanceTime, createTestUser, testContext } from '../test/test-server.ts';
 import { createWorker } from './create-worker.ts';
 
 const { database } = testContext;
 
 async function runExpiryJob() {
-  const worker = await createWorker(testContext, testDatabaseUrl);
+  const worker = await createWorker(testContext);
   await Promise.all([once(worker.events, 'job:success'), worker.addJob('runExpiry')]);
   await worker.stop();
 }

@@ -1,31 +1,87 @@
-import { run, type Runner } from 'graphile-worker';
+import { type Runner, run as startJobRunner } from 'graphile-worker';
 import { deleteExpiredSessions } from './auth/sessions.ts';
 import type { Context } from './context.ts';
 import { createWorkerLogger } from './database/worker-logger.ts';
 import { expireQuotes } from './features/conversions/index.ts';
+import { INVOICE_WORK } from './features/invoices/index.ts';
 import { deleteAbandonedKycDrafts } from './features/kyc/index.ts';
+import { LIGHTNING_WORK } from './features/lightning/index.ts';
+import { ONCHAIN_WORK } from './features/onchain/index.ts';
 import { deleteExpiredSignInCodes } from './features/sign-in/index.ts';
 import { deleteExpiredRateLimits } from './http/rate-limit.ts';
+import type { BackgroundWork } from './jobs/background-work.ts';
+import {
+  enqueueDuePayments,
+  listDuePaymentIds,
+  PAYMENT_TASK_NAME,
+  type PaymentAttempt,
+  runPaymentAttempt,
+} from './jobs/pending-payments.ts';
+import { startInterval } from './jobs/start-interval.ts';
 
 const WORKER_CONCURRENCY = 8;
+const PAYMENT_SCAN_INTERVAL_MS = 1000;
 
-/** Moves expired items to `expired` and deletes expired credentials. Use cases also check each expiry themselves. */
-export async function runExpiry(context: Context): Promise<void> {
-  await expireQuotes(context);
-  await deleteExpiredSignInCodes(context);
-  await deleteExpiredSessions(context);
-  await deleteAbandonedKycDrafts(context);
-  await deleteExpiredRateLimits(context);
+const BACKGROUND_WORK: BackgroundWork[] = [
+  {
+    expiryTasks: [
+      expireQuotes,
+      deleteExpiredSignInCodes,
+      deleteExpiredSessions,
+      deleteAbandonedKycDrafts,
+      deleteExpiredRateLimits,
+    ],
+  },
+  INVOICE_WORK,
+  LIGHTNING_WORK,
+  ONCHAIN_WORK,
+];
+
+const PAYMENT_PROCESSORS = BACKGROUND_WORK.flatMap((work) => work.paymentProcessors ?? []);
+const SCANS = BACKGROUND_WORK.flatMap((work) => work.scans ?? []);
+const EXPIRY_TASKS = BACKGROUND_WORK.flatMap((work) => work.expiryTasks ?? []);
+const SUBSCRIPTIONS = BACKGROUND_WORK.flatMap((work) => work.subscriptions ?? []);
+
+/** Runs `tasks` in order. A failure, such as an outage of one rail, is logged and does not stop the others. */
+async function runTasks(context: Context, tasks: typeof EXPIRY_TASKS): Promise<void> {
+  for (const task of tasks) {
+    await task(context).catch((error: unknown) => context.logger.error({ err: error }, `task=${task.name} failed`));
+  }
+}
+
+/** Does, once and in this process, everything that a running worker would do by now. */
+export async function runDueWork(context: Context): Promise<void> {
+  for (const transactionId of await listDuePaymentIds(context)) {
+    await runPaymentAttempt(context, PAYMENT_PROCESSORS, transactionId);
+  }
+  await runTasks(context, [...SCANS.map((scan) => scan.runScan), ...EXPIRY_TASKS]);
 }
 
 /** Starts the background worker. Any number of workers can share one database. */
-export function createWorker(context: Context, databaseUrl: string): Promise<Runner> {
-  return run({
-    connectionString: databaseUrl,
+export async function createWorker(context: Context): Promise<Pick<Runner, 'addJob' | 'events' | 'stop'>> {
+  const runner = await startJobRunner({
+    connectionString: context.databaseUrl,
     concurrency: WORKER_CONCURRENCY,
     noHandleSignals: true,
     logger: createWorkerLogger(context.logger),
-    taskList: { runExpiry: () => runExpiry(context) },
+    taskList: {
+      runExpiry: () => runTasks(context, EXPIRY_TASKS),
+      [PAYMENT_TASK_NAME]: (payload) =>
+        runPaymentAttempt(context, PAYMENT_PROCESSORS, (payload as PaymentAttempt).transactionId),
+    },
     crontab: '* * * * * runExpiry ?max=1',
   });
+  const stopFunctions = [
+    startInterval(() => enqueueDuePayments(context), PAYMENT_SCAN_INTERVAL_MS, context.logger),
+    ...SCANS.map(({ runScan, intervalMs }) => startInterval(() => runScan(context), intervalMs, context.logger)),
+    ...SUBSCRIPTIONS.map((startSubscription) => startSubscription(context)),
+  ];
+
+  return {
+    addJob: runner.addJob,
+    events: runner.events,
+    async stop() {
+      await Promise.all([runner.stop(), ...stopFunctions.map((stopTask) => stopTask())]);
+    },
+  };
 }

@@ -8,6 +8,7 @@ import { assertDatabaseReachable } from './database/assert-database-reachable.ts
 import { createDatabase } from './database/create-database.ts';
 import { migrateDatabase } from './database/migrate-database.ts';
 import { exitWithError } from './exit-with-error.ts';
+import { createLndGatewayFromEnvironment } from './gateways/lnd/index.ts';
 import { createSmtpSmsGateway } from './gateways/sms/smtp-sms-gateway.ts';
 
 function createContext(environment: Environment): Context {
@@ -25,7 +26,9 @@ function createContext(environment: Environment): Context {
       tls: cert && key ? { cert, key } : null,
     },
     database: createDatabase(environment.DATABASE_URL, logger),
+    databaseUrl: environment.DATABASE_URL,
     gateways: {
+      lnd: createLndGatewayFromEnvironment(environment),
       sms: createSmtpSmsGateway({
         host: environment.SMTP_HOST,
         port: environment.SMTP_PORT,
@@ -50,13 +53,14 @@ const { environment } = result;
 await assertDatabaseReachable(environment.DATABASE_URL);
 const context = createContext(environment);
 await migrateDatabase(environment.DATABASE_URL, context.logger);
-const worker = await createWorker(context, environment.DATABASE_URL);
+const worker = await createWorker(context);
 const server = await createServer(context);
 await server.listen({ host: environment.HOST, port: environment.PORT });
 
 async function stopServer(): Promise<void> {
   await server.close();
   await worker.stop();
+  context.gateways.lnd.close();
   await context.database.destroy();
 }
 

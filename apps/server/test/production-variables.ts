@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { LND_TEST_VARIABLES } from './lnd-variables.ts';
 
 function generateKey() {
   return randomBytes(32).toString('hex');
@@ -18,6 +19,7 @@ export function buildProductionVariables(overrides) {
     SMTP_PASSWORD: 'password',
     SMS_FROM_ADDRESS: 'wallet@example.com',
     SMS_ADDRESS_TEMPLATE: '{digits}@sms.example.com',
+    ...LND_TEST_VARIABLES,
     ...overrides,
   };
 }

@@ -13,7 +13,7 @@ import { verifyLedger } from '../src/ledger/verify-ledger.ts';
 // Importing this module gives a test file its own database and server. The clock moves only when a test advances it.
 // Each test starts with the default configuration and a rate of 50,000 USD/BTC, and must leave the ledger consistent.
 
-export const testDatabaseUrl = await createTemporaryDatabase(inject('templateUrl'));
+const testDatabaseUrl = await createTemporaryDatabase(inject('templateUrl'));
 
 export const testContext = await createDevContext({
   databaseUrl: testDatabaseUrl,

@@ -1,4 +1,4 @@
-import type { CameraService, QrScannerProps } from '@wallet/mobile/src/device/device-services.ts';
+import type { CameraService, QrScannerProps } from '@wallet/mobile/src/device/camera-service.ts';
 import decodeQrCode from 'jsqr';
 import type { CSSProperties, ReactNode } from 'react';
 import { pickImage } from './images.ts';

@@ -1,4 +1,4 @@
-import type { PermissionService, PermissionStatus } from '@wallet/mobile/src/device/device-services.ts';
+import type { PermissionService, PermissionStatus } from '@wallet/mobile/src/device/permission-service.ts';
 import { tabStorage } from './tab-storage.ts';
 
 const KEY_PREFIX = 'permission:';

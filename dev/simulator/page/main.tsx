@@ -6,6 +6,7 @@ import { ClockPanel } from './panels/ClockPanel.tsx';
 import { FundsPanel } from './panels/FundsPanel.tsx';
 import { KycPanel } from './panels/KycPanel.tsx';
 import { MessagesPanel } from './panels/MessagesPanel.tsx';
+import { OutsideWalletPanels } from './panels/OutsideWalletPanels.tsx';
 import { RatePanel } from './panels/RatePanel.tsx';
 
 createRoot(document.body.appendChild(document.createElement('main'))).render(
@@ -19,6 +20,7 @@ createRoot(document.body.appendChild(document.createElement('main'))).render(
         <SimpleGrid cols={{ base: 1, md: 2 }}>
           <MessagesPanel />
           <KycPanel />
+          <OutsideWalletPanels />
           <RatePanel />
           <ClockPanel />
           <FundsPanel />

@@ -1,4 +1,4 @@
-import { runExpiry } from '@wallet/server/create-worker.ts';
+import { runDueWork } from '@wallet/server/create-worker.ts';
 import type { Server } from '@wallet/server/http/server.ts';
 import { z } from 'zod';
 import type { DevContext } from '../../dev-context.ts';
@@ -11,7 +11,7 @@ export function registerClockRoutes(simulator: Server, context: DevContext): voi
     handler: async (request) => {
       await context.clock.advanceTime(request.body.advanceSeconds);
       await context.fakes.treasuryFeed.publishPrice();
-      await runExpiry(context);
+      await runDueWork(context);
       return { now: context.clock.getNow() };
     },
   });

@@ -11,7 +11,7 @@ export const TRANSACTION_TYPES = [
 ] as const;
 export type TransactionType = (typeof TRANSACTION_TYPES)[number];
 
-export const TRANSACTION_STATUSES = ['pending', 'completed', 'failed', 'expired'] as const;
+export const TRANSACTION_STATUSES = ['pending', 'completed', 'failed', 'expired', 'canceled'] as const;
 export type TransactionStatus = (typeof TRANSACTION_STATUSES)[number];
 
 export const RAILS = ['internal', 'onchain', 'lightning', 'bank', 'atm'] as const;

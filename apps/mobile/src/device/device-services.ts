@@ -1,13 +1,7 @@
-import type { ComponentType } from 'react';
 import { createRequiredContext } from '../state/create-required-context.ts';
 import type { KeyValueStorage } from '../state/load-persisted-store.ts';
-
-export type PermissionStatus = 'undetermined' | 'granted' | 'denied';
-
-export interface PermissionService {
-  getPermission: () => Promise<PermissionStatus>;
-  requestPermission: () => Promise<PermissionStatus>;
-}
+import type { CameraService } from './camera-service.ts';
+import type { PermissionService } from './permission-service.ts';
 
 export interface Clock {
   getNow: () => Date;
@@ -23,15 +17,6 @@ export interface BiometricsService {
   /** Returns null if the user cancels, the check fails or the enrollment has changed. */
   readToken: (prompt: string) => Promise<string | null>;
   deleteToken: () => Promise<void>;
-}
-
-export interface QrScannerProps {
-  onScan: (text: string) => void;
-}
-
-export interface CameraService extends PermissionService {
-  /** Fills its parent with the camera's view, and calls `onScan` repeatedly while a QR code is visible. */
-  QrScanner: ComponentType<QrScannerProps>;
 }
 
 /** Both methods return a JPEG in Base64, scaled down for upload, or null if the user cancels. */

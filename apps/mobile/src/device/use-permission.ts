@@ -1,5 +1,6 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { type PermissionStatus, useDevice } from './device-services.ts';
+import { useDevice } from './device-services.ts';
+import type { PermissionStatus } from './permission-service.ts';
 
 interface Permission {
   /** Undefined until the device has responded. */

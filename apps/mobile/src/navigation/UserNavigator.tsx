@@ -5,18 +5,18 @@ import { HistoryFilterScreen } from '../features/history/index.ts';
 import { IdentityStatusScreen } from '../features/identity/index.ts';
 import { UnconfirmedPaymentResolver } from '../features/payments/index.ts';
 import { LanguageScreen } from '../features/profile/index.ts';
-import { ReceiveScreen } from '../features/receive/index.ts';
-import { ScanScreen, SendAmountScreen, SendRecipientScreen, SendReviewScreen } from '../features/send/index.ts';
 import { PaymentResultScreen, TransactionDetailScreen } from '../features/transactions/index.ts';
 import { WalletPoller } from '../features/wallet/index.ts';
 import { PinPromptProvider } from '../session/PinPromptProvider.tsx';
 import { renderIdentityScreens } from './identity-screens.tsx';
 import { NO_HEADER_OPTIONS, SHEET_OPTIONS, Stack, useStackOptions } from './stack.ts';
 import { TabNavigator } from './TabNavigator.tsx';
+import { renderTransferScreens } from './transfer-screens.tsx';
 
 export function UserNavigator(): ReactNode {
   const { t } = useTranslation();
-  const { defaultOptions, buildFlowOptions } = useStackOptions();
+  const stackOptions = useStackOptions();
+  const { defaultOptions, buildFlowOptions } = stackOptions;
   return (
     <PinPromptProvider>
       <WalletPoller />
@@ -24,16 +24,7 @@ export function UserNavigator(): ReactNode {
       <Stack.Navigator screenOptions={defaultOptions}>
         <Stack.Screen name="Tabs" component={TabNavigator} options={NO_HEADER_OPTIONS} />
 
-        <Stack.Screen
-          name="SendRecipient"
-          component={SendRecipientScreen}
-          options={buildFlowOptions(t('send.title'))}
-        />
-        <Stack.Screen name="Scan" component={ScanScreen} options={buildFlowOptions(t('scan.title'))} />
-        <Stack.Screen name="SendAmount" component={SendAmountScreen} />
-        <Stack.Screen name="SendReview" component={SendReviewScreen} options={{ title: t('common.review') }} />
-
-        <Stack.Screen name="Receive" component={ReceiveScreen} options={buildFlowOptions(t('receive.title'))} />
+        {renderTransferScreens(t, stackOptions)}
 
         <Stack.Screen
           name="ConvertAmount"

@@ -20,7 +20,7 @@ export const SHEET_OPTIONS: NativeStackNavigationOptions = {
 
 type BuildOptions = (props: { navigation: { goBack: () => void } }) => NativeStackNavigationOptions;
 
-interface StackOptions {
+export interface StackOptions {
   /** A flat header with a back button. */
   defaultOptions: BuildOptions;
   /** For the first screen of a flow, which slides up and has a close button. */

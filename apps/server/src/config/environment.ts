@@ -1,6 +1,7 @@
-import { existsSync, readFileSync } from 'node:fs';
 import { parse as parseConnectionString } from 'pg-connection-string';
 import { z } from 'zod';
+import { LND_VARIABLES } from '../gateways/lnd/index.ts';
+import { binaryKeySchema, keySchema, textFileSchema } from './variable-schemas.ts';
 
 const LOCAL_HOSTS = ['', 'localhost', '127.0.0.1', '::1', '[::1]'];
 
@@ -8,18 +9,6 @@ function isEncryptedOrLocal(databaseUrl: string): boolean {
   const { host, ssl } = parseConnectionString(databaseUrl);
   return Boolean(ssl) || host === null || host.startsWith('/') || LOCAL_HOSTS.includes(host);
 }
-
-const keySchema = z
-  .string()
-  .regex(/^[0-9a-f]{64}$/i, { error: 'must be 64 hex digits; generate it with `openssl rand -hex 32`', abort: true })
-  .refine((key) => new Set(key).size >= 8, 'must be random; generate it with `openssl rand -hex 32`');
-
-const binaryKeySchema = keySchema.transform((key) => Buffer.from(key, 'hex'));
-
-const textFileSchema = z
-  .string()
-  .refine(existsSync, 'must be the path of an existing file')
-  .transform((path) => readFileSync(path, 'utf8'));
 
 const environmentSchema = z
   .object({
@@ -50,6 +39,7 @@ const environmentSchema = z
     SMTP_CA_FILE: textFileSchema.optional(),
     SMS_FROM_ADDRESS: z.email(),
     SMS_ADDRESS_TEMPLATE: z.string().regex(/\{digits\}.*@./, 'must look like {digits}@sms.example.com'),
+    ...LND_VARIABLES,
   })
   .refine((values) => Boolean(values.TLS_CERT_FILE && values.TLS_KEY_FILE) || values.TLS_PROXY_ADDRESSES.length > 0, {
     path: ['TLS_CERT_FILE'],

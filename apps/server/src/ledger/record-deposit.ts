@@ -1,7 +1,8 @@
-import type { Transaction } from '@wallet/api';
+import type { ErrorCode, Transaction } from '@wallet/api';
 import type { DbTransaction } from '../database/create-database.ts';
 import { type Account, getWalletAccount } from './accounts.ts';
 import { buildPostings, postEntries } from './post-entries.ts';
+import type { Release } from './reservations.ts';
 import { insertTransaction, type NewTransaction } from './transactions.ts';
 
 /** Credits a wallet with money that has arrived through `clearingAccount`, and adds the completed history row. */
@@ -15,4 +16,59 @@ export async function recordDeposit(
     { operationId: deposit.id, kind: 'deposit', createdAt: deposit.createdAt, postings },
   ]);
   return insertTransaction(dbTransaction, { ...deposit, status: 'completed' });
+}
+
+/** Adds the history row of money that is expected but not confirmed. Nothing is credited. */
+export function recordPendingDeposit(
+  dbTransaction: DbTransaction,
+  deposit: Omit<NewTransaction, 'status'>,
+): Promise<Transaction> {
+  return insertTransaction(dbTransaction, { ...deposit, status: 'pending' });
+}
+
+interface DepositCompletion {
+  transactionId: string;
+  clearingAccount: Account;
+  /** What arrived, which can differ from what was expected. */
+  amount: number;
+  externalRef?: string;
+  completedAt: Date;
+}
+
+/**
+ * Credits a deposit from `recordPendingDeposit`, even one that was abandoned, because money that arrives is always
+ * credited. Returns false if it was already credited.
+ */
+export async function completeDeposit(dbTransaction: DbTransaction, completion: DepositCompletion): Promise<boolean> {
+  const { transactionId, clearingAccount, amount, externalRef, completedAt } = completion;
+  const deposit = await dbTransaction
+    .updateTable('transactions')
+    .set({ status: 'completed', amount, externalRef, failureReason: null, updatedAt: completedAt })
+    .where('id', '=', transactionId)
+    .where('status', '<>', 'completed')
+    .returning(['walletId', 'currency'])
+    .executeTakeFirst();
+  if (!deposit) {
+    return false;
+  }
+  const postings = buildPostings(clearingAccount, getWalletAccount(deposit.walletId, deposit.currency), amount);
+  await postEntries(dbTransaction, [{ operationId: transactionId, kind: 'deposit', createdAt: completedAt, postings }]);
+  return true;
+}
+
+interface DepositAbandonment extends Pick<Release, 'transactionId' | 'status'> {
+  failureReason?: ErrorCode;
+  abandonedAt: Date;
+}
+
+/** Ends a pending deposit with no credit. Returns false if it was not pending. */
+export async function abandonDeposit(dbTransaction: DbTransaction, abandonment: DepositAbandonment): Promise<boolean> {
+  const { transactionId, status, failureReason, abandonedAt } = abandonment;
+  const { numUpdatedRows } = await dbTransaction
+    .updateTable('transactions')
+    .set({ status, failureReason, updatedAt: abandonedAt })
+    .where('id', '=', transactionId)
+    .where('status', '=', 'pending')
+    .executeTakeFirstOrThrow();
+  return numUpdatedRows > 0n;
 }

@@ -1,4 +1,4 @@
-import type { Transaction } from '@wallet/api';
+import type { ErrorCode, Transaction } from '@wallet/api';
 import type { TransactionStatus } from '@wallet/domain';
 import type { DbTransaction } from '../database/create-database.ts';
 import type { Tables } from '../database/tables/index.ts';
@@ -16,9 +16,10 @@ interface Settlement {
   settledAt: Date;
 }
 
-interface Release {
+export interface Release {
   transactionId: string;
   status: Exclude<TransactionStatus, 'pending' | 'completed'>;
+  failureReason?: ErrorCode;
   releasedAt: Date;
 }
 
@@ -92,7 +93,7 @@ export async function settleReservation(dbTransaction: DbTransaction, settlement
 
 /** Returns a whole reservation to the wallet, after a definite failure. Returns false if it was already closed. */
 export async function releaseReservation(dbTransaction: DbTransaction, release: Release): Promise<boolean> {
-  const { transactionId, status, releasedAt } = release;
+  const { transactionId, status, failureReason, releasedAt } = release;
   const reservation = await closeReservation(dbTransaction, transactionId, 'released');
   if (!reservation) {
     return false;
@@ -107,7 +108,7 @@ export async function releaseReservation(dbTransaction: DbTransaction, release: 
   await postEntries(dbTransaction, [{ operationId: transactionId, kind: 'release', createdAt: releasedAt, postings }]);
   await dbTransaction
     .updateTable('transactions')
-    .set({ status, updatedAt: releasedAt })
+    .set({ status, failureReason, updatedAt: releasedAt })
     .where('id', '=', transactionId)
     .execute();
   return true;

@@ -23,6 +23,7 @@ export function toTransaction(row: TransactionRow): Transaction {
     note: row.note,
     rateUsdPerBtc: row.centsPerBtc === null ? null : toUsdPerBtc(row.centsPerBtc),
     externalRef: row.externalRef,
+    failureReason: row.failureReason,
     createdAt: row.createdAt.toISOString(),
     updatedAt: row.updatedAt.toISOString(),
   };

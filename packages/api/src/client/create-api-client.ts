@@ -1,5 +1,6 @@
 import { type AuthClient, createAuthClient } from './auth.ts';
 import { type ConversionsClient, createConversionsClient } from './conversions.ts';
+import { createInvoicesClient, type InvoicesClient } from './invoices.ts';
 import { createKycClient, type KycClient } from './kyc.ts';
 import { createRatesClient, type RatesClient } from './rates.ts';
 import { type ClientOptions, createRequestSender } from './send-request.ts';
@@ -11,6 +12,7 @@ import { createWalletsClient, type WalletsClient } from './wallets.ts';
 
 export type ApiClient = AuthClient &
   ConversionsClient &
+  InvoicesClient &
   KycClient &
   RatesClient &
   TransactionsClient &
@@ -24,6 +26,7 @@ export function createApiClient(options: ClientOptions): ApiClient {
   return {
     ...createAuthClient(sendRequest),
     ...createConversionsClient(sendRequest),
+    ...createInvoicesClient(sendRequest),
     ...createKycClient(sendRequest),
     ...createRatesClient(sendRequest),
     ...createTransactionsClient(sendRequest),

@@ -1,7 +1,9 @@
 import type { Language } from '@wallet/domain';
 import { AUTH_ERRORS } from './auth.ts';
+import { BITCOIN_ERRORS } from './bitcoin.ts';
 import { COMMON_ERRORS } from './common.ts';
 import { CONVERSION_ERRORS } from './conversions.ts';
+import { DESTINATION_ERRORS } from './destinations.ts';
 import type { ErrorDefinition, ErrorDetails } from './error-definition.ts';
 import { KYC_ERRORS } from './kyc.ts';
 import { PAYMENT_ERRORS } from './payments.ts';
@@ -10,8 +12,10 @@ import { USER_ERRORS } from './users.ts';
 
 const ERROR_CATALOG = {
   ...AUTH_ERRORS,
+  ...BITCOIN_ERRORS,
   ...COMMON_ERRORS,
   ...CONVERSION_ERRORS,
+  ...DESTINATION_ERRORS,
   ...KYC_ERRORS,
   ...PAYMENT_ERRORS,
   ...TRANSFER_ERRORS,
@@ -19,6 +23,7 @@ const ERROR_CATALOG = {
 };
 
 export type ErrorCode = keyof typeof ERROR_CATALOG;
+export const ERROR_CODES = Object.keys(ERROR_CATALOG) as ErrorCode[];
 
 export interface ErrorBody {
   code: ErrorCode;

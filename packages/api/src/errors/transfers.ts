@@ -1,11 +1,6 @@
 import type { ErrorDefinitions } from './error-definition.ts';
 
 export const TRANSFER_ERRORS = {
-  invalid_destination: {
-    status: 400,
-    en: 'That isn’t a username, a phone number or a code from this wallet.',
-    es: 'Eso no es un usuario, un número de teléfono ni un código de esta billetera.',
-  },
   recipient_not_found: {
     status: 404,
     en: 'We couldn’t find a verified wallet with that username or number. Check it with the person you’re paying.',

@@ -1,6 +1,7 @@
 export * from './auth.ts';
 export * from './common.ts';
 export * from './conversions.ts';
+export * from './invoices.ts';
 export * from './kyc.ts';
 export * from './payments.ts';
 export * from './rates.ts';

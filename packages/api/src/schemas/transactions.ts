@@ -1,5 +1,6 @@
 import { RAILS, TRANSACTION_STATUSES, TRANSACTION_TYPES } from '@wallet/domain';
 import { z } from 'zod';
+import { ERROR_CODES } from '../errors/error-catalog.ts';
 import { idSchema, timestampSchema } from './common.ts';
 import { currencySchema } from './payments.ts';
 import { walletSelectorSchema } from './wallets.ts';
@@ -21,6 +22,7 @@ export const transactionSchema = z.object({
   note: z.string(),
   rateUsdPerBtc: z.number().nullable().describe('The rate of a conversion, or the rate when sats moved'),
   externalRef: z.string().nullable(),
+  failureReason: z.enum(ERROR_CODES).nullable().describe('The error code that explains a failure'),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
 });

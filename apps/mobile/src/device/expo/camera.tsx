@@ -1,7 +1,7 @@
 import { Camera, CameraView } from 'expo-camera';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import type { CameraService, QrScannerProps } from '../device-services.ts';
+import type { CameraService, QrScannerProps } from '../camera-service.ts';
 import { createPermissionService } from './permissions.ts';
 
 function QrScanner({ onScan }: QrScannerProps): ReactNode {

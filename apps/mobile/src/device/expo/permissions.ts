@@ -1,5 +1,5 @@
 import type { PermissionResponse } from 'expo';
-import type { PermissionService, PermissionStatus } from '../device-services.ts';
+import type { PermissionService, PermissionStatus } from '../permission-service.ts';
 
 type ReadPermission = () => Promise<PermissionResponse>;
 

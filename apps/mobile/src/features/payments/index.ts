@@ -1,3 +1,4 @@
+export { AmountDisplay } from './AmountDisplay.tsx';
 export { AmountEntry } from './AmountEntry.tsx';
 export { NoteField } from './NoteField.tsx';
 export {

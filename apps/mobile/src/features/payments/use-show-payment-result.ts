@@ -1,16 +1,12 @@
-import { CommonActions } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useAppNavigation } from '../../routes/index.ts';
+import { useReplaceFlow } from '../../routes/use-replace-flow.ts';
 
-/** Once `transactionId` is set, replaces the current flow with the result, so that going back cannot repeat the payment. */
+/** Replaces the current flow with the result once `transactionId` is set. */
 export function useShowPaymentResult(transactionId: string | null): void {
-  const navigation = useAppNavigation();
+  const replaceFlow = useReplaceFlow();
   useEffect(() => {
     if (transactionId) {
-      const resultRoute = { key: transactionId, name: 'PaymentResult', params: { transactionId } };
-      navigation.dispatch((state) =>
-        CommonActions.reset({ ...state, index: 1, routes: [...state.routes.slice(0, 1), resultRoute] }),
-      );
+      replaceFlow('PaymentResult', { transactionId });
     }
-  }, [navigation, transactionId]);
+  }, [replaceFlow, transactionId]);
 }

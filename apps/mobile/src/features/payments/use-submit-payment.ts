@@ -34,6 +34,7 @@ function buildUnconfirmedTransaction(
     note: '',
     rateUsdPerBtc: null,
     externalRef: null,
+    failureReason: null,
     createdAt: now.toISOString(),
     updatedAt: now.toISOString(),
     ...expected,

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../device/device-services.ts';
 import { useLanguage } from '../../i18n/language.ts';
+import { useErrorMessages } from '../../i18n/use-error-messages.ts';
 import { AmountSummary } from '../../ui/AmountSummary.tsx';
 import { Banner } from '../../ui/Banner.tsx';
 import { Button } from '../../ui/Button.tsx';
@@ -16,6 +17,7 @@ import { buildReceipt, formatReceiptText } from './build-receipt.ts';
 export function ReceiptView({ transaction, icon }: { transaction: DisplayedTransaction; icon: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const { fields, identifiers, ...summary } = buildReceipt(transaction, t, useLanguage());
+  const { describeCode } = useErrorMessages();
   useAnnouncement(t(`transactions.statuses.${transaction.status}`));
   return (
     <>
@@ -24,6 +26,7 @@ export function ReceiptView({ transaction, icon }: { transaction: DisplayedTrans
         <Banner icon={Hourglass} message={t('transactions.unconfirmed')} />
       )}
       {transaction.status === 'void' && <Banner tone="danger" message={t('transactions.void')} />}
+      {transaction.failureReason && <Banner tone="danger" message={describeCode(transaction.failureReason)} />}
       <Card hasRows>
         {fields.map((field) => (
           <DetailRow key={field.label} {...field} />

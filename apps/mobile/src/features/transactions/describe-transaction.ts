@@ -15,6 +15,7 @@ export const STATUS_COLORS: Record<DisplayedTransaction['status'], ColorName> = 
   completed: 'success',
   failed: 'danger',
   expired: 'textMuted',
+  canceled: 'textMuted',
   void: 'danger',
 };
 

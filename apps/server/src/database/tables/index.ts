@@ -1,7 +1,8 @@
 import type { AuthTables } from './auth.ts';
+import type { BitcoinTables } from './bitcoin.ts';
 import type { ConversionTables } from './conversions.ts';
 import type { KycTables } from './kyc.ts';
 import type { LedgerTables } from './ledger.ts';
 import type { UserTables } from './users.ts';
 
-export type Tables = AuthTables & ConversionTables & KycTables & LedgerTables & UserTables;
+export type Tables = AuthTables & BitcoinTables & ConversionTables & KycTables & LedgerTables & UserTables;

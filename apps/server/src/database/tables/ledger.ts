@@ -1,3 +1,4 @@
+import type { ErrorCode } from '@wallet/api';
 import type { Currency, Rail, TransactionStatus, TransactionType } from '@wallet/domain';
 import type { Generated } from 'kysely';
 
@@ -23,6 +24,7 @@ export interface LedgerTables {
     note: Generated<string>;
     centsPerBtc: number | null;
     externalRef: string | null;
+    failureReason: ErrorCode | null;
     createdAt: Date;
     updatedAt: Date;
   };
@@ -32,6 +34,12 @@ export interface LedgerTables {
     currency: Currency;
     amount: number;
     status: 'open' | 'settled' | 'released';
+  };
+  pendingPayments: {
+    transactionId: string;
+    processorName: string;
+    attemptCount: Generated<number>;
+    leaseExpiresAt: Date;
   };
   limitUsage: { key: string; periodStart: Date; usedCents: number };
 }

@@ -14,6 +14,11 @@ function buildConditions(walletId: string, { from, to, since, cursor }: Transact
   }
   if (since) {
     conditions.push(sql`updated_at > ${new Date(since)}`);
+    // Implied by the condition above. It gives the index scan a lower bound, which `updated_at` cannot.
+    conditions.push(sql`created_at >= (
+      select coalesce(min(least(created_at, ${new Date(since)})), ${new Date(since)}) from transactions
+      where wallet_id = ${walletId} and updated_at > ${new Date(since)} and updated_at > created_at
+    )`);
   }
   if (cursor) {
     conditions.push(sql`(created_at, sequence_number) < (

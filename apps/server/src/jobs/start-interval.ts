@@ -8,7 +8,7 @@ export function startInterval(task: () => Promise<void>, intervalMs: number, log
 
   async function runUntilAborted(): Promise<void> {
     while (await waitFor(intervalMs, true, { signal }).catch(() => false)) {
-      await task().catch((error: unknown) => logger.error({ err: error }, 'a periodic development task failed'));
+      await task().catch((error: unknown) => logger.error({ err: error }, 'a periodic task failed'));
     }
   }
 

@@ -1,0 +1,1 @@
+export type BitcoinTables = Record<never, never>;

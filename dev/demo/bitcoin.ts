@@ -1,0 +1,3 @@
+import type { DemoEvent } from './demo-event.ts';
+
+export const BITCOIN_EVENTS: DemoEvent[] = [];

@@ -1,0 +1,2 @@
+export * from './parse-destination.ts';
+export * from './payment-link.ts';
