@@ -4,6 +4,7 @@ import type { ErrorDefinitions } from './error-definition.ts';
 /** Errors that any request that moves money can return. */
 export const PAYMENT_ERRORS = {
   invalid_amount: { status: 400, en: 'Enter the amount in digits.', es: 'Escribe el monto con dígitos.' },
+  amount_required: { status: 400, en: 'Enter the amount to send.', es: 'Escribe el monto que quieres enviar.' },
   amount_not_positive: {
     status: 400,
     en: 'The amount must be at least 1 cent or 1 sat.',
@@ -31,6 +32,11 @@ export const PAYMENT_ERRORS = {
     es: 'La nota tiene un carácter oculto que no podemos guardar. Escríbela de nuevo.',
   },
   insufficient_balance: { status: 422, en: 'Insufficient balance', es: 'Saldo insuficiente' },
+  wallet_frozen: {
+    status: 403,
+    en: 'Payments from this wallet are on hold while we review it. You can still receive money.',
+    es: 'Los pagos desde esta billetera están en pausa mientras la revisamos. Aún puedes recibir dinero.',
+  },
   idempotency_conflict: {
     status: 409,
     en: 'This transaction ID was already used for something else. No money moved.',

@@ -21,7 +21,14 @@ export const transactionSchema = z.object({
   counterpartyUsername: z.string().nullable(),
   note: z.string(),
   rateUsdPerBtc: z.number().nullable().describe('The rate of a conversion, or the rate when sats moved'),
-  externalRef: z.string().nullable(),
+  externalRef: z.string().nullable().describe('The rail’s own reference, such as a payment hash or a txid'),
+  preimage: z.string().optional().describe('The proof of a completed Lightning payment to an outside wallet, in hex'),
+  txid: z.string().optional().describe('On-chain, once the transaction is signed or seen. A fee bump changes it'),
+  confirmationCount: z
+    .int()
+    .optional()
+    .describe('On-chain. It stops at 6, or at requiredConfirmationCount if that is higher'),
+  requiredConfirmationCount: z.int().optional().describe('On-chain: the count at which the transaction completes'),
   failureReason: z.enum(ERROR_CODES).nullable().describe('The error code that explains a failure'),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,

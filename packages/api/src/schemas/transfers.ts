@@ -1,6 +1,6 @@
-import { RAILS } from '@wallet/domain';
+import { MAX_AMOUNT } from '@wallet/domain';
 import { z } from 'zod';
-import { failWith } from './common.ts';
+import { failWith, timestampSchema } from './common.ts';
 import { amountSchema, currencySchema, noteSchema, paymentRequestSchema } from './payments.ts';
 import { walletSelectorSchema } from './wallets.ts';
 
@@ -22,23 +22,61 @@ export const recipientLookupRequestSchema = walletSelectorSchema.extend({
 });
 export type RecipientLookupRequest = z.infer<typeof recipientLookupRequestSchema>;
 
-export const transferPreviewRequestSchema = recipientLookupRequestSchema.extend({
-  currency: currencySchema,
-  amount: amountSchema,
+const onchainSpeedSchema = z.enum(['fast', 'standard', 'slow']);
+export type OnchainSpeed = z.infer<typeof onchainSpeedSchema>;
+
+const transferFieldsSchema = recipientLookupRequestSchema.extend({
+  currency: currencySchema.describe('The balance to debit. Lightning and on-chain payments need BTC'),
+  amount: amountSchema.optional().describe('Optional if the destination states an amount'),
+  speed: onchainSpeedSchema.optional().describe('On-chain. Defaults to standard'),
+});
+
+export const transferPreviewRequestSchema = transferFieldsSchema.extend({
+  sendAll: z
+    .boolean()
+    .optional()
+    .describe('Replaces amount with the balance less the fee. The transfer then states the amount of the preview'),
 });
 export type TransferPreviewRequest = z.infer<typeof transferPreviewRequestSchema>;
 
-export const transferPreviewSchema = z.object({
-  rail: z.enum(RAILS),
-  amount: z.int(),
-  feeAmount: z.int(),
-  recipient: recipientSchema,
-});
+const previewAmountsSchema = z.object({ amount: z.int(), feeAmount: z.int() });
+const isInAppSchema = z
+  .boolean()
+  .describe('The destination belongs to this ledger, so the payment is instant and free');
+
+const feeOptionSchema = previewAmountsSchema.extend({ speed: onchainSpeedSchema, estimatedMinutes: z.int() });
+export type FeeOption = z.infer<typeof feeOptionSchema>;
+
+export const transferPreviewSchema = z.discriminatedUnion('rail', [
+  previewAmountsSchema.extend({ rail: z.literal('internal'), recipient: recipientSchema }),
+  previewAmountsSchema.extend({
+    rail: z.literal('lightning'),
+    feeAmount: z.int().describe('The maximum fee; send it as maxFeeAmount'),
+    isInApp: isInAppSchema,
+    description: z.string().describe('Written by the recipient'),
+    expiresAt: timestampSchema,
+  }),
+  previewAmountsSchema.extend({
+    rail: z.literal('onchain'),
+    feeAmount: z.int().describe('The fee of the requested speed; send it as feeAmount'),
+    isInApp: isInAppSchema,
+    address: z.string(),
+    feeOptions: z.array(feeOptionSchema).describe('Every speed, fastest first. Empty if isInApp'),
+  }),
+]);
 export type TransferPreview = z.infer<typeof transferPreviewSchema>;
+
+const feeSchema = z.int().min(0).max(MAX_AMOUNT);
 
 export const transferRequestSchema = z.object({
   ...paymentRequestSchema.shape,
-  ...transferPreviewRequestSchema.shape,
+  ...transferFieldsSchema.shape,
   note: noteSchema.optional(),
+  maxFeeAmount: feeSchema
+    .optional()
+    .describe('The most that the fee can be; defaults to 0. Lightning reserves it and returns the unused part'),
+  feeAmount: feeSchema
+    .optional()
+    .describe('On-chain: the fee that Review showed. It overrides maxFeeAmount and is charged exactly'),
 });
 export type TransferRequest = z.infer<typeof transferRequestSchema>;

@@ -2,6 +2,7 @@ import type { Transaction, TransferRequest } from '@wallet/api';
 import { authorizePayment } from '../../auth/authorize-payment.ts';
 import type { Session } from '../../auth/sessions.ts';
 import type { Context } from '../../context.ts';
+import { requireAmount } from '../../ledger/payment-amount.ts';
 import { executePaymentOnce } from '../../ledger/idempotency.ts';
 import { recordTransfer } from '../../ledger/record-transfer.ts';
 import { findFreshCentsPerBtc } from '../rates/index.ts';
@@ -23,7 +24,7 @@ export async function createTransfer(
       sender: await getSender(dbTransaction, walletId),
       recipient: await getRecipient(dbTransaction, walletId, destination),
       currency: request.currency,
-      amount: request.amount,
+      amount: requireAmount(request.amount),
       note: request.note ?? '',
       // History shows the dollar value that sats had when they moved.
       centsPerBtc: request.currency === 'BTC' ? await findFreshCentsPerBtc(dbTransaction, now) : null,

@@ -1,6 +1,7 @@
 import type { TransferPreview, TransferPreviewRequest } from '@wallet/api';
 import type { Session } from '../../auth/sessions.ts';
 import type { Context } from '../../context.ts';
+import { requireAmount } from '../../ledger/payment-amount.ts';
 import { lookUpRecipient } from './look-up-recipient.ts';
 
 /** Returns what Review shows. It moves and reserves nothing. */
@@ -10,5 +11,5 @@ export async function previewTransfer(
   request: TransferPreviewRequest,
 ): Promise<TransferPreview> {
   const recipient = await lookUpRecipient(context, session, request);
-  return { rail: 'internal', amount: request.amount, feeAmount: 0, recipient };
+  return { rail: 'internal', amount: requireAmount(request.amount), feeAmount: 0, recipient };
 }
