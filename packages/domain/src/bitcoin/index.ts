@@ -1,1 +1,4 @@
+export * from './address.ts';
+export * from './millisats.ts';
 export * from './network.ts';
+export * from './onchain-rules.ts';

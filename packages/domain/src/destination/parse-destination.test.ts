@@ -9,15 +9,18 @@ it.each([
   '\u202A+503\u00A07012‑3456\u202C',
   'tel:70123456',
 ])('parses %j as the same phone number', (input) => {
-  expect(parseDestination(input)).toEqual({ type: 'phone', phone: '+50370123456' });
+  expect(parseDestination(input, { network: 'regtest' })).toEqual({ type: 'phone', phone: '+50370123456' });
 });
 
 it('parses a foreign phone number', () => {
-  expect(parseDestination('+1 (213) 373-4253')).toEqual({ type: 'phone', phone: '+12133734253' });
+  expect(parseDestination('+1 (213) 373-4253', { network: 'regtest' })).toEqual({
+    type: 'phone',
+    phone: '+12133734253',
+  });
 });
 
 it.each(['ana', '@ana', ' @Ana\n', buildPaymentLink('ana')])('parses %j as the same username', (input) => {
-  expect(parseDestination(input)).toEqual({ type: 'username', username: 'ana' });
+  expect(parseDestination(input, { network: 'regtest' })).toEqual({ type: 'username', username: 'ana' });
 });
 
 it.each([
@@ -28,5 +31,5 @@ it.each([
   { input: 'an\u0000a', reason: 'invalid_destination' },
   { input: '', reason: 'invalid_destination' },
 ])('rejects $input with $reason', ({ input, reason }) => {
-  expect(parseDestination(input)).toEqual({ type: 'invalid', reason });
+  expect(parseDestination(input, { network: 'regtest' })).toEqual({ type: 'invalid', reason });
 });

@@ -1,20 +1,23 @@
 import { parsePhone } from '../phone.ts';
 import { normalizeInput } from '../text.ts';
 import { parseUsername } from '../username.ts';
+import {
+  type Destination,
+  type DestinationOptions,
+  type InternalDestination,
+  MAX_DESTINATION_LENGTH,
+  type RejectedDestination,
+} from './destination.ts';
+import { isAddressLike, parseAddress } from './parse-address.ts';
+import { parseBitcoinUri } from './parse-bitcoin-uri.ts';
+import { parseLightning } from './parse-lightning.ts';
+import { getQueryValues, parseQuery } from './parse-query.ts';
 import { parsePaymentLink } from './payment-link.ts';
 
-export type InvalidDestinationReason = 'invalid_destination' | 'invalid_phone' | 'invalid_username';
-
-export type Destination =
-  | { type: 'phone'; phone: string }
-  | { type: 'username'; username: string }
-  | { type: 'invalid'; reason: InvalidDestinationReason };
-
 const PHONE_LIKE_PATTERN = /^[\d ()+.-]+$/;
+const UNRECOGNIZED: RejectedDestination = { type: 'invalid', reason: 'invalid_destination' };
 
-/** Classifies typed, pasted or scanned text as a payment destination. Performs no I/O. */
-export function parseDestination(input: string): Destination {
-  const text = normalizeInput(input);
+function parseInternal(text: string): InternalDestination | RejectedDestination | null {
   const username = parsePaymentLink(text) ?? parseUsername(text);
   if (username) {
     return { type: 'username', username };
@@ -26,5 +29,31 @@ export function parseDestination(input: string): Destination {
   if (PHONE_LIKE_PATTERN.test(text)) {
     return { type: 'invalid', reason: 'invalid_phone' };
   }
-  return { type: 'invalid', reason: text.startsWith('@') ? 'invalid_username' : 'invalid_destination' };
+  return text.startsWith('@') ? { type: 'invalid', reason: 'invalid_username' } : null;
+}
+
+function parseExternal(text: string, options: DestinationOptions): Destination | null {
+  if (/^bitcoin:/i.test(text)) {
+    return parseBitcoinUri(text, options);
+  }
+  if (/^https?:/i.test(text)) {
+    const [lightningValue = ''] = getQueryValues(parseQuery(text), 'lightning');
+    return parseLightning(lightningValue, options);
+  }
+  const lightning = parseLightning(text.replace(/^lightning:(?:\/\/)? ?/i, ''), options);
+  if (lightning) {
+    return lightning;
+  }
+  // Wallets display addresses in groups of four characters.
+  const address = text.replaceAll(' ', '');
+  return isAddressLike(address) ? parseAddress(address, options) : null;
+}
+
+/** Classifies typed, pasted or scanned text as a payment destination. Performs no I/O and no expiry check. */
+export function parseDestination(input: string, options: DestinationOptions): Destination {
+  if (input.length > MAX_DESTINATION_LENGTH) {
+    return UNRECOGNIZED;
+  }
+  const text = normalizeInput(input);
+  return parseInternal(text) ?? parseExternal(text, options) ?? UNRECOGNIZED;
 }

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import type { WalletSelector } from '@wallet/api';
-import { type Currency, type InvalidDestinationReason, parseDestination } from '@wallet/domain';
+import { type Currency, isRejectedDestination, parseDestination, type RejectedDestination } from '@wallet/domain';
 import { useState } from 'react';
 import { useApi } from '../../api/use-api.ts';
 import { useErrorMessages } from '../../i18n/use-error-messages.ts';
@@ -18,7 +18,7 @@ export function useOpenDestination({ walletId, currency }: WalletSelector & { cu
   const api = useApi();
   const navigation = useAppNavigation();
   const { describeCode, describeError } = useErrorMessages();
-  const [invalidReason, setInvalidReason] = useState<InvalidDestinationReason | null>(null);
+  const [invalidReason, setInvalidReason] = useState<RejectedDestination['reason'] | null>(null);
   const lookup = useMutation({ mutationFn: (destination: string) => api.lookUpRecipient({ walletId, destination }) });
 
   function clearError(): void {
@@ -28,8 +28,8 @@ export function useOpenDestination({ walletId, currency }: WalletSelector & { cu
 
   function openDestination(text: string): void {
     clearError();
-    const destination = parseDestination(text);
-    if (destination.type === 'invalid') {
+    const destination = parseDestination(text, { network: 'regtest' });
+    if (isRejectedDestination(destination)) {
       setInvalidReason(destination.reason);
       return;
     }

@@ -1,0 +1,41 @@
+import { convertMsatToSatsRoundingUp } from '../bitcoin/millisats.ts';
+import { MAX_AMOUNT } from '../money.ts';
+import type {
+  BitcoinDestination,
+  DestinationOptions,
+  InternalDestination,
+  RejectedDestination,
+} from './destination.ts';
+import { parseDestination } from './parse-destination.ts';
+
+/** Returns the amount that `destination` fixes, or null if the payer chooses it. */
+export function getFixedAmountSats({ amountMsat }: BitcoinDestination): number | null {
+  return amountMsat === null ? null : convertMsatToSatsRoundingUp(amountMsat);
+}
+
+function checkAmount(destination: BitcoinDestination): BitcoinDestination | RejectedDestination {
+  const amountSats = getFixedAmountSats(destination) ?? 0;
+  return amountSats > MAX_AMOUNT ? { type: 'invalid', reason: 'amount_too_large' } : destination;
+}
+
+/**
+ * Parses `input` and rejects what the wallet cannot pay at `now`.
+ * A unified URI whose invoice has expired resolves to its address.
+ */
+export function resolveDestination(
+  input: string,
+  { network, now }: DestinationOptions & { now: Date },
+): InternalDestination | BitcoinDestination | RejectedDestination {
+  const destination = parseDestination(input, { network });
+  if (destination.type === 'lnurl' || destination.type === 'lightningAddress') {
+    return { type: 'unsupported', reason: 'unsupported_lnurl' };
+  }
+  if (destination.type === 'lightningInvoice' && destination.expiresAt <= now) {
+    const { onchainAlternative } = destination;
+    return onchainAlternative ? checkAmount(onchainAlternative) : { type: 'invalid', reason: 'invoice_expired' };
+  }
+  if (destination.type === 'lightningInvoice' || destination.type === 'onchain') {
+    return checkAmount(destination);
+  }
+  return destination;
+}
