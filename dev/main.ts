@@ -1,15 +1,19 @@
-import { lanNetwork } from 'lan-network';
+import { networkInterfaces } from 'node:os';
 import QRCode from 'qrcode';
 import { printSummary } from './print-summary.ts';
 import { startBackend } from './start-backend.ts';
 import { startMetro } from './start-metro.ts';
 import { waitForStopSignal } from './wait-for-stop-signal.ts';
 
+function findLanAddress(): string {
+  const addresses = Object.values(networkInterfaces()).flatMap((assignments) => assignments ?? []);
+  return addresses.find(({ family, internal }) => family === 'IPv4' && !internal)?.address ?? '127.0.0.1';
+}
+
 const stopSignal = waitForStopSignal();
 const backend = await startBackend();
 
-const lanAddress =
-  process.env.REACT_NATIVE_PACKAGER_HOSTNAME ?? (await lanNetwork({ noProbe: true, noDhcp: true })).address;
+const lanAddress = process.env.REACT_NATIVE_PACKAGER_HOSTNAME ?? findLanAddress();
 const phoneMetro = await startMetro({
   projectDirectory: 'apps/mobile',
   preferredPort: 8081,

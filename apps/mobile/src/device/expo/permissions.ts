@@ -3,8 +3,12 @@ import type { PermissionService, PermissionStatus } from '../permission-service.
 
 type ReadPermission = () => Promise<PermissionResponse>;
 
-function toPermissionStatus({ status }: PermissionResponse): PermissionStatus {
-  return status;
+/** Android reports `denied` after a one-time grant has ended, although it will show the prompt again. */
+function toPermissionStatus({ granted, canAskAgain }: PermissionResponse): PermissionStatus {
+  if (granted) {
+    return 'granted';
+  }
+  return canAskAgain ? 'undetermined' : 'denied';
 }
 
 export function createPermissionService(
@@ -13,6 +17,6 @@ export function createPermissionService(
 ): PermissionService {
   return {
     getPermission: () => getPermission().then(toPermissionStatus),
-    requestPermission: () => requestPermission().then(toPermissionStatus),
+    requestPermission: async () => ((await requestPermission()).granted ? 'granted' : 'denied'),
   };
 }

@@ -28,12 +28,12 @@ export function useRate(): Rate {
   const { data: snapshot, isError } = query;
   const isExpired = useTimeValue((now) => snapshot !== undefined && isRateExpired(new Date(snapshot.fetchedAt), now));
 
-  // A cached price is old at most starts. Marking it stale during its refetch would flash a warning each time.
+  // A cached price is old at most starts. Warning about it during its refetch would flash a banner each time.
   const isUnavailable = isError || snapshot?.isStale === true || (isExpired && !query.isFetching);
   return {
     snapshot,
     isUnavailable,
-    centsPerBtc: snapshot && !isUnavailable ? toCentsPerBtc(snapshot.usdPerBtc) : null,
+    centsPerBtc: snapshot && !isUnavailable && !isExpired ? toCentsPerBtc(snapshot.usdPerBtc) : null,
   };
 }
 

@@ -88,7 +88,10 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>): ReactNod
         />
       }
     >
-      <Heading title={t('signIn.codeTitle')} description={t('signIn.codeDescription', { phone: formatPhone(phone) })} />
+      <Heading
+        title={t('signIn.codeTitle')}
+        description={t('signIn.codeDescription', { phone: formatPhone(phone).replaceAll(' ', '\u00A0') })}
+      />
       <CodeInput code={code} onChange={handleChange} />
       <ErrorMessage message={useSignInErrorMessage(verification.error ?? codeRequest.error)} />
       {codeRequest.isSuccess && <Banner icon={Check} tone="success" message={t('signIn.resent')} />}
