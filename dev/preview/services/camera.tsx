@@ -4,25 +4,27 @@ import type { CSSProperties, ReactNode } from 'react';
 import { pickImage } from './images.ts';
 import { createPermissionService } from './permissions.ts';
 
-const SCANNER_STYLE: CSSProperties = {
-  position: 'absolute',
-  inset: 0,
-  border: 0,
-  cursor: 'pointer',
-  background: 'radial-gradient(#46506b, #161b29)',
-};
+const SCANNER_STYLE: CSSProperties = { position: 'absolute', inset: 0, border: 0, cursor: 'pointer' };
 
-/** Stands in for the camera: a click asks for an image of a QR code. */
-function QrScanner({ onScan }: QrScannerProps): ReactNode {
-  async function scanImage(): Promise<void> {
-    const context = await pickImage();
-    const image = context?.getImageData(0, 0, context.canvas.width, context.canvas.height);
-    const code = image && decodeQrCode(image.data, image.width, image.height);
-    if (code) {
-      onScan(code.data);
-    }
+async function scanPhoto(): Promise<string[] | null> {
+  const context = await pickImage();
+  if (!context) {
+    return null;
   }
-  return <button title="Choose an image of a QR code" style={SCANNER_STYLE} onClick={() => void scanImage()} />;
+  const image = context.getImageData(0, 0, context.canvas.width, context.canvas.height);
+  const code = decodeQrCode(image.data, image.width, image.height);
+  return code ? [code.data] : [];
 }
 
-export const camera: CameraService = { ...createPermissionService('camera'), QrScanner };
+/** Stands in for the camera: a click asks for an image of a QR code. */
+function QrScanner({ isTorchOn, onScan }: QrScannerProps): ReactNode {
+  return (
+    <button
+      title="Choose an image of a QR code"
+      style={{ ...SCANNER_STYLE, background: `radial-gradient(${isTorchOn ? '#a9b1c7' : '#46506b'}, #161b29)` }}
+      onClick={() => void scanPhoto().then((texts) => texts?.forEach((text) => onScan(text)))}
+    />
+  );
+}
+
+export const camera: CameraService = { ...createPermissionService('camera'), QrScanner, scanPhoto };

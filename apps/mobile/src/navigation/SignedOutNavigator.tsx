@@ -5,7 +5,7 @@ import { NO_HEADER_OPTIONS, Stack, useStackOptions } from './stack.ts';
 
 export function SignedOutNavigator(): ReactNode {
   const unconfirmedPayments = useUnconfirmedPayments();
-  useEffect(() => void unconfirmedPayments.removeAll(), [unconfirmedPayments]);
+  useEffect(() => void unconfirmedPayments.removeVoidPayments(), [unconfirmedPayments]);
 
   return (
     <Stack.Navigator screenOptions={useStackOptions().defaultOptions}>

@@ -1,8 +1,15 @@
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
-import { ReceiveScreen } from '../features/receive/index.ts';
-import { ScanScreen, SendAmountScreen, SendRecipientScreen, SendReviewScreen } from '../features/send/index.ts';
-import { Stack, type StackOptions } from './stack.ts';
+import { ReceiveAmountScreen, ReceiveScreen } from '../features/receive/index.ts';
+import { ScanScreen } from '../features/scan/index.ts';
+import {
+  OnchainSpeedScreen,
+  SendAmountScreen,
+  SendBitcoinAmountScreen,
+  SendRecipientScreen,
+  SendReviewScreen,
+} from '../features/send/index.ts';
+import { SHEET_OPTIONS, Stack, type StackOptions } from './stack.ts';
 
 /** The screens of Send and Receive. */
 export function renderTransferScreens(t: TFunction, { buildFlowOptions }: StackOptions): ReactNode {
@@ -11,8 +18,11 @@ export function renderTransferScreens(t: TFunction, { buildFlowOptions }: StackO
       <Stack.Screen name="SendRecipient" component={SendRecipientScreen} options={buildFlowOptions(t('send.title'))} />
       <Stack.Screen name="Scan" component={ScanScreen} options={buildFlowOptions(t('scan.title'))} />
       <Stack.Screen name="SendAmount" component={SendAmountScreen} />
+      <Stack.Screen name="SendBitcoinAmount" component={SendBitcoinAmountScreen} />
       <Stack.Screen name="SendReview" component={SendReviewScreen} options={{ title: t('common.review') }} />
+      <Stack.Screen name="OnchainSpeed" component={OnchainSpeedScreen} options={SHEET_OPTIONS} />
       <Stack.Screen name="Receive" component={ReceiveScreen} options={buildFlowOptions(t('receive.title'))} />
+      <Stack.Screen name="ReceiveAmount" component={ReceiveAmountScreen} options={{ title: t('receive.amountTitle') }} />
     </>
   );
 }

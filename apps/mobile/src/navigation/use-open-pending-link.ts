@@ -1,4 +1,4 @@
-import { parsePaymentLink } from '@wallet/domain';
+import { isPaymentUri } from '@wallet/domain';
 import { useEffect } from 'react';
 import { useAppNavigation } from '../routes/index.ts';
 import { createRequiredContext } from '../state/create-required-context.ts';
@@ -17,7 +17,7 @@ export function useOpenPendingLink(): void {
   const navigation = useAppNavigation();
   const { url, clearUrl } = usePendingLink();
   useEffect(() => {
-    if (url && parsePaymentLink(url)) {
+    if (url && isPaymentUri(url)) {
       navigation.push('SendRecipient', { destination: url });
     }
     clearUrl();

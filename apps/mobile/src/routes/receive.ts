@@ -1,3 +1,8 @@
+import type { InvoiceRequest } from '@wallet/api';
+
+export type LightningInvoiceFields = Pick<InvoiceRequest, 'amountSats' | 'note'>;
+
 export type ReceiveRoutes = {
-  Receive: undefined;
+  Receive: LightningInvoiceFields | undefined;
+  ReceiveAmount: LightningInvoiceFields;
 };

@@ -4,7 +4,8 @@ import { Text } from './Text.tsx';
 import type { ColorName } from './tokens.ts';
 
 interface AmountSummaryProps {
-  icon: ReactNode;
+  /** Without one, the summary also drops its padding. */
+  icon?: ReactNode;
   amount: string;
   amountColor?: ColorName;
   /** The amount in the other unit. */
@@ -21,8 +22,8 @@ export function AmountSummary({
   description,
 }: AmountSummaryProps): ReactNode {
   return (
-    <Column gap={12} style={{ paddingVertical: 12 }}>
-      <Column align="center">{icon}</Column>
+    <Column gap={12} style={{ paddingVertical: icon ? 12 : 0 }}>
+      {Boolean(icon) && <Column align="center">{icon}</Column>}
       <Column>
         <Text variant="amount" color={amountColor} align="center" shrinksToFit>
           {amount}

@@ -26,8 +26,8 @@ export function DetailRow({ label, value, valueColor, icon, onPress }: DetailRow
       <Text variant="label" weight="regular" color="textMuted">
         {label}
       </Text>
-      <Row gap={8} justify="flex-end" style={styles.value}>
-        <Text variant="label" color={valueColor} align="right" style={styles.valueText}>
+      <Row gap={8} style={styles.value}>
+        <Text variant="label" color={valueColor} style={styles.value}>
           {value}
         </Text>
         {icon && <Icon icon={icon} size={16} color={valueColor} />}
@@ -60,8 +60,8 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     alignContent: 'center',
-    columnGap: 16,
+    justifyContent: 'space-between',
+    columnGap: 12,
   },
-  value: { flexGrow: 1, flexShrink: 1 },
-  valueText: { flexShrink: 1 },
+  value: { flexShrink: 1 },
 });

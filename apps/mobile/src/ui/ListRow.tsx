@@ -16,7 +16,7 @@ interface ListRowProps {
   onPress?: () => void;
 }
 
-/** A row with an icon or avatar. A pressable row truncates its text, since the screen that it opens shows all of it. */
+/** A row with an icon or avatar. A pressable row truncates its subtitle, since the screen that it opens shows all of it. */
 export function ListRow({
   leading,
   title,
@@ -30,11 +30,11 @@ export function ListRow({
     <>
       {leading}
       <Column fillsWidth>
-        <Text weight="semibold" numberOfLines={onPress && 2}>
+        <Text weight="semibold">
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text variant="caption" color={subtitleColor} numberOfLines={onPress && 2}>
+          <Text variant="caption" color={subtitleColor} numberOfLines={onPress && 3}>
             {subtitle}
           </Text>
         )}

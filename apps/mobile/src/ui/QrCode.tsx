@@ -4,8 +4,13 @@ import QRCode from 'react-native-qrcode-svg';
 import { createThemedStyles, useTheme } from './theme.ts';
 import { SIZES } from './tokens.ts';
 
-/** The white margin as a fraction of the code's side: four modules of a code with 29 or more. */
-const QUIET_ZONE_FRACTION = 4 / 29;
+const QUIET_ZONE_MODULE_COUNT = 4;
+
+/** Returns the white margin as a fraction of the code's side. Text of over 178 characters needs at least 49 modules. */
+function getQuietZoneFraction(value: string): number {
+  const minModuleCount = value.length > 178 ? 49 : 29;
+  return QUIET_ZONE_MODULE_COUNT / minModuleCount;
+}
 
 interface QrCodeProps {
   value: string;
@@ -21,7 +26,7 @@ export const QrCode = memo(function QrCode({ value, label, maxSize = 320 }: QrCo
     <View accessible role="img" aria-label={label} style={[useStyles().frame, { width: frameSize, height: frameSize }]}>
       <QRCode
         value={value}
-        size={Math.floor(frameSize / (1 + 2 * QUIET_ZONE_FRACTION))}
+        size={Math.floor(frameSize / (1 + 2 * getQuietZoneFraction(value)))}
         color={colors.black}
         backgroundColor={colors.white}
       />

@@ -8,8 +8,15 @@ import { Button } from './Button.tsx';
 import { Row } from './layout.tsx';
 import { useCopyText } from './use-copy-text.ts';
 
-/** The Copy and Share buttons below a QR code. Both hand over exactly `text`, so that it can be pasted into Send. */
-export function ShareButtons({ text }: { text: string }): ReactNode {
+interface ShareButtonsProps {
+  /** Copied exactly, so that it can be pasted into a wallet. */
+  text: string;
+  /** Defaults to `text`. */
+  sharedText?: string;
+}
+
+/** The Copy and Share buttons below a QR code. */
+export function ShareButtons({ text, sharedText = text }: ShareButtonsProps): ReactNode {
   const { t } = useTranslation();
   const { sharing } = useDevice();
   const { isCopied, copyText } = useCopyText(text);
@@ -22,7 +29,7 @@ export function ShareButtons({ text }: { text: string }): ReactNode {
         label={t(isCopied ? 'common.copied' : 'common.copy')}
         onPress={copyText}
       />
-      <Button fillsWidth icon={Share} label={t('common.share')} onPress={() => void sharing.shareText(text)} />
+      <Button fillsWidth icon={Share} label={t('common.share')} onPress={() => void sharing.shareText(sharedText)} />
     </Row>
   );
 }

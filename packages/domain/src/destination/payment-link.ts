@@ -7,8 +7,14 @@ export function buildPaymentLink(username: string): string {
   return PAYMENT_LINK_PREFIX + username;
 }
 
-/** Returns the username of a link from `buildPaymentLink`, or null for any other text. */
+/** Reports whether `url`, which opened the app, requests a payment. It may still be malformed. */
+export function isPaymentUri(url: string): boolean {
+  return [PAYMENT_LINK_PREFIX, 'bitcoin:', 'lightning:'].some((prefix) => url.toLowerCase().startsWith(prefix));
+}
+
+/** Returns the username of a link from `buildPaymentLink`, alone or at the end of a shared message, or else null. */
 export function parsePaymentLink(text: string): string | null {
-  const isPaymentLink = text.toLowerCase().startsWith(PAYMENT_LINK_PREFIX);
-  return isPaymentLink ? parseUsername(text.slice(PAYMENT_LINK_PREFIX.length)) : null;
+  const lastWord = text.slice(text.lastIndexOf(' ') + 1);
+  const isPaymentLink = lastWord.toLowerCase().startsWith(PAYMENT_LINK_PREFIX);
+  return isPaymentLink ? parseUsername(lastWord.slice(PAYMENT_LINK_PREFIX.length)) : null;
 }

@@ -1,18 +1,17 @@
 import type { WalletSelector } from '@wallet/api';
 import { getBalance, getOtherCurrency } from '@wallet/domain';
-import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useErrorMessages } from '../../i18n/use-error-messages.ts';
 import { Button } from '../../ui/Button.tsx';
-import { Chip } from '../../ui/Chip.tsx';
 import { Keypad } from '../../ui/Keypad.tsx';
 import { Column } from '../../ui/layout.tsx';
-import { ErrorMessage, FooterNote } from '../../ui/messages.tsx';
+import { FooterNote } from '../../ui/messages.tsx';
 import { TextButton } from '../../ui/TextButton.tsx';
+import { useIsCompact } from '../../ui/theme.ts';
 import { usePaymentRestriction, useWallet, WalletScreen } from '../wallet/index.ts';
-import { AmountDisplay } from './AmountDisplay.tsx';
 import { BalanceSelector } from './BalanceSelector.tsx';
+import { TypedAmount } from './TypedAmount.tsx';
 import type { AmountInput } from './use-amount-input.ts';
 
 interface AmountEntryProps extends WalletSelector {
@@ -21,17 +20,22 @@ interface AmountEntryProps extends WalletSelector {
   maximumLabel: string;
   /** A reason, other than the balance, why the amount is not accepted. */
   errorMessage?: string | null;
+  /** Shown below an accepted amount. */
+  hint?: string | null;
+  canSwitchBalance?: boolean;
   onSubmit: () => void;
   /** Shown above the amount. */
   children?: ReactNode;
 }
 
-/** The screen on which the user types an amount to take from either balance. */
+/** The screen on which the user types an amount to take from a balance. */
 export function AmountEntry({
   walletId,
   input,
   maximumLabel,
   errorMessage,
+  hint,
+  canSwitchBalance = true,
   onSubmit,
   children,
 }: AmountEntryProps): ReactNode {
@@ -39,7 +43,7 @@ export function AmountEntry({
   const { describeCode } = useErrorMessages();
   const restriction = usePaymentRestriction();
   const { data: wallet } = useWallet(walletId);
-  const { amount, currency, secondaryAmount } = input;
+  const { amount, currency } = input;
   const balance = wallet && getBalance(wallet, currency);
   const amountError = balance !== undefined && amount > balance ? describeCode('insufficient_balance') : errorMessage;
 
@@ -56,28 +60,16 @@ export function AmountEntry({
   );
   return (
     <WalletScreen footer={footer}>
-      {children}
-      <Column fillsHeight align="center" justify="center">
-        <AmountDisplay text={input.text} unit={input.unit} />
-        {secondaryAmount !== null && (
-          <Chip
-            label={secondaryAmount}
-            accessibleName={t('wallet.switchUnit', { amount: secondaryAmount })}
-            icon={ArrowUpDown}
-            onPress={input.switchUnit}
-          />
-        )}
-        <Column justify="center" style={{ minHeight: 32, alignSelf: 'stretch' }}>
-          <ErrorMessage message={amountError} isCentered />
-          {amount === 0 && !amountError && <FooterNote message={t('wallet.enterAmount')} />}
-        </Column>
+      <Column fillsHeight gap={useIsCompact() ? 0 : 12}>
+        {children}
+        <TypedAmount input={input} errorMessage={amountError} hint={amount === 0 ? t('wallet.enterAmount') : hint} />
+        <BalanceSelector
+          currency={currency}
+          balance={balance}
+          onSwitch={canSwitchBalance ? () => input.setAmount(0, getOtherCurrency(currency)) : undefined}
+          trailing={<TextButton label={maximumLabel} onPress={() => input.setMaximum(balance ?? 0)} />}
+        />
       </Column>
-      <BalanceSelector
-        currency={currency}
-        balance={balance}
-        onSwitch={() => input.setAmount(0, getOtherCurrency(currency))}
-        trailing={<TextButton label={maximumLabel} onPress={() => input.setAmount(balance ?? 0, currency)} />}
-      />
     </WalletScreen>
   );
 }

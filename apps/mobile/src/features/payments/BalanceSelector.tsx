@@ -2,12 +2,13 @@ import { type Currency, formatAmount } from '@wallet/domain';
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '../../ui/Card.tsx';
 import { CurrencyIcon } from '../../ui/CurrencyIcon.tsx';
 import { Icon } from '../../ui/Icon.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/Text.tsx';
+import { useIsCompact } from '../../ui/theme.ts';
 import { SIZES } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
 
@@ -15,56 +16,55 @@ interface BalanceSelectorProps {
   currency: Currency;
   /** Undefined while it loads. */
   balance: number | undefined;
-  onSwitch: () => void;
+  /** Undefined if only this balance can pay. */
+  onSwitch?: () => void;
   trailing: ReactNode;
 }
 
 /** Shows the balance that an amount is taken from, and switches to the other one when pressed. */
 export function BalanceSelector({ currency, balance, onSwitch, trailing }: BalanceSelectorProps): ReactNode {
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
   const name = t(`wallet.currencies.${currency}`);
   const availability =
     balance === undefined ? t('common.loading') : t('wallet.available', { amount: formatAmount(balance, currency) });
-  return (
-    <Card style={styles.card}>
-      <Touchable
-        label={`${name}, ${availability}, ${t('wallet.switchBalance')}`}
-        onPress={onSwitch}
-        style={styles.balance}
-      >
-        <CurrencyIcon currency={currency} size={36} />
-        <Column style={styles.texts}>
-          <Row gap={4}>
-            <Text weight="semibold">{name}</Text>
-            <Icon icon={ChevronsUpDown} size={14} color="textMuted" />
-          </Row>
-          <Text variant="caption" color="textMuted">
-            {availability}
+
+  const content = (
+    <>
+      <CurrencyIcon currency={currency} size={isCompact ? 28 : 36} />
+      <Column fillsWidth>
+        <Row gap={4}>
+          <Text weight="semibold" shrinksToFit style={styles.name}>
+            {name}
           </Text>
-        </Column>
-      </Touchable>
+          {onSwitch && <Icon icon={ChevronsUpDown} size={14} color="textMuted" />}
+        </Row>
+        <Text variant="caption" color="textMuted" shrinksToFit>
+          {availability}
+        </Text>
+      </Column>
+    </>
+  );
+  return (
+    <Card style={[styles.card, { paddingVertical: isCompact ? 0 : 6 }]}>
+      {onSwitch ? (
+        <Touchable
+          label={`${name}, ${availability}, ${t('wallet.switchBalance')}`}
+          onPress={onSwitch}
+          style={styles.balance}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.balance}>{content}</View>
+      )}
       {trailing}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    paddingVertical: 6,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    gap: 0,
-  },
-  balance: {
-    paddingRight: 8,
-    flexGrow: 1,
-    flexShrink: 1,
-    minHeight: SIZES.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-  },
-  texts: { flexShrink: 1 },
+  card: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  balance: { flex: 1, minHeight: SIZES.touchTarget, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  name: { flexShrink: 1 },
 });

@@ -9,17 +9,23 @@ import { TextField } from '../../ui/TextField.tsx';
 
 const COUNTER_MIN_LENGTH = 100;
 
+interface NoteFieldProps {
+  label?: string;
+  note: string;
+  onChange: (note: string) => void;
+}
+
 /** The optional note of a payment. It has no `maxLength`, which would cut pasted text without notice. */
-export function NoteField({ note, onChange }: { note: string; onChange: (note: string) => void }): ReactNode {
+export function NoteField({ label, note, onChange }: NoteFieldProps): ReactNode {
   const { t } = useTranslation();
   const { describeCode } = useErrorMessages();
   const errorCode = validateNote(note);
   const length = getNoteLength(note);
   return (
     <TextField
-      label={t('send.addNote')}
+      label={label ?? t('send.addNote')}
       hidesLabel
-      placeholder={t('send.addNote')}
+      placeholder={label ?? t('send.addNote')}
       value={note}
       onChangeText={onChange}
       errorMessage={errorCode && describeCode(errorCode)}

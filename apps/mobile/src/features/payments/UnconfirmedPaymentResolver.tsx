@@ -1,6 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { POLL_INTERVAL_MS } from '../../api/query-options.ts';
 import { useApi } from '../../api/use-api.ts';
+import { useSession } from '../../session/session-store.ts';
 import { useRefreshLedger } from '../wallet/index.ts';
 import { useUnconfirmedPayments, useUnconfirmedTransactions } from './unconfirmed-payments.ts';
 import { useCacheTransaction } from './use-transaction.ts';
@@ -12,6 +14,13 @@ export function UnconfirmedPaymentResolver(): null {
   const cacheTransaction = useCacheTransaction();
   const refreshLedger = useRefreshLedger();
   const hasPendingPayment = useUnconfirmedTransactions().some(({ status }) => status === 'pending');
+
+  const userId = useSession()?.userId;
+  useEffect(() => {
+    if (userId) {
+      void unconfirmedPayments.setUser(userId);
+    }
+  }, [unconfirmedPayments, userId]);
 
   async function resolvePayment(id: string): Promise<void> {
     const { transaction } = await api.resolveTransaction(id);

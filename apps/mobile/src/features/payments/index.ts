@@ -1,6 +1,8 @@
 export { AmountDisplay } from './AmountDisplay.tsx';
 export { AmountEntry } from './AmountEntry.tsx';
+export { BitcoinOutageView } from './BitcoinOutageView.tsx';
 export { NoteField } from './NoteField.tsx';
+export { TypedAmount } from './TypedAmount.tsx';
 export {
   type DisplayedTransaction,
   loadUnconfirmedPayments,
@@ -11,6 +13,7 @@ export {
 } from './unconfirmed-payments.ts';
 export { UnconfirmedPaymentResolver } from './UnconfirmedPaymentResolver.tsx';
 export { useAmountInput } from './use-amount-input.ts';
+export { useDollarValue } from './use-dollar-value.ts';
 export { useShowPaymentResult } from './use-show-payment-result.ts';
 export { useSubmitPayment } from './use-submit-payment.ts';
 export { useCacheTransaction, useTransaction } from './use-transaction.ts';

@@ -12,6 +12,8 @@ interface InputState {
   text: string;
   /** The amount before a unit switch. It applies until the next key, so that switching never changes it by rounding. */
   exactAmount: number | null;
+  /** True from `setMaximum` until the next key. */
+  isMaximum: boolean;
 }
 
 export interface AmountInput extends Omit<InputState, 'exactAmount'> {
@@ -22,10 +24,12 @@ export interface AmountInput extends Omit<InputState, 'exactAmount'> {
   pressKey: (key: KeypadKey) => void;
   switchUnit: () => void;
   setAmount: (amount: number, currency: Currency) => void;
+  /** Enters the whole `balance`. */
+  setMaximum: (balance: number) => void;
 }
 
 function buildState(amount: number, currency: Currency): InputState {
-  return { currency, unit: currency, text: toAmountText(amount, currency), exactAmount: null };
+  return { currency, unit: currency, text: toAmountText(amount, currency), exactAmount: null, isMaximum: false };
 }
 
 function getAmount({ currency, unit, text, exactAmount }: InputState, centsPerBtc: number | null): number {
@@ -37,25 +41,25 @@ function getAmount({ currency, unit, text, exactAmount }: InputState, centsPerBt
 }
 
 /** The state of an amount that is typed on the keypad, in dollars or in sats. */
-export function useAmountInput(initialCurrency: Currency): AmountInput {
+export function useAmountInput(initialCurrency: Currency, initialAmount = 0): AmountInput {
   const { centsPerBtc } = useRate();
-  const [state, setState] = useState(() => buildState(0, initialCurrency));
-  const { currency, unit, text } = state;
+  const [state, setState] = useState(() => buildState(initialAmount, initialCurrency));
+  const { currency, unit, text, isMaximum } = state;
   const amount = getAmount(state, centsPerBtc);
   const equivalent = centsPerBtc ? formatEquivalent(amount, currency, centsPerBtc) : null;
 
   const pressKey = useCallback((key: KeypadKey) => {
-    setState((current) => ({ ...current, text: applyKey(current.text, key, current.unit), exactAmount: null }));
+    setState((current) => ({ ...current, text: applyKey(current.text, key, current.unit), exactAmount: null, isMaximum: false }));
   }, []);
 
   function switchUnit(): void {
     if (unit !== currency || !centsPerBtc) {
-      setState(buildState(amount, currency));
+      setState({ ...buildState(amount, currency), isMaximum });
       return;
     }
     const nextUnit = getOtherCurrency(currency);
     const nextText = toAmountText(convertRoundingDown(amount, currency, centsPerBtc), nextUnit);
-    setState({ currency, unit: nextUnit, text: nextText, exactAmount: amount });
+    setState({ currency, unit: nextUnit, text: nextText, exactAmount: amount, isMaximum });
   }
 
   return {
@@ -63,9 +67,11 @@ export function useAmountInput(initialCurrency: Currency): AmountInput {
     unit,
     text,
     amount,
+    isMaximum,
     secondaryAmount: unit === currency ? equivalent : formatAmount(amount, currency),
     pressKey,
     switchUnit,
     setAmount: (nextAmount, nextCurrency) => setState(buildState(nextAmount, nextCurrency)),
+    setMaximum: (balance) => setState({ ...buildState(balance, currency), isMaximum: true }),
   };
 }

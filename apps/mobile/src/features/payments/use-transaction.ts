@@ -6,6 +6,18 @@ import { useApi } from '../../api/use-api.ts';
 import { buildLedgerKey } from '../wallet/index.ts';
 import { type DisplayedTransaction, useUnconfirmedTransactions } from './unconfirmed-payments.ts';
 
+/** Most Lightning payments settle within seconds, so their first polls are more frequent. */
+const LIGHTNING_POLL_INTERVAL_MS = 1000;
+const FREQUENT_POLL_COUNT = 10;
+
+function getPollIntervalMs(transaction: Transaction | undefined, pollCount: number): number | false {
+  if (transaction?.status !== 'pending') {
+    return false;
+  }
+  const isFrequent = transaction.rail === 'lightning' && pollCount <= FREQUENT_POLL_COUNT;
+  return isFrequent ? LIGHTNING_POLL_INTERVAL_MS : POLL_INTERVAL_MS;
+}
+
 /** Returns a function that stores a transaction for `useTransaction`, so that its screen opens with data. */
 export function useCacheTransaction(): (transaction: Transaction) => void {
   const queryClient = useQueryClient();
@@ -26,7 +38,7 @@ export function useTransaction(id: string): {
     queryKey: buildLedgerKey('transaction', id),
     queryFn: () => api.getTransaction(id),
     enabled: !unconfirmedTransaction,
-    refetchInterval: ({ state }) => (state.data?.status === 'pending' ? POLL_INTERVAL_MS : false),
+    refetchInterval: ({ state }) => getPollIntervalMs(state.data, state.dataUpdateCount + state.errorUpdateCount),
   });
   return { transaction: query.data ?? unconfirmedTransaction, query };
 }

@@ -3,20 +3,17 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 import { useServerClock } from '../../api/server-clock.ts';
 import { useDevice } from '../../device/device-services.ts';
 import { Card } from '../../ui/Card.tsx';
 import { Circle } from '../../ui/Circle.tsx';
 import { Icon } from '../../ui/Icon.tsx';
-import { Row } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
-import { Text } from '../../ui/Text.tsx';
 import { useTheme } from '../../ui/theme.ts';
 import { useAnnouncement } from '../../ui/use-announcement.ts';
 import type { DisplayedTransaction } from '../payments/index.ts';
 import { useOpenTransaction, useTransactions } from '../transactions/index.ts';
-import { useIsOffline } from '../wallet/index.ts';
+import { WaitingCard } from './WaitingCard.tsx';
 
 function ReceivedPayment({ transaction }: { transaction: DisplayedTransaction }): ReactNode {
   const { t } = useTranslation();
@@ -47,24 +44,8 @@ function ReceivedPayment({ transaction }: { transaction: DisplayedTransaction })
 
 /** Shows the latest in-app payment that has arrived since this component mounted. */
 export function InAppPaymentStatus(): ReactNode {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
-  const isOffline = useIsOffline();
   const [openedAt] = useState(useServerClock().getNow);
   const { transactions } = useTransactions({ type: ['receive'], since: openedAt.toISOString() });
   const payment = transactions?.find(({ rail }) => rail === 'internal');
-
-  if (payment) {
-    return <ReceivedPayment key={payment.id} transaction={payment} />;
-  }
-  return (
-    <Card>
-      <Row gap={12} justify="center">
-        {!isOffline && <ActivityIndicator aria-hidden color={colors.primary} />}
-        <Text variant="label" align="center" style={{ flexShrink: 1 }}>
-          {t(isOffline ? 'receive.offline' : 'receive.waiting')}
-        </Text>
-      </Row>
-    </Card>
-  );
+  return payment ? <ReceivedPayment key={payment.id} transaction={payment} /> : <WaitingCard />;
 }

@@ -1,41 +1,37 @@
-import { buildPaymentLink } from '@wallet/domain';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QueryFallback } from '../../api/QueryFallback.tsx';
-import { useUser } from '../../session/use-user.ts';
-import { Column } from '../../ui/layout.tsx';
-import { QrCode } from '../../ui/QrCode.tsx';
-import { ShareButtons } from '../../ui/ShareButtons.tsx';
-import { SummarySkeleton } from '../../ui/SummarySkeleton.tsx';
-import { Text } from '../../ui/Text.tsx';
-import { WalletScreen } from '../wallet/index.ts';
-import { InAppPaymentStatus } from './InAppPaymentStatus.tsx';
+import { StyleSheet, View } from 'react-native';
+import type { ScreenProps } from '../../routes/index.ts';
+import { SegmentedControl } from '../../ui/SegmentedControl.tsx';
+import { SIZES } from '../../ui/tokens.ts';
+import { InAppTab } from './InAppTab.tsx';
+import { LightningTab } from './LightningTab.tsx';
+import { OnchainTab } from './OnchainTab.tsx';
+import { useInvoice } from './use-invoice.ts';
 
-export function ReceiveScreen(): ReactNode {
+const TAB_RAILS = ['internal', 'onchain', 'lightning'] as const;
+
+export function ReceiveScreen({ route }: ScreenProps<'Receive'>): ReactNode {
   const { t } = useTranslation();
-  const userQuery = useUser();
-  const username = userQuery.data?.username;
-  if (!username) {
-    return (
-      <WalletScreen>
-        <QueryFallback query={userQuery} skeleton={<SummarySkeleton />} />
-      </WalletScreen>
-    );
-  }
+  const [rail, setRail] = useState<(typeof TAB_RAILS)[number]>('internal');
+  // The invoices belong to the screen, so that switching tabs keeps a code that was already shared.
+  const onchainInvoice = useInvoice({ rail: 'onchain' }, { isEnabled: rail === 'onchain' });
+  const lightningInvoice = useInvoice({ rail: 'lightning', ...route.params }, { isEnabled: rail === 'lightning' });
+
   return (
-    <WalletScreen footer={<ShareButtons text={`@${username}`} />}>
-      <Column fillsHeight justify="center" gap={16} style={{ paddingBottom: 16 }}>
-        <Column>
-          <Text variant="title" align="center" shrinksToFit>
-            @{username}
-          </Text>
-          <Text color="textMuted" align="center">
-            {t('receive.description')}
-          </Text>
-        </Column>
-        <QrCode value={buildPaymentLink(username)} label={t('receive.qrCode', { username })} />
-        <InAppPaymentStatus />
-      </Column>
-    </WalletScreen>
+    <>
+      <View style={styles.tabs}>
+        <SegmentedControl
+          options={TAB_RAILS.map((value) => ({ value, label: t(`wallet.rails.${value}`) }))}
+          selectedValue={rail}
+          onChange={setRail}
+        />
+      </View>
+      {rail === 'internal' && <InAppTab />}
+      {rail === 'onchain' && <OnchainTab {...onchainInvoice} />}
+      {rail === 'lightning' && <LightningTab {...lightningInvoice} />}
+    </>
   );
 }
+
+const styles = StyleSheet.create({ tabs: { paddingHorizontal: SIZES.screenPadding, paddingVertical: 4 } });

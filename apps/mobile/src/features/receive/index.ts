@@ -1,1 +1,2 @@
+export { ReceiveAmountScreen } from './ReceiveAmountScreen.tsx';
 export { ReceiveScreen } from './ReceiveScreen.tsx';

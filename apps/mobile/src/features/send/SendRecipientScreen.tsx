@@ -69,8 +69,7 @@ export function SendRecipientScreen({ navigation, route }: ScreenProps<'SendReci
       <SegmentedControl options={useCurrencyOptions(walletId)} selectedValue={currency} onChange={setCurrency} />
       <TextField
         label={t('send.destination')}
-        hidesLabel
-        placeholder={t('send.destination')}
+        placeholder={t('send.destinationPlaceholder')}
         value={text}
         onChangeText={(nextText) => {
           setText(nextText);

@@ -1,45 +1,86 @@
-import type { TransferPreview } from '@wallet/api';
-import { type Currency, formatAmount, formatEquivalent } from '@wallet/domain';
-import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import type { FeeOption, TransferPreview, TransferPreviewRequest } from '@wallet/api';
+import { type Currency, formatAmount, isHighFee } from '@wallet/domain';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AmountSummary } from '../../ui/AmountSummary.tsx';
-import { Avatar } from '../../ui/Avatar.tsx';
-import { Badge } from '../../ui/Badge.tsx';
 import { Banner } from '../../ui/Banner.tsx';
 import { Card, Divider } from '../../ui/Card.tsx';
 import { CurrencyIcon } from '../../ui/CurrencyIcon.tsx';
 import { DetailRow } from '../../ui/DetailRow.tsx';
-import { ListRow } from '../../ui/ListRow.tsx';
-import { useRate } from '../rates/index.ts';
+import { useIsCompact } from '../../ui/theme.ts';
+import { useDollarValue } from '../payments/index.ts';
+import { DestinationCard } from './DestinationCard.tsx';
+import { findFeeOption, formatArrival } from './onchain-speed.ts';
 
-export function TransferSummary({ preview, currency }: { preview: TransferPreview; currency: Currency }): ReactNode {
+interface TransferSummaryProps {
+  request: TransferPreviewRequest;
+  preview: TransferPreview;
+  onChooseSpeed: (feeOptions: FeeOption[]) => void;
+}
+
+function ArrivalRow({ request, preview, onChooseSpeed }: TransferSummaryProps): ReactNode {
   const { t } = useTranslation();
-  const { centsPerBtc } = useRate();
-  const { amount, feeAmount, recipient } = preview;
+  const feeOption = findFeeOption(preview, request.speed);
+  if (preview.rail !== 'onchain' || !feeOption) {
+    return <DetailRow label={t('send.arrives')} value={t('send.instantly')} />;
+  }
+  return (
+    <DetailRow
+      label={t('send.arrives')}
+      value={formatArrival(feeOption, t)}
+      valueColor="primary"
+      icon={ChevronRight}
+      onPress={() => onChooseSpeed(preview.feeOptions)}
+    />
+  );
+}
+
+interface CostRowProps {
+  label: string;
+  amount: number;
+  currency: Currency;
+  showsDollarValue: boolean;
+}
+
+function CostRow({ label, amount, currency, showsDollarValue }: CostRowProps): ReactNode {
+  const dollarValue = useDollarValue(amount, currency);
+  const value = formatAmount(amount, currency);
+  return <DetailRow label={label} value={showsDollarValue && dollarValue ? `${value} · ${dollarValue}` : value} />;
+}
+
+export function TransferSummary(props: TransferSummaryProps): ReactNode {
+  const { t } = useTranslation();
+  const isCompact = useIsCompact();
+  const { request, preview } = props;
+  const { currency } = request;
+  const { amount, feeAmount } = preview;
+  const feeType = feeAmount === 0 ? 'internal' : preview.rail;
+  const costProps = { currency, showsDollarValue: feeAmount > 0 };
   return (
     <>
       <AmountSummary
-        icon={<CurrencyIcon currency={currency} size={56} />}
+        icon={!isCompact && <CurrencyIcon currency={currency} size={56} />}
         amount={formatAmount(amount, currency)}
-        secondaryAmount={currency === 'BTC' && centsPerBtc ? formatEquivalent(amount, currency, centsPerBtc) : null}
+        secondaryAmount={useDollarValue(amount, currency)}
       />
-      <Card hasRows>
-        <ListRow
-          leading={<Avatar name={recipient.displayName} />}
-          title={t('send.toName', { name: recipient.displayName })}
-          subtitle={`@${recipient.username}`}
-          trailing={<Badge icon={BadgeCheck} tone="success" label={t('identity.status.approved.badge')} />}
-        />
-      </Card>
-      {recipient.isFirstPayment && <Banner icon={Info} message={t('send.firstPayment')} />}
+      {preview.rail === 'onchain' && isHighFee(preview) && <Banner message={t('send.highFee')} />}
+      <DestinationCard preview={preview} />
+      {preview.rail === 'internal' && preview.recipient.isFirstPayment && (
+        <Banner icon={Info} message={t('send.firstPayment')} />
+      )}
+      {preview.rail !== 'internal' && preview.isInApp && <Banner icon={Info} tone="success" message={t('send.inApp')} />}
       <Card variant="outlined" hasRows>
-        <DetailRow label={t('send.from')} value={t(`wallet.balanceNames.${currency}`)} />
-        <DetailRow label={t('send.arrives')} value={t('send.instantly')} />
-        <DetailRow label={t('transactions.fields.fee')} value={formatAmount(feeAmount, currency)} />
+        {!isCompact && <DetailRow label={t('send.from')} value={t(`wallet.balanceNames.${currency}`)} />}
+        <ArrivalRow {...props} />
+        <CostRow {...costProps} label={t(`send.feeLabels.${feeType}`)} amount={feeAmount} />
         <Divider />
-        <DetailRow label={t('transactions.fields.total')} value={formatAmount(amount + feeAmount, currency)} />
+        <CostRow
+          {...costProps}
+          label={t(feeType === 'lightning' ? 'send.maximumTotal' : 'transactions.fields.total')}
+          amount={amount + feeAmount}
+        />
       </Card>
     </>
   );

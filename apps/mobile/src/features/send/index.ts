@@ -1,4 +1,6 @@
-export { ScanScreen } from './ScanScreen.tsx';
+export { OnchainSpeedScreen } from './OnchainSpeedScreen.tsx';
 export { SendAmountScreen } from './SendAmountScreen.tsx';
+export { SendBitcoinAmountScreen } from './SendBitcoinAmountScreen.tsx';
 export { SendRecipientScreen } from './SendRecipientScreen.tsx';
 export { SendReviewScreen } from './SendReviewScreen.tsx';
+export { useOpenDestination } from './use-open-destination.ts';

@@ -1,7 +1,7 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import type { Recipient } from '@wallet/api';
+import { type FetchQueryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { ApiClient, BitcoinStatus, Recipient } from '@wallet/api';
 import { formatPhone, normalizeForSearch, parsePhone } from '@wallet/domain';
-import { PERSISTED } from '../../api/query-options.ts';
+import { PERSISTED, POLL_INTERVAL_MS } from '../../api/query-options.ts';
 import { useApi } from '../../api/use-api.ts';
 import { type AddressBookEntry, useDevice } from '../../device/device-services.ts';
 import { usePermission } from '../../device/use-permission.ts';
@@ -11,6 +11,18 @@ interface Contact {
   name: string;
   phone: string;
   searchableName: string;
+}
+
+export function buildBitcoinStatusQuery(api: ApiClient): FetchQueryOptions<BitcoinStatus> {
+  return { ...PERSISTED, queryKey: ['bitcoinStatus'], queryFn: api.getBitcoinStatus };
+}
+
+/** Returns the server's bitcoin network and the availability of its node, and polls during an outage. */
+export function useBitcoinStatus(): BitcoinStatus | undefined {
+  return useQuery({
+    ...buildBitcoinStatusQuery(useApi()),
+    refetchInterval: ({ state }) => (state.data?.isAvailable ? false : POLL_INTERVAL_MS),
+  }).data;
 }
 
 export function useRecentRecipients(walletId?: string): UseQueryResult<Recipient[]> {

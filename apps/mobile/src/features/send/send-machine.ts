@@ -1,35 +1,43 @@
-import type { TransferPreview } from '@wallet/api';
+import { hasErrorCode, type OnchainSpeed, type TransferPreview } from '@wallet/api';
 import { assign, fromPromise, setup } from 'xstate';
+
+/** What Review showed when the user confirmed. */
+export interface ApprovedTransfer {
+  /** Has the amount and fee of `speed`. */
+  preview: TransferPreview;
+  speed: OnchainSpeed;
+  note: string;
+}
 
 interface SendOperations {
   previewTransfer: () => Promise<TransferPreview>;
   /** Has the contract of `useSubmitPayment`. */
-  submitTransfer: (preview: TransferPreview, note: string) => Promise<string | null>;
+  submitTransfer: (transfer: ApprovedTransfer) => Promise<string | null>;
 }
 
 interface SendContext extends SendOperations {
   preview: TransferPreview | null;
-  note: string;
+  transfer: ApprovedTransfer | null;
   transactionId: string | null;
   error: unknown;
 }
 
-type SendEvent = { type: 'retry' } | { type: 'confirm'; note: string };
+type SendEvent = { type: 'retry' } | { type: 'confirm'; transfer: ApprovedTransfer };
 
 export const sendMachine = setup({
   types: { input: {} as SendOperations, context: {} as SendContext, events: {} as SendEvent },
   actors: {
     previewTransfer: fromPromise<TransferPreview, SendContext>(({ input }) => input.previewTransfer()),
     submitTransfer: fromPromise<string | null, SendContext>(
-      async ({ input }) => input.preview && input.submitTransfer(input.preview, input.note),
+      async ({ input }) => input.transfer && input.submitTransfer(input.transfer),
     ),
   },
 }).createMachine({
-  context: ({ input }) => ({ ...input, preview: null, note: '', transactionId: null, error: null }),
+  context: ({ input }) => ({ ...input, preview: null, transfer: null, transactionId: null, error: null }),
   initial: 'previewing',
   states: {
     previewing: {
-      entry: assign({ error: null }),
+      entry: assign({ preview: null }),
       invoke: {
         src: 'previewTransfer',
         input: ({ context }) => context,
@@ -37,10 +45,12 @@ export const sendMachine = setup({
         onError: { target: 'previewFailed', actions: assign({ error: ({ event }) => event.error }) },
       },
     },
-    previewFailed: { on: { retry: 'previewing' } },
+    previewFailed: { on: { retry: { target: 'previewing', actions: assign({ error: null }) } } },
     // Only this state accepts `confirm`, so a second tap cannot start a second payment.
     reviewing: {
-      on: { confirm: { target: 'submitting', actions: assign({ note: ({ event }) => event.note, error: null }) } },
+      on: {
+        confirm: { target: 'submitting', actions: assign({ transfer: ({ event }) => event.transfer, error: null }) },
+      },
     },
     submitting: {
       invoke: {
@@ -50,8 +60,14 @@ export const sendMachine = setup({
           { guard: ({ event }) => event.output === null, target: 'reviewing' },
           { target: 'submitted', actions: assign({ transactionId: ({ event }) => event.output }) },
         ],
-        onError: { target: 'reviewing', actions: assign({ error: ({ event }) => event.error }) },
+        onError: { target: 'rejected', actions: assign({ error: ({ event }) => event.error }) },
       },
+    },
+    rejected: {
+      always: [
+        { guard: ({ context }) => hasErrorCode(context.error, 'fee_changed'), target: 'previewing' },
+        { target: 'reviewing' },
+      ],
     },
     submitted: { type: 'final' },
   },

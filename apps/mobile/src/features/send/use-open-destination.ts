@@ -1,10 +1,20 @@
-import { useMutation } from '@tanstack/react-query';
-import type { WalletSelector } from '@wallet/api';
-import { type Currency, isRejectedDestination, parseDestination, type RejectedDestination } from '@wallet/domain';
-import { useState } from 'react';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import type { Recipient, WalletSelector } from '@wallet/api';
+import {
+  type BitcoinDestination,
+  type Currency,
+  getDustLimitSats,
+  type RejectedDestination,
+  resolveDestination,
+} from '@wallet/domain';
+import { useServerClock } from '../../api/server-clock.ts';
 import { useApi } from '../../api/use-api.ts';
 import { useErrorMessages } from '../../i18n/use-error-messages.ts';
 import { useAppNavigation } from '../../routes/index.ts';
+import { buildBitcoinReview } from './build-bitcoin-review.ts';
+import { buildBitcoinStatusQuery, useBitcoinStatus } from './queries.ts';
+
+type LookupResult = { type: 'recipient'; recipient: Recipient } | BitcoinDestination | RejectedDestination;
 
 interface DestinationOpener {
   openDestination: (text: string) => void;
@@ -13,31 +23,53 @@ interface DestinationOpener {
   isPending: boolean;
 }
 
+function useLookUpDestination({ walletId }: WalletSelector): (text: string) => Promise<LookupResult> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const serverClock = useServerClock();
+  const cachedStatus = useBitcoinStatus();
+
+  return async (text) => {
+    const { network } = cachedStatus ?? (await queryClient.fetchQuery(buildBitcoinStatusQuery(api)));
+    const destination = resolveDestination(text, { network, now: serverClock.getNow() });
+    if (destination.type === 'phone' || destination.type === 'username') {
+      return { type: 'recipient', recipient: await api.lookUpRecipient({ walletId, destination: text }) };
+    }
+    return destination;
+  };
+}
+
 /** Validates a destination and opens the next step of Send. Typed, pasted, scanned and linked text all pass through it. */
 export function useOpenDestination({ walletId, currency }: WalletSelector & { currency: Currency }): DestinationOpener {
-  const api = useApi();
   const navigation = useAppNavigation();
   const { describeCode, describeError } = useErrorMessages();
-  const [invalidReason, setInvalidReason] = useState<RejectedDestination['reason'] | null>(null);
-  const lookup = useMutation({ mutationFn: (destination: string) => api.lookUpRecipient({ walletId, destination }) });
+  const lookup = useMutation({ mutationFn: useLookUpDestination({ walletId }) });
 
-  function clearError(): void {
-    setInvalidReason(null);
-    lookup.reset();
-  }
-
-  function openDestination(text: string): void {
-    clearError();
-    const destination = parseDestination(text, { network: 'regtest' });
-    if (isRejectedDestination(destination)) {
-      setInvalidReason(destination.reason);
-      return;
+  function openBitcoinDestination(destination: BitcoinDestination): void {
+    const review = { walletId, ...buildBitcoinReview(destination) };
+    if (review.amount !== undefined) {
+      navigation.navigate('SendReview', review);
+    } else if (destination.type === 'onchain') {
+      const minimumSats = getDustLimitSats(destination.addressType);
+      navigation.navigate('SendBitcoinAmount', { review, rail: 'onchain', minimumSats });
+    } else {
+      navigation.navigate('SendBitcoinAmount', { review, rail: 'lightning', minimumSats: 1 });
     }
-    lookup.mutate(text, {
-      onSuccess: (recipient) => navigation.navigate('SendAmount', { walletId, currency, recipient }),
-    });
   }
 
-  const errorMessage = invalidReason ? describeCode(invalidReason) : describeError(lookup.error);
-  return { openDestination, clearError, errorMessage, isPending: lookup.isPending };
+  function openNextStep(result: LookupResult): void {
+    if (result.type === 'recipient') {
+      navigation.navigate('SendAmount', { walletId, currency, recipient: result.recipient });
+    } else if (result.type === 'onchain' || result.type === 'lightningInvoice') {
+      openBitcoinDestination(result);
+    }
+  }
+
+  return {
+    openDestination: (text) => lookup.mutate(text, { onSuccess: openNextStep }),
+    clearError: lookup.reset,
+    errorMessage:
+      lookup.data && 'reason' in lookup.data ? describeCode(lookup.data.reason) : describeError(lookup.error),
+    isPending: lookup.isPending,
+  };
 }

@@ -1,32 +1,28 @@
-import Hourglass from 'lucide-react-native/icons/hourglass';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../device/device-services.ts';
 import { useLanguage } from '../../i18n/language.ts';
-import { useErrorMessages } from '../../i18n/use-error-messages.ts';
+import { AddressCard } from '../../ui/AddressCard.tsx';
 import { AmountSummary } from '../../ui/AmountSummary.tsx';
-import { Banner } from '../../ui/Banner.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { Card, Divider } from '../../ui/Card.tsx';
 import { CopyableRow, DetailRow } from '../../ui/DetailRow.tsx';
 import { useAnnouncement } from '../../ui/use-announcement.ts';
 import type { DisplayedTransaction } from '../payments/index.ts';
 import { buildReceipt, formatReceiptText } from './build-receipt.ts';
+import { getStatusLabel } from './describe-transaction.ts';
+import { StatusNotice } from './StatusNotice.tsx';
 
 export function ReceiptView({ transaction, icon }: { transaction: DisplayedTransaction; icon: ReactNode }): ReactNode {
   const { t } = useTranslation();
-  const { fields, identifiers, ...summary } = buildReceipt(transaction, t, useLanguage());
-  const { describeCode } = useErrorMessages();
-  useAnnouncement(t(`transactions.statuses.${transaction.status}`));
+  const { address, fields, identifiers, ...summary } = buildReceipt(transaction, t, useLanguage());
+  useAnnouncement(getStatusLabel(transaction, t));
   return (
     <>
       <AmountSummary {...summary} icon={icon} />
-      {'isUnconfirmed' in transaction && transaction.status === 'pending' && (
-        <Banner icon={Hourglass} message={t('transactions.unconfirmed')} />
-      )}
-      {transaction.status === 'void' && <Banner tone="danger" message={t('transactions.void')} />}
-      {transaction.failureReason && <Banner tone="danger" message={describeCode(transaction.failureReason)} />}
+      <StatusNotice transaction={transaction} />
+      {address && <AddressCard label={address.label} address={address.value} />}
       <Card hasRows>
         {fields.map((field) => (
           <DetailRow key={field.label} {...field} />

@@ -6,7 +6,7 @@ import { Column } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { Text } from '../../ui/Text.tsx';
 import type { DisplayedTransaction } from '../payments/index.ts';
-import { getTransactionAmounts, getTransactionTitle, isUnsuccessful, STATUS_COLORS } from './describe-transaction.ts';
+import { formatConfirmationProgress, getStatusLabel, getTransactionAmounts, getTransactionTitle, isUnsuccessful, STATUS_COLORS } from './describe-transaction.ts';
 import { TransactionIcon } from './TransactionIcon.tsx';
 import { useOpenTransaction } from './use-open-transaction.ts';
 
@@ -25,14 +25,16 @@ export const TransactionRow = memo(function TransactionRow({ transaction, timeLa
   const signedAmount = maskAmount(sign + amount);
   const isStruck = isUnsuccessful(transaction);
   const neutralColor = isStruck ? 'textMuted' : 'text';
+  const subtitleParts =
+    status === 'completed'
+      ? [note, timeLabel]
+      : [getStatusLabel(transaction, t), formatConfirmationProgress(transaction, t)];
 
   return (
     <ListRow
       leading={<TransactionIcon transaction={transaction} />}
       title={getTransactionTitle(transaction, t)}
-      subtitle={
-        status === 'completed' ? [note, timeLabel].filter(Boolean).join(' · ') : t(`transactions.statuses.${status}`)
-      }
+      subtitle={subtitleParts.filter(Boolean).join(' · ')}
       subtitleColor={status === 'completed' ? 'textMuted' : STATUS_COLORS[status]}
       trailingLabel={signedAmount}
       trailing={
@@ -59,4 +61,4 @@ export const TransactionRow = memo(function TransactionRow({ transaction, timeLa
   );
 });
 
-const styles = StyleSheet.create({ amounts: { maxWidth: '42%' }, struck: { textDecorationLine: 'line-through' } });
+const styles = StyleSheet.create({ amounts: { maxWidth: '36%' }, struck: { textDecorationLine: 'line-through' } });

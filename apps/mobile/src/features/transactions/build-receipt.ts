@@ -3,7 +3,17 @@ import type { TFunction } from 'i18next';
 import { formatDateTime } from '../../i18n/format-date.ts';
 import type { ColorName } from '../../ui/tokens.ts';
 import type { DisplayedTransaction } from '../payments/index.ts';
-import { formatRate, getTransactionAmounts, getTransactionTitle, STATUS_COLORS } from './describe-transaction.ts';
+import {
+  formatRate,
+  getStatusLabel,
+  getTransactionAmounts,
+  getTransactionTitle,
+  isUnsuccessful,
+  STATUS_COLORS,
+} from './describe-transaction.ts';
+
+/** The server stops counting at this depth. */
+const FINAL_CONFIRMATION_COUNT = 6;
 
 interface ReceiptField {
   label: string;
@@ -16,6 +26,8 @@ interface Receipt {
   amount: string;
   secondaryAmount: string | null;
   description: string;
+  /** The address that an on-chain payment was sent to. */
+  address: ReceiptField | null;
   fields: ReceiptField[];
   identifiers: ReceiptField[];
 }
@@ -31,37 +43,70 @@ function getDescription(transaction: DisplayedTransaction, t: TFunction): string
   return t(status === 'completed' ? 'transactions.sentTo' : 'send.toName', { name });
 }
 
-export function buildReceipt(transaction: DisplayedTransaction, t: TFunction, language: Language): Receipt {
-  const { type, status, counterpartyUsername, rateUsdPerBtc } = transaction;
-  const fields = [
+function getCounterpartyName({ rail, counterparty, counterpartyUsername }: DisplayedTransaction): string {
+  if (counterpartyUsername) {
+    return `@${counterpartyUsername}`;
+  }
+  return rail === 'onchain' ? '' : counterparty;
+}
+
+function buildFeeField(transaction: DisplayedTransaction, t: TFunction): ReceiptField {
+  const { rail, status, feeAmount, currency } = transaction;
+  const isMaximum = rail === 'lightning' && status === 'pending';
+  return {
+    label: t(isMaximum ? 'send.feeLabels.lightning' : 'transactions.fields.fee'),
+    value: formatAmount(isUnsuccessful(transaction) ? 0 : feeAmount, currency),
+  };
+}
+
+function formatConfirmationCount({ status, confirmationCount }: DisplayedTransaction): string {
+  if (status !== 'completed' || !confirmationCount) {
+    return '';
+  }
+  return confirmationCount >= FINAL_CONFIRMATION_COUNT ? `${confirmationCount}+` : String(confirmationCount);
+}
+
+function buildIdentifiers(transaction: DisplayedTransaction, t: TFunction): ReceiptField[] {
+  const { id, rail, externalRef, txid = '', preimage = '' } = transaction;
+  return [
     {
-      label: t('transactions.fields.status'),
-      value: t(`transactions.statuses.${status}`),
-      valueColor: STATUS_COLORS[status],
+      label: t(rail === 'lightning' ? 'transactions.fields.paymentHash' : 'transactions.fields.reference'),
+      value: rail === 'onchain' ? '' : (externalRef ?? ''),
     },
+    { label: t('transactions.fields.preimage'), value: preimage },
+    { label: t('transactions.fields.txid'), value: txid },
+    { label: t('transactions.fields.id'), value: id },
+  ];
+}
+
+export function buildReceipt(transaction: DisplayedTransaction, t: TFunction, language: Language): Receipt {
+  const { type, rail, status, counterparty, rateUsdPerBtc } = transaction;
+  const fields = [
+    { label: t('transactions.fields.status'), value: getStatusLabel(transaction, t), valueColor: STATUS_COLORS[status] },
+    { label: t('transactions.fields.confirmations'), value: formatConfirmationCount(transaction) },
     { label: t('transactions.fields.date'), value: formatDateTime(new Date(transaction.createdAt), language) },
     {
       label: t(isIncomingType(type) ? 'transactions.fields.from' : 'transactions.fields.to'),
-      value: counterpartyUsername ? `@${counterpartyUsername}` : transaction.counterparty,
+      value: getCounterpartyName(transaction),
     },
     { label: t('transactions.fields.note'), value: transaction.note },
     { label: t('transactions.fields.rate'), value: rateUsdPerBtc === null ? '' : formatRate(rateUsdPerBtc) },
-    { label: t('transactions.fields.fee'), value: formatAmount(transaction.feeAmount, transaction.currency) },
+    buildFeeField(transaction, t),
   ];
-  const identifiers = [
-    { label: t('transactions.fields.reference'), value: transaction.externalRef ?? '' },
-    { label: t('transactions.fields.id'), value: transaction.id },
-  ];
+  const hasAddress = rail === 'onchain' && type === 'send' && counterparty !== '';
   return {
     ...getTransactionAmounts(transaction, t),
     description: getDescription(transaction, t),
+    address: hasAddress ? { label: t('send.destinationTitles.onchain'), value: counterparty } : null,
     fields: fields.filter(({ value }) => value),
-    identifiers: identifiers.filter(({ value }) => value),
+    identifiers: buildIdentifiers(transaction, t).filter(({ value }) => value),
   };
 }
 
 export function formatReceiptText(receipt: Receipt, t: TFunction): string {
   const amountLine = receipt.secondaryAmount ? `${receipt.amount} (${receipt.secondaryAmount})` : receipt.amount;
-  const fieldLines = [...receipt.fields, ...receipt.identifiers].map(({ label, value }) => `${label}: ${value}`);
+  const fieldLines = [receipt.address, ...receipt.fields, ...receipt.identifiers]
+    .filter((field) => field !== null)
+    .map(({ label, value }) => `${label}: ${value}`);
   return [t('transactions.receiptHeading'), '', amountLine, receipt.description, '', ...fieldLines].join('\n');
 }

@@ -32,6 +32,22 @@ export function isUnsuccessful({ status }: DisplayedTransaction): boolean {
   return status !== 'completed' && status !== 'pending';
 }
 
+export function getStatusLabel({ type, status }: DisplayedTransaction, t: TFunction): string {
+  // A failed deposit debited nothing, so no money was returned.
+  return t(status === 'failed' && isIncomingType(type) ? 'transactions.notReceived' : `transactions.statuses.${status}`);
+}
+
+/** Returns text such as "1 of 2 confirmations", or null unless the transaction is pending on the bitcoin network. */
+export function formatConfirmationProgress(transaction: DisplayedTransaction, t: TFunction): string | null {
+  const { status, txid, confirmationCount = 0, requiredConfirmationCount } = transaction;
+  if (status !== 'pending' || !txid || !requiredConfirmationCount) {
+    return null;
+  }
+  return requiredConfirmationCount === 1
+    ? t('transactions.awaitingConfirmation')
+    : t('transactions.confirmationProgress', { confirmationCount, requiredConfirmationCount });
+}
+
 export function formatRate(usdPerBtc: number): string {
   return `1 BTC = ${formatAmount(toCentsPerBtc(usdPerBtc), 'USD')}`;
 }
@@ -45,6 +61,9 @@ export function getTransactionTitle(
   }
   if (rail === 'lightning') {
     return t('transactions.lightningPayment');
+  }
+  if (rail === 'onchain') {
+    return t(isIncomingType(type) ? 'transactions.bitcoinDeposit' : 'transactions.bitcoinPayment');
   }
   return rail === 'internal' ? counterparty : t(`transactions.types.${type}`);
 }

@@ -1,4 +1,6 @@
-export { formatRate } from './describe-transaction.ts';
+export { ConfirmationProgress } from './ConfirmationProgress.tsx';
+export { formatRate, getTransactionAmounts } from './describe-transaction.ts';
+export { OutcomeIcon } from './OutcomeIcon.tsx';
 export { PaymentResultScreen } from './PaymentResultScreen.tsx';
 export { useTransactions } from './queries.ts';
 export { TransactionDetailScreen } from './TransactionDetailScreen.tsx';

@@ -5,17 +5,23 @@ export const en = {
   permissionExplanation: 'We need the camera to read QR codes. It saves no pictures.',
   allowCamera: 'Turn on camera',
   deniedTitle: 'The camera is turned off',
-  deniedDescription: 'Paste a code instead, or turn on the camera in Settings.',
-  paste: 'Paste instead',
+  deniedDescription: 'Paste a code or choose a photo of it, or turn on the camera in Settings.',
+  photo: 'Photo',
+  noCodeInPhoto: 'We couldn’t find a QR code in that photo. Try a closer, sharper one.',
+  turnTorchOn: 'Turn on flashlight',
+  turnTorchOff: 'Turn off flashlight',
 };
 
 export const es: typeof en = {
   title: 'Escanear',
-  instruction: 'Apunta la cámara a un código QR',
+  instruction: 'Apunta a un código QR',
   permissionTitle: 'Escanea un código para pagar',
   permissionExplanation: 'Necesitamos la cámara para leer códigos QR. No guarda imágenes.',
   allowCamera: 'Activar cámara',
   deniedTitle: 'La cámara está desactivada',
-  deniedDescription: 'Pega un código o activa la cámara en Ajustes.',
-  paste: 'Pegar un código',
+  deniedDescription: 'Pega un código, elige una foto o activa la cámara en Ajustes.',
+  photo: 'Foto',
+  noCodeInPhoto: 'No encontramos un código QR en esa foto. Prueba con una más cercana y nítida.',
+  turnTorchOn: 'Encender linterna',
+  turnTorchOff: 'Apagar linterna',
 };

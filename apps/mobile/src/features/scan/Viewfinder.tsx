@@ -1,12 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactNode, useRef } from 'react';
+import Flashlight from 'lucide-react-native/icons/flashlight';
+import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import type { QrScannerProps } from '../../device/camera-service.ts';
 import { useDevice } from '../../device/device-services.ts';
+import { IconButton } from '../../ui/IconButton.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { createThemedStyles, useTheme } from '../../ui/theme.ts';
+import { createThemedStyles, useIsCompact, useTheme } from '../../ui/theme.ts';
 import { SIZES } from '../../ui/tokens.ts';
 
 /** The scanner reports a visible code on every frame. The same code counts again only after it was absent this long. */
@@ -15,12 +17,13 @@ const CORNERS_PATH =
   'M2 26V14A12 12 0 0 1 14 2h12M74 2h12a12 12 0 0 1 12 12v12M98 74v12a12 12 0 0 1-12 12H74M26 98H14A12 12 0 0 1 2 86V74';
 
 /** The camera view. It runs only while its screen is focused, and calls `onScan` once per code. */
-export function Viewfinder({ onScan }: QrScannerProps): ReactNode {
+export function Viewfinder({ onScan }: Pick<QrScannerProps, 'onScan'>): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
   const { camera, clock, haptics } = useDevice();
   const isFocused = useIsFocused();
+  const [isTorchOn, setIsTorchOn] = useState(false);
   const lastScanRef = useRef({ text: '', timeMs: 0 });
 
   function handleScan(text: string): void {
@@ -35,15 +38,22 @@ export function Viewfinder({ onScan }: QrScannerProps): ReactNode {
 
   return (
     <View style={styles.viewfinder}>
-      {isFocused && <camera.QrScanner onScan={handleScan} />}
-      <View style={styles.corners}>
+      {isFocused && <camera.QrScanner isTorchOn={isTorchOn} onScan={handleScan} />}
+      <Text variant="label" color="white" align="center" style={styles.instruction}>
+        {t('scan.instruction')}
+      </Text>
+      <View style={[styles.corners, { width: useIsCompact() ? '56%' : '72%' }]}>
         <Svg width="100%" height="100%" viewBox="0 0 100 100">
           <Path d={CORNERS_PATH} fill="none" stroke={colors.white} strokeWidth={2} strokeLinecap="round" />
         </Svg>
       </View>
-      <Text variant="label" color="white" align="center" style={styles.instruction}>
-        {t('scan.instruction')}
-      </Text>
+      <IconButton
+        icon={Flashlight}
+        tone={isTorchOn ? 'solid' : 'onGradient'}
+        size={56}
+        label={t(isTorchOn ? 'scan.turnTorchOff' : 'scan.turnTorchOn')}
+        onPress={() => setIsTorchOn(!isTorchOn)}
+      />
     </View>
   );
 }
@@ -59,7 +69,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     overflow: 'hidden',
     backgroundColor: colors.black,
   },
-  corners: { width: '68%', aspectRatio: 1, pointerEvents: 'none' },
+  corners: { aspectRatio: 1, pointerEvents: 'none' },
   instruction: {
     paddingHorizontal: 16,
     paddingVertical: 8,

@@ -1,0 +1,42 @@
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chip } from '../../ui/Chip.tsx';
+import { Column } from '../../ui/layout.tsx';
+import { ErrorMessage, FooterNote } from '../../ui/messages.tsx';
+import { useIsCompact } from '../../ui/theme.ts';
+import { SIZES } from '../../ui/tokens.ts';
+import { AmountDisplay } from './AmountDisplay.tsx';
+import type { AmountInput } from './use-amount-input.ts';
+
+interface TypedAmountProps {
+  input: AmountInput;
+  errorMessage?: string | null;
+  /** Shown while there is no error. */
+  hint?: string | null;
+}
+
+/** The amount being typed, with its unit switch and its error. On a short phone the error replaces the switch. */
+export function TypedAmount({ input, errorMessage, hint }: TypedAmountProps): ReactNode {
+  const { t } = useTranslation();
+  const isCompact = useIsCompact();
+  const { secondaryAmount } = input;
+  const unitSwitch = secondaryAmount !== null && (
+    <Chip
+      label={secondaryAmount}
+      accessibleName={t('wallet.switchUnit', { amount: secondaryAmount })}
+      icon={ArrowUpDown}
+      onPress={input.switchUnit}
+    />
+  );
+  const defaultLastLine = isCompact ? unitSwitch : <FooterNote message={hint} />;
+  return (
+    <Column fillsHeight align="center" justify="center">
+      <AmountDisplay text={input.text} unit={input.unit} />
+      {!isCompact && unitSwitch}
+      <Column align="center" justify="center" style={{ minHeight: SIZES.touchTarget, alignSelf: 'stretch' }}>
+        {errorMessage ? <ErrorMessage message={errorMessage} isCentered /> : defaultLastLine}
+      </Column>
+    </Column>
+  );
+}

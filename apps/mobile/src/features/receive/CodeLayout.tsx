@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { Column } from '../../ui/layout.tsx';
+import { QrCode } from '../../ui/QrCode.tsx';
+import { Skeleton } from '../../ui/Skeleton.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { useIsCompact } from '../../ui/theme.ts';
+
+/** The height of the header, tabs, title, status and buttons, which the QR code must leave visible. */
+const RESERVED_HEIGHT = 372;
+const MIN_QR_SIZE = 180;
+const MAX_QR_SIZE = 320;
+
+function useQrSize(): number {
+  return Math.min(MAX_QR_SIZE, Math.max(MIN_QR_SIZE, useWindowDimensions().height - RESERVED_HEIGHT));
+}
+
+interface CodeLayoutProps {
+  title?: ReactNode;
+  description: string;
+  qrValue: string;
+  qrLabel: string;
+  /** Shown below the code. */
+  children: ReactNode;
+}
+
+/** The content of a tab while it shows a QR code. */
+export function CodeLayout({ title, description, qrValue, qrLabel, children }: CodeLayoutProps): ReactNode {
+  const isCompact = useIsCompact();
+  return (
+    <Column gap={isCompact ? 8 : 16} style={!isCompact && { paddingTop: 12 }}>
+      <Column>
+        {title}
+        <Text variant={isCompact ? 'caption' : 'body'} color="textMuted" align="center">
+          {description}
+        </Text>
+      </Column>
+      <QrCode value={qrValue} label={qrLabel} maxSize={useQrSize()} />
+      {children}
+    </Column>
+  );
+}
+
+export function CodeSkeleton(): ReactNode {
+  const { t } = useTranslation();
+  const qrSize = useQrSize();
+  return (
+    <Column accessible aria-busy aria-label={t('common.loading')} align="center" gap={16} style={{ paddingTop: 12 }}>
+      <Skeleton width={160} height={28} />
+      <Skeleton width={220} height={12} />
+      <Skeleton width={qrSize} height={qrSize} color="surface" />
+      <Skeleton width="100%" height={52} color="surface" />
+    </Column>
+  );
+}

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useErrorMessages } from '../../i18n/use-error-messages.ts';
+import { AddressCard } from '../../ui/AddressCard.tsx';
+import { Banner } from '../../ui/Banner.tsx';
+import { ShareButtons } from '../../ui/ShareButtons.tsx';
+import { WalletScreen } from '../wallet/index.ts';
+import { CodeLayout } from './CodeLayout.tsx';
+import { InvoiceFallback } from './InvoiceFallback.tsx';
+import { InvoicePayment } from './InvoicePayment.tsx';
+import type { TrackedInvoice } from './use-invoice.ts';
+import { WaitingCard } from './WaitingCard.tsx';
+
+/** An address is credited even after its invoice has expired, so this tab has no countdown and no expired state. */
+export function OnchainTab({ invoice, creation, renewInvoice }: TrackedInvoice): ReactNode {
+  const { t } = useTranslation();
+  const { describeCode } = useErrorMessages();
+  if (!invoice?.address) {
+    return <InvoiceFallback creation={creation} />;
+  }
+  const { address, transaction } = invoice;
+  if (transaction?.status === 'pending' || transaction?.status === 'completed') {
+    return <InvoicePayment transaction={transaction} renewLabel={t('receive.newAddress')} onRenew={renewInvoice} />;
+  }
+  return (
+    <WalletScreen footer={<ShareButtons text={address} />}>
+      {transaction?.failureReason && <Banner message={describeCode(transaction.failureReason)} />}
+      <CodeLayout
+        description={t('receive.onchainDescription')}
+        qrValue={`bitcoin:${address.toUpperCase()}`}
+        qrLabel={t('receive.addressQrCode')}
+      >
+        <AddressCard label={t('receive.address')} address={address} />
+        <WaitingCard />
+      </CodeLayout>
+    </WalletScreen>
+  );
+}

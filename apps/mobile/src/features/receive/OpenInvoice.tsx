@@ -1,0 +1,77 @@
+import type { Invoice } from '@wallet/api';
+import { formatAmount } from '@wallet/domain';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import { useRemainingSeconds } from '../../api/countdown.ts';
+import { formatCountdown } from '../../i18n/format-date.ts';
+import { useAppNavigation } from '../../routes/index.ts';
+import { Icon } from '../../ui/Icon.tsx';
+import { Row } from '../../ui/layout.tsx';
+import { ProgressCard } from '../../ui/ProgressCard.tsx';
+import { ShareButtons } from '../../ui/ShareButtons.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { useTheme } from '../../ui/theme.ts';
+import { Touchable } from '../../ui/Touchable.tsx';
+import { useDollarValue } from '../payments/index.ts';
+import { useIsOffline, WalletScreen } from '../wallet/index.ts';
+import { CodeLayout } from './CodeLayout.tsx';
+
+function InvoiceCountdown({ invoice: { createdAt, expiresAt } }: { invoice: Invoice }): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const isOffline = useIsOffline();
+  const lifetimeSeconds = Math.round((Date.parse(expiresAt) - Date.parse(createdAt)) / 1000);
+  // The estimate of the server's time can lag by up to a second.
+  const seconds = Math.min(useRemainingSeconds(expiresAt), lifetimeSeconds);
+  return (
+    <ProgressCard
+      icon={!isOffline && <ActivityIndicator aria-hidden color={colors.primary} />}
+      label={t(isOffline ? 'receive.stillPayable' : 'receive.waiting')}
+      value={t('receive.expiresIn', { time: formatCountdown(seconds) })}
+      fraction={seconds / lifetimeSeconds}
+    />
+  );
+}
+
+function EditAmountButton({ invoice: { amountSats, note } }: { invoice: Invoice }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const amount = amountSats === null ? null : formatAmount(amountSats, 'BTC');
+  return (
+    <Touchable
+      label={amount ? t('receive.editAmount', { amount }) : t('receive.addAmount')}
+      onPress={() => navigation.navigate('ReceiveAmount', { amountSats, note })}
+      hitSlop={8}
+    >
+      <Row gap={8} justify="center">
+        <Text variant="title" color={amount ? 'text' : 'primary'} shrinksToFit style={{ flexShrink: 1 }}>
+          {amount ?? t('receive.addAmount')}
+        </Text>
+        <Icon icon={Pencil} color="primary" />
+      </Row>
+    </Touchable>
+  );
+}
+
+/** A Lightning invoice that can still be paid. */
+export function OpenInvoice({ invoice }: { invoice: Invoice }): ReactNode {
+  const { t } = useTranslation();
+  const { amountSats, note, paymentRequest } = invoice;
+  const dollarValue = useDollarValue(amountSats ?? 0, 'BTC');
+  const descriptionParts =
+    amountSats === null ? [note || t('receive.anyAmount')] : [dollarValue, note || t('receive.toBitcoinBalance')];
+  return (
+    <WalletScreen footer={<ShareButtons text={paymentRequest} />}>
+      <CodeLayout
+        title={<EditAmountButton invoice={invoice} />}
+        description={descriptionParts.filter(Boolean).join(' · ')}
+        qrValue={`lightning:${paymentRequest.toUpperCase()}`}
+        qrLabel={t('receive.invoiceQrCode')}
+      >
+        <InvoiceCountdown invoice={invoice} />
+      </CodeLayout>
+    </WalletScreen>
+  );
+}

@@ -1,0 +1,61 @@
+import type { TransferPreview, TransferPreviewRequest } from '@wallet/api';
+import { formatAmount, getBalance, validateNote } from '@wallet/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useTimeValue } from '../../api/countdown.ts';
+import { useErrorMessages } from '../../i18n/use-error-messages.ts';
+import { useBiometricIcon } from '../../session/use-biometrics.ts';
+import { Button } from '../../ui/Button.tsx';
+import { ErrorMessage, FooterNote } from '../../ui/messages.tsx';
+import { usePaymentRestriction, useWallet } from '../wallet/index.ts';
+import type { ApprovedTransfer } from './send-machine.ts';
+
+/** Returns why the server would reject the payment now, or null. */
+function useValidationMessage({ walletId, currency }: TransferPreviewRequest, preview: TransferPreview): string | null {
+  const { t } = useTranslation();
+  const { describeCode } = useErrorMessages();
+  const { data: wallet } = useWallet(walletId);
+  const isExpired = useTimeValue((now) => preview.rail === 'lightning' && now >= new Date(preview.expiresAt));
+
+  if (isExpired) {
+    return describeCode('invoice_expired');
+  }
+  if (wallet && preview.amount + preview.feeAmount > getBalance(wallet, currency)) {
+    return t('send.insufficientBalance', { amount: formatAmount(getBalance(wallet, currency), currency) });
+  }
+  return null;
+}
+
+interface ConfirmFooterProps {
+  request: TransferPreviewRequest;
+  transfer: ApprovedTransfer;
+  /** The rejection of the previous attempt. */
+  error: unknown;
+  isSubmitting: boolean;
+  onConfirm: () => void;
+}
+
+export function ConfirmFooter({ request, transfer, error, isSubmitting, onConfirm }: ConfirmFooterProps): ReactNode {
+  const { t } = useTranslation();
+  const restriction = usePaymentRestriction();
+  const biometricIcon = useBiometricIcon();
+  const validationMessage = useValidationMessage(request, transfer.preview);
+  const reason = useErrorMessages().describeError(error);
+  const isBlocked = restriction !== null || validationMessage !== null || validateNote(transfer.note) !== null;
+
+  // The payment itself lowers the balance, so validation does not apply once it is submitted.
+  const errorMessage = isSubmitting ? null : (validationMessage ?? (reason && t('send.notSent', { reason })));
+  return (
+    <>
+      <ErrorMessage message={errorMessage} isCentered />
+      <FooterNote message={restriction ?? (errorMessage ? null : t('send.irreversible'))} />
+      <Button
+        icon={biometricIcon}
+        label={t('send.confirm')}
+        onPress={onConfirm}
+        isDisabled={isBlocked && !isSubmitting}
+        isBusy={isSubmitting}
+      />
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import type { Recipient, TransferPreview } from '@wallet/api';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Zap from 'lucide-react-native/icons/zap';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AddressCard } from '../../ui/AddressCard.tsx';
+import { Avatar } from '../../ui/Avatar.tsx';
+import { Card } from '../../ui/Card.tsx';
+import { Icon } from '../../ui/Icon.tsx';
+import { IconCircle } from '../../ui/IconCircle.tsx';
+import { ListRow } from '../../ui/ListRow.tsx';
+import { useIsCompact } from '../../ui/theme.ts';
+
+function RecipientRow({ recipient }: { recipient: Recipient }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ListRow
+      leading={<Avatar name={recipient.displayName} />}
+      title={t('send.toName', { name: recipient.displayName })}
+      subtitle={`@${recipient.username}`}
+      trailing={
+        <View accessible role="img" aria-label={t('identity.status.approved.badge')}>
+          <Icon icon={BadgeCheck} size={24} color="success" />
+        </View>
+      }
+    />
+  );
+}
+
+/** Shows on Review who or what is being paid. */
+export function DestinationCard({ preview }: { preview: TransferPreview }): ReactNode {
+  const { t } = useTranslation();
+  const isCompact = useIsCompact();
+  if (preview.rail === 'onchain') {
+    return <AddressCard label={t('send.destinationTitles.onchain')} address={preview.address} />;
+  }
+  return (
+    <Card hasRows style={isCompact && { paddingVertical: 0 }}>
+      {preview.rail === 'internal' ? (
+        <RecipientRow recipient={preview.recipient} />
+      ) : (
+        // Anyone can write any name in a description, so it is quoted and is never the title.
+        <ListRow
+          leading={<IconCircle icon={Zap} tone="warning" />}
+          title={t('send.destinationTitles.lightning')}
+          subtitle={preview.description && `“${preview.description}”`}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,74 @@
+import type { FeeOption } from '@wallet/api';
+import { formatAmount } from '@wallet/domain';
+import CircleOutline from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScreenProps } from '../../routes/index.ts';
+import { Card } from '../../ui/Card.tsx';
+import { Icon } from '../../ui/Icon.tsx';
+import { Column } from '../../ui/layout.tsx';
+import { ListRow } from '../../ui/ListRow.tsx';
+import { FooterNote } from '../../ui/messages.tsx';
+import { Sheet } from '../../ui/Sheet.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { Touchable } from '../../ui/Touchable.tsx';
+import { useDollarValue } from '../payments/index.ts';
+import { DEFAULT_SPEED, formatArrival } from './onchain-speed.ts';
+
+interface SpeedOptionProps {
+  option: FeeOption;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function SpeedOption({ option, isSelected, onPress }: SpeedOptionProps): ReactNode {
+  const { t } = useTranslation();
+  const name = t(`send.speeds.${option.speed}`);
+  const arrival = formatArrival(option, t);
+  const fee = formatAmount(option.feeAmount, 'BTC');
+  const dollarFee = useDollarValue(option.feeAmount, 'BTC');
+  return (
+    <Touchable role="radio" aria-checked={isSelected} label={`${name}, ${arrival}, ${fee}`} onPress={onPress}>
+      <ListRow
+        leading={
+          <Icon icon={isSelected ? CircleCheck : CircleOutline} size={24} color={isSelected ? 'primary' : 'textMuted'} />
+        }
+        title={name}
+        subtitle={arrival}
+        trailing={
+          <Column style={{ maxWidth: '40%' }}>
+            <Text variant="label" align="right" isTabular shrinksToFit>
+              {fee}
+            </Text>
+            {dollarFee !== null && (
+              <Text variant="caption" color="textMuted" align="right" isTabular>
+                {dollarFee}
+              </Text>
+            )}
+          </Column>
+        }
+      />
+    </Touchable>
+  );
+}
+
+export function OnchainSpeedScreen({ navigation, route }: ScreenProps<'OnchainSpeed'>): ReactNode {
+  const { t } = useTranslation();
+  const { review, feeOptions } = route.params;
+  return (
+    <Sheet title={t('send.speedTitle')}>
+      <Card hasRows>
+        {feeOptions.map((option) => (
+          <SpeedOption
+            key={option.speed}
+            option={option}
+            isSelected={option.speed === (review.speed ?? DEFAULT_SPEED)}
+            onPress={() => navigation.popTo('SendReview', { ...review, speed: option.speed })}
+          />
+        ))}
+      </Card>
+      <FooterNote message={t('send.speedExplanation')} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,44 @@
+import { ApiResponseError, hasErrorCode } from '@wallet/api';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useErrorMessages } from '../../i18n/use-error-messages.ts';
+import { useAppNavigation } from '../../routes/index.ts';
+import { Button } from '../../ui/Button.tsx';
+import { FooterNote } from '../../ui/messages.tsx';
+import { StatusView } from '../../ui/StatusView.tsx';
+import { BitcoinOutageView } from '../payments/index.ts';
+
+/** Returns true if the same request would be rejected again. */
+function isPermanentFailure(error: unknown): boolean {
+  return error instanceof ApiResponseError && error.status < 500 && error.status !== 429;
+}
+
+/** Explains why Review has no payment to show. */
+export function PreviewFailure({ error }: { error: unknown }): ReactNode {
+  const { t } = useTranslation();
+  const description = useErrorMessages().describeError(error) ?? '';
+  if (hasErrorCode(error, 'bitcoin_unavailable')) {
+    return <BitcoinOutageView />;
+  }
+  if (hasErrorCode(error, 'invoice_already_paid', 'invoice_payment_pending')) {
+    return <StatusView icon={CircleCheck} title={t('send.nothingToPay')} description={description} />;
+  }
+  return <StatusView icon={CircleAlert} tone="danger" title={t('send.cannotSend')} description={description} />;
+}
+
+export function PreviewFailureFooter({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <>
+      <FooterNote message={t('send.noMoneyMoved')} />
+      {isPermanentFailure(error) ? (
+        <Button label={t('send.goBack')} onPress={() => navigation.goBack()} />
+      ) : (
+        <Button label={t('common.retry')} onPress={onRetry} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import type { Transaction, TransferPreview, TransferPreviewRequest, TransferRequest } from '@wallet/api';
+import { formatAmount } from '@wallet/domain';
+import { useTranslation } from 'react-i18next';
+import { useApi } from '../../api/use-api.ts';
+import { useSubmitPayment } from '../payments/index.ts';
+import type { ApprovedTransfer } from './send-machine.ts';
+
+function buildFeeFields({ preview, speed }: ApprovedTransfer): Partial<TransferRequest> {
+  switch (preview.rail) {
+    case 'internal':
+      return {};
+    case 'lightning':
+      return { maxFeeAmount: preview.feeAmount };
+    case 'onchain':
+      return { feeAmount: preview.feeAmount, speed };
+  }
+}
+
+function buildHistoryFields(preview: TransferPreview, note: string): Partial<Transaction> {
+  switch (preview.rail) {
+    case 'internal':
+      return { note, counterparty: preview.recipient.displayName, counterpartyUsername: preview.recipient.username };
+    case 'lightning':
+      return { note: note || preview.description };
+    case 'onchain':
+      return { note, counterparty: preview.address };
+  }
+}
+
+/** Returns the function that sends exactly the amount and fee that Review showed. */
+export function useSubmitTransfer({
+  walletId,
+  destination,
+  currency,
+}: TransferPreviewRequest): (transfer: ApprovedTransfer) => Promise<string | null> {
+  const { t } = useTranslation();
+  const api = useApi();
+  const submitPayment = useSubmitPayment();
+
+  return (transfer) => {
+    const { preview, note } = transfer;
+    const { rail, amount, feeAmount } = preview;
+    const historyFields = buildHistoryFields(preview, note);
+    return submitPayment({
+      walletId,
+      description: t(`send.authorize.${rail}`, {
+        amount: formatAmount(amount, currency),
+        name: historyFields.counterparty,
+      }),
+      expectedTransaction: { ...historyFields, type: 'send', rail, currency, amount, feeAmount },
+      sendRequest: (request) =>
+        api.createTransfer({ ...buildFeeFields(transfer), ...request, destination, currency, amount, note }),
+    });
+  };
+}

@@ -1,0 +1,28 @@
+import { isIncomingType } from '@wallet/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../ui/Card.tsx';
+import { ProgressBar } from '../../ui/ProgressBar.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { useAnnouncement } from '../../ui/use-announcement.ts';
+import type { DisplayedTransaction } from '../payments/index.ts';
+import { formatConfirmationProgress } from './describe-transaction.ts';
+
+/** The progress of a pending on-chain transaction. */
+export function ConfirmationProgress({ transaction }: { transaction: DisplayedTransaction }): ReactNode {
+  const { t } = useTranslation();
+  const { type, txid, confirmationCount = 0, requiredConfirmationCount = 0 } = transaction;
+  const progress = formatConfirmationProgress(transaction, t) ?? t('transactions.broadcasting');
+  useAnnouncement(progress);
+  // Reaching the network is the first step, and each confirmation is another.
+  const fraction = txid ? (1 + confirmationCount) / (1 + requiredConfirmationCount) : 0;
+  return (
+    <Card variant="outlined" style={{ gap: 8 }}>
+      <Text variant="label">{progress}</Text>
+      <ProgressBar fraction={fraction} />
+      <Text variant="caption" color="textMuted">
+        {t(isIncomingType(type) ? 'transactions.depositPending' : 'transactions.withdrawalPending')}
+      </Text>
+    </Card>
+  );
+}
