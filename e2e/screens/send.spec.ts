@@ -1,5 +1,5 @@
 import { test } from '../support/fixtures.ts';
-import { reviewTransfer, submitDestination } from '../support/steps.ts';
+import { reviewTransfer, SAMPLE_PHOTO, submitDestination } from '../support/steps.ts';
 
 test('recipient', async ({ app, demoUser }) => {
   const { t } = app;
@@ -40,9 +40,13 @@ test('scan', async ({ app, demoUser }) => {
   await app.pressControl(t('scan.allowCamera'));
   await app.captureScreen('scan');
   await app.page.evaluate(() => navigator.clipboard.writeText('https://other.example/ana'));
-  await app.pressControl(t('scan.paste'));
+  await app.pressControl(t('send.paste'));
   await app.waitForError();
   await app.captureScreen('scan-invalid');
+  await app.pressControl(t('scan.turnTorchOn'));
+  await app.chooseImage(t('scan.photo'), SAMPLE_PHOTO);
+  await app.waitForText(t('scan.noCodeInPhoto'));
+  await app.captureScreen('scan-torch-unreadable-photo');
 });
 
 test('payment', async ({ app, backend }) => {

@@ -1,3 +1,4 @@
+import { getErrorMessage, getErrorStatus } from '@wallet/api';
 import { generateNationalId } from '@wallet/dev/sample-data/identity.ts';
 import sharp from 'sharp';
 
@@ -39,4 +40,21 @@ export async function reviewTransfer(app, destination, amountKeys) {
   await submitDestination(app, destination);
   await app.pressKeys(amountKeys);
   await app.pressControl(app.t('common.review'));
+}
+
+/** Goes from Home to the tab of `rail` in Receive. */
+export async function openReceiveTab(app, rail) {
+  await app.pressControl(app.t('receive.title'));
+  await app.pressControl(app.t(`wallet.rails.${rail}`), 'radio');
+}
+
+/** Responds to the API requests that match `pathPattern` with the error `code`. */
+export function failRequests(app, pathPattern, code) {
+  return app.interceptRequests(pathPattern, async (route) =>
+    route.fulfill({
+      response: await route.fetch(),
+      status: getErrorStatus(code),
+      json: { code, message: getErrorMessage(code, 'en') },
+    }),
+  );
 }

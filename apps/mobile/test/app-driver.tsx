@@ -44,6 +44,28 @@ export async function enterPin(pin) {
   await pressKeys(pin, prompt ? within(prompt) : screen);
 }
 
+export async function openScanner() {
+  await pressControl('Scan');
+  await pressControl('Turn on camera');
+  await screen.findByText('Point the camera at a QR code');
+}
+
+export async function scanCode({ device }, text) {
+  await openScanner();
+  device.scanCode(text);
+}
+
+export async function pasteText({ services }, text) {
+  await services.clipboard.writeText(text);
+  await pressControl('Send');
+  await pressControl('Paste');
+}
+
+export async function openLink({ device }, url) {
+  await findButton('Send');
+  device.openLink(url);
+}
+
 /** Goes from Home to the amount screen of a payment to `destination`, and types `amountKeys`. */
 export async function enterTransfer(destination, amountKeys) {
   await pressControl('Send');

@@ -7,5 +7,5 @@ export function createFakeCamera(subscribeToScans) {
     useEffect(() => subscribeToScans(onScan), [onScan]);
     return null;
   }
-  return { ...createFakePermission(), QrScanner };
+  return { ...createFakePermission(), QrScanner: jest.fn(QrScanner), scanPhoto: jest.fn(async () => null) };
 }

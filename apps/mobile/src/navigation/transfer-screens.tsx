@@ -22,7 +22,11 @@ export function renderTransferScreens(t: TFunction, { buildFlowOptions }: StackO
       <Stack.Screen name="SendReview" component={SendReviewScreen} options={{ title: t('common.review') }} />
       <Stack.Screen name="OnchainSpeed" component={OnchainSpeedScreen} options={SHEET_OPTIONS} />
       <Stack.Screen name="Receive" component={ReceiveScreen} options={buildFlowOptions(t('receive.title'))} />
-      <Stack.Screen name="ReceiveAmount" component={ReceiveAmountScreen} options={{ title: t('receive.amountTitle') }} />
+      <Stack.Screen
+        name="ReceiveAmount"
+        component={ReceiveAmountScreen}
+        options={{ title: t('receive.amountTitle') }}
+      />
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { isPaymentUri } from '@wallet/domain';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useAppNavigation } from '../routes/index.ts';
 import { createRequiredContext } from '../state/create-required-context.ts';
 
@@ -16,10 +16,17 @@ export { PendingLinkContext };
 export function useOpenPendingLink(): void {
   const navigation = useAppNavigation();
   const { url, clearUrl } = usePendingLink();
+  // The navigator stores its initial state after its first screen's effects, which would undo a push from one of them.
+  const [isNavigatorMounted, setIsNavigatorMounted] = useState(false);
+  useEffect(() => setIsNavigatorMounted(true), []);
+
   useEffect(() => {
-    if (url && isPaymentUri(url)) {
+    if (!isNavigatorMounted || url === null) {
+      return;
+    }
+    if (isPaymentUri(url)) {
       navigation.push('SendRecipient', { destination: url });
     }
     clearUrl();
-  }, [clearUrl, navigation, url]);
+  }, [clearUrl, isNavigatorMounted, navigation, url]);
 }

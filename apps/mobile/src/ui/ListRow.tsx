@@ -30,9 +30,7 @@ export function ListRow({
     <>
       {leading}
       <Column fillsWidth>
-        <Text weight="semibold">
-          {title}
-        </Text>
+        <Text weight="semibold">{title}</Text>
         {Boolean(subtitle) && (
           <Text variant="caption" color={subtitleColor} numberOfLines={onPress && 3}>
             {subtitle}

@@ -19,9 +19,12 @@ it('parses a foreign phone number', () => {
   });
 });
 
-it.each(['ana', '@ana', ' @Ana\n', buildPaymentLink('ana')])('parses %j as the same username', (input) => {
-  expect(parseDestination(input, { network: 'regtest' })).toEqual({ type: 'username', username: 'ana' });
-});
+it.each(['ana', '@ana', ' @Ana\n', buildPaymentLink('ana'), `Pay me. I’m @ana: ${buildPaymentLink('ana')}`])(
+  'parses %j as the same username',
+  (input) => {
+    expect(parseDestination(input, { network: 'regtest' })).toEqual({ type: 'username', username: 'ana' });
+  },
+);
 
 it.each([
   { input: '7012-345', reason: 'invalid_phone' },

@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { HttpResponse } from 'msw/http';
 import { buildErrorResponse, dropConnection, stubRoute } from '../../../test/api-stub.ts';
-import { confirmTransfer, enterPin } from '../../../test/app-driver.tsx';
-import { buildTransaction, PIN } from '../../../test/records.ts';
+import { confirmTransfer, enterPin, storeSession } from '../../../test/app-driver.tsx';
+import { buildTransaction, buildWallet, PIN } from '../../../test/records.ts';
 import { startApp } from '../../../test/start-app.ts';
 
 async function sendWithLostResponse(buildResponse = dropConnection) {
@@ -74,4 +74,34 @@ it('sends nothing if the id cannot be stored', async () => {
 
   expect(await screen.findByText(/^Not sent/)).toBeOnTheScreen();
   expect(transferRoute).not.toHaveBeenCalled();
+});
+
+describe('after the server refuses the session', () => {
+  async function loseSession() {
+    const app = await sendWithLostResponse();
+    const walletRoute = stubRoute('GET', '/wallet', () => buildErrorResponse('invalid_session'));
+    await screen.findByText('Continue with phone number');
+    walletRoute.mockImplementation(() => buildWallet());
+    return app;
+  }
+
+  it('resolves the payment when its user signs in again', async () => {
+    const { device, restartApp } = await loseSession();
+    stubRoute('POST', '/transactions/:id/resolve', () => ({ transaction: null }));
+
+    await storeSession(device, { token: 'second-token', userId: 'user-id' });
+    await restartApp();
+
+    expect(await screen.findByLabelText('Carlos R., Not sent, $4.00')).toBeOnTheScreen();
+  });
+
+  it('erases the payment when another user signs in', async () => {
+    const { device, restartApp } = await loseSession();
+
+    await storeSession(device, { token: 'second-token', userId: 'other-user-id' });
+    await restartApp();
+
+    await screen.findByText('No activity yet');
+    expect(device.dumpStorage()).not.toContain('Carlos R.');
+  });
 });

@@ -49,7 +49,12 @@ export function useAmountInput(initialCurrency: Currency, initialAmount = 0): Am
   const equivalent = centsPerBtc ? formatEquivalent(amount, currency, centsPerBtc) : null;
 
   const pressKey = useCallback((key: KeypadKey) => {
-    setState((current) => ({ ...current, text: applyKey(current.text, key, current.unit), exactAmount: null, isMaximum: false }));
+    setState((current) => ({
+      ...current,
+      text: applyKey(current.text, key, current.unit),
+      exactAmount: null,
+      isMaximum: false,
+    }));
   }, []);
 
   function switchUnit(): void {

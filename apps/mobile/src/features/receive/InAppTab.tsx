@@ -22,7 +22,9 @@ export function InAppTab(): ReactNode {
   }
   const link = buildPaymentLink(username);
   return (
-    <WalletScreen footer={<ShareButtons text={`@${username}`} sharedText={t('receive.shareMessage', { username, link })} />}>
+    <WalletScreen
+      footer={<ShareButtons text={`@${username}`} sharedText={t('receive.shareMessage', { username, link })} />}
+    >
       <CodeLayout
         title={
           <Text variant="title" align="center" shrinksToFit>

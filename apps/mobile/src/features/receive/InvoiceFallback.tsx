@@ -16,7 +16,12 @@ export function InvoiceFallback({ creation }: Pick<TrackedInvoice, 'creation'>):
   if (creation.isPaused) {
     return (
       <WalletScreen>
-        <StatusView icon={WifiOff} tone="warning" title={t('common.offlineTitle')} description={t('receive.needsConnection')} />
+        <StatusView
+          icon={WifiOff}
+          tone="warning"
+          title={t('common.offlineTitle')}
+          description={t('receive.needsConnection')}
+        />
       </WalletScreen>
     );
   }

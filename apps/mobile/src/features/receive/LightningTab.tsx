@@ -38,7 +38,9 @@ export function LightningTab({ invoice, creation, renewInvoice }: TrackedInvoice
     return <InvoiceFallback creation={creation} />;
   }
   if (invoice.status === 'paid' && invoice.transaction) {
-    return <InvoicePayment transaction={invoice.transaction} renewLabel={t('receive.newInvoice')} onRenew={renewInvoice} />;
+    return (
+      <InvoicePayment transaction={invoice.transaction} renewLabel={t('receive.newInvoice')} onRenew={renewInvoice} />
+    );
   }
   if (invoice.status === 'open' && isBeforeExpiry) {
     return <OpenInvoice invoice={invoice} />;

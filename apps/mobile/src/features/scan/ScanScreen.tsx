@@ -19,7 +19,12 @@ import { Viewfinder } from './Viewfinder.tsx';
 function PermissionView({ isDenied }: { isDenied: boolean }): ReactNode {
   const { t } = useTranslation();
   return isDenied ? (
-    <StatusView icon={CameraOff} tone="warning" title={t('scan.deniedTitle')} description={t('scan.deniedDescription')} />
+    <StatusView
+      icon={CameraOff}
+      tone="warning"
+      title={t('scan.deniedTitle')}
+      description={t('scan.deniedDescription')}
+    />
   ) : (
     <StatusView icon={ScanLine} title={t('scan.permissionTitle')} description={t('scan.permissionExplanation')} />
   );
@@ -76,7 +81,11 @@ export function ScanScreen({ route }: ScreenProps<'Scan'>): ReactNode {
   );
   return (
     <WalletScreen footer={footer}>
-      {status === 'granted' ? <Viewfinder onScan={openText} /> : status && <PermissionView isDenied={status === 'denied'} />}
+      {status === 'granted' ? (
+        <Viewfinder onScan={openText} />
+      ) : (
+        status && <PermissionView isDenied={status === 'denied'} />
+      )}
     </WalletScreen>
   );
 }

@@ -32,7 +32,11 @@ function SpeedOption({ option, isSelected, onPress }: SpeedOptionProps): ReactNo
     <Touchable role="radio" aria-checked={isSelected} label={`${name}, ${arrival}, ${fee}`} onPress={onPress}>
       <ListRow
         leading={
-          <Icon icon={isSelected ? CircleCheck : CircleOutline} size={24} color={isSelected ? 'primary' : 'textMuted'} />
+          <Icon
+            icon={isSelected ? CircleCheck : CircleOutline}
+            size={24}
+            color={isSelected ? 'primary' : 'textMuted'}
+          />
         }
         title={name}
         subtitle={arrival}

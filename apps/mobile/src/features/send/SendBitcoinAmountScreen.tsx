@@ -32,7 +32,9 @@ export function SendBitcoinAmountScreen({ navigation, route }: ScreenProps<'Send
       maximumLabel={t('send.sendAll')}
       errorMessage={isBelowMinimum ? t('send.belowMinimum', { amount: formatAmount(minimumSats, 'BTC') }) : null}
       hint={isMaximum ? t('send.sendAllHint') : null}
-      onSubmit={() => navigation.navigate('SendReview', isMaximum ? { ...review, sendAll: true } : { ...review, amount })}
+      onSubmit={() =>
+        navigation.navigate('SendReview', isMaximum ? { ...review, sendAll: true } : { ...review, amount })
+      }
     />
   );
 }

@@ -70,7 +70,9 @@ export function TransferSummary(props: TransferSummaryProps): ReactNode {
       {preview.rail === 'internal' && preview.recipient.isFirstPayment && (
         <Banner icon={Info} message={t('send.firstPayment')} />
       )}
-      {preview.rail !== 'internal' && preview.isInApp && <Banner icon={Info} tone="success" message={t('send.inApp')} />}
+      {preview.rail !== 'internal' && preview.isInApp && (
+        <Banner icon={Info} tone="success" message={t('send.inApp')} />
+      )}
       <Card variant="outlined" hasRows>
         {!isCompact && <DetailRow label={t('send.from')} value={t(`wallet.balanceNames.${currency}`)} />}
         <ArrivalRow {...props} />

@@ -7,8 +7,11 @@ import {
   enterTransfer,
   fillField,
   findButton,
+  openLink,
+  pasteText,
   pressControl,
   pressKeys,
+  scanCode,
 } from '../../../test/app-driver.tsx';
 import { buildPage, buildTransaction, PIN, RECIPIENT } from '../../../test/records.ts';
 import { startApp } from '../../../test/start-app.ts';
@@ -16,24 +19,6 @@ import { startApp } from '../../../test/start-app.ts';
 function stubTransfer() {
   stubRoute('GET', '/transactions/:id', ({ params }) => buildTransaction(params));
   return stubRoute('POST', '/transfers', ({ body }) => buildTransaction({ id: body.id }));
-}
-
-async function scanCode({ device }, text) {
-  await pressControl('Scan');
-  await pressControl('Turn on camera');
-  await screen.findByText('Point the camera at a QR code');
-  device.scanCode(text);
-}
-
-async function pasteText({ services }, text) {
-  await services.clipboard.writeText(text);
-  await pressControl('Send');
-  await pressControl('Paste');
-}
-
-async function openLink({ device }, url) {
-  await findButton('Send');
-  device.openLink(url);
 }
 
 describe('choosing a recipient', () => {

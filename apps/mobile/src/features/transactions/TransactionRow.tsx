@@ -6,7 +6,14 @@ import { Column } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { Text } from '../../ui/Text.tsx';
 import type { DisplayedTransaction } from '../payments/index.ts';
-import { formatConfirmationProgress, getStatusLabel, getTransactionAmounts, getTransactionTitle, isUnsuccessful, STATUS_COLORS } from './describe-transaction.ts';
+import {
+  formatConfirmationProgress,
+  getStatusLabel,
+  getTransactionAmounts,
+  getTransactionTitle,
+  isUnsuccessful,
+  STATUS_COLORS,
+} from './describe-transaction.ts';
 import { TransactionIcon } from './TransactionIcon.tsx';
 import { useOpenTransaction } from './use-open-transaction.ts';
 

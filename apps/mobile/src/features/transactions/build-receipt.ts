@@ -82,7 +82,11 @@ function buildIdentifiers(transaction: DisplayedTransaction, t: TFunction): Rece
 export function buildReceipt(transaction: DisplayedTransaction, t: TFunction, language: Language): Receipt {
   const { type, rail, status, counterparty, rateUsdPerBtc } = transaction;
   const fields = [
-    { label: t('transactions.fields.status'), value: getStatusLabel(transaction, t), valueColor: STATUS_COLORS[status] },
+    {
+      label: t('transactions.fields.status'),
+      value: getStatusLabel(transaction, t),
+      valueColor: STATUS_COLORS[status],
+    },
     { label: t('transactions.fields.confirmations'), value: formatConfirmationCount(transaction) },
     { label: t('transactions.fields.date'), value: formatDateTime(new Date(transaction.createdAt), language) },
     {

@@ -34,7 +34,9 @@ export function isUnsuccessful({ status }: DisplayedTransaction): boolean {
 
 export function getStatusLabel({ type, status }: DisplayedTransaction, t: TFunction): string {
   // A failed deposit debited nothing, so no money was returned.
-  return t(status === 'failed' && isIncomingType(type) ? 'transactions.notReceived' : `transactions.statuses.${status}`);
+  return t(
+    status === 'failed' && isIncomingType(type) ? 'transactions.notReceived' : `transactions.statuses.${status}`,
+  );
 }
 
 /** Returns text such as "1 of 2 confirmations", or null unless the transaction is pending on the bitcoin network. */

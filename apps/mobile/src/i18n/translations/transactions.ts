@@ -79,7 +79,8 @@ export const es: typeof en = {
   broadcasting: 'Enviando a la red',
   depositPending: 'Cada una tarda unos 10 minutos. Puedes salir: sumaremos el dinero a tu saldo.',
   withdrawalPending: 'Puedes salir de esta pantalla. Verás su estado en el Historial.',
-  lightningPending: 'Sigue en camino. Puedes salir de esta pantalla. Si falla, el monto y la comisión vuelven a tu saldo.',
+  lightningPending:
+    'Sigue en camino. Puedes salir de esta pantalla. Si falla, el monto y la comisión vuelven a tu saldo.',
   statuses: {
     pending: 'Pendiente',
     completed: 'Completado',

@@ -1,0 +1,122 @@
+import { test } from '../support/fixtures.ts';
+import { failRequests, reviewTransfer, submitDestination } from '../support/steps.ts';
+
+const OUTSIDE_ADDRESS = 'bcrt1qmqxfh7gs79z88rhesdeyhszt667n797943rquq';
+
+async function createOutsideInvoice(backend, options) {
+  const { invoice } = await backend.callSimulator('POST', '/lightning/invoices', {
+    amountMsat: 21_000_000,
+    ...options,
+  });
+  return invoice;
+}
+
+async function openDestination(app, destination) {
+  await app.pressControl(app.t('send.title'));
+  await submitDestination(app, destination);
+}
+
+async function confirmPayment(app, user) {
+  await app.pressControl(app.t('send.confirm'));
+  await app.enterPin(user.pin);
+}
+
+test('Lightning payment', async ({ app, backend }) => {
+  const { t } = app;
+  const user = await backend.createUser({ btcSats: 244_480 });
+  const invoice = await createOutsideInvoice(backend, { feeSats: 4 });
+  await app.openApp(user);
+  await openDestination(app, invoice);
+  await app.waitForText(t('send.maximumTotal'));
+  await app.captureScreen('send-lightning-review');
+  await confirmPayment(app, user);
+  await app.waitForText(t('transactions.shareReceipt'));
+  await app.captureScreen('send-lightning-result');
+
+  await app.pressControl(t('common.done'));
+  await openDestination(app, invoice);
+  await app.waitForText(t('send.nothingToPay'));
+  await app.captureScreen('send-lightning-already-paid');
+});
+
+test('unfinished Lightning payments', async ({ app, backend }) => {
+  const { t } = app;
+  const user = await backend.createUser({ btcSats: 30_000 });
+  await app.openApp(user);
+  await openDestination(app, await createOutsideInvoice(backend, { outcome: 'fail' }));
+  await confirmPayment(app, user);
+  await app.waitForText(t('transactions.statuses.failed'));
+  await app.captureScreen('send-lightning-failed');
+
+  await app.pressControl(t('common.done'));
+  await openDestination(app, await createOutsideInvoice(backend, { outcome: 'hold' }));
+  await confirmPayment(app, user);
+  await app.waitForText(t('transactions.lightningPending'));
+  await app.captureScreen('send-lightning-pending');
+
+  await app.pressControl(t('common.done'));
+  await openDestination(app, await createOutsideInvoice(backend));
+  await app.waitForText(/Insufficient balance|Saldo insuficiente/);
+  await app.captureScreen('send-lightning-insufficient');
+});
+
+test('on-chain payment', async ({ app, backend }) => {
+  const { t } = app;
+  const user = await backend.createUser({ btcSats: 244_480 });
+  await app.openApp(user);
+  await openDestination(app, OUTSIDE_ADDRESS);
+  await app.pressKeys('120');
+  await app.captureScreen('send-onchain-dust');
+  await app.pressControl(t('send.sendAll'));
+  await app.captureScreen('send-onchain-all');
+  await app.pressControl(t('common.review'));
+  await app.waitForText(t('send.arrives'));
+  await app.captureScreen('send-onchain-review');
+  await app.pressControl(new RegExp(`^${t('send.arrives')}`));
+  await app.captureScreen('send-onchain-speed');
+  await app.pressControl(new RegExp(`^${t('send.speeds.fast')}`), 'radio');
+
+  await confirmPayment(app, user);
+  await app.waitForText(t('transactions.fields.txid'));
+  await app.captureScreen('send-onchain-pending');
+  await app.pressControl(t('common.done'));
+  await backend.callSimulator('POST', '/chain/blocks', { blockCount: 3 });
+  await app.pressControl(new RegExp(`^${t('transactions.bitcoinPayment')}`));
+  await app.waitForText(t('transactions.shareReceipt'));
+  await app.captureScreen('transaction-onchain');
+});
+
+test('high fee', async ({ app, backend }) => {
+  await app.openApp(await backend.createUser({ btcSats: 244_480 }));
+  await reviewTransfer(app, OUTSIDE_ADDRESS, '300');
+  await app.waitForText(app.t('send.highFee'));
+  await app.captureScreen('send-onchain-high-fee');
+});
+
+test('other destinations', async ({ app, backend }) => {
+  const { t } = app;
+  const recipient = await backend.createUser();
+  const inAppInvoice = await recipient.api.createInvoice({ rail: 'lightning', amountSats: 9000, note: 'Pupusas' });
+  await app.openApp(await backend.createUser({ btcSats: 244_480 }));
+  await openDestination(app, '₿ana@example.com');
+  await app.waitForError();
+  await app.captureScreen('send-recipient-unsupported');
+
+  await submitDestination(app, inAppInvoice.paymentRequest);
+  await app.waitForText(t('send.inApp'));
+  await app.captureScreen('send-lightning-in-app');
+  await app.pressControl(t('common.back'));
+
+  const invoice = await createOutsideInvoice(backend);
+  await submitDestination(app, `bitcoin:${OUTSIDE_ADDRESS}?amount=0.00021&lightning=${invoice}`);
+  await app.waitForText(t('send.maximumTotal'));
+  await app.captureScreen('send-unified-review');
+  await app.page.context().setOffline(true);
+  await app.captureScreen('send-review-offline');
+  await app.page.context().setOffline(false);
+
+  await failRequests(app, '/transfers/preview', 'bitcoin_unavailable');
+  await app.pressControl(t('wallet.rails.onchain'), 'radio');
+  await app.waitForText(t('wallet.bitcoinOutage'));
+  await app.captureScreen('send-bitcoin-outage');
+});
