@@ -4,6 +4,7 @@ import type { Context } from '@wallet/server/context.ts';
 import { createDatabase } from '@wallet/server/database/create-database.ts';
 import type { Logger } from 'pino';
 import { createStateStore, type StateStore } from './database/state-store.ts';
+import { type FakeBank, startFakeBank } from './fakes/bank/start-fake-bank.ts';
 import { createFakeKycReviewer, type FakeKycReviewer } from './fakes/kyc-reviewer.ts';
 import { type FakeLnd, startFakeLnd } from './fakes/lnd/start-fake-lnd.ts';
 import { createSimulatedClock, type SimulatedClock } from './fakes/simulated-clock.ts';
@@ -14,7 +15,7 @@ import { createFakeTreasuryFeed, type FakeTreasuryFeed } from './fakes/treasury-
 export interface DevContext extends Context {
   clock: SimulatedClock;
   stateStore: StateStore;
-  fakes: { lnd: FakeLnd; sms: FakeSmsGateway; treasuryFeed: FakeTreasuryFeed; kycReviewer: FakeKycReviewer };
+  fakes: { bank: FakeBank; lnd: FakeLnd; sms: FakeSmsGateway; treasuryFeed: FakeTreasuryFeed; kycReviewer: FakeKycReviewer };
   close: () => Promise<void>;
 }
 
@@ -37,19 +38,22 @@ export async function createDevContext({
   const clock = await createSimulatedClock(baseClock, stateStore);
   const sms = createFakeSmsGateway(clock, logger);
   const lnd = await startFakeLnd({ clock, database, stateStore, logger });
-  const context = { config, database, databaseUrl, gateways: { lnd: lnd.gateway, sms }, clock, logger };
+  const bank = await startFakeBank({ stateStore });
+  const gateways = { bank: bank.gateway, lnd: lnd.gateway, sms };
+  const context = { config, database, databaseUrl, gateways, clock, logger };
 
   return {
     ...context,
     stateStore,
     fakes: {
+      bank,
       lnd,
       sms,
       treasuryFeed: await createFakeTreasuryFeed(context, stateStore),
       kycReviewer: createFakeKycReviewer(context),
     },
     async close() {
-      await lnd.stop();
+      await Promise.all([bank.stop(), lnd.stop()]);
       await database.destroy();
     },
   };

@@ -14,11 +14,13 @@ import { createDatabaseIfAbsent } from './database/manage-databases.ts';
 import { loadDemoData } from './demo/load-demo-data.ts';
 import { DEV_CONFIG } from './dev-config.ts';
 import { createDevContext } from './dev-context.ts';
+import { sendAtmHeartbeats } from './fakes/atm-machines.ts';
 import { createSimulator } from './simulator/create-simulator.ts';
 
 const DEFAULT_PORTS = { PORT: 4000, SIMULATOR_PORT: 4001 };
 const PRICE_INTERVAL_MS = 30_000;
 const REVIEW_INTERVAL_MS = 1000;
+const HEARTBEAT_INTERVAL_MS = 60_000;
 
 export interface Backend {
   apiUrl: string;
@@ -50,8 +52,12 @@ export async function startBackend(): Promise<Backend> {
   const context = await createDevContext({ databaseUrl, config: DEV_CONFIG, baseClock: systemClock, logger });
   await loadDemoData(context);
   await context.fakes.treasuryFeed.publishPrice();
-  const stopTreasuryFeed = startInterval(context.fakes.treasuryFeed.publishPrice, PRICE_INTERVAL_MS, logger);
-  const stopKycReviewer = startInterval(context.fakes.kycReviewer.reviewDueCases, REVIEW_INTERVAL_MS, logger);
+  await sendAtmHeartbeats(context);
+  const stopFunctions = [
+    startInterval(context.fakes.treasuryFeed.publishPrice, PRICE_INTERVAL_MS, logger),
+    startInterval(context.fakes.kycReviewer.reviewDueCases, REVIEW_INTERVAL_MS, logger),
+    startInterval(() => sendAtmHeartbeats(context), HEARTBEAT_INTERVAL_MS, logger),
+  ];
   const worker = await createWorker(context);
 
   const simulator = createSimulator(context);
@@ -67,7 +73,7 @@ export async function startBackend(): Promise<Backend> {
   const apiUrl = await startListening(server, '0.0.0.0', 'PORT');
 
   async function stopBackend(): Promise<void> {
-    await Promise.all([server.close(), simulator.close(), worker.stop(), stopTreasuryFeed(), stopKycReviewer()]);
+    await Promise.all([server.close(), simulator.close(), worker.stop(), ...stopFunctions.map((stopTask) => stopTask())]);
     await context.close();
   }
   return { apiUrl, simulatorUrl, databaseUrl, stop: stopBackend };

@@ -4,6 +4,8 @@ import type { Server } from '@wallet/server/http/server.ts';
 import Fastify, { type FastifyBaseLogger, type FastifyError } from 'fastify';
 import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { DevContext } from '../dev-context.ts';
+import { registerAtmRoutes } from './routes/atms.ts';
+import { registerBankRoutes } from './routes/bank.ts';
 import { registerBitcoinRoutes } from './routes/bitcoin.ts';
 import { registerClockRoutes } from './routes/clock.ts';
 import { registerKycRoutes } from './routes/kyc.ts';
@@ -25,6 +27,8 @@ export function createSimulator(context: DevContext): Server {
     return reply.status(status).send({ code: error.code, message: error.message });
   });
 
+  registerAtmRoutes(simulator, context);
+  registerBankRoutes(simulator, context);
   registerBitcoinRoutes(simulator, context);
   registerClockRoutes(simulator, context);
   registerKycRoutes(simulator, context);

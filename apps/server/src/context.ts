@@ -2,10 +2,12 @@ import type { Logger } from 'pino';
 import type { Clock } from './clock.ts';
 import type { ServerConfig } from './config/server-config.ts';
 import type { Database } from './database/create-database.ts';
+import type { BankGateway } from './gateways/bank/bank-gateway.ts';
 import type { LndGateway } from './gateways/lnd/index.ts';
 import type { SmsGateway } from './gateways/sms/sms-gateway.ts';
 
 interface Gateways {
+  bank: BankGateway;
   lnd: LndGateway;
   sms: SmsGateway;
 }

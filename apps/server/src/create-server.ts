@@ -4,7 +4,10 @@ import Fastify, { type FastifyBaseLogger } from 'fastify';
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import { registerAccessControl } from './auth/access-control.ts';
 import type { Context } from './context.ts';
+import { registerAtmMachineRoutes, registerAtmRoutes } from './features/atms/index.ts';
+import { registerBankRoutes } from './features/banks/index.ts';
 import { registerConversionRoutes } from './features/conversions/index.ts';
+import { registerWithdrawalLimitRoutes } from './features/dollar-transfers/index.ts';
 import { registerHealthRoutes } from './features/health/index.ts';
 import { registerInvoiceRoutes } from './features/invoices/index.ts';
 import { registerKycRoutes } from './features/kyc/index.ts';
@@ -43,6 +46,9 @@ export async function createServer(context: Context): Promise<Server> {
   registerAccessControl(server, context);
   await registerOpenApi(server);
 
+  registerAtmMachineRoutes(server, context);
+  registerAtmRoutes(server, context);
+  registerBankRoutes(server, context);
   registerConversionRoutes(server, context);
   registerHealthRoutes(server, context);
   registerInvoiceRoutes(server, context);
@@ -54,5 +60,6 @@ export async function createServer(context: Context): Promise<Server> {
   registerTreasuryRoutes(server, context);
   registerUserRoutes(server, context);
   registerWalletRoutes(server, context);
+  registerWithdrawalLimitRoutes(server, context);
   return server;
 }

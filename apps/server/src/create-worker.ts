@@ -2,6 +2,8 @@ import { type Runner, run as startJobRunner } from 'graphile-worker';
 import { deleteExpiredSessions } from './auth/sessions.ts';
 import type { Context } from './context.ts';
 import { createWorkerLogger } from './database/worker-logger.ts';
+import { CASH_CODE_WORK } from './features/atms/index.ts';
+import { BANK_TRANSFER_PROCESSOR } from './features/banks/index.ts';
 import { expireQuotes } from './features/conversions/index.ts';
 import { INVOICE_WORK } from './features/invoices/index.ts';
 import { deleteAbandonedKycDrafts } from './features/kyc/index.ts';
@@ -32,6 +34,8 @@ const BACKGROUND_WORK: BackgroundWork[] = [
       deleteExpiredRateLimits,
     ],
   },
+  { paymentProcessors: [BANK_TRANSFER_PROCESSOR] },
+  CASH_CODE_WORK,
   INVOICE_WORK,
   LIGHTNING_WORK,
   ONCHAIN_WORK,

@@ -8,6 +8,7 @@ import { assertDatabaseReachable } from './database/assert-database-reachable.ts
 import { createDatabase } from './database/create-database.ts';
 import { migrateDatabase } from './database/migrate-database.ts';
 import { exitWithError } from './exit-with-error.ts';
+import { createHttpsBankGateway } from './gateways/bank/https-bank-gateway.ts';
 import { createLndGatewayFromEnvironment } from './gateways/lnd/index.ts';
 import { createSmtpSmsGateway } from './gateways/sms/smtp-sms-gateway.ts';
 
@@ -28,6 +29,11 @@ function createContext(environment: Environment): Context {
     database: createDatabase(environment.DATABASE_URL, logger),
     databaseUrl: environment.DATABASE_URL,
     gateways: {
+      bank: createHttpsBankGateway({
+        baseUrl: environment.BANK_API_URL,
+        apiKey: environment.BANK_API_KEY,
+        certificateAuthority: environment.BANK_CA_FILE,
+      }),
       lnd: createLndGatewayFromEnvironment(environment),
       sms: createSmtpSmsGateway({
         host: environment.SMTP_HOST,
@@ -61,6 +67,7 @@ async function stopServer(): Promise<void> {
   await server.close();
   await worker.stop();
   context.gateways.lnd.close();
+  await context.gateways.bank.close();
   await context.database.destroy();
 }
 

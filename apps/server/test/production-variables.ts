@@ -19,6 +19,8 @@ export function buildProductionVariables(overrides) {
     SMTP_PASSWORD: 'password',
     SMS_FROM_ADDRESS: 'wallet@example.com',
     SMS_ADDRESS_TEMPLATE: '{digits}@sms.example.com',
+    BANK_API_URL: 'https://127.0.0.1',
+    BANK_API_KEY: generateKey(),
     ...LND_TEST_VARIABLES,
     ...overrides,
   };

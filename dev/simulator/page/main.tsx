@@ -2,6 +2,8 @@ import '@mantine/core/styles.css';
 import { Container, MantineProvider, SimpleGrid, Text, Title } from '@mantine/core';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { createRoot } from 'react-dom/client';
+import { AtmPanel } from './panels/AtmPanel.tsx';
+import { BankPanel } from './panels/BankPanel.tsx';
 import { ClockPanel } from './panels/ClockPanel.tsx';
 import { FundsPanel } from './panels/FundsPanel.tsx';
 import { KycPanel } from './panels/KycPanel.tsx';
@@ -21,6 +23,8 @@ createRoot(document.body.appendChild(document.createElement('main'))).render(
           <MessagesPanel />
           <KycPanel />
           <OutsideWalletPanels />
+          <BankPanel />
+          <AtmPanel />
           <RatePanel />
           <ClockPanel />
           <FundsPanel />

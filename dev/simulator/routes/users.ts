@@ -1,11 +1,11 @@
 import { phoneSchema, usernameRequestSchema } from '@wallet/api/schemas';
 import { MAX_AMOUNT } from '@wallet/domain';
-import { ApiError } from '@wallet/server/http/api-error.ts';
 import type { Server } from '@wallet/server/http/server.ts';
 import { z } from 'zod';
 import type { DevContext } from '../../dev-context.ts';
 import { createSampleUser } from '../../sample-data/create-sample-user.ts';
 import { fundWallet } from '../../sample-data/funds.ts';
+import { findWalletId } from '../find-wallet-id.ts';
 
 const balanceSchema = z.int().min(0).max(MAX_AMOUNT).optional();
 const fundsSchema = z.object({ usdCents: balanceSchema, btcSats: balanceSchema });
@@ -26,14 +26,7 @@ export function registerUserRoutes(simulator: Server, context: DevContext): void
   simulator.post('/funds', {
     schema: { body: fundsSchema.extend({ phone: phoneSchema }) },
     handler: async ({ body }) => {
-      const wallet = await context.database
-        .selectFrom('wallets')
-        .innerJoin('users', 'users.id', 'wallets.ownerId')
-        .select('wallets.id')
-        .where('phone', '=', body.phone)
-        .where('kycStatus', '=', 'approved')
-        .executeTakeFirstOrThrow(() => new ApiError('not_found', `no approved user has phone=${body.phone}`));
-      await fundWallet(context, wallet.id, body);
+      await fundWallet(context, await findWalletId(context, body.phone), body);
       return {};
     },
   });

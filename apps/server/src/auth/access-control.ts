@@ -3,10 +3,11 @@ import type { Context } from '../context.ts';
 import { computeHash, isSameDigest } from '../crypto/secrets.ts';
 import { ApiError } from '../http/api-error.ts';
 import type { Server } from '../http/server.ts';
+import { ATM_CREDENTIAL_PREFIX, authenticateAtm } from './atm-credentials.ts';
 import { requireSession, type Session, type SessionRole } from './sessions.ts';
 
-type Role = SessionRole | 'treasury';
-type Caller = Session | { role: 'treasury' };
+type Role = SessionRole | 'treasury' | 'atm';
+type Caller = Session | { role: 'treasury' } | { role: 'atm'; atmId: string };
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -25,6 +26,9 @@ async function authenticateCaller(context: Context, request: FastifyRequest): Pr
   }
   if (isSameDigest(computeHash(token), computeHash(context.config.treasuryApiKey))) {
     return { role: 'treasury' };
+  }
+  if (token.startsWith(ATM_CREDENTIAL_PREFIX)) {
+    return { role: 'atm', atmId: await authenticateAtm(context.database, token) };
   }
   return requireSession(context, token);
 }
@@ -49,8 +53,16 @@ export function registerAccessControl(server: Server, context: Context): void {
 
 /** Returns the caller's session, in a route whose roles are all session roles. */
 export function getSession({ caller, routeOptions }: FastifyRequest): Session {
-  if (!caller || caller.role === 'treasury') {
+  if (!caller || caller.role === 'treasury' || caller.role === 'atm') {
     throw new Error(`route=${routeOptions.url} reads the session but allows a caller without one`);
   }
   return caller;
+}
+
+/** Returns the calling machine's id, in a route whose only role is `atm`. */
+export function getAtmId({ caller, routeOptions }: FastifyRequest): string {
+  if (caller?.role !== 'atm') {
+    throw new Error(`route=${routeOptions.url} reads the ATM id but allows another caller`);
+  }
+  return caller.atmId;
 }

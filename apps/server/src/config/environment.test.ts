@@ -15,6 +15,7 @@ it.each([
     expected: 'DATABASE_URL: must have sslmode=verify-full',
   },
   { overrides: { SMS_ADDRESS_TEMPLATE: 'sms@example.com' }, expected: 'SMS_ADDRESS_TEMPLATE: must look like' },
+  { overrides: { BANK_API_URL: 'http://127.0.0.1' }, expected: 'BANK_API_URL: must be an https:// URL' },
   { overrides: { TLS_PROXY_ADDRESSES: undefined }, expected: 'TLS_CERT_FILE: is required' },
 ])('reports $expected', ({ overrides, expected }) => {
   expect(parseEnvironment(buildProductionVariables(overrides))).toEqual({

@@ -39,6 +39,9 @@ const environmentSchema = z
     SMTP_CA_FILE: textFileSchema.optional(),
     SMS_FROM_ADDRESS: z.email(),
     SMS_ADDRESS_TEMPLATE: z.string().regex(/\{digits\}.*@./, 'must look like {digits}@sms.example.com'),
+    BANK_API_URL: z.string().pipe(z.url({ protocol: /^https$/, error: 'must be an https:// URL' })),
+    BANK_API_KEY: z.string(),
+    BANK_CA_FILE: textFileSchema.optional(),
     ...LND_VARIABLES,
   })
   .refine((values) => Boolean(values.TLS_CERT_FILE && values.TLS_KEY_FILE) || values.TLS_PROXY_ADDRESSES.length > 0, {

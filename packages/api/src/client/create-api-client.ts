@@ -1,4 +1,6 @@
+import { type AtmsClient, createAtmsClient } from './atms.ts';
 import { type AuthClient, createAuthClient } from './auth.ts';
+import { type BanksClient, createBanksClient } from './banks.ts';
 import { type ConversionsClient, createConversionsClient } from './conversions.ts';
 import { createInvoicesClient, type InvoicesClient } from './invoices.ts';
 import { createKycClient, type KycClient } from './kyc.ts';
@@ -10,7 +12,9 @@ import { createTreasuryClient, type TreasuryClient } from './treasury.ts';
 import { createUsersClient, type UsersClient } from './users.ts';
 import { createWalletsClient, type WalletsClient } from './wallets.ts';
 
-export type ApiClient = AuthClient &
+export type ApiClient = AtmsClient &
+  AuthClient &
+  BanksClient &
   ConversionsClient &
   InvoicesClient &
   KycClient &
@@ -24,7 +28,9 @@ export type ApiClient = AuthClient &
 export function createApiClient(options: ClientOptions): ApiClient {
   const sendRequest = createRequestSender(options);
   return {
+    ...createAtmsClient(sendRequest),
     ...createAuthClient(sendRequest),
+    ...createBanksClient(sendRequest),
     ...createConversionsClient(sendRequest),
     ...createInvoicesClient(sendRequest),
     ...createKycClient(sendRequest),

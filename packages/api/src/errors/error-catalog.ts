@@ -1,5 +1,7 @@
 import type { Language } from '@wallet/domain';
+import { ATM_ERRORS } from './atms.ts';
 import { AUTH_ERRORS } from './auth.ts';
+import { BANK_ERRORS } from './banks.ts';
 import { BITCOIN_ERRORS } from './bitcoin.ts';
 import { COMMON_ERRORS } from './common.ts';
 import { CONVERSION_ERRORS } from './conversions.ts';
@@ -11,7 +13,9 @@ import { TRANSFER_ERRORS } from './transfers.ts';
 import { USER_ERRORS } from './users.ts';
 
 const ERROR_CATALOG = {
+  ...ATM_ERRORS,
   ...AUTH_ERRORS,
+  ...BANK_ERRORS,
   ...BITCOIN_ERRORS,
   ...COMMON_ERRORS,
   ...CONVERSION_ERRORS,

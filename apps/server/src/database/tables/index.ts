@@ -1,8 +1,9 @@
 import type { AuthTables } from './auth.ts';
 import type { BitcoinTables } from './bitcoin.ts';
 import type { ConversionTables } from './conversions.ts';
+import type { DollarTransferTables } from './dollar-transfers.ts';
 import type { KycTables } from './kyc.ts';
 import type { LedgerTables } from './ledger.ts';
 import type { UserTables } from './users.ts';
 
-export type Tables = AuthTables & BitcoinTables & ConversionTables & KycTables & LedgerTables & UserTables;
+export type Tables = AuthTables & BitcoinTables & ConversionTables & DollarTransferTables & KycTables & LedgerTables & UserTables;

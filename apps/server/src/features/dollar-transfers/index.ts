@@ -1,0 +1,2 @@
+export { abandonDollarTransfer, completeDollarTransfer, startDollarTransfer } from './lifecycle.ts';
+export { registerWithdrawalLimitRoutes } from './routes.ts';

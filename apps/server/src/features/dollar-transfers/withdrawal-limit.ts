@@ -1,0 +1,65 @@
+import type { Transaction, WalletSelector, WithdrawalLimit } from '@wallet/api';
+import { DAILY_WITHDRAWAL_LIMIT_CENTS, getStartOfLocalDay } from '@wallet/domain';
+import type { Session } from '../../auth/sessions.ts';
+import { selectWallet } from '../../auth/wallet-access.ts';
+import type { Context } from '../../context.ts';
+import type { Database, DbTransaction } from '../../database/create-database.ts';
+import { ApiError } from '../../http/api-error.ts';
+import { addUsage, getUsedCents, type UsageCounter } from '../../ledger/limit-usage.ts';
+
+/** Decides which daily limit a withdrawal from `walletId` counts against: that of the user who controls the wallet. */
+async function selectDailyLimit(
+  database: Database,
+  walletId: string,
+  now: Date,
+): Promise<{ counter: UsageCounter; limitCents: number }> {
+  const { userId } = await database
+    .selectFrom('wallets')
+    .select('userId')
+    .where('id', '=', walletId)
+    .executeTakeFirstOrThrow();
+  return {
+    counter: { key: `withdrawal:${userId}`, periodStart: getStartOfLocalDay(now) },
+    limitCents: DAILY_WITHDRAWAL_LIMIT_CENTS,
+  };
+}
+
+export async function getWithdrawalLimit(
+  { database, clock }: Context,
+  session: Session,
+  selector: WalletSelector,
+): Promise<WithdrawalLimit> {
+  const walletId = await selectWallet(database, session, selector);
+  const { counter, limitCents } = await selectDailyLimit(database, walletId, clock.getNow());
+  return { limitCents, remainingCents: limitCents - (await getUsedCents(database, counter)) };
+}
+
+/** Counts a new `withdrawal` against its daily limit, under a row lock. Throws if it exceeds the limit. */
+export async function consumeWithdrawalLimit(dbTransaction: DbTransaction, withdrawal: Transaction): Promise<void> {
+  const { id, walletId, amount, createdAt } = withdrawal;
+  const { counter, limitCents } = await selectDailyLimit(dbTransaction, walletId, new Date(createdAt));
+  const remainingCents = limitCents - (await addUsage(dbTransaction, counter, amount));
+  if (amount > remainingCents) {
+    throw new ApiError('withdrawal_limit_exceeded', `usdCents=${amount} exceeds remainingCents=${remainingCents}`, {
+      remainingCents,
+    });
+  }
+  await dbTransaction
+    .insertInto('withdrawals')
+    .values({ transactionId: id, limitKey: counter.key, periodStart: counter.periodStart })
+    .execute();
+}
+
+/** Returns `unpaidCents` to the limit and day that the withdrawal counted against. */
+export async function restoreWithdrawalLimit(
+  dbTransaction: DbTransaction,
+  transactionId: string,
+  unpaidCents: number,
+): Promise<void> {
+  const counter = await dbTransaction
+    .selectFrom('withdrawals')
+    .select(['limitKey as key', 'periodStart'])
+    .where('transactionId', '=', transactionId)
+    .executeTakeFirstOrThrow();
+  await addUsage(dbTransaction, counter, -unpaidCents);
+}

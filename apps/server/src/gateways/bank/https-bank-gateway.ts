@@ -1,0 +1,31 @@
+import { bankSchema } from '@wallet/api/schemas';
+import { z } from 'zod';
+import { createHttpsJsonClient, type HttpsClientConfig } from '../https-json-client.ts';
+import { type BankGateway, type NetworkTransfer, networkTransferSchema } from './bank-gateway.ts';
+
+const bankListSchema = z.object({ items: z.array(bankSchema) }).transform(({ items }) => items);
+const verificationSchema = z.object({ isMatch: z.boolean() }).transform(({ isMatch }) => isMatch);
+const notFoundSchema = z.unknown().transform(() => null);
+
+export function createHttpsBankGateway(config: HttpsClientConfig): BankGateway {
+  const { sendRequest, close } = createHttpsJsonClient(config);
+  return {
+    listBanks: () => sendRequest({ method: 'GET', path: '/banks', responseSchemas: { 200: bankListSchema } }),
+    verifyHolder: (query) =>
+      sendRequest({
+        method: 'POST',
+        path: '/holder-verifications',
+        body: query,
+        responseSchemas: { 200: verificationSchema },
+      }),
+    submitTransfer: (order) =>
+      sendRequest({ method: 'POST', path: '/transfers', body: order, responseSchemas: { 200: networkTransferSchema } }),
+    findTransfer: (id) =>
+      sendRequest<NetworkTransfer | null>({
+        method: 'GET',
+        path: `/transfers/${id}`,
+        responseSchemas: { 200: networkTransferSchema, 404: notFoundSchema },
+      }),
+    close,
+  };
+}

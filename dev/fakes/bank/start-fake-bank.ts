@@ -1,0 +1,95 @@
+import { idParamsSchema } from '@wallet/api/schemas';
+import { generateDigits } from '@wallet/server/crypto/secrets.ts';
+import { type BankGateway, holderQuerySchema, transferOrderSchema } from '@wallet/server/gateways/bank/bank-gateway.ts';
+import { createHttpsBankGateway } from '@wallet/server/gateways/bank/https-bank-gateway.ts';
+import { ApiError } from '@wallet/server/http/api-error.ts';
+import type { Server } from '@wallet/server/http/server.ts';
+import type { FakeDependencies } from '../fake-dependencies.ts';
+import { type FakeHttpsServer, startFakeHttpsServer } from '../start-fake-https-server.ts';
+import { advanceTransfer, type BankState, type FakeBankAccount, findAccount, loadBankState } from './bank-state.ts';
+
+/** Fictional banks. */
+const BANK_NAMES = ['Banco Añil', 'Banco Costa Azul', 'Banco del Volcán', 'Banco Maquilishuat', 'Caja Torogoz'];
+
+const ACCOUNT_DEFAULTS = {
+  bankName: 'Banco del Volcán',
+  accountType: 'savings',
+  balanceCents: 10_000_000,
+  outcome: 'complete',
+  reason: 'accountClosed',
+} as const;
+
+type AccountBehavior = Partial<Pick<FakeBankAccount, 'outcome' | 'reason'>>;
+
+export interface FakeBank {
+  /** The production adapter, connected to this fake. */
+  gateway: BankGateway;
+  server: FakeHttpsServer;
+  state: BankState;
+  openAccount: (options: Partial<FakeBankAccount> & { holderDocumentNumber: string }) => Promise<FakeBankAccount>;
+  /** Also applies the new behavior to the account's pending transfers. */
+  setAccountBehavior: (accountNumber: string, behavior: AccountBehavior) => Promise<void>;
+  stop: () => Promise<void>;
+}
+
+function registerNetworkRoutes(server: Server, state: BankState): void {
+  server.get('/banks', () => ({ items: BANK_NAMES.map((name) => ({ name })) }));
+
+  server.post('/holder-verifications', { schema: { body: holderQuerySchema } }, ({ body }) => {
+    const documentNumber = findAccount(state, body)?.holderDocumentNumber;
+    return { isMatch: documentNumber?.replace(/\D/g, '') === body.holderDocumentNumber.replace(/\D/g, '') };
+  });
+
+  server.post('/transfers', { schema: { body: transferOrderSchema } }, async ({ body: order, socket }, reply) => {
+    const outcome = findAccount(state, order)?.outcome;
+    let transfer = state.transfers.find(({ id }) => id === order.id);
+    if (!transfer && outcome !== 'dropRequest') {
+      transfer = { ...order, status: 'pending' };
+      state.transfers.push(transfer);
+      advanceTransfer(state, transfer);
+      await state.saveChanges();
+    }
+    if (outcome === 'dropRequest' || outcome === 'dropResponse') {
+      reply.hijack();
+      socket.destroy();
+    }
+    return transfer;
+  });
+
+  server.get('/transfers/:id', { schema: { params: idParamsSchema } }, ({ params }, reply) => {
+    const transfer = state.transfers.find(({ id }) => id === params.id);
+    return reply.status(transfer ? 200 : 404).send(transfer ?? {});
+  });
+}
+
+/** Starts a server that implements the contract in docs/banks.md. */
+export async function startFakeBank({ stateStore }: Pick<FakeDependencies, 'stateStore'>): Promise<FakeBank> {
+  const state = await loadBankState(stateStore);
+  const server = await startFakeHttpsServer((httpsServer) => registerNetworkRoutes(httpsServer, state));
+  const gateway = createHttpsBankGateway(server.clientConfig);
+
+  return {
+    gateway,
+    server,
+    state,
+    async openAccount(options) {
+      const account = { ...ACCOUNT_DEFAULTS, accountNumber: generateDigits(12), ...options };
+      state.accounts.push(account);
+      await state.saveChanges();
+      return account;
+    },
+    async setAccountBehavior(accountNumber, behavior) {
+      const account = state.accounts.find((candidate) => candidate.accountNumber === accountNumber);
+      if (!account) {
+        throw new ApiError('not_found', 'the fake bank has no account with that accountNumber');
+      }
+      Object.assign(account, behavior);
+      state.transfers.forEach((transfer) => advanceTransfer(state, transfer));
+      await state.saveChanges();
+    },
+    async stop() {
+      await gateway.close();
+      await server.stop();
+    },
+  };
+}

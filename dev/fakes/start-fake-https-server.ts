@@ -1,0 +1,38 @@
+import { generateToken } from '@wallet/server/crypto/secrets.ts';
+import type { HttpsClientConfig } from '@wallet/server/gateways/https-json-client.ts';
+import type { Server } from '@wallet/server/http/server.ts';
+import Fastify from 'fastify';
+import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import { generateTlsCertificate } from './tls-certificate.ts';
+
+export interface FakeHttpsServer {
+  /** What a production adapter needs to reach this server. */
+  clientConfig: HttpsClientConfig;
+  /** While false, every request gets 503. */
+  isAvailable: boolean;
+  stop: () => Promise<void>;
+}
+
+/** Starts a JSON server on a free loopback port, with a new certificate and a new API key. */
+export async function startFakeHttpsServer(registerRoutes: (server: Server) => void): Promise<FakeHttpsServer> {
+  const certificate = await generateTlsCertificate();
+  const apiKey = generateToken();
+  const server: Server = Fastify({ https: certificate, forceCloseConnections: true }).withTypeProvider<ZodTypeProvider>();
+  server.setValidatorCompiler(validatorCompiler);
+  server.addHook('onRequest', async (request, reply) => {
+    if (request.headers.authorization !== `Bearer ${apiKey}`) {
+      await reply.status(401).send({});
+    } else if (!fakeServer.isAvailable) {
+      await reply.status(503).send({});
+    }
+  });
+  registerRoutes(server);
+
+  const baseUrl = await server.listen({ host: '127.0.0.1', port: 0 });
+  const fakeServer: FakeHttpsServer = {
+    clientConfig: { baseUrl, apiKey, certificateAuthority: certificate.cert },
+    isAvailable: true,
+    stop: () => server.close(),
+  };
+  return fakeServer;
+}

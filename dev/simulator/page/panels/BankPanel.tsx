@@ -1,0 +1,65 @@
+import { Group, NativeSelect, Paper, Switch, Text, TextInput } from '@mantine/core';
+import { formatAmount } from '@wallet/domain';
+import type { ReactNode } from 'react';
+import { BANK_OUTCOMES, type BankOutcome, REJECTION_REASONS } from '../../../fakes/bank/outcomes.ts';
+import { ActionForm } from '../ActionForm.tsx';
+import { Panel } from '../Panel.tsx';
+import { sendRequest, useAction, useResource } from '../requests.ts';
+
+const OUTCOME_LABELS: Record<BankOutcome, string> = {
+  complete: 'Complete transfers',
+  reject: 'Reject transfers',
+  delay: 'Keep transfers pending',
+  dropResponse: 'Execute, then drop the response',
+  dropRequest: 'Drop the request',
+};
+
+type Account = Record<'bankName' | 'accountNumber' | 'accountType' | 'outcome' | 'reason', string> & {
+  balanceCents: number;
+};
+
+function AccountCard({ bankName, accountNumber, accountType, balanceCents, outcome, reason }: Account): ReactNode {
+  const update = useAction((changes: object) => sendRequest('PATCH', '/bank/accounts', { accountNumber, ...changes }));
+  return (
+    <Paper withBorder p="sm">
+      <Text fw={600}>{accountNumber}</Text>
+      <Text size="sm" c="dimmed">
+        {bankName} · {accountType} · {formatAmount(balanceCents, 'USD')}
+      </Text>
+      <Group gap="xs" mt="xs">
+        <NativeSelect
+          aria-label="Outcome"
+          value={outcome}
+          data={BANK_OUTCOMES.map((value) => ({ value, label: OUTCOME_LABELS[value] }))}
+          onChange={(event) => update.mutate({ outcome: event.currentTarget.value })}
+        />
+        <NativeSelect
+          aria-label="Rejection reason"
+          value={reason}
+          data={REJECTION_REASONS.map((value) => ({ value, label: `If rejected: ${value}` }))}
+          onChange={(event) => update.mutate({ reason: event.currentTarget.value })}
+        />
+      </Group>
+    </Paper>
+  );
+}
+
+export function BankPanel(): ReactNode {
+  const bank = useResource<{ isAvailable: boolean; accounts: Account[] }>('/bank');
+  const availabilityChange = useAction((isAvailable: boolean) => sendRequest('PUT', '/bank', { isAvailable }));
+  return (
+    <Panel title="Bank" description="Open an account for a user, link it in the app, and decide its transfers.">
+      <Switch
+        label="The bank network responds"
+        checked={bank?.isAvailable ?? true}
+        onChange={(event) => availabilityChange.mutate(event.currentTarget.checked)}
+      />
+      <ActionForm label="Open account" onSubmit={(values) => sendRequest('POST', '/bank/accounts', values)}>
+        <TextInput name="holderPhone" label="Holder’s phone" defaultValue="7000 0001" w={130} />
+      </ActionForm>
+      {bank?.accounts.map((account) => (
+        <AccountCard key={account.accountNumber} {...account} />
+      ))}
+    </Panel>
+  );
+}

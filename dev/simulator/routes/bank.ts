@@ -1,0 +1,56 @@
+import { phoneSchema } from '@wallet/api/schemas';
+import { getHolderDocumentNumber } from '@wallet/server/features/banks/index.ts';
+import type { Server } from '@wallet/server/http/server.ts';
+import { z } from 'zod';
+import type { DevContext } from '../../dev-context.ts';
+import { BANK_OUTCOMES, REJECTION_REASONS } from '../../fakes/bank/outcomes.ts';
+import { findWalletId } from '../find-wallet-id.ts';
+
+const MAX_LISTED_ACCOUNT_COUNT = 8;
+
+const behaviorSchema = z.object({
+  outcome: z.enum(BANK_OUTCOMES).optional(),
+  reason: z.enum(REJECTION_REASONS).optional(),
+});
+
+const accountRequestSchema = z.union([
+  behaviorSchema.extend({ holderDocumentNumber: z.string() }),
+  behaviorSchema.extend({ holderPhone: phoneSchema }),
+]);
+
+export function registerBankRoutes(simulator: Server, context: DevContext): void {
+  const { bank } = context.fakes;
+
+  simulator.get('/bank', () => ({
+    isAvailable: bank.server.isAvailable,
+    accounts: bank.state.accounts.slice(-MAX_LISTED_ACCOUNT_COUNT).reverse(),
+  }));
+
+  simulator.put('/bank', {
+    schema: { body: z.object({ isAvailable: z.boolean() }) },
+    handler: ({ body }) => {
+      bank.server.isAvailable = body.isAvailable;
+      return body;
+    },
+  });
+
+  simulator.post('/bank/accounts', {
+    schema: { body: accountRequestSchema },
+    handler: async ({ body }) => {
+      const holderDocumentNumber =
+        'holderPhone' in body
+          ? await getHolderDocumentNumber(context, await findWalletId(context, body.holderPhone))
+          : body.holderDocumentNumber;
+      const account = await bank.openAccount({ ...behaviorSchema.parse(body), holderDocumentNumber });
+      return { bankName: account.bankName, accountNumber: account.accountNumber, accountType: account.accountType };
+    },
+  });
+
+  simulator.patch('/bank/accounts', {
+    schema: { body: behaviorSchema.extend({ accountNumber: z.string() }) },
+    handler: async ({ body: { accountNumber, ...behavior } }) => {
+      await bank.setAccountBehavior(accountNumber, behavior);
+      return {};
+    },
+  });
+}
