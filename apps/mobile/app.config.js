@@ -3,6 +3,7 @@ const english = require('./locales/en.json');
 const BRAND_COLOR = '#1740E0';
 const APPLICATION_ID = 'org.example.bitcoindollarwallet';
 const usageText = english.ios;
+const googleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
 
 module.exports = {
   name: 'Bitcoin Dollar Wallet',
@@ -14,6 +15,7 @@ module.exports = {
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   locales: { en: './locales/en.json', es: './locales/es.json' },
+  extra: { hasGoogleMapsKey: Boolean(googleMapsApiKey) },
   ios: { bundleIdentifier: APPLICATION_ID },
   android: {
     package: APPLICATION_ID,
@@ -34,7 +36,17 @@ module.exports = {
     ['expo-contacts', { contactsPermission: usageText.NSContactsUsageDescription }],
     ['expo-image-picker', { photosPermission: usageText.NSPhotoLibraryUsageDescription, microphonePermission: false }],
     ['expo-localization', { supportedLocales: ['es', 'en'] }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: usageText.NSLocationWhenInUseUsageDescription,
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
     ['expo-secure-store', { faceIDPermission: usageText.NSFaceIDUsageDescription, configureAndroidBackup: false }],
     ['expo-splash-screen', { image: './assets/coins.png', imageWidth: 260, backgroundColor: BRAND_COLOR }],
+    ['react-native-maps', { androidGoogleMapsApiKey: googleMapsApiKey }],
   ],
 };

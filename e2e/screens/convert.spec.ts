@@ -1,3 +1,4 @@
+import { buildPaymentRequest } from '../support/create-backend-driver.ts';
 import { test } from '../support/fixtures.ts';
 
 test('conversion', async ({ app, backend }) => {
@@ -24,9 +25,16 @@ test('conversion', async ({ app, backend }) => {
 
 test('above the daily limit', async ({ app, backend }) => {
   const { t } = app;
-  await app.openApp(await backend.createUser({ usdCents: 2_000_000 }));
+  const user = await backend.createUser({ usdCents: 3_000_000 });
+  const quote = await user.api.createQuote({ direction: 'usdToBtc', inputAmount: 950_000 });
+  await user.api.createConversion(buildPaymentRequest(user, { quoteId: quote.id }));
+  await app.openApp(user);
   await app.pressControl(t('convert.title'));
   await app.pressKeys('12000');
+  await app.waitForError();
+  await app.captureScreen('convert-amount-over-limit');
+
+  await app.pressControl(t('common.deleteDigit'));
   await app.pressControl(t('common.review'));
   await app.waitForText(t('convert.quoteFailed'));
   await app.captureScreen('convert-quote-refused');

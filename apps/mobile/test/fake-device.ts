@@ -43,6 +43,8 @@ export function createFakeDevice({ biometricType = null, languageTags = ['en-US'
     haptics: { playFeedback: jest.fn() },
     links: { subscribe: (listener) => subscribeTo('link', listener), openSettings: jest.fn(async () => {}) },
     locale: { getLanguageTags: () => languageTags },
+    location: { ...createFakePermission(), getPosition: jest.fn(async () => ({ lat: 13.7, lng: -89.2 })) },
+    maps: { MapView: null, openDirections: jest.fn(async () => {}) },
     network: {
       subscribe(listener) {
         listener(state.isOnline);

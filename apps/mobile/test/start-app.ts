@@ -1,5 +1,6 @@
 import { SERVER_TIME, STUB_API_URL, stubRoute } from './api-stub.ts';
 import { launchApp, storeSession } from './app-driver.tsx';
+import { stubDollarTransferRoutes } from './dollar-transfer-stubs.ts';
 import { createFakeDevice } from './fake-device.ts';
 import { createFakeRateSource } from './fake-rate-source.ts';
 import { buildPage, buildUser, buildWallet } from './records.ts';
@@ -11,6 +12,7 @@ beforeEach(() => {
   stubRoute('GET', '/wallet', () => buildWallet());
   stubRoute('GET', '/transactions', () => buildPage([]));
   stubTransferRoutes();
+  stubDollarTransferRoutes();
 });
 
 /** Starts the app against the stubbed API, signed in unless `session` is null. The phone's clock stands still. */

@@ -3,6 +3,7 @@ import { biometrics } from './biometrics.ts';
 import { camera } from './camera.tsx';
 import { contacts } from './contacts.ts';
 import { pickPhoto } from './images.ts';
+import { location, maps } from './maps.tsx';
 import { resetPermissions } from './permissions.ts';
 import { tabStorage } from './tab-storage.ts';
 
@@ -31,6 +32,8 @@ export function createBrowserServices(): DeviceServices {
       openSettings: resetPermissions,
     },
     locale: { getLanguageTags: () => navigator.languages },
+    location,
+    maps,
     network: { subscribe: (listener) => observeWindow(['online', 'offline'], () => listener(navigator.onLine)) },
     photos: { takePhoto: pickPhoto, pickPhoto },
     random: { generateUuid: () => crypto.randomUUID() },

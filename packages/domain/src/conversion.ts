@@ -14,10 +14,21 @@ export function getConversionDirection(inputCurrency: Currency): ConversionDirec
   return inputCurrency === 'USD' ? 'usdToBtc' : 'btcToUsd';
 }
 
+function getConversionRatio(currency: Currency, centsPerBtc: number): [numerator: bigint, denominator: bigint] {
+  const [sats, cents] = [BigInt(SATS_PER_BTC), BigInt(centsPerBtc)];
+  return currency === 'USD' ? [sats, cents] : [cents, sats];
+}
+
 /** Converts `amount` of `currency` to the other currency, rounding down to the cent or sat. */
 export function convertRoundingDown(amount: number, currency: Currency, centsPerBtc: number): number {
-  const [numerator, denominator] = currency === 'USD' ? [SATS_PER_BTC, centsPerBtc] : [centsPerBtc, SATS_PER_BTC];
-  return Number((BigInt(amount) * BigInt(numerator)) / BigInt(denominator));
+  const [numerator, denominator] = getConversionRatio(currency, centsPerBtc);
+  return Number((BigInt(amount) * numerator) / denominator);
+}
+
+/** Returns the smallest input, in the other currency, that pays for a fixed output of `amount` of `currency`. */
+export function convertRoundingUp(amount: number, currency: Currency, centsPerBtc: number): number {
+  const [numerator, denominator] = getConversionRatio(currency, centsPerBtc);
+  return Number((BigInt(amount) * numerator + denominator - 1n) / denominator);
 }
 
 /** Formats the value of `amount` in the other currency. A non-zero value below one unit shows as `< $0.01`. */

@@ -1,6 +1,7 @@
 import { createRequiredContext } from '../state/create-required-context.ts';
 import type { KeyValueStorage } from '../state/load-persisted-store.ts';
 import type { CameraService } from './camera-service.ts';
+import type { LocationService, MapsService } from './map-services.ts';
 import type { PermissionService } from './permission-service.ts';
 
 export interface Clock {
@@ -55,6 +56,8 @@ export interface DeviceServices {
   /** `listener` receives the link that launched the app, and each later one. */
   links: { subscribe: (listener: (url: string) => void) => () => void; openSettings: () => Promise<void> };
   locale: { getLanguageTags: () => readonly string[] };
+  location: LocationService;
+  maps: MapsService;
   /** `listener` receives the current state, and each change. */
   network: { subscribe: (listener: (isOnline: boolean) => void) => () => void };
   photos: PhotosService;

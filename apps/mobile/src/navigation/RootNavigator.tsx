@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer, type Theme as NavigationTheme } from '@react-navigation/native';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { useDevice } from '../device/device-services.ts';
+import { useEraseCashCodesAtSignOut } from '../features/atms/index.ts';
 import { useSession } from '../session/session-store.ts';
 import { useTheme } from '../ui/theme.ts';
 import type { Theme } from '../ui/tokens.ts';
@@ -20,6 +21,7 @@ function toNavigationTheme({ isDark, colors }: Theme): NavigationTheme {
 
 function RoleNavigator(): ReactNode {
   const session = useSession();
+  useEraseCashCodesAtSignOut();
   if (!session) {
     return <SignedOutNavigator />;
   }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { OfflineAtmData } from '../features/atms/index.ts';
 import { ConvertAmountScreen, ConvertQuoteScreen } from '../features/convert/index.ts';
 import { HistoryFilterScreen } from '../features/history/index.ts';
 import { IdentityStatusScreen } from '../features/identity/index.ts';
@@ -8,6 +9,7 @@ import { LanguageScreen } from '../features/profile/index.ts';
 import { PaymentResultScreen, TransactionDetailScreen } from '../features/transactions/index.ts';
 import { WalletPoller } from '../features/wallet/index.ts';
 import { PinPromptProvider } from '../session/PinPromptProvider.tsx';
+import { renderDollarTransferScreens } from './dollar-transfer-screens.tsx';
 import { renderIdentityScreens } from './identity-screens.tsx';
 import { NO_HEADER_OPTIONS, SHEET_OPTIONS, Stack, useStackOptions } from './stack.ts';
 import { TabNavigator } from './TabNavigator.tsx';
@@ -21,10 +23,12 @@ export function UserNavigator(): ReactNode {
     <PinPromptProvider>
       <WalletPoller />
       <UnconfirmedPaymentResolver />
+      <OfflineAtmData />
       <Stack.Navigator screenOptions={defaultOptions}>
         <Stack.Screen name="Tabs" component={TabNavigator} options={NO_HEADER_OPTIONS} />
 
         {renderTransferScreens(t, stackOptions)}
+        {renderDollarTransferScreens(t, stackOptions)}
 
         <Stack.Screen
           name="ConvertAmount"

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ConvertRoutes } from './convert.ts';
+import type { DollarTransferRoutes } from './dollar-transfers.ts';
 import type { OnboardingRoutes } from './onboarding.ts';
 import type { ProfileRoutes } from './profile.ts';
 import type { ReceiveRoutes } from './receive.ts';
@@ -10,6 +11,7 @@ import type { TransactionRoutes } from './transactions.ts';
 
 /** The name and parameters of every stack screen. A `walletId` parameter defaults to the personal wallet. */
 export type RouteParams = ConvertRoutes &
+  DollarTransferRoutes &
   OnboardingRoutes &
   ProfileRoutes &
   ReceiveRoutes &

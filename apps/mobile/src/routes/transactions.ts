@@ -2,7 +2,7 @@ import type { Currency } from '@wallet/domain';
 
 export interface HistoryFilters {
   currency?: Currency;
-  type?: 'sent' | 'received' | 'conversions' | 'deposits';
+  type?: 'sent' | 'received' | 'conversions' | 'deposits' | 'withdrawals';
   period?: 'today' | 'lastSevenDays' | 'thisMonth' | 'lastMonth';
 }
 

@@ -6,6 +6,12 @@ it('accepts a complete environment', () => {
   expect(parseEnvironment(buildProductionVariables())).toMatchObject({ environment: { PORT: 4000 } });
 });
 
+it('accepts a remote database with sslmode=verify-full', () => {
+  const variables = buildProductionVariables({ DATABASE_URL: 'postgresql://db.example.com/wallet?sslmode=verify-full' });
+
+  expect(parseEnvironment(variables)).toHaveProperty('environment');
+});
+
 it.each([
   { overrides: { PIN_PEPPER: '' }, expected: 'PIN_PEPPER: is required' },
   { overrides: { ENCRYPTION_KEY: 'secret' }, expected: 'ENCRYPTION_KEY: must be 64 hex digits' },
@@ -13,6 +19,10 @@ it.each([
   {
     overrides: { DATABASE_URL: 'postgresql://db.example.com/wallet' },
     expected: 'DATABASE_URL: must have sslmode=verify-full',
+  },
+  {
+    overrides: { DATABASE_URL: 'postgresql://db.example.com/wallet?sslmode=no-verify' },
+    expected: 'DATABASE_URL: must have sslmode=verify-full for a database on another host',
   },
   { overrides: { SMS_ADDRESS_TEMPLATE: 'sms@example.com' }, expected: 'SMS_ADDRESS_TEMPLATE: must look like' },
   { overrides: { BANK_API_URL: 'http://127.0.0.1' }, expected: 'BANK_API_URL: must be an https:// URL' },

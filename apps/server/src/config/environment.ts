@@ -5,9 +5,9 @@ import { binaryKeySchema, keySchema, textFileSchema } from './variable-schemas.t
 
 const LOCAL_HOSTS = ['', 'localhost', '127.0.0.1', '::1', '[::1]'];
 
-function isEncryptedOrLocal(databaseUrl: string): boolean {
-  const { host, ssl } = parseConnectionString(databaseUrl);
-  return Boolean(ssl) || host === null || host.startsWith('/') || LOCAL_HOSTS.includes(host);
+function isVerifiedOrLocal(databaseUrl: string): boolean {
+  const { host, sslmode } = parseConnectionString(databaseUrl);
+  return sslmode === 'verify-full' || host === null || host.startsWith('/') || LOCAL_HOSTS.includes(host);
 }
 
 const environmentSchema = z
@@ -15,7 +15,7 @@ const environmentSchema = z
     DATABASE_URL: z
       .string()
       .regex(/^postgres(ql)?:\/\//, { error: 'must start with postgresql://', abort: true })
-      .refine(isEncryptedOrLocal, 'must have sslmode=verify-full for a database on another host'),
+      .refine(isVerifiedOrLocal, 'must have sslmode=verify-full for a database on another host'),
     HOST: z.string().default('0.0.0.0'),
     PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error']).default('info'),

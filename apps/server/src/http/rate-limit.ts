@@ -2,7 +2,6 @@ import { addSeconds, differenceInSeconds } from 'date-fns';
 import ipaddr from 'ipaddr.js';
 import { sql } from 'kysely';
 import type { Context } from '../context.ts';
-import type { Database } from '../database/create-database.ts';
 import { ApiError } from './api-error.ts';
 
 export interface RateLimit {
@@ -31,15 +30,6 @@ export async function enforceRateLimit({ database, clock }: Context, limit: Rate
       retryAfterSeconds: differenceInSeconds(expiresAt, now, { roundingMethod: 'ceil' }),
     });
   }
-}
-
-/** Reverses one `enforceRateLimit`, for a limit that counts only failed requests. */
-export async function refundRateLimit(database: Database, limit: RateLimit, subject: string): Promise<void> {
-  await database
-    .updateTable('rateLimits')
-    .set((builder) => ({ requestCount: builder('requestCount', '-', 1) }))
-    .where('key', '=', `${limit.name}:${subject}`)
-    .execute();
 }
 
 /** Returns the rate limit subject for `ipAddress`. One IPv6 subscriber controls a whole /64 network. */

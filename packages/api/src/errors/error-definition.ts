@@ -3,6 +3,7 @@ import type { Language } from '@wallet/domain';
 /** Machine-readable values that accompany some error codes. */
 export interface ErrorDetails {
   field?: string;
+  minimumSats?: number;
   remainingAttempts?: number;
   remainingCents?: number;
   retryAfterSeconds?: number;

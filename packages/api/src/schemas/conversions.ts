@@ -10,6 +10,11 @@ export const quoteRequestSchema = walletSelectorSchema.extend({
 });
 export type QuoteRequest = z.infer<typeof quoteRequestSchema>;
 
+export const fixedOutputQuoteRequestSchema = quoteRequestSchema
+  .omit({ inputAmount: true })
+  .extend({ outputAmount: amountSchema });
+export type FixedOutputQuoteRequest = z.infer<typeof fixedOutputQuoteRequestSchema>;
+
 export const quoteSchema = z.object({
   id: idSchema,
   direction: z.enum(CONVERSION_DIRECTIONS),

@@ -12,6 +12,8 @@ import { camera } from './camera.tsx';
 import { contacts } from './contacts.ts';
 import { playFeedback } from './haptics.ts';
 import { links } from './links.ts';
+import { location } from './location.ts';
+import { maps } from './maps.tsx';
 import { photos } from './photos.ts';
 import { secureStorage } from './secure-storage.ts';
 
@@ -30,6 +32,8 @@ export function createExpoServices(): DeviceServices {
     haptics: { playFeedback },
     links,
     locale: { getLanguageTags: () => getLocales().map((locale) => locale.languageTag) },
+    location,
+    maps,
     network: { subscribe: (listener) => NetInfo.addEventListener((state) => listener(state.isConnected !== false)) },
     photos,
     random: { generateUuid: randomUUID },

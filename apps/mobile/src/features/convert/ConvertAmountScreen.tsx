@@ -1,5 +1,4 @@
-import type { ErrorCode } from '@wallet/api';
-import { convertRoundingDown, CURRENCIES, getConversionDirection } from '@wallet/domain';
+import { convertRoundingDown, CURRENCIES, DAILY_CONVERSION_LIMIT_CENTS, formatAmount, getConversionDirection } from '@wallet/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useErrorMessages } from '../../i18n/use-error-messages.ts';
@@ -16,26 +15,29 @@ export function ConvertAmountScreen({ navigation, route }: ScreenProps<'ConvertA
   const input = useAmountInput('USD');
   const { amount, currency } = input;
 
-  function findErrorCode(): ErrorCode | null {
+  function findErrorMessage(): string | null {
     if (isUnavailable) {
-      return 'rate_unavailable';
+      return describeCode('rate_unavailable');
     }
-    const isTooSmall = amount > 0 && centsPerBtc !== null && convertRoundingDown(amount, currency, centsPerBtc) === 0;
-    return isTooSmall ? 'conversion_too_small' : null;
+    if (amount === 0 || centsPerBtc === null) {
+      return null;
+    }
+    const outputAmount = convertRoundingDown(amount, currency, centsPerBtc);
+    if ((currency === 'USD' ? amount : outputAmount) > DAILY_CONVERSION_LIMIT_CENTS) {
+      return t('convert.overDailyLimit', { limit: formatAmount(DAILY_CONVERSION_LIMIT_CENTS, 'USD') });
+    }
+    return outputAmount === 0 ? describeCode('conversion_too_small') : null;
   }
 
-  const errorCode = findErrorCode();
   return (
     <AmountEntry
       walletId={walletId}
       input={input}
       maximumLabel={t('convert.convertAll')}
-      errorMessage={errorCode && describeCode(errorCode)}
+      errorMessage={findErrorMessage()}
       onSubmit={() =>
         navigation.navigate('ConvertQuote', {
-          walletId,
-          direction: getConversionDirection(currency),
-          inputAmount: amount,
+          request: { walletId, direction: getConversionDirection(currency), inputAmount: amount },
         })
       }
     >

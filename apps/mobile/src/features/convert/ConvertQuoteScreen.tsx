@@ -1,4 +1,4 @@
-import type { Quote } from '@wallet/api';
+import { hasErrorCode, type Quote } from '@wallet/api';
 import { formatAmount, getInputCurrency, getOtherCurrency } from '@wallet/domain';
 import { useMachine } from '@xstate/react';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
@@ -9,17 +9,18 @@ import { useTranslation } from 'react-i18next';
 import { useIsBefore } from '../../api/countdown.ts';
 import { useApi } from '../../api/use-api.ts';
 import { useErrorMessages } from '../../i18n/use-error-messages.ts';
-import type { ScreenProps } from '../../routes/index.ts';
+import { type ScreenProps, useAppNavigation } from '../../routes/index.ts';
 import { useBiometricIcon } from '../../session/use-biometrics.ts';
 import { Banner } from '../../ui/Banner.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { ErrorMessage, FooterNote } from '../../ui/messages.tsx';
 import { StatusView } from '../../ui/StatusView.tsx';
-import { useShowPaymentResult, useSubmitPayment } from '../payments/index.ts';
+import { useSubmitPayment } from '../payments/index.ts';
 import { usePaymentRestriction, WalletScreen } from '../wallet/index.ts';
 import { convertMachine } from './convert-machine.ts';
 import { QuoteCountdown } from './QuoteCountdown.tsx';
 import { QuoteSkeleton, QuoteSummary } from './QuoteSummary.tsx';
+import { useFinishConversion } from './use-finish-conversion.ts';
 
 function useSubmitConversion(walletId: string | undefined): (quote: Quote) => Promise<string | null> {
   const { t } = useTranslation();
@@ -47,18 +48,41 @@ function useSubmitConversion(walletId: string | undefined): (quote: Quote) => Pr
   };
 }
 
-export function ConvertQuoteScreen({ navigation, route: { params } }: ScreenProps<'ConvertQuote'>): ReactNode {
+function QuoteFailure({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactNode {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const description = useErrorMessages().describeError(error) ?? '';
+  const canRetry = !hasErrorCode(error, 'conversion_limit_exceeded', 'conversion_too_small');
+  const footer = (
+    <>
+      <Button
+        variant={canRetry ? 'secondary' : 'primary'}
+        label={t('convert.changeAmount')}
+        onPress={() => navigation.goBack()}
+      />
+      {canRetry && <Button icon={RefreshCw} label={t('convert.refresh')} onPress={onRetry} />}
+    </>
+  );
+  return (
+    <WalletScreen footer={footer}>
+      <StatusView icon={CircleAlert} tone="warning" title={t('convert.quoteFailed')} description={description} />
+    </WalletScreen>
+  );
+}
+
+export function ConvertQuoteScreen({ route }: ScreenProps<'ConvertQuote'>): ReactNode {
+  const { t } = useTranslation();
+  const { request, withdrawal } = route.params;
   const { describeCode, describeError } = useErrorMessages();
   const api = useApi();
   const restriction = usePaymentRestriction();
   const biometricIcon = useBiometricIcon();
-  const submitConversion = useSubmitConversion(params.walletId);
+  const submitConversion = useSubmitConversion(request.walletId);
   const [state, sendEvent] = useMachine(convertMachine, {
-    input: { createQuote: () => api.createQuote(params), submitConversion },
+    input: { createQuote: () => ('inputAmount' in request ? api.createQuote(request) : api.createFixedOutputQuote(request)), submitConversion },
   });
   const { quote, error, transactionId } = state.context;
-  useShowPaymentResult(transactionId);
+  useFinishConversion(transactionId, withdrawal);
 
   const isOverdue = !useIsBefore(quote?.expiresAt) && state.matches('locked');
   useEffect(() => {
@@ -67,7 +91,9 @@ export function ConvertQuoteScreen({ navigation, route: { params } }: ScreenProp
     }
   }, [isOverdue, sendEvent]);
 
-  const errorMessage = describeError(error);
+  if (state.matches('quoteFailed')) {
+    return <QuoteFailure error={error} onRetry={() => sendEvent({ type: 'refresh' })} />;
+  }
   const isConfirmable = state.matches('locked') || state.matches('submitting');
   const buttonProps = {
     isDisabled: restriction !== null,
@@ -75,8 +101,7 @@ export function ConvertQuoteScreen({ navigation, route: { params } }: ScreenProp
   };
   const footer = (
     <>
-      {quote && <ErrorMessage message={errorMessage} isCentered />}
-      {quote && isConfirmable && <QuoteCountdown expiresAt={quote.expiresAt} />}
+      <ErrorMessage message={describeError(error)} isCentered />
       {state.matches('expired') && <Banner icon={TimerOff} message={describeCode('quote_expired')} />}
       <FooterNote message={restriction} />
       {state.can({ type: 'refresh' }) ? (
@@ -98,15 +123,8 @@ export function ConvertQuoteScreen({ navigation, route: { params } }: ScreenProp
   );
   return (
     <WalletScreen footer={footer}>
-      {quote && <QuoteSummary quote={quote} walletId={params.walletId} />}
-      {!quote &&
-        (errorMessage ? (
-          <StatusView icon={CircleAlert} tone="warning" title={t('convert.quoteFailed')} description={errorMessage}>
-            <Button variant="secondary" label={t('convert.changeAmount')} onPress={() => navigation.goBack()} />
-          </StatusView>
-        ) : (
-          <QuoteSkeleton />
-        ))}
+      {quote ? <QuoteSummary quote={quote} walletId={request.walletId} /> : <QuoteSkeleton />}
+      {quote && isConfirmable && <QuoteCountdown expiresAt={quote.expiresAt} />}
     </WalletScreen>
   );
 }

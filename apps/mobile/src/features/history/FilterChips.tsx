@@ -2,10 +2,11 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useAppNavigation } from '../../routes/index.ts';
 import type { HistoryFilters } from '../../routes/transactions.ts';
 import { Chip } from '../../ui/Chip.tsx';
-import { Row } from '../../ui/layout.tsx';
+import { SIZES } from '../../ui/tokens.ts';
 import { FILTER_NAMES } from './filters.ts';
 
 interface FilterChipsProps {
@@ -17,7 +18,7 @@ export function FilterChips({ filters, onChange }: FilterChipsProps): ReactNode 
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   return (
-    <Row wraps style={{ columnGap: 8 }}>
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.row} contentContainerStyle={styles.content}>
       {FILTER_NAMES.map((name) => {
         const value = filters[name];
         if (!value) {
@@ -42,6 +43,11 @@ export function FilterChips({ filters, onChange }: FilterChipsProps): ReactNode 
           />
         );
       })}
-    </Row>
+    </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SIZES.screenPadding },
+  content: { gap: 8, paddingHorizontal: SIZES.screenPadding },
+});

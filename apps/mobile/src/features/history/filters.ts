@@ -9,7 +9,7 @@ export const FILTER_NAMES = ['currency', 'type', 'period'] as const;
 
 export const FILTER_OPTIONS: { [Name in keyof Filters]: readonly Filters[Name][] } = {
   currency: CURRENCIES,
-  type: ['sent', 'received', 'conversions', 'deposits'],
+  type: ['sent', 'received', 'conversions', 'deposits', 'withdrawals'],
   period: ['today', 'lastSevenDays', 'thisMonth', 'lastMonth'],
 };
 
@@ -18,6 +18,7 @@ const TRANSACTION_TYPES_BY_FILTER: Record<Filters['type'], TransactionType[]> = 
   received: ['receive'],
   conversions: ['convert'],
   deposits: ['bankIn', 'atmIn'],
+  withdrawals: ['bankOut', 'atmOut'],
 };
 
 function getPeriodRange(period: Filters['period'], now: Date): { from: Date; to?: Date } {

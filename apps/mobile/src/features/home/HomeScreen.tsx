@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { usePullToRefresh } from '../../api/use-pull-to-refresh.ts';
 import { GradientHeaderScreen } from '../../ui/GradientHeaderScreen.tsx';
+import { CashCodeBanners } from '../atms/index.ts';
 import { PriceCard } from '../rates/index.ts';
 import { BalanceTiles, HeadlineBalance } from './Balances.tsx';
 import { HomeBanner } from './HomeBanner.tsx';
@@ -22,6 +23,7 @@ export function HomeScreen(): ReactNode {
   return (
     <GradientHeaderScreen {...usePullToRefresh()} gradient="personal" header={header}>
       <Shortcuts />
+      <CashCodeBanners />
       <PriceCard />
       <RecentActivity />
     </GradientHeaderScreen>

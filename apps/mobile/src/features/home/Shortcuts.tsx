@@ -1,38 +1,72 @@
+import type { LucideIcon } from 'lucide-react-native';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Landmark from 'lucide-react-native/icons/landmark';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '../../routes/index.ts';
 import { useIsKycIncomplete } from '../../session/use-user.ts';
-import { Card } from '../../ui/Card.tsx';
-import { Icon } from '../../ui/Icon.tsx';
 import { IconCircle } from '../../ui/IconCircle.tsx';
-import { ListRow } from '../../ui/ListRow.tsx';
+import { Row } from '../../ui/layout.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { SIZES } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
 import { useRate } from '../rates/index.ts';
 import { useIsOffline } from '../wallet/index.ts';
 
-export function Shortcuts(): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const isKycIncomplete = useIsKycIncomplete();
-  const isOffline = useIsOffline();
-  // Offline, every screen still opens and disables its own money action.
-  const isDisabled = (useRate().isUnavailable && !isOffline) || isKycIncomplete;
+interface ShortcutProps {
+  icon: LucideIcon;
+  label: string;
+  isUnavailable?: boolean;
+  onPress: () => void;
+}
+
+function Shortcut({ icon, label, isUnavailable = false, onPress }: ShortcutProps): ReactNode {
+  const isDisabled = useIsKycIncomplete() || isUnavailable;
   return (
-    <Touchable
-      label={t('convert.title')}
-      disabled={isDisabled}
-      onPress={() => navigation.navigate('ConvertAmount', {})}
-    >
-      <Card variant="outlined" style={{ paddingVertical: 4, opacity: isDisabled ? 0.45 : 1 }}>
-        <ListRow
-          leading={<IconCircle icon={ArrowLeftRight} tone="primary" />}
-          title={t('convert.title')}
-          subtitle={t('home.convertDescription')}
-          trailing={<Icon icon={ChevronRight} color="textMuted" />}
-        />
-      </Card>
+    <Touchable label={label} disabled={isDisabled} onPress={onPress} style={[styles.shortcut, isDisabled && styles.disabled]}>
+      <IconCircle icon={icon} tone="primary" size={SIZES.touchTarget} />
+      {/* A low maximum scale keeps the four labels at one size. */}
+      <Text variant="caption" weight="semibold" align="center" maxFontSizeMultiplier={1.3} shrinksToFit style={styles.label}>
+        {label}
+      </Text>
     </Touchable>
   );
 }
+
+export function Shortcuts(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const isOffline = useIsOffline();
+  // Offline, every screen still opens and disables its own money action.
+  const isConvertPaused = useRate().isUnavailable && !isOffline;
+  return (
+    <Row gap={4}>
+      <Shortcut
+        icon={ArrowLeftRight}
+        label={t('convert.title')}
+        isUnavailable={isConvertPaused}
+        onPress={() => navigation.navigate('ConvertAmount', {})}
+      />
+      <Shortcut
+        icon={Plus}
+        label={t('dollarTransfers.deposit.title')}
+        onPress={() => navigation.navigate('DollarMethod', { type: 'deposit' })}
+      />
+      <Shortcut
+        icon={Landmark}
+        label={t('dollarTransfers.withdraw.title')}
+        onPress={() => navigation.navigate('DollarMethod', { type: 'withdraw' })}
+      />
+      <Shortcut icon={MapPin} label={t('atms.title')} onPress={() => navigation.navigate('Atms', {})} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  shortcut: { flex: 1, alignItems: 'center', gap: 6 },
+  disabled: { opacity: 0.45 },
+  label: { alignSelf: 'stretch' },
+});

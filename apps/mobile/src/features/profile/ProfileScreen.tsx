@@ -1,6 +1,7 @@
 import type { User } from '@wallet/api';
 import { formatPhone, getPartialName } from '@wallet/domain';
 import IdCard from 'lucide-react-native/icons/id-card';
+import Landmark from 'lucide-react-native/icons/landmark';
 import Languages from 'lucide-react-native/icons/languages';
 import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactNode } from 'react';
@@ -16,6 +17,7 @@ import { Menu, MenuLink } from '../../ui/Menu.tsx';
 import { SectionLabel } from '../../ui/SectionLabel.tsx';
 import { ListSkeleton } from '../../ui/Skeleton.tsx';
 import { Text } from '../../ui/Text.tsx';
+import { useBankAccounts } from '../banks/index.ts';
 import { KycBadge } from '../identity/index.ts';
 import { WalletScreen } from '../wallet/index.ts';
 import { BiometricsSetting } from './BiometricsSetting.tsx';
@@ -40,10 +42,20 @@ export function ProfileScreen(): ReactNode {
   const navigation = useAppNavigation();
   const language = useLanguage();
   const { data: user } = useUser();
+  const { data: bankAccounts } = useBankAccounts();
   const signOut = useSignOut(t('profile.signOutMessage'));
   return (
     <WalletScreen hasHeader={false}>
       {user ? <ProfileHeader user={user} /> : <ListSkeleton rowCount={1} />}
+      <SectionLabel label={t('profile.money')} />
+      <Menu>
+        <MenuLink
+          icon={Landmark}
+          label={t('banks.title')}
+          value={bankAccounts?.length ? String(bankAccounts.length) : undefined}
+          onPress={() => navigation.navigate('BankAccounts', {})}
+        />
+      </Menu>
       <BiometricsSetting />
       <SectionLabel label={t('profile.account')} />
       <Menu>

@@ -1,5 +1,9 @@
+export * as atms from './atms.ts';
+export * as banks from './banks.ts';
+export * as cashCodes from './cash-codes.ts';
 export * as common from './common.ts';
 export * as convert from './convert.ts';
+export * as dollarTransfers from './dollar-transfers.ts';
 export * as history from './history.ts';
 export * as home from './home.ts';
 export * as identity from './identity.ts';

@@ -1,5 +1,6 @@
 export const en = {
   title: 'Profile',
+  money: 'Money',
   security: 'Security',
   account: 'Account',
   identity: 'Identity',
@@ -10,6 +11,7 @@ export const en = {
 
 export const es: typeof en = {
   title: 'Perfil',
+  money: 'Dinero',
   security: 'Seguridad',
   account: 'Cuenta',
   identity: 'Identidad',

@@ -1,9 +1,10 @@
 import type { AtmClaim, AtmClaimRequest } from '@wallet/api';
+import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
 import { isSameDigest } from '../../crypto/secrets.ts';
 import type { DbTransaction } from '../../database/create-database.ts';
 import { ApiError } from '../../http/api-error.ts';
-import { enforceRateLimit, type RateLimit, refundRateLimit } from '../../http/rate-limit.ts';
+import { enforceRateLimit, type RateLimit } from '../../http/rate-limit.ts';
 import { type CashCodeRow, computeCodeHash, lockClaimedCode, toClaim } from './cash-codes.ts';
 
 const PHONE_LIMIT: RateLimit = { name: 'wrongCashCodeByPhone', maxRequestCount: 5, windowSeconds: 15 * 60 };
@@ -32,24 +33,30 @@ async function evaluateClaim(
 
   // Each attempt is counted before it is evaluated, so concurrent guesses cannot pass a limit together.
   const transactionContext = { ...context, database: dbTransaction };
+  await sql`savepoint before_counting`.execute(dbTransaction);
   await enforceRateLimit(transactionContext, MACHINE_LIMIT, atmId);
   await enforceRateLimit(transactionContext, PHONE_LIMIT, phone);
-
-  // The status condition lets exactly one of a concurrent claim, cancellation and expiry change the code.
   const now = context.clock.getNow();
-  const cashCode = await dbTransaction
-    .updateTable('cashCodes')
-    .set({ status: 'claimed', encryptedCode: null, claimId, claimedAt: now })
+  const activeCode = await dbTransaction
+    .selectFrom('cashCodes')
+    .select('id')
     .where('codeHash', '=', codeHash)
     .where('status', '=', 'active')
     .where('expiresAt', '>', now)
+    .executeTakeFirst();
+  if (!activeCode) {
+    return undefined;
+  }
+  await sql`rollback to savepoint before_counting`.execute(dbTransaction);
+
+  // The status condition lets exactly one of a concurrent claim, cancellation and expiry change the code.
+  return dbTransaction
+    .updateTable('cashCodes')
+    .set({ status: 'claimed', encryptedCode: null, claimId, claimedAt: now })
+    .where('id', '=', activeCode.id)
+    .where('status', '=', 'active')
     .returningAll()
     .executeTakeFirst();
-  if (cashCode) {
-    await refundRateLimit(dbTransaction, MACHINE_LIMIT, atmId);
-    await refundRateLimit(dbTransaction, PHONE_LIMIT, phone);
-  }
-  return cashCode;
 }
 
 /** Gives a machine the exclusive right to serve a code. A claimed code can neither be canceled nor expire. */

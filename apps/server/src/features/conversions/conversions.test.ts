@@ -185,3 +185,13 @@ describe('limits', () => {
     await expect(confirmQuote()).rejects.toMatchObject({ code: 'conversion_capacity_exceeded' });
   });
 });
+
+it('rounds the input up for a fixed output', async () => {
+  await setRate(67_114.09);
+  const user = await createTestUser({ btcSats: 10_000 });
+  const quote = await user.api.createFixedOutputQuote({ direction: 'btcToUsd', outputAmount: 500 });
+
+  await user.api.createConversion(buildPaymentRequest({ quoteId: quote.id }));
+
+  expect(await user.api.getWallet()).toMatchObject({ usdCents: 500, btcSats: 2549 });
+});

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import type { Quote, QuoteRequest } from '@wallet/api';
+import type { FixedOutputQuoteRequest, Quote, QuoteRequest } from '@wallet/api';
 import {
   convertRoundingDown,
+  convertRoundingUp,
   getBalance,
   getInputCurrency,
   getOtherCurrency,
@@ -19,15 +20,19 @@ import { checkConversionLimits } from './conversion-limits.ts';
 import { replaceQuote } from './quotes.ts';
 
 /** Locks the current rate for one conversion. It reserves nothing; the conversion checks balance, limits and inventory. */
-export async function createQuote(context: Context, session: Session, request: QuoteRequest): Promise<Quote> {
+export async function createQuote(context: Context, session: Session, request: QuoteRequest | FixedOutputQuoteRequest): Promise<Quote> {
   const { database, clock } = context;
-  const { direction, inputAmount } = request;
+  const { direction } = request;
   const walletId = await selectApprovedWallet(database, session, request);
 
   const now = clock.getNow();
   const centsPerBtc = await getFreshCentsPerBtc(database, now);
   const inputCurrency = getInputCurrency(direction);
-  const outputAmount = convertRoundingDown(inputAmount, inputCurrency, centsPerBtc);
+  const outputCurrency = getOtherCurrency(inputCurrency);
+  const [inputAmount, outputAmount] =
+    'inputAmount' in request
+      ? [request.inputAmount, convertRoundingDown(request.inputAmount, inputCurrency, centsPerBtc)]
+      : [convertRoundingUp(request.outputAmount, outputCurrency, centsPerBtc), request.outputAmount];
   if (outputAmount === 0) {
     throw new ApiError(
       'conversion_too_small',
@@ -36,7 +41,7 @@ export async function createQuote(context: Context, session: Session, request: Q
   }
   const amounts = { direction, inputAmount, outputAmount };
   await checkConversionLimits(context, { ...amounts, walletId });
-  const inventory = getBalance(await getTreasuryBalances(database), getOtherCurrency(inputCurrency));
+  const inventory = getBalance(await getTreasuryBalances(database), outputCurrency);
   if (outputAmount > inventory) {
     throw new ApiError('conversion_capacity_exceeded', `outputAmount=${outputAmount} exceeds inventory=${inventory}`);
   }

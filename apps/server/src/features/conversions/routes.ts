@@ -1,4 +1,4 @@
-import { conversionRequestSchema, quoteRequestSchema, quoteSchema, transactionSchema } from '@wallet/api/schemas';
+import { conversionRequestSchema, fixedOutputQuoteRequestSchema, quoteRequestSchema, quoteSchema, transactionSchema } from '@wallet/api/schemas';
 import { getSession } from '../../auth/access-control.ts';
 import type { Context } from '../../context.ts';
 import type { Server } from '../../http/server.ts';
@@ -9,6 +9,16 @@ export function registerConversionRoutes(server: Server, context: Context): void
   server.post('/quotes', {
     config: { roles: ['user'] },
     schema: { summary: 'Lock a rate for 30 seconds', body: quoteRequestSchema, response: { 200: quoteSchema } },
+    handler: (request) => createQuote(context, getSession(request), request.body),
+  });
+
+  server.post('/quotes/fixed-output', {
+    config: { roles: ['user'] },
+    schema: {
+      summary: 'Lock a rate for an exact output',
+      body: fixedOutputQuoteRequestSchema,
+      response: { 200: quoteSchema },
+    },
     handler: (request) => createQuote(context, getSession(request), request.body),
   });
 

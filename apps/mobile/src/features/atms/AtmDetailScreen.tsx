@@ -1,0 +1,76 @@
+import { DOLLAR_TRANSFER_TYPES, validateAtmService } from '@wallet/domain';
+import Navigation from 'lucide-react-native/icons/navigation';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useDevice } from '../../device/device-services.ts';
+import { useErrorMessages } from '../../i18n/use-error-messages.ts';
+import type { ScreenProps } from '../../routes/index.ts';
+import { Button } from '../../ui/Button.tsx';
+import { Card } from '../../ui/Card.tsx';
+import { DetailRow } from '../../ui/DetailRow.tsx';
+import { Heading } from '../../ui/Heading.tsx';
+import { Row } from '../../ui/layout.tsx';
+import { FooterNote } from '../../ui/messages.tsx';
+import { useIsCompact } from '../../ui/theme.ts';
+import { SIZES } from '../../ui/tokens.ts';
+import { WalletScreen } from '../wallet/index.ts';
+import { AtmMap } from './AtmMap.tsx';
+import { useAtmDescription } from './use-atm-description.ts';
+import { useAtms, usePosition } from './queries.ts';
+
+export function AtmDetailScreen({ navigation, route: { params } }: ScreenProps<'AtmDetail'>): ReactNode {
+  const { t } = useTranslation();
+  const { describeCode } = useErrorMessages();
+  const { maps } = useDevice();
+  const showsMap = !useIsCompact() && maps.MapView !== null;
+  const atm = useAtms().data?.find(({ id }) => id === params.atm.id) ?? params.atm;
+  const { availability, availabilityColor, hours, distance } = useAtmDescription(atm, usePosition().data);
+  const primaryType = params.type ?? 'withdraw';
+  const serviceError = validateAtmService(atm, primaryType);
+
+  const footer = (
+    <>
+      <FooterNote message={serviceError && describeCode(serviceError)} />
+      <Row gap={12}>
+        {(params.type ? [params.type] : DOLLAR_TRANSFER_TYPES).map((type) => (
+          <Button
+            key={type}
+            fillsWidth
+            variant={type === primaryType || !atm.cashAvailable ? 'primary' : 'secondary'}
+            label={t(`atms.actions.${type}`)}
+            isDisabled={validateAtmService(atm, type) !== null}
+            onPress={() =>
+              navigation.navigate('DollarAmount', { walletId: params.walletId, type, target: { rail: 'atm', atm } })
+            }
+          />
+        ))}
+      </Row>
+    </>
+  );
+  return (
+    <WalletScreen footer={footer}>
+      {showsMap && (
+        <View aria-hidden style={styles.map}>
+          <AtmMap atms={[atm]} focusPoints={[atm]} />
+        </View>
+      )}
+      <Heading title={atm.name} description={atm.address} />
+      <Card hasRows>
+        <DetailRow label={t('atms.fields.status')} value={availability} valueColor={availabilityColor} />
+        <DetailRow label={t('atms.fields.hours')} value={hours} />
+        {distance !== undefined && <DetailRow label={t('atms.fields.distance')} value={distance} />}
+      </Card>
+      <Button
+        variant="link"
+        icon={Navigation}
+        label={t('atms.directions')}
+        onPress={() => void maps.openDirections(atm)}
+      />
+    </WalletScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flexGrow: 1, minHeight: 120, borderRadius: SIZES.cardRadius, overflow: 'hidden', pointerEvents: 'none' },
+});

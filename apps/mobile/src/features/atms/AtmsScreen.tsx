@@ -1,0 +1,99 @@
+import type { Atm } from '@wallet/api';
+import Search from 'lucide-react-native/icons/search';
+import { type ReactNode, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { QueryFallback } from '../../api/QueryFallback.tsx';
+import { useDevice } from '../../device/device-services.ts';
+import type { ScreenProps } from '../../routes/index.ts';
+import { Icon } from '../../ui/Icon.tsx';
+import { ListSkeleton } from '../../ui/Skeleton.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { TextField } from '../../ui/TextField.tsx';
+import { createThemedStyles, useIsCompact } from '../../ui/theme.ts';
+import { SIZES } from '../../ui/tokens.ts';
+import { OfflineBanner } from '../wallet/index.ts';
+import { AtmList } from './AtmList.tsx';
+import { AtmMap } from './AtmMap.tsx';
+import { useAtms, usePosition } from './queries.ts';
+import { searchAtms } from './search-atms.ts';
+
+const NEAREST_ATM_COUNT = 4;
+const HEADER_CLEARANCE = 64;
+const PANEL_RADIUS = 28;
+
+export function AtmsScreen({ navigation, route }: ScreenProps<'Atms'>): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const query = useAtms();
+  const { data: position } = usePosition();
+  const [searchText, setSearchText] = useState('');
+  const atms = useMemo(() => searchAtms(query.data ?? [], searchText, position), [position, query.data, searchText]);
+  const isSearching = searchText.trim() !== '';
+  const focusPoints = position && !isSearching ? [position, ...atms.slice(0, NEAREST_ATM_COUNT)] : atms;
+
+  // The panel covers the map while the keyboard would hide the list.
+  const hasMap = useDevice().maps.MapView !== null;
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const mapHeight = useWindowDimensions().height * (useIsCompact() ? 0.32 : 0.44);
+  const headerHeight = useSafeAreaInsets().top + HEADER_CLEARANCE;
+
+  function openAtm(atm: Atm): void {
+    navigation.navigate('AtmDetail', { ...route.params, atm });
+  }
+
+  return (
+    <View style={styles.screen}>
+      {hasMap && (
+        <View style={[styles.map, { height: mapHeight + PANEL_RADIUS }]}>
+          <AtmMap
+            atms={atms}
+            focusPoints={focusPoints.length > 0 ? focusPoints : (query.data ?? [])}
+            coveredHeight={PANEL_RADIUS}
+            onSelect={openAtm}
+          />
+        </View>
+      )}
+      <View style={[styles.panel, { marginTop: hasMap && !isKeyboardVisible ? mapHeight : headerHeight }]}>
+        <Text variant="subtitle" role="heading" shrinksToFit>
+          {t(position ? 'atms.nearTitle' : 'atms.listTitle')}
+        </Text>
+        <OfflineBanner />
+        <TextField
+          hidesLabel
+          label={t('atms.search')}
+          placeholder={t('atms.search')}
+          leading={<Icon icon={Search} color="textMuted" />}
+          value={searchText}
+          onChangeText={setSearchText}
+          autoCorrect={false}
+          clearButtonMode="while-editing"
+          returnKeyType="search"
+        />
+        {query.data ? (
+          <AtmList atms={atms} isSearching={isSearching} onSelect={openAtm} />
+        ) : (
+          <ScrollView>
+            <QueryFallback query={query} skeleton={<ListSkeleton rowCount={4} />} />
+          </ScrollView>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  map: { position: 'absolute', top: 0, left: 0, right: 0, backgroundColor: colors.border },
+  panel: {
+    flex: 1,
+    gap: 12,
+    paddingHorizontal: SIZES.screenPadding,
+    paddingTop: SIZES.screenPadding,
+    borderTopLeftRadius: PANEL_RADIUS,
+    borderTopRightRadius: PANEL_RADIUS,
+    backgroundColor: colors.background,
+  },
+}));

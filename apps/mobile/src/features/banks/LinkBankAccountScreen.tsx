@@ -1,0 +1,87 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useMutation } from '@tanstack/react-query';
+import { BANK_ACCOUNT_TYPES, parseAccountNumber } from '@wallet/domain';
+import type { ReactNode } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { type InferType, object, string } from 'yup';
+import { useApi } from '../../api/use-api.ts';
+import { useErrorMessages } from '../../i18n/use-error-messages.ts';
+import type { ScreenProps } from '../../routes/index.ts';
+import { useRequestAuthorization } from '../../session/pin-prompt.ts';
+import { Button } from '../../ui/Button.tsx';
+import { buildParsedField } from '../../ui/form-schemas.ts';
+import { FormField } from '../../ui/FormField.tsx';
+import { Heading } from '../../ui/Heading.tsx';
+import { ErrorMessage, FooterNote } from '../../ui/messages.tsx';
+import { SectionLabel } from '../../ui/SectionLabel.tsx';
+import { SegmentedControl } from '../../ui/SegmentedControl.tsx';
+import { usePaymentRestriction, WalletScreen } from '../wallet/index.ts';
+import { useRefreshBankAccounts } from './queries.ts';
+
+/** This screen and the bank picker below it. */
+const FLOW_SCREEN_COUNT = 2;
+
+const accountSchema = object({
+  accountNumber: buildParsedField(parseAccountNumber, 'invalid_account_number'),
+  accountType: string().oneOf(BANK_ACCOUNT_TYPES).required(),
+});
+type AccountForm = InferType<typeof accountSchema>;
+
+export function LinkBankAccountScreen({ navigation, route: { params } }: ScreenProps<'LinkBankAccount'>): ReactNode {
+  const { t } = useTranslation();
+  const { describeError } = useErrorMessages();
+  const api = useApi();
+  const requestAuthorization = useRequestAuthorization();
+  const restriction = usePaymentRestriction();
+  const { control, handleSubmit } = useForm<AccountForm>({
+    defaultValues: { accountNumber: '', accountType: 'savings' },
+    resolver: yupResolver(accountSchema),
+  });
+  const { field: typeField } = useController({ control, name: 'accountType' });
+  const linking = useMutation({
+    mutationFn: (form: AccountForm) =>
+      requestAuthorization({
+        description: t('banks.authorizeLink', { bankName: params.bankName }),
+        sendRequest: (authorization) => api.linkBankAccount({ ...params, ...form, authorization }),
+      }),
+    onSuccess: useRefreshBankAccounts(),
+  });
+  const submitForm = handleSubmit((form) => {
+    Keyboard.dismiss();
+    linking.mutate(form, { onSuccess: (bankAccount) => bankAccount && navigation.pop(FLOW_SCREEN_COUNT) });
+  });
+
+  const footer = (
+    <>
+      <ErrorMessage message={describeError(linking.error)} />
+      <FooterNote message={restriction} />
+      <Button
+        label={t('banks.confirmLink')}
+        onPress={() => void submitForm()}
+        isDisabled={restriction !== null}
+        isBusy={linking.isPending}
+      />
+    </>
+  );
+  return (
+    <WalletScreen footer={footer}>
+      <Heading title={params.bankName} description={t('banks.holderRule')} />
+      <FormField
+        control={control}
+        name="accountNumber"
+        label={t('banks.accountNumber')}
+        inputMode="numeric"
+        autoComplete="off"
+        returnKeyType="done"
+      />
+      <SectionLabel label={t('banks.accountType')} />
+      <SegmentedControl
+        options={BANK_ACCOUNT_TYPES.map((value) => ({ value, label: t(`banks.accountTypes.${value}`) }))}
+        selectedValue={typeField.value}
+        onChange={typeField.onChange}
+      />
+    </WalletScreen>
+  );
+}

@@ -1,0 +1,102 @@
+import { screen } from '@testing-library/react-native';
+import { buildErrorResponse, stubRoute } from '../../../test/api-stub.ts';
+import { enterPin, fillField, findButton, pressControl, pressKeys } from '../../../test/app-driver.tsx';
+import { BANK_ACCOUNT } from '../../../test/dollar-transfer-stubs.ts';
+import { buildPage, buildTransaction, PIN } from '../../../test/records.ts';
+import { startApp } from '../../../test/start-app.ts';
+
+async function submitAccountNumber(accountNumber) {
+  await startApp();
+  await pressControl('Deposit');
+  await pressControl('Link an account');
+  await pressControl('Caja Torogoz');
+  await fillField('Account number', accountNumber);
+  await pressControl('Checking');
+  await pressControl('Verify and link');
+}
+
+async function enterWithdrawal(amountKeys) {
+  await startApp();
+  await pressControl('Withdraw');
+  await pressControl('Banco del Volcán, Savings ••4821');
+  await pressKeys(amountKeys);
+}
+
+describe('linking', () => {
+  it('explains an invalid number', async () => {
+    await submitAccountNumber('123');
+
+    expect(await screen.findByText('An account number has 8 to 20 digits.')).toBeOnTheScreen();
+  });
+
+  it('returns to a list that has the new account', async () => {
+    const linkAccount = stubRoute('POST', '/bank/accounts', ({ body }) => {
+      const account = { ...BANK_ACCOUNT, bankName: body.bankName, accountType: body.accountType };
+      stubRoute('GET', '/bank/accounts', () => buildPage([account]));
+      return account;
+    });
+    await submitAccountNumber('003-100 4821');
+
+    await enterPin(PIN);
+
+    expect(await findButton('Caja Torogoz, Checking ••4821')).toBeOnTheScreen();
+    expect(linkAccount.mock.calls[0][0].body.accountNumber).toBe('0031004821');
+  });
+
+  it('keeps the typed number when the bank refuses it', async () => {
+    stubRoute('POST', '/bank/accounts', () => buildErrorResponse('bank_holder_mismatch'));
+    await submitAccountNumber('0031004821');
+
+    await enterPin(PIN);
+
+    await screen.findByText(/^The bank has no such account in your name/);
+    expect(screen.getByLabelText('Account number')).toHaveDisplayValue('0031004821');
+  });
+});
+
+it('removes an account from Profile', async () => {
+  stubRoute('DELETE', `/bank/accounts/${BANK_ACCOUNT.id}`, () => {
+    stubRoute('GET', '/bank/accounts', () => buildPage([]));
+    return {};
+  });
+  await startApp();
+  await pressControl('Profile');
+  await pressControl('Linked banks, 1');
+
+  await pressControl('Remove Banco del Volcán ••4821');
+
+  expect(await screen.findByText('No linked banks')).toBeOnTheScreen();
+});
+
+describe('a withdrawal', () => {
+  it('cannot be reviewed above the remaining limit', async () => {
+    stubRoute('GET', '/limits/withdrawal', () => ({ limitCents: 100_000, remainingCents: 4000 }));
+
+    await enterWithdrawal('41');
+
+    await screen.findByText('Over your daily limit. You have $40.00 left today.');
+    expect(await findButton('Review')).toBeDisabled();
+  });
+
+  it('cannot be reviewed above both balances together', async () => {
+    await enterWithdrawal('146');
+
+    await screen.findByText('Insufficient balance');
+    expect(await findButton('Review')).toBeDisabled();
+  });
+
+  it('shows the reason when the bank rejects it', async () => {
+    const withdrawal = buildTransaction({ type: 'bankOut', rail: 'bank', status: 'pending' });
+    const failure = { status: 'failed', failureReason: 'bank_account_closed' };
+    stubRoute('POST', '/bank/transfers', ({ body }) => ({ ...withdrawal, id: body.id }));
+    stubRoute('GET', '/transactions/:id', ({ params }) => ({ ...withdrawal, ...failure, id: params.id }));
+    await enterWithdrawal('4');
+    await pressControl('Review');
+    await pressControl('Confirm withdrawal');
+
+    await enterPin(PIN);
+
+    expect(await screen.findByText(/^Your bank says this account is closed/)).toBeOnTheScreen();
+    expect(screen.getByText('Back in your balance')).toBeOnTheScreen();
+  });
+});

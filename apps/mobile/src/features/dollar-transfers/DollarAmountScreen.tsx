@@ -1,0 +1,76 @@
+import { getErrorMessage } from '@wallet/api';
+import { formatAmount } from '@wallet/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLanguage } from '../../i18n/language.ts';
+import type { ScreenProps } from '../../routes/index.ts';
+import { useScreenTitle } from '../../routes/use-screen-title.ts';
+import { Button } from '../../ui/Button.tsx';
+import { Keypad } from '../../ui/Keypad.tsx';
+import { Column } from '../../ui/layout.tsx';
+import { ErrorMessage, FooterNote } from '../../ui/messages.tsx';
+import { AmountDisplay, useAmountInput } from '../payments/index.ts';
+import { useRate } from '../rates/index.ts';
+import { usePaymentRestriction, useWallet, WalletScreen } from '../wallet/index.ts';
+import { CashPresets } from './CashPresets.tsx';
+import { checkAmount } from './check-amount.ts';
+import { getTargetName } from './get-target-name.ts';
+import { useWithdrawalLimit } from './queries.ts';
+import { WithdrawalAllowance } from './WithdrawalAllowance.tsx';
+
+export function DollarAmountScreen({ navigation, route: { params } }: ScreenProps<'DollarAmount'>): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { walletId, type, target } = params;
+  const restriction = usePaymentRestriction();
+  const { data: wallet } = useWallet(walletId);
+  const remainingCents = useWithdrawalLimit(walletId).data?.remainingCents;
+  const input = useAmountInput('USD');
+  useScreenTitle(t(`dollarTransfers.${type}.title`));
+
+  const draft = { ...params, usdCents: input.amount };
+  const check = checkAmount(draft, { balances: wallet, remainingCents, centsPerBtc: useRate().centsPerBtc });
+  const note =
+    check.result === 'needsConversion'
+      ? t('dollarTransfers.shortfall', { amount: formatAmount(check.shortfallCents, 'USD') })
+      : getTargetName(target);
+
+  function openNextScreen(): void {
+    if (check.result === 'needsConversion') {
+      const request = { walletId, direction: 'btcToUsd' as const, outputAmount: check.shortfallCents };
+      navigation.navigate('ConvertQuote', { request, withdrawal: draft });
+    } else {
+      navigation.navigate('DollarReview', draft);
+    }
+  }
+
+  const footer = (
+    <>
+      <Keypad onKeyPress={input.pressKey} extraKey={target.rail === 'bank' ? 'decimalPoint' : undefined} />
+      <FooterNote message={restriction} />
+      <Button
+        label={t(check.result === 'needsConversion' ? 'dollarTransfers.convertAndContinue' : 'common.review')}
+        onPress={openNextScreen}
+        isDisabled={input.amount === 0 || check.result === 'invalid' || restriction !== null}
+      />
+    </>
+  );
+  return (
+    <WalletScreen footer={footer}>
+      <Column fillsHeight justify="center">
+        <AmountDisplay text={input.text} unit="USD" />
+        <Column justify="center" style={{ minHeight: 40 }}>
+          {check.result === 'invalid' ? (
+            <ErrorMessage message={getErrorMessage(check.errorCode, language, { remainingCents })} isCentered />
+          ) : (
+            <FooterNote message={note} />
+          )}
+        </Column>
+        {target.rail === 'atm' && (
+          <CashPresets selectedCents={input.amount} onSelect={(usdCents) => input.setAmount(usdCents, 'USD')} />
+        )}
+      </Column>
+      {type === 'withdraw' && <WithdrawalAllowance balanceCents={wallet?.usdCents} remainingCents={remainingCents} />}
+    </WalletScreen>
+  );
+}

@@ -1,0 +1,80 @@
+import type { WalletSelector } from '@wallet/api';
+import { formatAmount } from '@wallet/domain';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import Banknote from 'lucide-react-native/icons/banknote';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Gauge from 'lucide-react-native/icons/gauge';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScreenProps } from '../../routes/index.ts';
+import { useScreenTitle } from '../../routes/use-screen-title.ts';
+import { Banner } from '../../ui/Banner.tsx';
+import { Card } from '../../ui/Card.tsx';
+import { Icon } from '../../ui/Icon.tsx';
+import { IconCircle } from '../../ui/IconCircle.tsx';
+import { ListRow } from '../../ui/ListRow.tsx';
+import { ProgressCard } from '../../ui/ProgressCard.tsx';
+import { SectionLabel } from '../../ui/SectionLabel.tsx';
+import { BankAccountList, BankAccountRow } from '../banks/index.ts';
+import { useWallet, WalletScreen } from '../wallet/index.ts';
+import { useWithdrawalLimit } from './queries.ts';
+
+const CHEVRON = <Icon icon={ChevronRight} color="textMuted" />;
+
+function DailyLimit({ walletId }: WalletSelector): ReactNode {
+  const { t } = useTranslation();
+  const { data: limit } = useWithdrawalLimit(walletId);
+  if (!limit) {
+    return null;
+  }
+  const amounts = { remaining: formatAmount(limit.remainingCents, 'USD'), limit: formatAmount(limit.limitCents, 'USD') };
+  return (
+    <>
+      <SectionLabel label={t('dollarTransfers.dailyLimit')} />
+      <ProgressCard
+        icon={<Icon icon={Gauge} size={16} />}
+        label={t('dollarTransfers.remaining', amounts)}
+        value={t('dollarTransfers.ofLimit', amounts)}
+        fraction={limit.remainingCents / limit.limitCents}
+      />
+    </>
+  );
+}
+
+/** The first screen of Deposit and Withdraw, on which the user chooses a bank account or cash. */
+export function DollarMethodScreen({ navigation, route: { params } }: ScreenProps<'DollarMethod'>): ReactNode {
+  const { t } = useTranslation();
+  const { walletId, type } = params;
+  const { data: wallet } = useWallet(walletId);
+  const hasOnlySats = wallet?.usdCents === 0 && wallet.btcSats > 0;
+  useScreenTitle(t(`dollarTransfers.${type}.title`));
+  return (
+    <WalletScreen>
+      {type === 'withdraw' && hasOnlySats && (
+        <Banner icon={ArrowLeftRight} tone="primary" message={t('dollarTransfers.onlySats')} />
+      )}
+      <SectionLabel label={t(`dollarTransfers.${type}.bankSection`)} />
+      <BankAccountList
+        walletId={walletId}
+        renderRow={(bankAccount) => (
+          <BankAccountRow
+            bankAccount={bankAccount}
+            trailing={CHEVRON}
+            onPress={() => navigation.navigate('DollarAmount', { ...params, target: { rail: 'bank', bankAccount } })}
+          />
+        )}
+      />
+      <SectionLabel label={t('dollarTransfers.cashSection')} />
+      <Card variant="outlined" hasRows>
+        <ListRow
+          leading={<IconCircle icon={Banknote} tone="success" />}
+          title={t('dollarTransfers.atAtm')}
+          subtitle={t('dollarTransfers.atAtmDescription')}
+          trailing={CHEVRON}
+          onPress={() => navigation.navigate('Atms', params)}
+        />
+      </Card>
+      {type === 'withdraw' && <DailyLimit walletId={walletId} />}
+    </WalletScreen>
+  );
+}

@@ -1,0 +1,67 @@
+import { useMutation } from '@tanstack/react-query';
+import { CASH_CODE_LIFETIME_SECONDS, formatAmount } from '@wallet/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useErrorMessages } from '../../i18n/use-error-messages.ts';
+import type { ScreenProps } from '../../routes/index.ts';
+import { useBiometricIcon } from '../../session/use-biometrics.ts';
+import { AmountSummary } from '../../ui/AmountSummary.tsx';
+import { Button } from '../../ui/Button.tsx';
+import { Card, Divider } from '../../ui/Card.tsx';
+import { CurrencyIcon } from '../../ui/CurrencyIcon.tsx';
+import { DetailRow } from '../../ui/DetailRow.tsx';
+import { ErrorMessage, FooterNote } from '../../ui/messages.tsx';
+import { useIsCompact } from '../../ui/theme.ts';
+import { AtmCard } from '../atms/index.ts';
+import { BankAccountRow } from '../banks/index.ts';
+import { usePaymentRestriction, WalletScreen } from '../wallet/index.ts';
+import { useSubmitDollarTransfer } from './use-submit-dollar-transfer.ts';
+
+export function DollarReviewScreen({ route: { params: draft } }: ScreenProps<'DollarReview'>): ReactNode {
+  const { t } = useTranslation();
+  const { describeError } = useErrorMessages();
+  const restriction = usePaymentRestriction();
+  const biometricIcon = useBiometricIcon();
+  const isCompact = useIsCompact();
+  const submission = useMutation({ mutationFn: useSubmitDollarTransfer(draft) });
+  const errorMessage = describeError(submission.error);
+  const { type, target } = draft;
+  const amount = formatAmount(draft.usdCents, 'USD');
+
+  const footer = (
+    <>
+      <ErrorMessage message={errorMessage && t('dollarTransfers.refused', { reason: errorMessage })} isCentered />
+      <FooterNote message={restriction} />
+      <Button
+        icon={biometricIcon}
+        label={target.rail === 'atm' ? t('dollarTransfers.getCode') : t(`dollarTransfers.${type}.confirm`)}
+        onPress={() => submission.mutate()}
+        isDisabled={restriction !== null}
+        isBusy={submission.isPending}
+      />
+    </>
+  );
+  return (
+    <WalletScreen footer={footer}>
+      <AmountSummary icon={!isCompact && <CurrencyIcon currency="USD" size={56} />} amount={amount} />
+      {target.rail === 'atm' ? (
+        <AtmCard atm={target.atm} />
+      ) : (
+        <Card variant="outlined" hasRows>
+          <BankAccountRow bankAccount={target.bankAccount} />
+        </Card>
+      )}
+      <Card hasRows>
+        <DetailRow label={t(`dollarTransfers.${type}.balanceLabel`)} value={t('wallet.balanceNames.USD')} />
+        {target.rail === 'atm' ? (
+          <DetailRow label={t('dollarTransfers.codeLasts')} value={`${CASH_CODE_LIFETIME_SECONDS / 60} min`} />
+        ) : (
+          <DetailRow label={t('dollarTransfers.takes')} value={t('banks.usualDuration')} />
+        )}
+        <DetailRow label={t('transactions.fields.fee')} value={formatAmount(0, 'USD')} />
+        <Divider />
+        <DetailRow label={t('transactions.fields.total')} value={amount} />
+      </Card>
+    </WalletScreen>
+  );
+}

@@ -1,0 +1,3 @@
+export { DollarAmountScreen } from './DollarAmountScreen.tsx';
+export { DollarMethodScreen } from './DollarMethodScreen.tsx';
+export { DollarReviewScreen } from './DollarReviewScreen.tsx';
