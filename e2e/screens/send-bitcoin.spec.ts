@@ -6,6 +6,7 @@ const OUTSIDE_ADDRESS = 'bcrt1qmqxfh7gs79z88rhesdeyhszt667n797943rquq';
 async function createOutsideInvoice(backend, options) {
   const { invoice } = await backend.callSimulator('POST', '/lightning/invoices', {
     amountMsat: 21_000_000,
+    description: 'Café del Volcán, order 218',
     ...options,
   });
   return invoice;

@@ -17,7 +17,9 @@ import { parsePaymentLink } from './payment-link.ts';
 const PHONE_LIKE_PATTERN = /^[\d ()+.-]+$/;
 const UNRECOGNIZED: RejectedDestination = { type: 'invalid', reason: 'invalid_destination' };
 
-function parseInternal(text: string): InternalDestination | RejectedDestination | null {
+/** The part of `parseDestination` that needs no network. Returns null unless `input` resembles a username or phone. */
+export function parseInternalDestination(input: string): InternalDestination | RejectedDestination | null {
+  const text = normalizeInput(input);
   const username = parsePaymentLink(text) ?? parseUsername(text);
   if (username) {
     return { type: 'username', username };
@@ -32,7 +34,8 @@ function parseInternal(text: string): InternalDestination | RejectedDestination 
   return text.startsWith('@') ? { type: 'invalid', reason: 'invalid_username' } : null;
 }
 
-function parseExternal(text: string, options: DestinationOptions): Destination | null {
+function parseExternalDestination(input: string, options: DestinationOptions): Destination | null {
+  const text = normalizeInput(input);
   if (/^bitcoin:/i.test(text)) {
     return parseBitcoinUri(text, options);
   }
@@ -54,6 +57,5 @@ export function parseDestination(input: string, options: DestinationOptions): De
   if (input.length > MAX_DESTINATION_LENGTH) {
     return UNRECOGNIZED;
   }
-  const text = normalizeInput(input);
-  return parseInternal(text) ?? parseExternal(text, options) ?? UNRECOGNIZED;
+  return parseInternalDestination(input) ?? parseExternalDestination(input, options) ?? UNRECOGNIZED;
 }

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { stubRoute } from '../../../test/api-stub.ts';
-import { enterPin, openLink, pasteText, pressControl, scanCode } from '../../../test/app-driver.tsx';
+import { dropConnection, stubRoute } from '../../../test/api-stub.ts';
+import { enterPin, findButton, openLink, pasteText, pressControl, scanCode } from '../../../test/app-driver.tsx';
 import { ADDRESS, INVOICE } from '../../../test/bitcoin-records.ts';
 import { PIN } from '../../../test/records.ts';
 import { startApp } from '../../../test/start-app.ts';
@@ -31,6 +31,14 @@ it('pays the address of a unified code when the user chooses on-chain', async ()
   expect(transferRoute.mock.calls).toMatchObject([
     [{ body: { destination: ADDRESS, amount: 21_000, feeAmount: 800 } }],
   ]);
+});
+
+it('opens an in-app recipient when the bitcoin status request fails', async () => {
+  stubRoute('GET', '/bitcoin/status', dropConnection);
+
+  await pasteText(await startApp(), '@carlos');
+
+  expect(await findButton('Send all')).toBeOnTheScreen();
 });
 
 it('opens a lightning: link after the unlock', async () => {

@@ -2,8 +2,10 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import type { Recipient, WalletSelector } from '@wallet/api';
 import {
   type BitcoinDestination,
+  type BitcoinNetwork,
   type Currency,
   getDustLimitSats,
+  parseInternalDestination,
   type RejectedDestination,
   resolveDestination,
 } from '@wallet/domain';
@@ -29,9 +31,16 @@ function useLookUpDestination({ walletId }: WalletSelector): (text: string) => P
   const serverClock = useServerClock();
   const cachedStatus = useBitcoinStatus();
 
-  return async (text) => {
+  async function getNetwork(): Promise<BitcoinNetwork> {
     const { network } = cachedStatus ?? (await queryClient.fetchQuery(buildBitcoinStatusQuery(api)));
-    const destination = resolveDestination(text, { network, now: serverClock.getNow() });
+    return network;
+  }
+
+  return async (text) => {
+    // An in-app payment must not depend on the bitcoin status request.
+    const destination =
+      parseInternalDestination(text) ??
+      resolveDestination(text, { network: await getNetwork(), now: serverClock.getNow() });
     if (destination.type === 'phone' || destination.type === 'username') {
       return { type: 'recipient', recipient: await api.lookUpRecipient({ walletId, destination: text }) };
     }

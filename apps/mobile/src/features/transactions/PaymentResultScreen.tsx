@@ -6,7 +6,7 @@ import { Button } from '../../ui/Button.tsx';
 import { Column } from '../../ui/layout.tsx';
 import { SummarySkeleton } from '../../ui/SummarySkeleton.tsx';
 import { useIsCompact } from '../../ui/theme.ts';
-import { type DisplayedTransaction, useTransaction } from '../payments/index.ts';
+import { useTransaction } from '../payments/index.ts';
 import { WalletScreen } from '../wallet/index.ts';
 import { OutcomeIcon } from './OutcomeIcon.tsx';
 import { ReceiptView, ShareReceiptButton } from './ReceiptView.tsx';
