@@ -1,27 +1,26 @@
 import { formatAmount } from '@wallet/domain';
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServerClock } from '../../api/server-clock.ts';
-import { useDevice } from '../../device/device-services.ts';
 import { Card } from '../../ui/Card.tsx';
 import { Circle } from '../../ui/Circle.tsx';
 import { Icon } from '../../ui/Icon.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { useTheme } from '../../ui/theme.ts';
 import { useAnnouncement } from '../../ui/use-announcement.ts';
+import { useHapticFeedback } from '../../ui/use-haptic-feedback.ts';
 import type { DisplayedTransaction } from '../payments/index.ts';
 import { useOpenTransaction, useTransactions } from '../transactions/index.ts';
 import { WaitingCard } from './WaitingCard.tsx';
 
 function ReceivedPayment({ transaction }: { transaction: DisplayedTransaction }): ReactNode {
   const { t } = useTranslation();
-  const { haptics } = useDevice();
   const openTransaction = useOpenTransaction();
   const title = t('receive.received', { amount: formatAmount(transaction.amount, transaction.currency) });
   useAnnouncement(title);
-  useEffect(() => haptics.playFeedback('success'), [haptics]);
+  useHapticFeedback('success');
 
   return (
     <Card hasRows style={{ backgroundColor: useTheme().colors.successTint }}>

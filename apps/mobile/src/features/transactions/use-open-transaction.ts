@@ -1,7 +1,11 @@
+import { isIncomingType } from '@wallet/domain';
 import { useAppNavigation } from '../../routes/index.ts';
 import { type DisplayedTransaction, useCacheTransaction } from '../payments/index.ts';
 
-/** Returns a function that opens the detail of a listed transaction, with no request, so it works offline. */
+/**
+ * Returns a function that opens a listed transaction, with no request, so it works offline.
+ * A pending ATM or bank transaction opens its own status screen, and any other opens the detail.
+ */
 export function useOpenTransaction(): (transaction: DisplayedTransaction) => void {
   const navigation = useAppNavigation();
   const cacheTransaction = useCacheTransaction();
@@ -9,6 +13,13 @@ export function useOpenTransaction(): (transaction: DisplayedTransaction) => voi
     if (!('isUnconfirmed' in transaction)) {
       cacheTransaction(transaction);
     }
-    navigation.navigate('TransactionDetail', { transactionId: transaction.id });
+    const { id, type, rail, status } = transaction;
+    if (status === 'pending' && rail === 'atm') {
+      navigation.navigate('CashCode', { cashCodeId: id });
+    } else if (status === 'pending' && rail === 'bank') {
+      navigation.navigate('BankTransfer', { transactionId: id, type: isIncomingType(type) ? 'deposit' : 'withdraw' });
+    } else {
+      navigation.navigate('TransactionDetail', { transactionId: id });
+    }
   };
 }
