@@ -10,6 +10,12 @@ export interface RateLimit {
   windowSeconds: number;
 }
 
+function buildLimitError(limit: RateLimit, expiresAt: Date, now: Date): ApiError {
+  return new ApiError('rate_limited', `limit=${limit.name} exceeded maxRequestCount=${limit.maxRequestCount}`, {
+    retryAfterSeconds: differenceInSeconds(expiresAt, now, { roundingMethod: 'ceil' }),
+  });
+}
+
 /** Counts one request by `subject` in a window that starts at its first request. Throws `rate_limited` above `limit`. */
 export async function enforceRateLimit({ database, clock }: Context, limit: RateLimit, subject: string): Promise<void> {
   const now = clock.getNow();
@@ -26,9 +32,22 @@ export async function enforceRateLimit({ database, clock }: Context, limit: Rate
     .executeTakeFirstOrThrow();
 
   if (requestCount > limit.maxRequestCount) {
-    throw new ApiError('rate_limited', `limit=${limit.name} exceeded maxRequestCount=${limit.maxRequestCount}`, {
-      retryAfterSeconds: differenceInSeconds(expiresAt, now, { roundingMethod: 'ceil' }),
-    });
+    throw buildLimitError(limit, expiresAt, now);
+  }
+}
+
+/** Throws `rate_limited` if `subject` has no request left under `limit`. Counts nothing. */
+export async function checkRateLimit({ database, clock }: Context, limit: RateLimit, subject: string): Promise<void> {
+  const now = clock.getNow();
+  const exhaustedWindow = await database
+    .selectFrom('rateLimits')
+    .select('expiresAt')
+    .where('key', '=', `${limit.name}:${subject}`)
+    .where('requestCount', '>=', limit.maxRequestCount)
+    .where('expiresAt', '>', now)
+    .executeTakeFirst();
+  if (exhaustedWindow) {
+    throw buildLimitError(limit, exhaustedWindow.expiresAt, now);
   }
 }
 

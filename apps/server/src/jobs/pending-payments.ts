@@ -30,8 +30,8 @@ async function enqueuePayments(database: Database, transactionIds: string[]): Pr
   `.execute(database);
 }
 
-/** Schedules a pending transaction for `processor`, in the database transaction that creates it. */
-export async function addPendingPayment(
+/** `addPendingPayment` with no job, for a caller that runs the first attempt itself. If it does not, the scan does. */
+export async function insertPendingPayment(
   dbTransaction: DbTransaction,
   processor: PaymentProcessor,
   transactionId: string,
@@ -41,6 +41,16 @@ export async function addPendingPayment(
     .insertInto('pendingPayments')
     .values({ transactionId, processorName: processor.name, leaseExpiresAt: now })
     .execute();
+}
+
+/** Schedules a pending transaction for `processor`, in the database transaction that creates it. */
+export async function addPendingPayment(
+  dbTransaction: DbTransaction,
+  processor: PaymentProcessor,
+  transactionId: string,
+  now: Date,
+): Promise<void> {
+  await insertPendingPayment(dbTransaction, processor, transactionId, now);
   await enqueuePayments(dbTransaction, [transactionId]);
 }
 

@@ -5,11 +5,11 @@ import type { Database, DbTransaction } from '../database/create-database.ts';
 import { isUniqueViolation } from '../database/errors.ts';
 import type { Tables } from '../database/tables/index.ts';
 import { ApiError } from '../http/api-error.ts';
-import { findTransaction } from './transactions.ts';
+import { requireTransaction } from './transactions.ts';
 
 type IdempotencyRecord = Tables['idempotencyRecords'];
 
-interface IdempotentOperation<Request extends { id: string }> {
+export interface IdempotentOperation<Request extends { id: string }> {
   /** Distinguishes routes whose requests could have equal fields. */
   name: string;
   callerId: string;
@@ -79,12 +79,7 @@ export async function executePaymentOnce(
 ): Promise<Transaction> {
   const { id } = operation.request;
   try {
-    const transaction =
-      (await executeOnce(context, operation, execute)) ?? (await findTransaction(context.database, id));
-    if (!transaction) {
-      throw new Error(`id=${id} has an idempotency record but no transaction`);
-    }
-    return transaction;
+    return (await executeOnce(context, operation, execute)) ?? (await requireTransaction(context.database, id));
   } catch (error) {
     // The server generates the ids of incoming transactions, which therefore have no idempotency record.
     if (isUniqueViolation(error, 'transactions_pkey')) {
@@ -98,4 +93,15 @@ export async function executePaymentOnce(
 export async function voidUnusedId({ database, clock }: Context, id: string, callerId: string): Promise<string> {
   const existingRecord = await claimId(database, { id, callerId, fingerprint: null, createdAt: clock.getNow() });
   return existingRecord?.callerId ?? callerId;
+}
+
+/** Reports whether `callerId` has consumed or voided `id`. `executeOnce` then runs nothing for that id. */
+export async function isIdUsed(database: Database, id: string, callerId: string): Promise<boolean> {
+  const record = await database
+    .selectFrom('idempotencyRecords')
+    .select('id')
+    .where('id', '=', id)
+    .where('callerId', '=', callerId)
+    .executeTakeFirst();
+  return record !== undefined;
 }

@@ -7,3 +7,11 @@ export function requireAmount(amount: number | null | undefined): number {
   }
   return amount;
 }
+
+/** Returns the amount that, together with `feeAmount`, empties `balance`. */
+export function getSendAllAmount(balance: number, feeAmount: number): number {
+  if (balance <= feeAmount) {
+    throw new ApiError('insufficient_balance', `balance=${balance} does not exceed feeAmount=${feeAmount}`);
+  }
+  return balance - feeAmount;
+}

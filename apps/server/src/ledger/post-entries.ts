@@ -37,7 +37,7 @@ export function buildPostings(source: Account, target: Account, amount: number):
 }
 
 /** Locks those of `accountIds` that store a balance and returns their balances. The id order prevents deadlocks. */
-async function lockBalances(dbTransaction: DbTransaction, accountIds: string[]): Promise<Map<string, number>> {
+export async function lockBalances(dbTransaction: DbTransaction, accountIds: string[]): Promise<Map<string, number>> {
   const { rows } = await sql<{ id: string; balance: number }>`
     select id, balance from accounts
     where id = any(${accountIds}) and balance is not null

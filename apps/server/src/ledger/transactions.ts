@@ -23,6 +23,10 @@ export function toTransaction(row: TransactionRow): Transaction {
     note: row.note,
     rateUsdPerBtc: row.centsPerBtc === null ? null : toUsdPerBtc(row.centsPerBtc),
     externalRef: row.externalRef,
+    preimage: row.preimage ?? undefined,
+    txid: row.rail === 'onchain' ? (row.externalRef ?? undefined) : undefined,
+    confirmationCount: row.confirmationCount ?? undefined,
+    requiredConfirmationCount: row.requiredConfirmationCount ?? undefined,
     failureReason: row.failureReason,
     createdAt: row.createdAt.toISOString(),
     updatedAt: row.updatedAt.toISOString(),
@@ -46,4 +50,26 @@ export async function insertTransaction(
 export async function findTransaction(database: Database, transactionId: string): Promise<Transaction | null> {
   const row = await database.selectFrom('transactions').selectAll().where('id', '=', transactionId).executeTakeFirst();
   return row ? toTransaction(row) : null;
+}
+
+export async function requireTransaction(database: Database, transactionId: string): Promise<Transaction> {
+  const transaction = await findTransaction(database, transactionId);
+  if (!transaction) {
+    throw new Error(`transactionId=${transactionId} does not exist`);
+  }
+  return transaction;
+}
+
+/** Changes the fields of a history row that describe its progress on a rail and affect no balance. */
+export async function updateRailDetails(
+  dbTransaction: DbTransaction,
+  transactionId: string,
+  details: Partial<Pick<TransactionRow, 'externalRef' | 'preimage' | 'confirmationCount'>>,
+  updatedAt: Date,
+): Promise<void> {
+  await dbTransaction
+    .updateTable('transactions')
+    .set({ ...details, updatedAt })
+    .where('id', '=', transactionId)
+    .execute();
 }

@@ -22,6 +22,12 @@ const VIOLATION_QUERIES: Record<string, RawBuilder<unknown>> = {
     ) totals using (wallet_id, currency)
     where kind = 'reserved' and balance <> coalesce(total, 0)`,
 
+  'receivable account differs from the open receivables': sql`
+    select id from accounts
+    where kind = 'receivable'
+      and (select coalesce(-sum(amount), 0) from postings where account_id = id)
+        <> (select coalesce(sum(amount), 0) from receivables where receivables.currency = accounts.currency)`,
+
   'transaction status contradicts its reservation': sql`
     select id from reservations join transactions on id = transaction_id
     where (reservations.status = 'open') <> (transactions.status = 'pending')
@@ -37,6 +43,8 @@ const VIOLATION_QUERIES: Record<string, RawBuilder<unknown>> = {
       union all
       select wallet_id, case currency when 'USD' then 'BTC' else 'USD' end, output_amount
       from transactions where type = 'convert'
+      union all
+      select wallet_id, currency, amount from receivables
     )
     select id from accounts
     left join (select wallet_id, currency, sum(amount) as total from changes group by 1, 2) totals using (wallet_id, currency)

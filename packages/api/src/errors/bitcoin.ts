@@ -13,10 +13,10 @@ export const BITCOIN_ERRORS = {
     en: 'Pay this from your bitcoin balance. You can convert dollars first, with no fee.',
     es: 'Paga esto con tu saldo en bitcoin. Puedes convertir dólares primero, sin comisión.',
   },
-  lnurl_not_supported: {
+  unsupported_address_type: {
     status: 422,
-    en: 'Lightning addresses and LNURL codes are not supported yet. Ask the recipient for a Lightning invoice.',
-    es: 'Aún no admitimos direcciones Lightning ni códigos LNURL. Pide una factura Lightning a quien recibirá el pago.',
+    en: 'That type of bitcoin address is not supported. Ask the recipient for another address.',
+    es: 'Ese tipo de dirección de bitcoin no es compatible. Pide al destinatario otra dirección.',
   },
   send_limit_exceeded: {
     status: 422,
@@ -24,11 +24,6 @@ export const BITCOIN_ERRORS = {
       `That’s over your daily limit for outside wallets. You can still send ${formatAmount(remainingCents, 'USD')} today.`,
     es: ({ remainingCents = 0 }) =>
       `Supera tu límite diario para billeteras externas. Hoy aún puedes enviar ${formatAmount(remainingCents, 'USD')}.`,
-  },
-  invoice_expired: {
-    status: 422,
-    en: 'This invoice has expired. Ask the recipient for a new one.',
-    es: 'Esta factura ya venció. Pide una nueva a quien recibirá el pago.',
   },
   invoice_already_paid: { status: 409, en: 'This invoice is already paid.', es: 'Esta factura ya está pagada.' },
   invoice_payment_pending: {
@@ -63,8 +58,10 @@ export const BITCOIN_ERRORS = {
   },
   amount_below_dust: {
     status: 422,
-    en: 'That amount is too small to send on-chain. Send at least 546 sats, or use Lightning.',
-    es: 'Ese monto es muy pequeño para enviarlo en cadena. Envía al menos 546 sats o usa Lightning.',
+    en: ({ minimumSats = 0 }) =>
+      `The on-chain minimum is ${formatAmount(minimumSats, 'BTC')}. Use Lightning for smaller amounts.`,
+    es: ({ minimumSats = 0 }) =>
+      `El mínimo en cadena es de ${formatAmount(minimumSats, 'BTC')}. Usa Lightning para montos menores.`,
   },
   fee_changed: {
     status: 409,

@@ -23,7 +23,7 @@ export const transactionSchema = z.object({
   rateUsdPerBtc: z.number().nullable().describe('The rate of a conversion, or the rate when sats moved'),
   externalRef: z.string().nullable().describe('The rail’s own reference, such as a payment hash or a txid'),
   preimage: z.string().optional().describe('The proof of a completed Lightning payment to an outside wallet, in hex'),
-  txid: z.string().optional().describe('On-chain, once the transaction is signed or seen. A fee bump changes it'),
+  txid: z.string().optional().describe('On-chain, once the transaction is signed or seen'),
   confirmationCount: z
     .int()
     .optional()

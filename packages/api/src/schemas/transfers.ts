@@ -1,11 +1,8 @@
-import { MAX_AMOUNT } from '@wallet/domain';
+import { MAX_AMOUNT, MAX_DESTINATION_LENGTH } from '@wallet/domain';
 import { z } from 'zod';
 import { failWith, timestampSchema } from './common.ts';
 import { amountSchema, currencySchema, noteSchema, paymentRequestSchema } from './payments.ts';
 import { walletSelectorSchema } from './wallets.ts';
-
-/** The capacity of the largest QR code. */
-const MAX_DESTINATION_LENGTH = 7089;
 
 export const recipientSchema = z.object({
   username: z.string(),

@@ -24,6 +24,9 @@ export interface LedgerTables {
     note: Generated<string>;
     centsPerBtc: number | null;
     externalRef: string | null;
+    preimage: string | null;
+    confirmationCount: number | null;
+    requiredConfirmationCount: number | null;
     failureReason: ErrorCode | null;
     createdAt: Date;
     updatedAt: Date;
@@ -41,5 +44,7 @@ export interface LedgerTables {
     attemptCount: Generated<number>;
     leaseExpiresAt: Date;
   };
+  receivables: { transactionId: string; walletId: string; currency: Currency; amount: number };
+  walletFreezes: { walletId: string; operationId: string; createdAt: Date };
   limitUsage: { key: string; periodStart: Date; usedCents: number };
 }

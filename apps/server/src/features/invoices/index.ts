@@ -1,6 +1,9 @@
-import type { Context } from '../../context.ts';
-import type { Server } from '../../http/server.ts';
 import type { BackgroundWork } from '../../jobs/background-work.ts';
+import { expireInvoices } from './invoices.ts';
 
-export const INVOICE_WORK: BackgroundWork = {};
-export function registerInvoiceRoutes(_server: Server, _context: Context): void {}
+export { createInvoice } from './create-invoice.ts';
+export { buildReceiptRow, findInvoiceBy, type InvoiceRow, lockInvoice, updateInvoice } from './invoices.ts';
+export { registerInvoiceRoutes } from './routes.ts';
+export { assertOtherWallet, settleInLedger } from './settle-in-ledger.ts';
+
+export const INVOICE_WORK: BackgroundWork = { expiryTasks: [expireInvoices] };

@@ -2,33 +2,41 @@ import type { Transaction, TransferRequest } from '@wallet/api';
 import { authorizePayment } from '../../auth/authorize-payment.ts';
 import type { Session } from '../../auth/sessions.ts';
 import type { Context } from '../../context.ts';
-import { requireAmount } from '../../ledger/payment-amount.ts';
 import { executePaymentOnce } from '../../ledger/idempotency.ts';
-import { recordTransfer } from '../../ledger/record-transfer.ts';
-import { findFreshCentsPerBtc } from '../rates/index.ts';
-import { getRecipient, getSender, parseInternalDestination } from './parties.ts';
+import type { TransferOperation } from '../bitcoin/index.ts';
+import { sendLightningPayment } from '../lightning/index.ts';
+import { sendOnchainPayment } from '../onchain/index.ts';
+import { requireDestination } from './require-destination.ts';
+import { sendInternalPayment } from './send-internal-payment.ts';
 
-/** Pays another wallet of this ledger by username or phone number, with no fee. */
+function dispatchTransfer(context: Context, operation: TransferOperation): Promise<Transaction> {
+  const destination = requireDestination(context, operation.request.destination);
+  switch (destination.type) {
+    case 'lightningInvoice':
+      return sendLightningPayment(context, operation, destination);
+    case 'onchain':
+      return sendOnchainPayment(context, operation, destination);
+    case 'phone':
+    case 'username':
+      return sendInternalPayment(context, operation, destination);
+  }
+}
+
+/** Sends money on the rail that the destination selects. */
 export async function createTransfer(
   context: Context,
   session: Session,
   request: TransferRequest,
 ): Promise<Transaction> {
   const walletId = await authorizePayment(context, session, request);
-  const destination = parseInternalDestination(request.destination);
-
-  return executePaymentOnce(context, { name: 'transfer', callerId: session.userId, request }, async (dbTransaction) => {
-    const now = context.clock.getNow();
-    return recordTransfer(dbTransaction, {
-      id: request.id,
-      sender: await getSender(dbTransaction, walletId),
-      recipient: await getRecipient(dbTransaction, walletId, destination),
-      currency: request.currency,
-      amount: requireAmount(request.amount),
-      note: request.note ?? '',
-      // History shows the dollar value that sats had when they moved.
-      centsPerBtc: request.currency === 'BTC' ? await findFreshCentsPerBtc(dbTransaction, now) : null,
-      createdAt: now,
+  const operation = { name: 'transfer', callerId: session.userId, walletId, request };
+  try {
+    return await dispatchTransfer(context, operation);
+  } catch (error) {
+    // A repeat of an accepted request can fail a check, because its invoice is now paid, for example.
+    // It gets the transaction of that request. Only a new request gets the error.
+    return executePaymentOnce(context, operation, () => {
+      throw error;
     });
-  });
+  }
 }

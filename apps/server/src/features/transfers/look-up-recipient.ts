@@ -2,11 +2,13 @@ import type { Recipient, RecipientLookupRequest } from '@wallet/api';
 import type { Session } from '../../auth/sessions.ts';
 import { selectApprovedWallet } from '../../auth/wallet-access.ts';
 import type { Context } from '../../context.ts';
+import { ApiError } from '../../http/api-error.ts';
 import { enforceRateLimit, type RateLimit } from '../../http/rate-limit.ts';
-import { getRecipient, parseInternalDestination } from './parties.ts';
+import { getRecipient } from './parties.ts';
+import { requireDestination } from './require-destination.ts';
 
 /** Prevents one user from mapping the country's phone numbers to names. */
-const LOOKUP_LIMIT: RateLimit = { name: 'recipientLookup', maxRequestCount: 100, windowSeconds: 3600 };
+export const LOOKUP_LIMIT: RateLimit = { name: 'recipientLookup', maxRequestCount: 100, windowSeconds: 3600 };
 
 export async function lookUpRecipient(
   context: Context,
@@ -15,7 +17,10 @@ export async function lookUpRecipient(
 ): Promise<Recipient> {
   const { database } = context;
   const walletId = await selectApprovedWallet(database, session, request);
-  const destination = parseInternalDestination(request.destination);
+  const destination = requireDestination(context, request.destination);
+  if (destination.type !== 'phone' && destination.type !== 'username') {
+    throw new ApiError('recipient_not_found', `a destination of type=${destination.type} names no recipient`);
+  }
   await enforceRateLimit(context, LOOKUP_LIMIT, session.userId);
 
   const recipient = await getRecipient(database, walletId, destination);

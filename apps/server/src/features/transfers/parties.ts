@@ -1,19 +1,9 @@
-import { type Destination, parseDestination } from '@wallet/domain';
+import type { InternalDestination } from '@wallet/domain';
 import type { NotNull, SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../database/create-database.ts';
 import type { Tables } from '../../database/tables/index.ts';
 import { ApiError } from '../../http/api-error.ts';
 import type { Party } from '../../ledger/record-transfer.ts';
-
-export type InternalDestination = Extract<Destination, { type: 'phone' | 'username' }>;
-
-export function parseInternalDestination(text: string): InternalDestination {
-  const destination = parseDestination(text);
-  if (destination.type === 'invalid') {
-    throw new ApiError(destination.reason, 'field=destination cannot be parsed', { field: 'destination' });
-  }
-  return destination;
-}
 
 /** Selects the wallets that can send and receive in-app payments. */
 export function selectParties(database: Database): SelectQueryBuilder<Tables, 'wallets', Party> {

@@ -1,8 +1,14 @@
 import type { TransferPreview, TransferPreviewRequest } from '@wallet/api';
+import { getBalance } from '@wallet/domain';
 import type { Session } from '../../auth/sessions.ts';
+import { selectApprovedWallet } from '../../auth/wallet-access.ts';
 import type { Context } from '../../context.ts';
-import { requireAmount } from '../../ledger/payment-amount.ts';
+import { getWalletBalances } from '../../ledger/accounts.ts';
+import { getSendAllAmount, requireAmount } from '../../ledger/payment-amount.ts';
+import { previewLightningPayment } from '../lightning/index.ts';
+import { previewOnchainPayment } from '../onchain/index.ts';
 import { lookUpRecipient } from './look-up-recipient.ts';
+import { requireDestination } from './require-destination.ts';
 
 /** Returns what Review shows. It moves and reserves nothing. */
 export async function previewTransfer(
@@ -10,6 +16,17 @@ export async function previewTransfer(
   session: Session,
   request: TransferPreviewRequest,
 ): Promise<TransferPreview> {
-  const recipient = await lookUpRecipient(context, session, request);
-  return { rail: 'internal', amount: requireAmount(request.amount), feeAmount: 0, recipient };
+  const walletId = await selectApprovedWallet(context.database, session, request);
+  const destination = requireDestination(context, request.destination);
+  if (destination.type === 'lightningInvoice') {
+    return previewLightningPayment(context, walletId, request, destination);
+  }
+  if (destination.type === 'onchain') {
+    return previewOnchainPayment(context, walletId, request, destination);
+  }
+
+  const amount = request.sendAll
+    ? getSendAllAmount(getBalance(await getWalletBalances(context.database, walletId), request.currency), 0)
+    : requireAmount(request.amount);
+  return { rail: 'internal', amount, feeAmount: 0, recipient: await lookUpRecipient(context, session, request) };
 }

@@ -1,0 +1,54 @@
+import type { ErrorCode, Transaction } from '@wallet/api';
+import { convertRoundingDown, getStartOfLocalDay } from '@wallet/domain';
+import type { DbTransaction } from '../../database/create-database.ts';
+import { ApiError } from '../../http/api-error.ts';
+import { addUsage, type UsageCounter } from '../../ledger/limit-usage.ts';
+import { releaseReservation, reserveFunds } from '../../ledger/reservations.ts';
+import { findRate } from '../rates/index.ts';
+import type { SendRow } from './send-row.ts';
+
+/** The most that one wallet sends to outside wallets in one local calendar day, on both rails together. */
+const DAILY_SEND_LIMIT_CENTS = 1_000_000;
+
+function getDailyCounter({ walletId, createdAt }: { walletId: string; createdAt: Date }): UsageCounter {
+  return { key: `bitcoinSend:${walletId}`, periodStart: getStartOfLocalDay(createdAt) };
+}
+
+/** Reserves the amount and fee of a payment to an outside wallet, and counts it towards the daily limit. */
+export async function reserveExternalSend(dbTransaction: DbTransaction, send: SendRow): Promise<Transaction> {
+  const transaction = await reserveFunds(dbTransaction, send);
+
+  // A stale price is accurate enough for a limit, so an outage of the treasury's feed does not stop payments.
+  const rate = await findRate(dbTransaction, send.createdAt);
+  if (!rate) {
+    throw new ApiError('rate_unavailable', 'the daily send limit needs a price, and the treasury has posted none');
+  }
+  // A fee above the amount counts in its place. Otherwise a payer who owns a routing node could withdraw through fees.
+  const countedSats = Math.max(transaction.amount, transaction.feeAmount);
+  const usedCents = Math.max(1, convertRoundingDown(countedSats, 'BTC', rate.centsPerBtc));
+  const remainingCents = DAILY_SEND_LIMIT_CENTS - (await addUsage(dbTransaction, getDailyCounter(send), usedCents));
+  if (usedCents > remainingCents) {
+    throw new ApiError('send_limit_exceeded', `usedCents=${usedCents} exceeds remainingCents=${remainingCents}`, {
+      remainingCents,
+    });
+  }
+  await dbTransaction.insertInto('externalSends').values({ transactionId: send.id, usedCents }).execute();
+  return transaction;
+}
+
+/** Returns the amount and fee of a payment that has definitely failed, and what it used of the daily limit. */
+export async function releaseSend(
+  dbTransaction: DbTransaction,
+  release: { transactionId: string; failureReason: ErrorCode; releasedAt: Date },
+): Promise<void> {
+  const isReleased = await releaseReservation(dbTransaction, { ...release, status: 'failed' });
+  const externalSend = await dbTransaction
+    .selectFrom('externalSends')
+    .innerJoin('transactions', 'transactions.id', 'externalSends.transactionId')
+    .select(['walletId', 'createdAt', 'usedCents'])
+    .where('transactionId', '=', release.transactionId)
+    .executeTakeFirst();
+  if (isReleased && externalSend) {
+    await addUsage(dbTransaction, getDailyCounter(externalSend), -externalSend.usedCents);
+  }
+}

@@ -1,0 +1,79 @@
+import type { Invoice, InvoiceRequest } from '@wallet/api';
+import { addSeconds } from 'date-fns';
+import { v7 as generateUuidV7 } from 'uuid';
+import type { Session } from '../../auth/sessions.ts';
+import { selectApprovedWallet } from '../../auth/wallet-access.ts';
+import type { Context } from '../../context.ts';
+import { ApiError } from '../../http/api-error.ts';
+import { enforceRateLimit, type RateLimit } from '../../http/rate-limit.ts';
+import { assertAboveDust, sanitizeDescription } from '../bitcoin/index.ts';
+import { type InvoiceRow, toInvoice } from './invoices.ts';
+
+const INVOICE_LIFETIME_SECONDS = 900;
+/** 10 BTC, the largest invoice that LND creates. */
+const MAX_LIGHTNING_INVOICE_SATS = 1_000_000_000;
+const BTC_DECIMAL_COUNT = 8;
+
+const LIGHTNING_INVOICE_LIMIT: RateLimit = { name: 'lightningInvoice', maxRequestCount: 600, windowSeconds: 3600 };
+/** Each unused address widens the range that a recovery from the node's seed has to scan. */
+const ADDRESS_LIMIT: RateLimit = { name: 'depositAddress', maxRequestCount: 60, windowSeconds: 3600 };
+
+type InvoiceTerms = Pick<InvoiceRow, 'walletId' | 'amountSats' | 'note'>;
+type RailFields = Pick<InvoiceRow, 'paymentRequest'> & Partial<InvoiceRow>;
+
+async function issueLightningInvoice(
+  context: Context,
+  { walletId, amountSats, note }: InvoiceTerms,
+): Promise<RailFields> {
+  if (amountSats !== null && amountSats > MAX_LIGHTNING_INVOICE_SATS) {
+    throw new ApiError('amount_too_large', `amountSats=${amountSats} exceeds ${MAX_LIGHTNING_INVOICE_SATS}`);
+  }
+  await enforceRateLimit(context, LIGHTNING_INVOICE_LIMIT, walletId);
+  const invoice = await context.gateways.lnd.addInvoice({
+    amountSats,
+    memo: sanitizeDescription(note),
+    expirySeconds: INVOICE_LIFETIME_SECONDS,
+  });
+  return { ...invoice, nodeStatus: 'open' };
+}
+
+function formatBtcDecimal(amountSats: number): string {
+  const digits = String(amountSats).padStart(BTC_DECIMAL_COUNT + 1, '0');
+  return `${digits.slice(0, -BTC_DECIMAL_COUNT)}.${digits.slice(-BTC_DECIMAL_COUNT)}`.replace(/\.?0+$/, '');
+}
+
+async function issueAddress(context: Context, { walletId, amountSats, note }: InvoiceTerms): Promise<RailFields> {
+  if (amountSats !== null) {
+    assertAboveDust(amountSats, 'p2wpkh');
+  }
+  await enforceRateLimit(context, ADDRESS_LIMIT, walletId);
+  const address = await context.gateways.lnd.createAddress();
+  const query = [amountSats && `amount=${formatBtcDecimal(amountSats)}`, note && `message=${encodeURIComponent(note)}`]
+    .filter(Boolean)
+    .join('&');
+  return { address, paymentRequest: query ? `bitcoin:${address}?${query}` : address };
+}
+
+/** Creates a Lightning invoice or a fresh address. It is stored before anyone can see it, so no payment is missed. */
+export async function createInvoice(context: Context, session: Session, request: InvoiceRequest): Promise<Invoice> {
+  const walletId = await selectApprovedWallet(context.database, session, request);
+  await context.gateways.lnd.requireSyncedNode();
+
+  const now = context.clock.getNow();
+  const terms = { walletId, rail: request.rail, amountSats: request.amountSats ?? null, note: request.note ?? '' };
+  const issuePaymentRequest = request.rail === 'lightning' ? issueLightningInvoice : issueAddress;
+  const railFields = await issuePaymentRequest(context, terms);
+  const row = await context.database
+    .insertInto('invoices')
+    .values({
+      ...terms,
+      ...railFields,
+      id: generateUuidV7(),
+      status: 'open',
+      createdAt: now,
+      expiresAt: addSeconds(now, INVOICE_LIFETIME_SECONDS),
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  return toInvoice(row, null, now);
+}

@@ -1,0 +1,80 @@
+import type { ErrorCode } from '@wallet/api';
+import type { Insertable } from 'kysely';
+import type { Context } from '../../context.ts';
+import type { Database, DbTransaction } from '../../database/create-database.ts';
+import { isUniqueViolation } from '../../database/errors.ts';
+import type { Tables } from '../../database/tables/index.ts';
+import { ApiError } from '../../http/api-error.ts';
+import { releaseSend } from '../bitcoin/index.ts';
+
+type PaymentRow = Tables['lightningPayments'];
+
+/** While the payment is pending, `feeAmount` is its fee limit. */
+export type LightningPayment = PaymentRow & { walletId: string; amount: number; feeAmount: number };
+
+export function getLightningPayment(database: Database, transactionId: string): Promise<LightningPayment> {
+  return database
+    .selectFrom('lightningPayments')
+    .innerJoin('transactions', 'transactions.id', 'lightningPayments.transactionId')
+    .selectAll('lightningPayments')
+    .select(['walletId', 'amount', 'feeAmount'])
+    .where('transactionId', '=', transactionId)
+    .executeTakeFirstOrThrow();
+}
+
+/** Returns the pending or successful payment of `paymentHash`, by any user. */
+export function findActivePayment(database: Database, paymentHash: string): Promise<PaymentRow | undefined> {
+  return database
+    .selectFrom('lightningPayments')
+    .selectAll()
+    .where('paymentHash', '=', paymentHash)
+    .where('status', '<>', 'failed')
+    .executeTakeFirst();
+}
+
+/** Inserts a pending payment. A unique index lets one of any number of concurrent payers claim a payment hash. */
+export async function claimPaymentHash(
+  dbTransaction: DbTransaction,
+  payment: Omit<Insertable<PaymentRow>, 'status'>,
+): Promise<void> {
+  try {
+    await dbTransaction
+      .insertInto('lightningPayments')
+      .values({ ...payment, status: 'pending' })
+      .execute();
+  } catch (error) {
+    if (isUniqueViolation(error, 'lightning_payments_active_hash')) {
+      throw new ApiError('invoice_payment_pending', `paymentHash=${payment.paymentHash} has a concurrent payment`);
+    }
+    throw error;
+  }
+}
+
+/** Ends `payment`. Returns false if it has ended or was dispatched since it was read, which voids the caller's evidence. */
+export async function closePayment(
+  dbTransaction: DbTransaction,
+  { transactionId, dispatchedAt }: LightningPayment,
+  status: 'succeeded' | 'failed',
+): Promise<boolean> {
+  const { numUpdatedRows } = await dbTransaction
+    .updateTable('lightningPayments')
+    .set({ status })
+    .where('transactionId', '=', transactionId)
+    .where('status', '=', 'pending')
+    .where('dispatchedAt', dispatchedAt ? 'is not' : 'is', null)
+    .executeTakeFirstOrThrow();
+  return numUpdatedRows > 0n;
+}
+
+export function failPayment(
+  { database, clock }: Context,
+  payment: LightningPayment,
+  failureReason: ErrorCode,
+): Promise<void> {
+  const { transactionId } = payment;
+  return database.transaction().execute(async (dbTransaction) => {
+    if (await closePayment(dbTransaction, payment, 'failed')) {
+      await releaseSend(dbTransaction, { transactionId, failureReason, releasedAt: clock.getNow() });
+    }
+  });
+}

@@ -1,0 +1,106 @@
+import type { ErrorCode } from '@wallet/api';
+import { convertMsatToSatsRoundingUp } from '@wallet/domain';
+import { addSeconds } from 'date-fns';
+import type { Context } from '../../context.ts';
+import type { NodePayment, PaymentFailure } from '../../gateways/lnd/payments.ts';
+import { LEASE_SECONDS, type PaymentProcessor } from '../../jobs/pending-payments.ts';
+import { getSystemAccount } from '../../ledger/accounts.ts';
+import { settleReservation } from '../../ledger/reservations.ts';
+import { updateRailDetails } from '../../ledger/transactions.ts';
+import { closePayment, failPayment, getLightningPayment, type LightningPayment } from './lightning-payments.ts';
+
+/** A request starts within one lease of `dispatchedAt`. The second lease is the margin for its deadline and clock skew. */
+const MAX_TRANSIT_SECONDS = 2 * LEASE_SECONDS;
+
+const FAILURE_REASONS: Record<PaymentFailure, ErrorCode> = {
+  noRoute: 'lightning_no_route',
+  rejectedByRecipient: 'lightning_payment_rejected',
+  other: 'bitcoin_payment_failed',
+};
+
+function settlePayment(
+  { database, clock }: Context,
+  payment: LightningPayment,
+  { preimage, feeMsat }: Extract<NodePayment, { status: 'succeeded' }>,
+): Promise<void> {
+  const { transactionId, amount } = payment;
+  return database.transaction().execute(async (dbTransaction) => {
+    if (await closePayment(dbTransaction, payment, 'succeeded')) {
+      const settledAt = clock.getNow();
+      const feeAmount = convertMsatToSatsRoundingUp(feeMsat);
+      const clearingAccount = getSystemAccount('node', 'BTC');
+      await settleReservation(dbTransaction, { transactionId, clearingAccount, amount, feeAmount, settledAt });
+      await updateRailDetails(dbTransaction, transactionId, { preimage }, settledAt);
+    }
+  });
+}
+
+/** Applies the node's record of a dispatched payment. With no record, the payment fails unless `canBeInTransit`. */
+async function trackPayment(context: Context, payment: LightningPayment, canBeInTransit: boolean): Promise<void> {
+  const record = await context.gateways.lnd.findPayment(payment.paymentHash);
+  if (!record || (record.status === 'failed' && record.attemptId === payment.previousAttemptId)) {
+    if (!canBeInTransit) {
+      const isExpired = payment.expiresAt <= context.clock.getNow();
+      await failPayment(context, payment, isExpired ? 'invoice_expired' : 'bitcoin_payment_failed');
+    }
+  } else if (record.status === 'succeeded') {
+    await settlePayment(context, payment, record);
+  } else if (record.status === 'failed') {
+    await failPayment(context, payment, FAILURE_REASONS[record.failure]);
+  }
+}
+
+/** Sends `payment` to the node at most once. A second request could arrive after the first had failed and been refunded. */
+async function dispatchPayment(context: Context, payment: LightningPayment): Promise<void> {
+  const { database, clock, gateways, logger } = context;
+  const { transactionId } = payment;
+  if (payment.expiresAt <= clock.getNow()) {
+    return failPayment(context, payment, 'invoice_expired');
+  }
+  // Any record that exists now is not this payment's. Unless it has failed, the node's operator is paying the invoice.
+  const previousRecord = await gateways.lnd.findPayment(payment.paymentHash);
+  if (previousRecord && previousRecord.status !== 'failed') {
+    return failPayment(context, payment, 'invoice_already_paid');
+  }
+
+  const dispatch = { dispatchedAt: clock.getNow(), previousAttemptId: previousRecord?.attemptId ?? null };
+  const { numUpdatedRows } = await database
+    .updateTable('lightningPayments')
+    .set(dispatch)
+    .where('transactionId', '=', transactionId)
+    .where('dispatchedAt', 'is', null)
+    .where('status', '=', 'pending')
+    .executeTakeFirstOrThrow();
+  if (numUpdatedRows === 0n || clock.getNow() >= addSeconds(dispatch.dispatchedAt, LEASE_SECONDS)) {
+    return;
+  }
+
+  const { rejection } = await gateways.lnd.sendPayment({
+    paymentRequest: payment.paymentRequest,
+    amountSats: payment.hasFixedAmount ? null : payment.amount,
+    feeLimitSats: payment.feeAmount,
+  });
+  if (rejection) {
+    logger.warn({ transactionId }, rejection);
+  }
+  await trackPayment(context, { ...payment, ...dispatch }, rejection === null);
+}
+
+/** Advances a payment to an outside wallet. Concurrent calls are safe. */
+export async function processOutgoingPayment(
+  context: Context,
+  { transactionId }: { transactionId: string },
+): Promise<void> {
+  const payment = await getLightningPayment(context.database, transactionId);
+  if (payment.dispatchedAt) {
+    const canBeInTransit = context.clock.getNow() < addSeconds(payment.dispatchedAt, MAX_TRANSIT_SECONDS);
+    await trackPayment(context, payment, canBeInTransit);
+  } else {
+    await dispatchPayment(context, payment);
+  }
+}
+
+export const OUTGOING_PAYMENT_PROCESSOR: PaymentProcessor = {
+  name: 'lightning',
+  processPayment: processOutgoingPayment,
+};

@@ -1,0 +1,94 @@
+import { expect, it, onTestFinished, vi } from 'vitest';
+import { createRecipient, fakeLnd, getSats, runWorkerAfter } from '../../../test/bitcoin.ts';
+import { countConcurrentOutcomes } from '../../../test/requests.ts';
+import { advanceTime, testContext } from '../../../test/test-server.ts';
+import { waitUntil } from '../../../test/wait-until.ts';
+import { reconcileInvoices, startInvoiceSubscription } from './receive-payments.ts';
+
+async function receivePayment(amountSats, payment) {
+  const { recipient, invoice } = await createRecipient({ rail: 'lightning', amountSats, note: 'Café' });
+  await fakeLnd.payInvoice({ invoice: invoice.paymentRequest, ...payment });
+  return { recipient, invoice };
+}
+
+it.each([
+  ['the amount of the invoice', 1000, undefined, 1000],
+  ['an overpayment', 1000, 1_500_000, 1500],
+  ['whole sats only', undefined, 12_999, 12],
+  ['nothing for less than one sat', undefined, 999, 0],
+])('credits %s', async (_name, amountSats, amountMsat, expectedSats) => {
+  const { recipient } = await receivePayment(amountSats, { amountMsat });
+
+  await reconcileInvoices(testContext);
+
+  expect(await getSats(recipient)).toBe(expectedSats);
+});
+
+it('posts a fraction of a sat to the rounding account', async () => {
+  const { invoice } = await receivePayment(undefined, { amountMsat: 12_345 });
+
+  await reconcileInvoices(testContext);
+
+  const entries = await testContext.database.selectFrom('roundingEntries').selectAll().execute();
+  expect(entries).toContainEqual({ invoiceId: invoice.id, amountMsat: 345 });
+});
+
+it('credits once when several workers reconcile together', async () => {
+  const { recipient } = await receivePayment(1000);
+
+  await countConcurrentOutcomes(5, () => reconcileInvoices(testContext));
+
+  expect(await getSats(recipient)).toBe(1000);
+});
+
+it('shows an invoice that was paid at minute 14 as paid at minute 16', async () => {
+  const { recipient, invoice } = await createRecipient({ rail: 'lightning', amountSats: 1000, note: 'Café' });
+  await advanceTime({ minutes: 14 });
+  await fakeLnd.payInvoice({ invoice: invoice.paymentRequest });
+
+  await runWorkerAfter({ minutes: 2 });
+
+  expect(await recipient.api.getInvoice(invoice.id)).toMatchObject({
+    status: 'paid',
+    transaction: { type: 'receive', rail: 'lightning', status: 'completed', amount: 1000, note: 'Café' },
+  });
+});
+
+it('credits a settlement that it learns of after the ledger has expired the invoice', async () => {
+  const { recipient } = await receivePayment(1000);
+  await fakeLnd.setOnline(false);
+  await runWorkerAfter({ hours: 1 });
+
+  await fakeLnd.setOnline(true);
+  await runWorkerAfter({ minutes: 1 });
+
+  expect(await getSats(recipient)).toBe(1000);
+});
+
+it('raises an alert instead of crediting a canceled invoice that has a settled HTLC', async () => {
+  const logError = vi.spyOn(testContext.logger, 'error');
+  const { recipient, invoice } = await receivePayment(1000, { lostMsat: 400_000 });
+
+  await reconcileInvoices(testContext);
+
+  expect(logError).toHaveBeenCalledWith({ alert: 'partialInvoice', invoiceId: invoice.id }, expect.any(String));
+  expect(await getSats(recipient)).toBe(0);
+});
+
+it('catches up on a settlement from before the worker started', async () => {
+  const { recipient } = await receivePayment(1000);
+
+  onTestFinished(startInvoiceSubscription(testContext));
+
+  await waitUntil(async () => expect(await getSats(recipient)).toBe(1000));
+});
+
+it('credits a settlement from the subscription', async () => {
+  const watchSettledInvoices = vi.spyOn(fakeLnd.gateway, 'watchSettledInvoices');
+  onTestFinished(startInvoiceSubscription(testContext));
+  await waitUntil(() => expect(watchSettledInvoices).toHaveBeenCalled());
+
+  const { recipient } = await receivePayment(1000);
+
+  await waitUntil(async () => expect(await getSats(recipient)).toBe(1000));
+});

@@ -1,0 +1,86 @@
+import { addHours } from 'date-fns';
+import type { Context } from '../../context.ts';
+import type { PaymentAttempt, PaymentProcessor } from '../../jobs/pending-payments.ts';
+import { updateRailDetails } from '../../ledger/transactions.ts';
+import { getMaxSubsidySats } from './fees.ts';
+import { failWithdrawal, selectWithdrawals, transitionWithdrawal, type Withdrawal } from './withdrawals.ts';
+
+/** How long a withdrawal waits for the node, or for confirmed coins, before it is refunded. */
+const SIGNING_TIMEOUT_HOURS = 2;
+/** A withdrawal is overdue this many blocks after its target. */
+const GRACE_BLOCK_COUNT = 3;
+
+function getWithdrawal({ database }: Context, transactionId: string): Promise<Withdrawal> {
+  return selectWithdrawals(database).where('transactionId', '=', transactionId).executeTakeFirstOrThrow();
+}
+
+/** Returns how much more than `minerFeeSats` the user's fee and the treasury's subsidy can pay together. */
+function getRemainingBudgetSats({ feeAmount }: Withdrawal, minerFeeSats: number): number {
+  return feeAmount + getMaxSubsidySats(feeAmount) - minerFeeSats;
+}
+
+async function signWithdrawal(context: Context, withdrawal: Withdrawal): Promise<void> {
+  const { database, clock } = context;
+  const { lnd } = context.gateways;
+  const { transactionId, address, amount, satsPerKw } = withdrawal;
+  if (clock.getNow() >= addHours(withdrawal.createdAt, SIGNING_TIMEOUT_HOURS)) {
+    return failWithdrawal(context, withdrawal, 'bitcoin_payment_failed');
+  }
+
+  const { blockHeight } = await lnd.requireSyncedNode();
+  // An earlier attempt may have leased inputs and failed before it stored a transaction.
+  await lnd.releaseInputs(transactionId);
+  const signed = await lnd.signWithdrawal({ withdrawalId: transactionId, address, amountSats: amount, satsPerKw });
+  if (getRemainingBudgetSats(withdrawal, signed.minerFeeSats) < 0) {
+    return failWithdrawal(context, withdrawal, 'fee_changed');
+  }
+
+  await database.transaction().execute(async (dbTransaction) => {
+    if (
+      await transitionWithdrawal(dbTransaction, withdrawal, { ...signed, status: 'signed', signedHeight: blockHeight })
+    ) {
+      await updateRailDetails(dbTransaction, transactionId, { externalRef: signed.txid }, clock.getNow());
+    }
+  });
+  const stored = await getWithdrawal(context, transactionId);
+  if (stored.txid !== signed.txid) {
+    await lnd.releaseInputs(transactionId, stored.inputs);
+  }
+}
+
+/** The bump is a child transaction (CPFP), so the stored transaction and its txid stay valid. */
+async function bumpFeeIfOverdue(
+  { database, clock, gateways: { lnd } }: Context,
+  withdrawal: Withdrawal,
+): Promise<void> {
+  const { transactionId, changeOutpoint, signedHeight, targetBlockCount, bumpedAt } = withdrawal;
+  const budgetSats = getRemainingBudgetSats(withdrawal, withdrawal.minerFeeSats);
+  // LND reads a budget of 0 as half of the output's value.
+  if (bumpedAt || changeOutpoint === null || signedHeight === null || budgetSats === 0) {
+    return;
+  }
+  const { blockHeight } = await lnd.requireSyncedNode();
+  if (blockHeight >= signedHeight + targetBlockCount + GRACE_BLOCK_COUNT) {
+    await lnd.bumpFee(changeOutpoint, budgetSats);
+    await database
+      .updateTable('onchainWithdrawals')
+      .set({ bumpedAt: clock.getNow() })
+      .where('transactionId', '=', transactionId)
+      .execute();
+  }
+}
+
+/** Signs a withdrawal once, then broadcasts the stored bytes until they confirm. `scanChain` settles it. */
+async function processWithdrawal(context: Context, { transactionId }: PaymentAttempt): Promise<void> {
+  let withdrawal = await getWithdrawal(context, transactionId);
+  if (withdrawal.status === 'unsigned') {
+    await signWithdrawal(context, withdrawal);
+    withdrawal = await getWithdrawal(context, transactionId);
+  }
+  if (withdrawal.status === 'signed' && withdrawal.rawTransaction && withdrawal.confirmationCount === 0) {
+    await context.gateways.lnd.publishTransaction(withdrawal.rawTransaction);
+    await bumpFeeIfOverdue(context, withdrawal);
+  }
+}
+
+export const WITHDRAWAL_PROCESSOR: PaymentProcessor = { name: 'onchain', processPayment: processWithdrawal };

@@ -1,0 +1,132 @@
+import { sql } from 'kysely';
+import type { Context } from '../../context.ts';
+import type { Database, DbTransaction } from '../../database/create-database.ts';
+import type { Tables } from '../../database/tables/index.ts';
+import type { ChainOutput, ChainTransaction } from '../../gateways/lnd/chain.ts';
+import { getSystemAccount } from '../../ledger/accounts.ts';
+import { completeDeposit, recordPendingDeposit } from '../../ledger/record-deposit.ts';
+import { closeReversal } from '../../ledger/reverse-deposit.ts';
+import { updateRailDetails } from '../../ledger/transactions.ts';
+import { buildReceiptRow, type InvoiceRow, lockInvoice, updateInvoice } from '../invoices/index.ts';
+import type { ChainSnapshot } from './chain-snapshot.ts';
+import { isDropped } from './close-lost-deposits.ts';
+import {
+  getReportedConfirmationCount,
+  getRequiredConfirmationCount,
+  hasRequiredConfirmations,
+} from './confirmations.ts';
+
+/** An output that pays a user's deposit address. */
+interface Receipt {
+  transaction: ChainTransaction;
+  output: ChainOutput;
+  invoice: InvoiceRow;
+}
+
+async function listReceipts(database: Database, transactions: ChainTransaction[]): Promise<Receipt[]> {
+  const ownOutputs = transactions.flatMap((transaction) =>
+    transaction.outputs
+      .filter((output) => output.isOwnAddress && output.amountSats > 0)
+      .map((output) => ({ transaction, output })),
+  );
+  const invoices = await database
+    .selectFrom('invoices')
+    .selectAll()
+    .where('address', '=', sql<string>`any(${ownOutputs.map(({ output }) => output.address)})`)
+    .execute();
+  const invoicesByAddress = new Map(invoices.map((invoice) => [invoice.address, invoice]));
+  return ownOutputs.flatMap(({ transaction, output }) => {
+    const invoice = invoicesByAddress.get(output.address);
+    return invoice ? [{ transaction, output, invoice }] : [];
+  });
+}
+
+/** Omits the receipts whose block and confirmation count are already recorded, which between blocks is nearly all. */
+async function filterChangedReceipts(database: Database, receipts: Receipt[]): Promise<Receipt[]> {
+  const deposits = await database
+    .selectFrom('onchainDeposits')
+    .innerJoin('transactions', 'transactions.id', 'onchainDeposits.transactionId')
+    .select(['txid', 'outputIndex', 'blockHash', 'confirmationCount'])
+    .where('txid', '=', sql<string>`any(${receipts.map(({ transaction }) => transaction.txid)})`)
+    .execute();
+  const depositsByOutpoint = new Map(deposits.map((deposit) => [`${deposit.txid}:${deposit.outputIndex}`, deposit]));
+  return receipts.filter(({ transaction, output }) => {
+    const deposit = depositsByOutpoint.get(`${transaction.txid}:${output.index}`);
+    return (
+      deposit?.blockHash !== transaction.blockHash ||
+      deposit.confirmationCount !== getReportedConfirmationCount(transaction)
+    );
+  });
+}
+
+async function findOrCreateDeposit(
+  dbTransaction: DbTransaction,
+  { transaction, output, invoice }: Receipt,
+  now: Date,
+): Promise<Tables['onchainDeposits']> {
+  const outpoint = { txid: transaction.txid, outputIndex: output.index };
+  const deposit = await dbTransaction
+    .selectFrom('onchainDeposits')
+    .selectAll()
+    .where((builder) => builder.and(outpoint))
+    .executeTakeFirst();
+  if (deposit) {
+    return deposit;
+  }
+  const { id: transactionId } = await recordPendingDeposit(dbTransaction, {
+    ...(await buildReceiptRow(dbTransaction, invoice, output.amountSats, now)),
+    externalRef: transaction.txid,
+    requiredConfirmationCount: getRequiredConfirmationCount(transaction),
+  });
+  return dbTransaction
+    .insertInto('onchainDeposits')
+    .values({ ...outpoint, transactionId, invoiceId: invoice.id, status: 'pending' })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+async function recordReceipt(dbTransaction: DbTransaction, receipt: Receipt, now: Date): Promise<void> {
+  const { transaction, output, invoice } = receipt;
+  const { blockHash, blockHeight } = transaction;
+  await lockInvoice(dbTransaction, invoice.id);
+  const { transactionId, status } = await findOrCreateDeposit(dbTransaction, receipt, now);
+  if (status === 'credited' && blockHash === null) {
+    // A concurrent scan with a newer snapshot has credited it.
+    return;
+  }
+
+  const isFinal = hasRequiredConfirmations(transaction);
+  await dbTransaction
+    .updateTable('onchainDeposits')
+    .set({ blockHash, blockHeight, status: isFinal ? 'credited' : status })
+    .where('transactionId', '=', transactionId)
+    .execute();
+  const confirmationCount = getReportedConfirmationCount(transaction);
+  await updateRailDetails(dbTransaction, transactionId, { confirmationCount }, now);
+  if (status === 'credited') {
+    return;
+  }
+
+  await updateInvoice(dbTransaction, invoice.id, { transactionId, status: isFinal ? 'paid' : undefined });
+  if (isFinal) {
+    const clearingAccount = getSystemAccount('node', 'BTC');
+    await completeDeposit(dbTransaction, {
+      transactionId,
+      clearingAccount,
+      amount: output.amountSats,
+      completedAt: now,
+    });
+  }
+  if (isFinal && status === 'reversed') {
+    await closeReversal(dbTransaction, { transactionId, walletId: invoice.walletId, closedAt: now });
+  }
+}
+
+/** Records each output to a deposit address once, by outpoint, and credits it when it has enough confirmations. */
+export async function recordDeposits({ database, clock }: Context, snapshot: ChainSnapshot): Promise<void> {
+  const transactions = snapshot.transactions.filter((transaction) => !isDropped(snapshot, transaction, clock.getNow()));
+  const receipts = await filterChangedReceipts(database, await listReceipts(database, transactions));
+  for (const receipt of receipts) {
+    await database.transaction().execute((dbTransaction) => recordReceipt(dbTransaction, receipt, clock.getNow()));
+  }
+}

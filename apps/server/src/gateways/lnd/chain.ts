@@ -1,0 +1,74 @@
+import type { LndConnection } from './connection.ts';
+import { LIGHTNING, type TransactionMessage } from './protos.ts';
+
+export interface ChainOutput {
+  index: number;
+  address: string;
+  amountSats: number;
+  isOwnAddress: boolean;
+}
+
+export interface ChainTransaction {
+  txid: string;
+  confirmationCount: number;
+  /** Both are null while the transaction is unconfirmed. */
+  blockHash: string | null;
+  blockHeight: number | null;
+  /** The time of its block, or else when the node first saw it. */
+  seenAt: Date;
+  isCoinbase: boolean;
+  /** 0 unless every input belongs to the node. */
+  feeSats: number;
+  /** Outpoints, as `txid:index`. */
+  inputs: string[];
+  outputs: ChainOutput[];
+}
+
+/** The node's view of the chain. */
+export interface ChainOperations {
+  /** Returns an address that the node has never returned before. */
+  createAddress: () => Promise<string>;
+  /** Lists the wallet's unconfirmed transactions and those confirmed at or above `startHeight`. */
+  listChainTransactions: (startHeight: number) => Promise<ChainTransaction[]>;
+}
+
+const NULL_OUTPOINT = `${'0'.repeat(64)}:4294967295`;
+const INCLUDE_UNCONFIRMED = -1;
+const LIST_TIMEOUT_MS = 60_000;
+
+function toChainTransaction(message: TransactionMessage): ChainTransaction {
+  const isConfirmed = message.numConfirmations > 0;
+  const inputs = message.previousOutpoints.map(({ outpoint }) => outpoint);
+  return {
+    txid: message.txHash,
+    confirmationCount: isConfirmed ? message.numConfirmations : 0,
+    blockHash: isConfirmed ? message.blockHash : null,
+    blockHeight: isConfirmed ? message.blockHeight : null,
+    seenAt: new Date(Number(message.timeStamp) * 1000),
+    isCoinbase: inputs.includes(NULL_OUTPOINT),
+    feeSats: Number(message.totalFees),
+    inputs,
+    outputs: message.outputDetails.map((output) => ({
+      index: Number(output.outputIndex),
+      address: output.address,
+      amountSats: Number(output.amount),
+      isOwnAddress: output.isOurAddress,
+    })),
+  };
+}
+
+export function createChainOperations({ callUnary }: LndConnection): ChainOperations {
+  return {
+    async createAddress() {
+      const { address } = await callUnary(LIGHTNING.NewAddress, { type: 'WITNESS_PUBKEY_HASH' });
+      return address;
+    },
+
+    async listChainTransactions(startHeight) {
+      // One response, because LND's pages are positional and can skip a transaction when the list changes.
+      const request = { startHeight, endHeight: INCLUDE_UNCONFIRMED };
+      const { transactions } = await callUnary(LIGHTNING.GetTransactions, request, LIST_TIMEOUT_MS);
+      return transactions.map(toChainTransaction);
+    },
+  };
+}

@@ -1,0 +1,47 @@
+import { ApiError } from '../../http/api-error.ts';
+import type { LndConnection } from './connection.ts';
+import { LIGHTNING } from './protos.ts';
+
+interface NodeInfo {
+  publicKey: string;
+  blockHeight: number;
+}
+
+export interface NodeOperations {
+  /** Throws `bitcoin_unavailable` unless the node is reachable and synchronized with the chain. */
+  requireSyncedNode: () => Promise<NodeInfo>;
+  /** Returns the sats that the node owns, on-chain and in channels. */
+  getAssetsSats: () => Promise<number>;
+}
+
+export function createNodeOperations({ callUnary }: LndConnection): NodeOperations {
+  let pendingInfo: Promise<NodeInfo> | null = null;
+
+  async function fetchNodeInfo(): Promise<NodeInfo> {
+    const { identityPubkey, blockHeight, syncedToChain } = await callUnary(LIGHTNING.GetInfo, {});
+    if (!syncedToChain) {
+      throw new ApiError('bitcoin_unavailable', `the node is not synchronized at blockHeight=${blockHeight}`);
+    }
+    return { publicKey: identityPubkey, blockHeight };
+  }
+
+  return {
+    requireSyncedNode() {
+      // Concurrent callers share one RPC, which bounds the load that the public status route can put on the node.
+      pendingInfo ??= fetchNodeInfo().finally(() => (pendingInfo = null));
+      return pendingInfo;
+    },
+
+    async getAssetsSats() {
+      const wallet = await callUnary(LIGHTNING.WalletBalance, {});
+      const channels = await callUnary(LIGHTNING.ChannelBalance, {});
+      const amounts = [
+        wallet.totalBalance,
+        wallet.lockedBalance,
+        channels.localBalance?.sat,
+        channels.pendingOpenLocalBalance?.sat,
+      ];
+      return amounts.reduce((sum, amount) => sum + Number(amount ?? 0), 0);
+    },
+  };
+}

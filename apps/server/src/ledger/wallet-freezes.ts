@@ -1,0 +1,27 @@
+import type { Database, DbTransaction } from '../database/create-database.ts';
+import type { Tables } from '../database/tables/index.ts';
+import { ApiError } from '../http/api-error.ts';
+
+/** Blocks the wallet's payments until this freeze, and every other one, is removed. The wallet still receives. */
+export async function freezeWallet(dbTransaction: DbTransaction, freeze: Tables['walletFreezes']): Promise<void> {
+  await dbTransaction.insertInto('walletFreezes').values(freeze).execute();
+}
+
+export async function removeFreeze(dbTransaction: DbTransaction, walletId: string, operationId: string): Promise<void> {
+  await dbTransaction
+    .deleteFrom('walletFreezes')
+    .where('walletId', '=', walletId)
+    .where('operationId', '=', operationId)
+    .execute();
+}
+
+export async function assertWalletNotFrozen(database: Database, walletId: string): Promise<void> {
+  const freeze = await database
+    .selectFrom('walletFreezes')
+    .select('operationId')
+    .where('walletId', '=', walletId)
+    .executeTakeFirst();
+  if (freeze) {
+    throw new ApiError('wallet_frozen', `walletId=${walletId} is frozen by operationId=${freeze.operationId}`);
+  }
+}
