@@ -15,7 +15,13 @@ import { createFakeTreasuryFeed, type FakeTreasuryFeed } from './fakes/treasury-
 export interface DevContext extends Context {
   clock: SimulatedClock;
   stateStore: StateStore;
-  fakes: { bank: FakeBank; lnd: FakeLnd; sms: FakeSmsGateway; treasuryFeed: FakeTreasuryFeed; kycReviewer: FakeKycReviewer };
+  fakes: {
+    bank: FakeBank;
+    lnd: FakeLnd;
+    sms: FakeSmsGateway;
+    treasuryFeed: FakeTreasuryFeed;
+    kycReviewer: FakeKycReviewer;
+  };
   close: () => Promise<void>;
 }
 

@@ -73,7 +73,12 @@ export async function startBackend(): Promise<Backend> {
   const apiUrl = await startListening(server, '0.0.0.0', 'PORT');
 
   async function stopBackend(): Promise<void> {
-    await Promise.all([server.close(), simulator.close(), worker.stop(), ...stopFunctions.map((stopTask) => stopTask())]);
+    await Promise.all([
+      server.close(),
+      simulator.close(),
+      worker.stop(),
+      ...stopFunctions.map((stopTask) => stopTask()),
+    ]);
     await context.close();
   }
   return { apiUrl, simulatorUrl, databaseUrl, stop: stopBackend };

@@ -43,7 +43,10 @@ interface Redemption extends Omit<AtmClaimRequest, 'id'> {
 }
 
 /** Does what a machine does for one customer: claims the code and reports the result. */
-export async function redeemCashCode(context: Context, { atmId, phone, code, usdCents }: Redemption): Promise<AtmClaim> {
+export async function redeemCashCode(
+  context: Context,
+  { atmId, phone, code, usdCents }: Redemption,
+): Promise<AtmClaim> {
   const claim = await claimCashCode(context, atmId, { id: randomUUID(), phone, code });
   if (usdCents === null) {
     return claim;

@@ -17,7 +17,10 @@ export interface FakeHttpsServer {
 export async function startFakeHttpsServer(registerRoutes: (server: Server) => void): Promise<FakeHttpsServer> {
   const certificate = await generateTlsCertificate();
   const apiKey = generateToken();
-  const server: Server = Fastify({ https: certificate, forceCloseConnections: true }).withTypeProvider<ZodTypeProvider>();
+  const server: Server = Fastify({
+    https: certificate,
+    forceCloseConnections: true,
+  }).withTypeProvider<ZodTypeProvider>();
   server.setValidatorCompiler(validatorCompiler);
   server.addHook('onRequest', async (request, reply) => {
     if (request.headers.authorization !== `Bearer ${apiKey}`) {

@@ -9,7 +9,13 @@ export const BANK_ACCOUNT = {
 };
 
 function buildAtm(name, lat, overrides) {
-  const defaults = { address: 'San Salvador', lng: -89.2, hours: '00:00-24:00', isInService: true, cashAvailable: true };
+  const defaults = {
+    address: 'San Salvador',
+    lng: -89.2,
+    hours: '00:00-24:00',
+    isInService: true,
+    cashAvailable: true,
+  };
   return { id: name, name, lat, ...defaults, ...overrides };
 }
 

@@ -5,7 +5,13 @@ import { Button } from './Button.tsx';
 import { Row } from './layout.tsx';
 
 /** The footer of a status screen that ends a flow. */
-export function ResultButtons({ transactionId, hasReceipt }: { transactionId: string; hasReceipt: boolean }): ReactNode {
+export function ResultButtons({
+  transactionId,
+  hasReceipt,
+}: {
+  transactionId: string;
+  hasReceipt: boolean;
+}): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   return (

@@ -27,7 +27,13 @@ async function runCommand(database: Database, [command, ...values]: string[]): P
   const context = { database, clock: systemClock };
   switch (command) {
     case 'list':
-      return console.table(await listAtmFleet(database), ['id', 'name', 'hasCredential', 'cashAvailable', 'lastHeartbeatAt']);
+      return console.table(await listAtmFleet(database), [
+        'id',
+        'name',
+        'hasCredential',
+        'cashAvailable',
+        'lastHeartbeatAt',
+      ]);
     case 'create': {
       const [name, address, lat, lng, hours] = values;
       const site = atmSiteSchema.parse({ name, address, lat: parseNumber(lat), lng: parseNumber(lng), hours });

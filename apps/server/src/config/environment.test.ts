@@ -7,7 +7,9 @@ it('accepts a complete environment', () => {
 });
 
 it('accepts a remote database with sslmode=verify-full', () => {
-  const variables = buildProductionVariables({ DATABASE_URL: 'postgresql://db.example.com/wallet?sslmode=verify-full' });
+  const variables = buildProductionVariables({
+    DATABASE_URL: 'postgresql://db.example.com/wallet?sslmode=verify-full',
+  });
 
   expect(parseEnvironment(variables)).toHaveProperty('environment');
 });

@@ -4,7 +4,8 @@ import type { ErrorDefinitions } from './error-definition.ts';
 export const BANK_ERRORS = {
   withdrawal_limit_exceeded: {
     status: 422,
-    en: ({ remainingCents = 0 }) => `Over your daily limit. You have ${formatAmount(remainingCents, 'USD')} left today.`,
+    en: ({ remainingCents = 0 }) =>
+      `Over your daily limit. You have ${formatAmount(remainingCents, 'USD')} left today.`,
     es: ({ remainingCents = 0 }) => `Supera tu límite diario. Hoy te quedan ${formatAmount(remainingCents, 'USD')}.`,
   },
   invalid_account_number: {

@@ -7,7 +7,12 @@ import type { MapsService, MapViewProps } from '../map-services.ts';
 const DIRECTIONS_URL =
   Platform.OS === 'ios' ? 'https://maps.apple.com/?daddr=' : 'https://www.google.com/maps/dir/?api=1&destination=';
 
-function MapView({ region: { lat, lng, latSpan, lngSpan }, markers, userPosition, coveredHeight = 0 }: MapViewProps): ReactNode {
+function MapView({
+  region: { lat, lng, latSpan, lngSpan },
+  markers,
+  userPosition,
+  coveredHeight = 0,
+}: MapViewProps): ReactNode {
   const mapRef = useRef<NativeMapView>(null);
   const [isReady, setIsReady] = useState(false);
   const region = useMemo(

@@ -47,11 +47,15 @@ export function ActiveCashCode({ cashCode, code }: { cashCode: CashCode; code: s
             {`${code.slice(0, 3)} ${code.slice(3)}`}
           </Text>
         </Column>
-        {user && <QrCode value={buildCashCodePayload(user.phone, code)} label={t('cashCodes.qrLabel')} maxSize={qrSize} />}
+        {user && (
+          <QrCode value={buildCashCodePayload(user.phone, code)} label={t('cashCodes.qrLabel')} maxSize={qrSize} />
+        )}
         <Countdown expiresAt={cashCode.expiresAt} />
       </Card>
       {atm && <AtmCard atm={atm} />}
-      <SafetyNote message={t(`cashCodes.${cashCode.type}.safety`, { amount: formatAmount(cashCode.usdCents, 'USD') })} />
+      <SafetyNote
+        message={t(`cashCodes.${cashCode.type}.safety`, { amount: formatAmount(cashCode.usdCents, 'USD') })}
+      />
     </>
   );
 }

@@ -9,8 +9,8 @@ import { IconCircle } from '../../ui/IconCircle.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { TextButton } from '../../ui/TextButton.tsx';
-import { useAtmDescription } from './use-atm-description.ts';
 import { usePosition } from './queries.ts';
+import { useAtmDescription } from './use-atm-description.ts';
 
 /** The ATM of a cash code, with directions to it. */
 export function AtmCard({ atm }: { atm: Atm }): ReactNode {

@@ -16,8 +16,8 @@ import { useIsCompact } from '../../ui/theme.ts';
 import { SIZES } from '../../ui/tokens.ts';
 import { WalletScreen } from '../wallet/index.ts';
 import { AtmMap } from './AtmMap.tsx';
-import { useAtmDescription } from './use-atm-description.ts';
 import { useAtms, usePosition } from './queries.ts';
+import { useAtmDescription } from './use-atm-description.ts';
 
 export function AtmDetailScreen({ navigation, route: { params } }: ScreenProps<'AtmDetail'>): ReactNode {
   const { t } = useTranslation();

@@ -53,5 +53,12 @@ export function AtmMap({ atms, focusPoints, coveredHeight, onSelect }: AtmMapPro
     icon: <AtmMarker cashAvailable={atm.cashAvailable} />,
     onPress: (): void => onSelect?.(atm),
   }));
-  return <MapView region={computeRegion(focusPoints)} markers={markers} userPosition={position} coveredHeight={coveredHeight} />;
+  return (
+    <MapView
+      region={computeRegion(focusPoints)}
+      markers={markers}
+      userPosition={position}
+      coveredHeight={coveredHeight}
+    />
+  );
 }

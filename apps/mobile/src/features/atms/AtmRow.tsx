@@ -18,7 +18,10 @@ interface AtmRowProps {
 export function AtmRow({ atm, position, onSelect }: AtmRowProps): ReactNode {
   const { availability, availabilityColor, hours, distance } = useAtmDescription(atm, position);
   return (
-    <Touchable label={[atm.name, availability, hours, distance].filter(Boolean).join(', ')} onPress={() => onSelect(atm)}>
+    <Touchable
+      label={[atm.name, availability, hours, distance].filter(Boolean).join(', ')}
+      onPress={() => onSelect(atm)}
+    >
       <Row gap={12} style={{ minHeight: SIZES.rowHeight, paddingVertical: 8 }}>
         <IconCircle icon={Banknote} tone={atm.cashAvailable ? 'primary' : 'neutral'} />
         <Column fillsWidth>

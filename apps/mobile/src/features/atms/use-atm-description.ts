@@ -36,7 +36,9 @@ function getAvailability(atm: Atm, now: Date): keyof typeof AVAILABILITY_COLORS 
 
 function formatDistance(meters: number): string {
   const roundedMeters = Math.ceil(meters / 10) * 10;
-  return roundedMeters < 1000 ? `${roundedMeters}\u00A0m` : `${(meters / 1000).toFixed(meters < 10_000 ? 1 : 0)}\u00A0km`;
+  return roundedMeters < 1000
+    ? `${roundedMeters}\u00A0m`
+    : `${(meters / 1000).toFixed(meters < 10_000 ? 1 : 0)}\u00A0km`;
 }
 
 export function useAtmDescription(atm: Atm, position: Coordinates | undefined): AtmDescription {

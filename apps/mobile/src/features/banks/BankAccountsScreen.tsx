@@ -41,7 +41,9 @@ export function BankAccountsScreen({ navigation, route }: ScreenProps<'BankAccou
 
   function renderRow(bankAccount: BankAccount): ReactNode {
     const label = `${t('banks.remove')} ${bankAccount.bankName} ${bankAccount.accountNumber}`;
-    const removeButton = <IconButton icon={Trash} size={40} label={label} onPress={() => void confirmRemoval(bankAccount)} />;
+    const removeButton = (
+      <IconButton icon={Trash} size={40} label={label} onPress={() => void confirmRemoval(bankAccount)} />
+    );
     return <BankAccountRow bankAccount={bankAccount} trailing={removeButton} />;
   }
 

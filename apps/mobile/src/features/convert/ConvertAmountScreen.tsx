@@ -1,4 +1,10 @@
-import { convertRoundingDown, CURRENCIES, DAILY_CONVERSION_LIMIT_CENTS, formatAmount, getConversionDirection } from '@wallet/domain';
+import {
+  convertRoundingDown,
+  CURRENCIES,
+  DAILY_CONVERSION_LIMIT_CENTS,
+  formatAmount,
+  getConversionDirection,
+} from '@wallet/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useErrorMessages } from '../../i18n/use-error-messages.ts';

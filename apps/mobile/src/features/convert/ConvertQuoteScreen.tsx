@@ -79,7 +79,10 @@ export function ConvertQuoteScreen({ route }: ScreenProps<'ConvertQuote'>): Reac
   const biometricIcon = useBiometricIcon();
   const submitConversion = useSubmitConversion(request.walletId);
   const [state, sendEvent] = useMachine(convertMachine, {
-    input: { createQuote: () => ('inputAmount' in request ? api.createQuote(request) : api.createFixedOutputQuote(request)), submitConversion },
+    input: {
+      createQuote: () => ('inputAmount' in request ? api.createQuote(request) : api.createFixedOutputQuote(request)),
+      submitConversion,
+    },
   });
   const { quote, error, transactionId } = state.context;
   useFinishConversion(transactionId, withdrawal);

@@ -27,7 +27,10 @@ function DailyLimit({ walletId }: WalletSelector): ReactNode {
   if (!limit) {
     return null;
   }
-  const amounts = { remaining: formatAmount(limit.remainingCents, 'USD'), limit: formatAmount(limit.limitCents, 'USD') };
+  const amounts = {
+    remaining: formatAmount(limit.remainingCents, 'USD'),
+    limit: formatAmount(limit.limitCents, 'USD'),
+  };
   return (
     <>
       <SectionLabel label={t('dollarTransfers.dailyLimit')} />

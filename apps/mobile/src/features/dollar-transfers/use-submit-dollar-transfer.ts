@@ -9,7 +9,12 @@ import { useSubmitPayment } from '../payments/index.ts';
 import { getTargetName } from './get-target-name.ts';
 
 /** Returns a function that authorizes and sends a draft, and then opens its status. It rejects only if no money moved. */
-export function useSubmitDollarTransfer({ walletId, type, target, usdCents }: DollarTransferDraft): () => Promise<void> {
+export function useSubmitDollarTransfer({
+  walletId,
+  type,
+  target,
+  usdCents,
+}: DollarTransferDraft): () => Promise<void> {
   const { t } = useTranslation();
   const api = useApi();
   const submitPayment = useSubmitPayment();

@@ -18,7 +18,12 @@ export function FilterChips({ filters, onChange }: FilterChipsProps): ReactNode 
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.row} contentContainerStyle={styles.content}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.row}
+      contentContainerStyle={styles.content}
+    >
       {FILTER_NAMES.map((name) => {
         const value = filters[name];
         if (!value) {

@@ -26,10 +26,22 @@ interface ShortcutProps {
 function Shortcut({ icon, label, isUnavailable = false, onPress }: ShortcutProps): ReactNode {
   const isDisabled = useIsKycIncomplete() || isUnavailable;
   return (
-    <Touchable label={label} disabled={isDisabled} onPress={onPress} style={[styles.shortcut, isDisabled && styles.disabled]}>
+    <Touchable
+      label={label}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={[styles.shortcut, isDisabled && styles.disabled]}
+    >
       <IconCircle icon={icon} tone="primary" size={SIZES.touchTarget} />
       {/* A low maximum scale keeps the four labels at one size. */}
-      <Text variant="caption" weight="semibold" align="center" maxFontSizeMultiplier={1.3} shrinksToFit style={styles.label}>
+      <Text
+        variant="caption"
+        weight="semibold"
+        align="center"
+        maxFontSizeMultiplier={1.3}
+        shrinksToFit
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

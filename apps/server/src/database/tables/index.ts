@@ -6,4 +6,10 @@ import type { KycTables } from './kyc.ts';
 import type { LedgerTables } from './ledger.ts';
 import type { UserTables } from './users.ts';
 
-export type Tables = AuthTables & BitcoinTables & ConversionTables & DollarTransferTables & KycTables & LedgerTables & UserTables;
+export type Tables = AuthTables &
+  BitcoinTables &
+  ConversionTables &
+  DollarTransferTables &
+  KycTables &
+  LedgerTables &
+  UserTables;

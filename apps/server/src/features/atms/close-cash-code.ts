@@ -9,7 +9,11 @@ import { getCashCode } from './cash-codes.ts';
 const EXPIRY_INTERVAL_MS = 5000;
 
 /** Ends a code and releases its reservation, unless a claim, cancellation or expiry has changed its status first. */
-async function closeActiveCode({ database, clock }: Context, id: string, status: 'canceled' | 'expired'): Promise<void> {
+async function closeActiveCode(
+  { database, clock }: Context,
+  id: string,
+  status: 'canceled' | 'expired',
+): Promise<void> {
   await database.transaction().execute(async (dbTransaction) => {
     const cashCode = await dbTransaction
       .updateTable('cashCodes')

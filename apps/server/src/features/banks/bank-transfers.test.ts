@@ -153,7 +153,10 @@ describe('an unknown outcome', () => {
     'stays pending when the bank confirms it with %j',
     async (changes) => {
       const { user, id } = await submitTransfer('deposit', { outcome: 'dropResponse' });
-      Object.assign(bank.state.transfers.find((transfer) => transfer.id === id), changes);
+      Object.assign(
+        bank.state.transfers.find((transfer) => transfer.id === id),
+        changes,
+      );
 
       await runNextAttempt();
 

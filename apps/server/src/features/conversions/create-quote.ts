@@ -20,7 +20,11 @@ import { checkConversionLimits } from './conversion-limits.ts';
 import { replaceQuote } from './quotes.ts';
 
 /** Locks the current rate for one conversion. It reserves nothing; the conversion checks balance, limits and inventory. */
-export async function createQuote(context: Context, session: Session, request: QuoteRequest | FixedOutputQuoteRequest): Promise<Quote> {
+export async function createQuote(
+  context: Context,
+  session: Session,
+  request: QuoteRequest | FixedOutputQuoteRequest,
+): Promise<Quote> {
   const { database, clock } = context;
   const { direction } = request;
   const walletId = await selectApprovedWallet(database, session, request);

@@ -1,4 +1,10 @@
-import { conversionRequestSchema, fixedOutputQuoteRequestSchema, quoteRequestSchema, quoteSchema, transactionSchema } from '@wallet/api/schemas';
+import {
+  conversionRequestSchema,
+  fixedOutputQuoteRequestSchema,
+  quoteRequestSchema,
+  quoteSchema,
+  transactionSchema,
+} from '@wallet/api/schemas';
 import { getSession } from '../../auth/access-control.ts';
 import type { Context } from '../../context.ts';
 import type { Server } from '../../http/server.ts';
