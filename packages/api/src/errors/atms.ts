@@ -22,8 +22,8 @@ export const ATM_ERRORS = {
   },
   atm_out_of_cash: {
     status: 422,
-    en: 'This ATM has no cash right now, so it only takes deposits.',
-    es: 'Este cajero no tiene efectivo ahora, así que solo recibe depósitos.',
+    en: 'This ATM is out of cash. It only takes deposits.',
+    es: 'Este cajero no tiene efectivo. Solo recibe depósitos.',
   },
   cash_code_not_active: {
     status: 409,

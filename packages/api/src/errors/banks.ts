@@ -5,8 +5,8 @@ export const BANK_ERRORS = {
   withdrawal_limit_exceeded: {
     status: 422,
     en: ({ remainingCents = 0 }) =>
-      `Over your daily limit. You have ${formatAmount(remainingCents, 'USD')} left today.`,
-    es: ({ remainingCents = 0 }) => `Supera tu límite diario. Hoy te quedan ${formatAmount(remainingCents, 'USD')}.`,
+      `Over the daily limit. ${formatAmount(remainingCents, 'USD')} left today.`,
+    es: ({ remainingCents = 0 }) => `Supera el límite diario. Quedan ${formatAmount(remainingCents, 'USD')}.`,
   },
   invalid_account_number: {
     status: 400,
@@ -16,8 +16,8 @@ export const BANK_ERRORS = {
   unknown_bank: { status: 422, en: 'Choose a bank from the list.', es: 'Elige un banco de la lista.' },
   bank_holder_mismatch: {
     status: 422,
-    en: 'The bank has no such account in your name. Check the number and type. You can link only your own accounts.',
-    es: 'El banco no tiene esa cuenta a tu nombre. Revisa el número y el tipo. Solo puedes vincular cuentas tuyas.',
+    en: 'The bank has no such account in your name. Check the number and type.',
+    es: 'El banco no tiene esa cuenta a tu nombre. Revisa el número y el tipo.',
   },
   bank_unavailable: {
     status: 503,

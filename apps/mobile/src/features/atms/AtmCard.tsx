@@ -10,18 +10,20 @@ import { Column, Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { TextButton } from '../../ui/TextButton.tsx';
 import { usePosition } from './queries.ts';
+import { useIsCompact } from '../../ui/theme.ts';
 import { useAtmDescription } from './use-atm-description.ts';
 
 /** The ATM of a cash code, with directions to it. */
 export function AtmCard({ atm }: { atm: Atm }): ReactNode {
   const { t } = useTranslation();
   const { maps } = useDevice();
+  const isCompact = useIsCompact();
   const { distance, hours } = useAtmDescription(atm, usePosition().data);
   return (
     <Card variant="outlined" hasRows>
       <Row wraps justify="flex-end" style={styles.content}>
         <Row gap={12} style={styles.site}>
-          <IconCircle icon={MapPin} tone="primary" />
+          {!isCompact && <IconCircle icon={MapPin} tone="primary" />}
           <Column style={styles.texts}>
             <Text weight="semibold">{atm.name}</Text>
             <Text variant="caption" color="textMuted">

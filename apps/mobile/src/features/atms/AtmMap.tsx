@@ -9,25 +9,28 @@ import { usePosition } from './queries.ts';
 
 /** About one kilometer. */
 const MIN_SPAN_DEGREES = 0.01;
-/** Leaves a margin around the outermost points. */
-const SPAN_FACTOR = 2;
+/** Leaves a margin around the outermost points. The vertical one also clears the status bar. */
+const SPAN_FACTORS = { lat: 2, lng: 1.4 };
+/** In a region wider than a city, full markers would cover each other. */
+const MAX_FULL_MARKER_SPAN_DEGREES = 0.5;
 
-function measureAxis(degrees: number[]): [center: number, span: number] {
+function measureAxis(points: Coordinates[], axis: keyof Coordinates): [center: number, span: number] {
+  const degrees = points.map((point) => point[axis]);
   const [min, max] = [Math.min(...degrees), Math.max(...degrees)];
-  return [(min + max) / 2, Math.max((max - min) * SPAN_FACTOR, MIN_SPAN_DEGREES)];
+  return [(min + max) / 2, Math.max((max - min) * SPAN_FACTORS[axis], MIN_SPAN_DEGREES)];
 }
 
 function computeRegion(points: Coordinates[]): MapViewProps['region'] {
-  const [lat, latSpan] = measureAxis(points.map((point) => point.lat));
-  const [lng, lngSpan] = measureAxis(points.map((point) => point.lng));
+  const [lat, latSpan] = measureAxis(points, 'lat');
+  const [lng, lngSpan] = measureAxis(points, 'lng');
   return { lat, lng, latSpan, lngSpan };
 }
 
-function AtmMarker({ cashAvailable }: Pick<Atm, 'cashAvailable'>): ReactNode {
+function AtmMarker({ atm, isDot }: { atm: Atm; isDot: boolean }): ReactNode {
   return (
-    <Circle size={44} color="background">
-      <Circle size={38} color={cashAvailable ? 'primary' : 'textMuted'}>
-        <Icon icon={Banknote} color="onPrimary" />
+    <Circle size={isDot ? 20 : 44} color="background">
+      <Circle size={isDot ? 14 : 38} color={atm.cashAvailable ? 'primary' : 'textMuted'}>
+        {!isDot && <Icon icon={Banknote} color="onPrimary" />}
       </Circle>
     </Circle>
   );
@@ -47,15 +50,16 @@ export function AtmMap({ atms, focusPoints, coveredHeight, onSelect }: AtmMapPro
   if (!MapView || focusPoints.length === 0) {
     return null;
   }
+  const region = computeRegion(focusPoints);
   const markers = atms.map((atm) => ({
     ...atm,
     label: atm.name,
-    icon: <AtmMarker cashAvailable={atm.cashAvailable} />,
+    icon: <AtmMarker atm={atm} isDot={region.lngSpan > MAX_FULL_MARKER_SPAN_DEGREES} />,
     onPress: (): void => onSelect?.(atm),
   }));
   return (
     <MapView
-      region={computeRegion(focusPoints)}
+      region={region}
       markers={markers}
       userPosition={position}
       coveredHeight={coveredHeight}

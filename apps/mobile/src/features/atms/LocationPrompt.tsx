@@ -19,7 +19,7 @@ export function LocationPrompt(): ReactNode {
   const canAsk = status === 'undetermined';
   return (
     <Row wraps style={{ columnGap: 12, paddingVertical: 4 }}>
-      <Text variant="caption" color="textMuted" style={{ flexGrow: 1, flexBasis: 150 }}>
+      <Text variant="caption" color="textMuted" style={{ flexGrow: 1, flexBasis: '55%' }}>
         {t(canAsk ? 'atms.locationExplanation' : 'atms.locationOff')}
       </Text>
       <TextButton

@@ -42,7 +42,7 @@ describe('the list', () => {
 
     await pressControl('Use location');
 
-    expect(await findButton(/^Plaza Central, Cash available, 24 hours, 340\sm$/)).toBeOnTheScreen();
+    expect(await findButton(/^Plaza Central, Cash available, 24\shours, 340\sm$/)).toBeOnTheScreen();
   });
 
   it('offers Settings when location is denied', async () => {

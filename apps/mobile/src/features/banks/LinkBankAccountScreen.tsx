@@ -55,7 +55,6 @@ export function LinkBankAccountScreen({ navigation, route: { params } }: ScreenP
 
   const footer = (
     <>
-      <ErrorMessage message={describeError(linking.error)} />
       <FooterNote message={restriction} />
       <Button
         label={t('banks.confirmLink')}
@@ -76,6 +75,7 @@ export function LinkBankAccountScreen({ navigation, route: { params } }: ScreenP
         autoComplete="off"
         returnKeyType="done"
       />
+      <ErrorMessage message={describeError(linking.error)} />
       <SectionLabel label={t('banks.accountType')} />
       <SegmentedControl
         options={BANK_ACCOUNT_TYPES.map((value) => ({ value, label: t(`banks.accountTypes.${value}`) }))}

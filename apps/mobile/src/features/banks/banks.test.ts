@@ -74,7 +74,7 @@ describe('a withdrawal', () => {
 
     await enterWithdrawal('41');
 
-    await screen.findByText('Over your daily limit. You have $40.00 left today.');
+    await screen.findByText('Over the daily limit. $40.00 left today.');
     expect(await findButton('Review')).toBeDisabled();
   });
 

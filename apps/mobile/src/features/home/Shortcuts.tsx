@@ -80,5 +80,5 @@ export function Shortcuts(): ReactNode {
 const styles = StyleSheet.create({
   shortcut: { flex: 1, alignItems: 'center', gap: 6 },
   disabled: { opacity: 0.45 },
-  label: { alignSelf: 'stretch' },
+  label: { alignSelf: 'stretch', lineHeight: 16 },
 });

@@ -1,5 +1,5 @@
 export const en = {
-  instructions: 'Scan this code at the ATM, or type it with your phone number',
+  instructions: 'Scan or type this code at the ATM',
   qrLabel: 'QR code for the ATM',
   ready: 'Ready to use',
   expiresIn: 'Expires in {{time}}',
@@ -46,16 +46,16 @@ export const en = {
 };
 
 export const es: typeof en = {
-  instructions: 'Escanea este código en el cajero, o escríbelo junto con tu teléfono',
+  instructions: 'Escanéalo o escríbelo en el cajero',
   qrLabel: 'Código QR para el cajero',
   ready: 'Listo para usar',
   expiresIn: 'Vence en {{time}}',
-  validUntil: 'Código válido hasta las {{time}}',
+  validUntil: 'Válido hasta las {{time}}',
   cancel: 'Cancelar código',
   cancelTitle: '¿Cancelar este código?',
   cancelMessage: 'Dejará de funcionar en el cajero.',
   keep: 'Conservarlo',
-  offline: 'Tu código sirve sin conexión. Conéctate para cancelarlo.',
+  offline: 'Aún sirve. Conéctate para cancelarlo.',
   unconfirmed: 'Se perdió la conexión antes de la respuesta. Si el código se creó, aparecerá cuando vuelva.',
   titles: {
     claimed: 'Esperando al cajero',

@@ -36,7 +36,7 @@ it('names the remaining amount when it refuses a withdrawal', async () => {
 
   await expect(user.requestTransfer('withdraw', 10_001)).rejects.toMatchObject({
     status: 422,
-    message: 'Over your daily limit. You have $100.00 left today.',
+    message: 'Over the daily limit. $100.00 left today.',
   });
 });
 
