@@ -4,8 +4,7 @@ import type { ErrorDefinitions } from './error-definition.ts';
 export const BANK_ERRORS = {
   withdrawal_limit_exceeded: {
     status: 422,
-    en: ({ remainingCents = 0 }) =>
-      `Over the daily limit. ${formatAmount(remainingCents, 'USD')} left today.`,
+    en: ({ remainingCents = 0 }) => `Over the daily limit. ${formatAmount(remainingCents, 'USD')} left today.`,
     es: ({ remainingCents = 0 }) => `Supera el límite diario. Quedan ${formatAmount(remainingCents, 'USD')}.`,
   },
   invalid_account_number: {

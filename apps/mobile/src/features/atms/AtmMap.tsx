@@ -57,12 +57,5 @@ export function AtmMap({ atms, focusPoints, coveredHeight, onSelect }: AtmMapPro
     icon: <AtmMarker atm={atm} isDot={region.lngSpan > MAX_FULL_MARKER_SPAN_DEGREES} />,
     onPress: (): void => onSelect?.(atm),
   }));
-  return (
-    <MapView
-      region={region}
-      markers={markers}
-      userPosition={position}
-      coveredHeight={coveredHeight}
-    />
-  );
+  return <MapView region={region} markers={markers} userPosition={position} coveredHeight={coveredHeight} />;
 }

@@ -26,7 +26,9 @@ export function AtmRow({ atm, position, onSelect }: AtmRowProps): ReactNode {
         <IconCircle icon={Banknote} tone={atm.cashAvailable ? 'primary' : 'neutral'} />
         <Column fillsWidth>
           <Row wraps justify="space-between" style={{ columnGap: 12 }}>
-            <Text weight="semibold" style={{ flexGrow: 1, flexBasis: '68%' }}>{atm.name}</Text>
+            <Text weight="semibold" style={{ flexGrow: 1, flexBasis: '68%' }}>
+              {atm.name}
+            </Text>
             {distance !== undefined && (
               <Text variant="label" isTabular>
                 {distance}
