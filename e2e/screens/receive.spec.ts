@@ -44,6 +44,22 @@ test('on-chain', async ({ app, backend }) => {
   await app.captureScreen('history-deposit-confirming');
 });
 
+test('replaced deposit', async ({ app, backend }) => {
+  const { t } = app;
+  await app.openApp(await backend.createUser());
+  await openReceiveTab(app, 'onchain');
+  await app.waitForText(t('receive.address'));
+  const { txid } = await backend.callSimulator('POST', '/chain/payments', {
+    address: await copyCode(app),
+    amountSats: 50_000,
+  });
+  await app.waitForText(t('receive.confirming'));
+  await backend.callSimulator('POST', '/chain/replacements', { txid });
+  await backend.callSimulator('POST', '/chain/blocks', { blockCount: 6 });
+  await app.waitForText(t('receive.address'));
+  await app.captureScreen('receive-onchain-replaced');
+});
+
 test('Lightning', async ({ app, backend }) => {
   const { t } = app;
   await app.openApp(await backend.createUser());

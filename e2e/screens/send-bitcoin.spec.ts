@@ -61,6 +61,18 @@ test('unfinished Lightning payments', async ({ app, backend }) => {
   await app.captureScreen('send-lightning-insufficient');
 });
 
+test('invoice without an amount', async ({ app, backend }) => {
+  await app.openApp(await backend.createUser({ btcSats: 30_000 }));
+  await openDestination(app, await createOutsideInvoice(backend, { amountMsat: 0, expirySeconds: 120 }));
+  await app.pressKeys('2100');
+  await app.captureScreen('send-lightning-amount');
+  await app.pressControl(app.t('common.review'));
+  await app.waitForText(app.t('send.maximumTotal'));
+  await backend.callSimulator('POST', '/clock', { advanceSeconds: 120 });
+  await app.waitForError();
+  await app.captureScreen('send-lightning-expired');
+});
+
 test('on-chain payment', async ({ app, backend }) => {
   const { t } = app;
   const user = await backend.createUser({ btcSats: 244_480 });

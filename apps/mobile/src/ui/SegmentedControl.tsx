@@ -43,6 +43,6 @@ export function SegmentedControl<Value extends string>({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   track: { flexDirection: 'row', padding: 4, borderRadius: SIZES.pillRadius, backgroundColor: colors.surface },
-  segment: { flex: 1, minHeight: 40, paddingHorizontal: 12, justifyContent: 'center', borderRadius: SIZES.pillRadius },
+  segment: { flex: 1, minHeight: 40, paddingHorizontal: 8, justifyContent: 'center', borderRadius: SIZES.pillRadius },
   selected: { backgroundColor: colors.raisedSurface, boxShadow: '0 1px 4px rgba(11, 16, 32, 0.16)' },
 }));

@@ -32,21 +32,21 @@ export function BalanceSelector({ currency, balance, onSwitch, trailing }: Balan
   const content = (
     <>
       <CurrencyIcon currency={currency} size={isCompact ? 28 : 36} />
-      <Column fillsWidth>
+      <Column style={styles.shrinkable}>
         <Row gap={4}>
-          <Text weight="semibold" shrinksToFit style={styles.name}>
+          <Text weight="semibold" shrinksToFit style={styles.shrinkable}>
             {name}
           </Text>
           {onSwitch && <Icon icon={ChevronsUpDown} size={14} color="textMuted" />}
         </Row>
         <Text variant="caption" color="textMuted" shrinksToFit>
-          {availability}
+          {isCompact && balance !== undefined ? formatAmount(balance, currency) : availability}
         </Text>
       </Column>
     </>
   );
   return (
-    <Card style={[styles.card, { paddingVertical: isCompact ? 0 : 6 }]}>
+    <Card style={[styles.card, !isCompact && styles.regularCard]}>
       {onSwitch ? (
         <Touchable
           label={`${name}, ${availability}, ${t('wallet.switchBalance')}`}
@@ -64,7 +64,15 @@ export function BalanceSelector({ currency, balance, onSwitch, trailing }: Balan
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  balance: { flex: 1, minHeight: SIZES.touchTarget, flexDirection: 'row', alignItems: 'center', gap: 12 },
-  name: { flexShrink: 1 },
+  card: { flexDirection: 'row', alignItems: 'center', columnGap: 8 },
+  regularCard: { paddingVertical: 6, flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 0 },
+  balance: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: SIZES.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+  },
+  shrinkable: { flexShrink: 1 },
 });

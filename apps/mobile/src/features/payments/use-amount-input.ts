@@ -28,24 +28,37 @@ export interface AmountInput extends Omit<InputState, 'exactAmount'> {
   setMaximum: (balance: number) => void;
 }
 
+interface AmountInputOptions {
+  initialAmount?: number;
+  /** Converts an amount that is typed in the other unit. Rounds down by default. */
+  convertAmount?: typeof convertRoundingDown;
+}
+
 function buildState(amount: number, currency: Currency): InputState {
   return { currency, unit: currency, text: toAmountText(amount, currency), exactAmount: null, isMaximum: false };
 }
 
-function getAmount({ currency, unit, text, exactAmount }: InputState, centsPerBtc: number | null): number {
+function getAmount(
+  { currency, unit, text, exactAmount }: InputState,
+  centsPerBtc: number | null,
+  convertAmount = convertRoundingDown,
+): number {
   const typedAmount = readAmount(text, unit);
   if (unit === currency) {
     return typedAmount;
   }
-  return exactAmount ?? (centsPerBtc ? convertRoundingDown(typedAmount, unit, centsPerBtc) : 0);
+  return exactAmount ?? (centsPerBtc ? convertAmount(typedAmount, unit, centsPerBtc) : 0);
 }
 
 /** The state of an amount that is typed on the keypad, in dollars or in sats. */
-export function useAmountInput(initialCurrency: Currency, initialAmount = 0): AmountInput {
+export function useAmountInput(
+  initialCurrency: Currency,
+  { initialAmount = 0, convertAmount }: AmountInputOptions = {},
+): AmountInput {
   const { centsPerBtc } = useRate();
   const [state, setState] = useState(() => buildState(initialAmount, initialCurrency));
   const { currency, unit, text, isMaximum } = state;
-  const amount = getAmount(state, centsPerBtc);
+  const amount = getAmount(state, centsPerBtc, convertAmount);
   const equivalent = centsPerBtc ? formatEquivalent(amount, currency, centsPerBtc) : null;
 
   const pressKey = useCallback((key: KeypadKey) => {

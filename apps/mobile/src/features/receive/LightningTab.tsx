@@ -7,6 +7,7 @@ import { useIsBefore } from '../../api/countdown.ts';
 import { Button } from '../../ui/Button.tsx';
 import { StatusView } from '../../ui/StatusView.tsx';
 import { useIsOffline, WalletScreen } from '../wallet/index.ts';
+import { CodeSkeleton } from './CodeLayout.tsx';
 import { InvoiceFallback } from './InvoiceFallback.tsx';
 import { InvoicePayment } from './InvoicePayment.tsx';
 import { OpenInvoice } from './OpenInvoice.tsx';
@@ -16,7 +17,14 @@ function ExpiredInvoice({ invoice, onRenew }: { invoice: Invoice; onRenew: () =>
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   // Until the server reports the expiry, the invoice may have been paid while the app was offline or in the background.
-  const unconfirmedDescription = t(isOffline ? 'receive.expiredOffline' : 'receive.expiredChecking');
+  const isConfirmed = invoice.status === 'expired';
+  if (!isConfirmed && !isOffline) {
+    return (
+      <WalletScreen>
+        <CodeSkeleton />
+      </WalletScreen>
+    );
+  }
   return (
     <WalletScreen
       footer={<Button icon={RefreshCw} label={t('receive.newInvoice')} isDisabled={isOffline} onPress={onRenew} />}
@@ -25,7 +33,7 @@ function ExpiredInvoice({ invoice, onRenew }: { invoice: Invoice; onRenew: () =>
         icon={TimerOff}
         tone="warning"
         title={t('receive.expiredTitle')}
-        description={invoice.status === 'expired' ? t('receive.expiredDescription') : unconfirmedDescription}
+        description={t(isConfirmed ? 'receive.expiredDescription' : 'receive.expiredOffline')}
       />
     </WalletScreen>
   );

@@ -12,7 +12,7 @@ import { Row } from '../../ui/layout.tsx';
 import { ProgressCard } from '../../ui/ProgressCard.tsx';
 import { ShareButtons } from '../../ui/ShareButtons.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { useTheme } from '../../ui/theme.ts';
+import { useIsCompact, useTheme } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
 import { useDollarValue } from '../payments/index.ts';
 import { useIsOffline, WalletScreen } from '../wallet/index.ts';
@@ -25,11 +25,12 @@ function InvoiceCountdown({ invoice: { createdAt, expiresAt } }: { invoice: Invo
   const lifetimeSeconds = Math.round((Date.parse(expiresAt) - Date.parse(createdAt)) / 1000);
   // The estimate of the server's time can lag by up to a second.
   const seconds = Math.min(useRemainingSeconds(expiresAt), lifetimeSeconds);
+  const time = formatCountdown(seconds);
   return (
     <ProgressCard
       icon={!isOffline && <ActivityIndicator aria-hidden color={colors.primary} />}
       label={t(isOffline ? 'receive.stillPayable' : 'receive.waiting')}
-      value={t('receive.expiresIn', { time: formatCountdown(seconds) })}
+      value={useIsCompact() ? time : t('receive.expiresIn', { time })}
       fraction={seconds / lifetimeSeconds}
     />
   );

@@ -1,4 +1,4 @@
-import { validateNote } from '@wallet/domain';
+import { convertRoundingUp, validateNote } from '@wallet/domain';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -14,7 +14,7 @@ export function ReceiveAmountScreen({ navigation, route: { params } }: ScreenPro
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const input = useAmountInput('BTC', params.amountSats ?? 0);
+  const input = useAmountInput('BTC', { initialAmount: params.amountSats ?? 0, convertAmount: convertRoundingUp });
   const [note, setNote] = useState(params.note ?? '');
   const amountSats = input.amount > 0 ? input.amount : null;
 

@@ -2,19 +2,20 @@ import { screen } from '@testing-library/react-native';
 import { buildErrorResponse, SERVER_TIME, stubRoute } from '../../../test/api-stub.ts';
 import { fillField, findButton, pressControl, pressKeys } from '../../../test/app-driver.tsx';
 import { ADDRESS, buildBitcoinTransaction, buildInvoice } from '../../../test/bitcoin-records.ts';
+import { createFakeRateSource } from '../../../test/fake-rate-source.ts';
 import { startApp } from '../../../test/start-app.ts';
 
 const PAID_FIELDS = { status: 'paid', transaction: buildBitcoinTransaction({ type: 'receive' }) };
 
 /** Opens a tab of Receive. `updateInvoice` changes the server's record of the latest invoice. */
-async function openTab(tabName) {
+async function openTab(tabName, appOptions) {
   const invoices = [];
   const createRoute = stubRoute('POST', '/invoices', ({ body }) => {
     invoices.push(buildInvoice(body));
     return invoices.at(-1);
   });
   const pollRoute = stubRoute('GET', '/invoices/:id', ({ params }) => invoices.find(({ id }) => id === params.id));
-  const app = await startApp();
+  const app = await startApp(appOptions);
   await pressControl('Receive');
   await pressControl(tabName);
   await screen.findByLabelText(/^QR code/);
@@ -82,6 +83,19 @@ describe('the Lightning tab', () => {
 
     await screen.findByText('$0.50 · Lunch');
     expect(createRoute.mock.lastCall[0].body).toEqual({ rail: 'lightning', amountSats: 1000, note: 'Lunch' });
+  });
+
+  it('rounds a dollar amount up to whole sats', async () => {
+    const rateSource = createFakeRateSource();
+    rateSource.getLatestRate.mockResolvedValue({ usdPerBtc: 67_114.09, fetchedAt: SERVER_TIME, isStale: false });
+    await openTab('Lightning', { rateSource });
+    await pressControl('Add an amount');
+
+    await pressControl('$0.00, switch unit');
+    await pressKeys('5');
+    await pressControl('Create invoice');
+
+    expect(await findButton('7,451 sats, change amount or note')).toBeOnTheScreen();
   });
 
   it('learns of the payment through a long poll', async () => {

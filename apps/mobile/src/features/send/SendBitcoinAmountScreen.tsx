@@ -1,4 +1,4 @@
-import { formatAmount } from '@wallet/domain';
+import { convertRoundingUp, formatAmount } from '@wallet/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../routes/index.ts';
@@ -12,7 +12,7 @@ export function SendBitcoinAmountScreen({ navigation, route }: ScreenProps<'Send
   const { t } = useTranslation();
   const { review, rail, minimumSats } = route.params;
   const bitcoinStatus = useBitcoinStatus();
-  const input = useAmountInput(review.currency);
+  const input = useAmountInput(review.currency, { convertAmount: convertRoundingUp });
   const { amount, isMaximum } = input;
   useScreenTitle(t(`send.destinationTitles.${rail}`));
 

@@ -15,6 +15,9 @@ export function applySpeed(preview: TransferPreview, speed: OnchainSpeed): Trans
 }
 
 export function formatArrival({ estimatedMinutes }: FeeOption, t: TFunction): string {
+  if (estimatedMinutes < 60) {
+    return t('send.inMinutes', { minuteCount: estimatedMinutes });
+  }
   const hourCount = Math.round(estimatedMinutes / 60);
-  return hourCount < 2 ? t('send.inMinutes', { minuteCount: estimatedMinutes }) : t('send.inHours', { hourCount });
+  return hourCount === 1 ? t('send.inOneHour') : t('send.inHours', { hourCount });
 }

@@ -1,5 +1,6 @@
 import type { Transaction, TransferPreview, TransferPreviewRequest, TransferRequest } from '@wallet/api';
-import { formatAmount } from '@wallet/domain';
+import { type Currency, formatAmount } from '@wallet/domain';
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/use-api.ts';
 import { useSubmitPayment } from '../payments/index.ts';
@@ -27,6 +28,16 @@ function buildHistoryFields(preview: TransferPreview, note: string): Partial<Tra
   }
 }
 
+/** The PIN prompt repeats the fee, which large text can push below the visible part of Review. */
+function describePayment(preview: TransferPreview, currency: Currency, t: TFunction): string {
+  const amount = formatAmount(preview.amount, currency);
+  if (preview.rail === 'internal') {
+    return t('send.authorize.internal', { amount, name: preview.recipient.displayName });
+  }
+  const fee = formatAmount(preview.feeAmount, currency);
+  return t(`send.authorize.${preview.isInApp ? 'free' : preview.rail}`, { amount, fee });
+}
+
 /** Returns the function that sends exactly the amount and fee that Review showed. */
 export function useSubmitTransfer({
   walletId,
@@ -40,14 +51,10 @@ export function useSubmitTransfer({
   return (transfer) => {
     const { preview, note } = transfer;
     const { rail, amount, feeAmount } = preview;
-    const historyFields = buildHistoryFields(preview, note);
     return submitPayment({
       walletId,
-      description: t(`send.authorize.${rail}`, {
-        amount: formatAmount(amount, currency),
-        name: historyFields.counterparty,
-      }),
-      expectedTransaction: { ...historyFields, type: 'send', rail, currency, amount, feeAmount },
+      description: describePayment(preview, currency, t),
+      expectedTransaction: { ...buildHistoryFields(preview, note), type: 'send', rail, currency, amount, feeAmount },
       sendRequest: (request) =>
         api.createTransfer({ ...buildFeeFields(transfer), ...request, destination, currency, amount, note }),
     });

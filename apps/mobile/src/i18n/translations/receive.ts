@@ -29,7 +29,6 @@ export const en = {
   newInvoice: 'New invoice',
   expiredTitle: 'This invoice expired',
   expiredDescription: 'It wasn’t paid in time. Create a new one to get paid.',
-  expiredChecking: 'We’re checking whether it was paid in time.',
   expiredOffline: 'Reconnect to see whether it was paid, or to create a new one.',
 };
 
@@ -64,6 +63,5 @@ export const es: typeof en = {
   newInvoice: 'Nueva factura',
   expiredTitle: 'Esta factura venció',
   expiredDescription: 'No se pagó a tiempo. Crea una nueva para recibir el pago.',
-  expiredChecking: 'Estamos comprobando si se pagó a tiempo.',
   expiredOffline: 'Conéctate para ver si se pagó o para crear una nueva.',
 };

@@ -22,8 +22,9 @@ export const en = {
   confirm: 'Confirm and send',
   authorize: {
     internal: 'To send {{amount}} to {{name}}',
-    lightning: 'To send {{amount}} over Lightning',
-    onchain: 'To send {{amount}} to a bitcoin address',
+    lightning: 'To send {{amount}} plus a fee of up to {{fee}}',
+    onchain: 'To send {{amount}} plus a fee of {{fee}}',
+    free: 'To send {{amount}} with no fee',
   },
   destinationTitles: {
     lightning: 'To Lightning invoice',
@@ -48,10 +49,11 @@ export const en = {
   },
   speedExplanation: 'Times are estimates. A busy network can take longer.',
   inMinutes: 'In about {{minuteCount}} minutes',
+  inOneHour: 'In about 1 hour',
   inHours: 'In about {{hourCount}} hours',
   cannotSend: 'We can’t send this',
   nothingToPay: 'Nothing to pay',
-  noMoneyMoved: 'No money left your balance.',
+  noMoneyMoved: 'No new payment was made.',
   goBack: 'Go back',
   notSent: 'Not sent. {{reason}}',
 };
@@ -80,8 +82,9 @@ export const es: typeof en = {
   confirm: 'Confirmar y enviar',
   authorize: {
     internal: 'Para enviar {{amount}} a {{name}}',
-    lightning: 'Para enviar {{amount}} por Lightning',
-    onchain: 'Para enviar {{amount}} a una dirección de bitcoin',
+    lightning: 'Para enviar {{amount}} más una comisión de hasta {{fee}}',
+    onchain: 'Para enviar {{amount}} más una comisión de {{fee}}',
+    free: 'Para enviar {{amount}} sin comisión',
   },
   destinationTitles: {
     lightning: 'A factura Lightning',
@@ -106,10 +109,11 @@ export const es: typeof en = {
   },
   speedExplanation: 'Los tiempos son estimados. Si la red está saturada, puede tardar más.',
   inMinutes: 'En unos {{minuteCount}} minutos',
+  inOneHour: 'En 1 hora aprox.',
   inHours: 'En unas {{hourCount}} horas',
   cannotSend: 'No podemos enviar esto',
   nothingToPay: 'No hay nada que pagar',
-  noMoneyMoved: 'No salió dinero de tu saldo.',
+  noMoneyMoved: 'No se hizo ningún pago nuevo.',
   goBack: 'Volver',
   notSent: 'No se envió. {{reason}}',
 };
