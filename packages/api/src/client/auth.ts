@@ -4,6 +4,7 @@ import type {
   PinRequest,
   SessionStatus,
   SignInCodeRequest,
+  TerminalSelection,
   VerifyCodeRequest,
 } from '../schemas/index.ts';
 import type { SendRequest } from './send-request.ts';
@@ -13,6 +14,10 @@ export interface AuthClient {
   verifySignInCode: (body: VerifyCodeRequest) => Promise<NewSession>;
   getSessionStatus: () => Promise<SessionStatus>;
   revokeSession: () => Promise<void>;
+  /** Gives this session the role `cashier` at that terminal, and accepts its invite. */
+  openTerminal: (body: TerminalSelection) => Promise<SessionStatus>;
+  /** Ends the role `cashier`. The session then needs the PIN or the sign-up. */
+  openOwnWallet: () => Promise<SessionStatus>;
   setPin: (body: PinRequest) => Promise<void>;
   unlockSession: (body: PinRequest) => Promise<void>;
   enableBiometrics: (body: PinRequest) => Promise<BiometricEnrollment>;
@@ -25,6 +30,8 @@ export function createAuthClient(sendRequest: SendRequest): AuthClient {
     verifySignInCode: (body) => sendRequest('POST', '/auth/verify', { body }),
     getSessionStatus: () => sendRequest('GET', '/auth/session'),
     revokeSession: () => sendRequest('DELETE', '/auth/session'),
+    openTerminal: (body) => sendRequest('PUT', '/auth/session/terminal', { body }),
+    openOwnWallet: () => sendRequest('DELETE', '/auth/session/terminal'),
     setPin: (body) => sendRequest('POST', '/auth/pin', { body }),
     unlockSession: (body) => sendRequest('POST', '/auth/unlock', { body }),
     enableBiometrics: (body) => sendRequest('POST', '/auth/biometrics', { body }),

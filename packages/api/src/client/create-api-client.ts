@@ -1,4 +1,9 @@
 import { type AtmsClient, createAtmsClient } from './atms.ts';
+import { createBusinessesClient, type BusinessesClient } from './businesses.ts';
+import { createChargesClient, type ChargesClient } from './charges.ts';
+import { createSalesClient, type SalesClient } from './sales.ts';
+import { createTaxesClient, type TaxesClient } from './taxes.ts';
+import { createTerminalsClient, type TerminalsClient } from './terminals.ts';
 import { type AuthClient, createAuthClient } from './auth.ts';
 import { type BanksClient, createBanksClient } from './banks.ts';
 import { type ConversionsClient, createConversionsClient } from './conversions.ts';
@@ -15,10 +20,15 @@ import { createWalletsClient, type WalletsClient } from './wallets.ts';
 export type ApiClient = AtmsClient &
   AuthClient &
   BanksClient &
+  BusinessesClient &
+  ChargesClient &
   ConversionsClient &
   InvoicesClient &
   KycClient &
   RatesClient &
+  SalesClient &
+  TaxesClient &
+  TerminalsClient &
   TransactionsClient &
   TransfersClient &
   TreasuryClient &
@@ -31,10 +41,15 @@ export function createApiClient(options: ClientOptions): ApiClient {
     ...createAtmsClient(sendRequest),
     ...createAuthClient(sendRequest),
     ...createBanksClient(sendRequest),
+    ...createBusinessesClient(sendRequest),
+    ...createChargesClient(sendRequest),
     ...createConversionsClient(sendRequest),
     ...createInvoicesClient(sendRequest),
     ...createKycClient(sendRequest),
     ...createRatesClient(sendRequest),
+    ...createSalesClient(sendRequest),
+    ...createTaxesClient(sendRequest),
+    ...createTerminalsClient(sendRequest),
     ...createTransactionsClient(sendRequest),
     ...createTransfersClient(sendRequest),
     ...createTreasuryClient(sendRequest),

@@ -3,12 +3,14 @@ import { ATM_ERRORS } from './atms.ts';
 import { AUTH_ERRORS } from './auth.ts';
 import { BANK_ERRORS } from './banks.ts';
 import { BITCOIN_ERRORS } from './bitcoin.ts';
+import { BUSINESS_ERRORS } from './businesses.ts';
 import { COMMON_ERRORS } from './common.ts';
 import { CONVERSION_ERRORS } from './conversions.ts';
 import { DESTINATION_ERRORS } from './destinations.ts';
 import type { ErrorDefinition, ErrorDetails } from './error-definition.ts';
 import { KYC_ERRORS } from './kyc.ts';
 import { PAYMENT_ERRORS } from './payments.ts';
+import { TAX_ERRORS } from './taxes.ts';
 import { TRANSFER_ERRORS } from './transfers.ts';
 import { USER_ERRORS } from './users.ts';
 
@@ -17,11 +19,13 @@ const ERROR_CATALOG = {
   ...AUTH_ERRORS,
   ...BANK_ERRORS,
   ...BITCOIN_ERRORS,
+  ...BUSINESS_ERRORS,
   ...COMMON_ERRORS,
   ...CONVERSION_ERRORS,
   ...DESTINATION_ERRORS,
   ...KYC_ERRORS,
   ...PAYMENT_ERRORS,
+  ...TAX_ERRORS,
   ...TRANSFER_ERRORS,
   ...USER_ERRORS,
 };

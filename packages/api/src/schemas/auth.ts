@@ -16,13 +16,20 @@ export type VerifyCodeRequest = z.infer<typeof verifyCodeRequestSchema>;
 
 export const sessionStatusSchema = z.object({
   userId: idSchema,
-  role: z.enum(['user']),
-  nextStep: z.enum(['identity', 'setPin', 'unlock', 'home']).describe('The first incomplete step of this session'),
+  role: z.enum(['user', 'cashier']),
+  nextStep: z
+    .enum(['identity', 'setPin', 'unlock', 'home'])
+    .describe(
+      'The first incomplete step on the way to the user’s own wallet. A cashier skips it until opening that wallet',
+    ),
 });
 export type SessionStatus = z.infer<typeof sessionStatusSchema>;
 
 export const newSessionSchema = sessionStatusSchema.extend({ token: z.string() });
 export type NewSession = z.infer<typeof newSessionSchema>;
+
+export const terminalSelectionSchema = z.object({ terminalId: idSchema });
+export type TerminalSelection = z.infer<typeof terminalSelectionSchema>;
 
 export const pinRequestSchema = z.object({ pin: pinSchema });
 export type PinRequest = z.infer<typeof pinRequestSchema>;
