@@ -1,8 +1,15 @@
+import { hash } from 'node:crypto';
 import { parseDestination } from '@wallet/domain';
 import { getUnixTime } from 'date-fns';
 import { RejectionError } from './grpc-server.ts';
-import type { FakeTransaction, NodeState, Output } from './node-state.ts';
-import { generateAddress, generateHash, type TransactionContent } from './raw-transactions.ts';
+import type { Block, FakeTransaction, NodeState, Output } from './node-state.ts';
+import {
+  buildRawTransaction,
+  generateAddress,
+  generateHash,
+  parseRawTransaction,
+  type TransactionContent,
+} from './raw-transactions.ts';
 
 const COINBASE_INPUT = `${'0'.repeat(64)}:4294967295`;
 const OUTSIDE_CHANGE_SATS = 100_000;
@@ -20,12 +27,17 @@ export interface ChainControls {
   replaceTransaction: (txid: string, outputs: Output[]) => Promise<string>;
   /** With `isEmpty`, unconfirmed transactions stay unconfirmed. */
   mineBlocks: (blockCount: number, options?: { isEmpty?: boolean }) => Promise<void>;
-  /** Replaces the last `blockCount` blocks with a longer chain of empty ones. */
-  reorganizeBlocks: (blockCount: number) => Promise<void>;
+  /** Replaces the last `blockCount` blocks with a longer chain, of empty blocks unless `keepsTransactions`. */
+  reorganizeBlocks: (blockCount: number, options?: { keepsTransactions?: boolean }) => Promise<void>;
 }
 
 export function getBlockHeight(state: NodeState): number {
   return state.counters.get('blockHeight') ?? 0;
+}
+
+/** Returns the main chain's block at `height`. Its hash changes with each reorganization that replaces it. */
+export function getBlock(state: NodeState, height: number): Block {
+  return { height, hash: hash('sha256', `${height}:${state.counters.get(`reorganizedAt:${height}`)}`) };
 }
 
 export function getConfirmationCount(state: NodeState, { block }: FakeTransaction): number {
@@ -57,11 +69,24 @@ function buildOutsideTransaction(inputs: string[], outputs: Output[]): Transacti
     }
     return { address: destination.address, amountSats };
   });
-  return {
-    txid: generateHash(),
-    inputs,
-    outputs: [...payments, { address: generateAddress(), amountSats: OUTSIDE_CHANGE_SATS }],
-  };
+  const change = { address: generateAddress(), amountSats: OUTSIDE_CHANGE_SATS };
+  return parseRawTransaction(buildRawTransaction(inputs, [...payments, change]));
+}
+
+async function reorganizeBlocks(state: NodeState, blockCount: number, keepsTransactions = false): Promise<void> {
+  const tipHeight = getBlockHeight(state);
+  const writes = Array.from({ length: blockCount }, (_, depth) =>
+    state.counters.set(`reorganizedAt:${tipHeight - depth}`, tipHeight),
+  );
+  for (const transaction of state.transactions.listValues()) {
+    const { txid, block } = transaction;
+    if (block && block.height > tipHeight - blockCount) {
+      const orphanedBlock = block.height < tipHeight ? block : null;
+      const newBlock = keepsTransactions ? getBlock(state, block.height) : null;
+      writes.push(state.transactions.set(txid, { ...transaction, orphanedBlock, block: newBlock }));
+    }
+  }
+  await Promise.all([...writes, state.counters.set('blockHeight', tipHeight + 1)]);
 }
 
 export function createChainControls(state: NodeState): ChainControls {
@@ -96,7 +121,7 @@ export function createChainControls(state: NodeState): ChainControls {
     },
 
     async mineBlocks(blockCount, { isEmpty } = {}) {
-      const block = { height: getBlockHeight(state) + 1, hash: generateHash() };
+      const block = getBlock(state, getBlockHeight(state) + 1);
       const writes = (isEmpty ? [] : listUnconfirmedTransactions()).map((transaction) => {
         const isReplaced = listConflicts(state, transaction).some(
           (other) => other.seenAtSeconds > transaction.seenAtSeconds,
@@ -108,12 +133,6 @@ export function createChainControls(state: NodeState): ChainControls {
       await Promise.all([...writes, counters.set('blockHeight', getBlockHeight(state) + blockCount)]);
     },
 
-    async reorganizeBlocks(blockCount) {
-      const writes = transactions
-        .listValues()
-        .filter((transaction) => getConfirmationCount(state, transaction) <= blockCount)
-        .map((transaction) => transactions.set(transaction.txid, { ...transaction, block: null }));
-      await Promise.all([...writes, counters.set('blockHeight', getBlockHeight(state) + 1)]);
-    },
+    reorganizeBlocks: (blockCount, options) => reorganizeBlocks(state, blockCount, options?.keepsTransactions),
   };
 }

@@ -33,13 +33,20 @@ export interface Output {
   amountSats: number;
 }
 
+export interface Block {
+  height: number;
+  hash: string;
+}
+
 export interface FakeTransaction {
   txid: string;
   /** Outpoints, as `txid:index`. */
   inputs: string[];
   outputs: Output[];
   seenAtSeconds: number;
-  block: { height: number; hash: string } | null;
+  block: Block | null;
+  /** An orphaned block in which the node's wallet still lists the transaction, as that of LND 0.21 does. */
+  orphanedBlock?: Block | null;
 }
 
 interface PersistentMap<Value> {

@@ -36,6 +36,10 @@ export function extractRawTransaction(psbt: Uint8Array): Uint8Array {
   return Transaction.fromPSBT(psbt).unsignedTx;
 }
 
+export function buildRawTransaction(inputs: string[], outputs: Output[]): Uint8Array {
+  return extractRawTransaction(buildPsbt(inputs, outputs));
+}
+
 export function parseRawTransaction(bytes: Uint8Array): TransactionContent {
   const transaction = Transaction.fromRaw(bytes);
   const { inputs, outputs } = RawTx.decode(bytes);

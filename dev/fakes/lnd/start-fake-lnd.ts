@@ -1,5 +1,6 @@
 import { createLndGateway, type LndGateway } from '@wallet/server/gateways/lnd/index.ts';
 import type { FakeDependencies } from '../fake-dependencies.ts';
+import { registerChainKitMethods } from './chain-kit-methods.ts';
 import { type ChainControls, createChainControls } from './chain.ts';
 import { fundNode } from './coins.ts';
 import { createGrpcServer, type GrpcServer, type RpcRegistry } from './grpc-server.ts';
@@ -29,6 +30,7 @@ export async function startFakeLnd({ database, clock }: FakeDependencies): Promi
   const conditions = { ...DEFAULT_CONDITIONS };
   registerWalletMethods(server, state, conditions);
   registerWalletKitMethods(server, state);
+  registerChainKitMethods(server, state);
   const incomingPayments = registerIncomingPayments(server, state);
   const outgoingPayments = registerOutgoingPayments(server, state);
   await server.setOnline(true);

@@ -31,10 +31,19 @@ function getMinerFeeSats(state: NodeState, { inputs, outputs }: FakeTransaction)
   return ownInputs.length === inputs.length ? sumAmounts(ownInputs) - sumAmounts(outputs) : 0;
 }
 
+function listWalletRecords(transaction: FakeTransaction): FakeTransaction[] {
+  if (!transaction.orphanedBlock) {
+    return [transaction];
+  }
+  const orphanedRecord = { ...transaction, block: transaction.orphanedBlock };
+  return transaction.block ? [orphanedRecord, transaction] : [orphanedRecord];
+}
+
 function registerTransactionList(registry: RpcRegistry, state: NodeState): void {
   registry.addMethod(LIGHTNING.GetTransactions, ({ startHeight, endHeight }) => ({
     transactions: state.transactions
       .listValues()
+      .flatMap(listWalletRecords)
       .filter(({ block }) => (block ? block.height >= startHeight : endHeight === -1))
       .map((transaction) => ({
         txHash: transaction.txid,

@@ -1,5 +1,5 @@
 import type { ErrorCode, Transaction } from '@wallet/api';
-import { convertRoundingDown, getStartOfLocalDay } from '@wallet/domain';
+import { convertRoundingUp, getStartOfLocalDay } from '@wallet/domain';
 import type { DbTransaction } from '../../database/create-database.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { addUsage, type UsageCounter } from '../../ledger/limit-usage.ts';
@@ -25,7 +25,7 @@ export async function reserveExternalSend(dbTransaction: DbTransaction, send: Se
   }
   // A fee above the amount counts in its place. Otherwise a payer who owns a routing node could withdraw through fees.
   const countedSats = Math.max(transaction.amount, transaction.feeAmount);
-  const usedCents = Math.max(1, convertRoundingDown(countedSats, 'BTC', rate.centsPerBtc));
+  const usedCents = convertRoundingUp(countedSats, 'BTC', rate.centsPerBtc);
   const remainingCents = DAILY_SEND_LIMIT_CENTS - (await addUsage(dbTransaction, getDailyCounter(send), usedCents));
   if (usedCents > remainingCents) {
     throw new ApiError('send_limit_exceeded', `usedCents=${usedCents} exceeds remainingCents=${remainingCents}`, {

@@ -1,6 +1,5 @@
 import { addDays } from 'date-fns';
 import type { Context } from '../../context.ts';
-import type { Database } from '../../database/create-database.ts';
 import type { Tables } from '../../database/tables/index.ts';
 import type { ChainTransaction } from '../../gateways/lnd/chain.ts';
 import { getSystemAccount } from '../../ledger/accounts.ts';
@@ -14,17 +13,6 @@ type Deposit = Tables['onchainDeposits'];
 
 /** Bitcoin Core's default. LND can list an evicted or replaced transaction indefinitely. */
 const MEMPOOL_EXPIRY_DAYS = 14;
-
-/** Lists the deposits that can still be lost: the pending ones, and those credited at or above `minHeight`. */
-export function listWatchedDeposits(database: Database, minHeight: number): Promise<Deposit[]> {
-  return database
-    .selectFrom('onchainDeposits')
-    .selectAll()
-    .where((builder) =>
-      builder('status', '=', 'pending').or(builder('status', '=', 'credited').and('blockHeight', '>=', minHeight)),
-    )
-    .execute();
-}
 
 /** Reports whether `transaction` is unconfirmed and either replaced or too old to be in a mempool. */
 export function isDropped(snapshot: ChainSnapshot, transaction: ChainTransaction, now: Date): boolean {
@@ -79,13 +67,29 @@ function closeDeposit(
   });
 }
 
-/** Reverses credited deposits that lost their block, and fails pending ones that were dropped. Both can be credited later. */
-export async function closeLostDeposits(context: Context, snapshot: ChainSnapshot, deposits: Deposit[]): Promise<void> {
-  for (const deposit of deposits) {
+/** Reverses the deposits credited at or above `minHeight` whose block was orphaned. They can be credited again. */
+export async function reverseOrphanedDeposits(context: Context, minHeight: number): Promise<void> {
+  const deposits = await context.database
+    .selectFrom('onchainDeposits')
+    .selectAll()
+    .where('status', '=', 'credited')
+    .where('blockHeight', '>=', minHeight)
+    .execute();
+  const blockHashes = await context.gateways.lnd.verifyBlocks(deposits);
+  for (const deposit of deposits.filter((_deposit, index) => blockHashes[index] === null)) {
+    await closeDeposit(context, deposit, 'reversed');
+  }
+}
+
+/** Fails those of `pendingDeposits` that were replaced or evicted. They are still credited if they confirm. */
+export async function failDroppedDeposits(
+  context: Context,
+  snapshot: ChainSnapshot,
+  pendingDeposits: Deposit[],
+): Promise<void> {
+  for (const deposit of pendingDeposits) {
     const transaction = snapshot.findTransaction(deposit.txid);
-    if (deposit.status === 'credited' && !transaction?.blockHash) {
-      await closeDeposit(context, deposit, 'reversed');
-    } else if (!transaction || isDropped(snapshot, transaction, context.clock.getNow())) {
+    if (!transaction || isDropped(snapshot, transaction, context.clock.getNow())) {
       await closeDeposit(context, deposit, 'dropped');
     }
   }

@@ -183,6 +183,39 @@ describe('reorganization', () => {
     expect(await getSats(recipient)).toBe(0);
   });
 
+  it('does not count the confirmations that the node reports for an orphaned block', async () => {
+    await fakeLnd.payAddresses([output]);
+    await fakeLnd.mineBlocks(2);
+
+    await fakeLnd.reorganizeBlocks(2);
+    await scanChain(testContext);
+
+    expect(await listStatuses()).toEqual(['pending']);
+  });
+
+  it('leaves a deposit credited if the new block at its height contains it', async () => {
+    await sendDeposit();
+    await mineAndScan(2);
+    const logError = vi.spyOn(testContext.logger, 'error');
+
+    await fakeLnd.reorganizeBlocks(2, { keepsTransactions: true });
+    await scanChain(testContext);
+
+    expect(await getSats(recipient)).toBe(50_000);
+    expect(logError).not.toHaveBeenCalled();
+  });
+
+  it('debits an orphaned deposit although the node cannot list its transactions', async () => {
+    await sendDeposit();
+    await mineAndScan(2);
+    await fakeLnd.reorganizeBlocks(2);
+
+    fakeLnd.injectFault('GetTransactions', 'reject');
+    await runWorkerAfter({ seconds: 5 });
+
+    expect(await getSats(recipient)).toBe(0);
+  });
+
   it('posts what was already spent to the receivable account', async () => {
     const { transaction } = await reverseDeposit({ spentSats: 30_000 });
 

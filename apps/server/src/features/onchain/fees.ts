@@ -19,23 +19,30 @@ interface FeeQuery {
   destination: OnchainDestination;
   amountSats: number;
   balanceSats: number;
-  speed: OnchainSpeed;
 }
 
-/** Estimates the miner fee of a withdrawal. Throws if the node cannot pay `destination` now. */
-export async function estimateFee(
-  { gateways }: Context,
-  { destination, amountSats, balanceSats, speed }: FeeQuery,
-): Promise<FeeEstimate> {
+function selectCheaper(first: FeeEstimate, second: FeeEstimate): FeeEstimate {
+  return first.feeSats <= second.feeSats ? first : second;
+}
+
+/** Estimates the miner fee of a withdrawal at each speed. Throws if the node cannot pay `destination` now. */
+export async function estimateFees(
+  { gateways: { lnd } }: Context,
+  { destination: { address, addressType }, amountSats, balanceSats }: FeeQuery,
+): Promise<Record<OnchainSpeed, FeeEstimate>> {
   // LND cannot encode these outputs, and any miner could spend one.
-  if (destination.addressType === 'unknownWitness') {
-    throw new ApiError('unsupported_address_type', `address=${destination.address} has an unassigned witness program`);
+  if (addressType === 'unknownWitness') {
+    throw new ApiError('unsupported_address_type', `address=${address} has an unassigned witness program`);
   }
-  await gateways.lnd.requireSyncedNode();
-  return gateways.lnd.estimateChainFee({
-    address: destination.address,
-    // The estimate fails above the node's own balance, which a user could otherwise find by trying amounts.
-    amountSats: Math.max(Math.min(amountSats, balanceSats), getDustLimitSats(destination.addressType)),
-    targetBlockCount: TARGET_BLOCK_COUNTS[speed],
-  });
+  await lnd.requireSyncedNode();
+
+  // The estimate fails above the node's own balance, which a user could otherwise find by trying amounts.
+  const payout = { address, amountSats: Math.max(Math.min(amountSats, balanceSats), getDustLimitSats(addressType)) };
+  const [fast, standard, slow] = await Promise.all([
+    lnd.estimateChainFee({ ...payout, targetBlockCount: TARGET_BLOCK_COUNTS.fast }),
+    lnd.estimateChainFee({ ...payout, targetBlockCount: TARGET_BLOCK_COUNTS.standard }),
+    lnd.estimateChainFee({ ...payout, targetBlockCount: TARGET_BLOCK_COUNTS.slow }),
+  ]);
+  // For a target with no data, LND uses a fixed rate, which can exceed the rate of a faster target.
+  return { fast, standard: selectCheaper(fast, standard), slow: [fast, standard, slow].reduce(selectCheaper) };
 }

@@ -5,7 +5,7 @@ import { getWalletBalances } from '../../ledger/accounts.ts';
 import { getSendAllAmount } from '../../ledger/payment-amount.ts';
 import { assertAboveDust, assertBitcoinBalance, selectAmountSats } from '../bitcoin/index.ts';
 import { assertOtherWallet, findInvoiceBy } from '../invoices/index.ts';
-import { DEFAULT_SPEED, estimateFee, TARGET_BLOCK_COUNTS } from './fees.ts';
+import { DEFAULT_SPEED, estimateFees, TARGET_BLOCK_COUNTS } from './fees.ts';
 
 const MINUTES_PER_BLOCK = 10;
 
@@ -27,18 +27,17 @@ export async function previewOnchainPayment(
     return { rail: 'onchain', address, isInApp: true, amount: amountSats, feeAmount: 0, feeOptions: [] };
   }
 
-  async function buildFeeOption(speed: OnchainSpeed): Promise<FeeOption> {
-    const { feeSats } = await estimateFee(context, { destination, amountSats, balanceSats, speed });
+  const estimates = await estimateFees(context, { destination, amountSats, balanceSats });
+
+  function buildFeeOption(speed: OnchainSpeed): FeeOption {
+    const { feeSats } = estimates[speed];
     const amount = isSendAll ? Math.max(0, amountSats - feeSats) : amountSats;
     return { speed, amount, feeAmount: feeSats, estimatedMinutes: TARGET_BLOCK_COUNTS[speed] * MINUTES_PER_BLOCK };
   }
 
-  const [fast, standard, slow] = await Promise.all([
-    buildFeeOption('fast'),
-    buildFeeOption('standard'),
-    buildFeeOption('slow'),
-  ]);
-  const { amount, feeAmount } = { fast, standard, slow }[request.speed ?? DEFAULT_SPEED];
-  assertAboveDust(amount, addressType);
-  return { rail: 'onchain', address, isInApp: false, amount, feeAmount, feeOptions: [fast, standard, slow] };
+  const { amount, feeAmount } = buildFeeOption(request.speed ?? DEFAULT_SPEED);
+  // With Send all, the amount depends on the speed. Review opens if the cheapest one leaves enough.
+  assertAboveDust(buildFeeOption('slow').amount, addressType);
+  const feeOptions = [buildFeeOption('fast'), buildFeeOption('standard'), buildFeeOption('slow')];
+  return { rail: 'onchain', address, isInApp: false, amount, feeAmount, feeOptions };
 }

@@ -1,6 +1,6 @@
 import type { Context } from '../../context.ts';
 import { createChainSnapshot } from './chain-snapshot.ts';
-import { closeLostDeposits, listWatchedDeposits } from './close-lost-deposits.ts';
+import { failDroppedDeposits, reverseOrphanedDeposits } from './close-lost-deposits.ts';
 import { recordDeposits } from './record-deposits.ts';
 import { recordFeeBumps, trackWithdrawals } from './track-withdrawals.ts';
 
@@ -12,19 +12,24 @@ export async function scanChain(context: Context): Promise<void> {
   const { database, gateways } = context;
   const cursor = await database.selectFrom('chainCursor').select('blockHeight').executeTakeFirstOrThrow();
   const rescanHeight = Math.max(0, cursor.blockHeight - RESCAN_BLOCK_COUNT);
-  // Read before the snapshot, so that a deposit that a concurrent scan records later does not appear to be lost.
-  const watchedDeposits = await listWatchedDeposits(database, rescanHeight);
-  // An immature coinbase deposit is older than `rescanHeight`, and a reorganization can move any deposit to a lower block.
-  const lowestHeight = watchedDeposits.reduce(
+  const { blockHeight } = await gateways.lnd.requireSyncedNode();
+  // This comes first because, after a reorganization, LND can fail to list its transactions.
+  await reverseOrphanedDeposits(context, rescanHeight);
+
+  // Read before the snapshot, so that a deposit that a concurrent scan records later does not appear to be dropped.
+  const pendingDeposits = await database
+    .selectFrom('onchainDeposits')
+    .selectAll()
+    .where('status', '=', 'pending')
+    .execute();
+  // An immature coinbase deposit can be below `rescanHeight`.
+  const startHeight = pendingDeposits.reduce(
     (height, deposit) => Math.min(height, deposit.blockHeight ?? height),
     rescanHeight,
   );
-  const startHeight = Math.max(0, lowestHeight - RESCAN_BLOCK_COUNT);
-
-  const { blockHeight } = await gateways.lnd.requireSyncedNode();
   const snapshot = createChainSnapshot(await gateways.lnd.listChainTransactions(startHeight));
 
-  await closeLostDeposits(context, snapshot, watchedDeposits);
+  await failDroppedDeposits(context, snapshot, pendingDeposits);
   await recordDeposits(context, snapshot);
   await trackWithdrawals(context, snapshot);
   await recordFeeBumps(context, snapshot);

@@ -19,7 +19,7 @@ import {
 } from '../bitcoin/index.ts';
 import { assertOtherWallet, findInvoiceBy, type InvoiceRow, lockInvoice, settleInLedger } from '../invoices/index.ts';
 import { REQUIRED_CONFIRMATION_COUNT } from './confirmations.ts';
-import { DEFAULT_SPEED, estimateFee, TARGET_BLOCK_COUNTS } from './fees.ts';
+import { DEFAULT_SPEED, estimateFees, TARGET_BLOCK_COUNTS } from './fees.ts';
 import { WITHDRAWAL_PROCESSOR } from './process-withdrawal.ts';
 
 /** An address keeps receiving after its invoice is paid or has expired, as it does on the chain. */
@@ -53,12 +53,8 @@ async function startWithdrawal(
   const { speed = DEFAULT_SPEED, feeAmount, maxFeeAmount = 0 } = operation.request;
   assertAboveDust(send.amount, destination.addressType);
   const { btcSats: balanceSats } = await getWalletBalances(context.database, send.walletId);
-  const { feeSats, satsPerKw } = await estimateFee(context, {
-    destination,
-    amountSats: send.amount,
-    balanceSats,
-    speed,
-  });
+  const estimates = await estimateFees(context, { destination, amountSats: send.amount, balanceSats });
+  const { feeSats, satsPerKw } = estimates[speed];
   const approvedFeeSats = feeAmount ?? maxFeeAmount;
   if (feeSats > approvedFeeSats) {
     throw new ApiError('fee_changed', `feeSats=${feeSats} exceeds approvedFeeSats=${approvedFeeSats}`);

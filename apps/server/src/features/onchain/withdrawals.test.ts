@@ -38,6 +38,20 @@ describe('preview', () => {
     });
   });
 
+  it('never prices a slower speed above a faster one', async () => {
+    vi.spyOn(fakeLnd.gateway, 'estimateChainFee').mockImplementation(async ({ targetBlockCount }) =>
+      targetBlockCount === 144 ? { feeSats: 3875, satsPerKw: 6250 } : { feeSats: 310, satsPerKw: 500 },
+    );
+
+    expect(await previewBitcoin(user, address, { amount: 20_000, speed: 'slow' })).toMatchObject({ feeAmount: 310 });
+  });
+
+  it('offers Send all if the balance covers only the slow speed', async () => {
+    const { feeOptions } = await previewBitcoin(await createTestUser({ btcSats: 800 }), address, { sendAll: true });
+
+    expect(feeOptions.map((option) => option.amount)).toEqual([0, 0, 518]);
+  });
+
   it('takes the amount from a payment URI', async () => {
     expect(await previewBitcoin(user, `bitcoin:${address}?amount=0.0001`)).toMatchObject({ amount: 10_000 });
   });

@@ -1,4 +1,5 @@
 import type { LndConnection } from './connection.ts';
+import { type BlockRecord, createBlockVerifier, type VerifyBlocks } from './main-chain.ts';
 import { LIGHTNING, type TransactionMessage } from './protos.ts';
 
 export interface ChainOutput {
@@ -8,12 +9,8 @@ export interface ChainOutput {
   isOwnAddress: boolean;
 }
 
-export interface ChainTransaction {
-  txid: string;
+export interface ChainTransaction extends BlockRecord {
   confirmationCount: number;
-  /** Both are null while the transaction is unconfirmed. */
-  blockHash: string | null;
-  blockHeight: number | null;
   /** The time of its block, or else when the node first saw it. */
   seenAt: Date;
   isCoinbase: boolean;
@@ -30,6 +27,7 @@ export interface ChainOperations {
   createAddress: () => Promise<string>;
   /** Lists the wallet's unconfirmed transactions and those confirmed at or above `startHeight`. */
   listChainTransactions: (startHeight: number) => Promise<ChainTransaction[]>;
+  verifyBlocks: VerifyBlocks;
 }
 
 const NULL_OUTPOINT = `${'0'.repeat(64)}:4294967295`;
@@ -57,8 +55,35 @@ function toChainTransaction(message: TransactionMessage): ChainTransaction {
   };
 }
 
-export function createChainOperations({ callUnary }: LndConnection): ChainOperations {
+/** Makes the transactions of orphaned blocks unconfirmed. One that is listed again in the main chain is returned once. */
+async function applyMainChain(
+  transactions: ChainTransaction[],
+  verifyBlocks: VerifyBlocks,
+): Promise<ChainTransaction[]> {
+  const blockHashes = await verifyBlocks(transactions);
+  const transactionsByTxid = new Map<string, ChainTransaction>();
+  for (const [index, transaction] of transactions.entries()) {
+    const blockHash = blockHashes[index];
+    if (blockHash) {
+      transactionsByTxid.set(transaction.txid, { ...transaction, blockHash });
+    } else if (!transactionsByTxid.has(transaction.txid)) {
+      transactionsByTxid.set(transaction.txid, {
+        ...transaction,
+        confirmationCount: 0,
+        blockHash: null,
+        blockHeight: null,
+      });
+    }
+  }
+  return [...transactionsByTxid.values()];
+}
+
+export function createChainOperations(connection: LndConnection): ChainOperations {
+  const { callUnary } = connection;
+  const verifyBlocks = createBlockVerifier(connection);
   return {
+    verifyBlocks,
+
     async createAddress() {
       const { address } = await callUnary(LIGHTNING.NewAddress, { type: 'WITNESS_PUBKEY_HASH' });
       return address;
@@ -68,7 +93,7 @@ export function createChainOperations({ callUnary }: LndConnection): ChainOperat
       // One response, because LND's pages are positional and can skip a transaction when the list changes.
       const request = { startHeight, endHeight: INCLUDE_UNCONFIRMED };
       const { transactions } = await callUnary(LIGHTNING.GetTransactions, request, LIST_TIMEOUT_MS);
-      return transactions.map(toChainTransaction);
+      return applyMainChain(transactions.map(toChainTransaction), verifyBlocks);
     },
   };
 }

@@ -224,6 +224,17 @@ describe('deposits', () => {
     });
   });
 
+  it('lists a deposit once, in its new block, after a reorganization that keeps it', async () => {
+    const { txid } = await receiveDeposit();
+    await network.mineBlocks(2);
+    const { blockHash } = await waitForTransaction((transaction) => transaction.txid === txid);
+
+    await network.reorganizeBlocks(2, { keepsTransactions: true });
+
+    const records = (await gateway.listChainTransactions(0)).filter((transaction) => transaction.txid === txid);
+    expect(records).toMatchObject([{ confirmationCount: 3, blockHash: expect.not.stringMatching(blockHash) }]);
+  });
+
   it('counts a deposit among its assets', async () => {
     const previousSats = await gateway.getAssetsSats();
 
