@@ -3,6 +3,7 @@ import { OUTGOING_PAYMENT_PROCESSOR } from './process-outgoing-payment.ts';
 import { OWN_INVOICE_PROCESSOR } from './process-own-invoice-payment.ts';
 import { reconcileInvoices, startInvoiceSubscription } from './receive-payments.ts';
 
+export { assertInvoiceUnpaid } from './inspect-invoice.ts';
 export { previewLightningPayment } from './preview-lightning-payment.ts';
 export { processOutgoingPayment } from './process-outgoing-payment.ts';
 export { reconcileInvoice } from './receive-payments.ts';

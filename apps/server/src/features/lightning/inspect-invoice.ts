@@ -1,5 +1,6 @@
 import type { LightningInvoiceDestination } from '@wallet/domain';
 import type { Context } from '../../context.ts';
+import type { Database } from '../../database/create-database.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { assertOtherWallet, findInvoiceBy, type InvoiceRow } from '../invoices/index.ts';
 import { findActivePayment } from './lightning-payments.ts';
@@ -20,6 +21,18 @@ export function assertInvoiceOpen({ id, status, nodeStatus, expiresAt }: Invoice
   }
 }
 
+/** Throws if the ledger knows of a pending or successful payment of `paymentHash`, in either direction. */
+export async function assertInvoiceUnpaid(database: Database, paymentHash: string): Promise<void> {
+  const activePayment = await findActivePayment(database, paymentHash);
+  if (activePayment) {
+    const code = activePayment.status === 'pending' ? 'invoice_payment_pending' : 'invoice_already_paid';
+    throw new ApiError(code, `paymentHash=${paymentHash} has a payment with status=${activePayment.status}`);
+  }
+  if ((await findInvoiceBy(database, 'paymentHash', paymentHash))?.status === 'paid') {
+    throw new ApiError('invoice_already_paid', `an outside wallet has paid paymentHash=${paymentHash}`);
+  }
+}
+
 /** Checks that `walletId` can pay `destination`. Hash and amount come from the node, so ledger and node cannot disagree. */
 export async function inspectInvoice(
   { database, clock, gateways: { lnd } }: Context,
@@ -33,11 +46,7 @@ export async function inspectInvoice(
   }
   const { paymentHash, amountMsat, payeePublicKey } = decoded;
 
-  const activePayment = await findActivePayment(database, paymentHash);
-  if (activePayment) {
-    const code = activePayment.status === 'pending' ? 'invoice_payment_pending' : 'invoice_already_paid';
-    throw new ApiError(code, `paymentHash=${paymentHash} has a payment with status=${activePayment.status}`);
-  }
+  await assertInvoiceUnpaid(database, paymentHash);
 
   const ownInvoice = await findInvoiceBy(database, 'paymentHash', paymentHash);
   // Anyone can sign an invoice that has the hash of one of ours and another amount, so the whole string must match.

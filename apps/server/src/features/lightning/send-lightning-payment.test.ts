@@ -83,6 +83,15 @@ describe('a successful payment', () => {
     expect(await payInvoice(invoice)).toMatchObject({ note: `a ${'b'.repeat(138)}` });
   });
 
+  it('is not offered on-chain after the invoice of its unified URI expires', async () => {
+    const uri = `bitcoin:${fakeLnd.createAddress()}?amount=0.00001&lightning=${await createInvoice()}`;
+    await payInvoice(uri);
+
+    await advanceTime({ hours: 2 });
+
+    await expect(previewBitcoin(user, uri)).rejects.toMatchObject({ code: 'invoice_already_paid' });
+  });
+
   it('makes the invoice unpayable', async () => {
     const invoice = await createInvoice();
     await payInvoice(invoice);

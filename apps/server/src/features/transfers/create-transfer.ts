@@ -9,8 +9,8 @@ import { sendOnchainPayment } from '../onchain/index.ts';
 import { requireDestination } from './require-destination.ts';
 import { sendInternalPayment } from './send-internal-payment.ts';
 
-function dispatchTransfer(context: Context, operation: TransferOperation): Promise<Transaction> {
-  const destination = requireDestination(context, operation.request.destination);
+async function dispatchTransfer(context: Context, operation: TransferOperation): Promise<Transaction> {
+  const destination = await requireDestination(context, operation.request.destination);
   switch (destination.type) {
     case 'lightningInvoice':
       return sendLightningPayment(context, operation, destination);

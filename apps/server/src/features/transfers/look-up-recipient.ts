@@ -17,7 +17,7 @@ export async function lookUpRecipient(
 ): Promise<Recipient> {
   const { database } = context;
   const walletId = await selectApprovedWallet(database, session, request);
-  const destination = requireDestination(context, request.destination);
+  const destination = await requireDestination(context, request.destination);
   if (destination.type !== 'phone' && destination.type !== 'username') {
     throw new ApiError('recipient_not_found', `a destination of type=${destination.type} names no recipient`);
   }

@@ -17,7 +17,7 @@ export async function previewTransfer(
   request: TransferPreviewRequest,
 ): Promise<TransferPreview> {
   const walletId = await selectApprovedWallet(context.database, session, request);
-  const destination = requireDestination(context, request.destination);
+  const destination = await requireDestination(context, request.destination);
   if (destination.type === 'lightningInvoice') {
     return previewLightningPayment(context, walletId, request, destination);
   }

@@ -1,13 +1,25 @@
-import { type BitcoinDestination, type InternalDestination, resolveDestination } from '@wallet/domain';
+import {
+  type BitcoinDestination,
+  type InternalDestination,
+  parseDestination,
+  resolveDestination,
+} from '@wallet/domain';
 import type { Context } from '../../context.ts';
 import { ApiError } from '../../http/api-error.ts';
+import { assertInvoiceUnpaid } from '../lightning/index.ts';
 
 /** Parses `text`, and throws the reason if it is invalid, expired or unsupported. */
-export function requireDestination(
-  { gateways, clock }: Context,
+export async function requireDestination(
+  { database, gateways, clock }: Context,
   text: string,
-): InternalDestination | BitcoinDestination {
-  const destination = resolveDestination(text, { network: gateways.lnd.network, now: clock.getNow() });
+): Promise<InternalDestination | BitcoinDestination> {
+  const options = { network: gateways.lnd.network, now: clock.getNow() };
+  const parsed = parseDestination(text, options);
+  if (parsed.type === 'lightningInvoice' && parsed.expiresAt <= options.now) {
+    // A unified URI whose invoice has expired resolves to its address, where a paid one would be paid again.
+    await assertInvoiceUnpaid(database, parsed.paymentHash);
+  }
+  const destination = resolveDestination(text, options);
   if ('reason' in destination) {
     throw new ApiError(destination.reason, `field=destination is ${destination.type}`, { field: 'destination' });
   }
