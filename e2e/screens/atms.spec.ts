@@ -41,6 +41,44 @@ test('location denied', async ({ app, demoUser }) => {
   await app.captureScreen('atms-offline');
 });
 
+test('unavailable machines', async ({ app, demoUser }) => {
+  const { t } = app;
+  await app.interceptRequests('/atms', (route) => route.abort());
+  await app.openApp(demoUser);
+  await app.pressControl(t('atms.title'));
+  await app.waitForText(t('common.loadFailed'));
+  await app.captureScreen('atms-failed');
+
+  await app.interceptRequests('/atms', async (route) => {
+    const response = await route.fetch();
+    const [first, second] = (await response.json()).items;
+    const items = [
+      { ...first, hours: '02:00-02:01' },
+      { ...second, isInService: false, cashAvailable: false },
+    ];
+    await route.fulfill({ response, json: { items } });
+  });
+  await app.pressControl(t('common.retry'));
+  await pressRow(app, 'Acajutla (demo)');
+  await app.captureScreen('atms-detail-closed');
+  await app.pressControl(t('common.back'));
+  await pressRow(app, 'Aeropuerto (demo)');
+  await app.captureScreen('atms-detail-out-of-service');
+});
+
+test('deposit code', async ({ app, backend }) => {
+  const user = await backend.createUser();
+  const { expiresAt } = await createCashCode(user, 'deposit');
+  await app.openApp(user);
+  await pressRow(app, app.t('cashCodes.deposit.title', { amount: '$100.00' }));
+  await app.captureScreen('cash-code-deposit');
+
+  await app.page.context().setOffline(true);
+  await app.page.clock.setFixedTime(Date.parse(expiresAt) + 60_000);
+  await app.waitForText(app.t('cashCodes.deposit.overdue'));
+  await app.captureScreen('cash-code-overdue');
+});
+
 test('loading', async ({ app, demoUser }) => {
   await app.interceptRequests('/atms', () => {});
   await app.openApp(demoUser);

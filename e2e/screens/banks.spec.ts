@@ -110,6 +110,20 @@ test('deposit with a lost response', async ({ app, backend }) => {
   await app.captureScreen('deposit-completed');
 });
 
+for (const [type, outcome, status] of [
+  ['withdraw', 'complete', 'completed'],
+  ['deposit', 'reject', 'failed'],
+]) {
+  test(`${type} ends ${status}`, async ({ app, backend }) => {
+    const { user } = await enterTransfer({ app, backend }, type, outcome);
+    await app.pressControl(app.t('common.review'));
+    await app.pressControl(app.t(`dollarTransfers.${type}.confirm`));
+    await app.enterPin(user.pin);
+    await app.waitForText(app.t(`banks.decisions.${status}`));
+    await app.captureScreen(`${type}-${status}`);
+  });
+}
+
 test('only sats', async ({ app, backend }) => {
   const { t } = app;
   const user = await backend.createUser({ btcSats: 900_000 });

@@ -60,6 +60,7 @@ export function createFakeDevice({ biometricType = null, languageTags = ['en-US'
     sharing: { shareText: jest.fn(async () => {}) },
     splashScreen: { hide: jest.fn() },
     storage: createFakeStorage(),
+    wakeLock: { acquireLock: jest.fn(async () => {}), releaseLock: jest.fn(async () => {}) },
   };
 
   return {

@@ -41,5 +41,6 @@ export function createBrowserServices(): DeviceServices {
     sharing: { shareText: (text) => Promise.resolve(window.alert(`A phone opens its share sheet with:\n\n${text}`)) },
     splashScreen: { hide: () => undefined },
     storage: tabStorage,
+    wakeLock: { acquireLock: () => Promise.resolve(), releaseLock: () => Promise.resolve() },
   };
 }

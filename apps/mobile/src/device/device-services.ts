@@ -66,6 +66,8 @@ export interface DeviceServices {
   sharing: { shareText: (text: string) => Promise<unknown> };
   splashScreen: { hide: () => void };
   storage: KeyValueStorage;
+  /** The display stays on while any tag holds a lock. */
+  wakeLock: Record<'acquireLock' | 'releaseLock', (tag: string) => Promise<void>>;
 }
 
 export const [DeviceContext, useDevice] = createRequiredContext<DeviceServices>('Device');

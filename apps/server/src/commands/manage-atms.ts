@@ -4,7 +4,13 @@ import { issueAtmCredential, revokeAtmCredential } from '../auth/atm-credentials
 import { systemClock } from '../clock.ts';
 import type { Database } from '../database/create-database.ts';
 import { exitWithError } from '../exit-with-error.ts';
-import { createAtm, listAtmFleet, listUnreportedClaims, reportClaim } from '../features/atms/index.ts';
+import {
+  createAtm,
+  listAtmFleet,
+  listRefusedReports,
+  listUnreportedClaims,
+  reportClaim,
+} from '../features/atms/index.ts';
 import { openDatabase } from './open-database.ts';
 
 const USAGE = `Commands:
@@ -45,7 +51,10 @@ async function runCommand(database: Database, [command, ...values]: string[]): P
       await revokeAtmCredential(database, atmSelectorSchema.parse({ atmId: values[0] }).atmId);
       return console.log('The credential is revoked.');
     case 'claims':
-      return console.table(await listUnreportedClaims(context));
+      console.log('Claims without a report:');
+      console.table(await listUnreportedClaims(context));
+      console.log('Refused reports:');
+      return console.table(await listRefusedReports(database));
     case 'report': {
       const [atmId, claimId, usdCents] = values;
       const report = reportSchema.parse({ atmId, claimId, usdCents: parseNumber(usdCents) });

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import * as Clipboard from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
 import { Share } from 'react-native';
@@ -41,5 +42,6 @@ export function createExpoServices(): DeviceServices {
     sharing: { shareText: (message) => Share.share({ message }) },
     splashScreen: { hide: SplashScreen.hide },
     storage: AsyncStorage,
+    wakeLock: { acquireLock: activateKeepAwakeAsync, releaseLock: deactivateKeepAwake },
   };
 }

@@ -3,6 +3,7 @@ import { buildCashCodePayload, CASH_CODE_LIFETIME_SECONDS, formatAmount } from '
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRemainingSeconds } from '../../api/countdown.ts';
+import { useKeepAwake } from '../../device/use-keep-awake.ts';
 import { formatCountdown } from '../../i18n/format-date.ts';
 import { useUser } from '../../session/use-user.ts';
 import { Card } from '../../ui/Card.tsx';
@@ -34,11 +35,12 @@ function Countdown({ expiresAt }: Pick<CashCode, 'expiresAt'>): ReactNode {
 export function ActiveCashCode({ cashCode, code }: { cashCode: CashCode; code: string }): ReactNode {
   const { t } = useTranslation();
   const { data: user } = useUser();
-  const qrSize = useIsCompact() ? 184 : 228;
+  const [qrSize, paddingVertical] = useIsCompact() ? [172, 12] : [228, 20];
+  useKeepAwake();
   const atm = useAtms().data?.find(({ id }) => id === cashCode.atmId);
   return (
     <>
-      <Card style={{ paddingHorizontal: 20, paddingVertical: 20 }}>
+      <Card style={{ paddingHorizontal: 20, paddingVertical }}>
         <Column gap={4}>
           <Text variant="caption" color="textMuted" align="center">
             {t('cashCodes.instructions')}

@@ -1,8 +1,15 @@
-import { DOLLAR_TRANSFER_TYPES, validateAtmService } from '@wallet/domain';
+import {
+  CASH_CODE_LIFETIME_SECONDS,
+  DOLLAR_TRANSFER_TYPES,
+  isWithinOpeningHours,
+  validateAtmService,
+} from '@wallet/domain';
+import { addSeconds } from 'date-fns/addSeconds';
 import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTimeValue } from '../../api/countdown.ts';
 import { useDevice } from '../../device/device-services.ts';
 import { useErrorMessages } from '../../i18n/use-error-messages.ts';
 import type { ScreenProps } from '../../routes/index.ts';
@@ -28,10 +35,13 @@ export function AtmDetailScreen({ navigation, route: { params } }: ScreenProps<'
   const { availability, availabilityColor, hours, distance } = useAtmDescription(atm, usePosition().data);
   const primaryType = params.type ?? 'withdraw';
   const serviceError = validateAtmService(atm, primaryType);
+  const isClosedUntilExpiry = useTimeValue((now) =>
+    [now, addSeconds(now, CASH_CODE_LIFETIME_SECONDS)].every((instant) => !isWithinOpeningHours(atm.hours, instant)),
+  );
 
   const footer = (
     <>
-      <FooterNote message={serviceError && describeCode(serviceError)} />
+      <FooterNote message={isClosedUntilExpiry ? t('atms.closedNote') : serviceError && describeCode(serviceError)} />
       <Row gap={12}>
         {(params.type ? [params.type] : DOLLAR_TRANSFER_TYPES).map((type) => (
           <Button
@@ -39,7 +49,7 @@ export function AtmDetailScreen({ navigation, route: { params } }: ScreenProps<'
             fillsWidth
             variant={type === primaryType || !atm.cashAvailable ? 'primary' : 'secondary'}
             label={t(`atms.actions.${type}`)}
-            isDisabled={validateAtmService(atm, type) !== null}
+            isDisabled={isClosedUntilExpiry || validateAtmService(atm, type) !== null}
             onPress={() =>
               navigation.navigate('DollarAmount', { walletId: params.walletId, type, target: { rail: 'atm', atm } })
             }

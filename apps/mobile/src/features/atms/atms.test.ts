@@ -74,6 +74,14 @@ describe('an ATM', () => {
     expect(await findButton('Deposit here')).toBeEnabled();
   });
 
+  it('offers no code that would expire before it opens', async () => {
+    await openAtms();
+
+    await pressControl(/^Ángeles, Closed now/);
+
+    expect(await findButton('Deposit here')).toBeDisabled();
+  });
+
   it('opens directions in the maps app', async () => {
     const { services } = await openAtms();
     await pressControl(/^Plaza Central/);

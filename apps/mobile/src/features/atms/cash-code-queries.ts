@@ -12,7 +12,7 @@ function isOpen({ status }: CashCode): boolean {
   return OPEN_CASH_CODE_STATUSES.includes(status);
 }
 
-/** Returns the active and claimed codes, newest first. The stored ones stand in until the server responds. */
+/** Returns the active and claimed codes. The stored ones stand in until the server responds. */
 export function useOpenCashCodes(): CashCode[] | undefined {
   const api = useApi();
   const storedCodes = useStoredCashCodes();
@@ -31,9 +31,7 @@ export function useCacheCashCode(): (cashCode: CashCode) => void {
   return (cashCode) => {
     queryClient.setQueryData(buildLedgerKey('cashCode', cashCode.id), cashCode);
     queryClient.setQueryData<CashCode[]>(OPEN_CODES_KEY, (openCodes = storedCodes ?? []) =>
-      [cashCode, ...openCodes.filter(({ id }) => id !== cashCode.id)]
-        .filter(isOpen)
-        .sort((first, second) => Date.parse(second.expiresAt) - Date.parse(first.expiresAt)),
+      [cashCode, ...openCodes.filter(({ id }) => id !== cashCode.id)].filter(isOpen),
     );
   };
 }

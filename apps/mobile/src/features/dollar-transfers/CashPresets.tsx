@@ -1,7 +1,7 @@
 import { CASH_DENOMINATION_CENTS } from '@wallet/domain';
 import type { ReactNode } from 'react';
 import { Chip } from '../../ui/Chip.tsx';
-import { Row } from '../../ui/layout.tsx';
+import { Column, Row } from '../../ui/layout.tsx';
 
 const PRESET_CENTS = [1, 2, 3, 5].map((billCount) => billCount * CASH_DENOMINATION_CENTS);
 
@@ -12,14 +12,15 @@ interface CashPresetsProps {
 
 export function CashPresets({ selectedCents, onSelect }: CashPresetsProps): ReactNode {
   return (
-    <Row wraps justify="center" style={{ columnGap: 8 }}>
+    <Row gap={8}>
       {PRESET_CENTS.map((usdCents) => (
-        <Chip
-          key={usdCents}
-          label={`$${usdCents / 100}`}
-          tone={usdCents === selectedCents ? 'solid' : 'neutral'}
-          onPress={() => onSelect(usdCents)}
-        />
+        <Column key={usdCents} fillsWidth>
+          <Chip
+            label={`$${usdCents / 100}`}
+            tone={usdCents === selectedCents ? 'solid' : 'neutral'}
+            onPress={() => onSelect(usdCents)}
+          />
+        </Column>
       ))}
     </Row>
   );

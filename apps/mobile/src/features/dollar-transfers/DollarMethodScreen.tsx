@@ -6,6 +6,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Gauge from 'lucide-react-native/icons/gauge';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useErrorMessages } from '../../i18n/use-error-messages.ts';
 import type { ScreenProps } from '../../routes/index.ts';
 import { useScreenTitle } from '../../routes/use-screen-title.ts';
 import { Banner } from '../../ui/Banner.tsx';
@@ -16,7 +17,9 @@ import { ListRow } from '../../ui/ListRow.tsx';
 import { ProgressCard } from '../../ui/ProgressCard.tsx';
 import { SectionLabel } from '../../ui/SectionLabel.tsx';
 import { BankAccountList, BankAccountRow } from '../banks/index.ts';
+import { useRate } from '../rates/index.ts';
 import { useWallet, WalletScreen } from '../wallet/index.ts';
+import { hasOnlySats } from './check-amount.ts';
 import { useWithdrawalLimit } from './queries.ts';
 
 const CHEVRON = <Icon icon={ChevronRight} color="textMuted" />;
@@ -44,18 +47,25 @@ function DailyLimit({ walletId }: WalletSelector): ReactNode {
   );
 }
 
+function ConversionOffer(): ReactNode {
+  const { t } = useTranslation();
+  const { describeCode } = useErrorMessages();
+  return useRate().isUnavailable ? (
+    <Banner message={describeCode('rate_unavailable')} />
+  ) : (
+    <Banner icon={ArrowLeftRight} tone="primary" message={t('dollarTransfers.onlySats')} />
+  );
+}
+
 /** The first screen of Deposit and Withdraw, on which the user chooses a bank account or cash. */
 export function DollarMethodScreen({ navigation, route: { params } }: ScreenProps<'DollarMethod'>): ReactNode {
   const { t } = useTranslation();
   const { walletId, type } = params;
   const { data: wallet } = useWallet(walletId);
-  const hasOnlySats = wallet?.usdCents === 0 && wallet.btcSats > 0;
   useScreenTitle(t(`dollarTransfers.${type}.title`));
   return (
     <WalletScreen>
-      {type === 'withdraw' && hasOnlySats && (
-        <Banner icon={ArrowLeftRight} tone="primary" message={t('dollarTransfers.onlySats')} />
-      )}
+      {type === 'withdraw' && hasOnlySats(wallet) && <ConversionOffer />}
       <SectionLabel label={t(`dollarTransfers.${type}.bankSection`)} />
       <BankAccountList
         walletId={walletId}

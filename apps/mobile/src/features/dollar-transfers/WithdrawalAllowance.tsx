@@ -28,7 +28,7 @@ interface WithdrawalAllowanceProps {
 export function WithdrawalAllowance({ balanceCents, remainingCents }: WithdrawalAllowanceProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <Card style={{ flexDirection: 'row', paddingVertical: useIsCompact() ? 4 : 12 }}>
+    <Card style={{ flexDirection: 'row', gap: 24, paddingVertical: useIsCompact() ? 4 : 12 }}>
       <LabeledAmount label={t('wallet.balanceNames.USD')} cents={balanceCents} />
       <LabeledAmount label={t('dollarTransfers.limitLeft')} cents={remainingCents} />
     </Card>

@@ -14,6 +14,10 @@ type AmountCheck =
   | { result: 'invalid'; errorCode: ErrorCode }
   | { result: 'needsConversion'; shortfallCents: number };
 
+export function hasOnlySats(balances: Balances | undefined): boolean {
+  return balances?.usdCents === 0 && balances.btcSats > 0;
+}
+
 export function checkAmount(
   { type, target, usdCents }: DollarTransferDraft,
   { balances, remainingCents = Infinity, centsPerBtc }: KnownValues,
@@ -30,6 +34,9 @@ export function checkAmount(
   }
   if (!balances || usdCents <= balances.usdCents) {
     return { result: 'valid' };
+  }
+  if (centsPerBtc === null && hasOnlySats(balances)) {
+    return { result: 'invalid', errorCode: 'rate_unavailable' };
   }
   const shortfallCents = usdCents - balances.usdCents;
   return centsPerBtc !== null && convertRoundingUp(shortfallCents, 'USD', centsPerBtc) <= balances.btcSats

@@ -18,6 +18,7 @@ export const en = {
   },
   allDay: '24\u00A0hours',
   fields: { status: 'Status', hours: 'Hours', distance: 'Distance' },
+  closedNote: 'A code would expire before this ATM opens.',
   directions: 'Directions',
   actions: { deposit: 'Deposit here', withdraw: 'Withdraw here' },
 };
@@ -42,6 +43,7 @@ export const es: typeof en = {
   },
   allDay: '24\u00A0horas',
   fields: { status: 'Estado', hours: 'Horario', distance: 'Distancia' },
+  closedNote: 'Un código vencería antes de que abra este cajero.',
   directions: 'Ver ruta',
   actions: { deposit: 'Depositar aquí', withdraw: 'Retirar aquí' },
 };

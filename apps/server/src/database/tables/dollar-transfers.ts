@@ -1,4 +1,4 @@
-import type { AtmSite } from '@wallet/api';
+import type { AtmSite, ErrorCode } from '@wallet/api';
 import type { BankAccountType, CashCodeStatus, DollarTransferType } from '@wallet/domain';
 import type { Generated } from 'kysely';
 
@@ -23,6 +23,7 @@ export interface DollarTransferTables {
     cashAvailable: Generated<boolean>;
     lastHeartbeatAt: Date | null;
   };
+  refusedAtmReports: { atmId: string; claimId: string; usdCents: number; errorCode: ErrorCode; receivedAt: Date };
   cashCodes: {
     id: string;
     userId: string;

@@ -31,11 +31,13 @@ export function toClaim(claimId: string, { type, usdCents, reportedCents, status
 }
 
 /** Locks and returns the code that the machine claimed under `claimId`, if there is one. */
-export function lockClaimedCode(
+export async function lockClaim(
   dbTransaction: DbTransaction,
   atmId: string,
   claimId: string,
 ): Promise<CashCodeRow | undefined> {
+  // The machine's row lock serializes its claims and reports, even those for a claim that does not exist yet.
+  await dbTransaction.selectFrom('atms').select('id').where('id', '=', atmId).forNoKeyUpdate().execute();
   return dbTransaction
     .selectFrom('cashCodes')
     .selectAll()
@@ -55,13 +57,14 @@ export async function getCashCode(context: Context, session: Session, id: string
   return toCashCode(context, row);
 }
 
-/** Returns the active and claimed codes of all the user's wallets, newest first. */
+/** Returns the active and claimed codes of all the user's wallets: withdrawals, which hold money, before deposits. */
 export async function listOpenCashCodes(context: Context, session: Session): Promise<CashCode[]> {
   const rows = await context.database
     .selectFrom('cashCodes')
     .selectAll()
     .where('userId', '=', session.userId)
     .where('status', 'in', OPEN_CASH_CODE_STATUSES)
+    .orderBy('type', 'desc')
     .orderBy('expiresAt', 'desc')
     .limit(MAX_LISTED_CODE_COUNT)
     .execute();

@@ -10,6 +10,7 @@ import {
 } from '../../../test/dollar-transfers.ts';
 import { countConcurrentOutcomes } from '../../../test/requests.ts';
 import { advanceTime, createTestUser, testContext } from '../../../test/test-server.ts';
+import { freezeWallet } from '../../ledger/wallet-freezes.ts';
 import { CASH_CODE_WORK, claimCashCode } from './index.ts';
 
 const WRONG_CODE_ERROR = { status: 422, code: 'wrong_cash_code' };
@@ -80,6 +81,24 @@ describe('a claim', () => {
     await expect(claimCode({ id, code: getWrongCode(cashCode) })).rejects.toMatchObject({ status: 409 });
   });
 
+  it('is void after its failure report has overtaken it', async () => {
+    const { user, atm, cashCode, claimCode } = await prepareCashCode();
+    const id = randomUUID();
+    await expect(atm.api.reportClaim(id, { usdCents: 0 })).rejects.toMatchObject({ status: 404 });
+
+    await expect(claimCode({ id })).rejects.toMatchObject({ code: 'transaction_void' });
+    expect(await user.api.getCashCode(cashCode.id)).toMatchObject({ status: 'active' });
+  });
+
+  it('fails for a withdrawal from a wallet that has since been frozen', async () => {
+    const { user, cashCode, claimCode } = await prepareCashCode();
+    const createdAt = testContext.clock.getNow();
+    await freezeWallet(testContext.database, { walletId: user.walletId, operationId: randomUUID(), createdAt });
+
+    await expect(claimCode()).rejects.toMatchObject({ code: 'wallet_frozen' });
+    expect(await user.api.getCashCode(cashCode.id)).toMatchObject({ status: 'active' });
+  });
+
   it('prevents a cancellation', async () => {
     const { user, cashCode, claimCode } = await prepareCashCode();
     await claimCode();
@@ -135,13 +154,19 @@ describe('a race', { repeats: 7 }, () => {
 });
 
 describe('wrong codes', () => {
-  it('are limited to 5 for a phone across machines', async () => {
-    const { atm, cashCode, claimCode } = await prepareCashCode();
-    const atms = [atm, await createTestAtm()];
+  it('at another machine do not block the owner', async () => {
+    const { claimCode } = await prepareCashCode();
+    const otherAtm = await createTestAtm();
 
-    const outcomes = await countConcurrentOutcomes(12, (index) =>
-      claimCode({ code: getWrongCode(cashCode) }, atms[index % 2]),
-    );
+    await countConcurrentOutcomes(6, () => claimCode({}, otherAtm));
+
+    expect(await claimCode()).toMatchObject({ status: 'claimed' });
+  });
+
+  it('are limited to 5 for a phone', async () => {
+    const { cashCode, claimCode } = await prepareCashCode();
+
+    const outcomes = await countConcurrentOutcomes(12, () => claimCode({ code: getWrongCode(cashCode) }));
 
     expect(outcomes).toEqual({ wrong_cash_code: 5, rate_limited: 7 });
   });

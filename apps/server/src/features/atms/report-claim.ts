@@ -2,12 +2,16 @@ import type { AtmClaim, AtmReport } from '@wallet/api';
 import { MAX_CASH_CENTS } from '@wallet/domain';
 import { subMinutes } from 'date-fns';
 import type { Context } from '../../context.ts';
-import type { DbTransaction } from '../../database/create-database.ts';
+import type { Database, DbTransaction } from '../../database/create-database.ts';
+import type { Tables } from '../../database/tables/index.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { abandonDollarTransfer, completeDollarTransfer } from '../dollar-transfers/index.ts';
-import { type CashCodeRow, lockClaimedCode, toClaim } from './cash-codes.ts';
+import { type CashCodeRow, lockClaim, toClaim } from './cash-codes.ts';
 
 const REPORT_TIMEOUT_MINUTES = 10;
+const MAX_LISTED_REPORT_COUNT = 100;
+
+type ClaimReport = AtmReport & { atmId: string; claimId: string };
 
 async function recordReport(
   dbTransaction: DbTransaction,
@@ -15,16 +19,10 @@ async function recordReport(
   reportedCents: number,
   now: Date,
 ): Promise<CashCodeRow> {
-  const isWithdrawal = cashCode.type === 'withdraw';
-  const maxCents = isWithdrawal ? cashCode.usdCents : MAX_CASH_CENTS;
-  if (reportedCents > maxCents) {
-    throw new ApiError('atm_report_too_large', `usdCents=${reportedCents} exceeds maxCents=${maxCents}`);
-  }
-
   if (reportedCents > 0) {
     await completeDollarTransfer(dbTransaction, cashCode, { rail: 'atm', movedCents: reportedCents, completedAt: now });
   } else {
-    const failureReason = isWithdrawal ? 'atm_withdrawal_failed' : 'atm_deposit_failed';
+    const failureReason = cashCode.type === 'withdraw' ? 'atm_withdrawal_failed' : 'atm_deposit_failed';
     await abandonDollarTransfer(dbTransaction, cashCode, { status: 'failed', failureReason, abandonedAt: now });
   }
   return dbTransaction
@@ -35,24 +33,63 @@ async function recordReport(
     .executeTakeFirstOrThrow();
 }
 
-/** Books what a machine dispensed or counted for a claim. A claim takes one report; the same report again is a no-op. */
-export function reportClaim(
+/** Books the report, or returns the reason for refusing it. The same report again is a no-op. */
+async function evaluateReport(
+  dbTransaction: DbTransaction,
+  { atmId, claimId, usdCents }: ClaimReport,
+  now: Date,
+): Promise<AtmClaim | ApiError> {
+  const cashCode = await lockClaim(dbTransaction, atmId, claimId);
+  if (!cashCode) {
+    return new ApiError('not_found', `atmId=${atmId} has no claimId=${claimId}`);
+  }
+  if (cashCode.status !== 'claimed') {
+    return cashCode.reportedCents === usdCents
+      ? toClaim(claimId, cashCode)
+      : new ApiError('atm_report_conflict', `claimId=${claimId} has reportedCents=${cashCode.reportedCents}`);
+  }
+  const maxCents = cashCode.type === 'withdraw' ? cashCode.usdCents : MAX_CASH_CENTS;
+  if (usdCents > maxCents) {
+    return new ApiError('atm_report_too_large', `usdCents=${usdCents} exceeds maxCents=${maxCents}`);
+  }
+  return toClaim(claimId, await recordReport(dbTransaction, cashCode, usdCents, now));
+}
+
+/**
+ * Books what a machine dispensed or counted for a claim. A refused report is stored: it can be the only evidence that
+ * cash moved, and it voids a claim that has not arrived yet.
+ */
+export async function reportClaim(
   { database, clock }: Pick<Context, 'database' | 'clock'>,
-  { atmId, claimId, usdCents }: AtmReport & { atmId: string; claimId: string },
+  report: ClaimReport,
 ): Promise<AtmClaim> {
-  return database.transaction().execute(async (dbTransaction) => {
-    const cashCode = await lockClaimedCode(dbTransaction, atmId, claimId);
-    if (!cashCode) {
-      throw new ApiError('not_found', `atmId=${atmId} has no claimId=${claimId}`);
+  const receivedAt = clock.getNow();
+  const result = await database.transaction().execute(async (dbTransaction) => {
+    const evaluation = await evaluateReport(dbTransaction, report, receivedAt);
+    if (evaluation instanceof ApiError) {
+      await dbTransaction
+        .insertInto('refusedAtmReports')
+        .values({ ...report, errorCode: evaluation.code, receivedAt })
+        .onConflict((conflict) => conflict.doNothing())
+        .execute();
     }
-    if (cashCode.status === 'claimed') {
-      return toClaim(claimId, await recordReport(dbTransaction, cashCode, usdCents, clock.getNow()));
-    }
-    if (cashCode.reportedCents !== usdCents) {
-      throw new ApiError('atm_report_conflict', `claimId=${claimId} has reportedCents=${cashCode.reportedCents}`);
-    }
-    return toClaim(claimId, cashCode);
+    return evaluation;
   });
+  if (result instanceof ApiError) {
+    throw result;
+  }
+  return result;
+}
+
+/** Returns the newest refused reports that disagree with the ledger. A failure of a void claim does not. */
+export function listRefusedReports(database: Database): Promise<Tables['refusedAtmReports'][]> {
+  return database
+    .selectFrom('refusedAtmReports')
+    .selectAll()
+    .where((builder) => builder('usdCents', '>', 0).or('errorCode', '<>', 'not_found'))
+    .orderBy('receivedAt', 'desc')
+    .limit(MAX_LISTED_REPORT_COUNT)
+    .execute();
 }
 
 /** Returns the claims whose report is overdue, oldest first. An operator must check each against the machine's journal. */

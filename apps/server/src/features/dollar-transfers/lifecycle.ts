@@ -27,7 +27,7 @@ export async function startDollarTransfer(
     return recordPendingDeposit(dbTransaction, row);
   }
   const withdrawal = await reserveFunds(dbTransaction, row);
-  await consumeWithdrawalLimit(dbTransaction, withdrawal);
+  await consumeWithdrawalLimit(dbTransaction, withdrawal, details.createdAt);
   return withdrawal;
 }
 

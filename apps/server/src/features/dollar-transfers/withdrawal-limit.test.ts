@@ -93,6 +93,16 @@ it('counts only the dispensed part of a code', async () => {
   expect(await getRemainingCents(user)).toBe(94_000);
 });
 
+it('counts a code from yesterday on the day of its claim', async () => {
+  await advanceToLastSecondOfDay();
+  const { user, redeemCode } = await prepareCashCode();
+  await advanceTime({ minutes: 1 });
+
+  await redeemCode(6000);
+
+  expect(await getRemainingCents(user)).toBe(94_000);
+});
+
 it('does not add a code from yesterday to today’s limit when it is canceled', async () => {
   await advanceToLastSecondOfDay();
   const { user, cashCode } = await prepareCashCode();

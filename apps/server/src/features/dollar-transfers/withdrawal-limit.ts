@@ -7,6 +7,8 @@ import type { Database, DbTransaction } from '../../database/create-database.ts'
 import { ApiError } from '../../http/api-error.ts';
 import { addUsage, getUsedCents, type UsageCounter } from '../../ledger/limit-usage.ts';
 
+type Withdrawal = Pick<Transaction, 'id' | 'walletId' | 'amount'>;
+
 /** Decides which daily limit a withdrawal from `walletId` counts against: that of the user who controls the wallet. */
 async function selectDailyLimit(
   database: Database,
@@ -34,10 +36,14 @@ export async function getWithdrawalLimit(
   return { limitCents, remainingCents: limitCents - (await getUsedCents(database, counter)) };
 }
 
-/** Counts a new `withdrawal` against its daily limit, under a row lock. Throws if it exceeds the limit. */
-export async function consumeWithdrawalLimit(dbTransaction: DbTransaction, withdrawal: Transaction): Promise<void> {
-  const { id, walletId, amount, createdAt } = withdrawal;
-  const { counter, limitCents } = await selectDailyLimit(dbTransaction, walletId, new Date(createdAt));
+/** Counts `withdrawal` against its limit for the day of `now`, under a row lock. Throws if it exceeds the limit. */
+export async function consumeWithdrawalLimit(
+  dbTransaction: DbTransaction,
+  withdrawal: Withdrawal,
+  now: Date,
+): Promise<void> {
+  const { id, walletId, amount } = withdrawal;
+  const { counter, limitCents } = await selectDailyLimit(dbTransaction, walletId, now);
   const remainingCents = limitCents - (await addUsage(dbTransaction, counter, amount));
   if (amount > remainingCents) {
     throw new ApiError('withdrawal_limit_exceeded', `usdCents=${amount} exceeds remainingCents=${remainingCents}`, {
@@ -62,4 +68,17 @@ export async function restoreWithdrawalLimit(
     .where('transactionId', '=', transactionId)
     .executeTakeFirstOrThrow();
   await addUsage(dbTransaction, counter, -unpaidCents);
+}
+
+/** Counts a withdrawal from an earlier day against today's limit instead. Throws if it exceeds that limit. */
+export async function moveWithdrawalToToday(
+  dbTransaction: DbTransaction,
+  withdrawal: Withdrawal & { createdAt: Date },
+  now: Date,
+): Promise<void> {
+  if (withdrawal.createdAt < getStartOfLocalDay(now)) {
+    await restoreWithdrawalLimit(dbTransaction, withdrawal.id, withdrawal.amount);
+    await dbTransaction.deleteFrom('withdrawals').where('transactionId', '=', withdrawal.id).execute();
+    await consumeWithdrawalLimit(dbTransaction, withdrawal, now);
+  }
 }
