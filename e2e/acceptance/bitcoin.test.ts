@@ -88,6 +88,20 @@ it('empties the bitcoin balance with an on-chain Send all', async () => {
   expect(await findBalance('BTC', '0 sats')).toBeOnTheScreen();
 });
 
+it('does not switch an expired unified code to on-chain by itself', async () => {
+  const { invoice } = await backend.callSimulator('POST', '/lightning/invoices', {
+    amountMsat: 1_000_000,
+    expirySeconds: 60,
+  });
+  await backend.callSimulator('POST', '/clock', { advanceSeconds: 120 });
+  const { device } = await openApp(await backend.createUser({ btcSats: 5000 }));
+
+  await pasteText(device, `bitcoin:${OUTSIDE_ADDRESS}?amount=0.00001&lightning=${invoice}`);
+
+  expect(await screen.findByText(/invoice has expired/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('On-chain')).not.toBeChecked();
+});
+
 it('allows other payments while a Lightning payment is in flight for an hour', async () => {
   const user = await payOutsideInvoice({ outcome: 'hold' });
   await pressControl('Done');

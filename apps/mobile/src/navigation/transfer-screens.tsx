@@ -7,9 +7,10 @@ import {
   SendAmountScreen,
   SendBitcoinAmountScreen,
   SendRecipientScreen,
+  SendResultScreen,
   SendReviewScreen,
 } from '../features/send/index.ts';
-import { SHEET_OPTIONS, Stack, type StackOptions } from './stack.ts';
+import { NO_HEADER_OPTIONS, SHEET_OPTIONS, Stack, type StackOptions } from './stack.ts';
 
 /** The screens of Send and Receive. */
 export function renderTransferScreens(t: TFunction, { buildFlowOptions }: StackOptions): ReactNode {
@@ -20,6 +21,7 @@ export function renderTransferScreens(t: TFunction, { buildFlowOptions }: StackO
       <Stack.Screen name="SendAmount" component={SendAmountScreen} />
       <Stack.Screen name="SendBitcoinAmount" component={SendBitcoinAmountScreen} />
       <Stack.Screen name="SendReview" component={SendReviewScreen} options={{ title: t('common.review') }} />
+      <Stack.Screen name="SendResult" component={SendResultScreen} options={NO_HEADER_OPTIONS} />
       <Stack.Screen name="OnchainSpeed" component={OnchainSpeedScreen} options={SHEET_OPTIONS} />
       <Stack.Screen name="Receive" component={ReceiveScreen} options={buildFlowOptions(t('receive.title'))} />
       <Stack.Screen

@@ -14,5 +14,6 @@ export type SendRoutes = {
   SendAmount: WalletSelector & { recipient: Recipient; currency: Currency };
   SendBitcoinAmount: { review: SendReviewParams; rail: 'lightning' | 'onchain'; minimumSats: number };
   SendReview: SendReviewParams;
+  SendResult: { review: SendReviewParams; transactionId: string };
   OnchainSpeed: { review: SendReviewParams; feeOptions: FeeOption[] };
 };

@@ -31,7 +31,7 @@ export function SegmentedControl<Value extends string>({
             hitSlop={4}
             style={[styles.segment, isSelected && styles.selected]}
           >
-            <Text variant="label" color={isSelected ? 'text' : 'textMuted'} align="center" shrinksToFit>
+            <Text variant="segment" color={isSelected ? 'text' : 'textMuted'} align="center" shrinksToFit>
               {label}
             </Text>
           </Touchable>

@@ -2,19 +2,14 @@ import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from './layout.tsx';
 import { Text } from './Text.tsx';
-import { useTheme } from './theme.ts';
+import { createThemedStyles } from './theme.ts';
 import { SIZES } from './tokens.ts';
 
 /** The content of a screen that is presented as a native sheet, which takes its height from this content. */
 export function Sheet({ title, children }: { title: string; children: ReactNode }): ReactNode {
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, SIZES.screenPadding);
-  const backgroundColor = useTheme().colors.background;
   return (
-    <Column
-      testID="sheet"
-      gap={16}
-      style={{ paddingHorizontal: SIZES.screenPadding, paddingTop: 32, paddingBottom, backgroundColor }}
-    >
+    <Column testID="sheet" gap={16} style={[useStyles().sheet, { paddingBottom }]}>
       <Text variant="subtitle" role="heading">
         {title}
       </Text>
@@ -22,3 +17,16 @@ export function Sheet({ title, children }: { title: string; children: ReactNode 
     </Column>
   );
 }
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  sheet: {
+    paddingHorizontal: SIZES.screenPadding,
+    paddingTop: 32,
+    backgroundColor: colors.background,
+    // In the dark theme, only this edge separates the sheet from the dimmed screen.
+    borderTopWidth: 1,
+    borderColor: colors.raisedSurface,
+    borderTopLeftRadius: 28,
+    borderTopRightRadius: 28,
+  },
+}));

@@ -95,6 +95,7 @@ export const TEXT_VARIANTS = {
   heading: { fontSize: 18, lineHeight: 24, letterSpacing: -0.2, weight: 'semibold', maxScale: 1.8 },
   body: { fontSize: 16, lineHeight: 22, letterSpacing: -0.1, weight: 'regular', maxScale: 2 },
   label: { fontSize: 15, lineHeight: 20, letterSpacing: -0.1, weight: 'semibold', maxScale: 2 },
+  segment: { fontSize: 14, lineHeight: 20, letterSpacing: -0.1, weight: 'semibold', maxScale: 1.4 },
   caption: { fontSize: 13, lineHeight: 18, letterSpacing: 0, weight: 'regular', maxScale: 2 },
 } as const;
 

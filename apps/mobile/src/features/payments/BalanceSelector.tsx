@@ -64,7 +64,7 @@ export function BalanceSelector({ currency, balance, onSwitch, trailing }: Balan
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', columnGap: 8 },
+  card: { paddingVertical: 0, flexDirection: 'row', alignItems: 'center', columnGap: 8 },
   regularCard: { paddingVertical: 6, flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 0 },
   balance: {
     flexGrow: 1,

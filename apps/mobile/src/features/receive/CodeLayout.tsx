@@ -8,12 +8,15 @@ import { Text } from '../../ui/Text.tsx';
 import { useIsCompact } from '../../ui/theme.ts';
 
 /** The height of the header, tabs, title, status and buttons, which the QR code must leave visible. */
-const RESERVED_HEIGHT = 372;
+const RESERVED_FIXED_HEIGHT = 172;
+const RESERVED_TEXT_HEIGHT = 200;
 const MIN_QR_SIZE = 180;
 const MAX_QR_SIZE = 320;
 
 function useQrSize(): number {
-  return Math.min(MAX_QR_SIZE, Math.max(MIN_QR_SIZE, useWindowDimensions().height - RESERVED_HEIGHT));
+  const { height, fontScale } = useWindowDimensions();
+  const freeHeight = height - RESERVED_FIXED_HEIGHT - RESERVED_TEXT_HEIGHT * fontScale;
+  return Math.min(MAX_QR_SIZE, Math.max(MIN_QR_SIZE, freeHeight));
 }
 
 interface CodeLayoutProps {

@@ -82,7 +82,7 @@ export function ScanScreen({ route }: ScreenProps<'Scan'>): ReactNode {
   return (
     <WalletScreen footer={footer}>
       {status === 'granted' ? (
-        <Viewfinder onScan={openText} />
+        <Viewfinder onScan={openText} isPaused={isPending || photoScan.isPending} />
       ) : (
         status && <PermissionView isDenied={status === 'denied'} />
       )}

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import Flashlight from 'lucide-react-native/icons/flashlight';
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
@@ -17,20 +17,20 @@ const CORNERS_PATH =
   'M2 26V14A12 12 0 0 1 14 2h12M74 2h12a12 12 0 0 1 12 12v12M98 74v12a12 12 0 0 1-12 12H74M26 98H14A12 12 0 0 1 2 86V74';
 
 /** The camera view. It runs only while its screen is focused, and calls `onScan` once per code. */
-export function Viewfinder({ onScan }: Pick<QrScannerProps, 'onScan'>): ReactNode {
+export function Viewfinder({ onScan, isPaused }: Pick<QrScannerProps, 'onScan'> & { isPaused: boolean }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
   const { camera, clock, haptics } = useDevice();
   const isFocused = useIsFocused();
   const [isTorchOn, setIsTorchOn] = useState(false);
-  const lastScanRef = useRef({ text: '', timeMs: 0 });
+  const [lastSeenMsByText] = useState(() => new Map<string, number>());
 
   function handleScan(text: string): void {
     const timeMs = clock.getNow().getTime();
-    const isRepeat = text === lastScanRef.current.text && timeMs - lastScanRef.current.timeMs < RESCAN_DELAY_MS;
-    lastScanRef.current = { text, timeMs };
-    if (!isRepeat) {
+    const isRepeat = timeMs - (lastSeenMsByText.get(text) ?? 0) < RESCAN_DELAY_MS;
+    lastSeenMsByText.set(text, timeMs);
+    if (!isRepeat && !isPaused) {
       haptics.playFeedback('key');
       onScan(text);
     }

@@ -1,5 +1,6 @@
 import type { TransferPreview, TransferPreviewRequest } from '@wallet/api';
-import { formatAmount, getBalance, validateNote } from '@wallet/domain';
+import { type Currency, formatAmount, getBalance, validateNote } from '@wallet/domain';
+import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTimeValue } from '../../api/countdown.ts';
@@ -26,6 +27,14 @@ function useValidationMessage({ walletId, currency }: TransferPreviewRequest, pr
   return null;
 }
 
+/** Repeats a total that includes a fee, because its row can be scrolled out of view. */
+function describeCommitment({ rail, amount, feeAmount }: TransferPreview, currency: Currency, t: TFunction): string {
+  if (rail === 'internal' || feeAmount === 0) {
+    return t('send.irreversible');
+  }
+  return t(`send.irreversibleTotal.${rail}`, { total: formatAmount(amount + feeAmount, currency) });
+}
+
 interface ConfirmFooterProps {
   request: TransferPreviewRequest;
   transfer: ApprovedTransfer;
@@ -48,7 +57,9 @@ export function ConfirmFooter({ request, transfer, error, isSubmitting, onConfir
   return (
     <>
       <ErrorMessage message={errorMessage} isCentered />
-      <FooterNote message={restriction ?? (errorMessage ? null : t('send.irreversible'))} />
+      <FooterNote
+        message={restriction ?? (errorMessage ? null : describeCommitment(transfer.preview, request.currency, t))}
+      />
       <Button
         icon={biometricIcon}
         label={t('send.confirm')}

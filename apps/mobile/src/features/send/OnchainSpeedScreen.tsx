@@ -14,7 +14,7 @@ import { Sheet } from '../../ui/Sheet.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { Touchable } from '../../ui/Touchable.tsx';
 import { useDollarValue } from '../payments/index.ts';
-import { DEFAULT_SPEED, formatArrival } from './onchain-speed.ts';
+import { formatArrival, selectFeeOption } from './onchain-speed.ts';
 
 interface SpeedOptionProps {
   option: FeeOption;
@@ -67,7 +67,7 @@ export function OnchainSpeedScreen({ navigation, route }: ScreenProps<'OnchainSp
           <SpeedOption
             key={option.speed}
             option={option}
-            isSelected={option.speed === (review.speed ?? DEFAULT_SPEED)}
+            isSelected={option === selectFeeOption(feeOptions, review.speed)}
             onPress={() => navigation.popTo('SendReview', { ...review, speed: option.speed })}
           />
         ))}

@@ -15,6 +15,10 @@ function isPermanentFailure(error: unknown): boolean {
   return error instanceof ApiResponseError && error.status < 500 && error.status !== 429;
 }
 
+export function isDuplicatePayment(error: unknown): boolean {
+  return hasErrorCode(error, 'invoice_already_paid', 'invoice_payment_pending');
+}
+
 /** Explains why Review has no payment to show. */
 export function PreviewFailure({ error }: { error: unknown }): ReactNode {
   const { t } = useTranslation();
@@ -22,7 +26,7 @@ export function PreviewFailure({ error }: { error: unknown }): ReactNode {
   if (hasErrorCode(error, 'bitcoin_unavailable')) {
     return <BitcoinOutageView />;
   }
-  if (hasErrorCode(error, 'invoice_already_paid', 'invoice_payment_pending')) {
+  if (isDuplicatePayment(error)) {
     return <StatusView icon={CircleCheck} title={t('send.nothingToPay')} description={description} />;
   }
   return <StatusView icon={CircleAlert} tone="danger" title={t('send.cannotSend')} description={description} />;
@@ -31,9 +35,10 @@ export function PreviewFailure({ error }: { error: unknown }): ReactNode {
 export function PreviewFailureFooter({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const mayBePaid = isDuplicatePayment(error) || hasErrorCode(error, 'invoice_expired');
   return (
     <>
-      <FooterNote message={t('send.noMoneyMoved')} />
+      <FooterNote message={t(mayBePaid ? 'send.checkHistory' : 'send.noMoneyMoved')} />
       {isPermanentFailure(error) ? (
         <Button label={t('send.goBack')} onPress={() => navigation.goBack()} />
       ) : (

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../routes/index.ts';
+import { useReplaceFlow } from '../../routes/use-replace-flow.ts';
 import { SegmentedControl } from '../../ui/SegmentedControl.tsx';
 import { TransferReview } from './TransferReview.tsx';
 
@@ -8,6 +9,7 @@ const UNIFIED_CODE_RAILS = ['lightning', 'onchain'] as const;
 
 export function SendReviewScreen({ navigation, route: { params } }: ScreenProps<'SendReview'>): ReactNode {
   const { t } = useTranslation();
+  const replaceFlow = useReplaceFlow();
   const { initialNote = '', onchainAlternative, ...defaultRequest } = params;
   const [rail, setRail] = useState<(typeof UNIFIED_CODE_RAILS)[number]>('lightning');
   const [note, setNote] = useState(initialNote);
@@ -27,10 +29,13 @@ export function SendReviewScreen({ navigation, route: { params } }: ScreenProps<
     <TransferReview
       key={request.destination}
       request={request}
-      header={railSelector}
+      railSelector={railSelector}
       note={note}
       onChangeNote={setNote}
       onChooseSpeed={(feeOptions) => navigation.navigate('OnchainSpeed', { review: params, feeOptions })}
+      onSubmitted={(transactionId) =>
+        replaceFlow('SendResult', { transactionId, review: { ...params, initialNote: note } })
+      }
     />
   );
 }

@@ -1,13 +1,13 @@
 import type { FeeOption, TransferPreviewRequest } from '@wallet/api';
 import { useMachine } from '@xstate/react';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { useApi } from '../../api/use-api.ts';
 import { SummarySkeleton } from '../../ui/SummarySkeleton.tsx';
-import { NoteField, useShowPaymentResult } from '../payments/index.ts';
+import { NoteField } from '../payments/index.ts';
 import { WalletScreen } from '../wallet/index.ts';
 import { ConfirmFooter } from './ConfirmFooter.tsx';
-import { applySpeed, DEFAULT_SPEED } from './onchain-speed.ts';
-import { PreviewFailure, PreviewFailureFooter } from './PreviewFailure.tsx';
+import { applySpeed, omitUnpayableSpeeds } from './onchain-speed.ts';
+import { isDuplicatePayment, PreviewFailure, PreviewFailureFooter } from './PreviewFailure.tsx';
 import { sendMachine } from './send-machine.ts';
 import { TransferSummary } from './TransferSummary.tsx';
 import { useSubmitTransfer } from './use-submit-transfer.ts';
@@ -15,36 +15,48 @@ import { useSubmitTransfer } from './use-submit-transfer.ts';
 interface TransferReviewProps {
   /** Previewed on mount. Only its `speed` can change afterwards. */
   request: TransferPreviewRequest;
-  /** Shown at the top in every state. */
-  header: ReactNode;
+  /** Hidden until the preview has responded, and for an invoice that is already paid, to prevent a second payment. */
+  railSelector: ReactNode;
   note: string;
   onChangeNote: (note: string) => void;
   onChooseSpeed: (feeOptions: FeeOption[]) => void;
+  onSubmitted: (transactionId: string) => void;
 }
 
 /** Previews one payment, shows it and sends it. */
-export function TransferReview({ request, header, note, onChangeNote, onChooseSpeed }: TransferReviewProps): ReactNode {
+export function TransferReview({
+  request,
+  railSelector,
+  note,
+  onChangeNote,
+  onChooseSpeed,
+  onSubmitted,
+}: TransferReviewProps): ReactNode {
   const api = useApi();
   const submitTransfer = useSubmitTransfer(request);
   const [state, sendEvent] = useMachine(sendMachine, {
-    input: { previewTransfer: () => api.previewTransfer(request), submitTransfer },
+    input: { previewTransfer: () => api.previewTransfer(request).then(omitUnpayableSpeeds), submitTransfer },
   });
   const { preview, error, transactionId } = state.context;
-  useShowPaymentResult(transactionId);
+  const handleSubmitted = useEffectEvent(onSubmitted);
+  useEffect(() => {
+    if (transactionId) {
+      handleSubmitted(transactionId);
+    }
+  }, [transactionId]);
 
   if (!preview) {
     const hasFailed = state.matches('previewFailed');
     const footer = hasFailed && <PreviewFailureFooter error={error} onRetry={() => sendEvent({ type: 'retry' })} />;
     return (
       <WalletScreen footer={footer}>
-        {header}
+        {hasFailed && !isDuplicatePayment(error) && railSelector}
         {hasFailed ? <PreviewFailure error={error} /> : <SummarySkeleton />}
       </WalletScreen>
     );
   }
 
-  const speed = request.speed ?? DEFAULT_SPEED;
-  const transfer = { preview: applySpeed(preview, speed), speed, note };
+  const transfer = { ...applySpeed(preview, request.speed), note };
   const footer = (
     <ConfirmFooter
       request={request}
@@ -56,7 +68,7 @@ export function TransferReview({ request, header, note, onChangeNote, onChooseSp
   );
   return (
     <WalletScreen footer={footer}>
-      {header}
+      {railSelector}
       <TransferSummary request={request} preview={transfer.preview} onChooseSpeed={onChooseSpeed} />
       <NoteField note={note} onChange={onChangeNote} />
     </WalletScreen>

@@ -12,7 +12,7 @@ import { DetailRow } from '../../ui/DetailRow.tsx';
 import { useIsCompact } from '../../ui/theme.ts';
 import { useDollarValue } from '../payments/index.ts';
 import { DestinationCard } from './DestinationCard.tsx';
-import { findFeeOption, formatArrival } from './onchain-speed.ts';
+import { formatArrival, selectFeeOption } from './onchain-speed.ts';
 
 interface TransferSummaryProps {
   request: TransferPreviewRequest;
@@ -22,8 +22,9 @@ interface TransferSummaryProps {
 
 function ArrivalRow({ request, preview, onChooseSpeed }: TransferSummaryProps): ReactNode {
   const { t } = useTranslation();
-  const feeOption = findFeeOption(preview, request.speed);
-  if (preview.rail !== 'onchain' || !feeOption) {
+  const feeOptions = preview.rail === 'onchain' ? preview.feeOptions : [];
+  const feeOption = selectFeeOption(feeOptions, request.speed);
+  if (!feeOption) {
     return <DetailRow label={t('send.arrives')} value={t('send.instantly')} />;
   }
   return (
@@ -32,7 +33,7 @@ function ArrivalRow({ request, preview, onChooseSpeed }: TransferSummaryProps): 
       value={formatArrival(feeOption, t)}
       valueColor="primary"
       icon={ChevronRight}
-      onPress={() => onChooseSpeed(preview.feeOptions)}
+      onPress={() => onChooseSpeed(feeOptions)}
     />
   );
 }

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { dropConnection, stubRoute } from '../../../test/api-stub.ts';
+import { buildErrorResponse, dropConnection, stubRoute } from '../../../test/api-stub.ts';
 import { enterPin, findButton, openLink, pasteText, pressControl, scanCode } from '../../../test/app-driver.tsx';
 import { ADDRESS, INVOICE } from '../../../test/bitcoin-records.ts';
 import { PIN } from '../../../test/records.ts';
@@ -39,6 +39,15 @@ it('opens an in-app recipient when the bitcoin status request fails', async () =
   await pasteText(await startApp(), '@carlos');
 
   expect(await findButton('Send all')).toBeOnTheScreen();
+});
+
+it.each(['invoice_already_paid', 'invoice_payment_pending'])('offers no on-chain choice after %s', async (code) => {
+  stubRoute('POST', '/transfers/preview', () => buildErrorResponse(code));
+
+  await pasteText(await startApp(), UNIFIED_URI);
+
+  await screen.findByText('Nothing to pay');
+  expect(screen.queryByLabelText('On-chain')).toBeNull();
 });
 
 it('opens a lightning: link after the unlock', async () => {

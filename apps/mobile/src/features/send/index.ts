@@ -2,5 +2,6 @@ export { OnchainSpeedScreen } from './OnchainSpeedScreen.tsx';
 export { SendAmountScreen } from './SendAmountScreen.tsx';
 export { SendBitcoinAmountScreen } from './SendBitcoinAmountScreen.tsx';
 export { SendRecipientScreen } from './SendRecipientScreen.tsx';
+export { SendResultScreen } from './SendResultScreen.tsx';
 export { SendReviewScreen } from './SendReviewScreen.tsx';
 export { useOpenDestination } from './use-open-destination.ts';

@@ -112,6 +112,15 @@ describe('the receipt', () => {
     expect(screen.getByText(/^We couldn’t find a Lightning route/)).toBeOnTheScreen();
   });
 
+  it('reopens Review for a retry after a routing failure', async () => {
+    stubBitcoinTransfer({ status: 'failed', failureReason: 'lightning_no_route' });
+    await payInvoice();
+
+    await pressControl('Try again');
+
+    expect(await findButton('Confirm and send')).toBeEnabled();
+  });
+
   it('changes to completed when a slow payment settles', async () => {
     stubBitcoinTransfer({ status: 'pending' });
     await payInvoice();

@@ -1,17 +1,30 @@
 import type { FeeOption, OnchainSpeed, TransferPreview } from '@wallet/api';
+import { decodeAddress, getDustLimitSats } from '@wallet/domain';
 import type { TFunction } from 'i18next';
+import type { ApprovedTransfer } from './send-machine.ts';
 
-export const DEFAULT_SPEED: OnchainSpeed = 'standard';
+/** With Send all, a higher fee can leave less than the dust limit. */
+export function omitUnpayableSpeeds(preview: TransferPreview): TransferPreview {
+  if (preview.rail !== 'onchain') {
+    return preview;
+  }
+  const decoded = decodeAddress(preview.address);
+  const minimumSats = decoded ? getDustLimitSats(decoded.addressType) : 1;
+  return { ...preview, feeOptions: preview.feeOptions.filter(({ amount }) => amount >= minimumSats) };
+}
 
-/** Returns undefined if the payment has no choice of speed. */
-export function findFeeOption(preview: TransferPreview, speed = DEFAULT_SPEED): FeeOption | undefined {
-  return preview.rail === 'onchain' ? preview.feeOptions.find((option) => option.speed === speed) : undefined;
+/** Returns the option of `speed`, or else the cheapest one. */
+export function selectFeeOption(feeOptions: FeeOption[], speed: OnchainSpeed = 'standard'): FeeOption | undefined {
+  return feeOptions.find((option) => option.speed === speed) ?? feeOptions.at(-1);
 }
 
 /** Returns `preview` with the amount and fee of `speed`. The amount depends on the speed only for Send all. */
-export function applySpeed(preview: TransferPreview, speed: OnchainSpeed): TransferPreview {
-  const { amount, feeAmount } = findFeeOption(preview, speed) ?? preview;
-  return { ...preview, amount, feeAmount };
+export function applySpeed(preview: TransferPreview, speed: OnchainSpeed | undefined): Omit<ApprovedTransfer, 'note'> {
+  const option = preview.rail === 'onchain' && selectFeeOption(preview.feeOptions, speed);
+  if (!option) {
+    return { preview };
+  }
+  return { preview: { ...preview, amount: option.amount, feeAmount: option.feeAmount }, speed: option.speed };
 }
 
 export function formatArrival({ estimatedMinutes }: FeeOption, t: TFunction): string {

@@ -45,6 +45,16 @@ it('takes the chosen fee out of the amount for Send all', async () => {
   expect(transferRoute.mock.calls).toMatchObject([[{ body: { amount: 49_800, feeAmount: 200 } }]]);
 });
 
+it('selects the slow speed when a faster Send all would leave dust', async () => {
+  stubRoute('POST', '/transfers/preview', ({ body }) => buildOnchainPreview(body, 49_800));
+  await pasteText(await startApp(), ADDRESS);
+
+  await pressControl('Send all');
+  await pressControl('Review');
+
+  expect(await screen.findByText('37,550 sats')).toBeOnTheScreen();
+});
+
 it('disables Review below the dust limit of the address', async () => {
   await startApp();
 

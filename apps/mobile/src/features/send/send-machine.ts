@@ -5,7 +5,7 @@ import { assign, fromPromise, setup } from 'xstate';
 export interface ApprovedTransfer {
   /** Has the amount and fee of `speed`. */
   preview: TransferPreview;
-  speed: OnchainSpeed;
+  speed?: OnchainSpeed;
   note: string;
 }
 

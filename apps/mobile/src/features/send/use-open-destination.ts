@@ -2,9 +2,9 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import type { Recipient, WalletSelector } from '@wallet/api';
 import {
   type BitcoinDestination,
-  type BitcoinNetwork,
   type Currency,
   getDustLimitSats,
+  parseDestination,
   parseInternalDestination,
   type RejectedDestination,
   resolveDestination,
@@ -31,16 +31,17 @@ function useLookUpDestination({ walletId }: WalletSelector): (text: string) => P
   const serverClock = useServerClock();
   const cachedStatus = useBitcoinStatus();
 
-  async function getNetwork(): Promise<BitcoinNetwork> {
+  async function resolveExternalDestination(text: string): Promise<ReturnType<typeof resolveDestination>> {
     const { network } = cachedStatus ?? (await queryClient.fetchQuery(buildBitcoinStatusQuery(api)));
-    return network;
+    const destination = resolveDestination(text, { network, now: serverClock.getNow() });
+    // A unified code starts on Lightning even after its invoice has expired, because that invoice may have been paid.
+    const parsed = destination.type === 'onchain' ? parseDestination(text, { network }) : null;
+    return parsed?.type === 'lightningInvoice' ? parsed : destination;
   }
 
   return async (text) => {
     // An in-app payment must not depend on the bitcoin status request.
-    const destination =
-      parseInternalDestination(text) ??
-      resolveDestination(text, { network: await getNetwork(), now: serverClock.getNow() });
+    const destination = parseInternalDestination(text) ?? (await resolveExternalDestination(text));
     if (destination.type === 'phone' || destination.type === 'username') {
       return { type: 'recipient', recipient: await api.lookUpRecipient({ walletId, destination: text }) };
     }

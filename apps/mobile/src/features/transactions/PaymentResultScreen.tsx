@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryFallback } from '../../api/QueryFallback.tsx';
-import type { ScreenProps } from '../../routes/index.ts';
+import { type ScreenProps, useAppNavigation } from '../../routes/index.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Column } from '../../ui/layout.tsx';
 import { SummarySkeleton } from '../../ui/SummarySkeleton.tsx';
@@ -11,13 +11,24 @@ import { WalletScreen } from '../wallet/index.ts';
 import { OutcomeIcon } from './OutcomeIcon.tsx';
 import { ReceiptView, ShareReceiptButton } from './ReceiptView.tsx';
 
+interface PaymentResultProps {
+  transactionId: string;
+  secondaryAction?: ReactNode;
+}
+
+export function PaymentResultScreen({ route }: ScreenProps<'PaymentResult'>): ReactNode {
+  return <PaymentResult transactionId={route.params.transactionId} />;
+}
+
 /** The end of every payment flow. A pending payment updates here, and the user can leave it at any time. */
-export function PaymentResultScreen({ navigation, route }: ScreenProps<'PaymentResult'>): ReactNode {
+export function PaymentResult({ transactionId, secondaryAction }: PaymentResultProps): ReactNode {
   const { t } = useTranslation();
-  const { transaction, query } = useTransaction(route.params.transactionId);
+  const navigation = useAppNavigation();
+  const { transaction, query } = useTransaction(transactionId);
   const footer = (
     <>
       <ShareReceiptButton transaction={transaction} />
+      {secondaryAction}
       <Button label={t('common.done')} onPress={() => navigation.popToTop()} />
     </>
   );

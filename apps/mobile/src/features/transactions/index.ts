@@ -1,7 +1,7 @@
 export { ConfirmationProgress } from './ConfirmationProgress.tsx';
 export { formatRate, getTransactionAmounts } from './describe-transaction.ts';
 export { OutcomeIcon } from './OutcomeIcon.tsx';
-export { PaymentResultScreen } from './PaymentResultScreen.tsx';
+export { PaymentResult, PaymentResultScreen } from './PaymentResultScreen.tsx';
 export { useTransactions } from './queries.ts';
 export { TransactionDetailScreen } from './TransactionDetailScreen.tsx';
 export { TransactionRow } from './TransactionRow.tsx';

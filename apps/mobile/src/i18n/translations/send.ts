@@ -54,6 +54,11 @@ export const en = {
   cannotSend: 'We can’t send this',
   nothingToPay: 'Nothing to pay',
   noMoneyMoved: 'No new payment was made.',
+  checkHistory: 'If you paid it earlier, it’s in your History.',
+  irreversibleTotal: {
+    lightning: 'Up to {{total}} · can’t be reversed',
+    onchain: 'Total {{total}} · can’t be reversed',
+  },
   goBack: 'Go back',
   notSent: 'Not sent. {{reason}}',
 };
@@ -114,6 +119,11 @@ export const es: typeof en = {
   cannotSend: 'No podemos enviar esto',
   nothingToPay: 'No hay nada que pagar',
   noMoneyMoved: 'No se hizo ningún pago nuevo.',
+  checkHistory: 'Si ya la pagaste, está en tu Historial.',
+  irreversibleTotal: {
+    lightning: 'Hasta {{total}} · es irreversible',
+    onchain: 'Total {{total}} · es irreversible',
+  },
   goBack: 'Volver',
   notSent: 'No se envió. {{reason}}',
 };
