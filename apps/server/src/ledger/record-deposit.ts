@@ -72,3 +72,13 @@ export async function abandonDeposit(dbTransaction: DbTransaction, abandonment: 
     .executeTakeFirstOrThrow();
   return numUpdatedRows > 0n;
 }
+
+/** Makes an abandoned deposit pending again. */
+export async function reopenDeposit(dbTransaction: DbTransaction, transactionId: string, now: Date): Promise<void> {
+  await dbTransaction
+    .updateTable('transactions')
+    .set({ status: 'pending', failureReason: null, updatedAt: now })
+    .where('id', '=', transactionId)
+    .where('status', '<>', 'completed')
+    .execute();
+}

@@ -63,6 +63,11 @@ export const BITCOIN_ERRORS = {
     es: ({ minimumSats = 0 }) =>
       `El mínimo en cadena es de ${formatAmount(minimumSats, 'BTC')}. Usa Lightning para montos menores.`,
   },
+  too_many_pending_withdrawals: {
+    status: 422,
+    en: 'Several of your on-chain payments are still confirming. Wait for one to finish, or use Lightning.',
+    es: 'Varios de tus pagos en cadena aún se están confirmando. Espera a que termine uno o usa Lightning.',
+  },
   fee_changed: {
     status: 409,
     en: 'The network fee is higher than the one you approved. Review the new fee and try again.',

@@ -28,6 +28,7 @@ export interface BitcoinTables {
     status: 'pending' | 'succeeded' | 'failed';
     dispatchedAt: Date | null;
     previousAttemptId: string | null;
+    isAcknowledged: Generated<boolean>;
   };
   onchainDeposits: {
     txid: string;
@@ -51,6 +52,7 @@ export interface BitcoinTables {
     minerFeeSats: Generated<number>;
     signedHeight: number | null;
     bumpedAt: Date | null;
+    needsInputRelease: Generated<boolean>;
   };
   feeBumps: { txid: string; feeSats: number };
   chainCursor: { blockHeight: number };

@@ -29,8 +29,14 @@ it('holds under concurrent payments', async () => {
   expect(outcomes).toEqual({ ok: 2, send_limit_exceeded: 4 });
 });
 
-it('counts a fee limit that exceeds the amount', async () => {
-  const response = payOutsideInvoice(1, { maxFeeAmount: 2 * DAILY_LIMIT_SATS });
+it('does not count the unused part of a fee limit', async () => {
+  await payOutsideInvoice(DAILY_LIMIT_SATS / 2, { maxFeeAmount: 100_000 });
+
+  expect(await payOutsideInvoice(DAILY_LIMIT_SATS / 2)).toMatchObject({ status: 'completed' });
+});
+
+it('counts the fee limit', async () => {
+  const response = payOutsideInvoice(DAILY_LIMIT_SATS, { maxFeeAmount: 1 });
 
   await expect(response).rejects.toMatchObject({ code: 'send_limit_exceeded' });
 });

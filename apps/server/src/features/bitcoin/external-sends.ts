@@ -4,6 +4,7 @@ import type { DbTransaction } from '../../database/create-database.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { addUsage, type UsageCounter } from '../../ledger/limit-usage.ts';
 import { releaseReservation, reserveFunds } from '../../ledger/reservations.ts';
+import { requireTransaction } from '../../ledger/transactions.ts';
 import { findRate } from '../rates/index.ts';
 import type { SendRow } from './send-row.ts';
 
@@ -23,8 +24,8 @@ export async function reserveExternalSend(dbTransaction: DbTransaction, send: Se
   if (!rate) {
     throw new ApiError('rate_unavailable', 'the daily send limit needs a price, and the treasury has posted none');
   }
-  // A fee above the amount counts in its place. Otherwise a payer who owns a routing node could withdraw through fees.
-  const countedSats = Math.max(transaction.amount, transaction.feeAmount);
+  // The fee counts, because a payer who owns a routing node could withdraw through fees.
+  const countedSats = transaction.amount + transaction.feeAmount;
   const usedCents = convertRoundingUp(countedSats, 'BTC', rate.centsPerBtc);
   const remainingCents = DAILY_SEND_LIMIT_CENTS - (await addUsage(dbTransaction, getDailyCounter(send), usedCents));
   if (usedCents > remainingCents) {
@@ -36,19 +37,32 @@ export async function reserveExternalSend(dbTransaction: DbTransaction, send: Se
   return transaction;
 }
 
+/** Returns to the daily limit the share of a closed payment that was not spent. An in-app payment used none. */
+export async function returnUnusedLimit(
+  dbTransaction: DbTransaction,
+  transactionId: string,
+  { reservedSats, unusedSats }: { reservedSats: number; unusedSats: number },
+): Promise<void> {
+  const externalSend = await dbTransaction
+    .selectFrom('externalSends')
+    .innerJoin('transactions', 'transactions.id', 'externalSends.transactionId')
+    .select(['walletId', 'createdAt', 'usedCents'])
+    .where('transactionId', '=', transactionId)
+    .executeTakeFirst();
+  if (externalSend) {
+    const unusedCents = Number((BigInt(externalSend.usedCents) * BigInt(unusedSats)) / BigInt(reservedSats));
+    await addUsage(dbTransaction, getDailyCounter(externalSend), -unusedCents);
+  }
+}
+
 /** Returns the amount and fee of a payment that has definitely failed, and what it used of the daily limit. */
 export async function releaseSend(
   dbTransaction: DbTransaction,
   release: { transactionId: string; failureReason: ErrorCode; releasedAt: Date },
 ): Promise<void> {
-  const isReleased = await releaseReservation(dbTransaction, { ...release, status: 'failed' });
-  const externalSend = await dbTransaction
-    .selectFrom('externalSends')
-    .innerJoin('transactions', 'transactions.id', 'externalSends.transactionId')
-    .select(['walletId', 'createdAt', 'usedCents'])
-    .where('transactionId', '=', release.transactionId)
-    .executeTakeFirst();
-  if (isReleased && externalSend) {
-    await addUsage(dbTransaction, getDailyCounter(externalSend), -externalSend.usedCents);
+  if (await releaseReservation(dbTransaction, { ...release, status: 'failed' })) {
+    const { amount, feeAmount } = await requireTransaction(dbTransaction, release.transactionId);
+    const reservedSats = amount + feeAmount;
+    await returnUnusedLimit(dbTransaction, release.transactionId, { reservedSats, unusedSats: reservedSats });
   }
 }

@@ -10,7 +10,14 @@ export async function reconcileNodeAssets({ database, gateways, logger }: Contex
     .where('currency', '=', 'BTC')
     .where('kind', 'in', ['available', 'treasury'])
     .executeTakeFirstOrThrow();
-  const assetsSats = await gateways.lnd.getAssetsSats();
+  // The node already counts pending deposits, which the ledger does not owe yet.
+  const { pendingSats } = await database
+    .selectFrom('onchainDeposits')
+    .innerJoin('transactions', 'transactions.id', 'onchainDeposits.transactionId')
+    .select(sql<number>`coalesce(sum(amount), 0)::bigint`.as('pendingSats'))
+    .where('onchainDeposits.status', '=', 'pending')
+    .executeTakeFirstOrThrow();
+  const assetsSats = (await gateways.lnd.getAssetsSats()) - pendingSats;
   if (assetsSats < liabilitiesSats) {
     logger.error({ alert: 'nodeShortfall', assetsSats, liabilitiesSats }, 'assetsSats is below liabilitiesSats');
   }

@@ -1,5 +1,5 @@
 import type { ErrorCode } from '@wallet/api';
-import type { Insertable } from 'kysely';
+import type { Insertable, Selectable } from 'kysely';
 import type { Context } from '../../context.ts';
 import type { Database, DbTransaction } from '../../database/create-database.ts';
 import { isUniqueViolation } from '../../database/errors.ts';
@@ -7,7 +7,7 @@ import type { Tables } from '../../database/tables/index.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { releaseSend } from '../bitcoin/index.ts';
 
-type PaymentRow = Tables['lightningPayments'];
+type PaymentRow = Selectable<Tables['lightningPayments']>;
 
 /** While the payment is pending, `feeAmount` is its fee limit. */
 export type LightningPayment = PaymentRow & { walletId: string; amount: number; feeAmount: number };
@@ -35,7 +35,7 @@ export function findActivePayment(database: Database, paymentHash: string): Prom
 /** Inserts a pending payment. A unique index lets one of any number of concurrent payers claim a payment hash. */
 export async function claimPaymentHash(
   dbTransaction: DbTransaction,
-  payment: Omit<Insertable<PaymentRow>, 'status'>,
+  payment: Omit<Insertable<Tables['lightningPayments']>, 'status'>,
 ): Promise<void> {
   try {
     await dbTransaction

@@ -7,6 +7,7 @@ import { LEASE_SECONDS, type PaymentProcessor } from '../../jobs/pending-payment
 import { getSystemAccount } from '../../ledger/accounts.ts';
 import { settleReservation } from '../../ledger/reservations.ts';
 import { updateRailDetails } from '../../ledger/transactions.ts';
+import { returnUnusedLimit } from '../bitcoin/index.ts';
 import { closePayment, failPayment, getLightningPayment, type LightningPayment } from './lightning-payments.ts';
 
 /** A request starts within one lease of `dispatchedAt`. The second lease is the margin for its deadline and clock skew. */
@@ -30,6 +31,10 @@ function settlePayment(
       const feeAmount = convertMsatToSatsRoundingUp(feeMsat);
       const clearingAccount = getSystemAccount('node', 'BTC');
       await settleReservation(dbTransaction, { transactionId, clearingAccount, amount, feeAmount, settledAt });
+      await returnUnusedLimit(dbTransaction, transactionId, {
+        reservedSats: amount + payment.feeAmount,
+        unusedSats: payment.feeAmount - feeAmount,
+      });
       await updateRailDetails(dbTransaction, transactionId, { preimage }, settledAt);
     }
   });
@@ -37,9 +42,13 @@ function settlePayment(
 
 /** Applies the node's record of a dispatched payment. With no record, the payment fails unless `canBeInTransit`. */
 async function trackPayment(context: Context, payment: LightningPayment, canBeInTransit: boolean): Promise<void> {
+  const { transactionId } = payment;
   const record = await context.gateways.lnd.findPayment(payment.paymentHash);
   if (!record || (record.status === 'failed' && record.attemptId === payment.previousAttemptId)) {
-    if (!canBeInTransit) {
+    if (payment.isAcknowledged) {
+      // The node has lost its database or is another node. The payment's HTLCs can still settle.
+      context.logger.error({ alert: 'unknownPayment', transactionId }, 'the node has no record of a payment in flight');
+    } else if (!canBeInTransit) {
       const isExpired = payment.expiresAt <= context.clock.getNow();
       await failPayment(context, payment, isExpired ? 'invoice_expired' : 'bitcoin_payment_failed');
     }
@@ -47,6 +56,12 @@ async function trackPayment(context: Context, payment: LightningPayment, canBeIn
     await settlePayment(context, payment, record);
   } else if (record.status === 'failed') {
     await failPayment(context, payment, FAILURE_REASONS[record.failure]);
+  } else if (!payment.isAcknowledged) {
+    await context.database
+      .updateTable('lightningPayments')
+      .set({ isAcknowledged: true })
+      .where('transactionId', '=', transactionId)
+      .execute();
   }
 }
 

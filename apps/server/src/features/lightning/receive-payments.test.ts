@@ -75,6 +75,15 @@ it('raises an alert instead of crediting a canceled invoice that has a settled H
   expect(await getSats(recipient)).toBe(0);
 });
 
+it('credits the other invoices when one lookup fails', async () => {
+  const payments = [await receivePayment(1000), await receivePayment(1000)];
+  fakeLnd.injectFault('LookupInvoice', 'reject');
+
+  await runWorkerAfter({ seconds: 15 });
+
+  expect(await Promise.all(payments.map(({ recipient }) => getSats(recipient)))).toContain(1000);
+});
+
 it('catches up on a settlement from before the worker started', async () => {
   const { recipient } = await receivePayment(1000);
 

@@ -3,6 +3,7 @@ import type { NotNull } from 'kysely';
 import type { Context } from '../../context.ts';
 import type { DbTransaction } from '../../database/create-database.ts';
 import type { NodeInvoice } from '../../gateways/lnd/invoices.ts';
+import { processEach } from '../../jobs/process-each.ts';
 import { startInterval } from '../../jobs/start-interval.ts';
 import { getSystemAccount } from '../../ledger/accounts.ts';
 import { recordDeposit } from '../../ledger/record-deposit.ts';
@@ -74,15 +75,15 @@ export async function reconcileInvoice(context: Context, paymentHash: string): P
 
 /** Looks up every invoice that is not final at the node. Correctness depends on this, not on the subscription. */
 export async function reconcileInvoices(context: Context): Promise<void> {
+  // During an outage, this fails once instead of once per invoice.
+  await context.gateways.lnd.requireSyncedNode();
   const invoices = await context.database
     .selectFrom('invoices')
     .select('paymentHash')
     .where('nodeStatus', '=', 'open')
     .$narrowType<{ paymentHash: NotNull }>()
     .execute();
-  for (const { paymentHash } of invoices) {
-    await reconcileInvoice(context, paymentHash);
-  }
+  await processEach(invoices, ({ paymentHash }) => reconcileInvoice(context, paymentHash));
 }
 
 /** Catches up after each start and reconnection, then credits settlements as the node reports them. */
@@ -90,13 +91,21 @@ export function startInvoiceSubscription(context: Context): () => Promise<void> 
   const abortController = new AbortController();
 
   async function followSettlements(): Promise<void> {
-    await reconcileInvoices(context);
     for await (const nodeInvoice of context.gateways.lnd.watchSettledInvoices(abortController.signal)) {
       await applyNodeInvoice(context, nodeInvoice);
     }
   }
 
-  const stopInterval = startInterval(followSettlements, RESUBSCRIBE_INTERVAL_MS, context.logger);
+  async function catchUpAndFollow(): Promise<void> {
+    // Concurrent, so that the stream is open while the catch-up runs.
+    for (const result of await Promise.allSettled([followSettlements(), reconcileInvoices(context)])) {
+      if (result.status === 'rejected') {
+        throw result.reason;
+      }
+    }
+  }
+
+  const stopInterval = startInterval(catchUpAndFollow, RESUBSCRIBE_INTERVAL_MS, context.logger);
   return () => {
     abortController.abort();
     return stopInterval();

@@ -179,6 +179,15 @@ describe('an unknown outcome', () => {
     expect(await getSats(user)).toBe(expectedSats);
   });
 
+  it('is not refunded when the node loses its record of a payment in flight', async () => {
+    await payInvoice(await createInvoice({ outcome: 'hold' }));
+
+    vi.spyOn(fakeLnd.gateway, 'findPayment').mockResolvedValue(null);
+    await runWorkerAfter({ hours: 1 });
+
+    expect(await getSats(user)).toBe(8990);
+  });
+
   it('does not block other payments', async () => {
     await payInvoice(await createInvoice({ outcome: 'hold' }));
 

@@ -132,14 +132,17 @@ describe('replacement', () => {
     expect(await listStatuses()).toEqual(['failed']);
   });
 
-  it('credits a deposit that confirms after it was dropped as 14 days old', async () => {
+  it.each([
+    [1, 'pending'],
+    [2, 'completed'],
+  ])('after %i blocks makes a deposit that was dropped as 14 days old %s', async (blockCount, status) => {
     await sendDeposit();
     await runWorkerAfter({ days: 14 });
     expect(await listStatuses()).toEqual(['failed']);
 
-    await mineAndScan(2);
+    await mineAndScan(blockCount);
 
-    expect(await listStatuses()).toEqual(['completed']);
+    expect(await listStatuses()).toEqual([status]);
   });
 });
 

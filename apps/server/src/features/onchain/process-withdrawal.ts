@@ -42,10 +42,6 @@ async function signWithdrawal(context: Context, withdrawal: Withdrawal): Promise
       await updateRailDetails(dbTransaction, transactionId, { externalRef: signed.txid }, clock.getNow());
     }
   });
-  const stored = await getWithdrawal(context, transactionId);
-  if (stored.txid !== signed.txid) {
-    await lnd.releaseInputs(transactionId, stored.inputs);
-  }
 }
 
 /** The bump is a child transaction (CPFP), so the stored transaction and its txid stay valid. */
@@ -74,8 +70,13 @@ async function bumpFeeIfOverdue(
 async function processWithdrawal(context: Context, { transactionId }: PaymentAttempt): Promise<void> {
   let withdrawal = await getWithdrawal(context, transactionId);
   if (withdrawal.status === 'unsigned') {
-    await signWithdrawal(context, withdrawal);
-    withdrawal = await getWithdrawal(context, transactionId);
+    try {
+      await signWithdrawal(context, withdrawal);
+    } finally {
+      // Only the inputs of the stored transaction stay leased, whichever worker signed it.
+      withdrawal = await getWithdrawal(context, transactionId);
+      await context.gateways.lnd.releaseInputs(transactionId, withdrawal.inputs);
+    }
   }
   if (withdrawal.status === 'signed' && withdrawal.rawTransaction && withdrawal.confirmationCount === 0) {
     await context.gateways.lnd.publishTransaction(withdrawal.rawTransaction);

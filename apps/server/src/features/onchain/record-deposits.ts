@@ -3,8 +3,9 @@ import type { Context } from '../../context.ts';
 import type { Database, DbTransaction } from '../../database/create-database.ts';
 import type { Tables } from '../../database/tables/index.ts';
 import type { ChainOutput, ChainTransaction } from '../../gateways/lnd/chain.ts';
+import { processEach } from '../../jobs/process-each.ts';
 import { getSystemAccount } from '../../ledger/accounts.ts';
-import { completeDeposit, recordPendingDeposit } from '../../ledger/record-deposit.ts';
+import { completeDeposit, recordPendingDeposit, reopenDeposit } from '../../ledger/record-deposit.ts';
 import { closeReversal } from '../../ledger/reverse-deposit.ts';
 import { updateRailDetails } from '../../ledger/transactions.ts';
 import { buildReceiptRow, type InvoiceRow, lockInvoice, updateInvoice } from '../invoices/index.ts';
@@ -95,10 +96,14 @@ async function recordReceipt(dbTransaction: DbTransaction, receipt: Receipt, now
     return;
   }
 
+  if (status === 'dropped') {
+    await reopenDeposit(dbTransaction, transactionId, now);
+  }
+  const unfinishedStatus = status === 'dropped' ? 'pending' : status;
   const isFinal = hasRequiredConfirmations(transaction);
   await dbTransaction
     .updateTable('onchainDeposits')
-    .set({ blockHash, blockHeight, status: isFinal ? 'credited' : status })
+    .set({ blockHash, blockHeight, status: isFinal ? 'credited' : unfinishedStatus })
     .where('transactionId', '=', transactionId)
     .execute();
   const confirmationCount = getReportedConfirmationCount(transaction);
@@ -126,7 +131,7 @@ async function recordReceipt(dbTransaction: DbTransaction, receipt: Receipt, now
 export async function recordDeposits({ database, clock }: Context, snapshot: ChainSnapshot): Promise<void> {
   const transactions = snapshot.transactions.filter((transaction) => !isDropped(snapshot, transaction, clock.getNow()));
   const receipts = await filterChangedReceipts(database, await listReceipts(database, transactions));
-  for (const receipt of receipts) {
-    await database.transaction().execute((dbTransaction) => recordReceipt(dbTransaction, receipt, clock.getNow()));
-  }
+  await processEach(receipts, (receipt) =>
+    database.transaction().execute((dbTransaction) => recordReceipt(dbTransaction, receipt, clock.getNow())),
+  );
 }

@@ -1,8 +1,10 @@
 import type { Context } from '../../context.ts';
+import { processEach } from '../../jobs/process-each.ts';
 import { createChainSnapshot } from './chain-snapshot.ts';
 import { failDroppedDeposits, reverseOrphanedDeposits } from './close-lost-deposits.ts';
 import { recordDeposits } from './record-deposits.ts';
 import { recordFeeBumps, trackWithdrawals } from './track-withdrawals.ts';
+import { releaseFailedInputs } from './withdrawals.ts';
 
 /** The deepest reorganization that a scan detects. */
 const RESCAN_BLOCK_COUNT = 12;
@@ -30,8 +32,8 @@ export async function scanChain(context: Context): Promise<void> {
   const snapshot = createChainSnapshot(await gateways.lnd.listChainTransactions(startHeight));
 
   await failDroppedDeposits(context, snapshot, pendingDeposits);
-  await recordDeposits(context, snapshot);
-  await trackWithdrawals(context, snapshot);
-  await recordFeeBumps(context, snapshot);
+  await processEach([recordDeposits, trackWithdrawals, recordFeeBumps, releaseFailedInputs], (runStep) =>
+    runStep(context, snapshot),
+  );
   await database.updateTable('chainCursor').set({ blockHeight }).where('blockHeight', '<>', blockHeight).execute();
 }

@@ -21,6 +21,7 @@ import { assertOtherWallet, findInvoiceBy, type InvoiceRow, lockInvoice, settleI
 import { REQUIRED_CONFIRMATION_COUNT } from './confirmations.ts';
 import { DEFAULT_SPEED, estimateFees, TARGET_BLOCK_COUNTS } from './fees.ts';
 import { WITHDRAWAL_PROCESSOR } from './process-withdrawal.ts';
+import { assertWithdrawalCapacity } from './withdrawals.ts';
 
 /** An address keeps receiving after its invoice is paid or has expired, as it does on the chain. */
 async function payOwnAddress(
@@ -67,6 +68,7 @@ async function startWithdrawal(
       confirmationCount: 0,
       requiredConfirmationCount: REQUIRED_CONFIRMATION_COUNT,
     });
+    await assertWithdrawalCapacity(dbTransaction, send.walletId);
     await dbTransaction
       .insertInto('onchainWithdrawals')
       .values({

@@ -151,6 +151,21 @@ describe('broadcast', () => {
     expect(fakeLnd.getReceivedSats(address)).toBe(20_000);
   });
 
+  it('limits a wallet to three unconfirmed withdrawals', async () => {
+    const outcomes = await countConcurrentOutcomes(5, () => sendWithdrawal({ amount: 1000 }));
+
+    expect(outcomes).toEqual({ ok: 3, too_many_pending_withdrawals: 2 });
+  });
+
+  it('leaves no input leased when signing fails', async () => {
+    const previousSats = await fakeLnd.gateway.getAssetsSats();
+    fakeLnd.injectFault('FinalizePsbt', 'reject');
+
+    await sendWithdrawal();
+
+    expect(await fakeLnd.gateway.getAssetsSats()).toBe(previousSats);
+  });
+
   it('never refunds a signed withdrawal because of its age', async () => {
     const { id } = await sendWithdrawal();
     fakeLnd.injectFault('PublishTransaction', 'reject');

@@ -3,8 +3,12 @@ import type { Selectable, SelectQueryBuilder, Updateable } from 'kysely';
 import type { Context } from '../../context.ts';
 import type { Database, DbTransaction } from '../../database/create-database.ts';
 import type { Tables } from '../../database/tables/index.ts';
+import { ApiError } from '../../http/api-error.ts';
 import type { TransactionRow } from '../../ledger/transactions.ts';
 import { releaseSend } from '../bitcoin/index.ts';
+
+/** Each withdrawal occupies a coin of the node until it confirms, so one wallet could otherwise occupy them all. */
+const MAX_UNFINISHED_WITHDRAWAL_COUNT = 3;
 
 /** `feeAmount` is what the user approved and pays. `minerFeeSats` is what the signed transaction pays. */
 export type Withdrawal = Selectable<Tables['onchainWithdrawals']> &
@@ -35,21 +39,39 @@ export async function transitionWithdrawal(
   return numUpdatedRows > 0n;
 }
 
+/** The caller must hold the lock on the wallet's accounts, which serializes its withdrawals. */
+export async function assertWithdrawalCapacity(dbTransaction: DbTransaction, walletId: string): Promise<void> {
+  const withdrawals = await selectWithdrawals(dbTransaction)
+    .where('walletId', '=', walletId)
+    .where('onchainWithdrawals.status', 'in', ['unsigned', 'signed'])
+    .execute();
+  if (withdrawals.length >= MAX_UNFINISHED_WITHDRAWAL_COUNT) {
+    throw new ApiError('too_many_pending_withdrawals', `walletId=${walletId} has ${withdrawals.length} unfinished`);
+  }
+}
+
 /** Refunds a withdrawal that has no stored transaction, or whose transaction can never confirm. */
-export async function failWithdrawal(
-  { database, clock, gateways }: Context,
+export function failWithdrawal(
+  { database, clock }: Context,
   withdrawal: Withdrawal,
   failureReason: ErrorCode,
 ): Promise<void> {
   const { transactionId } = withdrawal;
-  const isRefunded = await database.transaction().execute(async (dbTransaction) => {
-    if (!(await transitionWithdrawal(dbTransaction, withdrawal, { status: 'failed' }))) {
-      return false;
+  return database.transaction().execute(async (dbTransaction) => {
+    if (await transitionWithdrawal(dbTransaction, withdrawal, { status: 'failed', needsInputRelease: true })) {
+      await releaseSend(dbTransaction, { transactionId, failureReason, releasedAt: clock.getNow() });
     }
-    await releaseSend(dbTransaction, { transactionId, failureReason, releasedAt: clock.getNow() });
-    return true;
   });
-  if (isRefunded) {
+}
+
+/** Separate from the refund, which must also work while the node is down. */
+export async function releaseFailedInputs({ database, gateways }: Context): Promise<void> {
+  for (const { transactionId } of await selectWithdrawals(database).where('needsInputRelease', '=', true).execute()) {
     await gateways.lnd.releaseInputs(transactionId);
+    await database
+      .updateTable('onchainWithdrawals')
+      .set({ needsInputRelease: false })
+      .where('transactionId', '=', transactionId)
+      .execute();
   }
 }

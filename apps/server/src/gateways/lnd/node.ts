@@ -35,12 +35,8 @@ export function createNodeOperations({ callUnary }: LndConnection): NodeOperatio
     async getAssetsSats() {
       const wallet = await callUnary(LIGHTNING.WalletBalance, {});
       const channels = await callUnary(LIGHTNING.ChannelBalance, {});
-      const amounts = [
-        wallet.totalBalance,
-        wallet.lockedBalance,
-        channels.localBalance?.sat,
-        channels.pendingOpenLocalBalance?.sat,
-      ];
+      // Leased outputs are excluded: once a withdrawal is broadcast, they would be counted as well as its change.
+      const amounts = [wallet.totalBalance, channels.localBalance?.sat, channels.pendingOpenLocalBalance?.sat];
       return amounts.reduce((sum, amount) => sum + Number(amount ?? 0), 0);
     },
   };
