@@ -2,6 +2,7 @@ import { atmReportSchema, atmSiteSchema, idSchema } from '@wallet/api/schemas';
 import { z } from 'zod';
 import { issueAtmCredential, revokeAtmCredential } from '../auth/atm-credentials.ts';
 import { systemClock } from '../clock.ts';
+import { createLogger } from '../create-logger.ts';
 import type { Database } from '../database/create-database.ts';
 import { exitWithError } from '../exit-with-error.ts';
 import {
@@ -30,7 +31,7 @@ function parseNumber(text = ''): number {
 }
 
 async function runCommand(database: Database, [command, ...values]: string[]): Promise<void> {
-  const context = { database, clock: systemClock };
+  const context = { database, clock: systemClock, logger: createLogger('silent') };
   switch (command) {
     case 'list':
       return console.table(await listAtmFleet(database), [

@@ -60,7 +60,7 @@ async function evaluateReport(
  * cash moved, and it voids a claim that has not arrived yet.
  */
 export async function reportClaim(
-  { database, clock }: Pick<Context, 'database' | 'clock'>,
+  { database, clock, logger }: Pick<Context, 'database' | 'clock' | 'logger'>,
   report: ClaimReport,
 ): Promise<AtmClaim> {
   const receivedAt = clock.getNow();
@@ -76,6 +76,9 @@ export async function reportClaim(
     return evaluation;
   });
   if (result instanceof ApiError) {
+    if (report.usdCents > 0 || result.code !== 'not_found') {
+      logger.error({ alert: 'refusedAtmReport', ...report }, result.message);
+    }
     throw result;
   }
   return result;
