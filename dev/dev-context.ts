@@ -9,6 +9,7 @@ import { createFakeKycReviewer, type FakeKycReviewer } from './fakes/kyc-reviewe
 import { type FakeLnd, startFakeLnd } from './fakes/lnd/start-fake-lnd.ts';
 import { createSimulatedClock, type SimulatedClock } from './fakes/simulated-clock.ts';
 import { createFakeSmsGateway, type FakeSmsGateway } from './fakes/sms-gateway.ts';
+import { type FakeTaxAuthority, startFakeTaxAuthority } from './fakes/tax/start-fake-tax-authority.ts';
 import { createFakeTreasuryFeed, type FakeTreasuryFeed } from './fakes/treasury-feed.ts';
 
 /** The server's context, together with the controls of the fakes behind it. */
@@ -19,6 +20,7 @@ export interface DevContext extends Context {
     bank: FakeBank;
     lnd: FakeLnd;
     sms: FakeSmsGateway;
+    tax: FakeTaxAuthority;
     treasuryFeed: FakeTreasuryFeed;
     kycReviewer: FakeKycReviewer;
   };
@@ -45,7 +47,8 @@ export async function createDevContext({
   const sms = createFakeSmsGateway(clock, logger);
   const lnd = await startFakeLnd({ clock, database, stateStore, logger });
   const bank = await startFakeBank({ stateStore });
-  const gateways = { bank: bank.gateway, lnd: lnd.gateway, sms };
+  const tax = await startFakeTaxAuthority({ stateStore, clock });
+  const gateways = { bank: bank.gateway, lnd: lnd.gateway, sms, tax: tax.gateway };
   const context = { config, database, databaseUrl, gateways, clock, logger };
 
   return {
@@ -55,11 +58,12 @@ export async function createDevContext({
       bank,
       lnd,
       sms,
+      tax,
       treasuryFeed: await createFakeTreasuryFeed(context, stateStore),
       kycReviewer: createFakeKycReviewer(context),
     },
     async close() {
-      await Promise.all([bank.stop(), lnd.stop()]);
+      await Promise.all([bank.stop(), lnd.stop(), tax.stop()]);
       await database.destroy();
     },
   };

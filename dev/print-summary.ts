@@ -1,7 +1,18 @@
 import { formatPhone } from '@wallet/domain';
-import { DEMO_USERS } from './demo/users.ts';
+import { DEMO_BUSINESS, DEMO_CASHIERS, DEMO_USERS } from './demo/users.ts';
 import { SAMPLE_PIN } from './sample-data/sample-pin.ts';
 import type { Backend } from './start-backend.ts';
+
+function listDemoAccounts(): string[] {
+  const { tradeName } = DEMO_BUSINESS;
+  return [
+    ...DEMO_USERS.map(({ phone, username, fullName }) => {
+      const description = username === 'rosa' ? `${fullName}, owner of ${tradeName}` : fullName;
+      return `  ${formatPhone(phone)}  @${username.padEnd(7)} ${description}`;
+    }),
+    ...DEMO_CASHIERS.map(({ phone, name }) => `  ${formatPhone(phone)}  (no PIN) ${name}, cashier at ${tradeName}`),
+  ];
+}
 
 export function printSummary(backend: Backend, clientUrls: Record<string, string> = {}): void {
   const urls = {
@@ -16,7 +27,7 @@ export function printSummary(backend: Backend, clientUrls: Record<string, string
       ...Object.entries(urls).map(([label, url]) => `${`${label}:`.padEnd(11)} ${url}`),
       '',
       `Demo accounts, PIN ${SAMPLE_PIN}. Sign-in codes appear below and in the simulator.`,
-      ...DEMO_USERS.map((user) => `  ${formatPhone(user.phone)}  @${user.username.padEnd(7)} ${user.fullName}`),
+      ...listDemoAccounts(),
       '',
       'Press Ctrl-C to stop.',
     ].join('\n'),

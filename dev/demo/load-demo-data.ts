@@ -8,13 +8,20 @@ import { fundTreasury } from '../sample-data/funds.ts';
 import { SAMPLE_PIN } from '../sample-data/sample-pin.ts';
 import { installSampleAtms } from './atms.ts';
 import { BITCOIN_EVENTS } from './bitcoin.ts';
+import { BUSINESS_EVENTS } from './business.ts';
 import { CONVERSION_EVENTS } from './conversions.ts';
 import type { DemoActor, DemoEvent } from './demo-event.ts';
 import { DOLLAR_TRANSFER_EVENTS } from './dollar-transfers.ts';
 import { TRANSFER_EVENTS } from './transfers.ts';
 import { DEMO_USERS, type DemoUsername } from './users.ts';
 
-const DEMO_EVENTS = [...TRANSFER_EVENTS, ...CONVERSION_EVENTS, ...BITCOIN_EVENTS, ...DOLLAR_TRANSFER_EVENTS];
+const DEMO_EVENTS = [
+  ...TRANSFER_EVENTS,
+  ...CONVERSION_EVENTS,
+  ...BITCOIN_EVENTS,
+  ...DOLLAR_TRANSFER_EVENTS,
+  ...BUSINESS_EVENTS,
+];
 const SIGN_UP_SCHEDULE = { daysAgo: 35, time: '10:20' };
 
 function getEventTime({ daysAgo, time }: Pick<DemoEvent, 'daysAgo' | 'time'>, now: Date): Date {
@@ -49,7 +56,7 @@ export async function loadDemoData(context: DevContext): Promise<void> {
   await installSampleAtms(signUpContext);
   const sessions = await createDemoUsers(signUpContext);
 
-  const events = DEMO_EVENTS.toSorted((first, second) =>
+  const events = DEMO_EVENTS.filter((event) => getEventTime(event, now) <= now).toSorted((first, second) =>
     compareAsc(getEventTime(first, now), getEventTime(second, now)),
   );
   for (const event of events) {

@@ -1,8 +1,9 @@
 import { generateToken } from '@wallet/server/crypto/secrets.ts';
 import type { HttpsClientConfig } from '@wallet/server/gateways/https-json-client.ts';
 import type { Server } from '@wallet/server/http/server.ts';
-import Fastify from 'fastify';
+import Fastify, { type FastifyReply } from 'fastify';
 import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { OrderOutcome } from './order-outcomes.ts';
 import { generateTlsCertificate } from './tls-certificate.ts';
 
 export interface FakeHttpsServer {
@@ -11,6 +12,14 @@ export interface FakeHttpsServer {
   /** While false, every request gets 503. */
   isAvailable: boolean;
   stop: () => Promise<void>;
+}
+
+/** Closes the connection with no response, if `outcome` calls for that. */
+export function applyConnectionOutcome(reply: FastifyReply, outcome: OrderOutcome | undefined): void {
+  if (outcome === 'dropRequest' || outcome === 'dropResponse') {
+    reply.hijack();
+    reply.request.socket.destroy();
+  }
 }
 
 /** Starts a JSON server on a free loopback port, with a new certificate and a new API key. */

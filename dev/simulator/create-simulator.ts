@@ -7,11 +7,13 @@ import type { DevContext } from '../dev-context.ts';
 import { registerAtmRoutes } from './routes/atms.ts';
 import { registerBankRoutes } from './routes/bank.ts';
 import { registerBitcoinRoutes } from './routes/bitcoin.ts';
+import { registerBusinessRoutes } from './routes/businesses.ts';
 import { registerClockRoutes } from './routes/clock.ts';
 import { registerKycRoutes } from './routes/kyc.ts';
 import { registerMessageRoutes } from './routes/messages.ts';
 import { registerPageRoutes } from './routes/page.ts';
 import { registerRateRoutes } from './routes/rate.ts';
+import { registerTaxRoutes } from './routes/taxes.ts';
 import { registerUserRoutes } from './routes/users.ts';
 
 /** Builds the HTTP API and web page that control the fakes. It has no authentication, so it listens on loopback only. */
@@ -30,11 +32,13 @@ export function createSimulator(context: DevContext): Server {
   registerAtmRoutes(simulator, context);
   registerBankRoutes(simulator, context);
   registerBitcoinRoutes(simulator, context);
+  registerBusinessRoutes(simulator, context);
   registerClockRoutes(simulator, context);
   registerKycRoutes(simulator, context);
   registerMessageRoutes(simulator, context);
   registerPageRoutes(simulator);
   registerRateRoutes(simulator, context);
+  registerTaxRoutes(simulator, context);
   registerUserRoutes(simulator, context);
   return simulator;
 }

@@ -5,11 +5,13 @@ import type { Database } from './database/create-database.ts';
 import type { BankGateway } from './gateways/bank/bank-gateway.ts';
 import type { LndGateway } from './gateways/lnd/index.ts';
 import type { SmsGateway } from './gateways/sms/sms-gateway.ts';
+import type { TaxGateway } from './gateways/tax/tax-gateway.ts';
 
 interface Gateways {
   bank: BankGateway;
   lnd: LndGateway;
   sms: SmsGateway;
+  tax: TaxGateway;
 }
 
 /** Every dependency of the use cases. An entry point constructs it. */

@@ -4,12 +4,14 @@ import type { Context } from './context.ts';
 import { createWorkerLogger } from './database/worker-logger.ts';
 import { CASH_CODE_WORK } from './features/atms/index.ts';
 import { BANK_TRANSFER_PROCESSOR } from './features/banks/index.ts';
+import { CHARGE_WORK } from './features/charges/index.ts';
 import { expireQuotes } from './features/conversions/index.ts';
 import { INVOICE_WORK } from './features/invoices/index.ts';
 import { deleteAbandonedKycDrafts } from './features/kyc/index.ts';
 import { LIGHTNING_WORK } from './features/lightning/index.ts';
 import { ONCHAIN_WORK } from './features/onchain/index.ts';
 import { deleteExpiredSignInCodes } from './features/sign-in/index.ts';
+import { TAX_PAYMENT_PROCESSOR } from './features/taxes/index.ts';
 import { deleteExpiredRateLimits } from './http/rate-limit.ts';
 import type { BackgroundWork } from './jobs/background-work.ts';
 import {
@@ -20,6 +22,7 @@ import {
   runPaymentAttempt,
 } from './jobs/pending-payments.ts';
 import { startInterval } from './jobs/start-interval.ts';
+import { repayOverdrafts } from './ledger/repay-overdrafts.ts';
 
 const WORKER_CONCURRENCY = 8;
 const PAYMENT_SCAN_INTERVAL_MS = 1000;
@@ -32,10 +35,12 @@ const BACKGROUND_WORK: BackgroundWork[] = [
       deleteExpiredSessions,
       deleteAbandonedKycDrafts,
       deleteExpiredRateLimits,
+      repayOverdrafts,
     ],
   },
-  { paymentProcessors: [BANK_TRANSFER_PROCESSOR] },
+  { paymentProcessors: [BANK_TRANSFER_PROCESSOR, TAX_PAYMENT_PROCESSOR] },
   CASH_CODE_WORK,
+  CHARGE_WORK,
   INVOICE_WORK,
   LIGHTNING_WORK,
   ONCHAIN_WORK,

@@ -11,6 +11,7 @@ import { exitWithError } from './exit-with-error.ts';
 import { createHttpsBankGateway } from './gateways/bank/https-bank-gateway.ts';
 import { createLndGatewayFromEnvironment } from './gateways/lnd/index.ts';
 import { createSmtpSmsGateway } from './gateways/sms/smtp-sms-gateway.ts';
+import { createHttpsTaxGateway } from './gateways/tax/https-tax-gateway.ts';
 
 function createContext(environment: Environment): Context {
   const logger = createLogger(environment.LOG_LEVEL);
@@ -44,6 +45,11 @@ function createContext(environment: Environment): Context {
         fromAddress: environment.SMS_FROM_ADDRESS,
         addressTemplate: environment.SMS_ADDRESS_TEMPLATE,
       }),
+      tax: createHttpsTaxGateway({
+        baseUrl: environment.TAX_API_URL,
+        apiKey: environment.TAX_API_KEY,
+        certificateAuthority: environment.TAX_CA_FILE,
+      }),
     },
     clock: systemClock,
     logger,
@@ -68,6 +74,7 @@ async function stopServer(): Promise<void> {
   await worker.stop();
   context.gateways.lnd.close();
   await context.gateways.bank.close();
+  await context.gateways.tax.close();
   await context.database.destroy();
 }
 

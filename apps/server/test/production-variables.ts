@@ -21,6 +21,8 @@ export function buildProductionVariables(overrides) {
     SMS_ADDRESS_TEMPLATE: '{digits}@sms.example.com',
     BANK_API_URL: 'https://127.0.0.1',
     BANK_API_KEY: generateKey(),
+    TAX_API_URL: 'https://127.0.0.1',
+    TAX_API_KEY: generateKey(),
     ...LND_TEST_VARIABLES,
     ...overrides,
   };

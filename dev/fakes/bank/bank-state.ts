@@ -1,16 +1,13 @@
-import { decryptData, encryptData } from '@wallet/server/crypto/encryption.ts';
-import { computeHash, generateDigits } from '@wallet/server/crypto/secrets.ts';
+import { generateDigits } from '@wallet/server/crypto/secrets.ts';
 import type { HolderQuery, NetworkAccount, NetworkTransfer } from '@wallet/server/gateways/bank/bank-gateway.ts';
-import pLimit from 'p-limit';
+import { type EncryptedState, loadEncryptedState } from '../../database/encrypted-state.ts';
 import type { StateStore } from '../../database/state-store.ts';
-import type { BankOutcome, RejectionReason } from './outcomes.ts';
-
-/** The state shares the product's database, in which no account number or national ID may be readable. */
-const STATE_ENCRYPTION_KEY = computeHash('fake bank state key');
+import type { OrderOutcome } from '../order-outcomes.ts';
+import type { RejectionReason } from './outcomes.ts';
 
 export interface FakeBankAccount extends HolderQuery {
   balanceCents: number;
-  outcome: BankOutcome;
+  outcome: OrderOutcome;
   /** Applies to the outcome `reject`. */
   reason: RejectionReason;
 }
@@ -20,21 +17,10 @@ interface BankRecords {
   transfers: NetworkTransfer[];
 }
 
-export interface BankState extends BankRecords {
-  saveChanges: () => Promise<void>;
-}
+export type BankState = EncryptedState<BankRecords>;
 
-export async function loadBankState(stateStore: StateStore): Promise<BankState> {
-  const storedState = await stateStore.loadState('bank', '');
-  const records: BankRecords = storedState
-    ? (JSON.parse(decryptData(STATE_ENCRYPTION_KEY, Buffer.from(storedState, 'base64')).toString()) as BankRecords)
-    : { accounts: [], transfers: [] };
-  const runSerially = pLimit(1);
-
-  function writeState(): Promise<void> {
-    return stateStore.saveState('bank', encryptData(STATE_ENCRYPTION_KEY, JSON.stringify(records)).toString('base64'));
-  }
-  return { ...records, saveChanges: () => runSerially(writeState) };
+export function loadBankState(stateStore: StateStore): Promise<BankState> {
+  return loadEncryptedState<BankRecords>(stateStore, 'bank', { accounts: [], transfers: [] });
 }
 
 export function findAccount(state: BankState, query: NetworkAccount): FakeBankAccount | undefined {

@@ -5,7 +5,7 @@ import { createHttpsBankGateway } from '@wallet/server/gateways/bank/https-bank-
 import { ApiError } from '@wallet/server/http/api-error.ts';
 import type { Server } from '@wallet/server/http/server.ts';
 import type { FakeDependencies } from '../fake-dependencies.ts';
-import { type FakeHttpsServer, startFakeHttpsServer } from '../start-fake-https-server.ts';
+import { applyConnectionOutcome, type FakeHttpsServer, startFakeHttpsServer } from '../start-fake-https-server.ts';
 import { advanceTransfer, type BankState, type FakeBankAccount, findAccount, loadBankState } from './bank-state.ts';
 
 /** Fictional banks. */
@@ -40,7 +40,7 @@ function registerNetworkRoutes(server: Server, state: BankState): void {
     return { isMatch: documentNumber?.replace(/\D/g, '') === body.holderDocumentNumber.replace(/\D/g, '') };
   });
 
-  server.post('/transfers', { schema: { body: transferOrderSchema } }, async ({ body: order, socket }, reply) => {
+  server.post('/transfers', { schema: { body: transferOrderSchema } }, async ({ body: order }, reply) => {
     const outcome = findAccount(state, order)?.outcome;
     let transfer = state.transfers.find(({ id }) => id === order.id);
     if (!transfer && outcome !== 'dropRequest') {
@@ -49,10 +49,7 @@ function registerNetworkRoutes(server: Server, state: BankState): void {
       advanceTransfer(state, transfer);
       await state.saveChanges();
     }
-    if (outcome === 'dropRequest' || outcome === 'dropResponse') {
-      reply.hijack();
-      socket.destroy();
-    }
+    applyConnectionOutcome(reply, outcome);
     return transfer;
   });
 

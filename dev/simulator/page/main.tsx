@@ -4,12 +4,14 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { createRoot } from 'react-dom/client';
 import { AtmPanel } from './panels/AtmPanel.tsx';
 import { BankPanel } from './panels/BankPanel.tsx';
+import { ChargesPanel } from './panels/ChargesPanel.tsx';
 import { ClockPanel } from './panels/ClockPanel.tsx';
 import { FundsPanel } from './panels/FundsPanel.tsx';
 import { KycPanel } from './panels/KycPanel.tsx';
 import { MessagesPanel } from './panels/MessagesPanel.tsx';
 import { OutsideWalletPanels } from './panels/OutsideWalletPanels.tsx';
 import { RatePanel } from './panels/RatePanel.tsx';
+import { TaxPanel } from './panels/TaxPanel.tsx';
 
 createRoot(document.body.appendChild(document.createElement('main'))).render(
   <QueryClientProvider client={new QueryClient()}>
@@ -25,6 +27,8 @@ createRoot(document.body.appendChild(document.createElement('main'))).render(
           <OutsideWalletPanels />
           <BankPanel />
           <AtmPanel />
+          <ChargesPanel />
+          <TaxPanel />
           <RatePanel />
           <ClockPanel />
           <FundsPanel />

@@ -3,13 +3,14 @@ import { getHolderDocumentNumber } from '@wallet/server/features/banks/index.ts'
 import type { Server } from '@wallet/server/http/server.ts';
 import { z } from 'zod';
 import type { DevContext } from '../../dev-context.ts';
-import { BANK_OUTCOMES, REJECTION_REASONS } from '../../fakes/bank/outcomes.ts';
+import { REJECTION_REASONS } from '../../fakes/bank/outcomes.ts';
+import { ORDER_OUTCOMES } from '../../fakes/order-outcomes.ts';
 import { findWalletId } from '../find-wallet-id.ts';
 
 const MAX_LISTED_ACCOUNT_COUNT = 8;
 
 const behaviorSchema = z.object({
-  outcome: z.enum(BANK_OUTCOMES).optional(),
+  outcome: z.enum(ORDER_OUTCOMES).optional(),
   reason: z.enum(REJECTION_REASONS).optional(),
 });
 

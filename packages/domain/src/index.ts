@@ -11,7 +11,6 @@ export * from './format-amount.ts';
 export * from './identity.ts';
 export * from './language.ts';
 export * from './limits.ts';
-export * from './local-date.ts';
 export * from './money.ts';
 export * from './note.ts';
 export * from './opening-hours.ts';

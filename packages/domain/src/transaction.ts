@@ -8,6 +8,8 @@ export const TRANSACTION_TYPES = [
   'atmOut',
   'charge',
   'tax',
+  'refund',
+  'refundIn',
 ] as const;
 export type TransactionType = (typeof TRANSACTION_TYPES)[number];
 
@@ -17,7 +19,7 @@ export type TransactionStatus = (typeof TRANSACTION_STATUSES)[number];
 export const RAILS = ['internal', 'onchain', 'lightning', 'bank', 'atm'] as const;
 export type Rail = (typeof RAILS)[number];
 
-const INCOMING_TYPES: readonly TransactionType[] = ['receive', 'bankIn', 'atmIn', 'charge'];
+const INCOMING_TYPES: readonly TransactionType[] = ['receive', 'bankIn', 'atmIn', 'charge', 'refundIn'];
 
 export function isIncomingType(type: TransactionType): boolean {
   return INCOMING_TYPES.includes(type);

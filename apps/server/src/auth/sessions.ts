@@ -9,9 +9,9 @@ const SESSION_LIFETIME_HOURS = 30 * 24;
 
 /**
  * `newUser`: the account has no PIN yet. `lockedUser`: the session has passed only the sign-in code.
- * `user`: the session has also passed the PIN.
+ * `user`: the session has also passed the PIN. `cashier`: the session works for a business and has no wallet access.
  */
-export const SESSION_ROLES = ['newUser', 'lockedUser', 'user'] as const;
+export const SESSION_ROLES = ['newUser', 'lockedUser', 'user', 'cashier'] as const;
 export type SessionRole = (typeof SESSION_ROLES)[number];
 
 export interface Session {
@@ -20,7 +20,10 @@ export interface Session {
   token: string;
   userId: string;
   personalWalletId: string;
+  /** The terminal that a cashier has opened. `requireSeller` checks that it is still active. */
+  terminalId: string | null;
   kycStatus: KycStatus;
+  hasPin: boolean;
   pinVerifier: Buffer | null;
   biometricTokenHash: Buffer | null;
 }
@@ -42,16 +45,30 @@ export async function requireSession({ database, clock }: Context, token: string
     .innerJoin('users', 'users.id', 'sessions.userId')
     .innerJoin('wallets', 'wallets.ownerId', 'sessions.userId')
     .select(['sessions.id', 'sessions.userId', 'pinVerifier', 'biometricTokenHash', 'kycStatus', 'pinHash'])
-    .select('wallets.id as personalWalletId')
+    .select(['wallets.id as personalWalletId', 'isCashier', 'terminalId'])
     .where('tokenHash', '=', computeHash(token))
     .where('expiresAt', '>', clock.getNow())
     .executeTakeFirst();
   if (!row) {
     throw new ApiError('invalid_session', 'the bearer token is unknown, revoked or expired');
   }
-  const { pinHash, ...session } = row;
+  const { pinHash, isCashier, ...session } = row;
   const roleBeforePin = pinHash ? 'lockedUser' : 'newUser';
-  return { ...session, token, role: session.pinVerifier ? 'user' : roleBeforePin };
+  const walletRole = session.pinVerifier ? 'user' : roleBeforePin;
+  return { ...session, token, hasPin: pinHash !== null, role: isCashier ? 'cashier' : walletRole };
+}
+
+/** Enters or leaves the role `cashier`. Others can handle a phone at a counter, so the wallet needs the PIN again. */
+export async function setCashierMode(
+  database: Database,
+  session: Session,
+  mode: { isCashier: boolean; terminalId: string | null },
+): Promise<void> {
+  await database
+    .updateTable('sessions')
+    .set({ ...mode, pinVerifier: null })
+    .where('id', '=', session.id)
+    .execute();
 }
 
 /** The key is the session token, which the database lacks, so a dump of verifiers cannot be used to test PINs. */

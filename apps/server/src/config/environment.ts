@@ -10,6 +10,8 @@ function isVerifiedOrLocal(databaseUrl: string): boolean {
   return sslmode === 'verify-full' || host === null || host.startsWith('/') || LOCAL_HOSTS.includes(host);
 }
 
+const httpsUrlSchema = z.string().pipe(z.url({ protocol: /^https$/, error: 'must be an https:// URL' }));
+
 const environmentSchema = z
   .object({
     DATABASE_URL: z
@@ -39,9 +41,12 @@ const environmentSchema = z
     SMTP_CA_FILE: textFileSchema.optional(),
     SMS_FROM_ADDRESS: z.email(),
     SMS_ADDRESS_TEMPLATE: z.string().regex(/\{digits\}.*@./, 'must look like {digits}@sms.example.com'),
-    BANK_API_URL: z.string().pipe(z.url({ protocol: /^https$/, error: 'must be an https:// URL' })),
+    BANK_API_URL: httpsUrlSchema,
     BANK_API_KEY: z.string(),
     BANK_CA_FILE: textFileSchema.optional(),
+    TAX_API_URL: httpsUrlSchema,
+    TAX_API_KEY: z.string(),
+    TAX_CA_FILE: textFileSchema.optional(),
     ...LND_VARIABLES,
   })
   .refine((values) => Boolean(values.TLS_CERT_FILE && values.TLS_KEY_FILE) || values.TLS_PROXY_ADDRESSES.length > 0, {

@@ -1,5 +1,5 @@
 import { Agent, request } from 'undici';
-import type { z } from 'zod';
+import { z } from 'zod';
 
 export interface HttpsClientConfig {
   baseUrl: string;
@@ -23,6 +23,9 @@ interface HttpsJsonClient {
   sendRequest: <Result>(jsonRequest: JsonRequest<Result>) => Promise<Result>;
   close: () => Promise<void>;
 }
+
+/** The response schema for a status 404 that means "no such record". */
+export const notFoundSchema = z.unknown().transform(() => null);
 
 const REQUEST_TIMEOUT_MS = 7000;
 const MAX_RESPONSE_BYTES = 1024 * 1024;

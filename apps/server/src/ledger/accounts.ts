@@ -5,7 +5,7 @@ const WALLET_ACCOUNT_KINDS = ['available', 'reserved'] as const;
 type WalletAccountKind = (typeof WALLET_ACCOUNT_KINDS)[number];
 
 /** `treasury` stores a balance, the conversion inventory. The other system accounts store none. */
-type SystemAccountKind = 'treasury' | 'node' | 'bank' | 'atm' | 'tax' | 'fees' | 'receivable';
+type SystemAccountKind = 'treasury' | 'node' | 'bank' | 'atm' | 'tax' | 'fees' | 'receivable' | 'overdraft';
 
 /** An account's id derives from its owner, kind and currency, so no query is needed to find it. */
 export interface Account {

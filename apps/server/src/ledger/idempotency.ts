@@ -89,6 +89,24 @@ export async function executePaymentOnce(
   }
 }
 
+/**
+ * Runs `sendPayment`, whose checks precede its `executePaymentOnce`. A repeat of an accepted request can fail them,
+ * because its invoice is now paid, for example. It gets the transaction of that request; a new request gets the error.
+ */
+export async function replayOnError(
+  context: Context,
+  operation: IdempotentOperation<PaymentRequest>,
+  sendPayment: () => Promise<Transaction>,
+): Promise<Transaction> {
+  try {
+    return await sendPayment();
+  } catch (error) {
+    return executePaymentOnce(context, operation, () => {
+      throw error;
+    });
+  }
+}
+
 /** Voids `id` unless a request has consumed it, and returns the id of the caller who consumed or voided it. */
 export async function voidUnusedId({ database, clock }: Context, id: string, callerId: string): Promise<string> {
   const existingRecord = await claimId(database, { id, callerId, fingerprint: null, createdAt: clock.getNow() });

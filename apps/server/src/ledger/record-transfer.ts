@@ -1,5 +1,5 @@
 import type { Transaction } from '@wallet/api';
-import type { Currency } from '@wallet/domain';
+import type { Currency, TransactionType } from '@wallet/domain';
 import { v7 as generateUuidV7 } from 'uuid';
 import type { DbTransaction } from '../database/create-database.ts';
 import { getWalletAccount } from './accounts.ts';
@@ -24,6 +24,11 @@ interface Transfer {
   createdAt: Date;
 }
 
+interface HistoryTypes {
+  senderType: TransactionType;
+  recipientType: TransactionType;
+}
+
 function buildHistoryRow(transfer: Transfer, owner: Party, counterparty: Party): Omit<NewTransaction, 'id' | 'type'> {
   return {
     walletId: owner.walletId,
@@ -41,12 +46,16 @@ function buildHistoryRow(transfer: Transfer, owner: Party, counterparty: Party):
 }
 
 /** Moves money between two wallets, adds a row to each history and returns the sender's. */
-export async function recordTransfer(dbTransaction: DbTransaction, transfer: Transfer): Promise<Transaction> {
+export async function recordTransfer(
+  dbTransaction: DbTransaction,
+  transfer: Transfer,
+  { senderType, recipientType }: HistoryTypes = { senderType: 'send', recipientType: 'receive' },
+): Promise<Transaction> {
   const { id, sender, recipient, currency, amount, createdAt } = transfer;
   const transaction = await insertTransaction(
     dbTransaction,
-    { ...buildHistoryRow(transfer, sender, recipient), id, type: 'send' },
-    { ...buildHistoryRow(transfer, recipient, sender), id: generateUuidV7(), type: 'receive' },
+    { ...buildHistoryRow(transfer, sender, recipient), id, type: senderType },
+    { ...buildHistoryRow(transfer, recipient, sender), id: generateUuidV7(), type: recipientType },
   );
   // Posting last minimizes the time for which the account rows stay locked.
   const postings = buildPostings(

@@ -1,18 +1,11 @@
 import { Group, NativeSelect, Paper, Switch, Text, TextInput } from '@mantine/core';
 import { formatAmount } from '@wallet/domain';
 import type { ReactNode } from 'react';
-import { BANK_OUTCOMES, type BankOutcome, REJECTION_REASONS } from '../../../fakes/bank/outcomes.ts';
+import { REJECTION_REASONS } from '../../../fakes/bank/outcomes.ts';
 import { ActionForm } from '../ActionForm.tsx';
+import { OutcomeSelect } from '../OutcomeSelect.tsx';
 import { Panel } from '../Panel.tsx';
 import { sendRequest, useAction, useResource } from '../requests.ts';
-
-const OUTCOME_LABELS: Record<BankOutcome, string> = {
-  complete: 'Complete transfers',
-  reject: 'Reject transfers',
-  delay: 'Keep transfers pending',
-  dropResponse: 'Execute, then drop the response',
-  dropRequest: 'Drop the request',
-};
 
 type Account = Record<'bankName' | 'accountNumber' | 'accountType' | 'outcome' | 'reason', string> & {
   balanceCents: number;
@@ -27,12 +20,7 @@ function AccountCard({ bankName, accountNumber, accountType, balanceCents, outco
         {bankName} · {accountType} · {formatAmount(balanceCents, 'USD')}
       </Text>
       <Group gap="xs" mt="xs">
-        <NativeSelect
-          aria-label="Outcome"
-          value={outcome}
-          data={BANK_OUTCOMES.map((value) => ({ value, label: OUTCOME_LABELS[value] }))}
-          onChange={(event) => update.mutate({ outcome: event.currentTarget.value })}
-        />
+        <OutcomeSelect value={outcome} onChange={(value) => update.mutate({ outcome: value })} />
         <NativeSelect
           aria-label="Rejection reason"
           value={reason}

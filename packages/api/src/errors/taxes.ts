@@ -8,6 +8,11 @@ export const TAX_ERRORS = {
     en: 'That tax ID isn’t valid. Enter a 14-digit NIT or a 9-digit DUI.',
     es: 'Ese número no es válido. Escribe un NIT de 14 dígitos o un DUI de 9.',
   },
+  tax_id_in_use: {
+    status: 409,
+    en: 'Another verified business has this tax ID.',
+    es: 'Otro negocio verificado tiene este NIT.',
+  },
   invalid_tax_form_number: {
     status: 400,
     en: `A form number has ${MIN_FORM_NUMBER_LENGTH} to ${MAX_FORM_NUMBER_LENGTH} digits or letters.`,

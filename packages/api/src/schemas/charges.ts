@@ -1,26 +1,18 @@
-import { CHARGE_RAILS } from '@wallet/domain';
+import type { ChargeRail } from '@wallet/domain';
 import { z } from 'zod';
-import { idSchema, timestampSchema } from './common.ts';
-import { invoiceSchema } from './invoices.ts';
-import { amountSchema, currencySchema, noteSchema } from './payments.ts';
-import { walletSelectorSchema } from './wallets.ts';
+import { timestampSchema } from './common.ts';
+import type { Invoice, InvoiceRequest } from './invoices.ts';
+import { currencySchema } from './payments.ts';
 
-/** A cashier omits `walletId`. The owner passes the business wallet's. */
-export const chargeRequestSchema = walletSelectorSchema.extend({
-  rail: z.enum(CHARGE_RAILS),
-  usdCents: amountSchema,
-  note: noteSchema.optional().describe('The payer can read it'),
-});
-export type ChargeRequest = z.infer<typeof chargeRequestSchema>;
+interface ChargeFields {
+  rail: ChargeRail;
+  usdCents: number;
+}
+
+export type ChargeRequest = Pick<InvoiceRequest, 'walletId' | 'note'> & ChargeFields;
 
 /** A business's invoice for a dollar amount. Once it is paid, its id is also the id of the sale. */
-export const chargeSchema = invoiceSchema.extend({
-  rail: z.enum(CHARGE_RAILS),
-  usdCents: z.int(),
-  terminalId: idSchema.nullable().describe('Null if the owner charged'),
-  rateUsdPerBtc: z.number().nullable().describe('Lightning: the rate that is locked until expiresAt'),
-});
-export type Charge = z.infer<typeof chargeSchema>;
+export type Charge = Invoice & ChargeFields;
 
 /** A charge as its payer sees it. */
 export const chargePreviewSchema = z.object({

@@ -13,23 +13,36 @@ export const bitcoinStatusSchema = z.object({
 });
 export type BitcoinStatus = z.infer<typeof bitcoinStatusSchema>;
 
-const invoiceRailSchema = z.enum(['lightning', 'onchain']);
+const invoiceRailSchema = z.enum(['lightning', 'onchain', 'internal']);
 
-export const invoiceRequestSchema = walletSelectorSchema.extend({
-  rail: invoiceRailSchema,
+const invoiceRequestSchema = walletSelectorSchema.extend({
+  rail: invoiceRailSchema.exclude(['internal']),
   amountSats: amountSchema.nullish().describe('Without it, the payer chooses the amount'),
   note: noteSchema.optional().describe('The payer can read it'),
 });
 export type InvoiceRequest = z.infer<typeof invoiceRequestSchema>;
 
+export const invoiceOrChargeRequestSchema = invoiceRequestSchema.extend({
+  rail: invoiceRailSchema,
+  usdCents: amountSchema
+    .nullish()
+    .describe('Makes it a charge of the caller’s business, on the rail internal or lightning'),
+});
+export type InvoiceOrChargeRequest = z.infer<typeof invoiceOrChargeRequestSchema>;
+
 export const invoiceSchema = z.object({
   id: idSchema,
   walletId: idSchema,
   rail: invoiceRailSchema,
-  paymentRequest: z.string().describe('A BOLT 11 invoice, a bare address, or a BIP-21 URI if it has an amount or note'),
+  paymentRequest: z
+    .string()
+    .describe('A BOLT 11 invoice, a charge link, a bare address, or a BIP-21 URI if it has an amount or note'),
   address: z.string().nullable().describe('On-chain: the bare address, in lower case'),
   bolt11: z.string().nullable(),
   amountSats: z.int().nullable(),
+  usdCents: z.int().nullable().describe('The amount of a charge'),
+  terminalId: idSchema.nullable().describe('Null unless a cashier charged'),
+  rateUsdPerBtc: z.number().nullable().describe('The rate that a Lightning charge locks until expiresAt'),
   note: z.string(),
   status: z
     .enum(['open', 'paid', 'expired'])

@@ -1,5 +1,6 @@
 import { MAX_AMOUNT, MAX_DESTINATION_LENGTH } from '@wallet/domain';
 import { z } from 'zod';
+import { chargePreviewSchema } from './charges.ts';
 import { failWith, timestampSchema } from './common.ts';
 import { amountSchema, currencySchema, noteSchema, paymentRequestSchema } from './payments.ts';
 import { walletSelectorSchema } from './wallets.ts';
@@ -7,6 +8,7 @@ import { walletSelectorSchema } from './wallets.ts';
 export const recipientSchema = z.object({
   username: z.string(),
   displayName: z.string().describe('The verified first name and last initial'),
+  isBusiness: z.literal(true).optional().describe('Present if displayName is instead a name that a business chose'),
   isFirstPayment: z.boolean(),
 });
 export type Recipient = z.infer<typeof recipientSchema>;
@@ -45,13 +47,18 @@ const feeOptionSchema = previewAmountsSchema.extend({ speed: onchainSpeedSchema,
 export type FeeOption = z.infer<typeof feeOptionSchema>;
 
 export const transferPreviewSchema = z.discriminatedUnion('rail', [
-  previewAmountsSchema.extend({ rail: z.literal('internal'), recipient: recipientSchema }),
+  previewAmountsSchema.extend({
+    rail: z.literal('internal'),
+    recipient: recipientSchema,
+    charge: chargePreviewSchema.optional(),
+  }),
   previewAmountsSchema.extend({
     rail: z.literal('lightning'),
     feeAmount: z.int().describe('The maximum fee; send it as maxFeeAmount'),
     isInApp: isInAppSchema,
     description: z.string().describe('Written by the recipient'),
     expiresAt: timestampSchema,
+    charge: chargePreviewSchema.optional(),
   }),
   previewAmountsSchema.extend({
     rail: z.literal('onchain'),

@@ -1,6 +1,7 @@
 import type { AddressType } from '../bitcoin/address.ts';
 import type { DecodedInvoice } from '../bitcoin/bolt11.ts';
 import type { BitcoinNetwork } from '../bitcoin/network.ts';
+import type { InternalInvoiceDestination } from './charge-link.ts';
 
 /** The capacity of the largest QR code, and the longest invoice that LND decodes. */
 export const MAX_DESTINATION_LENGTH = 7089;
@@ -69,7 +70,12 @@ export type RejectedDestination =
 export type BitcoinDestination = OnchainDestination | LightningInvoiceDestination;
 
 export type Destination =
-  InternalDestination | BitcoinDestination | LnurlDestination | LightningAddressDestination | RejectedDestination;
+  | InternalDestination
+  | InternalInvoiceDestination
+  | BitcoinDestination
+  | LnurlDestination
+  | LightningAddressDestination
+  | RejectedDestination;
 
 export function isRejectedDestination(destination: Destination): destination is RejectedDestination {
   return destination.type === 'invalid' || destination.type === 'unsupported';

@@ -1,6 +1,7 @@
 import { parsePhone } from '../phone.ts';
 import { normalizeInput } from '../text.ts';
 import { parseUsername } from '../username.ts';
+import { type InternalInvoiceDestination, parseChargeLink } from './charge-link.ts';
 import {
   type Destination,
   type DestinationOptions,
@@ -17,9 +18,15 @@ import { parsePaymentLink } from './payment-link.ts';
 const PHONE_LIKE_PATTERN = /^[\d ()+.-]+$/;
 const UNRECOGNIZED: RejectedDestination = { type: 'invalid', reason: 'invalid_destination' };
 
-/** The part of `parseDestination` that needs no network. Returns null unless `input` resembles a username or phone. */
-export function parseInternalDestination(input: string): InternalDestination | RejectedDestination | null {
+/** The part of `parseDestination` that needs no network. Returns null unless `input` resembles an in-app destination. */
+export function parseInternalDestination(
+  input: string,
+): InternalDestination | InternalInvoiceDestination | RejectedDestination | null {
   const text = normalizeInput(input);
+  const charge = parseChargeLink(text);
+  if (charge) {
+    return charge;
+  }
   const username = parsePaymentLink(text) ?? parseUsername(text);
   if (username) {
     return { type: 'username', username };

@@ -1,4 +1,5 @@
 import { parseUsername } from '../username.ts';
+import { CHARGE_LINK_PREFIX } from './charge-link.ts';
 
 const PAYMENT_LINK_PREFIX = 'bitcoindollarwallet://pay/';
 
@@ -9,7 +10,9 @@ export function buildPaymentLink(username: string): string {
 
 /** Reports whether `url`, which opened the app, requests a payment. It may still be malformed. */
 export function isPaymentUri(url: string): boolean {
-  return [PAYMENT_LINK_PREFIX, 'bitcoin:', 'lightning:'].some((prefix) => url.toLowerCase().startsWith(prefix));
+  return [PAYMENT_LINK_PREFIX, CHARGE_LINK_PREFIX, 'bitcoin:', 'lightning:'].some((prefix) =>
+    url.toLowerCase().startsWith(prefix),
+  );
 }
 
 /** Returns the username of a link from `buildPaymentLink`, alone or at the end of a shared message, or else null. */

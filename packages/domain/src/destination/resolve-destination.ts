@@ -1,5 +1,6 @@
 import { convertMsatToSatsRoundingUp } from '../bitcoin/millisats.ts';
 import { MAX_AMOUNT } from '../money.ts';
+import type { InternalInvoiceDestination } from './charge-link.ts';
 import type {
   BitcoinDestination,
   DestinationOptions,
@@ -25,7 +26,7 @@ function checkAmount(destination: BitcoinDestination): BitcoinDestination | Reje
 export function resolveDestination(
   input: string,
   { network, now }: DestinationOptions & { now: Date },
-): InternalDestination | BitcoinDestination | RejectedDestination {
+): InternalDestination | InternalInvoiceDestination | BitcoinDestination | RejectedDestination {
   const destination = parseDestination(input, { network });
   if (destination.type === 'lnurl' || destination.type === 'lightningAddress') {
     return { type: 'unsupported', reason: 'unsupported_lnurl' };

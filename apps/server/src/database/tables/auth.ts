@@ -7,6 +7,8 @@ export interface AuthTables {
     tokenHash: Buffer;
     pinVerifier: Buffer | null;
     biometricTokenHash: Buffer | null;
+    isCashier: Generated<boolean>;
+    terminalId: string | null;
     createdAt: Date;
     expiresAt: Date;
   };

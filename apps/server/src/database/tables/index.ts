@@ -1,5 +1,6 @@
 import type { AuthTables } from './auth.ts';
 import type { BitcoinTables } from './bitcoin.ts';
+import type { BusinessTables } from './businesses.ts';
 import type { ConversionTables } from './conversions.ts';
 import type { DollarTransferTables } from './dollar-transfers.ts';
 import type { KycTables } from './kyc.ts';
@@ -8,6 +9,7 @@ import type { UserTables } from './users.ts';
 
 export type Tables = AuthTables &
   BitcoinTables &
+  BusinessTables &
   ConversionTables &
   DollarTransferTables &
   KycTables &

@@ -6,14 +6,16 @@ import { selectApprovedWallet } from '../../auth/wallet-access.ts';
 import type { Context } from '../../context.ts';
 import { decryptData, encryptData } from '../../crypto/encryption.ts';
 import { computeHmac } from '../../crypto/secrets.ts';
+import type { NetworkAccount } from '../../gateways/bank/bank-gateway.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { enforceRateLimit, type RateLimit } from '../../http/rate-limit.ts';
+import { findVerifiedTaxId } from '../businesses/index.ts';
 import { BANK_ACCOUNT_COLUMNS } from './bank-accounts.ts';
 import { listBanks, verifyHolder } from './bank-directory.ts';
 
 const LINK_LIMIT: RateLimit = { name: 'bankAccountLink', maxRequestCount: 10, windowSeconds: 3600 };
 
-/** Decides which document the holder of a bank account must have for `walletId` to link it: the owner's national ID. */
+/** Returns the national ID of the user who controls `walletId`. */
 export async function getHolderDocumentNumber({ database, config }: Context, walletId: string): Promise<string> {
   const { encryptedNationalId } = await database
     .selectFrom('wallets')
@@ -23,6 +25,15 @@ export async function getHolderDocumentNumber({ database, config }: Context, wal
     .where('kycSubmissions.status', '=', 'approved')
     .executeTakeFirstOrThrow();
   return decryptData(config.encryptionKey, encryptedNationalId).toString();
+}
+
+/** An account belongs to a wallet if its holder is the wallet's user, or the wallet's verified business. */
+async function isOwnAccount(context: Context, walletId: string, account: NetworkAccount): Promise<boolean> {
+  const taxId = await findVerifiedTaxId(context, walletId);
+  if (taxId && (await verifyHolder(context, { ...account, holderDocumentNumber: taxId }))) {
+    return true;
+  }
+  return verifyHolder(context, { ...account, holderDocumentNumber: await getHolderDocumentNumber(context, walletId) });
 }
 
 /** Returns the network's spelling of `input`, ignoring case and diacritics. */
@@ -48,8 +59,7 @@ export async function linkBankAccount(
   await enforceRateLimit(context, LINK_LIMIT, session.userId);
 
   const bankName = await resolveBankName(context, request.bankName);
-  const holderDocumentNumber = await getHolderDocumentNumber(context, walletId);
-  if (!(await verifyHolder(context, { bankName, accountNumber, accountType, holderDocumentNumber }))) {
+  if (!(await isOwnAccount(context, walletId, { bankName, accountNumber, accountType }))) {
     throw new ApiError('bank_holder_mismatch', `the bank did not confirm the holder for walletId=${walletId}`);
   }
 

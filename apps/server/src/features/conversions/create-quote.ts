@@ -3,7 +3,6 @@ import type { FixedOutputQuoteRequest, Quote, QuoteRequest } from '@wallet/api';
 import {
   convertRoundingDown,
   convertRoundingUp,
-  getBalance,
   getInputCurrency,
   getOtherCurrency,
   QUOTE_LIFETIME_SECONDS,
@@ -14,9 +13,8 @@ import type { Session } from '../../auth/sessions.ts';
 import { selectApprovedWallet } from '../../auth/wallet-access.ts';
 import type { Context } from '../../context.ts';
 import { ApiError } from '../../http/api-error.ts';
-import { getTreasuryBalances } from '../../ledger/accounts.ts';
 import { getFreshCentsPerBtc } from '../rates/index.ts';
-import { checkConversionLimits } from './conversion-limits.ts';
+import { checkConversionCapacity } from './conversion-limits.ts';
 import { replaceQuote } from './quotes.ts';
 
 /** Locks the current rate for one conversion. It reserves nothing; the conversion checks balance, limits and inventory. */
@@ -44,11 +42,7 @@ export async function createQuote(
     );
   }
   const amounts = { direction, inputAmount, outputAmount };
-  await checkConversionLimits(context, { ...amounts, walletId });
-  const inventory = getBalance(await getTreasuryBalances(database), outputCurrency);
-  if (outputAmount > inventory) {
-    throw new ApiError('conversion_capacity_exceeded', `outputAmount=${outputAmount} exceeds inventory=${inventory}`);
-  }
+  await checkConversionCapacity(context, database, { ...amounts, walletId });
 
   const id = randomUUID();
   const expiresAt = addSeconds(now, QUOTE_LIFETIME_SECONDS);

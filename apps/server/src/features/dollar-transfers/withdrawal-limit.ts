@@ -1,5 +1,9 @@
 import type { Transaction, WalletSelector, WithdrawalLimit } from '@wallet/api';
-import { DAILY_WITHDRAWAL_LIMIT_CENTS, getStartOfLocalDay } from '@wallet/domain';
+import {
+  BUSINESS_DAILY_WITHDRAWAL_LIMIT_CENTS,
+  DAILY_WITHDRAWAL_LIMIT_CENTS,
+  getStartOfLocalDay,
+} from '@wallet/domain';
 import type { Session } from '../../auth/sessions.ts';
 import { selectWallet } from '../../auth/wallet-access.ts';
 import type { Context } from '../../context.ts';
@@ -9,20 +13,21 @@ import { addUsage, getUsedCents, type UsageCounter } from '../../ledger/limit-us
 
 type Withdrawal = Pick<Transaction, 'id' | 'walletId' | 'amount'>;
 
-/** Decides which daily limit a withdrawal from `walletId` counts against: that of the user who controls the wallet. */
+/** Decides which daily limit a withdrawal from `walletId` counts against: a verified business's, or else its user's. */
 async function selectDailyLimit(
   database: Database,
   walletId: string,
   now: Date,
 ): Promise<{ counter: UsageCounter; limitCents: number }> {
-  const { userId } = await database
+  const { userId, ownerId, verifiedAt } = await database
     .selectFrom('wallets')
-    .select('userId')
-    .where('id', '=', walletId)
+    .leftJoin('businesses', 'businesses.walletId', 'wallets.id')
+    .select(['userId', 'ownerId', 'verifiedAt'])
+    .where('wallets.id', '=', walletId)
     .executeTakeFirstOrThrow();
   return {
-    counter: { key: `withdrawal:${userId}`, periodStart: getStartOfLocalDay(now) },
-    limitCents: DAILY_WITHDRAWAL_LIMIT_CENTS,
+    counter: { key: `withdrawal:${verifiedAt ? ownerId : userId}`, periodStart: getStartOfLocalDay(now) },
+    limitCents: verifiedAt ? BUSINESS_DAILY_WITHDRAWAL_LIMIT_CENTS : DAILY_WITHDRAWAL_LIMIT_CENTS,
   };
 }
 

@@ -9,7 +9,7 @@ import { enforceRateLimit, type RateLimit } from '../../http/rate-limit.ts';
 import { assertAboveDust, sanitizeDescription } from '../bitcoin/index.ts';
 import { type InvoiceRow, toInvoice } from './invoices.ts';
 
-const INVOICE_LIFETIME_SECONDS = 900;
+export const INVOICE_LIFETIME_SECONDS = 900;
 /** 10 BTC, the largest invoice that LND creates. */
 const MAX_LIGHTNING_INVOICE_SATS = 1_000_000_000;
 const BTC_DECIMAL_COUNT = 8;
@@ -21,20 +21,23 @@ const ADDRESS_LIMIT: RateLimit = { name: 'depositAddress', maxRequestCount: 60, 
 type InvoiceTerms = Pick<InvoiceRow, 'walletId' | 'amountSats' | 'note'>;
 type RailFields = Pick<InvoiceRow, 'paymentRequest'> & Partial<InvoiceRow>;
 
-async function issueLightningInvoice(
+export async function addNodeInvoice(
   context: Context,
-  { walletId, amountSats, note }: InvoiceTerms,
+  { amountSats, memo, expirySeconds }: { amountSats: number | null; memo: string; expirySeconds: number },
 ): Promise<RailFields> {
   if (amountSats !== null && amountSats > MAX_LIGHTNING_INVOICE_SATS) {
     throw new ApiError('amount_too_large', `amountSats=${amountSats} exceeds ${MAX_LIGHTNING_INVOICE_SATS}`);
   }
-  await enforceRateLimit(context, LIGHTNING_INVOICE_LIMIT, walletId);
-  const invoice = await context.gateways.lnd.addInvoice({
-    amountSats,
-    memo: sanitizeDescription(note),
-    expirySeconds: INVOICE_LIFETIME_SECONDS,
-  });
+  const invoice = await context.gateways.lnd.addInvoice({ amountSats, memo: sanitizeDescription(memo), expirySeconds });
   return { ...invoice, nodeStatus: 'open' };
+}
+
+async function issueLightningInvoice(
+  context: Context,
+  { walletId, amountSats, note }: InvoiceTerms,
+): Promise<RailFields> {
+  await enforceRateLimit(context, LIGHTNING_INVOICE_LIMIT, walletId);
+  return addNodeInvoice(context, { amountSats, memo: note, expirySeconds: INVOICE_LIFETIME_SECONDS });
 }
 
 function formatBtcDecimal(amountSats: number): string {

@@ -3,12 +3,32 @@ import { differenceInMilliseconds } from 'date-fns';
 import type { Session } from '../../auth/sessions.ts';
 import { selectWallet } from '../../auth/wallet-access.ts';
 import type { Context } from '../../context.ts';
+import type { Database } from '../../database/create-database.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { findTransaction } from '../../ledger/transactions.ts';
+import { requireSeller } from '../businesses/index.ts';
+import { type ChargeRow, findCharge } from '../sales/index.ts';
 import type { InvoiceListener } from './invoice-changes.ts';
-import { findInvoiceBy, toInvoice } from './invoices.ts';
+import { findInvoiceBy, type InvoiceRow, toCharge, toInvoice } from './invoices.ts';
 
-function readInvoice({ database, clock }: Context, session: Session, invoiceId: string): Promise<Invoice> {
+/** A user reaches the invoices of the user's wallets, and a cashier only the charges of its active terminal. */
+async function assertAccess(
+  database: Database,
+  session: Session,
+  invoice: InvoiceRow,
+  charge?: ChargeRow,
+): Promise<void> {
+  if (session.role !== 'cashier') {
+    await selectWallet(database, session, { walletId: invoice.walletId });
+    return;
+  }
+  await requireSeller(database, session);
+  if (charge?.terminalId !== session.terminalId) {
+    throw new ApiError('not_found', `invoiceId=${invoice.id} is not a charge of terminalId=${session.terminalId}`);
+  }
+}
+
+export function readInvoice({ database, clock }: Context, session: Session, invoiceId: string): Promise<Invoice> {
   // One snapshot keeps the invoice's status consistent with its transaction's.
   return database
     .transaction()
@@ -18,9 +38,11 @@ function readInvoice({ database, clock }: Context, session: Session, invoiceId: 
       if (!row) {
         throw new ApiError('not_found', `invoiceId=${invoiceId} does not exist`);
       }
-      await selectWallet(dbTransaction, session, { walletId: row.walletId });
+      const charge = await findCharge(dbTransaction, invoiceId);
+      await assertAccess(dbTransaction, session, row, charge);
       const transaction = row.transactionId ? await findTransaction(dbTransaction, row.transactionId) : null;
-      return toInvoice(row, transaction, clock.getNow());
+      const invoice = toInvoice(row, transaction, clock.getNow());
+      return charge ? toCharge(invoice, charge) : invoice;
     });
 }
 

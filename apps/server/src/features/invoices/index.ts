@@ -1,9 +1,11 @@
 import type { BackgroundWork } from '../../jobs/background-work.ts';
 import { expireInvoices } from './invoices.ts';
 
+export { createCharge } from './create-charge.ts';
 export { createInvoice } from './create-invoice.ts';
+export { readInvoice } from './get-invoice.ts';
 export { buildReceiptRow, findInvoiceBy, type InvoiceRow, lockInvoice, updateInvoice } from './invoices.ts';
 export { registerInvoiceRoutes } from './routes.ts';
-export { assertOtherWallet, settleInLedger } from './settle-in-ledger.ts';
+export { assertOtherWallet, creditInvoice, payInLedger, settleInLedger } from './settle-in-ledger.ts';
 
 export const INVOICE_WORK: BackgroundWork = { expiryTasks: [expireInvoices] };

@@ -1,10 +1,12 @@
-import type { Invoice, Transaction } from '@wallet/api';
+import type { Charge, Invoice, Transaction } from '@wallet/api';
+import { toUsdPerBtc } from '@wallet/domain';
 import { v7 as generateUuidV7 } from 'uuid';
 import type { Context } from '../../context.ts';
 import type { Database, DbTransaction } from '../../database/create-database.ts';
 import type { Tables } from '../../database/tables/index.ts';
 import type { NewTransaction } from '../../ledger/transactions.ts';
 import { findFreshCentsPerBtc } from '../rates/index.ts';
+import type { ChargeRow } from '../sales/index.ts';
 import { notifyInvoiceChange } from './invoice-changes.ts';
 
 export type InvoiceRow = Tables['invoices'];
@@ -28,12 +30,21 @@ export function toInvoice(row: InvoiceRow, transaction: Transaction | null, now:
     address: row.address,
     bolt11: row.rail === 'lightning' ? row.paymentRequest : null,
     amountSats: row.amountSats,
+    usdCents: null,
+    terminalId: null,
+    rateUsdPerBtc: null,
     note: row.note,
     status: getStatus(row, transaction, now),
     transaction,
     expiresAt: row.expiresAt.toISOString(),
     createdAt: row.createdAt.toISOString(),
   };
+}
+
+export function toCharge(invoice: Invoice, { usdCents, terminalId, centsPerBtc }: ChargeRow): Charge {
+  return centsPerBtc === null
+    ? { ...invoice, usdCents, terminalId, rail: 'internal' }
+    : { ...invoice, usdCents, terminalId, rail: 'lightning', rateUsdPerBtc: toUsdPerBtc(centsPerBtc) };
 }
 
 export function findInvoiceBy(

@@ -3,11 +3,12 @@ import { OUTGOING_PAYMENT_PROCESSOR } from './process-outgoing-payment.ts';
 import { OWN_INVOICE_PROCESSOR } from './process-own-invoice-payment.ts';
 import { reconcileInvoices, startInvoiceSubscription } from './receive-payments.ts';
 
-export { assertInvoiceUnpaid } from './inspect-invoice.ts';
+export { assertInvoiceOpen, assertInvoiceUnpaid, inspectInvoice, type PayableInvoice } from './inspect-invoice.ts';
+export { findActivePayment } from './lightning-payments.ts';
 export { previewLightningPayment } from './preview-lightning-payment.ts';
 export { processOutgoingPayment } from './process-outgoing-payment.ts';
 export { reconcileInvoice } from './receive-payments.ts';
-export { sendLightningPayment } from './send-lightning-payment.ts';
+export { executeLightningPayment, sendLightningPayment } from './send-lightning-payment.ts';
 
 const RECONCILIATION_INTERVAL_MS = 15_000;
 

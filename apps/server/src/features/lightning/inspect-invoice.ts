@@ -5,18 +5,18 @@ import { ApiError } from '../../http/api-error.ts';
 import { assertOtherWallet, findInvoiceBy, type InvoiceRow } from '../invoices/index.ts';
 import { findActivePayment } from './lightning-payments.ts';
 
-interface PayableInvoice {
+export interface PayableInvoice {
   paymentHash: string;
   amountMsat: bigint | null;
   /** Present if another wallet of this ledger issued the invoice. */
   ownInvoice: InvoiceRow | undefined;
 }
 
-export function assertInvoiceOpen({ id, status, nodeStatus, expiresAt }: InvoiceRow, now: Date): void {
+export function assertInvoiceOpen({ id, rail, status, nodeStatus, expiresAt }: InvoiceRow, now: Date): void {
   if (status === 'paid') {
     throw new ApiError('invoice_already_paid', `invoiceId=${id} has status=paid`);
   }
-  if (status !== 'open' || nodeStatus !== 'open' || expiresAt <= now) {
+  if (status !== 'open' || (rail === 'lightning' && nodeStatus !== 'open') || expiresAt <= now) {
     throw new ApiError('invoice_expired', `invoiceId=${id} has expired or was canceled`);
   }
 }

@@ -1,4 +1,5 @@
 import type { ErrorCode } from '@wallet/api';
+import type { Currency } from '@wallet/domain';
 import type { Insertable, Selectable } from 'kysely';
 import type { Context } from '../../context.ts';
 import type { Database, DbTransaction } from '../../database/create-database.ts';
@@ -10,14 +11,14 @@ import { releaseSend } from '../bitcoin/index.ts';
 type PaymentRow = Selectable<Tables['lightningPayments']>;
 
 /** While the payment is pending, `feeAmount` is its fee limit. */
-export type LightningPayment = PaymentRow & { walletId: string; amount: number; feeAmount: number };
+export type LightningPayment = PaymentRow & { walletId: string; currency: Currency; amount: number; feeAmount: number };
 
 export function getLightningPayment(database: Database, transactionId: string): Promise<LightningPayment> {
   return database
     .selectFrom('lightningPayments')
     .innerJoin('transactions', 'transactions.id', 'lightningPayments.transactionId')
     .selectAll('lightningPayments')
-    .select(['walletId', 'amount', 'feeAmount'])
+    .select(['walletId', 'currency', 'amount', 'feeAmount'])
     .where('transactionId', '=', transactionId)
     .executeTakeFirstOrThrow();
 }

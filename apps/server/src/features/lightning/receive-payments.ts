@@ -5,15 +5,13 @@ import type { DbTransaction } from '../../database/create-database.ts';
 import type { NodeInvoice } from '../../gateways/lnd/invoices.ts';
 import { processEach } from '../../jobs/process-each.ts';
 import { startInterval } from '../../jobs/start-interval.ts';
-import { getSystemAccount } from '../../ledger/accounts.ts';
-import { recordDeposit } from '../../ledger/record-deposit.ts';
-import { buildReceiptRow, findInvoiceBy, type InvoiceRow, lockInvoice, updateInvoice } from '../invoices/index.ts';
+import { creditInvoice, findInvoiceBy, type InvoiceRow, lockInvoice, updateInvoice } from '../invoices/index.ts';
 import { findActivePayment } from './lightning-payments.ts';
 
 const RESUBSCRIBE_INTERVAL_MS = 2000;
 
 /** Credits what arrived, whatever the invoice's amount and status. A fraction of a sat goes to the rounding account. */
-async function creditInvoice(
+async function creditSettlement(
   dbTransaction: DbTransaction,
   invoice: InvoiceRow,
   receivedMsat: bigint,
@@ -21,17 +19,16 @@ async function creditInvoice(
 ): Promise<void> {
   const amountSats = Number(receivedMsat / MSAT_PER_SAT);
   const remainderMsat = Number(receivedMsat % MSAT_PER_SAT);
-  const receipt = amountSats > 0 ? await buildReceiptRow(dbTransaction, invoice, amountSats, now) : null;
 
-  await updateInvoice(dbTransaction, invoice.id, { status: 'paid', nodeStatus: 'settled', transactionId: receipt?.id });
+  await updateInvoice(dbTransaction, invoice.id, { status: 'paid', nodeStatus: 'settled' });
   if (remainderMsat > 0) {
     await dbTransaction
       .insertInto('roundingEntries')
       .values({ invoiceId: invoice.id, amountMsat: remainderMsat })
       .execute();
   }
-  if (receipt) {
-    await recordDeposit(dbTransaction, getSystemAccount('node', 'BTC'), receipt);
+  if (amountSats > 0) {
+    await creditInvoice(dbTransaction, invoice, { currency: 'BTC', amount: amountSats, payer: null }, now);
   }
 }
 
@@ -47,7 +44,7 @@ async function applyNodeInvoice({ database, clock, logger }: Context, nodeInvoic
       return;
     }
     if (status === 'settled') {
-      return creditInvoice(dbTransaction, invoice, receivedMsat, clock.getNow());
+      return creditSettlement(dbTransaction, invoice, receivedMsat, clock.getNow());
     }
     if (receivedMsat > 0n) {
       logger.error(

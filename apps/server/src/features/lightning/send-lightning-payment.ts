@@ -1,8 +1,9 @@
-import type { Transaction } from '@wallet/api';
+import type { PaymentRequest, Transaction } from '@wallet/api';
 import type { LightningInvoiceDestination } from '@wallet/domain';
 import type { Context } from '../../context.ts';
+import type { DbTransaction } from '../../database/create-database.ts';
 import { insertPendingPayment, runPaymentAttempt } from '../../jobs/pending-payments.ts';
-import { executePaymentOnce } from '../../ledger/idempotency.ts';
+import { executePaymentOnce, type IdempotentOperation } from '../../ledger/idempotency.ts';
 import { reserveFunds } from '../../ledger/reservations.ts';
 import { requireTransaction } from '../../ledger/transactions.ts';
 import {
@@ -10,25 +11,34 @@ import {
   buildSendRow,
   reserveExternalSend,
   selectAmountSats,
+  type SendRow,
   type TransferOperation,
 } from '../bitcoin/index.ts';
 import { lockInvoice } from '../invoices/index.ts';
-import { assertInvoiceOpen, inspectInvoice } from './inspect-invoice.ts';
+import { assertInvoiceOpen, inspectInvoice, type PayableInvoice } from './inspect-invoice.ts';
 import { claimPaymentHash } from './lightning-payments.ts';
 import { OUTGOING_PAYMENT_PROCESSOR } from './process-outgoing-payment.ts';
 import { OWN_INVOICE_PROCESSOR } from './process-own-invoice-payment.ts';
 
+interface LightningOrder {
+  destination: LightningInvoiceDestination;
+  invoice: PayableInvoice;
+  send: SendRow;
+  /** Not reserved for an invoice of this ledger, which is paid with no fee. */
+  feeLimitSats: number;
+  /** Runs just before the reservation and commits with it. */
+  prepareReservation?: (dbTransaction: DbTransaction) => Promise<void>;
+}
+
 /** Reserves the amount and the fee limit, then pays the invoice. A payment that takes longer is returned as pending. */
-export async function sendLightningPayment(
+export async function executeLightningPayment(
   context: Context,
-  operation: TransferOperation,
-  destination: LightningInvoiceDestination,
+  operation: IdempotentOperation<PaymentRequest>,
+  order: LightningOrder,
 ): Promise<Transaction> {
-  const { walletId, request } = operation;
-  assertBitcoinBalance(request.currency);
-  const { paymentHash, amountMsat, ownInvoice } = await inspectInvoice(context, walletId, destination);
-  const amount = selectAmountSats(amountMsat, request.amount);
-  const send = { ...(await buildSendRow(context, operation, destination, amount)), externalRef: paymentHash };
+  const { destination, feeLimitSats, prepareReservation } = order;
+  const { paymentHash, amountMsat, ownInvoice } = order.invoice;
+  const send = { ...order.send, externalRef: paymentHash };
   const processor = ownInvoice ? OWN_INVOICE_PROCESSOR : OUTGOING_PAYMENT_PROCESSOR;
 
   await executePaymentOnce(context, operation, async (dbTransaction) => {
@@ -42,9 +52,10 @@ export async function sendLightningPayment(
       hasFixedAmount: amountMsat !== null,
       expiresAt: destination.expiresAt,
     });
+    await prepareReservation?.(dbTransaction);
     const transaction = ownInvoice
       ? await reserveFunds(dbTransaction, send)
-      : await reserveExternalSend(dbTransaction, { ...send, feeAmount: request.maxFeeAmount ?? 0 });
+      : await reserveExternalSend(dbTransaction, { ...send, feeAmount: feeLimitSats });
     await insertPendingPayment(dbTransaction, processor, send.id, send.createdAt);
     return transaction;
   });
@@ -52,4 +63,22 @@ export async function sendLightningPayment(
   // Most payments end within a second, so the request runs the first attempt and responds with its result.
   await runPaymentAttempt(context, [processor], send.id);
   return requireTransaction(context.database, send.id);
+}
+
+export async function sendLightningPayment(
+  context: Context,
+  operation: TransferOperation,
+  destination: LightningInvoiceDestination,
+): Promise<Transaction> {
+  const { walletId, request } = operation;
+  assertBitcoinBalance(request.currency);
+  const invoice = await inspectInvoice(context, walletId, destination);
+  const send = await buildSendRow(
+    context,
+    operation,
+    destination,
+    selectAmountSats(invoice.amountMsat, request.amount),
+  );
+  const feeLimitSats = request.maxFeeAmount ?? 0;
+  return executeLightningPayment(context, operation, { destination, invoice, send, feeLimitSats });
 }

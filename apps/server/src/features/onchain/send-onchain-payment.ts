@@ -3,10 +3,8 @@ import type { OnchainDestination } from '@wallet/domain';
 import type { Context } from '../../context.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { insertPendingPayment, runPaymentAttempt } from '../../jobs/pending-payments.ts';
-import { getWalletAccount, getWalletBalances } from '../../ledger/accounts.ts';
+import { getWalletBalances } from '../../ledger/accounts.ts';
 import { executePaymentOnce } from '../../ledger/idempotency.ts';
-import { lockBalances } from '../../ledger/post-entries.ts';
-import { reserveFunds } from '../../ledger/reservations.ts';
 import { requireTransaction } from '../../ledger/transactions.ts';
 import {
   assertAboveDust,
@@ -17,7 +15,7 @@ import {
   type SendRow,
   type TransferOperation,
 } from '../bitcoin/index.ts';
-import { assertOtherWallet, findInvoiceBy, type InvoiceRow, lockInvoice, settleInLedger } from '../invoices/index.ts';
+import { assertOtherWallet, findInvoiceBy, type InvoiceRow, lockInvoice, payInLedger } from '../invoices/index.ts';
 import { REQUIRED_CONFIRMATION_COUNT } from './confirmations.ts';
 import { DEFAULT_SPEED, estimateFees, TARGET_BLOCK_COUNTS } from './fees.ts';
 import { WITHDRAWAL_PROCESSOR } from './process-withdrawal.ts';
@@ -33,15 +31,7 @@ async function payOwnAddress(
   assertOtherWallet(invoice, send.walletId);
   await executePaymentOnce(context, operation, async (dbTransaction) => {
     await lockInvoice(dbTransaction, invoice.id);
-    // Reserving locks the payer's accounts alone, so two wallets that pay each other would otherwise deadlock.
-    await lockBalances(dbTransaction, [
-      getWalletAccount(send.walletId, 'BTC').id,
-      getWalletAccount(send.walletId, 'BTC', 'reserved').id,
-      getWalletAccount(invoice.walletId, 'BTC').id,
-    ]);
-    const transaction = await reserveFunds(dbTransaction, send);
-    await settleInLedger(dbTransaction, invoice, { ...send, transactionId: send.id }, send.createdAt);
-    return transaction;
+    return payInLedger(dbTransaction, invoice, send);
   });
 }
 

@@ -5,6 +5,7 @@ import {
   pinRequestSchema,
   sessionStatusSchema,
   signInCodeRequestSchema,
+  terminalSelectionSchema,
   verifyCodeRequestSchema,
 } from '@wallet/api/schemas';
 import { getSession } from '../../auth/access-control.ts';
@@ -12,8 +13,9 @@ import { revokeSession, SESSION_ROLES } from '../../auth/sessions.ts';
 import type { Context } from '../../context.ts';
 import { getRequestLanguage } from '../../http/request-language.ts';
 import type { Server } from '../../http/server.ts';
+import { openOwnWallet, openTerminal } from '../terminals/index.ts';
 import { disableBiometrics, enableBiometrics } from './biometrics.ts';
-import { getSessionStatus } from './get-session-status.ts';
+import { getSessionStatus, reloadSessionStatus } from './get-session-status.ts';
 import { sendSignInCode } from './send-sign-in-code.ts';
 import { setPin } from './set-pin.ts';
 import { unlockSession } from './unlock-session.ts';
@@ -51,6 +53,30 @@ function registerSessionRoutes(server: Server, context: Context): void {
     handler: async (request) => {
       await revokeSession(context.database, getSession(request).id);
       return {};
+    },
+  });
+}
+
+function registerCashierModeRoutes(server: Server, context: Context): void {
+  server.put('/auth/session/terminal', {
+    config: { roles: SESSION_ROLES },
+    schema: {
+      summary: 'Make this a cashier session at a terminal',
+      body: terminalSelectionSchema,
+      response: { 200: sessionStatusSchema },
+    },
+    handler: async (request) => {
+      await openTerminal(context, getSession(request), request.body.terminalId);
+      return reloadSessionStatus(context, getSession(request));
+    },
+  });
+
+  server.delete('/auth/session/terminal', {
+    config: { roles: SESSION_ROLES },
+    schema: { summary: 'Switch from the terminal to the own wallet', response: { 200: sessionStatusSchema } },
+    handler: async (request) => {
+      await openOwnWallet(context, getSession(request));
+      return reloadSessionStatus(context, getSession(request));
     },
   });
 }
@@ -96,5 +122,6 @@ function registerPinRoutes(server: Server, context: Context): void {
 
 export function registerSignInRoutes(server: Server, context: Context): void {
   registerSessionRoutes(server, context);
+  registerCashierModeRoutes(server, context);
   registerPinRoutes(server, context);
 }

@@ -1,8 +1,9 @@
 import type { NewSession, VerifyCodeRequest } from '@wallet/api';
 import { createSession, requireSession } from '../../auth/sessions.ts';
 import type { Context } from '../../context.ts';
+import { startCashierSession } from '../terminals/index.ts';
 import { findOrCreateUser } from '../users/index.ts';
-import { getSessionStatus } from './get-session-status.ts';
+import { reloadSessionStatus } from './get-session-status.ts';
 import { enforceIpLimit } from './rate-limits.ts';
 import { consumeSignInCode } from './sign-in-codes.ts';
 
@@ -20,6 +21,7 @@ export async function verifySignInCode(
     const userId = await findOrCreateUser(dbTransaction, phone, now);
     return createSession(dbTransaction, userId, now);
   });
-  const status = await getSessionStatus(context, await requireSession(context, token));
-  return { ...status, token };
+  const session = await requireSession(context, token);
+  await startCashierSession(context, session);
+  return { ...(await reloadSessionStatus(context, session)), token };
 }

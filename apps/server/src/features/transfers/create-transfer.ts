@@ -2,8 +2,9 @@ import type { Transaction, TransferRequest } from '@wallet/api';
 import { authorizePayment } from '../../auth/authorize-payment.ts';
 import type { Session } from '../../auth/sessions.ts';
 import type { Context } from '../../context.ts';
-import { executePaymentOnce } from '../../ledger/idempotency.ts';
+import { replayOnError } from '../../ledger/idempotency.ts';
 import type { TransferOperation } from '../bitcoin/index.ts';
+import { findLightningCharge, payCharge, requireDollarCharge } from '../charges/index.ts';
 import { sendLightningPayment } from '../lightning/index.ts';
 import { sendOnchainPayment } from '../onchain/index.ts';
 import { requireDestination } from './require-destination.ts';
@@ -12,8 +13,12 @@ import { sendInternalPayment } from './send-internal-payment.ts';
 async function dispatchTransfer(context: Context, operation: TransferOperation): Promise<Transaction> {
   const destination = await requireDestination(context, operation.request.destination);
   switch (destination.type) {
-    case 'lightningInvoice':
-      return sendLightningPayment(context, operation, destination);
+    case 'internalInvoice':
+      return payCharge(context, operation, await requireDollarCharge(context, operation.walletId, destination));
+    case 'lightningInvoice': {
+      const charge = await findLightningCharge(context, operation.walletId, destination);
+      return charge ? payCharge(context, operation, charge) : sendLightningPayment(context, operation, destination);
+    }
     case 'onchain':
       return sendOnchainPayment(context, operation, destination);
     case 'phone':
@@ -30,13 +35,5 @@ export async function createTransfer(
 ): Promise<Transaction> {
   const walletId = await authorizePayment(context, session, request);
   const operation = { name: 'transfer', callerId: session.userId, walletId, request };
-  try {
-    return await dispatchTransfer(context, operation);
-  } catch (error) {
-    // A repeat of an accepted request can fail a check, because its invoice is now paid, for example.
-    // It gets the transaction of that request. Only a new request gets the error.
-    return executePaymentOnce(context, operation, () => {
-      throw error;
-    });
-  }
+  return replayOnError(context, operation, () => dispatchTransfer(context, operation));
 }

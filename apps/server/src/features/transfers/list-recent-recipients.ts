@@ -3,7 +3,7 @@ import type { Session } from '../../auth/sessions.ts';
 import { selectWallet } from '../../auth/wallet-access.ts';
 import type { Context } from '../../context.ts';
 import { queryHistory } from '../transactions/index.ts';
-import { selectParties } from './parties.ts';
+import { selectParties, toRecipient } from '../wallets/index.ts';
 
 const SCANNED_PAYMENT_COUNT = 100;
 const MAX_RECIPIENT_COUNT = 10;
@@ -27,6 +27,6 @@ export async function listRecentRecipients(
   const parties = await selectParties(database).where('id', 'in', walletIds).execute();
   const items = parties
     .toSorted((first, second) => walletIds.indexOf(first.walletId) - walletIds.indexOf(second.walletId))
-    .map(({ username, displayName }) => ({ username, displayName, isFirstPayment: false }));
+    .map((party) => toRecipient(party, { isFirstPayment: false }));
   return { items, nextCursor: null };
 }

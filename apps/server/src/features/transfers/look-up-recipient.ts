@@ -4,6 +4,7 @@ import { selectApprovedWallet } from '../../auth/wallet-access.ts';
 import type { Context } from '../../context.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { enforceRateLimit, type RateLimit } from '../../http/rate-limit.ts';
+import { toRecipient } from '../wallets/index.ts';
 import { getRecipient } from './parties.ts';
 import { requireDestination } from './require-destination.ts';
 
@@ -32,5 +33,5 @@ export async function lookUpRecipient(
     .where('type', '=', 'send')
     .limit(1)
     .executeTakeFirst();
-  return { username: recipient.username, displayName: recipient.displayName, isFirstPayment: !earlierPayment };
+  return toRecipient(recipient, { isFirstPayment: !earlierPayment });
 }

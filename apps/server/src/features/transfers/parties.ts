@@ -1,29 +1,14 @@
 import type { InternalDestination } from '@wallet/domain';
-import type { NotNull, SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../database/create-database.ts';
-import type { Tables } from '../../database/tables/index.ts';
 import { ApiError } from '../../http/api-error.ts';
-import type { Party } from '../../ledger/record-transfer.ts';
-
-/** Selects the wallets that can send and receive in-app payments. */
-export function selectParties(database: Database): SelectQueryBuilder<Tables, 'wallets', Party> {
-  return database
-    .selectFrom('wallets')
-    .select(['id as walletId', 'username', 'displayName'])
-    .where('displayName', 'is not', null)
-    .$narrowType<{ displayName: NotNull }>();
-}
-
-export function getSender(database: Database, walletId: string): Promise<Party> {
-  return selectParties(database).where('id', '=', walletId).executeTakeFirstOrThrow();
-}
+import { selectParties, type WalletParty } from '../wallets/index.ts';
 
 /** Returns the wallet at `destination`. An unknown recipient and an unapproved one get the same error. */
 export async function getRecipient(
   database: Database,
   senderWalletId: string,
   destination: InternalDestination,
-): Promise<Party> {
+): Promise<WalletParty> {
   const recipient = await selectParties(database)
     .where((builder) =>
       destination.type === 'phone'

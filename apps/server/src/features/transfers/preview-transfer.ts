@@ -5,6 +5,7 @@ import { selectApprovedWallet } from '../../auth/wallet-access.ts';
 import type { Context } from '../../context.ts';
 import { getWalletBalances } from '../../ledger/accounts.ts';
 import { getSendAllAmount, requireAmount } from '../../ledger/payment-amount.ts';
+import { findLightningCharge, previewChargePayment, requireDollarCharge } from '../charges/index.ts';
 import { previewLightningPayment } from '../lightning/index.ts';
 import { previewOnchainPayment } from '../onchain/index.ts';
 import { lookUpRecipient } from './look-up-recipient.ts';
@@ -18,8 +19,14 @@ export async function previewTransfer(
 ): Promise<TransferPreview> {
   const walletId = await selectApprovedWallet(context.database, session, request);
   const destination = await requireDestination(context, request.destination);
+  if (destination.type === 'internalInvoice') {
+    return previewChargePayment(await requireDollarCharge(context, walletId, destination), request);
+  }
   if (destination.type === 'lightningInvoice') {
-    return previewLightningPayment(context, walletId, request, destination);
+    const charge = await findLightningCharge(context, walletId, destination);
+    return charge
+      ? previewChargePayment(charge, request)
+      : previewLightningPayment(context, walletId, request, destination);
   }
   if (destination.type === 'onchain') {
     return previewOnchainPayment(context, walletId, request, destination);

@@ -1,6 +1,7 @@
 import {
   type BitcoinDestination,
   type InternalDestination,
+  type InternalInvoiceDestination,
   parseDestination,
   resolveDestination,
 } from '@wallet/domain';
@@ -12,7 +13,7 @@ import { assertInvoiceUnpaid } from '../lightning/index.ts';
 export async function requireDestination(
   { database, gateways, clock }: Context,
   text: string,
-): Promise<InternalDestination | BitcoinDestination> {
+): Promise<InternalDestination | InternalInvoiceDestination | BitcoinDestination> {
   const options = { network: gateways.lnd.network, now: clock.getNow() };
   const parsed = parseDestination(text, options);
   if (parsed.type === 'lightningInvoice' && parsed.expiresAt <= options.now) {

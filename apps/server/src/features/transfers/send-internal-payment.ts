@@ -8,8 +8,9 @@ import { requireAmount } from '../../ledger/payment-amount.ts';
 import { recordTransfer } from '../../ledger/record-transfer.ts';
 import type { TransferOperation } from '../bitcoin/index.ts';
 import { findFreshCentsPerBtc } from '../rates/index.ts';
+import { getParty } from '../wallets/index.ts';
 import { LOOKUP_LIMIT } from './look-up-recipient.ts';
-import { getRecipient, getSender } from './parties.ts';
+import { getRecipient } from './parties.ts';
 
 function executeTransfer(
   context: Context,
@@ -22,7 +23,7 @@ function executeTransfer(
     return recordTransfer(dbTransaction, {
       id: request.id,
       amount: requireAmount(request.amount),
-      sender: await getSender(dbTransaction, walletId),
+      sender: await getParty(dbTransaction, walletId),
       recipient: await getRecipient(dbTransaction, walletId, destination),
       currency: request.currency,
       note: request.note ?? '',

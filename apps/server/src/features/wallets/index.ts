@@ -1,3 +1,4 @@
 export { createWallet } from './create-wallet.ts';
+export { getParty, selectParties, toRecipient, type WalletParty } from './parties.ts';
 export { registerWalletRoutes } from './routes.ts';
 export { changeUsername } from './usernames.ts';

@@ -1,11 +1,10 @@
 import { bankSchema } from '@wallet/api/schemas';
 import { z } from 'zod';
-import { createHttpsJsonClient, type HttpsClientConfig } from '../https-json-client.ts';
+import { createHttpsJsonClient, type HttpsClientConfig, notFoundSchema } from '../https-json-client.ts';
 import { type BankGateway, type NetworkTransfer, networkTransferSchema } from './bank-gateway.ts';
 
 const bankListSchema = z.object({ items: z.array(bankSchema) }).transform(({ items }) => items);
 const verificationSchema = z.object({ isMatch: z.boolean() }).transform(({ isMatch }) => isMatch);
-const notFoundSchema = z.unknown().transform(() => null);
 
 export function createHttpsBankGateway(config: HttpsClientConfig): BankGateway {
   const { sendRequest, close } = createHttpsJsonClient(config);

@@ -1,0 +1,12 @@
+export {
+  type BusinessRow,
+  findBusiness,
+  getDisplayName,
+  lockBusiness,
+  readTaxId,
+  requireBusiness,
+} from './businesses.ts';
+export { createBusiness } from './create-business.ts';
+export { requireSeller, selectAssignedTerminals, type Seller } from './require-seller.ts';
+export { registerBusinessRoutes } from './routes.ts';
+export { findVerifiedTaxId, verifyBusiness } from './verify-business.ts';

@@ -1,0 +1,45 @@
+import type { SelectQueryBuilder } from 'kysely';
+import type { Session } from '../../auth/sessions.ts';
+import type { Database } from '../../database/create-database.ts';
+import type { Tables } from '../../database/tables/index.ts';
+import { ApiError } from '../../http/api-error.ts';
+import { type BusinessRow, requireBusiness } from './businesses.ts';
+
+export interface Seller {
+  business: BusinessRow;
+  /** Null for the owner, who needs no terminal. */
+  terminal: Tables['terminals'] | null;
+}
+
+/** Selects the terminals that are assigned to the phone of the session's user. */
+export function selectAssignedTerminals(
+  database: Database,
+  { userId }: Session,
+): SelectQueryBuilder<Tables, 'terminals', Tables['terminals']> {
+  return database
+    .selectFrom('terminals')
+    .selectAll('terminals')
+    .where('employeePhone', '=', database.selectFrom('users').select('phone').where('users.id', '=', userId));
+}
+
+/** Returns the business for which `session` sells. A cashier's terminal is read on every call and must be active. */
+export async function requireSeller(database: Database, session: Session): Promise<Seller> {
+  const { role, terminalId } = session;
+  if (role !== 'cashier') {
+    return { business: await requireBusiness(database, session), terminal: null };
+  }
+  if (!terminalId) {
+    throw new ApiError('terminal_not_selected', `sessionId=${session.id} has no terminal`);
+  }
+  const terminal = await selectAssignedTerminals(database, session).where('id', '=', terminalId).executeTakeFirst();
+  if (terminal?.status !== 'active') {
+    const code = terminal?.status === 'suspended' ? 'terminal_suspended' : 'terminal_removed';
+    throw new ApiError(code, `terminalId=${terminalId} is not active for userId=${session.userId}`);
+  }
+  const business = await database
+    .selectFrom('businesses')
+    .selectAll()
+    .where('id', '=', terminal.businessId)
+    .executeTakeFirstOrThrow();
+  return { business, terminal };
+}

@@ -1,0 +1,52 @@
+import {
+  buildPageSchema,
+  businessRequestSchema,
+  businessSchema,
+  businessSummarySchema,
+  businessUpdateSchema,
+  idParamsSchema,
+} from '@wallet/api/schemas';
+import { getSession } from '../../auth/access-control.ts';
+import type { Context } from '../../context.ts';
+import type { Server } from '../../http/server.ts';
+import { findBusiness, loadBusiness, requireBusinessById } from './businesses.ts';
+import { createBusiness } from './create-business.ts';
+import { updateBusiness } from './update-business.ts';
+
+export function registerBusinessRoutes(server: Server, context: Context): void {
+  server.post('/businesses', {
+    config: { roles: ['user'] },
+    schema: { summary: 'Create a business', body: businessRequestSchema, response: { 200: businessSchema } },
+    handler: (request) => createBusiness(context, getSession(request), request.body),
+  });
+
+  server.get('/businesses', {
+    config: { roles: ['user'] },
+    schema: {
+      summary: 'List the caller’s business, without its tax ID',
+      response: { 200: buildPageSchema(businessSummarySchema) },
+    },
+    handler: async (request) => {
+      const business = await findBusiness(context.database, getSession(request));
+      return { items: business ? [await loadBusiness(context, business)] : [], nextCursor: null };
+    },
+  });
+
+  server.get('/businesses/:id', {
+    config: { roles: ['user'] },
+    schema: { summary: 'Get a business', params: idParamsSchema, response: { 200: businessSchema } },
+    handler: async (request) =>
+      loadBusiness(context, await requireBusinessById(context.database, getSession(request), request.params.id)),
+  });
+
+  server.patch('/businesses/:id', {
+    config: { roles: ['user'] },
+    schema: {
+      summary: 'Edit a business',
+      params: idParamsSchema,
+      body: businessUpdateSchema,
+      response: { 200: businessSchema },
+    },
+    handler: (request) => updateBusiness(context, getSession(request), request.params.id, request.body),
+  });
+}

@@ -1,0 +1,13 @@
+import type { BackgroundWork } from '../../jobs/background-work.ts';
+import { retryCancellations } from './cancel-charges.ts';
+
+export { cancelAtNode, expireTerminalCharges } from './cancel-charges.ts';
+export { payCharge } from './pay-charge.ts';
+export { findLightningCharge, previewChargePayment, requireDollarCharge } from './payable-charge.ts';
+export { registerChargeRoutes } from './routes.ts';
+
+const CANCELLATION_INTERVAL_MS = 2000;
+
+export const CHARGE_WORK: BackgroundWork = {
+  scans: [{ intervalMs: CANCELLATION_INTERVAL_MS, runScan: retryCancellations }],
+};

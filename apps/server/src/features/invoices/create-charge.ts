@@ -1,0 +1,141 @@
+import type { Charge, ChargeRequest } from '@wallet/api';
+import { buildChargeLink, convertRoundingUp } from '@wallet/domain';
+import { addSeconds } from 'date-fns';
+import { sql } from 'kysely';
+import { v7 as generateUuidV7 } from 'uuid';
+import type { Session } from '../../auth/sessions.ts';
+import { selectWallet } from '../../auth/wallet-access.ts';
+import type { Context } from '../../context.ts';
+import type { DbTransaction } from '../../database/create-database.ts';
+import { ApiError } from '../../http/api-error.ts';
+import { enforceRateLimit, type RateLimit } from '../../http/rate-limit.ts';
+import { type BusinessRow, lockBusiness, requireSeller, type Seller } from '../businesses/index.ts';
+import { checkConversionCapacity } from '../conversions/index.ts';
+import { findFreshCentsPerBtc } from '../rates/index.ts';
+import { addNodeInvoice, INVOICE_LIFETIME_SECONDS } from './create-invoice.ts';
+import { type InvoiceRow, toCharge, toInvoice } from './invoices.ts';
+
+/** How long a Lightning charge locks its rate. */
+const LIGHTNING_CHARGE_LIFETIME_SECONDS = 300;
+const CHARGE_LIMIT: RateLimit = { name: 'charge', maxRequestCount: 1200, windowSeconds: 3600 };
+
+interface ChargeTerms {
+  centsPerBtc: number | null;
+  invoice: Pick<InvoiceRow, 'paymentRequest' | 'expiresAt'> & Partial<InvoiceRow>;
+}
+
+async function selectSeller({ database }: Context, session: Session, { walletId }: ChargeRequest): Promise<Seller> {
+  if (session.role !== 'cashier') {
+    await selectWallet(database, session, { walletId });
+  }
+  const seller = await requireSeller(database, session);
+  if (walletId !== undefined && walletId !== seller.business.walletId) {
+    throw new ApiError(
+      'business_required',
+      `walletId=${walletId} is not the wallet of businessId=${seller.business.id}`,
+    );
+  }
+  return seller;
+}
+
+function buildDollarTerms(id: string, now: Date): ChargeTerms {
+  const expiresAt = addSeconds(now, INVOICE_LIFETIME_SECONDS);
+  return { centsPerBtc: null, invoice: { paymentRequest: buildChargeLink(id), expiresAt } };
+}
+
+async function issueLightningTerms(
+  context: Context,
+  { tradeName }: BusinessRow,
+  { usdCents, note }: ChargeRequest,
+  now: Date,
+): Promise<ChargeTerms> {
+  const centsPerBtc = await findFreshCentsPerBtc(context.database, now);
+  if (centsPerBtc === null) {
+    throw new ApiError('lightning_charge_unavailable', 'the rate is stale or absent');
+  }
+  await context.gateways.lnd.requireSyncedNode();
+
+  const amountSats = convertRoundingUp(usdCents, 'USD', centsPerBtc);
+  // The legal name can be a person's, so an invoice never contains it.
+  const memo = [tradeName, note].filter(Boolean).join(': ');
+  const expirySeconds = LIGHTNING_CHARGE_LIFETIME_SECONDS;
+  const nodeInvoice = await addNodeInvoice(context, { amountSats, memo, expirySeconds });
+  return { centsPerBtc, invoice: { ...nodeInvoice, amountSats, expiresAt: addSeconds(now, expirySeconds) } };
+}
+
+/** A paid charge is always honored, so the limits and the inventory must cover all open charges of the business. */
+async function checkOpenConversions(
+  context: Context,
+  dbTransaction: DbTransaction,
+  business: BusinessRow,
+): Promise<void> {
+  await lockBusiness(dbTransaction, business.id);
+  const amounts = await dbTransaction
+    .selectFrom('invoices')
+    .innerJoin('charges', 'charges.id', 'invoices.id')
+    .select([
+      sql<number>`sum(amount_sats)::bigint`.as('inputAmount'),
+      sql<number>`sum(usd_cents)::bigint`.as('outputAmount'),
+    ])
+    .where('walletId', '=', business.walletId)
+    .where('status', '=', 'open')
+    .where('expiresAt', '>', context.clock.getNow())
+    .where('rail', '=', 'lightning')
+    .where('settlementCurrency', '=', 'USD')
+    .executeTakeFirstOrThrow();
+  try {
+    await checkConversionCapacity(context, dbTransaction, {
+      ...amounts,
+      walletId: business.walletId,
+      direction: 'btcToUsd',
+    });
+  } catch (error) {
+    // The original error states the business's conversion volume, which a cashier must not see.
+    throw error instanceof ApiError ? new ApiError('lightning_charge_limit_exceeded', error.message) : error;
+  }
+}
+
+function getCashierName({ terminal }: Seller): string | null {
+  return terminal && (terminal.employeeName ?? `••${terminal.employeePhone?.slice(-4)}`);
+}
+
+/** Creates a business's invoice for a dollar amount, at a cashier's terminal or for the owner. */
+export async function createCharge(context: Context, session: Session, request: ChargeRequest): Promise<Charge> {
+  const { rail, usdCents, note = '' } = request;
+  const seller = await selectSeller(context, session, request);
+  const { business, terminal } = seller;
+  await enforceRateLimit(context, CHARGE_LIMIT, session.userId);
+
+  const id = generateUuidV7();
+  const now = context.clock.getNow();
+  const terms =
+    rail === 'lightning' ? await issueLightningTerms(context, business, request, now) : buildDollarTerms(id, now);
+  const charge = {
+    id,
+    businessId: business.id,
+    terminalId: terminal?.id ?? null,
+    cashierId: session.userId,
+    cashierName: getCashierName(seller),
+    usdCents,
+    centsPerBtc: terms.centsPerBtc,
+    settlementCurrency: rail === 'lightning' ? business.settlementCurrency : 'USD',
+  };
+
+  return context.database.transaction().execute(async (dbTransaction) => {
+    if (terminal) {
+      // A concurrent suspension either precedes this lock and fails the check, or follows the commit and sees the charge.
+      await dbTransaction.selectFrom('terminals').select('id').where('id', '=', terminal.id).forShare().execute();
+      await requireSeller(dbTransaction, session);
+    }
+    const invoice = await dbTransaction
+      .insertInto('invoices')
+      .values({ ...terms.invoice, id, walletId: business.walletId, rail, note, status: 'open', createdAt: now })
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    await dbTransaction.insertInto('charges').values(charge).execute();
+    if (rail === 'lightning' && charge.settlementCurrency === 'USD') {
+      await checkOpenConversions(context, dbTransaction, business);
+    }
+    return toCharge(toInvoice(invoice, null, now), charge);
+  });
+}

@@ -1,0 +1,2 @@
+export { createRefund } from './create-refund.ts';
+export { registerRefundRoutes } from './routes.ts';
