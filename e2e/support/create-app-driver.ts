@@ -37,7 +37,7 @@ export async function createAppDriver(page, { previewUrl, apiUrl, language }) {
     /** Opens the app, signed in as the sample `user` if one is given. */
     async openApp(user) {
       if (user) {
-        const session = { token: user.token, userId: user.userId, role: 'user', nextStep: 'home' };
+        const session = { token: user.token, userId: user.userId, role: user.role ?? 'user', nextStep: 'home' };
         await page.addInitScript(
           (value) => (sessionStorage.session ??= value),
           JSON.stringify({ state: { session }, version: 0 }),

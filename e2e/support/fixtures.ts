@@ -25,12 +25,18 @@ async function provideDemoUser({ backend }, use) {
   await use(await backend.signIn(DEMO_USERS[0].phone, SAMPLE_PIN));
 }
 
+async function provideDemoOwner({ backend }, use) {
+  await use(await backend.signIn(DEMO_USERS.find(({ username }) => username === 'rosa').phone, SAMPLE_PIN));
+}
+
 export const test = baseTest.extend({
   backend: [provideBackend, { scope: 'worker' }],
   previewUrl: [providePreviewUrl, { scope: 'worker' }],
   /** The demo user with the longest history. Tests share this user, so none may move her money. */
   demoUser: [provideDemoUser, { scope: 'worker' }],
 
+  /** The demo user who has a business. Tests share this user too. */
+  demoOwner: [provideDemoOwner, { scope: 'worker' }],
   /** Returns a driver for another phone. An uncaught error on any phone fails the test. */
   createApp: async ({ context, backend, previewUrl, locale }, use) => {
     const errors = [];

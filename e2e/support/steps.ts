@@ -58,3 +58,8 @@ export function failRequests(app, pathPattern, code) {
     }),
   );
 }
+
+export async function openBusinessTab(app, user) {
+  await app.openApp(user);
+  await app.pressControl(app.t('business.title'), 'tab');
+}

@@ -3,8 +3,11 @@ import { App } from '../src/App.tsx';
 
 // Actions on the rendered `<App>`, shared by the phone tests and the acceptance checks.
 
-export function storeSession(device, { token, userId, nextStep = 'home', ...fields }) {
-  const session = { token, userId, role: 'user', nextStep, biometricType: fields.biometricType };
+export function storeSession(
+  device,
+  { token, userId, role = 'user', nextStep = 'home', biometricType, previousTerminalId },
+) {
+  const session = { token, userId, role, nextStep, biometricType, previousTerminalId };
   return device.services.secureStorage.setItem('session', JSON.stringify({ state: { session }, version: 0 }));
 }
 

@@ -13,6 +13,8 @@ beforeEach(() => {
   stubRoute('GET', '/transactions', () => buildPage([]));
   stubTransferRoutes();
   stubDollarTransferRoutes();
+  stubRoute('GET', '/businesses', () => buildPage([]));
+  stubRoute('GET', '/cashier/status', () => ({ access: 'unselected', currentTerminal: null, terminals: [] }));
 });
 
 /** Starts the app against the stubbed API, signed in unless `session` is null. The phone's clock stands still. */

@@ -4,6 +4,7 @@ import { isDefiniteRejection } from '@wallet/api';
 import { type ReactNode, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { useDevice } from '../device/device-services.ts';
+import { useIsCashier } from '../session/cashier-mode.ts';
 import { useSession } from '../session/session-store.ts';
 import { createPersistOptions, type PersistOptions } from './persisted-cache.ts';
 
@@ -23,7 +24,7 @@ function createQueryClient(): QueryClient {
   });
 }
 
-/** Renders `children` once the cache is restored, and erases the cache whenever there is no session. */
+/** Renders `children` once the cache is restored, and erases the wallet's data at sign-out and in cashier mode. */
 function RestoredCache({
   persistOptions,
   children,
@@ -41,6 +42,15 @@ function RestoredCache({
       void persistOptions.persister.removeClient();
     }
   }, [isRestoring, isSignedOut, persistOptions, queryClient]);
+
+  // Other people handle a phone in cashier mode. Only the cashier's screens are mounted, so every wallet query is inactive.
+  const isCashier = useIsCashier();
+  useEffect(() => {
+    if (isCashier && !isRestoring) {
+      void persistOptions.persister.removeClient();
+      queryClient.removeQueries({ type: 'inactive' });
+    }
+  }, [isCashier, isRestoring, persistOptions, queryClient]);
 
   return isRestoring ? null : children;
 }

@@ -1,4 +1,4 @@
-import { type Language, toLocalTime } from '@wallet/domain';
+import { getStartOfLocalDate, type Language, toLocalTime } from '@wallet/domain';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { enUS } from 'date-fns/locale/en-US';
@@ -7,8 +7,8 @@ import { es } from 'date-fns/locale/es';
 const DATE_LOCALES = { en: enUS, es };
 
 const PATTERNS = {
-  en: { shortDate: 'MMM d', date: 'MMM d, yyyy', weekday: 'EEEE, MMMM d' },
-  es: { shortDate: 'd MMM', date: 'd MMM yyyy', weekday: "EEEE d 'de' MMMM" },
+  en: { shortDate: 'MMM d', date: 'MMM d, yyyy', weekday: 'EEEE, MMMM d', month: 'MMMM yyyy' },
+  es: { shortDate: 'd MMM', date: 'd MMM yyyy', weekday: "EEEE d 'de' MMMM", month: "MMMM 'de' yyyy" },
 };
 
 const DAY_PERIODS = { en: { morning: 'AM', afternoon: 'PM' }, es: { morning: 'a.\u00A0m.', afternoon: 'p.\u00A0m.' } };
@@ -56,9 +56,26 @@ export function formatTimeOrDay(instant: Date, now: Date, language: Language): s
     : formatDay(instant, now, 'shortDate', language);
 }
 
+function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 export function formatDayHeading(instant: Date, now: Date, language: Language): string {
-  const day = formatDay(instant, now, 'weekday', language);
-  return day.charAt(0).toUpperCase() + day.slice(1);
+  return capitalizeText(formatDay(instant, now, 'weekday', language));
+}
+
+export function formatShortDate(instant: Date, language: Language): string {
+  return formatPattern(instant, 'shortDate', language);
+}
+
+/** Formats a `month` of the form `YYYY-MM`. */
+export function formatMonth(month: string, language: Language): string {
+  return capitalizeText(formatPattern(getStartOfLocalDate(`${month}-01`), 'month', language));
+}
+
+/** Formats an `hour` from 0 to 24, as in "6 PM". */
+export function formatHour(hour: number, language: Language): string {
+  return `${hour % 12 || 12}\u00A0${DAY_PERIODS[language][hour % 24 < 12 ? 'morning' : 'afternoon']}`;
 }
 
 /** Formats a countdown as `m:ss`. */

@@ -5,6 +5,7 @@ import { useEraseCashCodesAtSignOut } from '../features/atms/index.ts';
 import { useSession } from '../session/session-store.ts';
 import { useTheme } from '../ui/theme.ts';
 import type { Theme } from '../ui/tokens.ts';
+import { CashierNavigator } from './CashierNavigator.tsx';
 import { OnboardingNavigator } from './OnboardingNavigator.tsx';
 import { SignedOutNavigator } from './SignedOutNavigator.tsx';
 import { PendingLinkContext } from './use-open-pending-link.ts';
@@ -24,6 +25,9 @@ function RoleNavigator(): ReactNode {
   useEraseCashCodesAtSignOut();
   if (!session) {
     return <SignedOutNavigator />;
+  }
+  if (session.role === 'cashier') {
+    return <CashierNavigator />;
   }
   return session.nextStep === 'home' ? <UserNavigator /> : <OnboardingNavigator nextStep={session.nextStep} />;
 }

@@ -3,10 +3,12 @@ import type { LucideIcon } from 'lucide-react-native';
 import Clock from 'lucide-react-native/icons/clock';
 import House from 'lucide-react-native/icons/house';
 import ScanLine from 'lucide-react-native/icons/scan-line';
+import Store from 'lucide-react-native/icons/store';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BusinessScreen } from '../features/business/index.ts';
 import { HistoryScreen } from '../features/history/index.ts';
 import { HomeScreen } from '../features/home/index.ts';
 import { ProfileScreen } from '../features/profile/index.ts';
@@ -62,6 +64,7 @@ export function TabNavigator({ navigation }: ScreenProps<'Tabs'>): ReactNode {
       <Tab.Screen name="ScanTab" options={{ tabBarButton: () => scanButton }}>
         {() => null}
       </Tab.Screen>
+      <Tab.Screen name="Business" component={BusinessScreen} options={buildTabOptions(t('business.title'), Store)} />
       <Tab.Screen name="Profile" component={ProfileScreen} options={buildTabOptions(t('profile.title'), UserRound)} />
     </Tab.Navigator>
   );

@@ -9,6 +9,7 @@ import { LanguageScreen } from '../features/profile/index.ts';
 import { PaymentResultScreen, TransactionDetailScreen } from '../features/transactions/index.ts';
 import { WalletPoller } from '../features/wallet/index.ts';
 import { PinPromptProvider } from '../session/PinPromptProvider.tsx';
+import { renderBusinessScreens } from './business-screens.tsx';
 import { renderDollarTransferScreens } from './dollar-transfer-screens.tsx';
 import { renderIdentityScreens } from './identity-screens.tsx';
 import { NO_HEADER_OPTIONS, SHEET_OPTIONS, Stack, useStackOptions } from './stack.ts';
@@ -29,6 +30,7 @@ export function UserNavigator(): ReactNode {
 
         {renderTransferScreens(t, stackOptions)}
         {renderDollarTransferScreens(t, stackOptions)}
+        {renderBusinessScreens(t, stackOptions)}
 
         <Stack.Screen
           name="ConvertAmount"

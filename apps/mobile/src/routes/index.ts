@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { BusinessRoutes, CashierRoutes } from './business.ts';
 import type { ConvertRoutes } from './convert.ts';
 import type { DollarTransferRoutes } from './dollar-transfers.ts';
 import type { OnboardingRoutes } from './onboarding.ts';
@@ -10,7 +11,9 @@ import type { TabsRoutes } from './tabs.ts';
 import type { TransactionRoutes } from './transactions.ts';
 
 /** The name and parameters of every stack screen. A `walletId` parameter defaults to the personal wallet. */
-export type RouteParams = ConvertRoutes &
+export type RouteParams = BusinessRoutes &
+  CashierRoutes &
+  ConvertRoutes &
   DollarTransferRoutes &
   OnboardingRoutes &
   ProfileRoutes &

@@ -5,6 +5,7 @@ export type TabParams = {
   Home: undefined;
   History: HistoryFilters | undefined;
   ScanTab: undefined;
+  Business: undefined;
   Profile: undefined;
 };
 

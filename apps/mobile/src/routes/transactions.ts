@@ -1,3 +1,4 @@
+import type { WalletSelector } from '@wallet/api';
 import type { Currency } from '@wallet/domain';
 
 export interface HistoryFilters {
@@ -7,7 +8,8 @@ export interface HistoryFilters {
 }
 
 export type TransactionRoutes = {
-  HistoryFilter: { name: keyof HistoryFilters; filters: HistoryFilters };
+  WalletHistory: Required<WalletSelector> & HistoryFilters;
+  HistoryFilter: WalletSelector & { name: keyof HistoryFilters; filters: HistoryFilters };
   TransactionDetail: { transactionId: string };
   PaymentResult: { transactionId: string };
 };

@@ -7,6 +7,8 @@ import { type KeyValueStorage, loadPersistedStore, type PersistedStore } from '.
 interface Session extends NewSession {
   /** Set while the phone holds a biometric token for this session. */
   biometricType?: BiometricType;
+  /** The terminal that was open before "Open my own wallet". */
+  previousTerminalId?: string;
 }
 
 export type SessionStore = PersistedStore<{ session: Session | null }>;

@@ -18,7 +18,7 @@ export function Badge({ label, tone, icon }: BadgeProps): ReactNode {
   return (
     <Row gap={4} style={[styles.badge, { backgroundColor: useTheme().colors[background] }]}>
       {icon && <Icon icon={icon} size={14} color={foreground} />}
-      <Text variant="caption" weight="semibold" color={foreground}>
+      <Text variant="caption" weight="semibold" color={foreground} maxFontSizeMultiplier={1.4}>
         {label}
       </Text>
     </Row>

@@ -12,12 +12,10 @@ interface ButtonColors {
   background: ColorName;
 }
 
-type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'link' | 'onGradient' | 'linkOnGradient';
-
 const DISABLED: ButtonColors = { foreground: 'textMuted', background: 'surface' };
 const DISABLED_ON_GRADIENT: ButtonColors = { foreground: 'onGradientMuted', background: 'gradientSurface' };
 
-const VARIANT_COLORS: Record<ButtonVariant, { enabled: ButtonColors; disabled: ButtonColors }> = {
+const VARIANT_COLORS = {
   primary: { enabled: TONES.solid, disabled: DISABLED },
   secondary: { enabled: TONES.neutral, disabled: DISABLED },
   danger: { enabled: { foreground: 'danger', background: 'surface' }, disabled: DISABLED },
@@ -25,14 +23,17 @@ const VARIANT_COLORS: Record<ButtonVariant, { enabled: ButtonColors; disabled: B
     enabled: { foreground: 'primary', background: 'transparent' },
     disabled: { ...DISABLED, background: 'transparent' },
   },
+  dangerLink: { enabled: { foreground: 'danger', background: 'transparent' }, disabled: DISABLED },
+  secondaryOnGradient: { enabled: TONES.onGradient, disabled: DISABLED_ON_GRADIENT },
+  onPaidGradient: { enabled: { foreground: 'darkGreen', background: 'white' }, disabled: DISABLED_ON_GRADIENT },
   onGradient: { enabled: { foreground: 'navy', background: 'white' }, disabled: DISABLED_ON_GRADIENT },
   linkOnGradient: { enabled: { foreground: 'white', background: 'transparent' }, disabled: DISABLED_ON_GRADIENT },
-};
+} satisfies Record<string, { enabled: ButtonColors; disabled: ButtonColors }>;
 
 interface ButtonProps {
   label: string;
   onPress: () => void;
-  variant?: ButtonVariant;
+  variant?: keyof typeof VARIANT_COLORS;
   icon?: LucideIcon;
   isDisabled?: boolean;
   /** Shows a spinner and ignores presses. */

@@ -1,18 +1,35 @@
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Column } from './layout.tsx';
+import { Column, Row } from './layout.tsx';
 import { Text } from './Text.tsx';
 import { createThemedStyles } from './theme.ts';
 import { SIZES } from './tokens.ts';
 
+interface SheetProps {
+  title: string;
+  subtitle?: string;
+  badge?: ReactNode;
+  children: ReactNode;
+}
+
 /** The content of a screen that is presented as a native sheet, which takes its height from this content. */
-export function Sheet({ title, children }: { title: string; children: ReactNode }): ReactNode {
+export function Sheet({ title, subtitle, badge, children }: SheetProps): ReactNode {
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, SIZES.screenPadding);
   return (
     <Column testID="sheet" gap={16} style={[useStyles().sheet, { paddingBottom }]}>
-      <Text variant="subtitle" role="heading">
-        {title}
-      </Text>
+      <Row gap={12}>
+        <Column fillsWidth>
+          <Text variant="subtitle" role="heading" numberOfLines={2}>
+            {title}
+          </Text>
+          {Boolean(subtitle) && (
+            <Text color="textMuted" numberOfLines={2}>
+              {subtitle}
+            </Text>
+          )}
+        </Column>
+        {badge}
+      </Row>
       {children}
     </Column>
   );

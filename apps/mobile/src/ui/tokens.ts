@@ -5,6 +5,7 @@ const SHARED_COLORS = {
   black: '#0B1020',
   white: '#FFFFFF',
   navy: '#0B1F7A',
+  darkGreen: '#04512F',
   onGradientMuted: '#DDE4FF',
   gradientSurface: 'rgba(255, 255, 255, 0.13)',
   transparent: 'transparent',
@@ -53,18 +54,28 @@ export type ColorName = keyof typeof LIGHT_COLORS;
 export interface Theme {
   isDark: boolean;
   colors: Record<ColorName, string>;
-  gradients: Record<'personal', [string, string]>;
+  gradients: Record<'personal' | 'business' | 'paid', [string, string]>;
 }
+
+const SHARED_GRADIENTS: Omit<Theme['gradients'], 'personal'> = {
+  business: ['#222B45', '#0B1020'],
+  paid: ['#08874F', '#04512F'],
+};
 
 export const LIGHT_THEME: Theme = {
   isDark: false,
   colors: LIGHT_COLORS,
-  gradients: { personal: ['#1F4BF2', '#0B1F7A'] },
+  gradients: { ...SHARED_GRADIENTS, personal: ['#1F4BF2', '#0B1F7A'] },
 };
-export const DARK_THEME: Theme = { isDark: true, colors: DARK_COLORS, gradients: { personal: ['#1733A8', '#0A1240'] } };
+export const DARK_THEME: Theme = {
+  isDark: true,
+  colors: DARK_COLORS,
+  gradients: { ...SHARED_GRADIENTS, personal: ['#1733A8', '#0A1240'] },
+};
 
 /** The foreground and background color of each tinted element: icon circles, avatars, badges and banners. */
 export const TONES = {
+  plain: { foreground: 'text', background: 'background' },
   neutral: { foreground: 'text', background: 'surface' },
   primary: { foreground: 'primary', background: 'primaryTint' },
   success: { foreground: 'success', background: 'successTint' },

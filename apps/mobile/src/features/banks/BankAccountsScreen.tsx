@@ -60,7 +60,7 @@ export function BankAccountsScreen({ navigation, route }: ScreenProps<'BankAccou
     <WalletScreen>
       <ErrorMessage message={describeError(removal.error)} />
       <BankAccountList walletId={walletId} renderRow={renderRow} />
-      <SafetyNote message={t('banks.holderRule')} />
+      <SafetyNote message={t(walletId ? 'business.holderRule' : 'banks.holderRule')} />
     </WalletScreen>
   );
 }

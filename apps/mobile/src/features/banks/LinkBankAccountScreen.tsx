@@ -66,7 +66,7 @@ export function LinkBankAccountScreen({ navigation, route: { params } }: ScreenP
   );
   return (
     <WalletScreen footer={footer}>
-      <Heading title={params.bankName} description={t('banks.holderRule')} />
+      <Heading title={params.bankName} description={t(params.walletId ? 'business.holderRule' : 'banks.holderRule')} />
       <FormField
         control={control}
         name="accountNumber"

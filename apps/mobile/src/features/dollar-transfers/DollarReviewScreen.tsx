@@ -14,7 +14,7 @@ import { ErrorMessage, FooterNote } from '../../ui/messages.tsx';
 import { useIsCompact } from '../../ui/theme.ts';
 import { AtmCard } from '../atms/index.ts';
 import { BankAccountRow } from '../banks/index.ts';
-import { usePaymentRestriction, WalletScreen } from '../wallet/index.ts';
+import { getBalanceName, usePaymentRestriction, WalletScreen } from '../wallet/index.ts';
 import { useSubmitDollarTransfer } from './use-submit-dollar-transfer.ts';
 
 export function DollarReviewScreen({ route: { params: draft } }: ScreenProps<'DollarReview'>): ReactNode {
@@ -52,7 +52,7 @@ export function DollarReviewScreen({ route: { params: draft } }: ScreenProps<'Do
         </Card>
       )}
       <Card hasRows>
-        <DetailRow label={t(`dollarTransfers.${type}.balanceLabel`)} value={t('wallet.balanceNames.USD')} />
+        <DetailRow label={t(`dollarTransfers.${type}.balanceLabel`)} value={getBalanceName(draft.walletId, 'USD', t)} />
         {target.rail === 'atm' ? (
           <DetailRow label={t('dollarTransfers.codeLasts')} value={`${CASH_CODE_LIFETIME_SECONDS / 60} min`} />
         ) : (

@@ -1,64 +1,93 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { WalletSelector } from '@wallet/api';
 import Search from 'lucide-react-native/icons/search';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryFallback } from '../../api/QueryFallback.tsx';
 import { useServerClock } from '../../api/server-clock.ts';
+import type { ScreenProps } from '../../routes/index.ts';
 import type { TabParams } from '../../routes/tabs.ts';
+import type { HistoryFilters } from '../../routes/transactions.ts';
 import { Button } from '../../ui/Button.tsx';
+import { DatedList } from '../../ui/DatedList.tsx';
 import { Column } from '../../ui/layout.tsx';
 import { ListSkeleton } from '../../ui/Skeleton.tsx';
 import { StatusView } from '../../ui/StatusView.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { useTransactions } from '../transactions/index.ts';
+import type { DisplayedTransaction } from '../payments/index.ts';
+import { TransactionRow, useTransactions } from '../transactions/index.ts';
 import { WalletScreen } from '../wallet/index.ts';
 import { EmptyHistory } from './EmptyHistory.tsx';
 import { FilterChips } from './FilterChips.tsx';
 import { toTransactionQuery } from './filters.ts';
-import { HistoryList } from './HistoryList.tsx';
 
-export function HistoryScreen({ navigation, route }: BottomTabScreenProps<TabParams, 'History'>): ReactNode {
+interface HistoryProps extends WalletSelector {
+  filters: HistoryFilters;
+  onChangeFilters: (filters: HistoryFilters) => void;
+  /** Shown in the content of a screen that has no navigation header. */
+  title?: string;
+}
+
+function getCreatedAt({ createdAt }: DisplayedTransaction): string {
+  return createdAt;
+}
+
+function History({ walletId, filters, onChangeFilters, title }: HistoryProps): ReactNode {
   const { t } = useTranslation();
-  const filters = route.params ?? {};
-  const { transactions, query } = useTransactions(toTransactionQuery(filters, useServerClock().getNow()));
+  const { transactions, query } = useTransactions({
+    walletId,
+    ...toTransactionQuery(filters, useServerClock().getNow()),
+  });
   const isEmpty = transactions?.length === 0;
   const hasNoActivity = isEmpty && !Object.values(filters).some(Boolean);
-
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetchingNextPage) {
-      void query.fetchNextPage();
-    }
-  }
-
-  function renderListFooter(): ReactElement | null {
-    if (query.isFetchingNextPage) {
-      return <ListSkeleton rowCount={2} />;
-    }
-    return query.isFetchNextPageError ? (
-      <Button variant="link" label={t('common.retry')} onPress={loadNextPage} />
-    ) : null;
-  }
-
   return (
-    <WalletScreen hasHeader={false} isScrollable={!transactions || isEmpty}>
-      <Column gap={8} style={{ paddingTop: 12 }}>
-        <Text variant="title" role="heading">
-          {t('history.title')}
-        </Text>
-        {!hasNoActivity && (
-          <FilterChips filters={filters} onChange={(nextFilters) => navigation.replaceParams(nextFilters)} />
+    <WalletScreen hasHeader={!title} isScrollable={!transactions || isEmpty}>
+      <Column gap={8}>
+        {Boolean(title) && (
+          <Text variant="title" role="heading" style={{ paddingTop: 12 }}>
+            {title}
+          </Text>
         )}
+        {!hasNoActivity && <FilterChips walletId={walletId} filters={filters} onChange={onChangeFilters} />}
       </Column>
       {!transactions && <QueryFallback query={query} skeleton={<ListSkeleton rowCount={7} />} />}
-      {hasNoActivity && <EmptyHistory />}
+      {hasNoActivity && <EmptyHistory walletId={walletId} />}
       {isEmpty && !hasNoActivity && (
         <StatusView icon={Search} title={t('history.noMatchesTitle')} description={t('history.noMatchesDescription')}>
-          <Button variant="secondary" label={t('history.clearFilters')} onPress={() => navigation.replaceParams({})} />
+          <Button variant="secondary" label={t('history.clearFilters')} onPress={() => onChangeFilters({})} />
         </StatusView>
       )}
       {transactions && !isEmpty && (
-        <HistoryList transactions={transactions} footer={renderListFooter()} onEndReached={loadNextPage} />
+        <DatedList
+          items={transactions}
+          query={query}
+          getTimestamp={getCreatedAt}
+          renderRow={(transaction, timeLabel) => <TransactionRow transaction={transaction} timeLabel={timeLabel} />}
+        />
       )}
     </WalletScreen>
+  );
+}
+
+/** The History tab, which shows the personal wallet. */
+export function HistoryScreen({ navigation, route }: BottomTabScreenProps<TabParams, 'History'>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <History
+      title={t('history.title')}
+      filters={route.params ?? {}}
+      onChangeFilters={(filters) => navigation.replaceParams(filters)}
+    />
+  );
+}
+
+export function WalletHistoryScreen({ navigation, route }: ScreenProps<'WalletHistory'>): ReactNode {
+  const { walletId, ...filters } = route.params;
+  return (
+    <History
+      walletId={walletId}
+      filters={filters}
+      onChangeFilters={(nextFilters) => navigation.replaceParams({ ...nextFilters, walletId })}
+    />
   );
 }

@@ -14,8 +14,8 @@ export const FILTER_OPTIONS: { [Name in keyof Filters]: readonly Filters[Name][]
 };
 
 const TRANSACTION_TYPES_BY_FILTER: Record<Filters['type'], TransactionType[]> = {
-  sent: ['send'],
-  received: ['receive'],
+  sent: ['send', 'refund', 'tax'],
+  received: ['receive', 'charge', 'refundIn'],
   conversions: ['convert'],
   deposits: ['bankIn', 'atmIn'],
   withdrawals: ['bankOut', 'atmOut'],

@@ -1,2 +1,2 @@
 export { HistoryFilterScreen } from './HistoryFilterScreen.tsx';
-export { HistoryScreen } from './HistoryScreen.tsx';
+export { HistoryScreen, WalletHistoryScreen } from './HistoryScreen.tsx';

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { usePullToRefresh } from '../../api/use-pull-to-refresh.ts';
 import { GradientHeaderScreen } from '../../ui/GradientHeaderScreen.tsx';
 import { CashCodeBanners } from '../atms/index.ts';
+import { AssignedTerminals } from '../cashier/index.ts';
 import { PriceCard } from '../rates/index.ts';
 import { BalanceTiles, HeadlineBalance } from './Balances.tsx';
 import { HomeBanner } from './HomeBanner.tsx';
@@ -24,6 +25,7 @@ export function HomeScreen(): ReactNode {
     <GradientHeaderScreen {...usePullToRefresh()} gradient="personal" header={header}>
       <Shortcuts />
       <CashCodeBanners />
+      <AssignedTerminals />
       <PriceCard />
       <RecentActivity />
     </GradientHeaderScreen>

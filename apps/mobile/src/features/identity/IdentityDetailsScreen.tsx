@@ -5,11 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { useServerClock } from '../../api/server-clock.ts';
 import type { ScreenProps } from '../../routes/index.ts';
 import { Button } from '../../ui/Button.tsx';
+import { insertDateSlashes } from '../../ui/date-text.ts';
 import { FormField } from '../../ui/FormField.tsx';
 import { Heading } from '../../ui/Heading.tsx';
 import { Column } from '../../ui/layout.tsx';
 import { Screen } from '../../ui/Screen.tsx';
-import { buildIdentitySchema, type IdentityForm, insertDateSlashes, insertNationalIdHyphen } from './identity-form.ts';
+import { buildIdentitySchema, type IdentityForm, insertNationalIdHyphen } from './identity-form.ts';
 import { StepProgress } from './StepProgress.tsx';
 
 export function IdentityDetailsScreen({ navigation }: ScreenProps<'IdentityDetails'>): ReactNode {

@@ -15,12 +15,8 @@ export function buildIdentitySchema(now: Date): ObjectSchema<IdentityForm> {
   });
 }
 
-// A number pad has no separator keys, so these insert the separators while the user types.
+/** Inserts the hyphen while the user types, because a number pad has no key for it. */
 
 export function insertNationalIdHyphen(text: string): string {
   return text.replace(/^(\d{8})(\d)/, '$1-$2');
-}
-
-export function insertDateSlashes(text: string): string {
-  return text.replace(/^(\d{2})(\d+)$/, '$1/$2').replace(/^(\d{2}\/\d{2})(\d+)$/, '$1/$2');
 }

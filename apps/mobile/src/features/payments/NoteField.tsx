@@ -5,24 +5,25 @@ import { useTranslation } from 'react-i18next';
 import { useErrorMessages } from '../../i18n/use-error-messages.ts';
 import { Icon } from '../../ui/Icon.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { TextField } from '../../ui/TextField.tsx';
+import { TextField, type TextFieldProps } from '../../ui/TextField.tsx';
 
 const COUNTER_MIN_LENGTH = 100;
 
-interface NoteFieldProps {
+interface NoteFieldProps extends Pick<TextFieldProps, 'autoFocus' | 'onBlur'> {
   label?: string;
   note: string;
   onChange: (note: string) => void;
 }
 
 /** The optional note of a payment. It has no `maxLength`, which would cut pasted text without notice. */
-export function NoteField({ label, note, onChange }: NoteFieldProps): ReactNode {
+export function NoteField({ label, note, onChange, ...fieldProps }: NoteFieldProps): ReactNode {
   const { t } = useTranslation();
   const { describeCode } = useErrorMessages();
   const errorCode = validateNote(note);
   const length = getNoteLength(note);
   return (
     <TextField
+      {...fieldProps}
       label={label ?? t('send.addNote')}
       hidesLabel
       placeholder={label ?? t('send.addNote')}

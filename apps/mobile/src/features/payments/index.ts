@@ -1,5 +1,6 @@
 export { AmountDisplay } from './AmountDisplay.tsx';
 export { AmountEntry } from './AmountEntry.tsx';
+export { BalanceOption } from './BalanceOption.tsx';
 export { BitcoinOutageView } from './BitcoinOutageView.tsx';
 export { NoteField } from './NoteField.tsx';
 export { TypedAmount } from './TypedAmount.tsx';

@@ -4,10 +4,12 @@ import IdCard from 'lucide-react-native/icons/id-card';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Languages from 'lucide-react-native/icons/languages';
 import LogOut from 'lucide-react-native/icons/log-out';
+import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LANGUAGE_NAMES, useLanguage } from '../../i18n/language.ts';
 import { useAppNavigation } from '../../routes/index.ts';
+import { useBusiness } from '../../session/use-business.ts';
 import { useSignOut } from '../../session/use-sign-out.ts';
 import { useUser } from '../../session/use-user.ts';
 import { Avatar } from '../../ui/Avatar.tsx';
@@ -37,6 +39,26 @@ function ProfileHeader({ user }: { user: User }): ReactNode {
   );
 }
 
+function BusinessLink(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { data: business } = useBusiness();
+  if (business) {
+    return (
+      <MenuLink
+        icon={Store}
+        label={t('business.settings')}
+        onPress={() => navigation.navigate('BusinessSettings', { businessId: business.id })}
+      />
+    );
+  }
+  return (
+    business === null && (
+      <MenuLink icon={Store} label={t('business.create')} onPress={() => navigation.navigate('CreateBusiness')} />
+    )
+  );
+}
+
 export function ProfileScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -55,6 +77,7 @@ export function ProfileScreen(): ReactNode {
           value={bankAccounts?.length ? String(bankAccounts.length) : undefined}
           onPress={() => navigation.navigate('BankAccounts', {})}
         />
+        {user?.kycStatus === 'approved' && <BusinessLink />}
       </Menu>
       <BiometricsSetting />
       <SectionLabel label={t('profile.account')} />

@@ -18,7 +18,8 @@ import { useDollarValue } from '../payments/index.ts';
 import { useIsOffline, WalletScreen } from '../wallet/index.ts';
 import { CodeLayout } from './CodeLayout.tsx';
 
-function InvoiceCountdown({ invoice: { createdAt, expiresAt } }: { invoice: Invoice }): ReactNode {
+export function InvoiceCountdown({ invoice }: { invoice: Pick<Invoice, 'createdAt' | 'expiresAt'> }): ReactNode {
+  const { createdAt, expiresAt } = invoice;
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isOffline = useIsOffline();

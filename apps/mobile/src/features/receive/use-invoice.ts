@@ -1,13 +1,9 @@
 import { skipToken, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import type { Invoice, InvoiceRequest } from '@wallet/api';
 import { useEffect, useId } from 'react';
-import { POLL_INTERVAL_MS } from '../../api/query-options.ts';
+import { getPollDelayMs, LONG_POLL_TIMEOUT_SECONDS } from '../../api/long-poll.ts';
 import { useApi } from '../../api/use-api.ts';
 import { useRefreshLedger } from '../wallet/index.ts';
-
-const LONG_POLL_TIMEOUT_SECONDS = POLL_INTERVAL_MS / 1000;
-/** The delay between a long poll's response and the next request. */
-const LONG_POLL_DELAY_MS = 100;
 
 export interface TrackedInvoice {
   /** The latest known state. Undefined until the invoice has been created. */
@@ -15,14 +11,6 @@ export interface TrackedInvoice {
   creation: UseQueryResult<Invoice>;
   /** Creates another invoice for the same request. */
   renewInvoice: () => void;
-}
-
-/** The server holds the request only for an open invoice. An expired one is still polled, since it can become paid. */
-function getPollDelayMs(invoice: Invoice | undefined, hasFailed: boolean): number | false {
-  if (invoice?.status === 'paid') {
-    return false;
-  }
-  return invoice?.status === 'open' && !hasFailed ? LONG_POLL_DELAY_MS : POLL_INTERVAL_MS;
 }
 
 function useInvoiceUpdates(createdInvoice: Invoice | undefined, isEnabled: boolean): Invoice | undefined {

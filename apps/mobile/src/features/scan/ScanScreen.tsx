@@ -1,91 +1,10 @@
-import { useMutation } from '@tanstack/react-query';
-import CameraOff from 'lucide-react-native/icons/camera-off';
-import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
-import ImageIcon from 'lucide-react-native/icons/image';
-import ScanLine from 'lucide-react-native/icons/scan-line';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useDevice } from '../../device/device-services.ts';
-import { usePermission } from '../../device/use-permission.ts';
 import type { ScreenProps } from '../../routes/index.ts';
-import { Button } from '../../ui/Button.tsx';
-import { Row } from '../../ui/layout.tsx';
-import { ErrorMessage } from '../../ui/messages.tsx';
-import { StatusView } from '../../ui/StatusView.tsx';
 import { useOpenDestination } from '../send/index.ts';
-import { usePaymentRestriction, WalletScreen } from '../wallet/index.ts';
-import { Viewfinder } from './Viewfinder.tsx';
-
-function PermissionView({ isDenied }: { isDenied: boolean }): ReactNode {
-  const { t } = useTranslation();
-  return isDenied ? (
-    <StatusView
-      icon={CameraOff}
-      tone="warning"
-      title={t('scan.deniedTitle')}
-      description={t('scan.deniedDescription')}
-    />
-  ) : (
-    <StatusView icon={ScanLine} title={t('scan.permissionTitle')} description={t('scan.permissionExplanation')} />
-  );
-}
+import { Scanner } from './Scanner.tsx';
 
 export function ScanScreen({ route }: ScreenProps<'Scan'>): ReactNode {
-  const { t } = useTranslation();
-  const { camera, clipboard, links } = useDevice();
   const { walletId, currency = 'USD' } = route.params;
-  const restriction = usePaymentRestriction();
-  const { status, requestPermission } = usePermission('camera');
   const { openDestination, errorMessage, isPending } = useOpenDestination({ walletId, currency });
-  const photoScan = useMutation({
-    mutationFn: () => camera.scanPhoto(),
-    onSuccess: (texts) => texts?.[0] !== undefined && openDestination(texts[0]),
-  });
-  const isPhotoUnreadable = photoScan.isError || photoScan.data?.length === 0;
-
-  function openText(text: string): void {
-    photoScan.reset();
-    openDestination(text);
-  }
-
-  if (restriction !== null) {
-    return (
-      <WalletScreen>
-        <StatusView icon={ScanLine} tone="warning" title={t('scan.permissionTitle')} description={restriction} />
-      </WalletScreen>
-    );
-  }
-  const alternativeProps = { variant: 'secondary', fillsWidth: true } as const;
-  const footer = (
-    <>
-      <ErrorMessage message={isPhotoUnreadable ? t('scan.noCodeInPhoto') : errorMessage} isCentered />
-      {status === 'undetermined' && <Button label={t('scan.allowCamera')} onPress={() => void requestPermission()} />}
-      {status === 'denied' && <Button label={t('common.openSettings')} onPress={() => void links.openSettings()} />}
-      <Row gap={12}>
-        <Button
-          {...alternativeProps}
-          icon={ImageIcon}
-          label={t('scan.photo')}
-          isBusy={photoScan.isPending}
-          onPress={photoScan.mutate}
-        />
-        <Button
-          {...alternativeProps}
-          icon={ClipboardPaste}
-          label={t('send.paste')}
-          isBusy={isPending}
-          onPress={() => void clipboard.readText().then(openText)}
-        />
-      </Row>
-    </>
-  );
-  return (
-    <WalletScreen footer={footer}>
-      {status === 'granted' ? (
-        <Viewfinder onScan={openText} isPaused={isPending || photoScan.isPending} />
-      ) : (
-        status && <PermissionView isDenied={status === 'denied'} />
-      )}
-    </WalletScreen>
-  );
+  return <Scanner onText={openDestination} errorMessage={errorMessage} isPending={isPending} />;
 }

@@ -1,1 +1,2 @@
+export { Scanner } from './Scanner.tsx';
 export { ScanScreen } from './ScanScreen.tsx';

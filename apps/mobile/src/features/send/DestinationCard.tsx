@@ -1,5 +1,6 @@
 import type { Recipient, TransferPreview } from '@wallet/api';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Store from 'lucide-react-native/icons/store';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,10 +15,21 @@ import { useIsCompact } from '../../ui/theme.ts';
 
 function RecipientRow({ recipient }: { recipient: Recipient }): ReactNode {
   const { t } = useTranslation();
+  const title = t('send.toName', { name: recipient.displayName });
+  // A business chooses its own name, so it has no verified badge.
+  if (recipient.isBusiness) {
+    return (
+      <ListRow
+        leading={<IconCircle icon={Store} tone="primary" />}
+        title={title}
+        subtitle={`${t('business.title')} · @${recipient.username}`}
+      />
+    );
+  }
   return (
     <ListRow
       leading={<Avatar name={recipient.displayName} />}
-      title={t('send.toName', { name: recipient.displayName })}
+      title={title}
       subtitle={`@${recipient.username}`}
       trailing={
         <View accessible role="img" aria-label={t('identity.status.approved.badge')}>

@@ -5,7 +5,9 @@ import { useApi } from '../../api/use-api.ts';
 import { SummarySkeleton } from '../../ui/SummarySkeleton.tsx';
 import { NoteField } from '../payments/index.ts';
 import { WalletScreen } from '../wallet/index.ts';
+import { ChargeReview } from './ChargeReview.tsx';
 import { ConfirmFooter } from './ConfirmFooter.tsx';
+import { getCharge } from './get-charge.ts';
 import { applySpeed, omitUnpayableSpeeds } from './onchain-speed.ts';
 import { isDuplicatePayment, PreviewFailure, PreviewFailureFooter } from './PreviewFailure.tsx';
 import { sendMachine } from './send-machine.ts';
@@ -56,15 +58,22 @@ export function TransferReview({
     );
   }
 
-  const transfer = { ...applySpeed(preview, request.speed), note };
+  const reviewProps = { request, error, isSubmitting: !state.matches('reviewing') };
+  const charge = getCharge(preview);
+  if (charge) {
+    return (
+      <ChargeReview
+        {...reviewProps}
+        preview={preview}
+        charge={charge}
+        onConfirm={(transfer) => sendEvent({ type: 'confirm', transfer })}
+      />
+    );
+  }
+
+  const transfer = { ...applySpeed(preview, request.speed), currency: request.currency, note };
   const footer = (
-    <ConfirmFooter
-      request={request}
-      transfer={transfer}
-      error={error}
-      isSubmitting={!state.matches('reviewing')}
-      onConfirm={() => sendEvent({ type: 'confirm', transfer })}
-    />
+    <ConfirmFooter {...reviewProps} transfer={transfer} onConfirm={() => sendEvent({ type: 'confirm', transfer })} />
   );
   return (
     <WalletScreen footer={footer}>

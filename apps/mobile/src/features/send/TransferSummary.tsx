@@ -11,6 +11,7 @@ import { CurrencyIcon } from '../../ui/CurrencyIcon.tsx';
 import { DetailRow } from '../../ui/DetailRow.tsx';
 import { useIsCompact } from '../../ui/theme.ts';
 import { useDollarValue } from '../payments/index.ts';
+import { getBalanceName } from '../wallet/index.ts';
 import { DestinationCard } from './DestinationCard.tsx';
 import { formatArrival, selectFeeOption } from './onchain-speed.ts';
 
@@ -75,7 +76,9 @@ export function TransferSummary(props: TransferSummaryProps): ReactNode {
         <Banner icon={Info} tone="success" message={t('send.inApp')} />
       )}
       <Card variant="outlined" hasRows>
-        {!isCompact && <DetailRow label={t('send.from')} value={t(`wallet.balanceNames.${currency}`)} />}
+        {(!isCompact || request.walletId !== undefined) && (
+          <DetailRow label={t('send.from')} value={getBalanceName(request.walletId, currency, t)} />
+        )}
         <ArrivalRow {...props} />
         <CostRow {...costProps} label={t(`send.feeLabels.${feeType}`)} amount={feeAmount} />
         <Divider />

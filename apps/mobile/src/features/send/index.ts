@@ -1,4 +1,5 @@
 export { OnchainSpeedScreen } from './OnchainSpeedScreen.tsx';
+export { PreviewFailureFooter, PreviewFailure } from './PreviewFailure.tsx';
 export { SendAmountScreen } from './SendAmountScreen.tsx';
 export { SendBitcoinAmountScreen } from './SendBitcoinAmountScreen.tsx';
 export { SendRecipientScreen } from './SendRecipientScreen.tsx';

@@ -19,7 +19,10 @@ export function selectFeeOption(feeOptions: FeeOption[], speed: OnchainSpeed = '
 }
 
 /** Returns `preview` with the amount and fee of `speed`. The amount depends on the speed only for Send all. */
-export function applySpeed(preview: TransferPreview, speed: OnchainSpeed | undefined): Omit<ApprovedTransfer, 'note'> {
+export function applySpeed(
+  preview: TransferPreview,
+  speed: OnchainSpeed | undefined,
+): Pick<ApprovedTransfer, 'preview' | 'speed'> {
   const option = preview.rail === 'onchain' && selectFeeOption(preview.feeOptions, speed);
   if (!option) {
     return { preview };

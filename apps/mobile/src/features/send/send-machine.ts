@@ -1,4 +1,5 @@
 import { hasErrorCode, type OnchainSpeed, type TransferPreview } from '@wallet/api';
+import type { Currency } from '@wallet/domain';
 import { assign, fromPromise, setup } from 'xstate';
 
 /** What Review showed when the user confirmed. */
@@ -6,6 +7,7 @@ export interface ApprovedTransfer {
   /** Has the amount and fee of `speed`. */
   preview: TransferPreview;
   speed?: OnchainSpeed;
+  currency: Currency;
   note: string;
 }
 

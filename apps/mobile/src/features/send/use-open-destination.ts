@@ -2,8 +2,10 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import type { Recipient, WalletSelector } from '@wallet/api';
 import {
   type BitcoinDestination,
+  buildChargeLink,
   type Currency,
   getDustLimitSats,
+  type InternalInvoiceDestination,
   parseDestination,
   parseInternalDestination,
   type RejectedDestination,
@@ -16,7 +18,8 @@ import { useAppNavigation } from '../../routes/index.ts';
 import { buildBitcoinReview } from './build-bitcoin-review.ts';
 import { buildBitcoinStatusQuery, useBitcoinStatus } from './queries.ts';
 
-type LookupResult = { type: 'recipient'; recipient: Recipient } | BitcoinDestination | RejectedDestination;
+type LookupResult =
+  { type: 'recipient'; recipient: Recipient } | BitcoinDestination | InternalInvoiceDestination | RejectedDestination;
 
 interface DestinationOpener {
   openDestination: (text: string) => void;
@@ -70,6 +73,8 @@ export function useOpenDestination({ walletId, currency }: WalletSelector & { cu
   function openNextStep(result: LookupResult): void {
     if (result.type === 'recipient') {
       navigation.navigate('SendAmount', { walletId, currency, recipient: result.recipient });
+    } else if (result.type === 'internalInvoice') {
+      navigation.navigate('SendReview', { walletId, destination: buildChargeLink(result.invoiceId), currency: 'USD' });
     } else if (result.type === 'onchain' || result.type === 'lightningInvoice') {
       openBitcoinDestination(result);
     }

@@ -4,6 +4,7 @@ import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/use-api.ts';
 import { useSubmitPayment } from '../payments/index.ts';
+import { getCharge } from './get-charge.ts';
 import type { ApprovedTransfer } from './send-machine.ts';
 
 function buildFeeFields({ preview, speed }: ApprovedTransfer): Partial<TransferRequest> {
@@ -18,6 +19,10 @@ function buildFeeFields({ preview, speed }: ApprovedTransfer): Partial<TransferR
 }
 
 function buildHistoryFields(preview: TransferPreview, note: string): Partial<Transaction> {
+  const charge = getCharge(preview);
+  if (charge) {
+    return { note: charge.note, counterparty: charge.businessName };
+  }
   switch (preview.rail) {
     case 'internal':
       return { note, counterparty: preview.recipient.displayName, counterpartyUsername: preview.recipient.username };
@@ -31,6 +36,10 @@ function buildHistoryFields(preview: TransferPreview, note: string): Partial<Tra
 /** The PIN prompt repeats the fee, which large text can push below the visible part of Review. */
 function describePayment(preview: TransferPreview, currency: Currency, t: TFunction): string {
   const amount = formatAmount(preview.amount, currency);
+  const charge = getCharge(preview);
+  if (charge) {
+    return t('charge.authorize', { amount, name: charge.businessName });
+  }
   if (preview.rail === 'internal') {
     return t('send.authorize.internal', { amount, name: preview.recipient.displayName });
   }
@@ -42,14 +51,13 @@ function describePayment(preview: TransferPreview, currency: Currency, t: TFunct
 export function useSubmitTransfer({
   walletId,
   destination,
-  currency,
 }: TransferPreviewRequest): (transfer: ApprovedTransfer) => Promise<string | null> {
   const { t } = useTranslation();
   const api = useApi();
   const submitPayment = useSubmitPayment();
 
   return (transfer) => {
-    const { preview, note } = transfer;
+    const { preview, currency, note } = transfer;
     const { rail, amount, feeAmount } = preview;
     return submitPayment({
       walletId,

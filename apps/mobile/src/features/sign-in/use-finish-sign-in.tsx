@@ -4,7 +4,7 @@ import { useBiometrics } from '../../session/use-biometrics.ts';
 import { BiometricsOffer } from './BiometricsOffer.tsx';
 
 interface SignInCompletion {
-  /** Call with the PIN that the server accepted. Opens Home, after `biometricsOffer` if the device has biometrics. */
+  /** Call with the PIN that the server accepted. Opens Home, after `biometricsOffer` if biometrics can be enabled. */
   finishSignIn: (pin: string) => void;
   /** Replaces the screen's content while it is not null. */
   biometricsOffer: ReactNode;
@@ -12,14 +12,14 @@ interface SignInCompletion {
 
 export function useFinishSignIn(): SignInCompletion {
   const sessionStore = useSessionStore();
-  const { availableType } = useBiometrics();
+  const { availableType, isEnabled } = useBiometrics();
   const [acceptedPin, setAcceptedPin] = useState<string | null>(null);
 
   function openHome(): void {
     void updateSession(sessionStore, { nextStep: 'home' });
   }
   return {
-    finishSignIn: availableType ? setAcceptedPin : openHome,
+    finishSignIn: availableType && !isEnabled ? setAcceptedPin : openHome,
     biometricsOffer:
       availableType && acceptedPin ? (
         <BiometricsOffer type={availableType} pin={acceptedPin} onDone={openHome} />

@@ -10,18 +10,23 @@ import { Card, Divider } from '../../ui/Card.tsx';
 import { CopyableRow, DetailRow } from '../../ui/DetailRow.tsx';
 import { useAnnouncement } from '../../ui/use-announcement.ts';
 import type { DisplayedTransaction } from '../payments/index.ts';
-import { buildReceipt, formatReceiptText } from './build-receipt.ts';
+import { buildReceipt, formatReceiptText, type Receipt } from './build-receipt.ts';
 import { getStatusLabel } from './describe-transaction.ts';
 import { StatusNotice } from './StatusNotice.tsx';
 
-export function ReceiptView({ transaction, icon }: { transaction: DisplayedTransaction; icon: ReactNode }): ReactNode {
-  const { t } = useTranslation();
-  const { address, fields, identifiers, ...summary } = buildReceipt(transaction, t, useLanguage());
-  useAnnouncement(getStatusLabel(transaction, t));
+interface ReceiptDetailsProps {
+  receipt: Receipt;
+  icon?: ReactNode;
+  /** Shown between the amount and the fields. */
+  children?: ReactNode;
+}
+
+export function ReceiptDetails({ receipt, icon, children }: ReceiptDetailsProps): ReactNode {
+  const { address, fields, identifiers, ...summary } = receipt;
   return (
     <>
       <AmountSummary {...summary} icon={icon} />
-      <StatusNotice transaction={transaction} />
+      {children}
       {address && <AddressCard label={address.label} address={address.value} />}
       <Card hasRows>
         {fields.map((field) => (
@@ -36,21 +41,32 @@ export function ReceiptView({ transaction, icon }: { transaction: DisplayedTrans
   );
 }
 
-/** Renders only for a completed transaction, so that a shared receipt always proves a payment. */
-export function ShareReceiptButton({ transaction }: { transaction: DisplayedTransaction | undefined }): ReactNode {
+export function ReceiptView({ transaction, icon }: { transaction: DisplayedTransaction; icon: ReactNode }): ReactNode {
   const { t } = useTranslation();
-  const language = useLanguage();
+  useAnnouncement(getStatusLabel(transaction, t));
+  return (
+    <ReceiptDetails receipt={buildReceipt(transaction, t, useLanguage())} icon={icon}>
+      <StatusNotice transaction={transaction} />
+    </ReceiptDetails>
+  );
+}
+
+export function ShareButton({ receipt }: { receipt: Receipt }): ReactNode {
+  const { t } = useTranslation();
   const { sharing } = useDevice();
-  if (transaction?.status !== 'completed') {
-    return null;
-  }
-  const text = formatReceiptText(buildReceipt(transaction, t, language), t);
   return (
     <Button
       variant="secondary"
       icon={Share}
       label={t('transactions.shareReceipt')}
-      onPress={() => void sharing.shareText(text)}
+      onPress={() => void sharing.shareText(formatReceiptText(receipt, t))}
     />
   );
+}
+
+/** Renders only for a completed transaction, so that a shared receipt always proves a payment. */
+export function ShareReceiptButton({ transaction }: { transaction: DisplayedTransaction | undefined }): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  return transaction?.status === 'completed' && <ShareButton receipt={buildReceipt(transaction, t, language)} />;
 }

@@ -1,10 +1,8 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useMaskAmount } from '../../state/use-mask-amount.ts';
-import { Column } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
-import { Text } from '../../ui/Text.tsx';
+import { RowAmount } from '../../ui/RowAmount.tsx';
 import type { DisplayedTransaction } from '../payments/index.ts';
 import {
   formatConfirmationProgress,
@@ -30,8 +28,6 @@ export const TransactionRow = memo(function TransactionRow({ transaction, timeLa
   const { status, note } = transaction;
   const { amount, sign, secondaryAmount } = getTransactionAmounts(transaction, t);
   const signedAmount = maskAmount(sign + amount);
-  const isStruck = isUnsuccessful(transaction);
-  const neutralColor = isStruck ? 'textMuted' : 'text';
   const subtitleParts =
     status === 'completed'
       ? [note, timeLabel]
@@ -45,27 +41,14 @@ export const TransactionRow = memo(function TransactionRow({ transaction, timeLa
       subtitleColor={status === 'completed' ? 'textMuted' : STATUS_COLORS[status]}
       trailingLabel={signedAmount}
       trailing={
-        <Column style={styles.amounts}>
-          <Text
-            weight="semibold"
-            color={sign === '+' ? 'success' : neutralColor}
-            align="right"
-            isTabular
-            shrinksToFit
-            style={isStruck && styles.struck}
-          >
-            {signedAmount}
-          </Text>
-          {secondaryAmount !== null && (
-            <Text variant="caption" color="textMuted" align="right" isTabular shrinksToFit>
-              {maskAmount(secondaryAmount)}
-            </Text>
-          )}
-        </Column>
+        <RowAmount
+          amount={signedAmount}
+          secondaryAmount={secondaryAmount && maskAmount(secondaryAmount)}
+          isIncoming={sign === '+'}
+          isStruck={isUnsuccessful(transaction)}
+        />
       }
       onPress={() => openTransaction(transaction)}
     />
   );
 });
-
-const styles = StyleSheet.create({ amounts: { maxWidth: '36%' }, struck: { textDecorationLine: 'line-through' } });

@@ -8,6 +8,8 @@ import {
   getStatusLabel,
   getTransactionAmounts,
   getTransactionTitle,
+  hasNamedCounterparty,
+  isRefund,
   isUnsuccessful,
   STATUS_COLORS,
 } from './describe-transaction.ts';
@@ -22,7 +24,7 @@ interface ReceiptField {
 }
 
 /** The content of a receipt, on screen and when shared. */
-interface Receipt {
+export interface Receipt {
   amount: string;
   secondaryAmount: string | null;
   description: string;
@@ -33,8 +35,8 @@ interface Receipt {
 }
 
 function getDescription(transaction: DisplayedTransaction, t: TFunction): string {
-  const { type, rail, status, counterparty: name } = transaction;
-  if (rail !== 'internal' || type === 'convert') {
+  const { type, status, counterparty: name } = transaction;
+  if (!hasNamedCounterparty(transaction) || isRefund(transaction)) {
     return getTransactionTitle(transaction, t);
   }
   if (isIncomingType(type)) {

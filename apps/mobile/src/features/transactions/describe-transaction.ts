@@ -54,20 +54,30 @@ export function formatRate(usdPerBtc: number): string {
   return `1 BTC = ${formatAmount(toCentsPerBtc(usdPerBtc), 'USD')}`;
 }
 
-export function getTransactionTitle(
-  { type, rail, currency, counterparty }: DisplayedTransaction,
-  t: TFunction,
-): string {
+/** Returns true if the other party is a person or a business in this app. */
+export function hasNamedCounterparty({ type, rail, counterparty }: DisplayedTransaction): boolean {
+  return counterparty !== '' && type !== 'tax' && (rail === 'internal' || rail === 'lightning');
+}
+
+export function isRefund({ type }: DisplayedTransaction): boolean {
+  return type === 'refund' || type === 'refundIn';
+}
+
+export function getTransactionTitle(transaction: DisplayedTransaction, t: TFunction): string {
+  const { type, rail, currency, counterparty: name } = transaction;
   if (type === 'convert') {
     return t(`convert.directions.${getConversionDirection(currency)}`);
   }
-  if (rail === 'lightning') {
+  if (hasNamedCounterparty(transaction)) {
+    return isRefund(transaction) ? t(isIncomingType(type) ? 'refunds.fromName' : 'refunds.toName', { name }) : name;
+  }
+  if (rail === 'lightning' && !isRefund(transaction)) {
     return t('transactions.lightningPayment');
   }
   if (rail === 'onchain') {
     return t(isIncomingType(type) ? 'transactions.bitcoinDeposit' : 'transactions.bitcoinPayment');
   }
-  return rail === 'internal' ? counterparty : t(`transactions.types.${type}`);
+  return t(`transactions.types.${type}`);
 }
 
 function getSign(transaction: DisplayedTransaction): TransactionAmounts['sign'] {

@@ -4,7 +4,7 @@ import { type DisplayedTransaction, useCacheTransaction } from '../payments/inde
 
 /**
  * Returns a function that opens a listed transaction, with no request, so it works offline.
- * A pending ATM or bank transaction opens its own status screen, and any other opens the detail.
+ * A tax payment and a pending ATM or bank transaction open their own screens, and any other opens the detail.
  */
 export function useOpenTransaction(): (transaction: DisplayedTransaction) => void {
   const navigation = useAppNavigation();
@@ -14,7 +14,9 @@ export function useOpenTransaction(): (transaction: DisplayedTransaction) => voi
       cacheTransaction(transaction);
     }
     const { id, type, rail, status } = transaction;
-    if (status === 'pending' && rail === 'atm') {
+    if (type === 'tax' && status !== 'void') {
+      navigation.navigate('TaxReceipt', { taxPaymentId: id });
+    } else if (status === 'pending' && rail === 'atm') {
       navigation.navigate('CashCode', { cashCodeId: id });
     } else if (status === 'pending' && rail === 'bank') {
       navigation.navigate('BankTransfer', { transactionId: id, type: isIncomingType(type) ? 'deposit' : 'withdraw' });

@@ -5,11 +5,11 @@ import { useServerClock } from '../../api/server-clock.ts';
 import { formatRecentTime } from '../../i18n/format-date.ts';
 import { useLanguage } from '../../i18n/language.ts';
 import { Banner } from '../../ui/Banner.tsx';
-import { useIsOffline, useWallet } from './queries.ts';
+import { useIsOffline, usePolledQuery } from './queries.ts';
 
 function LastUpdateBanner(): ReactNode {
   const { t } = useTranslation();
-  const { dataUpdatedAt } = useWallet();
+  const { dataUpdatedAt } = usePolledQuery();
   const time = formatRecentTime(new Date(dataUpdatedAt), useServerClock().getNow(), useLanguage());
   return (
     <Banner icon={WifiOff} message={dataUpdatedAt > 0 ? t('wallet.offlineSince', { time }) : t('wallet.offline')} />

@@ -1,5 +1,7 @@
+export { getBalanceName } from './get-balance-name.ts';
 export { OfflineBanner } from './OfflineBanner.tsx';
 export { buildLedgerKey, useIsOffline, useRefreshLedger, useWallet } from './queries.ts';
 export { useAccountRestriction, usePaymentRestriction } from './restrictions.ts';
+export { SettingsForm } from './SettingsForm.tsx';
 export { WalletPoller } from './WalletPoller.tsx';
 export { WalletScreen } from './WalletScreen.tsx';

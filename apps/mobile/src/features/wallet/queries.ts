@@ -3,6 +3,7 @@ import type { Wallet } from '@wallet/api';
 import { useCallback, useSyncExternalStore } from 'react';
 import { PERSISTED } from '../../api/query-options.ts';
 import { useApi } from '../../api/use-api.ts';
+import { useCashierStatus, useIsCashier } from '../../session/cashier-mode.ts';
 
 const WALLET_KEY = 'wallet';
 
@@ -11,7 +12,10 @@ export function buildLedgerKey(...parts: unknown[]): QueryKey {
   return ['ledger', ...parts];
 }
 
-export function useWallet(walletId?: string, options?: { refetchInterval: number }): UseQueryResult<Wallet> {
+export function useWallet(
+  walletId?: string,
+  options?: { enabled?: boolean; refetchInterval?: number },
+): UseQueryResult<Wallet> {
   const api = useApi();
   return useQuery({
     ...PERSISTED,
@@ -34,9 +38,17 @@ function subscribeToConnectivity(listener: () => void): () => void {
   return onlineManager.subscribe(listener);
 }
 
-/** Returns true if the phone has no connection, or has one over which the last wallet request failed. */
+/** Returns the query that the session polls at all times: the wallet, or for a cashier the terminal's status. */
+export function usePolledQuery(): UseQueryResult {
+  const isCashier = useIsCashier();
+  const walletQuery = useWallet(undefined, { enabled: !isCashier });
+  const statusQuery = useCashierStatus({ enabled: isCashier });
+  return isCashier ? statusQuery : walletQuery;
+}
+
+/** Returns true if the phone has no connection, or has one over which the last poll failed. */
 export function useIsOffline(): boolean {
   const isConnected = useSyncExternalStore(subscribeToConnectivity, () => onlineManager.isOnline());
-  const { isError } = useWallet();
+  const { isError } = usePolledQuery();
   return !isConnected || isError;
 }

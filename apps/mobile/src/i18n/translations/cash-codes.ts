@@ -1,5 +1,5 @@
 export const en = {
-  instructions: 'Scan or type this code at the ATM',
+  instructions: 'Scan it, or type it with your phone number',
   qrLabel: 'QR code for the ATM',
   ready: 'Ready to use',
   expiresIn: 'Expires in {{time}}',
@@ -46,7 +46,7 @@ export const en = {
 };
 
 export const es: typeof en = {
-  instructions: 'Escanéalo o escríbelo en el cajero',
+  instructions: 'Escanéalo o escríbelo junto con tu teléfono',
   qrLabel: 'Código QR para el cajero',
   ready: 'Listo para usar',
   expiresIn: 'Vence en {{time}}',

@@ -1,0 +1,80 @@
+import type { BusinessSummary } from '@wallet/api';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Settings from 'lucide-react-native/icons/settings';
+import Store from 'lucide-react-native/icons/store';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePullToRefresh } from '../../api/use-pull-to-refresh.ts';
+import { useAppNavigation } from '../../routes/index.ts';
+import { Button } from '../../ui/Button.tsx';
+import { GradientHeaderScreen } from '../../ui/GradientHeaderScreen.tsx';
+import { IconButton } from '../../ui/IconButton.tsx';
+import { IconCircle } from '../../ui/IconCircle.tsx';
+import { Row } from '../../ui/layout.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { SIZES } from '../../ui/tokens.ts';
+import { BalanceTiles, HomeBanner } from '../home/index.ts';
+import { TodaySalesCard } from '../sales/index.ts';
+import { TerminalsSection } from '../terminals/index.ts';
+import { WalletPoller } from '../wallet/index.ts';
+
+function BusinessBar({ business }: { business: BusinessSummary }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <Row gap={8} style={{ marginBottom: -4, marginRight: -6 }}>
+      <IconCircle icon={Store} tone="onGradient" size={36} />
+      <Text weight="semibold" role="heading" color="white" numberOfLines={2} style={{ flex: 1 }}>
+        {business.displayName}
+      </Text>
+      <IconButton
+        icon={Settings}
+        tone="onGradient"
+        size={36}
+        label={t('business.settings')}
+        onPress={() => navigation.navigate('BusinessSettings', { businessId: business.id })}
+      />
+    </Row>
+  );
+}
+
+export function Dashboard({ business }: { business: BusinessSummary }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { walletId } = business;
+  const header = (
+    <>
+      <BusinessBar business={business} />
+      <HomeBanner />
+      <BalanceTiles walletId={walletId} />
+      <Row gap={8}>
+        <Button
+          fillsWidth
+          variant="onGradient"
+          label={t('charge.title')}
+          onPress={() => navigation.navigate('OwnerCharge', { business })}
+        />
+        <Button
+          fillsWidth
+          variant="secondaryOnGradient"
+          label={t('taxes.shortTitle')}
+          onPress={() => navigation.navigate('TaxLookup', { walletId })}
+        />
+        <IconButton
+          icon={Ellipsis}
+          tone="onGradient"
+          size={SIZES.buttonHeight}
+          label={t('business.more')}
+          onPress={() => navigation.navigate('BusinessMenu', { business })}
+        />
+      </Row>
+    </>
+  );
+  return (
+    <GradientHeaderScreen {...usePullToRefresh()} gradient="business" header={header}>
+      <WalletPoller walletId={walletId} />
+      <TodaySalesCard />
+      <TerminalsSection />
+    </GradientHeaderScreen>
+  );
+}

@@ -1,0 +1,89 @@
+import type { ChargeRequest } from '@wallet/api';
+import { CHARGE_RAILS, type ChargeRail, formatAmount, validateNote } from '@wallet/domain';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useErrorMessages } from '../../i18n/use-error-messages.ts';
+import { Banner } from '../../ui/Banner.tsx';
+import { Button } from '../../ui/Button.tsx';
+import { Chip } from '../../ui/Chip.tsx';
+import { Keypad } from '../../ui/Keypad.tsx';
+import { Column } from '../../ui/layout.tsx';
+import { ErrorMessage } from '../../ui/messages.tsx';
+import { Screen } from '../../ui/Screen.tsx';
+import { SegmentedControl } from '../../ui/SegmentedControl.tsx';
+import { AmountDisplay, NoteField, useAmountInput } from '../payments/index.ts';
+import { useRate } from '../rates/index.ts';
+import { useIsOffline } from '../wallet/index.ts';
+import { shortenNote } from './shorten-note.ts';
+
+interface ChargeEntryProps {
+  titleBar: ReactNode;
+  initialRequest: ChargeRequest;
+  /** The rejection of `initialRequest`. */
+  error: unknown;
+  isSubmitting: boolean;
+  onSubmit: (request: ChargeRequest) => void;
+}
+
+/** Returns the reason to show beside the disabled Charge button, or null. */
+function useChargeRestriction(rail: ChargeRail): string | null {
+  const { t } = useTranslation();
+  const { describeCode } = useErrorMessages();
+  const { isUnavailable } = useRate();
+  if (useIsOffline()) {
+    return t('charge.offline');
+  }
+  return rail === 'lightning' && isUnavailable ? describeCode('lightning_charge_unavailable') : null;
+}
+
+export function ChargeEntry({ titleBar, initialRequest, error, isSubmitting, onSubmit }: ChargeEntryProps): ReactNode {
+  const { t } = useTranslation();
+  const { describeError } = useErrorMessages();
+  const { text, amount: usdCents, pressKey } = useAmountInput('USD', { initialAmount: initialRequest.usdCents });
+  const [rail, setRail] = useState(initialRequest.rail);
+  const [note, setNote] = useState(initialRequest.note ?? '');
+  const [isEditingNote, setIsEditingNote] = useState(false);
+  const restriction = useChargeRestriction(rail);
+  const isNoteInvalid = validateNote(note) !== null;
+  const isUnchanged = usdCents === initialRequest.usdCents && rail === initialRequest.rail;
+
+  // The system keyboard takes the keypad's space while the note is edited.
+  const footer = (
+    <>
+      {!isEditingNote && (
+        <>
+          <SegmentedControl
+            options={CHARGE_RAILS.map((value) => ({ value, label: t(`charge.rails.${value}`) }))}
+            selectedValue={rail}
+            onChange={setRail}
+          />
+          <Keypad onKeyPress={pressKey} extraKey="decimalPoint" />
+        </>
+      )}
+      <Button
+        label={usdCents === 0 ? t('charge.title') : t('charge.submit', { amount: formatAmount(usdCents, 'USD') })}
+        onPress={() => onSubmit({ rail, usdCents, note })}
+        isDisabled={usdCents === 0 || isNoteInvalid || restriction !== null}
+        isBusy={isSubmitting}
+      />
+    </>
+  );
+  const noteControl = isEditingNote ? (
+    <NoteField note={note} onChange={setNote} autoFocus onBlur={() => setIsEditingNote(isNoteInvalid)} />
+  ) : (
+    <Column align="center">
+      <Chip label={shortenNote(note) || t('send.addNote')} icon={Pencil} onPress={() => setIsEditingNote(true)} />
+    </Column>
+  );
+  return (
+    <Screen hasHeader={false} footer={footer}>
+      {titleBar}
+      <Column fillsHeight justify="center">
+        <AmountDisplay text={text} unit="USD" />
+        <ErrorMessage message={isUnchanged && !restriction ? describeError(error) : null} isCentered />
+        {restriction !== null && !isEditingNote ? <Banner message={restriction} /> : noteControl}
+      </Column>
+    </Screen>
+  );
+}

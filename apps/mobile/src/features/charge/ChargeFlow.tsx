@@ -1,0 +1,58 @@
+import type { WalletSelector } from '@wallet/api';
+import type { ReactNode } from 'react';
+import { ChargeEntry } from './ChargeEntry.tsx';
+import { ExpiredCharge } from './ExpiredCharge.tsx';
+import { OpenCharge } from './OpenCharge.tsx';
+import { PaidCharge, type Seller } from './PaidCharge.tsx';
+import { useChargeMachine } from './use-charge-machine.ts';
+
+interface ChargeFlowProps extends WalletSelector {
+  seller: Seller;
+  /** Shown above the keypad. */
+  titleBar: ReactNode;
+}
+
+/** Takes one payment after another. A cashier omits `walletId`; the owner passes the business wallet's. */
+export function ChargeFlow({ walletId, seller, titleBar }: ChargeFlowProps): ReactNode {
+  const [state, sendEvent] = useChargeMachine(walletId);
+  const { request, charge, error } = state.context;
+
+  function startNewCharge(): void {
+    sendEvent({ type: 'reset' });
+  }
+
+  if (!charge) {
+    return (
+      <ChargeEntry
+        titleBar={titleBar}
+        initialRequest={request}
+        error={error}
+        isSubmitting={state.matches('creating')}
+        onSubmit={(nextRequest) => sendEvent({ type: 'create', request: nextRequest })}
+      />
+    );
+  }
+  if (state.matches('paid')) {
+    return <PaidCharge charge={charge} seller={seller} onNewCharge={startNewCharge} />;
+  }
+  if (state.matches({ unpaid: 'expired' })) {
+    return (
+      <ExpiredCharge
+        titleBar={titleBar}
+        charge={charge}
+        onRenew={() => sendEvent({ type: 'create', request })}
+        onNewCharge={startNewCharge}
+      />
+    );
+  }
+  return (
+    <OpenCharge
+      charge={charge}
+      businessName={seller.businessName}
+      isCanceling={state.matches({ unpaid: 'canceling' })}
+      hasCancelFailed={error !== null}
+      onCancel={() => sendEvent({ type: 'cancel' })}
+      onDismiss={startNewCharge}
+    />
+  );
+}

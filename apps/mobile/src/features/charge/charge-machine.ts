@@ -1,0 +1,83 @@
+import type { Charge, ChargeRequest } from '@wallet/api';
+import { assign, fromPromise, setup } from 'xstate';
+
+interface ChargeOperations {
+  createCharge: (request: ChargeRequest) => Promise<Charge>;
+  cancelCharge: (id: string) => Promise<Charge>;
+}
+
+interface ChargeContext extends ChargeOperations {
+  /** Kept after a cancellation or a failure, so that the cashier does not type it again. */
+  request: ChargeRequest;
+  charge: Charge | null;
+  error: unknown;
+}
+
+export type ChargeEvent =
+  | { type: 'create'; request: ChargeRequest }
+  | { type: 'update'; charge: Charge }
+  | { type: 'expire' }
+  | { type: 'cancel' }
+  | { type: 'reset' };
+
+export const chargeMachine = setup({
+  types: { input: {} as ChargeOperations, context: {} as ChargeContext, events: {} as ChargeEvent },
+  actors: {
+    createCharge: fromPromise<Charge, ChargeContext>(({ input }) => input.createCharge(input.request)),
+    cancelCharge: fromPromise<Charge | null, ChargeContext>(
+      async ({ input }) => input.charge && input.cancelCharge(input.charge.id),
+    ),
+  },
+}).createMachine({
+  id: 'charge',
+  context: ({ input }) => ({ ...input, request: { rail: 'internal', usdCents: 0 }, charge: null, error: null }),
+  initial: 'entering',
+  states: {
+    // `creating` ignores `create`, so a second tap cannot create a second charge.
+    entering: {
+      entry: assign({ charge: null }),
+      on: { create: { target: 'creating', actions: assign({ request: ({ event }) => event.request }) } },
+    },
+    creating: {
+      entry: assign({ charge: null, error: null }),
+      invoke: {
+        src: 'createCharge',
+        input: ({ context }) => context,
+        onDone: { target: 'unpaid', actions: assign({ charge: ({ event }) => event.output }) },
+        onError: { target: 'entering', actions: assign({ error: ({ event }) => event.error }) },
+      },
+    },
+    // A payment wins in each of these states: it can settle during a cancellation or just after the expiry.
+    unpaid: {
+      always: { guard: ({ context }) => context.charge?.status === 'paid', target: 'paid' },
+      on: { update: { actions: assign({ charge: ({ event }) => event.charge }) } },
+      initial: 'waiting',
+      states: {
+        waiting: {
+          always: { guard: ({ context }) => context.charge?.status === 'expired', target: 'expired' },
+          on: { cancel: 'canceling', expire: 'expired' },
+        },
+        canceling: {
+          entry: assign({ error: null }),
+          invoke: {
+            src: 'cancelCharge',
+            input: ({ context }) => context,
+            onDone: [
+              { guard: ({ event }) => event.output?.status === 'expired', target: '#charge.entering' },
+              { target: 'waiting', actions: assign({ charge: ({ event }) => event.output }) },
+            ],
+            onError: { target: 'waiting', actions: assign({ error: ({ event }) => event.error }) },
+          },
+        },
+        expired: { on: { create: '#charge.creating' } },
+      },
+    },
+    paid: {},
+  },
+  on: {
+    reset: {
+      target: '.entering',
+      actions: assign({ request: ({ context }) => ({ rail: context.request.rail, usdCents: 0 }), error: null }),
+    },
+  },
+});

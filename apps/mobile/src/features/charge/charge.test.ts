@@ -1,0 +1,159 @@
+import { screen } from '@testing-library/react-native';
+import { buildErrorResponse, dropConnection, stubRoute } from '../../../test/api-stub.ts';
+import { fillField, findButton, pressControl, pressKeys } from '../../../test/app-driver.tsx';
+import { buildCharge, CHARGE_LINK, openBusinessTab, startCashierApp } from '../../../test/business-stubs.ts';
+
+async function showCharge() {
+  await pressKeys('7.25');
+  await pressControl('Charge $7.25');
+  await screen.findByText('Waiting for payment');
+}
+
+async function startCharge() {
+  const app = await startCashierApp();
+  await showCharge();
+  return app;
+}
+
+function setChargeStatus(status) {
+  stubRoute('GET', '/invoices/:id', () => buildCharge({ status }));
+}
+
+it('creates a charge with the typed amount, rail and note', async () => {
+  const createCharge = stubRoute('POST', '/invoices', () => buildCharge());
+  await startCashierApp();
+  await pressControl('Lightning');
+  await pressKeys('5');
+  await pressControl(/^Add a note/);
+  await fillField(/^Add a note/, 'Table 4');
+
+  await pressControl('Charge $5.00');
+
+  await screen.findByText('Waiting for payment');
+  expect(createCharge.mock.lastCall[0].body).toEqual({ rail: 'lightning', usdCents: 500, note: 'Table 4' });
+});
+
+it('charges to the business wallet when the owner has no terminal', async () => {
+  const createCharge = stubRoute('POST', '/invoices', () => buildCharge());
+  await openBusinessTab();
+  await pressControl('Charge');
+
+  await showCharge();
+
+  expect(createCharge.mock.lastCall[0].body).toMatchObject({ walletId: 'business-wallet-id' });
+});
+
+it('copies the payment request', async () => {
+  const { services } = await startCharge();
+
+  await pressControl('Copy');
+
+  expect(await services.clipboard.readText()).toBe(CHARGE_LINK);
+});
+
+it('holds the wake lock until the charge is paid', async () => {
+  const { services } = await startCharge();
+  expect(services.wakeLock.acquireLock).toHaveBeenCalledTimes(1);
+  expect(services.wakeLock.releaseLock).not.toHaveBeenCalled();
+
+  setChargeStatus('paid');
+
+  await screen.findByText(/^In dollars/);
+  expect(services.wakeLock.releaseLock).toHaveBeenCalledTimes(1);
+});
+
+it('plays haptic feedback for a payment', async () => {
+  const { services } = await startCharge();
+
+  setChargeStatus('paid');
+
+  await screen.findByText(/^In dollars/);
+  expect(services.haptics.playFeedback).toHaveBeenLastCalledWith('success');
+});
+
+it('shares the receipt of a paid charge', async () => {
+  const { services } = await startCharge();
+  setChargeStatus('paid');
+
+  await pressControl('View receipt');
+  await pressControl('Share receipt');
+
+  expect(services.sharing.shareText).toHaveBeenCalledWith(expect.stringContaining('$7.25\nLa Ceiba\n\nStatus: Paid'));
+});
+
+it('starts a new charge at zero', async () => {
+  await startCharge();
+  setChargeStatus('paid');
+
+  await pressControl('New charge');
+
+  expect(await findButton('Charge')).toBeDisabled();
+});
+
+it('keeps the amount after a cancellation', async () => {
+  stubRoute('POST', '/invoices/:id/cancel', () => buildCharge({ status: 'expired' }));
+  await startCharge();
+
+  await pressControl('Cancel charge');
+
+  expect(await findButton('Charge $7.25')).toBeEnabled();
+});
+
+it('shows a payment that precedes the cancellation', async () => {
+  stubRoute('POST', '/invoices/:id/cancel', () => buildCharge({ status: 'paid' }));
+  await startCharge();
+
+  await pressControl('Cancel charge');
+
+  expect(await screen.findByText('Paid')).toBeOnTheScreen();
+});
+
+it('warns that a charge stays payable when the cancellation fails', async () => {
+  stubRoute('POST', '/invoices/:id/cancel', dropConnection);
+  await startCharge();
+
+  await pressControl('Cancel charge');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/can still be paid/);
+});
+
+it('hides the QR code when the countdown ends', async () => {
+  const { device } = await startCharge();
+  device.setOnline(false);
+  await screen.findByText('It can still be paid');
+
+  device.advanceClock(301);
+
+  await screen.findByText('Reconnect to see whether it was paid in time.');
+  expect(screen.queryByLabelText('QR code of this charge')).toBeNull();
+});
+
+it('shows a payment that settles after the expiry', async () => {
+  await startCharge();
+  setChargeStatus('expired');
+  await screen.findByText('This charge expired');
+
+  setChargeStatus('paid');
+
+  expect(await screen.findByText('Paid')).toBeOnTheScreen();
+});
+
+it('shows why the server rejected a charge', async () => {
+  stubRoute('POST', '/invoices', () => buildErrorResponse('lightning_charge_limit_exceeded'));
+  await startCashierApp();
+  await pressKeys('5');
+
+  await pressControl('Charge $5.00');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/Charge in dollars/);
+});
+
+it('disables Charge while offline', async () => {
+  const { device } = await startCashierApp();
+  await pressKeys('5');
+
+  device.setOnline(false);
+
+  await screen.findByText('You’re offline. Reconnect to charge.');
+  expect(await findButton('Charge $5.00')).toBeDisabled();
+});

@@ -1,0 +1,1 @@
+export { ChargeFlow } from './ChargeFlow.tsx';

@@ -1,0 +1,55 @@
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { hasErrorCode } from '@wallet/api';
+import { useMachine } from '@xstate/react';
+import { useEffect } from 'react';
+import type { SnapshotFrom } from 'xstate';
+import { useIsBefore } from '../../api/countdown.ts';
+import { getPollDelayMs, LONG_POLL_TIMEOUT_SECONDS } from '../../api/long-poll.ts';
+import { useApi } from '../../api/use-api.ts';
+import { useRefreshCashierStatus } from '../../session/cashier-mode.ts';
+import { useRefreshLedger } from '../wallet/index.ts';
+import { type ChargeEvent, chargeMachine } from './charge-machine.ts';
+
+/** Runs `chargeMachine`, and sends it the server's updates and the end of the countdown. */
+export function useChargeMachine(
+  walletId: string | undefined,
+): [SnapshotFrom<typeof chargeMachine>, (event: ChargeEvent) => void] {
+  const api = useApi();
+  const refreshLedger = useRefreshLedger();
+  const refreshCashierStatus = useRefreshCashierStatus();
+  const [state, sendEvent] = useMachine(chargeMachine, {
+    input: { createCharge: (request) => api.createCharge({ ...request, walletId }), cancelCharge: api.cancelCharge },
+  });
+  const { charge, error } = state.context;
+
+  const { data: polledCharge, error: pollError } = useQuery({
+    queryKey: ['charge', charge?.id],
+    queryFn: charge ? () => api.getCharge(charge.id, { timeoutSeconds: LONG_POLL_TIMEOUT_SECONDS }) : skipToken,
+    refetchInterval: (query) => getPollDelayMs(query.state.data, query.state.status === 'error'),
+    gcTime: 0,
+  });
+  useEffect(() => {
+    if (polledCharge) {
+      sendEvent({ type: 'update', charge: polledCharge });
+    }
+    if (polledCharge?.status === 'paid') {
+      refreshLedger();
+    }
+  }, [polledCharge, refreshLedger, sendEvent]);
+
+  const isOverdue = !useIsBefore(charge?.expiresAt) && state.matches({ unpaid: 'waiting' });
+  useEffect(() => {
+    if (isOverdue) {
+      sendEvent({ type: 'expire' });
+    }
+  }, [isOverdue, sendEvent]);
+
+  const isAccessRevoked = hasErrorCode(pollError ?? error, 'terminal_suspended', 'terminal_removed');
+  useEffect(() => {
+    if (isAccessRevoked) {
+      void refreshCashierStatus();
+    }
+  }, [isAccessRevoked, refreshCashierStatus]);
+
+  return [state, sendEvent];
+}

@@ -1,0 +1,39 @@
+import { useMutation } from '@tanstack/react-query';
+import { formatAmount, getRefundSats } from '@wallet/domain';
+import Zap from 'lucide-react-native/icons/zap';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApi } from '../../api/use-api.ts';
+import { useErrorMessages } from '../../i18n/use-error-messages.ts';
+import type { ScreenProps } from '../../routes/index.ts';
+import { Banner } from '../../ui/Banner.tsx';
+import { Scanner } from '../scan/index.ts';
+
+/** Reads the Lightning invoice of a customer who paid from another wallet. */
+export function RefundInvoiceScreen({ navigation, route: { params } }: ScreenProps<'RefundInvoice'>): ReactNode {
+  const { t } = useTranslation();
+  const { describeError } = useErrorMessages();
+  const api = useApi();
+  const { sale, usdCents } = params;
+  const amountSats = getRefundSats({ ...sale, refundableSats: sale.refundableSats ?? 0 }, usdCents);
+  const validation = useMutation({
+    mutationFn: (destination: string) => api.previewRefund({ saleId: sale.id, usdCents, destination }),
+  });
+  return (
+    <Scanner
+      onText={(destination) =>
+        validation.mutate(destination, {
+          onSuccess: () => navigation.navigate('RefundReview', { ...params, destination }),
+        })
+      }
+      errorMessage={describeError(validation.error)}
+      isPending={validation.isPending}
+    >
+      <Banner
+        icon={Zap}
+        tone="primary"
+        message={t('refunds.askForInvoice', { amount: formatAmount(amountSats, 'BTC') })}
+      />
+    </Scanner>
+  );
+}

@@ -1,0 +1,132 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { hasErrorCode, type RefundPreview, type Sale } from '@wallet/api';
+import { formatAmount } from '@wallet/domain';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FETCHED_ONCE } from '../../api/query-options.ts';
+import { QueryFallback } from '../../api/QueryFallback.tsx';
+import { useApi } from '../../api/use-api.ts';
+import type { RouteParams, ScreenProps } from '../../routes/index.ts';
+import { useReplaceFlow } from '../../routes/use-replace-flow.ts';
+import { AmountSummary } from '../../ui/AmountSummary.tsx';
+import { Banner } from '../../ui/Banner.tsx';
+import { Card, Divider } from '../../ui/Card.tsx';
+import { DetailRow } from '../../ui/DetailRow.tsx';
+import { IconCircle } from '../../ui/IconCircle.tsx';
+import { SummarySkeleton } from '../../ui/SummarySkeleton.tsx';
+import { useIsCompact } from '../../ui/theme.ts';
+import { QuoteCountdown, QuotedPaymentFooter } from '../convert/index.ts';
+import { useSubmitPayment } from '../payments/index.ts';
+import { PreviewFailure, PreviewFailureFooter } from '../send/index.ts';
+import { WalletScreen } from '../wallet/index.ts';
+
+function useSubmitRefund({
+  sale,
+  destination,
+}: RouteParams['RefundReview']): (preview: RefundPreview) => Promise<string | null> {
+  const { t } = useTranslation();
+  const api = useApi();
+  const submitPayment = useSubmitPayment();
+  return ({ rail, usdCents, currency, amount, feeAmount, quote }) => {
+    const refund = { saleId: sale.id, usdCents, destination, maxFeeAmount: feeAmount, quoteId: quote?.id };
+    return submitPayment({
+      walletId: sale.transaction.walletId,
+      description: t('refunds.authorize', { amount: formatAmount(amount, currency) }),
+      expectedTransaction: { type: 'refund', rail, currency, amount, feeAmount, counterparty: sale.customerName ?? '' },
+      sendRequest: async ({ id, authorization }) =>
+        (await api.createRefund({ ...refund, id, authorization })).transaction,
+    });
+  };
+}
+
+function RefundSummary({ sale, preview }: { sale: Sale; preview: RefundPreview }): ReactNode {
+  const { t } = useTranslation();
+  const { usdCents, currency, amount, feeAmount, quote } = preview;
+  return (
+    <>
+      <AmountSummary
+        icon={!useIsCompact() && <IconCircle icon={Undo2} tone="primary" size={56} />}
+        amount={formatAmount(usdCents, 'USD')}
+        secondaryAmount={currency === 'BTC' ? formatAmount(amount, currency) : null}
+      />
+      <Card hasRows>
+        <DetailRow
+          label={t('transactions.fields.to')}
+          value={sale.customerName ?? t('send.destinationTitles.lightning')}
+        />
+        <DetailRow label={t('send.from')} value={t(`business.balanceNames.${currency}`)} />
+        <DetailRow
+          label={t(`send.feeLabels.${feeAmount === 0 ? 'internal' : 'lightning'}`)}
+          value={formatAmount(feeAmount, currency)}
+        />
+        <Divider />
+        <DetailRow label={t('refunds.remaining')} value={formatAmount(sale.refundableCents - usdCents, 'USD')} />
+      </Card>
+      {quote && (
+        <Banner
+          icon={ArrowLeftRight}
+          tone="primary"
+          message={t('refunds.conversion', {
+            input: formatAmount(quote.inputAmount, 'USD'),
+            output: formatAmount(quote.outputAmount, 'BTC'),
+          })}
+        />
+      )}
+      {quote && <QuoteCountdown expiresAt={quote.expiresAt} />}
+    </>
+  );
+}
+
+export function RefundReviewScreen({ route: { params } }: ScreenProps<'RefundReview'>): ReactNode {
+  const { t } = useTranslation();
+  const api = useApi();
+  const replaceFlow = useReplaceFlow();
+  const { sale, usdCents, destination } = params;
+  const request = { saleId: sale.id, usdCents, destination };
+  const query = useQuery({
+    ...FETCHED_ONCE,
+    queryKey: ['refundPreview', request],
+    queryFn: () => api.previewRefund(request),
+  });
+  const refund = useMutation({
+    mutationFn: useSubmitRefund(params),
+    onSuccess: (transactionId) => transactionId && replaceFlow('PaymentResult', { transactionId }),
+    onError: (error) => hasErrorCode(error, 'fee_changed') && query.refetch(),
+  });
+  const { data: preview } = query;
+
+  if (!preview || query.isError) {
+    return (
+      <WalletScreen
+        footer={query.isError && <PreviewFailureFooter error={query.error} onRetry={() => void query.refetch()} />}
+      >
+        {query.isError ? (
+          <PreviewFailure error={query.error} />
+        ) : (
+          <QueryFallback query={query} skeleton={<SummarySkeleton />} />
+        )}
+      </WalletScreen>
+    );
+  }
+  const footer = (
+    <QuotedPaymentFooter
+      label={t('refunds.confirm', { amount: formatAmount(preview.usdCents, 'USD') })}
+      quote={preview.quote}
+      validationMessage={null}
+      error={refund.error}
+      isBusy={refund.isPending || query.isFetching}
+      onRefresh={() => {
+        refund.reset();
+        void query.refetch();
+      }}
+      onConfirm={() => refund.mutate(preview)}
+    />
+  );
+  return (
+    <WalletScreen footer={footer}>
+      <RefundSummary sale={sale} preview={preview} />
+    </WalletScreen>
+  );
+}

@@ -1,0 +1,51 @@
+import { getStartOfLocalDate } from '@wallet/domain';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatShortDate } from '../../i18n/format-date.ts';
+import { useLanguage } from '../../i18n/language.ts';
+import type { ScreenProps } from '../../routes/index.ts';
+import { Chip } from '../../ui/Chip.tsx';
+import { ChipRow, FilterChip } from '../../ui/FilterChip.tsx';
+import { useStartOfToday } from './queries.ts';
+import { toSalesFilter } from './sales-filters.ts';
+import { SalesReport } from './SalesReport.tsx';
+
+const SOURCE_FILTER_NAMES = ['terminal', 'cashier'] as const;
+
+export function SalesScreen({ navigation, route: { params: filters } }: ScreenProps<'Sales'>): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { period = 'today' } = filters;
+  const periodLabel =
+    typeof period === 'string'
+      ? t(`sales.periods.${period}`)
+      : [period.fromDate, period.toDate]
+          .map((date) => formatShortDate(getStartOfLocalDate(date), language))
+          .join(' – ');
+  return (
+    <SalesReport
+      filter={toSalesFilter(filters, useStartOfToday())}
+      onOpenSale={(sale) => navigation.navigate('SaleDetail', { sale })}
+    >
+      <ChipRow>
+        <Chip
+          label={periodLabel}
+          accessibleName={`${t('sales.filterNames.period')}: ${periodLabel}`}
+          icon={ChevronDown}
+          tone="primary"
+          onPress={() => navigation.navigate('SalesPeriodFilter', filters)}
+        />
+        {SOURCE_FILTER_NAMES.map((name) => (
+          <FilterChip
+            key={name}
+            name={t(`sales.filterNames.${name}`)}
+            value={filters[name]?.name}
+            onChoose={() => navigation.navigate('SalesSourceFilter', { name, filters })}
+            onRemove={() => navigation.setParams({ [name]: undefined })}
+          />
+        ))}
+      </ChipRow>
+    </SalesReport>
+  );
+}

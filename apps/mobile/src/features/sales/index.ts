@@ -1,0 +1,10 @@
+export { describePaymentMethod, formatNetSales } from './describe-sale.ts';
+export { useSales, useTodaySummary } from './queries.ts';
+export { SaleDetailScreen } from './SaleDetailScreen.tsx';
+export { SaleReceiptScreen } from './SaleReceiptScreen.tsx';
+export { SalesPeriodFilterScreen } from './SalesPeriodFilterScreen.tsx';
+export { SalesReport } from './SalesReport.tsx';
+export { SalesScreen } from './SalesScreen.tsx';
+export { SalesSourceFilterScreen } from './SalesSourceFilterScreen.tsx';
+export { TodaySalesCard } from './TodaySalesCard.tsx';
+export { TodaySalesLink } from './TodaySalesLink.tsx';

@@ -1,0 +1,70 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { stubRoute } from '../../../test/api-stub.ts';
+import { findButton, pressControl } from '../../../test/app-driver.tsx';
+import { buildSale, buildSalesSummary, openBusinessTab } from '../../../test/business-stubs.ts';
+import { buildPage } from '../../../test/records.ts';
+
+async function openSales() {
+  const listSales = stubRoute('GET', '/sales', () => buildPage([buildSale()]));
+  await openBusinessTab();
+  await pressControl('Today’s sales, $7.25, 1 sale');
+  return (expectedQuery) => waitFor(() => expect(listSales.mock.lastCall[0].query).toMatchObject(expectedQuery));
+}
+
+async function applyFirstDay(text) {
+  await pressControl('Date: Today');
+  await fireEvent.changeText(await screen.findByLabelText(/^First day/), text);
+  await pressControl('Show these dates');
+}
+
+it('shows negative net sales when refunds exceed the sales', async () => {
+  stubRoute('GET', '/sales/summary', () => buildSalesSummary({ refundedCents: 1000, netCents: -275 }));
+
+  await openBusinessTab();
+
+  expect(await screen.findByText('−$2.75')).toBeOnTheScreen();
+});
+
+it('stops showing cached totals as today’s after local midnight', async () => {
+  const { device } = await openBusinessTab();
+  await findButton('Counter, Sofía · $7.25 today, Active');
+  device.setOnline(false);
+  await screen.findByText(/^Offline/);
+
+  device.advanceClock(15 * 3600);
+
+  expect(await findButton('Today’s sales')).toBeOnTheScreen();
+});
+
+it.each([
+  ['Date: Today', 'Yesterday', { fromDate: '2024-06-09', toDate: '2024-06-09' }],
+  ['Date: Today', 'Last month', { fromDate: '2024-05-01', toDate: '2024-05-31' }],
+  ['Terminal', 'Counter, 1 sale, $7.25', { terminalId: 'terminal-id' }],
+  ['Cashier', 'Sofía, 1 sale, $7.25', { cashierId: 'cashier-id' }],
+])('filters by "%s" and "%s"', async (chipName, optionName, expectedQuery) => {
+  const expectQuery = await openSales();
+
+  await pressControl(chipName);
+  await pressControl(optionName);
+
+  await expectQuery(expectedQuery);
+});
+
+it('filters by a typed date range', async () => {
+  const expectQuery = await openSales();
+
+  await applyFirstDay('03062024');
+
+  await expectQuery({ fromDate: '2024-06-03', toDate: '2024-06-10' });
+});
+
+it.each([
+  ['11/06/2024', /earlier date first/],
+  ['31/02/2024', /^Enter both dates/],
+])('rejects the first day %s', async (text, expectedMessage) => {
+  await openSales();
+
+  await applyFirstDay(text);
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(expectedMessage);
+});

@@ -1,0 +1,31 @@
+import { useInfiniteQuery, type UseInfiniteQueryResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { TaxPayment } from '@wallet/api';
+import { useMemo } from 'react';
+import { PERSISTED, POLL_INTERVAL_MS } from '../../api/query-options.ts';
+import { useApi } from '../../api/use-api.ts';
+import { buildLedgerKey } from '../wallet/index.ts';
+
+export function useTaxPayments(): { taxPayments: TaxPayment[] | undefined; query: UseInfiniteQueryResult } {
+  const api = useApi();
+  const query = useInfiniteQuery({
+    ...PERSISTED,
+    queryKey: buildLedgerKey('taxPayments'),
+    queryFn: ({ pageParam }) => api.listTaxPayments({ cursor: pageParam ?? undefined }),
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.nextCursor,
+  });
+  const pages = query.data?.pages;
+  return { taxPayments: useMemo(() => pages?.flatMap((page) => page.items), [pages]), query };
+}
+
+/** Polls a tax payment while it is pending. Until its first response, and offline, the cached list supplies it. */
+export function useTaxPayment(id: string): { taxPayment: TaxPayment | undefined; query: UseQueryResult } {
+  const api = useApi();
+  const { taxPayments } = useTaxPayments();
+  const query = useQuery({
+    queryKey: buildLedgerKey('taxPayment', id),
+    queryFn: () => api.getTaxPayment(id),
+    refetchInterval: ({ state }) => (state.data?.status ?? 'pending') === 'pending' && POLL_INTERVAL_MS,
+  });
+  return { taxPayment: query.data ?? taxPayments?.find((item) => item.id === id), query };
+}

@@ -1,0 +1,32 @@
+import Plus from 'lucide-react-native/icons/plus';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { QueryFallback } from '../../api/QueryFallback.tsx';
+import type { ScreenProps } from '../../routes/index.ts';
+import { Button } from '../../ui/Button.tsx';
+import { ListSkeleton } from '../../ui/Skeleton.tsx';
+import { StatusView } from '../../ui/StatusView.tsx';
+import { WalletScreen } from '../wallet/index.ts';
+import { useTerminals } from './queries.ts';
+import { TerminalList } from './TerminalList.tsx';
+
+export function TerminalsScreen({ navigation }: ScreenProps<'Terminals'>): ReactNode {
+  const { t } = useTranslation();
+  const query = useTerminals();
+  const { data: terminals } = query;
+  return (
+    <WalletScreen
+      footer={<Button icon={Plus} label={t('terminals.add')} onPress={() => navigation.navigate('TerminalName', {})} />}
+    >
+      {terminals ? (
+        <TerminalList terminals={terminals} />
+      ) : (
+        <QueryFallback query={query} skeleton={<ListSkeleton rowCount={3} />} />
+      )}
+      {terminals?.length === 0 && (
+        <StatusView icon={Smartphone} title={t('terminals.emptyTitle')} description={t('terminals.emptyDescription')} />
+      )}
+    </WalletScreen>
+  );
+}
