@@ -11,6 +11,7 @@ const ES_MODULE_PACKAGES = [
   '@scure',
   '@shopify',
   'cookie',
+  'escape-goat',
   'lucide-react-native',
   'msw',
   'rettime',

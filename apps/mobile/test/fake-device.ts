@@ -40,6 +40,11 @@ export function createFakeDevice({ biometricType = null, languageTags = ['en-US'
     clipboard: { readText: async () => state.clipboardText, writeText: async (text) => (state.clipboardText = text) },
     clock: { getNow: () => new Date(getTimeMs() + state.clockOffsetMs) },
     contacts: { ...createFakePermission(), listEntries: jest.fn(async () => []) },
+    documents: {
+      sharePdf: jest.fn(async () => {}),
+      printPdf: jest.fn(async () => {}),
+      shareCsv: jest.fn(async () => {}),
+    },
     haptics: { playFeedback: jest.fn() },
     links: { subscribe: (listener) => subscribeTo('link', listener), openSettings: jest.fn(async () => {}) },
     locale: { getLanguageTags: () => languageTags },

@@ -2,6 +2,7 @@ import type { DeviceServices } from '@wallet/mobile/src/device/device-services.t
 import { biometrics } from './biometrics.ts';
 import { camera } from './camera.tsx';
 import { contacts } from './contacts.ts';
+import { documents } from './documents.ts';
 import { pickPhoto } from './images.ts';
 import { location, maps } from './maps.tsx';
 import { resetPermissions } from './permissions.ts';
@@ -25,6 +26,7 @@ export function createBrowserServices(): DeviceServices {
     clipboard: navigator.clipboard,
     clock: { getNow: () => new Date() },
     contacts,
+    documents,
     haptics: { playFeedback: () => undefined },
     links: {
       // The URL's fragment stands in for a link that opens the app.

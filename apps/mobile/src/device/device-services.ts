@@ -1,6 +1,7 @@
 import { createRequiredContext } from '../state/create-required-context.ts';
 import type { KeyValueStorage } from '../state/load-persisted-store.ts';
 import type { CameraService } from './camera-service.ts';
+import type { DocumentsService } from './documents-service.ts';
 import type { LocationService, MapsService } from './map-services.ts';
 import type { PermissionService } from './permission-service.ts';
 
@@ -52,6 +53,7 @@ export interface DeviceServices {
   clipboard: { readText: () => Promise<string>; writeText: (text: string) => Promise<unknown> };
   clock: Clock;
   contacts: ContactsService;
+  documents: DocumentsService;
   haptics: { playFeedback: (feedback: HapticFeedback) => void };
   /** `listener` receives the link that launched the app, and each later one. */
   links: { subscribe: (listener: (url: string) => void) => () => void; openSettings: () => Promise<void> };

@@ -11,6 +11,7 @@ import { requestConfirmation } from './alerts.ts';
 import { biometrics } from './biometrics.ts';
 import { camera } from './camera.tsx';
 import { contacts } from './contacts.ts';
+import { documents } from './documents.ts';
 import { playFeedback } from './haptics.ts';
 import { links } from './links.ts';
 import { location } from './location.ts';
@@ -30,6 +31,7 @@ export function createExpoServices(): DeviceServices {
     clipboard: { readText: () => Clipboard.getStringAsync(), writeText: (text) => Clipboard.setStringAsync(text) },
     clock: { getNow: () => new Date() },
     contacts,
+    documents,
     haptics: { playFeedback },
     links,
     locale: { getLanguageTags: () => getLocales().map((locale) => locale.languageTag) },

@@ -1,0 +1,21 @@
+interface PdfDocument {
+  /** A complete HTML page. The caller escapes the text in it. */
+  html: string;
+  /** Includes the extension. */
+  fileName: string;
+}
+
+export interface CsvDownload {
+  url: string;
+  headers: Record<string, string>;
+  /** Includes the extension. */
+  fileName: string;
+}
+
+/** Each method also resolves if the user closes the system's sheet without sharing or printing. */
+export interface DocumentsService {
+  sharePdf: (document: PdfDocument) => Promise<void>;
+  printPdf: (html: string) => Promise<void>;
+  /** Streams the response to a file and shares it. Rejects unless the response status is 2xx. */
+  shareCsv: (download: CsvDownload) => Promise<void>;
+}
