@@ -1,0 +1,2 @@
+export type { Receipt, ReceiptField } from './receipt.ts';
+export { ShareButton } from './ShareButton.tsx';

@@ -1,0 +1,1 @@
+export { GetHelpButton } from './GetHelpButton.tsx';
