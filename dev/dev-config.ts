@@ -9,6 +9,8 @@ export const DEV_CONFIG: ServerConfig = {
   treasuryApiKey: 'development-treasury-key',
   hourlyNetConversionLimitCents: 100_000_000,
   hourlySignInLimitPerIp: 1_000_000,
+  hourlyLnurlLimitPerIp: 1_000_000,
+  lightningAddressUrl: new URL('http://127.0.0.1:4000'),
   trustedProxies: [],
   tls: null,
 };

@@ -7,6 +7,7 @@ import { createStateStore, type StateStore } from './database/state-store.ts';
 import { type FakeBank, startFakeBank } from './fakes/bank/start-fake-bank.ts';
 import { createFakeKycReviewer, type FakeKycReviewer } from './fakes/kyc-reviewer.ts';
 import { type FakeLnd, startFakeLnd } from './fakes/lnd/start-fake-lnd.ts';
+import { type FakeLnurlService, startFakeLnurlService } from './fakes/lnurl/start-fake-lnurl-service.ts';
 import { createSimulatedClock, type SimulatedClock } from './fakes/simulated-clock.ts';
 import { createFakeSmsGateway, type FakeSmsGateway } from './fakes/sms-gateway.ts';
 import { type FakeTaxAuthority, startFakeTaxAuthority } from './fakes/tax/start-fake-tax-authority.ts';
@@ -19,6 +20,7 @@ export interface DevContext extends Context {
   fakes: {
     bank: FakeBank;
     lnd: FakeLnd;
+    lnurl: FakeLnurlService;
     sms: FakeSmsGateway;
     tax: FakeTaxAuthority;
     treasuryFeed: FakeTreasuryFeed;
@@ -32,6 +34,8 @@ interface DevContextOptions {
   config: ServerConfig;
   baseClock: Clock;
   logger: Logger;
+  /** The address at which a phone reaches this machine. */
+  lanAddress?: string;
 }
 
 /** Connects to a migrated database and constructs the fakes. It starts no timer. */
@@ -40,12 +44,14 @@ export async function createDevContext({
   config,
   baseClock,
   logger,
+  lanAddress,
 }: DevContextOptions): Promise<DevContext> {
   const database = createDatabase(databaseUrl, logger);
   const stateStore = await createStateStore(database);
   const clock = await createSimulatedClock(baseClock, stateStore);
   const sms = createFakeSmsGateway(clock, logger);
   const lnd = await startFakeLnd({ clock, database, stateStore, logger });
+  const lnurl = await startFakeLnurlService(lnd, lanAddress);
   const bank = await startFakeBank({ stateStore });
   const tax = await startFakeTaxAuthority({ stateStore, clock });
   const gateways = { bank: bank.gateway, lnd: lnd.gateway, sms, tax: tax.gateway };
@@ -57,13 +63,14 @@ export async function createDevContext({
     fakes: {
       bank,
       lnd,
+      lnurl,
       sms,
       tax,
       treasuryFeed: await createFakeTreasuryFeed(context, stateStore),
       kycReviewer: createFakeKycReviewer(context),
     },
     async close() {
-      await Promise.all([bank.stop(), lnd.stop(), tax.stop()]);
+      await Promise.all([bank.stop(), lnd.stop(), lnurl.stop(), tax.stop()]);
       await database.destroy();
     },
   };

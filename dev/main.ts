@@ -11,9 +11,9 @@ function findLanAddress(): string {
 }
 
 const stopSignal = waitForStopSignal();
-const backend = await startBackend();
-
 const lanAddress = process.env.REACT_NATIVE_PACKAGER_HOSTNAME ?? findLanAddress();
+const backend = await startBackend(lanAddress);
+
 const phoneMetro = await startMetro({
   projectDirectory: 'apps/mobile',
   preferredPort: 8081,

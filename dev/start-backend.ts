@@ -42,14 +42,15 @@ async function startListening(server: Server, host: string, portVariable: keyof 
   }
 }
 
-/** Prepares the database, then starts the fakes, the worker, the simulator and the API. */
-export async function startBackend(): Promise<Backend> {
+/** Prepares the database, then starts the fakes, the worker, the simulator and the API. LNURLs contain `lanAddress`. */
+export async function startBackend(lanAddress?: string): Promise<Backend> {
   const databaseUrl = getDatabaseUrl();
   const logger = createLogger(process.env.LOG_LEVEL ?? 'warn', pretty({ ignore: 'pid,hostname', sync: true }));
   await createDatabaseIfAbsent(databaseUrl);
   await migrateDatabase(databaseUrl, logger);
 
-  const context = await createDevContext({ databaseUrl, config: DEV_CONFIG, baseClock: systemClock, logger });
+  const config = { ...DEV_CONFIG };
+  const context = await createDevContext({ databaseUrl, config, baseClock: systemClock, logger, lanAddress });
   await loadDemoData(context);
   await context.fakes.treasuryFeed.publishPrice();
   await sendAtmHeartbeats(context);
@@ -71,6 +72,8 @@ export async function startBackend(): Promise<Backend> {
     exposedHeaders: [SERVER_TIME_HEADER],
   });
   const apiUrl = await startListening(server, '0.0.0.0', 'PORT');
+  // With PORT=0, the port is known only now.
+  config.lightningAddressUrl = new URL(`http://${lanAddress ?? '127.0.0.1'}:${new URL(apiUrl).port}`);
 
   async function stopBackend(): Promise<void> {
     await Promise.all([

@@ -10,6 +10,7 @@ import { registerBitcoinRoutes } from './routes/bitcoin.ts';
 import { registerBusinessRoutes } from './routes/businesses.ts';
 import { registerClockRoutes } from './routes/clock.ts';
 import { registerKycRoutes } from './routes/kyc.ts';
+import { registerLnurlRoutes } from './routes/lnurl.ts';
 import { registerMessageRoutes } from './routes/messages.ts';
 import { registerPageRoutes } from './routes/page.ts';
 import { registerRateRoutes } from './routes/rate.ts';
@@ -35,6 +36,7 @@ export function createSimulator(context: DevContext): Server {
   registerBusinessRoutes(simulator, context);
   registerClockRoutes(simulator, context);
   registerKycRoutes(simulator, context);
+  registerLnurlRoutes(simulator, context);
   registerMessageRoutes(simulator, context);
   registerPageRoutes(simulator);
   registerRateRoutes(simulator, context);

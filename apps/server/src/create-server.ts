@@ -13,6 +13,7 @@ import { registerWithdrawalLimitRoutes } from './features/dollar-transfers/index
 import { registerHealthRoutes } from './features/health/index.ts';
 import { registerInvoiceRoutes } from './features/invoices/index.ts';
 import { registerKycRoutes } from './features/kyc/index.ts';
+import { registerLightningAddressRoutes } from './features/lightning-addresses/index.ts';
 import { registerRateRoutes } from './features/rates/index.ts';
 import { registerRefundRoutes } from './features/refunds/index.ts';
 import { registerSalesRoutes } from './features/sales/index.ts';
@@ -61,6 +62,7 @@ export async function createServer(context: Context): Promise<Server> {
   registerHealthRoutes(server, context);
   registerInvoiceRoutes(server, context);
   registerKycRoutes(server, context);
+  registerLightningAddressRoutes(server, context);
   registerRateRoutes(server, context);
   registerRefundRoutes(server, context);
   registerSalesRoutes(server, context);

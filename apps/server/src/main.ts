@@ -24,6 +24,8 @@ function createContext(environment: Environment): Context {
       treasuryApiKey: environment.TREASURY_API_KEY,
       hourlyNetConversionLimitCents: environment.HOURLY_NET_CONVERSION_LIMIT_CENTS,
       hourlySignInLimitPerIp: environment.HOURLY_SIGN_IN_LIMIT_PER_IP,
+      hourlyLnurlLimitPerIp: environment.HOURLY_LNURL_LIMIT_PER_IP,
+      lightningAddressUrl: new URL(`https://${environment.LIGHTNING_ADDRESS_DOMAIN}`),
       trustedProxies: environment.TLS_PROXY_ADDRESSES,
       tls: cert && key ? { cert, key } : null,
     },

@@ -14,6 +14,7 @@ export function buildProductionVariables(overrides) {
     ENCRYPTION_KEY: generateKey(),
     HASH_KEY: generateKey(),
     TREASURY_API_KEY: generateKey(),
+    LIGHTNING_ADDRESS_DOMAIN: 'wallet.example.com',
     SMTP_HOST: '127.0.0.1',
     SMTP_USER: 'wallet',
     SMTP_PASSWORD: 'password',

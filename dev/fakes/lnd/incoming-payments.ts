@@ -52,13 +52,13 @@ function applyPayment(invoice: IssuedInvoice, payment: OutsidePayment): IssuedIn
 export function registerIncomingPayments(registry: RpcRegistry, state: NodeState): IncomingPaymentControls {
   const events = new EventEmitter<{ update: [Invoice] }>();
 
-  registry.addMethod(LIGHTNING.AddInvoice, async ({ value, memo, expiry }) => {
+  registry.addMethod(LIGHTNING.AddInvoice, async ({ valueMsat, memo, descriptionHash, expiry }) => {
     const { paymentHash } = generatePreimage();
-    const fields = { paymentHash, amountMsat: Number(value) * 1000 };
+    const fields = { paymentHash, amountMsat: Number(valueMsat) };
     const createdAt = state.clock.getNow();
     const expirySeconds = Number(expiry);
     const paymentRequest = signPaymentRequest(
-      { ...fields, description: memo, createdAt, expirySeconds },
+      { ...fields, description: memo, descriptionHash: descriptionHash.toString('hex'), createdAt, expirySeconds },
       NODE_PRIVATE_KEY,
     );
     const expiresAtMs = createdAt.getTime() + expirySeconds * 1000;

@@ -8,6 +8,7 @@ interface OutsideInvoiceOptions extends Partial<Pick<OutsideInvoice, 'outcome' |
   /** Without it, the payer chooses the amount. */
   amountMsat?: number;
   description?: string;
+  descriptionHash?: string;
   expirySeconds?: number;
 }
 
@@ -106,10 +107,24 @@ function registerMethods(registry: RpcRegistry, state: NodeState): void {
 export function registerOutgoingPayments(registry: RpcRegistry, state: NodeState): OutgoingPaymentControls {
   registerMethods(registry, state);
   return {
-    async createInvoice({ amountMsat = 0, outcome = 'succeed', feeMsat = 0, description = '', expirySeconds = 3600 }) {
+    async createInvoice({
+      amountMsat = 0,
+      outcome = 'succeed',
+      feeMsat = 0,
+      description = '',
+      descriptionHash,
+      expirySeconds = 3600,
+    }) {
       const { preimage, paymentHash } = generatePreimage();
       await state.outsideInvoices.set(paymentHash, { preimage, outcome, feeMsat });
-      const fields = { paymentHash, amountMsat, description, expirySeconds, createdAt: state.clock.getNow() };
+      const fields = {
+        paymentHash,
+        amountMsat,
+        description,
+        descriptionHash,
+        expirySeconds,
+        createdAt: state.clock.getNow(),
+      };
       return signPaymentRequest(fields, OUTSIDE_PRIVATE_KEY);
     },
 

@@ -13,6 +13,8 @@ interface PaymentRequestFields {
   /** 0 if the payer chooses the amount. */
   amountMsat: number;
   description: string;
+  /** In hex. Unless it is empty, it replaces `description`. */
+  descriptionHash?: string;
   createdAt: Date;
   expirySeconds: number;
 }
@@ -30,7 +32,9 @@ export function signPaymentRequest(fields: PaymentRequestFields, privateKey: str
     tags: [
       { tagName: 'payment_hash', data: fields.paymentHash },
       { tagName: 'payment_secret', data: randomBytes(32).toString('hex') },
-      { tagName: 'description', data: fields.description },
+      fields.descriptionHash
+        ? { tagName: 'purpose_commit_hash', data: fields.descriptionHash }
+        : { tagName: 'description', data: fields.description },
       { tagName: 'expire_time', data: fields.expirySeconds },
     ],
   });

@@ -8,6 +8,7 @@ import { ChargesPanel } from './panels/ChargesPanel.tsx';
 import { ClockPanel } from './panels/ClockPanel.tsx';
 import { FundsPanel } from './panels/FundsPanel.tsx';
 import { KycPanel } from './panels/KycPanel.tsx';
+import { LnurlPanels } from './panels/LnurlPanels.tsx';
 import { MessagesPanel } from './panels/MessagesPanel.tsx';
 import { OutsideWalletPanels } from './panels/OutsideWalletPanels.tsx';
 import { RatePanel } from './panels/RatePanel.tsx';
@@ -25,6 +26,7 @@ createRoot(document.body.appendChild(document.createElement('main'))).render(
           <MessagesPanel />
           <KycPanel />
           <OutsideWalletPanels />
+          <LnurlPanels />
           <BankPanel />
           <AtmPanel />
           <ChargesPanel />

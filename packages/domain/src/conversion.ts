@@ -5,6 +5,8 @@ export const CONVERSION_DIRECTIONS = ['usdToBtc', 'btcToUsd'] as const;
 export type ConversionDirection = (typeof CONVERSION_DIRECTIONS)[number];
 
 export const QUOTE_LIFETIME_SECONDS = 30;
+/** How long after its dispatch a payment from dollars still returns dollars. Afterwards its conversion is final. */
+export const DOLLAR_REFUND_WINDOW_MINUTES = 5;
 
 export function getInputCurrency(direction: ConversionDirection): Currency {
   return direction === 'usdToBtc' ? 'USD' : 'BTC';

@@ -34,6 +34,8 @@ const environmentSchema = z
     TREASURY_API_KEY: keySchema,
     HOURLY_NET_CONVERSION_LIMIT_CENTS: z.coerce.number().int().positive().default(100_000_000),
     HOURLY_SIGN_IN_LIMIT_PER_IP: z.coerce.number().int().positive().default(100),
+    HOURLY_LNURL_LIMIT_PER_IP: z.coerce.number().int().positive().default(3600),
+    LIGHTNING_ADDRESS_DOMAIN: z.string().regex(z.regexes.domain, 'must be a domain name with no scheme, port or path'),
     SMTP_HOST: z.string(),
     SMTP_PORT: z.coerce.number().int().min(1).max(65_535).default(587),
     SMTP_USER: z.string(),

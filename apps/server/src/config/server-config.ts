@@ -10,6 +10,10 @@ export interface ServerConfig {
   hourlyNetConversionLimitCents: number;
   /** The limit for code requests, and separately for code checks. */
   hourlySignInLimitPerIp: number;
+  /** The limit for both public routes of Lightning addresses together. */
+  hourlyLnurlLimitPerIp: number;
+  /** The origin at which outside wallets reach those routes. Its host is the domain of every address. */
+  lightningAddressUrl: URL;
   /** Addresses or CIDR ranges of proxies whose X-Forwarded-For header is trusted. */
   trustedProxies: string[];
   /** Null if a proxy terminates TLS. */

@@ -1,4 +1,9 @@
-import { DAILY_CONVERSION_LIMIT_CENTS, formatAmount, MAX_RATE_STEP_PERCENT } from '@wallet/domain';
+import {
+  DAILY_CONVERSION_LIMIT_CENTS,
+  DOLLAR_REFUND_WINDOW_MINUTES,
+  formatAmount,
+  MAX_RATE_STEP_PERCENT,
+} from '@wallet/domain';
 import type { ErrorDefinitions } from './error-definition.ts';
 
 const DAILY_LIMIT = formatAmount(DAILY_CONVERSION_LIMIT_CENTS, 'USD');
@@ -42,4 +47,31 @@ export const CONVERSION_ERRORS = {
     es: 'Esta cotización venció. No se movió dinero. Actualízala para continuar.',
   },
   quote_already_used: { status: 409, en: 'This quote was already used.', es: 'Esta cotización ya se usó.' },
+
+  // The values of a transaction's `unconvertedReason`.
+  receipt_rate_unavailable: {
+    status: 422,
+    en: 'There was no bitcoin price when this arrived, so you received it as bitcoin. You can convert it with no fee.',
+    es: 'No había precio de bitcoin cuando llegó, así que lo recibiste en bitcoin. Puedes convertirlo sin comisión.',
+  },
+  receipt_limit_exceeded: {
+    status: 422,
+    en: `This was over your ${DAILY_LIMIT} daily conversion limit, so you received it as bitcoin.`,
+    es: `Superaba tu límite diario de conversión de ${DAILY_LIMIT}, así que lo recibiste en bitcoin.`,
+  },
+  receipt_capacity_exceeded: {
+    status: 422,
+    en: 'We couldn’t convert this much when it arrived, so you received it as bitcoin. You can convert it later with no fee.',
+    es: 'No pudimos convertir tanto cuando llegó, así que lo recibiste en bitcoin. Puedes convertirlo más tarde sin comisión.',
+  },
+  receipt_too_small: {
+    status: 422,
+    en: 'This was worth less than one cent, so you received it as bitcoin.',
+    es: 'Valía menos de un centavo, así que lo recibiste en bitcoin.',
+  },
+  returned_as_bitcoin: {
+    status: 422,
+    en: `This payment was on its way for more than ${DOLLAR_REFUND_WINDOW_MINUTES} minutes, so what wasn’t spent came back as bitcoin, at the rate you locked. You can convert it with no fee.`,
+    es: `Este pago estuvo en camino más de ${DOLLAR_REFUND_WINDOW_MINUTES} minutos, así que lo que no se gastó volvió en bitcoin, a la tasa que fijaste. Puedes convertirlo sin comisión.`,
+  },
 } satisfies ErrorDefinitions;

@@ -69,7 +69,7 @@ export const DESTINATION_ERRORS = {
   },
   unsupported_lnurl: {
     status: 422,
-    en: 'Lightning addresses and LNURL codes are not supported for now. Ask the recipient for a Lightning invoice.',
-    es: 'Las direcciones Lightning y los códigos LNURL aún no son compatibles. Pide al destinatario una factura Lightning.',
+    en: 'Lightning addresses and LNURL codes can’t be used here. Ask the recipient for a Lightning invoice.',
+    es: 'Las direcciones Lightning y los códigos LNURL no se pueden usar aquí. Pide al destinatario una factura Lightning.',
   },
 } satisfies ErrorDefinitions;

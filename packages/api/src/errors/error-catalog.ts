@@ -9,6 +9,7 @@ import { CONVERSION_ERRORS } from './conversions.ts';
 import { DESTINATION_ERRORS } from './destinations.ts';
 import type { ErrorDefinition, ErrorDetails } from './error-definition.ts';
 import { KYC_ERRORS } from './kyc.ts';
+import { LNURL_ERRORS } from './lnurl.ts';
 import { PAYMENT_ERRORS } from './payments.ts';
 import { TAX_ERRORS } from './taxes.ts';
 import { TRANSFER_ERRORS } from './transfers.ts';
@@ -24,6 +25,7 @@ const ERROR_CATALOG = {
   ...CONVERSION_ERRORS,
   ...DESTINATION_ERRORS,
   ...KYC_ERRORS,
+  ...LNURL_ERRORS,
   ...PAYMENT_ERRORS,
   ...TAX_ERRORS,
   ...TRANSFER_ERRORS,

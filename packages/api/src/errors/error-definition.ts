@@ -4,6 +4,7 @@ import type { Language } from '@wallet/domain';
 export interface ErrorDetails {
   field?: string;
   minimumSats?: number;
+  maximumSats?: number;
   remainingAttempts?: number;
   remainingCents?: number;
   retryAfterSeconds?: number;

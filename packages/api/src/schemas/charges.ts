@@ -22,6 +22,8 @@ export const chargePreviewSchema = z.object({
   expiresAt: timestampSchema,
   paymentOptions: z
     .array(z.object({ currency: currencySchema, amount: z.int() }))
-    .describe('The exact debit from each balance that can pay it: USD, and for a Lightning charge also BTC'),
+    .describe(
+      'The exact debit from each balance that can pay it: USD, then BTC. A dollar charge omits BTC while the rate is stale',
+    ),
 });
 export type ChargePreview = z.infer<typeof chargePreviewSchema>;

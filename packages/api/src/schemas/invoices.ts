@@ -1,7 +1,7 @@
 import { BITCOIN_NETWORKS } from '@wallet/domain';
 import { z } from 'zod';
 import { idSchema, timestampSchema } from './common.ts';
-import { amountSchema, noteSchema } from './payments.ts';
+import { amountSchema, currencySchema, noteSchema } from './payments.ts';
 import { transactionSchema } from './transactions.ts';
 import { walletSelectorSchema } from './wallets.ts';
 
@@ -9,6 +9,7 @@ const MAX_TIMEOUT_SECONDS = 5;
 
 export const bitcoinStatusSchema = z.object({
   network: z.enum(BITCOIN_NETWORKS),
+  ownDomain: z.string().describe('The domain of this ledger’s Lightning addresses'),
   isAvailable: z.boolean().describe('False while the node is unreachable, not synchronized or on another network'),
 });
 export type BitcoinStatus = z.infer<typeof bitcoinStatusSchema>;
@@ -19,6 +20,7 @@ const invoiceRequestSchema = walletSelectorSchema.extend({
   rail: invoiceRailSchema.exclude(['internal']),
   amountSats: amountSchema.nullish().describe('Without it, the payer chooses the amount'),
   note: noteSchema.optional().describe('The payer can read it'),
+  receiveAs: currencySchema.optional().describe('Overrides the wallet’s setting. A charge ignores it'),
 });
 export type InvoiceRequest = z.infer<typeof invoiceRequestSchema>;
 
@@ -43,6 +45,7 @@ export const invoiceSchema = z.object({
   usdCents: z.int().nullable().describe('The amount of a charge'),
   terminalId: idSchema.nullable().describe('Null unless a cashier charged'),
   rateUsdPerBtc: z.number().nullable().describe('The rate that a Lightning charge locks until expiresAt'),
+  receiveAs: currencySchema.nullable().describe('Null follows the wallet’s setting at settlement'),
   note: z.string(),
   status: z
     .enum(['open', 'paid', 'expired'])

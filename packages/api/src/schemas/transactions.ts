@@ -3,9 +3,6 @@ import { z } from 'zod';
 import { ERROR_CODES } from '../errors/error-catalog.ts';
 import { idSchema, timestampSchema } from './common.ts';
 import { currencySchema } from './payments.ts';
-import { walletSelectorSchema } from './wallets.ts';
-
-const MAX_PAGE_SIZE = 100;
 
 export const transactionSchema = z.object({
   id: idSchema,
@@ -15,6 +12,20 @@ export const transactionSchema = z.object({
   amount: z.int(),
   feeAmount: z.int(),
   outputAmount: z.int().nullable().describe('What a conversion credited, in the other currency'),
+  counterAmount: z
+    .int()
+    .optional()
+    .describe(
+      'In the other currency, at rateUsdPerBtc: what a converted payment delivers or a converted receipt brought',
+    ),
+  returnedSats: z
+    .int()
+    .optional()
+    .describe('What a payment from dollars returned as bitcoin because it ended late. A convert row credits it'),
+  unconvertedReason: z
+    .enum(ERROR_CODES)
+    .optional()
+    .describe('The error code that explains why a receipt, or returnedSats, is in bitcoin instead of dollars'),
   rail: z.enum(RAILS),
   status: z.enum(TRANSACTION_STATUSES),
   counterparty: z.string(),
@@ -34,22 +45,6 @@ export const transactionSchema = z.object({
   updatedAt: timestampSchema,
 });
 export type Transaction = z.infer<typeof transactionSchema>;
-
-const transactionTypeSchema = z.enum(TRANSACTION_TYPES);
-
-export const transactionQuerySchema = walletSelectorSchema.extend({
-  currency: currencySchema.optional().describe('A conversion matches both currencies'),
-  type: z
-    .union([transactionTypeSchema.transform((type) => [type]), z.array(transactionTypeSchema)])
-    .optional()
-    .describe('Repeat the parameter to match several types'),
-  from: timestampSchema.optional().describe('Created at or after'),
-  to: timestampSchema.optional().describe('Created before'),
-  since: timestampSchema.optional().describe('Created or changed after'),
-  cursor: idSchema.optional().describe('The nextCursor of the previous page'),
-  limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).optional(),
-});
-export type TransactionQuery = z.infer<typeof transactionQuerySchema>;
 
 export const resolutionSchema = z.object({
   transaction: transactionSchema.nullable().describe('Null means that the id is void and can never move money'),

@@ -1,7 +1,7 @@
 import { MAX_AMOUNT, MAX_DESTINATION_LENGTH } from '@wallet/domain';
 import { z } from 'zod';
 import { chargePreviewSchema } from './charges.ts';
-import { failWith, timestampSchema } from './common.ts';
+import { failWith, idSchema, timestampSchema } from './common.ts';
 import { amountSchema, currencySchema, noteSchema, paymentRequestSchema } from './payments.ts';
 import { walletSelectorSchema } from './wallets.ts';
 
@@ -25,7 +25,7 @@ const onchainSpeedSchema = z.enum(['fast', 'standard', 'slow']);
 export type OnchainSpeed = z.infer<typeof onchainSpeedSchema>;
 
 const transferFieldsSchema = recipientLookupRequestSchema.extend({
-  currency: currencySchema.describe('The balance to debit. Lightning and on-chain payments need BTC'),
+  currency: currencySchema.describe('The balance to debit, and the unit of every amount and fee'),
   amount: amountSchema.optional().describe('Optional if the destination states an amount'),
   speed: onchainSpeedSchema.optional().describe('On-chain. Defaults to standard'),
 });
@@ -38,12 +38,22 @@ export const transferPreviewRequestSchema = transferFieldsSchema.extend({
 });
 export type TransferPreviewRequest = z.infer<typeof transferPreviewRequestSchema>;
 
-const previewAmountsSchema = z.object({ amount: z.int(), feeAmount: z.int() });
+const amountsSchema = z.object({
+  amount: z.int(),
+  feeAmount: z.int(),
+  counterAmount: z.int().optional().describe('With a quote: what the recipient gets, in the other currency'),
+});
+
+const previewAmountsSchema = amountsSchema.extend({
+  quoteId: idSchema.optional().describe('Present if the payment converts. The transfer must then send it'),
+  rateUsdPerBtc: z.number().optional().describe('The rate that the quote locks'),
+  quoteExpiresAt: timestampSchema.optional(),
+});
 const isInAppSchema = z
   .boolean()
   .describe('The destination belongs to this ledger, so the payment is instant and free');
 
-const feeOptionSchema = previewAmountsSchema.extend({ speed: onchainSpeedSchema, estimatedMinutes: z.int() });
+const feeOptionSchema = amountsSchema.extend({ speed: onchainSpeedSchema, estimatedMinutes: z.int() });
 export type FeeOption = z.infer<typeof feeOptionSchema>;
 
 export const transferPreviewSchema = z.discriminatedUnion('rail', [
@@ -65,7 +75,7 @@ export const transferPreviewSchema = z.discriminatedUnion('rail', [
     feeAmount: z.int().describe('The fee of the requested speed; send it as feeAmount'),
     isInApp: isInAppSchema,
     address: z.string(),
-    feeOptions: z.array(feeOptionSchema).describe('Every speed, fastest first. Empty if isInApp'),
+    feeOptions: z.array(feeOptionSchema).describe('Every speed, fastest first, under one quote. Empty if isInApp'),
   }),
 ]);
 export type TransferPreview = z.infer<typeof transferPreviewSchema>;
@@ -76,6 +86,10 @@ export const transferRequestSchema = z.object({
   ...paymentRequestSchema.shape,
   ...transferFieldsSchema.shape,
   note: noteSchema.optional(),
+  quoteId: idSchema.optional().describe('From the preview of a payment that converts'),
+  counterparty: noteSchema
+    .optional()
+    .describe('Lightning: the address or domain that the phone resolved to the invoice, for the payer’s history'),
   maxFeeAmount: feeSchema
     .optional()
     .describe('The most that the fee can be; defaults to 0. Lightning reserves it and returns the unused part'),

@@ -1,3 +1,4 @@
+import { CURRENCIES } from '@wallet/domain';
 import { z } from 'zod';
 import { idSchema, timestampSchema } from './common.ts';
 
@@ -6,12 +7,20 @@ export const walletSelectorSchema = z.object({
 });
 export type WalletSelector = z.infer<typeof walletSelectorSchema>;
 
+export const walletUpdateSchema = walletSelectorSchema.extend({
+  receiveAs: z.enum(CURRENCIES).describe('The balance that incoming bitcoin is credited to. Initially BTC'),
+});
+export type WalletUpdate = z.infer<typeof walletUpdateSchema>;
+
 export const walletSchema = z.object({
   id: idSchema,
   ownerType: z.enum(['user', 'business']),
   ownerId: idSchema,
   usdCents: z.int().describe('Excludes reservations'),
   btcSats: z.int().describe('Excludes reservations'),
+  receiveAs: walletUpdateSchema.shape.receiveAs,
+  lightningAddress: z.string().describe('username@domain. It receives once KYC is approved'),
+  lnurl: z.string().describe('The same address for a QR code, which this app and outside wallets can pay'),
   lastActivityAt: timestampSchema.nullable().describe('When a transaction was last created or changed'),
 });
 export type Wallet = z.infer<typeof walletSchema>;

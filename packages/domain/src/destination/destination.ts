@@ -9,6 +9,8 @@ export const MAX_DESTINATION_LENGTH = 7089;
 export interface DestinationOptions {
   /** The wallet's network. An address or invoice of another network is invalid. */
   network: BitcoinNetwork;
+  /** The domain of the wallet's own Lightning addresses. Such an address, or its LNURL, parses as a username. */
+  ownDomain?: string;
 }
 
 export type InternalDestination = { type: 'phone'; phone: string } | { type: 'username'; username: string };

@@ -42,18 +42,18 @@ function parseInvoice(text: string, options: DestinationOptions): LightningInvoi
 /** Parses any Lightning format, given without a `lightning:` scheme. Returns null if `text` resembles none. */
 export function parseLightning(text: string, options: DestinationOptions): Destination | null {
   if (/^(?:lnurl[pwc]|keyauth):/i.test(text)) {
-    return parseLnurlUrl(text);
+    return parseLnurlUrl(text, options);
   }
   if (/^₿.+@/.test(text)) {
     return { type: 'unsupported', reason: 'unsupported_payment_name' };
   }
   if (/^[^@:/]+@/.test(text)) {
-    return parseLightningAddress(text);
+    return parseLightningAddress(text, options);
   }
   // Mail and chat apps break long codes into lines.
   const code = text.replaceAll(' ', '');
   if (/^lnurl/i.test(code)) {
-    return parseEncodedLnurl(code);
+    return parseEncodedLnurl(code, options);
   }
   if (/^lno1/i.test(code)) {
     return { type: 'unsupported', reason: 'unsupported_offer' };

@@ -22,12 +22,13 @@ function checkAmount(destination: BitcoinDestination): BitcoinDestination | Reje
 /**
  * Parses `input` and rejects what the wallet cannot pay at `now`.
  * A unified URI whose invoice has expired resolves to its address.
+ * An outside LNURL or Lightning address is rejected: the phone must first exchange it for an invoice.
  */
 export function resolveDestination(
   input: string,
-  { network, now }: DestinationOptions & { now: Date },
+  { now, ...options }: DestinationOptions & { now: Date },
 ): InternalDestination | InternalInvoiceDestination | BitcoinDestination | RejectedDestination {
-  const destination = parseDestination(input, { network });
+  const destination = parseDestination(input, options);
   if (destination.type === 'lnurl' || destination.type === 'lightningAddress') {
     return { type: 'unsupported', reason: 'unsupported_lnurl' };
   }

@@ -10,6 +10,7 @@ export interface BitcoinTables {
     paymentHash: string | null;
     address: string | null;
     amountSats: number | null;
+    receiveAs: Invoice['receiveAs'];
     note: string;
     status: Invoice['status'];
     nodeStatus: 'open' | 'settled' | 'canceled' | 'needsReview' | null;
@@ -50,6 +51,7 @@ export interface BitcoinTables {
     inputs: Generated<string[]>;
     changeOutpoint: string | null;
     minerFeeSats: Generated<number>;
+    signedAt: Date | null;
     signedHeight: number | null;
     bumpedAt: Date | null;
     needsInputRelease: Generated<boolean>;

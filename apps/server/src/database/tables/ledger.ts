@@ -16,6 +16,9 @@ export interface LedgerTables {
     amount: number;
     feeAmount: Generated<number>;
     outputAmount: number | null;
+    counterAmount: number | null;
+    returnedSats: number | null;
+    unconvertedReason: ErrorCode | null;
     rail: Rail;
     status: TransactionStatus;
     counterparty: Generated<string>;
@@ -36,6 +39,7 @@ export interface LedgerTables {
     walletId: string;
     currency: Currency;
     amount: number;
+    escrowAmount: number | null;
     status: 'open' | 'settled' | 'released';
   };
   pendingPayments: {

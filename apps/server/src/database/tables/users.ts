@@ -1,4 +1,4 @@
-import type { KycRejectionReason, KycStatus } from '@wallet/domain';
+import type { Currency, KycRejectionReason, KycStatus } from '@wallet/domain';
 import type { Generated } from 'kysely';
 
 export interface UserTables {
@@ -23,6 +23,7 @@ export interface UserTables {
     userId: string;
     username: string;
     displayName: string | null;
+    receiveAs: Generated<Currency>;
   };
   usernames: { username: string; walletId: string };
 }

@@ -1,9 +1,11 @@
 import type { Invoice, InvoiceRequest } from '@wallet/api';
+import { MSAT_PER_SAT } from '@wallet/domain';
 import { addSeconds } from 'date-fns';
 import { v7 as generateUuidV7 } from 'uuid';
 import type { Session } from '../../auth/sessions.ts';
 import { selectApprovedWallet } from '../../auth/wallet-access.ts';
 import type { Context } from '../../context.ts';
+import type { Database } from '../../database/create-database.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { enforceRateLimit, type RateLimit } from '../../http/rate-limit.ts';
 import { assertAboveDust, sanitizeDescription } from '../bitcoin/index.ts';
@@ -11,7 +13,7 @@ import { type InvoiceRow, toInvoice } from './invoices.ts';
 
 export const INVOICE_LIFETIME_SECONDS = 900;
 /** 10 BTC, the largest invoice that LND creates. */
-const MAX_LIGHTNING_INVOICE_SATS = 1_000_000_000;
+export const MAX_LIGHTNING_INVOICE_SATS = 1_000_000_000;
 const BTC_DECIMAL_COUNT = 8;
 
 const LIGHTNING_INVOICE_LIMIT: RateLimit = { name: 'lightningInvoice', maxRequestCount: 600, windowSeconds: 3600 };
@@ -28,7 +30,11 @@ export async function addNodeInvoice(
   if (amountSats !== null && amountSats > MAX_LIGHTNING_INVOICE_SATS) {
     throw new ApiError('amount_too_large', `amountSats=${amountSats} exceeds ${MAX_LIGHTNING_INVOICE_SATS}`);
   }
-  const invoice = await context.gateways.lnd.addInvoice({ amountSats, memo: sanitizeDescription(memo), expirySeconds });
+  const invoice = await context.gateways.lnd.addInvoice({
+    amountMsat: amountSats === null ? null : BigInt(amountSats) * MSAT_PER_SAT,
+    memo: sanitizeDescription(memo),
+    expirySeconds,
+  });
   return { ...invoice, nodeStatus: 'open' };
 }
 
@@ -57,7 +63,20 @@ async function issueAddress(context: Context, { walletId, amountSats, note }: In
   return { address, paymentRequest: query ? `bitcoin:${address}?${query}` : address };
 }
 
-/** Creates a Lightning invoice or a fresh address. It is stored before anyone can see it, so no payment is missed. */
+/** Stores an open invoice. Call it before anyone can see the payment request, so that no payment is missed. */
+export function insertInvoice(
+  database: Database,
+  invoice: InvoiceTerms & RailFields & Pick<InvoiceRow, 'rail' | 'createdAt'>,
+): Promise<InvoiceRow> {
+  const expiresAt = addSeconds(invoice.createdAt, INVOICE_LIFETIME_SECONDS);
+  return database
+    .insertInto('invoices')
+    .values({ ...invoice, id: generateUuidV7(), status: 'open', expiresAt })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+/** Creates a Lightning invoice or a fresh address. */
 export async function createInvoice(context: Context, session: Session, request: InvoiceRequest): Promise<Invoice> {
   const walletId = await selectApprovedWallet(context.database, session, request);
   await context.gateways.lnd.requireSyncedNode();
@@ -66,17 +85,11 @@ export async function createInvoice(context: Context, session: Session, request:
   const terms = { walletId, rail: request.rail, amountSats: request.amountSats ?? null, note: request.note ?? '' };
   const issuePaymentRequest = request.rail === 'lightning' ? issueLightningInvoice : issueAddress;
   const railFields = await issuePaymentRequest(context, terms);
-  const row = await context.database
-    .insertInto('invoices')
-    .values({
-      ...terms,
-      ...railFields,
-      id: generateUuidV7(),
-      status: 'open',
-      createdAt: now,
-      expiresAt: addSeconds(now, INVOICE_LIFETIME_SECONDS),
-    })
-    .returningAll()
-    .executeTakeFirstOrThrow();
+  const row = await insertInvoice(context.database, {
+    ...terms,
+    ...railFields,
+    receiveAs: request.receiveAs,
+    createdAt: now,
+  });
   return toInvoice(row, null, now);
 }

@@ -2,7 +2,12 @@ import type { BackgroundWork } from '../../jobs/background-work.ts';
 import { expireInvoices } from './invoices.ts';
 
 export { createCharge } from './create-charge.ts';
-export { createInvoice } from './create-invoice.ts';
+export {
+  createInvoice,
+  insertInvoice,
+  INVOICE_LIFETIME_SECONDS,
+  MAX_LIGHTNING_INVOICE_SATS,
+} from './create-invoice.ts';
 export { readInvoice } from './get-invoice.ts';
 export { buildReceiptRow, findInvoiceBy, type InvoiceRow, lockInvoice, updateInvoice } from './invoices.ts';
 export { registerInvoiceRoutes } from './routes.ts';

@@ -33,6 +33,7 @@ export function toInvoice(row: InvoiceRow, transaction: Transaction | null, now:
     usdCents: null,
     terminalId: null,
     rateUsdPerBtc: null,
+    receiveAs: row.receiveAs,
     note: row.note,
     status: getStatus(row, transaction, now),
     transaction,

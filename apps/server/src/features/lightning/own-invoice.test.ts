@@ -91,7 +91,7 @@ it('refuses an invoice that has our hash and another amount', async () => {
 });
 
 it('refuses an invoice of our node that no wallet issued', async () => {
-  const { paymentRequest } = await fakeLnd.gateway.addInvoice({ amountSats: 1, memo: '', expirySeconds: 900 });
+  const { paymentRequest } = await fakeLnd.gateway.addInvoice({ amountMsat: 1000n, memo: '', expirySeconds: 900 });
 
   await expect(previewBitcoin(payer, paymentRequest)).rejects.toMatchObject({ code: 'invoice_not_payable' });
 });

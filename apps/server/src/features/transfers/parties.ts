@@ -1,7 +1,7 @@
 import type { InternalDestination } from '@wallet/domain';
 import type { Database } from '../../database/create-database.ts';
 import { ApiError } from '../../http/api-error.ts';
-import { selectParties, type WalletParty } from '../wallets/index.ts';
+import { findParty, type WalletParty } from '../wallets/index.ts';
 
 /** Returns the wallet at `destination`. An unknown recipient and an unapproved one get the same error. */
 export async function getRecipient(
@@ -9,17 +9,7 @@ export async function getRecipient(
   senderWalletId: string,
   destination: InternalDestination,
 ): Promise<WalletParty> {
-  const recipient = await selectParties(database)
-    .where((builder) =>
-      destination.type === 'phone'
-        ? builder('ownerId', '=', builder.selectFrom('users').select('users.id').where('phone', '=', destination.phone))
-        : builder(
-            'id',
-            '=',
-            builder.selectFrom('usernames').select('walletId').where('usernames.username', '=', destination.username),
-          ),
-    )
-    .executeTakeFirst();
+  const recipient = await findParty(database, destination);
   if (!recipient) {
     throw new ApiError('recipient_not_found', `no approved wallet matches the destination of type=${destination.type}`);
   }

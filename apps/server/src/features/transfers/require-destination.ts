@@ -11,10 +11,10 @@ import { assertInvoiceUnpaid } from '../lightning/index.ts';
 
 /** Parses `text`, and throws the reason if it is invalid, expired or unsupported. */
 export async function requireDestination(
-  { database, gateways, clock }: Context,
+  { config, database, gateways, clock }: Context,
   text: string,
 ): Promise<InternalDestination | InternalInvoiceDestination | BitcoinDestination> {
-  const options = { network: gateways.lnd.network, now: clock.getNow() };
+  const options = { network: gateways.lnd.network, ownDomain: config.lightningAddressUrl.host, now: clock.getNow() };
   const parsed = parseDestination(text, options);
   if (parsed.type === 'lightningInvoice' && parsed.expiresAt <= options.now) {
     // A unified URI whose invoice has expired resolves to its address, where a paid one would be paid again.

@@ -3,12 +3,17 @@ import type { Session } from '../../auth/sessions.ts';
 import { selectWallet } from '../../auth/wallet-access.ts';
 import type { Context } from '../../context.ts';
 import { getWalletBalances } from '../../ledger/accounts.ts';
+import { buildLightningAddress } from './lightning-address.ts';
 
-export async function getWallet({ database }: Context, session: Session, selector: WalletSelector): Promise<Wallet> {
+export async function getWallet(
+  { config, database }: Context,
+  session: Session,
+  selector: WalletSelector,
+): Promise<Wallet> {
   const walletId = await selectWallet(database, session, selector);
-  const wallet = await database
+  const { username, ...wallet } = await database
     .selectFrom('wallets')
-    .select(['id', 'ownerType', 'ownerId'])
+    .select(['id', 'ownerType', 'ownerId', 'username', 'receiveAs'])
     .select((builder) =>
       builder
         .selectFrom('transactions')
@@ -19,5 +24,10 @@ export async function getWallet({ database }: Context, session: Session, selecto
     .where('id', '=', walletId)
     .executeTakeFirstOrThrow();
   const balances = await getWalletBalances(database, walletId);
-  return { ...wallet, ...balances, lastActivityAt: wallet.lastActivityAt?.toISOString() ?? null };
+  return {
+    ...wallet,
+    ...balances,
+    ...buildLightningAddress(config, username),
+    lastActivityAt: wallet.lastActivityAt?.toISOString() ?? null,
+  };
 }

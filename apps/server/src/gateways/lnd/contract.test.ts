@@ -32,7 +32,7 @@ describe('connection', () => {
 
 describe('incoming payments', () => {
   function addInvoice(overrides) {
-    return gateway.addInvoice({ amountSats: 1000, memo: 'Café ☕', expirySeconds: 900, ...overrides });
+    return gateway.addInvoice({ amountMsat: 1_000_000n, memo: 'Café ☕', expirySeconds: 900, ...overrides });
   }
 
   it('signs an invoice with the key of the node', async () => {
@@ -47,7 +47,7 @@ describe('incoming payments', () => {
   });
 
   it('reports the millisatoshis that an invoice with no amount received', async () => {
-    const { paymentRequest, paymentHash } = await addInvoice({ amountSats: null });
+    const { paymentRequest, paymentHash } = await addInvoice({ amountMsat: null });
 
     await network.payInvoice({ invoice: paymentRequest, amountMsat: 12_345 });
 

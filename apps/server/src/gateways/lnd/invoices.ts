@@ -12,8 +12,10 @@ export interface NodeInvoice {
 }
 
 interface NewInvoice {
-  amountSats: number | null;
-  memo: string;
+  amountMsat: bigint | null;
+  memo?: string;
+  /** Replaces `memo` in the encoded invoice. */
+  descriptionHash?: Buffer;
   expirySeconds: number;
 }
 
@@ -45,8 +47,8 @@ function toNodeInvoice({ rHash, state, htlcs }: InvoiceMessage): NodeInvoice {
 
 export function createInvoiceOperations({ callUnary, readStream }: LndConnection): InvoiceOperations {
   return {
-    async addInvoice({ amountSats, memo, expirySeconds }) {
-      const request = { value: amountSats ?? 0, memo, expiry: expirySeconds };
+    async addInvoice({ amountMsat, memo, descriptionHash, expirySeconds }) {
+      const request = { valueMsat: String(amountMsat ?? 0), memo, descriptionHash, expiry: expirySeconds };
       const { paymentRequest, rHash } = await callUnary(LIGHTNING.AddInvoice, request);
       return { paymentRequest, paymentHash: rHash.toString('hex') };
     },

@@ -1,0 +1,2 @@
+export { createAddressInvoice } from './pay-requests.ts';
+export { registerLightningAddressRoutes } from './routes.ts';

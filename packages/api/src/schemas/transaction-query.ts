@@ -1,0 +1,23 @@
+import { TRANSACTION_TYPES } from '@wallet/domain';
+import { z } from 'zod';
+import { idSchema, timestampSchema } from './common.ts';
+import { currencySchema } from './payments.ts';
+import { walletSelectorSchema } from './wallets.ts';
+
+const MAX_PAGE_SIZE = 100;
+
+const transactionTypeSchema = z.enum(TRANSACTION_TYPES);
+
+export const transactionQuerySchema = walletSelectorSchema.extend({
+  currency: currencySchema.optional().describe('A conversion matches both currencies'),
+  type: z
+    .union([transactionTypeSchema.transform((type) => [type]), z.array(transactionTypeSchema)])
+    .optional()
+    .describe('Repeat the parameter to match several types'),
+  from: timestampSchema.optional().describe('Created at or after'),
+  to: timestampSchema.optional().describe('Created before'),
+  since: timestampSchema.optional().describe('Created or changed after'),
+  cursor: idSchema.optional().describe('The nextCursor of the previous page'),
+  limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).optional(),
+});
+export type TransactionQuery = z.infer<typeof transactionQuerySchema>;
