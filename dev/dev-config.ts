@@ -11,6 +11,8 @@ export const DEV_CONFIG: ServerConfig = {
   hourlySignInLimitPerIp: 1_000_000,
   hourlyLnurlLimitPerIp: 1_000_000,
   lightningAddressUrl: new URL('http://127.0.0.1:4000'),
+  supportContact: { phone: '+12025550100', email: 'support@example.com' },
+  recordRetentionYears: 15,
   trustedProxies: [],
   tls: null,
 };

@@ -5,9 +5,10 @@ import { createDatabase } from '@wallet/server/database/create-database.ts';
 import type { Logger } from 'pino';
 import { createStateStore, type StateStore } from './database/state-store.ts';
 import { type FakeBank, startFakeBank } from './fakes/bank/start-fake-bank.ts';
-import { createFakeKycReviewer, type FakeKycReviewer } from './fakes/kyc-reviewer.ts';
 import { type FakeLnd, startFakeLnd } from './fakes/lnd/start-fake-lnd.ts';
 import { type FakeLnurlService, startFakeLnurlService } from './fakes/lnurl/start-fake-lnurl-service.ts';
+import { type FakePushService, startFakePushService } from './fakes/push-service.ts';
+import { createFakeKycReviewer, createFakeRecoveryReviewer, type FakeReviewer } from './fakes/reviewers.ts';
 import { createSimulatedClock, type SimulatedClock } from './fakes/simulated-clock.ts';
 import { createFakeSmsGateway, type FakeSmsGateway } from './fakes/sms-gateway.ts';
 import { type FakeTaxAuthority, startFakeTaxAuthority } from './fakes/tax/start-fake-tax-authority.ts';
@@ -21,10 +22,12 @@ export interface DevContext extends Context {
     bank: FakeBank;
     lnd: FakeLnd;
     lnurl: FakeLnurlService;
+    push: FakePushService;
     sms: FakeSmsGateway;
     tax: FakeTaxAuthority;
     treasuryFeed: FakeTreasuryFeed;
-    kycReviewer: FakeKycReviewer;
+    kycReviewer: FakeReviewer;
+    recoveryReviewer: FakeReviewer;
   };
   close: () => Promise<void>;
 }
@@ -54,7 +57,8 @@ export async function createDevContext({
   const lnurl = await startFakeLnurlService(lnd, lanAddress);
   const bank = await startFakeBank({ stateStore });
   const tax = await startFakeTaxAuthority({ stateStore, clock });
-  const gateways = { bank: bank.gateway, lnd: lnd.gateway, sms, tax: tax.gateway };
+  const push = await startFakePushService(clock);
+  const gateways = { bank: bank.gateway, lnd: lnd.gateway, push: push.gateway, sms, tax: tax.gateway };
   const context = { config, database, databaseUrl, gateways, clock, logger };
 
   return {
@@ -64,13 +68,15 @@ export async function createDevContext({
       bank,
       lnd,
       lnurl,
+      push,
       sms,
       tax,
       treasuryFeed: await createFakeTreasuryFeed(context, stateStore),
       kycReviewer: createFakeKycReviewer(context),
+      recoveryReviewer: createFakeRecoveryReviewer(context),
     },
     async close() {
-      await Promise.all([bank.stop(), lnd.stop(), lnurl.stop(), tax.stop()]);
+      await Promise.all([bank.stop(), lnd.stop(), lnurl.stop(), push.stop(), tax.stop()]);
       await database.destroy();
     },
   };

@@ -57,6 +57,7 @@ export async function startBackend(lanAddress?: string): Promise<Backend> {
   const stopFunctions = [
     startInterval(context.fakes.treasuryFeed.publishPrice, PRICE_INTERVAL_MS, logger),
     startInterval(context.fakes.kycReviewer.reviewDueCases, REVIEW_INTERVAL_MS, logger),
+    startInterval(context.fakes.recoveryReviewer.reviewDueCases, REVIEW_INTERVAL_MS, logger),
     startInterval(() => sendAtmHeartbeats(context), HEARTBEAT_INTERVAL_MS, logger),
   ];
   const worker = await createWorker(context);

@@ -4,12 +4,14 @@ import type { ServerConfig } from './config/server-config.ts';
 import type { Database } from './database/create-database.ts';
 import type { BankGateway } from './gateways/bank/bank-gateway.ts';
 import type { LndGateway } from './gateways/lnd/index.ts';
+import type { PushGateway } from './gateways/push/push-gateway.ts';
 import type { SmsGateway } from './gateways/sms/sms-gateway.ts';
 import type { TaxGateway } from './gateways/tax/tax-gateway.ts';
 
 interface Gateways {
   bank: BankGateway;
   lnd: LndGateway;
+  push: PushGateway;
   sms: SmsGateway;
   tax: TaxGateway;
 }

@@ -6,10 +6,13 @@ import { CASH_CODE_WORK } from './features/atms/index.ts';
 import { BANK_TRANSFER_PROCESSOR } from './features/banks/index.ts';
 import { CHARGE_WORK } from './features/charges/index.ts';
 import { expireQuotes } from './features/conversions/index.ts';
+import { purgeExpiredRecords } from './features/deletion/index.ts';
 import { INVOICE_WORK } from './features/invoices/index.ts';
 import { deleteAbandonedKycDrafts } from './features/kyc/index.ts';
 import { LIGHTNING_WORK } from './features/lightning/index.ts';
+import { NOTIFICATION_WORK } from './features/notifications/index.ts';
 import { ONCHAIN_WORK } from './features/onchain/index.ts';
+import { deleteAbandonedRecoveries } from './features/recovery/index.ts';
 import { deleteExpiredSignInCodes } from './features/sign-in/index.ts';
 import { TAX_PAYMENT_PROCESSOR } from './features/taxes/index.ts';
 import { deleteExpiredRateLimits } from './http/rate-limit.ts';
@@ -34,7 +37,9 @@ const BACKGROUND_WORK: BackgroundWork[] = [
       deleteExpiredSignInCodes,
       deleteExpiredSessions,
       deleteAbandonedKycDrafts,
+      deleteAbandonedRecoveries,
       deleteExpiredRateLimits,
+      purgeExpiredRecords,
       repayOverdrafts,
     ],
   },
@@ -44,6 +49,7 @@ const BACKGROUND_WORK: BackgroundWork[] = [
   INVOICE_WORK,
   LIGHTNING_WORK,
   ONCHAIN_WORK,
+  NOTIFICATION_WORK,
 ];
 
 const PAYMENT_PROCESSORS = BACKGROUND_WORK.flatMap((work) => work.paymentProcessors ?? []);

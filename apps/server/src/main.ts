@@ -10,6 +10,7 @@ import { migrateDatabase } from './database/migrate-database.ts';
 import { exitWithError } from './exit-with-error.ts';
 import { createHttpsBankGateway } from './gateways/bank/https-bank-gateway.ts';
 import { createLndGatewayFromEnvironment } from './gateways/lnd/index.ts';
+import { createExpoPushGateway } from './gateways/push/expo-push-gateway.ts';
 import { createSmtpSmsGateway } from './gateways/sms/smtp-sms-gateway.ts';
 import { createHttpsTaxGateway } from './gateways/tax/https-tax-gateway.ts';
 
@@ -26,6 +27,8 @@ function createContext(environment: Environment): Context {
       hourlySignInLimitPerIp: environment.HOURLY_SIGN_IN_LIMIT_PER_IP,
       hourlyLnurlLimitPerIp: environment.HOURLY_LNURL_LIMIT_PER_IP,
       lightningAddressUrl: new URL(`https://${environment.LIGHTNING_ADDRESS_DOMAIN}`),
+      supportContact: { phone: environment.SUPPORT_PHONE, email: environment.SUPPORT_EMAIL },
+      recordRetentionYears: environment.RECORD_RETENTION_YEARS,
       trustedProxies: environment.TLS_PROXY_ADDRESSES,
       tls: cert && key ? { cert, key } : null,
     },
@@ -38,6 +41,7 @@ function createContext(environment: Environment): Context {
         certificateAuthority: environment.BANK_CA_FILE,
       }),
       lnd: createLndGatewayFromEnvironment(environment),
+      push: createExpoPushGateway({ baseUrl: environment.PUSH_API_URL, apiKey: environment.PUSH_ACCESS_TOKEN }),
       sms: createSmtpSmsGateway({
         host: environment.SMTP_HOST,
         port: environment.SMTP_PORT,
@@ -76,6 +80,7 @@ async function stopServer(): Promise<void> {
   await worker.stop();
   context.gateways.lnd.close();
   await context.gateways.bank.close();
+  await context.gateways.push.close();
   await context.gateways.tax.close();
   await context.database.destroy();
 }

@@ -6,12 +6,14 @@ import { AtmPanel } from './panels/AtmPanel.tsx';
 import { BankPanel } from './panels/BankPanel.tsx';
 import { ChargesPanel } from './panels/ChargesPanel.tsx';
 import { ClockPanel } from './panels/ClockPanel.tsx';
+import { DeletionsPanel } from './panels/DeletionsPanel.tsx';
 import { FundsPanel } from './panels/FundsPanel.tsx';
-import { KycPanel } from './panels/KycPanel.tsx';
 import { LnurlPanels } from './panels/LnurlPanels.tsx';
 import { MessagesPanel } from './panels/MessagesPanel.tsx';
 import { OutsideWalletPanels } from './panels/OutsideWalletPanels.tsx';
+import { PushesPanel } from './panels/PushesPanel.tsx';
 import { RatePanel } from './panels/RatePanel.tsx';
+import { ReviewPanels } from './panels/ReviewPanels.tsx';
 import { TaxPanel } from './panels/TaxPanel.tsx';
 
 createRoot(document.body.appendChild(document.createElement('main'))).render(
@@ -24,7 +26,8 @@ createRoot(document.body.appendChild(document.createElement('main'))).render(
         </Text>
         <SimpleGrid cols={{ base: 1, md: 2 }}>
           <MessagesPanel />
-          <KycPanel />
+          <PushesPanel />
+          <ReviewPanels />
           <OutsideWalletPanels />
           <LnurlPanels />
           <BankPanel />
@@ -34,6 +37,7 @@ createRoot(document.body.appendChild(document.createElement('main'))).render(
           <RatePanel />
           <ClockPanel />
           <FundsPanel />
+          <DeletionsPanel />
         </SimpleGrid>
       </Container>
     </MantineProvider>

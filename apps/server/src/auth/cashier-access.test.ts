@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { beforeEach, expect, it } from 'vitest';
 import { createCashier, createOwner, makeSale, requestCharge } from '../../test/businesses.ts';
-import { advanceTime, testApiUrl, testContext } from '../../test/test-server.ts';
-import { createServer } from '../create-server.ts';
+import { listProtectedRoutes } from '../../test/protected-routes.ts';
+import { advanceTime, testApiUrl } from '../../test/test-server.ts';
 
 const BALANCES = { usdCents: 86_420_013, btcSats: 97_531_024 };
 
@@ -13,19 +12,6 @@ beforeEach(async () => {
   cashier = await createCashier(owner);
   otherCashier = await createCashier(owner);
 });
-
-/** Returns every route that needs a credential, as Fastify registers it. */
-async function listProtectedRoutes() {
-  const routes = [];
-  const recordRoutes = ({ fastify }) => fastify.addHook('onRoute', (route) => void routes.push(route));
-  subscribe('fastify.initialization', recordRoutes);
-  await (await createServer(testContext)).close();
-  unsubscribe('fastify.initialization', recordRoutes);
-  return routes
-    .filter(({ method, config }) => method !== 'HEAD' && config?.roles !== 'public')
-    .map(({ method, url }) => `${method} ${url}`)
-    .sort();
-}
 
 async function callRoute(route, token, id) {
   const [method, url] = route.split(' ');

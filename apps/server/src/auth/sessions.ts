@@ -23,17 +23,29 @@ export interface Session {
   /** The terminal that a cashier has opened. `requireSeller` checks that it is still active. */
   terminalId: string | null;
   kycStatus: KycStatus;
+  paymentsBlockedUntil: Date | null;
   hasPin: boolean;
   pinVerifier: Buffer | null;
   biometricTokenHash: Buffer | null;
 }
 
 /** Creates a session that has not passed the PIN, and returns its token. Only the token's hash is stored. */
-export async function createSession(database: Database, userId: string, now: Date): Promise<string> {
+export async function createSession(
+  database: Database,
+  userId: string,
+  now: Date,
+  deviceName?: string,
+): Promise<string> {
   const token = generateToken();
   await database
     .insertInto('sessions')
-    .values({ userId, tokenHash: computeHash(token), createdAt: now, expiresAt: addHours(now, SESSION_LIFETIME_HOURS) })
+    .values({
+      userId,
+      deviceName,
+      tokenHash: computeHash(token),
+      createdAt: now,
+      expiresAt: addHours(now, SESSION_LIFETIME_HOURS),
+    })
     .execute();
   return token;
 }
@@ -45,9 +57,10 @@ export async function requireSession({ database, clock }: Context, token: string
     .innerJoin('users', 'users.id', 'sessions.userId')
     .innerJoin('wallets', 'wallets.ownerId', 'sessions.userId')
     .select(['sessions.id', 'sessions.userId', 'pinVerifier', 'biometricTokenHash', 'kycStatus', 'pinHash'])
-    .select(['wallets.id as personalWalletId', 'isCashier', 'terminalId'])
+    .select(['wallets.id as personalWalletId', 'isCashier', 'terminalId', 'paymentsBlockedUntil'])
     .where('tokenHash', '=', computeHash(token))
     .where('expiresAt', '>', clock.getNow())
+    .where('deletionRequestedAt', 'is', null)
     .executeTakeFirst();
   if (!row) {
     throw new ApiError('invalid_session', 'the bearer token is unknown, revoked or expired');
@@ -77,12 +90,13 @@ export function computePinVerifier(sessionToken: string, pin: string): Buffer {
 }
 
 /** Grants `session` the role `user`. Later PIN checks use the verifier instead of Argon2id. */
-export async function storePinVerifier(database: Database, session: Session, pin: string): Promise<void> {
+export async function storePinVerifier(database: Database, session: Session, pin: string, now: Date): Promise<void> {
   await database
     .updateTable('sessions')
-    .set({ pinVerifier: computePinVerifier(session.token, pin) })
+    .set({ pinVerifier: computePinVerifier(session.token, pin), lastUnlockedAt: now })
     .where('id', '=', session.id)
-    .execute();
+    .returning('id')
+    .executeTakeFirstOrThrow(() => new ApiError('invalid_session', `sessionId=${session.id} was revoked`));
 }
 
 export async function revokeSession(database: Database, sessionId: string): Promise<void> {
@@ -91,6 +105,10 @@ export async function revokeSession(database: Database, sessionId: string): Prom
 
 export async function revokeOtherSessions(database: Database, session: Session): Promise<void> {
   await database.deleteFrom('sessions').where('userId', '=', session.userId).where('id', '<>', session.id).execute();
+}
+
+export async function revokeUserSessions(database: Database, userId: string): Promise<void> {
+  await database.deleteFrom('sessions').where('userId', '=', userId).execute();
 }
 
 export async function deleteExpiredSessions({ database, clock }: Context): Promise<void> {

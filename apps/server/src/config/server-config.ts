@@ -14,6 +14,9 @@ export interface ServerConfig {
   hourlyLnurlLimitPerIp: number;
   /** The origin at which outside wallets reach those routes. Its host is the domain of every address. */
   lightningAddressUrl: URL;
+  supportContact: { phone: string; email: string };
+  /** How long the identity behind an erased user's financial records is kept. */
+  recordRetentionYears: number;
   /** Addresses or CIDR ranges of proxies whose X-Forwarded-For header is trusted. */
   trustedProxies: string[];
   /** Null if a proxy terminates TLS. */

@@ -1,6 +1,8 @@
 import type {
+  AuthorizationRequest,
   BiometricEnrollment,
   NewSession,
+  PinChange,
   PinRequest,
   SessionStatus,
   SignInCodeRequest,
@@ -20,6 +22,10 @@ export interface AuthClient {
   openOwnWallet: () => Promise<SessionStatus>;
   setPin: (body: PinRequest) => Promise<void>;
   unlockSession: (body: PinRequest) => Promise<void>;
+  /** The app lock's check of the PIN or the biometric token. A wrong PIN counts towards the lockout. */
+  unlockApp: (body: AuthorizationRequest) => Promise<void>;
+  /** Revokes the other sessions. This session keeps its biometric token. */
+  changePin: (body: PinChange) => Promise<void>;
   enableBiometrics: (body: PinRequest) => Promise<BiometricEnrollment>;
   disableBiometrics: () => Promise<void>;
 }
@@ -34,6 +40,8 @@ export function createAuthClient(sendRequest: SendRequest): AuthClient {
     openOwnWallet: () => sendRequest('DELETE', '/auth/session/terminal'),
     setPin: (body) => sendRequest('POST', '/auth/pin', { body }),
     unlockSession: (body) => sendRequest('POST', '/auth/unlock', { body }),
+    unlockApp: (body) => sendRequest('POST', '/auth/app-unlock', { body }),
+    changePin: (body) => sendRequest('PUT', '/auth/pin', { body }),
     enableBiometrics: (body) => sendRequest('POST', '/auth/biometrics', { body }),
     disableBiometrics: () => sendRequest('DELETE', '/auth/biometrics'),
   };

@@ -1,7 +1,7 @@
 import type { KycRequest } from '../schemas/index.ts';
 import type { SendRequest } from './send-request.ts';
 
-const UPLOAD_TIMEOUT_MS = 120_000;
+export const UPLOAD_TIMEOUT_MS = 120_000;
 
 export interface KycClient {
   submitKyc: (body: KycRequest) => Promise<void>;

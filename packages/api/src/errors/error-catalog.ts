@@ -1,4 +1,5 @@
 import type { Language } from '@wallet/domain';
+import { ACCOUNT_ERRORS } from './account.ts';
 import { ATM_ERRORS } from './atms.ts';
 import { AUTH_ERRORS } from './auth.ts';
 import { BANK_ERRORS } from './banks.ts';
@@ -16,6 +17,7 @@ import { TRANSFER_ERRORS } from './transfers.ts';
 import { USER_ERRORS } from './users.ts';
 
 const ERROR_CATALOG = {
+  ...ACCOUNT_ERRORS,
   ...ATM_ERRORS,
   ...AUTH_ERRORS,
   ...BANK_ERRORS,

@@ -1,10 +1,11 @@
-import { TRANSACTION_TYPES } from '@wallet/domain';
+import { normalizeInput, TRANSACTION_TYPES } from '@wallet/domain';
 import { z } from 'zod';
 import { idSchema, timestampSchema } from './common.ts';
 import { currencySchema } from './payments.ts';
 import { walletSelectorSchema } from './wallets.ts';
 
 const MAX_PAGE_SIZE = 100;
+const MAX_SEARCH_LENGTH = 100;
 
 const transactionTypeSchema = z.enum(TRANSACTION_TYPES);
 
@@ -14,6 +15,12 @@ export const transactionQuerySchema = walletSelectorSchema.extend({
     .union([transactionTypeSchema.transform((type) => [type]), z.array(transactionTypeSchema)])
     .optional()
     .describe('Repeat the parameter to match several types'),
+  search: z
+    .string()
+    .max(MAX_SEARCH_LENGTH)
+    .overwrite((search) => normalizeInput(search.replace(/\p{Cc}/gu, ' ')))
+    .optional()
+    .describe('Each word must start a word of the name, username or note. Case and accents are ignored'),
   from: timestampSchema.optional().describe('Created at or after'),
   to: timestampSchema.optional().describe('Created before'),
   since: timestampSchema.optional().describe('Created or changed after'),

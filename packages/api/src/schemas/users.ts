@@ -13,6 +13,7 @@ export const userSchema = z.object({
   biometricsOn: z.boolean().describe('Whether this session has a biometric token'),
   lockedUntil: timestampSchema.nullable().describe('The end of the current PIN lockout'),
   isPinResetRequired: z.boolean(),
+  paymentsBlockedUntil: timestampSchema.nullable().describe('The end of the current block after a recovery'),
   createdAt: timestampSchema,
 });
 export type User = z.infer<typeof userSchema>;

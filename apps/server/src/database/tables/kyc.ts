@@ -11,8 +11,9 @@ export interface KycTables {
     birthDate: string;
     nationalIdHash: Buffer;
     encryptedNationalId: Buffer;
-    encryptedIdPhoto: Buffer;
-    encryptedSelfie: Buffer;
+    /** Both photos are null after an erasure. */
+    encryptedIdPhoto: Buffer | null;
+    encryptedSelfie: Buffer | null;
     rejectionReason: KycRejectionReason | null;
     submittedAt: Date;
     decidedAt: Date | null;

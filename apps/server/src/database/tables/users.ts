@@ -14,6 +14,10 @@ export interface UserTables {
     pinLockedUntil: Date | null;
     unlockFailureCount: Generated<number>;
     unlockLockedUntil: Date | null;
+    paymentsBlockedUntil: Date | null;
+    deletionRequestedAt: Date | null;
+    erasedAt: Date | null;
+    purgedAt: Date | null;
     createdAt: Date;
   };
   wallets: {

@@ -3,8 +3,9 @@ import type { Context } from '../../context.ts';
 import type { DbTransaction } from '../../database/create-database.ts';
 import { isUniqueViolation } from '../../database/errors.ts';
 import { ApiError } from '../../http/api-error.ts';
+import { enqueueNotification } from '../notifications/index.ts';
 
-type KycDecision = { status: 'approved' } | { status: 'rejected'; reason: KycRejectionReason };
+export type KycDecision = { status: 'approved' } | { status: 'rejected'; reason: KycRejectionReason };
 
 interface Identity {
   userId: string;
@@ -63,5 +64,6 @@ export async function decideKyc(
         .where('id', '=', identity.userId)
         .execute();
     }
+    await enqueueNotification(dbTransaction, identity.userId, 'kycDecision');
   });
 }

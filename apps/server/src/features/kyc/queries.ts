@@ -1,6 +1,8 @@
+import type { PersonalDetails } from '@wallet/api';
 import type { Context } from '../../context.ts';
 import { decryptData } from '../../crypto/encryption.ts';
 import { ApiError } from '../../http/api-error.ts';
+import { type PhotoKind, readPhoto } from './stored-photos.ts';
 
 const MAX_CASE_COUNT = 50;
 
@@ -37,15 +39,19 @@ export async function listPendingKycCases({ database, config }: Context): Promis
 }
 
 /** Returns one photo of a submission as a JPEG. */
-export async function getKycPhoto(context: Context, submissionId: string, kind: 'idPhoto' | 'selfie'): Promise<Buffer> {
-  const column = kind === 'idPhoto' ? 'encryptedIdPhoto' : 'encryptedSelfie';
-  const row = await context.database
+export function getKycPhoto(context: Context, submissionId: string, kind: PhotoKind): Promise<Buffer> {
+  return readPhoto(context, 'kycSubmissions', submissionId, kind);
+}
+
+/** Returns the details of the user's latest submission that entered review. */
+export async function getPersonalDetails({ database, config }: Context, userId: string): Promise<PersonalDetails> {
+  const { fullName, birthDate, encryptedNationalId } = await database
     .selectFrom('kycSubmissions')
-    .select(column)
-    .where('id', '=', submissionId)
-    .executeTakeFirst();
-  if (!row) {
-    throw new ApiError('not_found', `submissionId=${submissionId} does not exist`);
-  }
-  return decryptData(context.config.encryptionKey, row[column]);
+    .select(['fullName', 'birthDate', 'encryptedNationalId'])
+    .where('userId', '=', userId)
+    .where('status', '<>', 'draft')
+    .orderBy('submittedAt', 'desc')
+    .limit(1)
+    .executeTakeFirstOrThrow(() => new ApiError('not_found', `userId=${userId} has no KYC submission`));
+  return { fullName, dob: birthDate, nationalId: decryptData(config.encryptionKey, encryptedNationalId).toString() };
 }

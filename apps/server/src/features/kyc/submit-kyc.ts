@@ -7,9 +7,13 @@ import { computeHmac } from '../../crypto/secrets.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { enforceRateLimit, type RateLimit } from '../../http/rate-limit.ts';
 import { startKycReview } from './drafts.ts';
-import { sanitizePhoto } from './sanitize-photo.ts';
+import { encryptPhoto } from './stored-photos.ts';
 
 const SUBMISSION_LIMIT: RateLimit = { name: 'kycSubmission', maxRequestCount: 10, windowSeconds: 3600 };
+
+export function computeNationalIdHash({ config }: Context, nationalId: string): Buffer {
+  return computeHmac(config.hashKey, `nationalId:${nationalId}`);
+}
 
 /**
  * Stores identity details and photos, and returns the submission's id.
@@ -30,10 +34,10 @@ export async function submitKyc(context: Context, session: Session, request: Kyc
     status: 'draft' as const,
     fullName: request.fullName,
     birthDate: request.dob,
-    nationalIdHash: computeHmac(config.hashKey, `nationalId:${request.nationalId}`),
+    nationalIdHash: computeNationalIdHash(context, request.nationalId),
     encryptedNationalId: encryptData(config.encryptionKey, request.nationalId),
-    encryptedIdPhoto: encryptData(config.encryptionKey, await sanitizePhoto(request.idPhoto, 'idPhoto')),
-    encryptedSelfie: encryptData(config.encryptionKey, await sanitizePhoto(request.selfie, 'selfie')),
+    encryptedIdPhoto: await encryptPhoto(context, request.idPhoto, 'idPhoto'),
+    encryptedSelfie: await encryptPhoto(context, request.selfie, 'selfie'),
     submittedAt: now,
   };
 

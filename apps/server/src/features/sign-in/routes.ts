@@ -1,8 +1,6 @@
 import {
-  biometricEnrollmentSchema,
   emptyResponseSchema,
   newSessionSchema,
-  pinRequestSchema,
   sessionStatusSchema,
   signInCodeRequestSchema,
   terminalSelectionSchema,
@@ -14,11 +12,9 @@ import type { Context } from '../../context.ts';
 import { getRequestLanguage } from '../../http/request-language.ts';
 import type { Server } from '../../http/server.ts';
 import { openOwnWallet, openTerminal } from '../terminals/index.ts';
-import { disableBiometrics, enableBiometrics } from './biometrics.ts';
 import { getSessionStatus, reloadSessionStatus } from './get-session-status.ts';
+import { registerBiometricRoutes, registerPinRoutes } from './pin-routes.ts';
 import { sendSignInCode } from './send-sign-in-code.ts';
-import { setPin } from './set-pin.ts';
-import { unlockSession } from './unlock-session.ts';
 import { verifySignInCode } from './verify-sign-in-code.ts';
 
 function registerSessionRoutes(server: Server, context: Context): void {
@@ -81,47 +77,9 @@ function registerCashierModeRoutes(server: Server, context: Context): void {
   });
 }
 
-function registerPinRoutes(server: Server, context: Context): void {
-  server.post('/auth/pin', {
-    config: { roles: ['newUser'] },
-    schema: { summary: 'Set the first PIN', body: pinRequestSchema, response: { 200: emptyResponseSchema } },
-    handler: async (request) => {
-      await setPin(context, getSession(request), request.body.pin);
-      return {};
-    },
-  });
-
-  server.post('/auth/unlock', {
-    config: { roles: ['lockedUser', 'user'] },
-    schema: { summary: 'Unlock this session', body: pinRequestSchema, response: { 200: emptyResponseSchema } },
-    handler: async (request) => {
-      await unlockSession(context, getSession(request), request.body.pin);
-      return {};
-    },
-  });
-
-  server.post('/auth/biometrics', {
-    config: { roles: ['user'] },
-    schema: {
-      summary: 'Issue a biometric token',
-      body: pinRequestSchema,
-      response: { 200: biometricEnrollmentSchema },
-    },
-    handler: (request) => enableBiometrics(context, getSession(request), request.body.pin),
-  });
-
-  server.delete('/auth/biometrics', {
-    config: { roles: ['user'] },
-    schema: { summary: 'Revoke the biometric token', response: { 200: emptyResponseSchema } },
-    handler: async (request) => {
-      await disableBiometrics(context, getSession(request));
-      return {};
-    },
-  });
-}
-
 export function registerSignInRoutes(server: Server, context: Context): void {
   registerSessionRoutes(server, context);
   registerCashierModeRoutes(server, context);
   registerPinRoutes(server, context);
+  registerBiometricRoutes(server, context);
 }

@@ -1,6 +1,7 @@
 import type { NewSession, VerifyCodeRequest } from '@wallet/api';
 import { createSession, requireSession } from '../../auth/sessions.ts';
 import type { Context } from '../../context.ts';
+import { enqueueNotification } from '../notifications/index.ts';
 import { startCashierSession } from '../terminals/index.ts';
 import { findOrCreateUser } from '../users/index.ts';
 import { reloadSessionStatus } from './get-session-status.ts';
@@ -10,7 +11,7 @@ import { consumeSignInCode } from './sign-in-codes.ts';
 /** Exchanges a one-time code for a session, which shows and moves no money until it passes the PIN. */
 export async function verifySignInCode(
   context: Context,
-  { phone, code }: VerifyCodeRequest,
+  { phone, code, deviceName }: VerifyCodeRequest,
   ipAddress: string,
 ): Promise<NewSession> {
   await enforceIpLimit(context, 'codeCheckByIp', ipAddress);
@@ -19,7 +20,8 @@ export async function verifySignInCode(
   const now = context.clock.getNow();
   const token = await context.database.transaction().execute(async (dbTransaction) => {
     const userId = await findOrCreateUser(dbTransaction, phone, now);
-    return createSession(dbTransaction, userId, now);
+    await enqueueNotification(dbTransaction, userId, 'newSignIn');
+    return createSession(dbTransaction, userId, now, deviceName);
   });
   const session = await requireSession(context, token);
   await startCashierSession(context, session);

@@ -1,2 +1,2 @@
-export { queryHistory } from './query-history.ts';
+export { queryHistory, selectHistory } from './query-history.ts';
 export { registerTransactionRoutes } from './routes.ts';

@@ -5,6 +5,7 @@ import type { Context } from '../../context.ts';
 import { buildPage, DEFAULT_PAGE_SIZE } from '../../http/build-page.ts';
 import { toTransaction } from '../../ledger/transactions.ts';
 import { queryHistory } from './query-history.ts';
+import { searchHistory } from './search-history.ts';
 
 export async function listTransactions(
   { database }: Context,
@@ -13,6 +14,7 @@ export async function listTransactions(
 ): Promise<Page<Transaction>> {
   const walletId = await selectWallet(database, session, query);
   const pageSize = query.limit ?? DEFAULT_PAGE_SIZE;
-  const rows = await queryHistory(database, walletId, query, pageSize + 1);
+  const readRows = query.search ? searchHistory : queryHistory;
+  const rows = await readRows(database, walletId, query, pageSize + 1);
   return buildPage(rows.map(toTransaction), pageSize);
 }

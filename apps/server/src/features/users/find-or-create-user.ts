@@ -1,4 +1,5 @@
 import type { DbTransaction } from '../../database/create-database.ts';
+import { ApiError } from '../../http/api-error.ts';
 import { createWallet } from '../wallets/index.ts';
 
 /** Returns the id of the user with `phone`. An unknown number gets a new user with an empty wallet. */
@@ -15,8 +16,11 @@ export async function findOrCreateUser(dbTransaction: DbTransaction, phone: stri
   }
   const user = await dbTransaction
     .selectFrom('users')
-    .select('id')
+    .select(['id', 'deletionRequestedAt'])
     .where('phone', '=', phone)
     .executeTakeFirstOrThrow();
+  if (user.deletionRequestedAt) {
+    throw new ApiError('deletion_in_progress', `userId=${user.id} has a deletion request`);
+  }
   return user.id;
 }

@@ -1,5 +1,6 @@
 import type { User } from '@wallet/api';
 import { isPinResetRequired } from '../../auth/lockout.ts';
+import { getPaymentBlockEnd } from '../../auth/payment-block.ts';
 import type { Session } from '../../auth/sessions.ts';
 import type { Context } from '../../context.ts';
 
@@ -16,6 +17,7 @@ export async function getUser({ database, clock }: Context, session: Session): P
     biometricsOn: session.biometricTokenHash !== null,
     lockedUntil: pinLockedUntil && pinLockedUntil > clock.getNow() ? pinLockedUntil.toISOString() : null,
     isPinResetRequired: isPinResetRequired(pinFailureCount),
+    paymentsBlockedUntil: getPaymentBlockEnd(session, clock.getNow())?.toISOString() ?? null,
     createdAt: user.createdAt.toISOString(),
   };
 }

@@ -1,0 +1,4 @@
+export { eraseUser } from './erase-user.ts';
+export { purgeExpiredRecords } from './purge-expired-records.ts';
+export { cancelDeletion, listDeletionCases } from './review-deletions.ts';
+export { registerDeletionRoutes } from './routes.ts';

@@ -1,0 +1,54 @@
+import type { Context } from '@wallet/server/context.ts';
+import { decideKyc, listPendingKycCases } from '@wallet/server/features/kyc/index.ts';
+import { decideRecovery, listPendingRecoveryCases } from '@wallet/server/features/recovery/index.ts';
+import { ApiError } from '@wallet/server/http/api-error.ts';
+import { differenceInSeconds } from 'date-fns';
+
+const REVIEW_DELAY_SECONDS = 5;
+
+/** Stands in for the operator who reviews one kind of case. */
+export interface FakeReviewer {
+  isAutomatic: boolean;
+  /** If `isAutomatic`, decides each case that has waited a few seconds. */
+  reviewDueCases: () => Promise<void>;
+}
+
+function createFakeReviewer<Case extends { submittedAt: Date }>(
+  context: Context,
+  listCases: (context: Context) => Promise<Case[]>,
+  decideCase: (reviewCase: Case) => Promise<void>,
+): FakeReviewer {
+  const reviewer: FakeReviewer = {
+    isAutomatic: true,
+    async reviewDueCases() {
+      for (const reviewCase of reviewer.isAutomatic ? await listCases(context) : []) {
+        if (differenceInSeconds(context.clock.getNow(), reviewCase.submittedAt) >= REVIEW_DELAY_SECONDS) {
+          await decideCase(reviewCase);
+        }
+      }
+    },
+  };
+  return reviewer;
+}
+
+async function approveUnlessDuplicate(context: Context, submissionId: string): Promise<void> {
+  try {
+    await decideKyc(context, submissionId, { status: 'approved' });
+  } catch (error) {
+    if (!(error instanceof ApiError && error.code === 'national_id_in_use')) {
+      throw error;
+    }
+    await decideKyc(context, submissionId, { status: 'rejected', reason: 'duplicateId' });
+  }
+}
+
+export function createFakeKycReviewer(context: Context): FakeReviewer {
+  return createFakeReviewer(context, listPendingKycCases, ({ id }) => approveUnlessDuplicate(context, id));
+}
+
+/** Approves each request that matches an account. */
+export function createFakeRecoveryReviewer(context: Context): FakeReviewer {
+  return createFakeReviewer(context, listPendingRecoveryCases, ({ id, userId }) =>
+    decideRecovery(context, id, userId ? { status: 'approved' } : { status: 'rejected', reason: 'detailsMismatch' }),
+  );
+}
