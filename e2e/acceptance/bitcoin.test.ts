@@ -6,6 +6,7 @@ import {
   pasteText,
   pressControl,
   pressKeys,
+  scanCode,
 } from '@wallet/mobile/test/app-driver.tsx';
 import { backend, openApp } from './support/backend.ts';
 
@@ -21,7 +22,7 @@ async function payOutsideInvoice(options) {
   const user = await backend.createUser({ usdCents: 1000, btcSats: 5000 });
   const { invoice } = await backend.callSimulator('POST', '/lightning/invoices', { amountMsat: 1_000_000, ...options });
   const { device } = await openApp(user);
-  await pasteText(device, invoice);
+  await scanCode({ device }, invoice);
   await pressControl('Confirm and send');
   await enterPin(user.pin);
   return user;

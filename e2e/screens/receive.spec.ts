@@ -75,7 +75,7 @@ test('Lightning', async ({ app, backend }) => {
   await app.captureScreen('receive-lightning');
 
   await backend.callSimulator('POST', '/lightning/payments', { invoice: await copyCode(app) });
-  await app.waitForText(t('receive.paid'));
+  await app.waitForText(t('receive.paid.BTC'));
   await app.captureScreen('receive-lightning-paid');
 
   await app.pressControl(t('receive.newInvoice'));

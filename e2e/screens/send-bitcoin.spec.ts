@@ -1,26 +1,6 @@
+import { confirmPayment, createOutsideInvoice, openDestination, OUTSIDE_ADDRESS } from '../support/bitcoin-steps.ts';
 import { test } from '../support/fixtures.ts';
 import { failRequests, reviewTransfer, submitDestination } from '../support/steps.ts';
-
-const OUTSIDE_ADDRESS = 'bcrt1qmqxfh7gs79z88rhesdeyhszt667n797943rquq';
-
-async function createOutsideInvoice(backend, options) {
-  const { invoice } = await backend.callSimulator('POST', '/lightning/invoices', {
-    amountMsat: 21_000_000,
-    description: 'Café del Volcán, order 218',
-    ...options,
-  });
-  return invoice;
-}
-
-async function openDestination(app, destination) {
-  await app.pressControl(app.t('send.title'));
-  await submitDestination(app, destination);
-}
-
-async function confirmPayment(app, user) {
-  await app.pressControl(app.t('send.confirm'));
-  await app.enterPin(user.pin);
-}
 
 test('Lightning payment', async ({ app, backend }) => {
   const { t } = app;
@@ -52,7 +32,7 @@ test('unfinished Lightning payments', async ({ app, backend }) => {
   await app.pressControl(t('common.done'));
   await openDestination(app, await createOutsideInvoice(backend, { outcome: 'hold' }));
   await confirmPayment(app, user);
-  await app.waitForText(t('transactions.lightningPending'));
+  await app.waitForText(t('transactions.lightningPending.BTC'));
   await app.captureScreen('send-lightning-pending');
 
   await app.pressControl(t('common.done'));

@@ -86,7 +86,9 @@ test('lockout', async ({ app, backend }) => {
   }
   await app.waitForText(t('pin.lockedTitle'));
   await app.captureScreen('pin-locked');
-  await app.page.reload();
+  for (const name of ['close', 'back', 'back', 'close']) {
+    await app.pressControl(t(`common.${name}`));
+  }
   await app.waitForText(t('home.price'));
   await app.captureScreen('home-locked');
 });

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { getFixedAmountSats, parseDestination } from '@wallet/domain';
 import { SERVER_TIME } from './api-stub.ts';
 import { buildTransaction } from './records.ts';
 
@@ -13,12 +14,20 @@ export const INVOICE =
 export const INVOICE_WITHOUT_AMOUNT =
   'lnbcrt1pnxw85vpp58qu2fkxt33wvc80t6fk0nxlm7ctlzvc95a27ksm7tkrqh6awd94qsp5z5qeymsu7q9yrl3jmlht4s90eqskq29ltrx3tyjh3wkgkha9zxeqdq8235hqucxqzuy9qypqsqcqpflr02a8elzqxlh62z4dehdw5c4team6dks9m9jw4093kevleuj305u3eekyc85ahl6alz22hx65skm783tstykhljdsq5asll5at7dtqpldnxw7';
 
-export function buildLightningPreview({ amount }) {
+export function buildLightningPreview({ amount = 21_000 }) {
   return { rail: 'lightning', amount, feeAmount: 105, isInApp: false, description: 'Café', expiresAt: EXPIRES_AT };
 }
 
+export const QUOTE_FIELDS = { quoteId: 'quote-id', rateUsdPerBtc: 50_000, quoteExpiresAt: '2024-06-10T15:41:30Z' };
+
+/** The preview of a Lightning payment from dollars, at 20 sats per cent. */
+export function buildDollarPreview({ amount = 1050 }) {
+  return { ...buildLightningPreview({ amount }), ...QUOTE_FIELDS, feeAmount: 6, counterAmount: amount * 20 };
+}
+
 /** Send all assumes the 50,000 sats of `buildWallet`. */
-export function buildOnchainPreview({ amount, sendAll }, standardFeeSats = 800) {
+export function buildOnchainPreview({ destination, amount: typedAmount, sendAll }, standardFeeSats = 800) {
+  const amount = typedAmount ?? getFixedAmountSats(parseDestination(destination, { network: 'regtest' }));
   const feeOptions = [
     { speed: 'fast', estimatedMinutes: 10, feeAmount: standardFeeSats * 2 },
     { speed: 'standard', estimatedMinutes: 30, feeAmount: standardFeeSats },
@@ -49,6 +58,7 @@ export function buildInvoice({ rail, ...overrides }) {
     address: isOnchain ? ADDRESS : null,
     bolt11: isOnchain ? null : INVOICE_WITHOUT_AMOUNT,
     amountSats: null,
+    receiveAs: null,
     note: '',
     status: 'open',
     transaction: null,

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { encodeLnurl } from '@wallet/domain';
 import { SERVER_TIME } from './api-stub.ts';
 
 export const PIN = '246810';
 export const RECIPIENT = { username: 'carlos', displayName: 'Carlos R.', isFirstPayment: false };
 
 export function buildUser(overrides) {
-  const security = { biometricsOn: false, lockedUntil: null, isPinResetRequired: false };
+  const security = { biometricsOn: false, lockedUntil: null, isPinResetRequired: false, paymentsBlockedUntil: null };
   const identity = { fullName: 'Ana Mejía', kycStatus: 'approved', kycRejectionReason: null };
   return {
     id: 'user-id',
@@ -25,6 +26,9 @@ export function buildWallet(overrides) {
     ownerId: 'user-id',
     usdCents: 12_000,
     btcSats: 50_000,
+    receiveAs: 'BTC',
+    lightningAddress: 'ana@wallet.example',
+    lnurl: encodeLnurl('https://wallet.example/.well-known/lnurlp/ana'),
     lastActivityAt: null,
     ...overrides,
   };

@@ -1,23 +1,33 @@
 import { stubRoute } from './api-stub.ts';
-import { ADDRESS, buildBitcoinTransaction, buildLightningPreview, buildOnchainPreview } from './bitcoin-records.ts';
-import { buildPage, RECIPIENT } from './records.ts';
+import {
+  ADDRESS,
+  buildBitcoinTransaction,
+  buildDollarPreview,
+  buildLightningPreview,
+  buildOnchainPreview,
+} from './bitcoin-records.ts';
+import { buildPage, buildWallet, RECIPIENT } from './records.ts';
 
 function buildPreview(request) {
-  if (request.destination === ADDRESS) {
+  if (request.destination.includes(ADDRESS)) {
     return buildOnchainPreview(request);
   }
   if (request.destination.startsWith('lnbcrt')) {
-    return buildLightningPreview(request);
+    return request.currency === 'USD' ? buildDollarPreview(request) : buildLightningPreview(request);
   }
   return { rail: 'internal', amount: request.amount, feeAmount: 0, recipient: RECIPIENT };
 }
 
 /** The default responses for Send and Receive. */
 export function stubTransferRoutes() {
-  stubRoute('GET', '/bitcoin/status', () => ({ network: 'regtest', isAvailable: true }));
+  stubRoute('GET', '/bitcoin/status', () => ({ network: 'regtest', ownDomain: 'wallet.example', isAvailable: true }));
   stubRoute('GET', '/recipients/recent', () => buildPage([]));
   stubRoute('POST', '/recipients/lookup', () => RECIPIENT);
   stubRoute('POST', '/transfers/preview', ({ body }) => buildPreview(body));
+}
+
+export function stubWallet(overrides) {
+  stubRoute('GET', '/wallet', () => buildWallet(overrides));
 }
 
 /** Accepts every transfer as a bitcoin transaction with `fields`. Returns the mock of `POST /transfers`. */

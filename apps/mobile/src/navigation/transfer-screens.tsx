@@ -1,11 +1,20 @@
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
-import { ReceiveAmountScreen, ReceiveScreen } from '../features/receive/index.ts';
+import { BusinessCodeScreen } from '../features/business/index.ts';
+import {
+  ReceiveAmountScreen,
+  ReceiveAsOverrideScreen,
+  ReceiveAsSettingScreen,
+  ReceiveScreen,
+  RedeemAmountScreen,
+  RedeemScreen,
+} from '../features/receive/index.ts';
 import { ScanScreen } from '../features/scan/index.ts';
 import {
   OnchainSpeedScreen,
   SendAmountScreen,
   SendBitcoinAmountScreen,
+  SendCommentScreen,
   SendRecipientScreen,
   SendResultScreen,
   SendReviewScreen,
@@ -21,6 +30,7 @@ export function renderTransferScreens(t: TFunction, { buildFlowOptions }: StackO
       <Stack.Screen name="SendAmount" component={SendAmountScreen} />
       <Stack.Screen name="SendBitcoinAmount" component={SendBitcoinAmountScreen} />
       <Stack.Screen name="SendReview" component={SendReviewScreen} options={{ title: t('common.review') }} />
+      <Stack.Screen name="SendComment" component={SendCommentScreen} options={{ title: t('send.comment.title') }} />
       <Stack.Screen name="SendResult" component={SendResultScreen} options={NO_HEADER_OPTIONS} />
       <Stack.Screen name="OnchainSpeed" component={OnchainSpeedScreen} options={SHEET_OPTIONS} />
       <Stack.Screen name="Receive" component={ReceiveScreen} options={buildFlowOptions(t('receive.title'))} />
@@ -28,6 +38,19 @@ export function renderTransferScreens(t: TFunction, { buildFlowOptions }: StackO
         name="ReceiveAmount"
         component={ReceiveAmountScreen}
         options={{ title: t('receive.amountTitle') }}
+      />
+      <Stack.Screen name="ReceiveAsSetting" component={ReceiveAsSettingScreen} options={SHEET_OPTIONS} />
+      <Stack.Screen name="ReceiveAsOverride" component={ReceiveAsOverrideScreen} options={SHEET_OPTIONS} />
+      <Stack.Screen
+        name="BusinessCode"
+        component={BusinessCodeScreen}
+        options={buildFlowOptions(t('business.poster.title'))}
+      />
+      <Stack.Screen name="Redeem" component={RedeemScreen} options={{ title: t('receive.redeem.title') }} />
+      <Stack.Screen
+        name="RedeemAmount"
+        component={RedeemAmountScreen}
+        options={{ title: t('receive.redeem.changeAmount') }}
       />
     </>
   );

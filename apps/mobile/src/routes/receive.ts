@@ -1,8 +1,15 @@
-import type { InvoiceRequest } from '@wallet/api';
+import type { BusinessSummary, InvoiceRequest, WalletSelector } from '@wallet/api';
+import type { Currency } from '@wallet/domain';
+import type { WithdrawRequest } from '../lnurl/parse-service-request.ts';
 
 export type LightningInvoiceFields = Pick<InvoiceRequest, 'amountSats' | 'note'>;
 
 export type ReceiveRoutes = {
-  Receive: LightningInvoiceFields | undefined;
+  Receive: (LightningInvoiceFields & Pick<InvoiceRequest, 'receiveAs'>) | undefined;
   ReceiveAmount: LightningInvoiceFields;
+  ReceiveAsSetting: WalletSelector;
+  ReceiveAsOverride: { receiveAs: Currency };
+  BusinessCode: { business: BusinessSummary };
+  Redeem: WalletSelector & { withdrawRequest: WithdrawRequest; amountSats: number };
+  RedeemAmount: WalletSelector & { withdrawRequest: WithdrawRequest };
 };

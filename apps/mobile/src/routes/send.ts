@@ -1,10 +1,17 @@
 import type { FeeOption, Recipient, TransferPreviewRequest, WalletSelector } from '@wallet/api';
 import type { Currency } from '@wallet/domain';
+import type { PayRequest } from '../lnurl/parse-service-request.ts';
 
-export interface SendReviewParams extends TransferPreviewRequest {
+export interface SendReviewParams extends Omit<TransferPreviewRequest, 'currency'> {
+  /** The unit of `amount`. Without `amount`, it is only the preferred balance. */
+  currency?: Currency;
+  /** What the recipient must get, whichever balance pays. */
+  fixedSats?: number;
+  /** The LNURL-pay service that issues the invoice. `initialNote` is then also its comment. */
+  payRequest?: PayRequest;
   initialNote?: string;
-  /** From a unified code: the fields that change if the user chooses on-chain instead of Lightning. */
-  onchainAlternative?: Pick<TransferPreviewRequest, 'destination' | 'amount'>;
+  /** From a unified code: replaces `destination` if the user chooses on-chain instead of Lightning. */
+  onchainDestination?: string;
 }
 
 export type SendRoutes = {
@@ -12,8 +19,14 @@ export type SendRoutes = {
   SendRecipient: WalletSelector & { destination?: string };
   Scan: WalletSelector & { currency?: Currency };
   SendAmount: WalletSelector & { recipient: Recipient; currency: Currency };
-  SendBitcoinAmount: { review: SendReviewParams; rail: 'lightning' | 'onchain'; minimumSats: number };
+  SendBitcoinAmount: {
+    review: SendReviewParams;
+    rail: 'lightning' | 'onchain';
+    minimumSats: number;
+    initialSats?: number | null;
+  };
   SendReview: SendReviewParams;
+  SendComment: { review: SendReviewParams; payRequest: PayRequest };
   SendResult: { review: SendReviewParams; transactionId: string };
-  OnchainSpeed: { review: SendReviewParams; feeOptions: FeeOption[] };
+  OnchainSpeed: { review: SendReviewParams; currency: Currency; feeOptions: FeeOption[] };
 };

@@ -1,5 +1,6 @@
 import type { BusinessSummary } from '@wallet/api';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import QrCode from 'lucide-react-native/icons/qr-code';
 import Settings from 'lucide-react-native/icons/settings';
 import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
@@ -27,6 +28,13 @@ function BusinessBar({ business }: { business: BusinessSummary }): ReactNode {
       <Text weight="semibold" role="heading" color="white" numberOfLines={2} style={{ flex: 1 }}>
         {business.displayName}
       </Text>
+      <IconButton
+        icon={QrCode}
+        tone="onGradient"
+        size={36}
+        label={t('business.poster.title')}
+        onPress={() => navigation.navigate('BusinessCode', { business })}
+      />
       <IconButton
         icon={Settings}
         tone="onGradient"

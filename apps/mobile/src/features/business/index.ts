@@ -1,3 +1,4 @@
+export { BusinessCodeScreen } from './BusinessCodeScreen.tsx';
 export { BusinessMenuScreen } from './BusinessMenuScreen.tsx';
 export { BusinessScreen } from './BusinessScreen.tsx';
 export { BusinessSettingsScreen } from './BusinessSettingsScreen.tsx';

@@ -1,15 +1,11 @@
-import { hasErrorCode, type Quote } from '@wallet/api';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import TimerOff from 'lucide-react-native/icons/timer-off';
+import type { Quote } from '@wallet/api';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useIsBefore } from '../../api/countdown.ts';
 import { useErrorMessages } from '../../i18n/use-error-messages.ts';
 import { useBiometricIcon } from '../../session/use-biometrics.ts';
-import { Banner } from '../../ui/Banner.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { ErrorMessage, FooterNote } from '../../ui/messages.tsx';
 import { usePaymentRestriction } from '../wallet/index.ts';
+import { ExpiredQuoteFooter, useIsQuoteExpired } from './ExpiredQuoteFooter.tsx';
 
 interface QuotedPaymentFooterProps {
   label: string;
@@ -34,25 +30,17 @@ export function QuotedPaymentFooter({
   onRefresh,
   onConfirm,
 }: QuotedPaymentFooterProps): ReactNode {
-  const { t } = useTranslation();
-  const { describeCode, describeError } = useErrorMessages();
+  const { describeError } = useErrorMessages();
   const restriction = usePaymentRestriction();
   const biometricIcon = useBiometricIcon();
-  const isOverdue = !useIsBefore(quote?.expiresAt) && Boolean(quote);
-  const isExpired = isOverdue || hasErrorCode(error, 'quote_expired', 'quote_not_found');
+  const isExpired = useIsQuoteExpired(quote?.expiresAt, error);
 
   // The payment itself lowers the balance, and only the server decides whether it was in time.
   if (isBusy) {
     return <Button label={label} onPress={onConfirm} isBusy />;
   }
   if (isExpired) {
-    return (
-      <>
-        <Banner icon={TimerOff} message={describeCode('quote_expired')} />
-        <FooterNote message={restriction} />
-        <Button icon={RefreshCw} label={t('convert.refresh')} onPress={onRefresh} isDisabled={restriction !== null} />
-      </>
-    );
+    return <ExpiredQuoteFooter onRefresh={onRefresh} />;
   }
   return (
     <>

@@ -22,7 +22,8 @@ interface AmountEntryProps extends WalletSelector {
   errorMessage?: string | null;
   /** Shown below an accepted amount. */
   hint?: string | null;
-  canSwitchBalance?: boolean;
+  /** Shown until an amount is entered. */
+  emptyHint?: string;
   onSubmit: () => void;
   /** Shown above the amount. */
   children?: ReactNode;
@@ -35,7 +36,7 @@ export function AmountEntry({
   maximumLabel,
   errorMessage,
   hint,
-  canSwitchBalance = true,
+  emptyHint,
   onSubmit,
   children,
 }: AmountEntryProps): ReactNode {
@@ -62,11 +63,15 @@ export function AmountEntry({
     <WalletScreen footer={footer}>
       <Column fillsHeight gap={useIsCompact() ? 0 : 12}>
         {children}
-        <TypedAmount input={input} errorMessage={amountError} hint={amount === 0 ? t('wallet.enterAmount') : hint} />
+        <TypedAmount
+          input={input}
+          errorMessage={amountError}
+          hint={amount === 0 ? (emptyHint ?? t('wallet.enterAmount')) : hint}
+        />
         <BalanceSelector
           currency={currency}
           balance={balance}
-          onSwitch={canSwitchBalance ? () => input.setAmount(0, getOtherCurrency(currency)) : undefined}
+          onSwitch={() => input.setAmount(0, getOtherCurrency(currency))}
           trailing={<TextButton label={maximumLabel} onPress={() => input.setMaximum(balance ?? 0)} />}
         />
       </Column>

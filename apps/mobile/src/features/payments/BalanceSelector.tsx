@@ -2,7 +2,7 @@ import { type Currency, formatAmount } from '@wallet/domain';
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Card } from '../../ui/Card.tsx';
 import { CurrencyIcon } from '../../ui/CurrencyIcon.tsx';
 import { Icon } from '../../ui/Icon.tsx';
@@ -16,8 +16,7 @@ interface BalanceSelectorProps {
   currency: Currency;
   /** Undefined while it loads. */
   balance: number | undefined;
-  /** Undefined if only this balance can pay. */
-  onSwitch?: () => void;
+  onSwitch: () => void;
   trailing: ReactNode;
 }
 
@@ -29,35 +28,26 @@ export function BalanceSelector({ currency, balance, onSwitch, trailing }: Balan
   const availability =
     balance === undefined ? t('common.loading') : t('wallet.available', { amount: formatAmount(balance, currency) });
 
-  const content = (
-    <>
-      <CurrencyIcon currency={currency} size={isCompact ? 28 : 36} />
-      <Column style={styles.shrinkable}>
-        <Row gap={4}>
-          <Text weight="semibold" shrinksToFit style={styles.shrinkable}>
-            {name}
-          </Text>
-          {onSwitch && <Icon icon={ChevronsUpDown} size={14} color="textMuted" />}
-        </Row>
-        <Text variant="caption" color="textMuted" shrinksToFit>
-          {isCompact && balance !== undefined ? formatAmount(balance, currency) : availability}
-        </Text>
-      </Column>
-    </>
-  );
   return (
     <Card style={[styles.card, !isCompact && styles.regularCard]}>
-      {onSwitch ? (
-        <Touchable
-          label={`${name}, ${availability}, ${t('wallet.switchBalance')}`}
-          onPress={onSwitch}
-          style={styles.balance}
-        >
-          {content}
-        </Touchable>
-      ) : (
-        <View style={styles.balance}>{content}</View>
-      )}
+      <Touchable
+        label={`${name}, ${availability}, ${t('wallet.switchBalance')}`}
+        onPress={onSwitch}
+        style={styles.balance}
+      >
+        <CurrencyIcon currency={currency} size={isCompact ? 28 : 36} />
+        <Column style={styles.shrinkable}>
+          <Row gap={4}>
+            <Text weight="semibold" shrinksToFit style={styles.shrinkable}>
+              {name}
+            </Text>
+            <Icon icon={ChevronsUpDown} size={14} color="textMuted" />
+          </Row>
+          <Text variant="caption" color="textMuted" shrinksToFit>
+            {isCompact && balance !== undefined ? formatAmount(balance, currency) : availability}
+          </Text>
+        </Column>
+      </Touchable>
       {trailing}
     </Card>
   );

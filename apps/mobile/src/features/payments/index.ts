@@ -3,6 +3,7 @@ export { AmountEntry } from './AmountEntry.tsx';
 export { BalanceOption } from './BalanceOption.tsx';
 export { BitcoinOutageView } from './BitcoinOutageView.tsx';
 export { NoteField } from './NoteField.tsx';
+export { describeRange, describeRangeError } from './sats-range.ts';
 export { TypedAmount } from './TypedAmount.tsx';
 export {
   type DisplayedTransaction,

@@ -19,6 +19,8 @@ interface InputState {
 export interface AmountInput extends Omit<InputState, 'exactAmount'> {
   /** In cents or sats of `currency`. */
   amount: number;
+  /** The sats that `amount` is or buys, or null if that needs a rate and there is none. */
+  amountSats: number | null;
   /** The amount in the unit that is not being typed, or null without a rate. */
   secondaryAmount: string | null;
   pressKey: (key: KeypadKey) => void;
@@ -48,6 +50,14 @@ function getAmount(
     return typedAmount;
   }
   return exactAmount ?? (centsPerBtc ? convertAmount(typedAmount, unit, centsPerBtc) : 0);
+}
+
+function getDollarAmountInSats({ unit, text }: InputState, centsPerBtc: number | null): number | null {
+  if (centsPerBtc === null) {
+    return null;
+  }
+  const typedAmount = readAmount(text, unit);
+  return unit === 'BTC' ? typedAmount : convertRoundingDown(typedAmount, unit, centsPerBtc);
 }
 
 /** The state of an amount that is typed on the keypad, in dollars or in sats. */
@@ -85,6 +95,7 @@ export function useAmountInput(
     unit,
     text,
     amount,
+    amountSats: currency === 'BTC' ? amount : getDollarAmountInSats(state, centsPerBtc),
     isMaximum,
     secondaryAmount: unit === currency ? equivalent : formatAmount(amount, currency),
     pressKey,

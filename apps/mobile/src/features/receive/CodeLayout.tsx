@@ -12,11 +12,13 @@ const RESERVED_FIXED_HEIGHT = 172;
 const RESERVED_TEXT_HEIGHT = 200;
 const MIN_QR_SIZE = 180;
 const MAX_QR_SIZE = 320;
+/** An address has few modules, so its code can be smaller than an invoice's. */
+export const SHORT_CODE_QR_SIZE = 272;
 
-function useQrSize(): number {
+function useQrSize(maxQrSize = MAX_QR_SIZE): number {
   const { height, fontScale } = useWindowDimensions();
   const freeHeight = height - RESERVED_FIXED_HEIGHT - RESERVED_TEXT_HEIGHT * fontScale;
-  return Math.min(MAX_QR_SIZE, Math.max(MIN_QR_SIZE, freeHeight));
+  return Math.min(maxQrSize, Math.max(MIN_QR_SIZE, freeHeight));
 }
 
 interface CodeLayoutProps {
@@ -24,12 +26,13 @@ interface CodeLayoutProps {
   description: string;
   qrValue: string;
   qrLabel: string;
+  maxQrSize?: number;
   /** Shown below the code. */
   children: ReactNode;
 }
 
 /** The content of a tab while it shows a QR code. */
-export function CodeLayout({ title, description, qrValue, qrLabel, children }: CodeLayoutProps): ReactNode {
+export function CodeLayout({ title, description, qrValue, qrLabel, maxQrSize, children }: CodeLayoutProps): ReactNode {
   const isCompact = useIsCompact();
   return (
     <Column gap={isCompact ? 8 : 16} style={!isCompact && { paddingTop: 12 }}>
@@ -39,8 +42,8 @@ export function CodeLayout({ title, description, qrValue, qrLabel, children }: C
           {description}
         </Text>
       </Column>
-      <QrCode value={qrValue} label={qrLabel} maxSize={useQrSize()} />
-      {children}
+      <QrCode value={qrValue} label={qrLabel} maxSize={useQrSize(maxQrSize)} />
+      <Column gap={8}>{children}</Column>
     </Column>
   );
 }

@@ -1,3 +1,4 @@
+import type { WalletSelector } from '@wallet/api';
 import { formatAmount } from '@wallet/domain';
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -19,6 +20,8 @@ function ReceivedPayment({ transaction }: { transaction: DisplayedTransaction })
   const { t } = useTranslation();
   const openTransaction = useOpenTransaction();
   const title = t('receive.received', { amount: formatAmount(transaction.amount, transaction.currency) });
+  const { counterparty: name, note } = transaction;
+  const source = name ? t('receive.fromName', { name }) : t('transactions.lightningPayment');
   useAnnouncement(title);
   useHapticFeedback('success');
 
@@ -31,9 +34,7 @@ function ReceivedPayment({ transaction }: { transaction: DisplayedTransaction })
           </Circle>
         }
         title={title}
-        subtitle={[t('receive.fromName', { name: transaction.counterparty }), transaction.note]
-          .filter(Boolean)
-          .join(' · ')}
+        subtitle={[source, note].filter(Boolean).join(' · ')}
         trailing={<Icon icon={ChevronRight} color="textMuted" />}
         onPress={() => openTransaction(transaction)}
       />
@@ -41,10 +42,10 @@ function ReceivedPayment({ transaction }: { transaction: DisplayedTransaction })
   );
 }
 
-/** Shows the latest in-app payment that has arrived since this component mounted. */
-export function InAppPaymentStatus(): ReactNode {
+/** Shows the latest in-app or Lightning payment that has arrived since this component mounted. */
+export function InAppPaymentStatus({ walletId }: WalletSelector): ReactNode {
   const [openedAt] = useState(useServerClock().getNow);
-  const { transactions } = useTransactions({ type: ['receive'], since: openedAt.toISOString() });
-  const payment = transactions?.find(({ rail }) => rail === 'internal');
+  const { transactions } = useTransactions({ walletId, type: ['receive'], since: openedAt.toISOString() });
+  const payment = transactions?.find(({ rail }) => rail === 'internal' || rail === 'lightning');
   return payment ? <ReceivedPayment key={payment.id} transaction={payment} /> : <WaitingCard />;
 }

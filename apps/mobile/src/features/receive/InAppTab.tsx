@@ -4,39 +4,28 @@ import { useTranslation } from 'react-i18next';
 import { QueryFallback } from '../../api/QueryFallback.tsx';
 import { useUser } from '../../session/use-user.ts';
 import { ShareButtons } from '../../ui/ShareButtons.tsx';
-import { Text } from '../../ui/Text.tsx';
-import { WalletScreen } from '../wallet/index.ts';
-import { CodeLayout, CodeSkeleton } from './CodeLayout.tsx';
-import { InAppPaymentStatus } from './InAppPaymentStatus.tsx';
+import { useWallet, WalletScreen } from '../wallet/index.ts';
+import { CodeSkeleton } from './CodeLayout.tsx';
+import { WalletCode } from './WalletCode.tsx';
 
 export function InAppTab(): ReactNode {
   const { t } = useTranslation();
   const userQuery = useUser();
+  const walletQuery = useWallet();
   const username = userQuery.data?.username;
-  if (!username) {
+  const { data: wallet } = walletQuery;
+  if (!username || !wallet) {
     return (
       <WalletScreen>
-        <QueryFallback query={userQuery} skeleton={<CodeSkeleton />} />
+        <QueryFallback query={username ? walletQuery : userQuery} skeleton={<CodeSkeleton />} />
       </WalletScreen>
     );
   }
-  const link = buildPaymentLink(username);
+  const address = wallet.lightningAddress;
+  const sharedText = t('receive.shareMessage', { address, link: buildPaymentLink(username) });
   return (
-    <WalletScreen
-      footer={<ShareButtons text={`@${username}`} sharedText={t('receive.shareMessage', { username, link })} />}
-    >
-      <CodeLayout
-        title={
-          <Text variant="title" align="center" shrinksToFit>
-            @{username}
-          </Text>
-        }
-        description={t('receive.description')}
-        qrValue={link}
-        qrLabel={t('receive.qrCode', { username })}
-      >
-        <InAppPaymentStatus />
-      </CodeLayout>
+    <WalletScreen footer={<ShareButtons text={address} sharedText={sharedText} />}>
+      <WalletCode wallet={wallet} name={`@${username}`} />
     </WalletScreen>
   );
 }

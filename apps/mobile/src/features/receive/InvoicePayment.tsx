@@ -8,18 +8,24 @@ import { Button } from '../../ui/Button.tsx';
 import { Chip } from '../../ui/Chip.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
 import { useAnnouncement } from '../../ui/use-announcement.ts';
-import { ConfirmationProgress, getTransactionAmounts, OutcomeIcon, useOpenTransaction } from '../transactions/index.ts';
+import {
+  ConfirmationProgress,
+  ConversionNotice,
+  getTransactionAmounts,
+  OutcomeIcon,
+  useOpenTransaction,
+} from '../transactions/index.ts';
 import { WalletScreen } from '../wallet/index.ts';
 
 interface InvoicePaymentProps {
   /** Completed, or an on-chain deposit that is confirming. */
   transaction: Transaction;
-  renewLabel: string;
-  onRenew: () => void;
+  /** The button that creates another code. */
+  renewal?: { label: string; onPress: () => void };
 }
 
 /** Replaces the QR code once a payment to it has been seen. */
-export function InvoicePayment({ transaction, renewLabel, onRenew }: InvoicePaymentProps): ReactNode {
+export function InvoicePayment({ transaction, renewal }: InvoicePaymentProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const openTransaction = useOpenTransaction();
@@ -29,20 +35,21 @@ export function InvoicePayment({ transaction, renewLabel, onRenew }: InvoicePaym
 
   const footer = (
     <Row gap={12}>
-      <Button fillsWidth variant="secondary" label={renewLabel} onPress={onRenew} />
-      <Button fillsWidth label={t('common.done')} onPress={() => navigation.goBack()} />
+      {renewal && <Button fillsWidth variant="secondary" {...renewal} />}
+      <Button fillsWidth label={t('common.done')} onPress={() => navigation.popToTop()} />
     </Row>
   );
   return (
     <WalletScreen footer={footer}>
-      <Column fillsHeight justify="center" gap={4}>
+      <Column fillsHeight justify="center" gap={8}>
         <AmountSummary
           icon={<OutcomeIcon status={transaction.status} />}
           amount={sign + amount}
           amountColor={isPaid ? 'success' : 'text'}
           secondaryAmount={secondaryAmount}
-          description={t(isPaid ? 'receive.paid' : 'receive.confirming')}
+          description={t(isPaid ? `receive.paid.${transaction.currency}` : 'receive.confirming')}
         />
+        <ConversionNotice transaction={transaction} />
         {isPaid ? (
           <Row justify="center">
             <Chip label={t('receive.viewReceipt')} icon={ChevronRight} onPress={() => openTransaction(transaction)} />

@@ -47,7 +47,10 @@ export function LightningTab({ invoice, creation, renewInvoice }: TrackedInvoice
   }
   if (invoice.status === 'paid' && invoice.transaction) {
     return (
-      <InvoicePayment transaction={invoice.transaction} renewLabel={t('receive.newInvoice')} onRenew={renewInvoice} />
+      <InvoicePayment
+        transaction={invoice.transaction}
+        renewal={{ label: t('receive.newInvoice'), onPress: renewInvoice }}
+      />
     );
   }
   if (invoice.status === 'open' && isBeforeExpiry) {

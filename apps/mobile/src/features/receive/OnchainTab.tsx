@@ -5,7 +5,8 @@ import { AddressCard } from '../../ui/AddressCard.tsx';
 import { Banner } from '../../ui/Banner.tsx';
 import { ShareButtons } from '../../ui/ShareButtons.tsx';
 import { WalletScreen } from '../wallet/index.ts';
-import { CodeLayout } from './CodeLayout.tsx';
+import { CodeLayout, SHORT_CODE_QR_SIZE } from './CodeLayout.tsx';
+import { InvoiceCurrencyCard } from './InvoiceCurrencyCard.tsx';
 import { InvoiceFallback } from './InvoiceFallback.tsx';
 import { InvoicePayment } from './InvoicePayment.tsx';
 import type { TrackedInvoice } from './use-invoice.ts';
@@ -20,7 +21,9 @@ export function OnchainTab({ invoice, creation, renewInvoice }: TrackedInvoice):
   }
   const { address, transaction } = invoice;
   if (transaction?.status === 'pending' || transaction?.status === 'completed') {
-    return <InvoicePayment transaction={transaction} renewLabel={t('receive.newAddress')} onRenew={renewInvoice} />;
+    return (
+      <InvoicePayment transaction={transaction} renewal={{ label: t('receive.newAddress'), onPress: renewInvoice }} />
+    );
   }
   return (
     <WalletScreen footer={<ShareButtons text={address} />}>
@@ -29,9 +32,11 @@ export function OnchainTab({ invoice, creation, renewInvoice }: TrackedInvoice):
         description={t('receive.onchainDescription')}
         qrValue={`bitcoin:${address.toUpperCase()}`}
         qrLabel={t('receive.addressQrCode')}
+        maxQrSize={SHORT_CODE_QR_SIZE}
       >
         <AddressCard label={t('receive.address')} address={address} />
         <WaitingCard />
+        <InvoiceCurrencyCard invoice={invoice} />
       </CodeLayout>
     </WalletScreen>
   );

@@ -17,6 +17,7 @@ import { Touchable } from '../../ui/Touchable.tsx';
 import { useDollarValue } from '../payments/index.ts';
 import { useIsOffline, WalletScreen } from '../wallet/index.ts';
 import { CodeLayout } from './CodeLayout.tsx';
+import { InvoiceCurrencyCard } from './InvoiceCurrencyCard.tsx';
 
 export function InvoiceCountdown({ invoice }: { invoice: Pick<Invoice, 'createdAt' | 'expiresAt'> }): ReactNode {
   const { createdAt, expiresAt } = invoice;
@@ -62,8 +63,7 @@ export function OpenInvoice({ invoice }: { invoice: Invoice }): ReactNode {
   const { t } = useTranslation();
   const { amountSats, note, paymentRequest } = invoice;
   const dollarValue = useDollarValue(amountSats ?? 0, 'BTC');
-  const descriptionParts =
-    amountSats === null ? [note || t('receive.anyAmount')] : [dollarValue, note || t('receive.toBitcoinBalance')];
+  const descriptionParts = amountSats === null ? [note || t('receive.anyAmount')] : [dollarValue, note];
   return (
     <WalletScreen footer={<ShareButtons text={paymentRequest} />}>
       <CodeLayout
@@ -73,6 +73,7 @@ export function OpenInvoice({ invoice }: { invoice: Invoice }): ReactNode {
         qrLabel={t('receive.invoiceQrCode')}
       >
         <InvoiceCountdown invoice={invoice} />
+        <InvoiceCurrencyCard invoice={invoice} />
       </CodeLayout>
     </WalletScreen>
   );

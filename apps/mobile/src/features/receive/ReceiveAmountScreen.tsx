@@ -28,7 +28,7 @@ export function ReceiveAmountScreen({ navigation, route: { params } }: ScreenPro
       <Button
         label={t('receive.createInvoice')}
         isDisabled={isOffline || validateNote(note) !== null}
-        onPress={() => navigation.popTo('Receive', { amountSats, note })}
+        onPress={() => navigation.popTo('Receive', { amountSats, note }, { merge: true })}
       />
     </>
   );

@@ -14,8 +14,9 @@ const TAB_RAILS = ['internal', 'onchain', 'lightning'] as const;
 export function ReceiveScreen({ route }: ScreenProps<'Receive'>): ReactNode {
   const { t } = useTranslation();
   const [rail, setRail] = useState<(typeof TAB_RAILS)[number]>('internal');
+  const receiveAs = route.params?.receiveAs;
   // The invoices belong to the screen, so that switching tabs keeps a code that was already shared.
-  const onchainInvoice = useInvoice({ rail: 'onchain' }, { isEnabled: rail === 'onchain' });
+  const onchainInvoice = useInvoice({ rail: 'onchain', receiveAs }, { isEnabled: rail === 'onchain' });
   const lightningInvoice = useInvoice({ rail: 'lightning', ...route.params }, { isEnabled: rail === 'lightning' });
 
   return (

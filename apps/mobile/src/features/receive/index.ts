@@ -1,4 +1,10 @@
-export { CodeLayout } from './CodeLayout.tsx';
+export { CodeLayout, CodeSkeleton } from './CodeLayout.tsx';
 export { InvoiceCountdown } from './OpenInvoice.tsx';
 export { ReceiveAmountScreen } from './ReceiveAmountScreen.tsx';
+export { ReceiveAsOverrideScreen } from './ReceiveAsOverrideScreen.tsx';
+export { ReceiveAsSettingScreen } from './ReceiveAsSettingScreen.tsx';
 export { ReceiveScreen } from './ReceiveScreen.tsx';
+export { ReceiveSettings } from './ReceiveSettings.tsx';
+export { RedeemAmountScreen } from './RedeemAmountScreen.tsx';
+export { RedeemScreen } from './RedeemScreen.tsx';
+export { buildWalletUri, WalletCode } from './WalletCode.tsx';

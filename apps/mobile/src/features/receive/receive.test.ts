@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { buildErrorResponse, SERVER_TIME, stubRoute } from '../../../test/api-stub.ts';
+import { buildErrorResponse, dropConnection, SERVER_TIME, stubRoute } from '../../../test/api-stub.ts';
 import { fillField, findButton, pressControl, pressKeys } from '../../../test/app-driver.tsx';
 import { ADDRESS, buildBitcoinTransaction, buildInvoice } from '../../../test/bitcoin-records.ts';
 import { createFakeRateSource } from '../../../test/fake-rate-source.ts';
+import { buildWallet } from '../../../test/records.ts';
 import { startApp } from '../../../test/start-app.ts';
 
 const PAID_FIELDS = { status: 'paid', transaction: buildBitcoinTransaction({ type: 'receive' }) };
@@ -28,8 +29,56 @@ it('shares the in-app code as a sentence with its link', async () => {
   await pressControl('Share');
 
   expect(services.sharing.shareText).toHaveBeenCalledWith(
-    'Pay me with Bitcoin Dollar Wallet. I’m @ana: bitcoindollarwallet://pay/ana',
+    'Pay me from any Lightning wallet at ana@wallet.example, or with Bitcoin Dollar Wallet: bitcoindollarwallet://pay/ana',
   );
+});
+
+it('copies the Lightning address', async () => {
+  const { services } = await openTab('In-app');
+
+  await pressControl('Lightning address: ana@wallet.example');
+
+  expect(await services.clipboard.readText()).toBe('ana@wallet.example');
+});
+
+describe('Receive bitcoin as', () => {
+  async function chooseDollars() {
+    await pressControl('Receive bitcoin as: Bitcoin');
+    await pressControl(/^Dollars, Converted/);
+  }
+
+  it('changes the wallet’s setting from the in-app tab', async () => {
+    const wallet = buildWallet();
+    stubRoute('GET', '/wallet', () => wallet);
+    stubRoute('PATCH', '/wallet', ({ body }) => Object.assign(wallet, body));
+    await openTab('In-app');
+
+    await chooseDollars();
+
+    expect(await findButton('Receive bitcoin as: Dollars')).toBeOnTheScreen();
+  });
+
+  it('keeps the previous choice when the setting cannot be saved', async () => {
+    stubRoute('PATCH', '/wallet', dropConnection);
+    await openTab('In-app');
+
+    await chooseDollars();
+
+    await screen.findByRole('alert');
+    expect(screen.getByLabelText(/^Bitcoin, Its value/)).toBeChecked();
+  });
+
+  it.each([
+    ['Lightning', 'lightning'],
+    ['On-chain', 'onchain'],
+  ])('is overridden for a new code on the %s tab', async (tabName, rail) => {
+    const { createRoute } = await openTab(tabName);
+
+    await chooseDollars();
+
+    await findButton('Receive bitcoin as: Dollars');
+    expect(createRoute.mock.lastCall[0].body).toEqual({ rail, receiveAs: 'USD' });
+  });
 });
 
 describe('the on-chain tab', () => {

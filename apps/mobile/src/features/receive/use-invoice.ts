@@ -13,7 +13,8 @@ export interface TrackedInvoice {
   renewInvoice: () => void;
 }
 
-function useInvoiceUpdates(createdInvoice: Invoice | undefined, isEnabled: boolean): Invoice | undefined {
+/** Follows the status of `createdInvoice`, and refreshes the balances when it is paid. */
+export function useInvoiceUpdates(createdInvoice: Invoice | undefined, isEnabled: boolean): Invoice | undefined {
   const api = useApi();
   const refreshLedger = useRefreshLedger();
   const id = createdInvoice?.id;

@@ -8,6 +8,7 @@ import { useErrorMessages } from '../../i18n/use-error-messages.ts';
 import { useBiometricIcon } from '../../session/use-biometrics.ts';
 import { Button } from '../../ui/Button.tsx';
 import { ErrorMessage, FooterNote } from '../../ui/messages.tsx';
+import { ExpiredQuoteFooter, LockedRateNote, useIsQuoteExpired } from '../convert/index.ts';
 import { usePaymentRestriction, useWallet } from '../wallet/index.ts';
 import type { ApprovedTransfer } from './send-machine.ts';
 
@@ -41,21 +42,38 @@ interface ConfirmFooterProps {
   /** The rejection of the previous attempt. */
   error: unknown;
   isSubmitting: boolean;
+  /** Requests a new preview. */
+  onRetry: () => void;
   onConfirm: () => void;
 }
 
-export function ConfirmFooter({ request, transfer, error, isSubmitting, onConfirm }: ConfirmFooterProps): ReactNode {
+export function ConfirmFooter({
+  request,
+  transfer,
+  error,
+  isSubmitting,
+  onRetry,
+  onConfirm,
+}: ConfirmFooterProps): ReactNode {
   const { t } = useTranslation();
   const restriction = usePaymentRestriction();
   const biometricIcon = useBiometricIcon();
   const validationMessage = useValidationMessage(request, transfer.preview);
   const reason = useErrorMessages().describeError(error);
   const isBlocked = restriction !== null || validationMessage !== null || validateNote(transfer.note) !== null;
+  const { quoteExpiresAt, rateUsdPerBtc } = transfer.preview;
+  // Once the payment is submitted, only the server decides whether it was in time.
+  if (useIsQuoteExpired(quoteExpiresAt, error) && !isSubmitting) {
+    return <ExpiredQuoteFooter onRefresh={onRetry} />;
+  }
 
   // The payment itself lowers the balance, so validation does not apply once it is submitted.
   const errorMessage = isSubmitting ? null : (validationMessage ?? (reason && t('send.notSent', { reason })));
   return (
     <>
+      {quoteExpiresAt !== undefined && rateUsdPerBtc !== undefined && (
+        <LockedRateNote rate={rateUsdPerBtc} expiresAt={quoteExpiresAt} />
+      )}
       <ErrorMessage message={errorMessage} isCentered />
       <FooterNote
         message={restriction ?? (errorMessage ? null : describeCommitment(transfer.preview, request.currency, t))}

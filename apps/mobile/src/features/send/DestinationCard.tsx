@@ -5,6 +5,7 @@ import Zap from 'lucide-react-native/icons/zap';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import type { PayRequest } from '../../lnurl/parse-service-request.ts';
 import { AddressCard } from '../../ui/AddressCard.tsx';
 import { Avatar } from '../../ui/Avatar.tsx';
 import { Card } from '../../ui/Card.tsx';
@@ -41,12 +42,19 @@ function RecipientRow({ recipient }: { recipient: Recipient }): ReactNode {
 }
 
 /** Shows on Review who or what is being paid. */
-export function DestinationCard({ preview }: { preview: TransferPreview }): ReactNode {
+export function DestinationCard({
+  preview,
+  payRequest,
+}: {
+  preview: TransferPreview;
+  payRequest?: PayRequest;
+}): ReactNode {
   const { t } = useTranslation();
   const isCompact = useIsCompact();
   if (preview.rail === 'onchain') {
     return <AddressCard label={t('send.destinationTitles.onchain')} address={preview.address} />;
   }
+  const description = payRequest?.description ?? (preview.rail === 'lightning' ? preview.description : '');
   return (
     <Card hasRows style={isCompact && { paddingVertical: 0 }}>
       {preview.rail === 'internal' ? (
@@ -55,8 +63,8 @@ export function DestinationCard({ preview }: { preview: TransferPreview }): Reac
         // Anyone can write any name in a description, so it is quoted and is never the title.
         <ListRow
           leading={<IconCircle icon={Zap} tone="warning" />}
-          title={t('send.destinationTitles.lightning')}
-          subtitle={preview.description && `“${preview.description}”`}
+          title={payRequest ? t('send.toName', { name: payRequest.name }) : t('send.destinationTitles.lightning')}
+          subtitle={description && `“${description}”`}
         />
       )}
     </Card>

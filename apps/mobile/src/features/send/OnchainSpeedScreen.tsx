@@ -1,5 +1,5 @@
 import type { FeeOption } from '@wallet/api';
-import { formatAmount } from '@wallet/domain';
+import { type Currency, formatAmount } from '@wallet/domain';
 import CircleOutline from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
@@ -18,16 +18,17 @@ import { formatArrival, selectFeeOption } from './onchain-speed.ts';
 
 interface SpeedOptionProps {
   option: FeeOption;
+  currency: Currency;
   isSelected: boolean;
   onPress: () => void;
 }
 
-function SpeedOption({ option, isSelected, onPress }: SpeedOptionProps): ReactNode {
+function SpeedOption({ option, currency, isSelected, onPress }: SpeedOptionProps): ReactNode {
   const { t } = useTranslation();
   const name = t(`send.speeds.${option.speed}`);
   const arrival = formatArrival(option, t);
-  const fee = formatAmount(option.feeAmount, 'BTC');
-  const dollarFee = useDollarValue(option.feeAmount, 'BTC');
+  const fee = formatAmount(option.feeAmount, currency);
+  const dollarFee = useDollarValue(option.feeAmount, currency);
   return (
     <Touchable role="radio" aria-checked={isSelected} label={`${name}, ${arrival}, ${fee}`} onPress={onPress}>
       <ListRow
@@ -59,7 +60,7 @@ function SpeedOption({ option, isSelected, onPress }: SpeedOptionProps): ReactNo
 
 export function OnchainSpeedScreen({ navigation, route }: ScreenProps<'OnchainSpeed'>): ReactNode {
   const { t } = useTranslation();
-  const { review, feeOptions } = route.params;
+  const { review, currency, feeOptions } = route.params;
   return (
     <Sheet title={t('send.speedTitle')}>
       <Card hasRows>
@@ -67,6 +68,7 @@ export function OnchainSpeedScreen({ navigation, route }: ScreenProps<'OnchainSp
           <SpeedOption
             key={option.speed}
             option={option}
+            currency={currency}
             isSelected={option === selectFeeOption(feeOptions, review.speed)}
             onPress={() => navigation.popTo('SendReview', { ...review, speed: option.speed })}
           />

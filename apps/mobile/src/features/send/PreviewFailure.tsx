@@ -3,12 +3,18 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useErrorMessages } from '../../i18n/use-error-messages.ts';
+import { useErrorMessage } from '../../lnurl/use-error-message.ts';
 import { useAppNavigation } from '../../routes/index.ts';
 import { Button } from '../../ui/Button.tsx';
 import { FooterNote } from '../../ui/messages.tsx';
 import { StatusView } from '../../ui/StatusView.tsx';
 import { BitcoinOutageView } from '../payments/index.ts';
+
+const CONVERSION_ERROR_CODES = [
+  'rate_unavailable',
+  'conversion_limit_exceeded',
+  'conversion_capacity_exceeded',
+] as const;
 
 /** Returns true if the same request would be rejected again. */
 function isPermanentFailure(error: unknown): boolean {
@@ -22,7 +28,7 @@ export function isDuplicatePayment(error: unknown): boolean {
 /** Explains why Review has no payment to show. */
 export function PreviewFailure({ error }: { error: unknown }): ReactNode {
   const { t } = useTranslation();
-  const description = useErrorMessages().describeError(error) ?? '';
+  const description = useErrorMessage(error) ?? '';
   if (hasErrorCode(error, 'bitcoin_unavailable')) {
     return <BitcoinOutageView />;
   }
@@ -32,13 +38,23 @@ export function PreviewFailure({ error }: { error: unknown }): ReactNode {
   return <StatusView icon={CircleAlert} tone="danger" title={t('send.cannotSend')} description={description} />;
 }
 
-export function PreviewFailureFooter({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactNode {
+interface PreviewFailureFooterProps {
+  error: unknown;
+  onRetry: () => void;
+  /** Offered if only the conversion from dollars failed. */
+  onPayWithBitcoin?: () => void;
+}
+
+export function PreviewFailureFooter({ error, onRetry, onPayWithBitcoin }: PreviewFailureFooterProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const mayBePaid = isDuplicatePayment(error) || hasErrorCode(error, 'invoice_expired');
   return (
     <>
       <FooterNote message={t(mayBePaid ? 'send.checkHistory' : 'send.noMoneyMoved')} />
+      {onPayWithBitcoin && hasErrorCode(error, ...CONVERSION_ERROR_CODES) && (
+        <Button variant="secondary" label={t('send.payWithBitcoin')} onPress={onPayWithBitcoin} />
+      )}
       {isPermanentFailure(error) ? (
         <Button label={t('send.goBack')} onPress={() => navigation.goBack()} />
       ) : (

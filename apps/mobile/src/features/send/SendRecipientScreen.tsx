@@ -33,7 +33,11 @@ export function SendRecipientScreen({ navigation, route }: ScreenProps<'SendReci
   const restriction = usePaymentRestriction();
   const [currency, setCurrency] = useState<Currency>('USD');
   const [text, setText] = useState('');
-  const { openDestination, clearError, errorMessage, isPending } = useOpenDestination({ walletId, currency });
+  const { openDestination, clearError, errorMessage, isPending } = useOpenDestination({
+    walletId,
+    // A link opens before the user can select a balance.
+    currency: linkedDestination && text === '' ? undefined : currency,
+  });
 
   function submitText(destination: string): void {
     setText(destination);

@@ -1,24 +1,43 @@
+import type { Currency } from '@wallet/domain';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../routes/index.ts';
+import type { SendReviewParams } from '../../routes/send.ts';
 import { useReplaceFlow } from '../../routes/use-replace-flow.ts';
 import { SegmentedControl } from '../../ui/SegmentedControl.tsx';
+import { useRate } from '../rates/index.ts';
+import { useWallet } from '../wallet/index.ts';
+import { selectBalance } from './select-balance.ts';
 import { TransferReview } from './TransferReview.tsx';
 
 const UNIFIED_CODE_RAILS = ['lightning', 'onchain'] as const;
 
-export function SendReviewScreen({ navigation, route: { params } }: ScreenProps<'SendReview'>): ReactNode {
+/** Selects the balance once, so that a change of the wallet or the rate cannot switch it during Review. */
+function useInitialCurrency({ walletId, currency = 'BTC', amount, fixedSats }: SendReviewParams): Currency {
+  const { data: wallet } = useWallet(walletId);
+  const { centsPerBtc } = useRate();
+  const [initialCurrency] = useState(
+    amount === undefined && fixedSats !== undefined
+      ? selectBalance({ wallet, centsPerBtc, requiredSats: fixedSats, preferredCurrency: currency })
+      : currency,
+  );
+  return initialCurrency;
+}
+
+export function SendReviewScreen({ route: { params } }: ScreenProps<'SendReview'>): ReactNode {
   const { t } = useTranslation();
   const replaceFlow = useReplaceFlow();
-  const { initialNote = '', onchainAlternative, ...defaultRequest } = params;
+  const { initialNote = '', onchainDestination, payRequest } = params;
   const [rail, setRail] = useState<(typeof UNIFIED_CODE_RAILS)[number]>('lightning');
-  const [note, setNote] = useState(initialNote);
+  const [typedNote, setTypedNote] = useState(initialNote);
+  const [chosenCurrency, setChosenCurrency] = useState<Currency | null>(null);
+  const initialCurrency = useInitialCurrency(params);
 
-  const request =
-    onchainAlternative && rail === 'onchain'
-      ? { ...defaultRequest, ...onchainAlternative, amount: onchainAlternative.amount ?? defaultRequest.amount }
-      : defaultRequest;
-  const railSelector = onchainAlternative && (
+  const currency = chosenCurrency ?? initialCurrency;
+  const destination = onchainDestination && rail === 'onchain' ? onchainDestination : params.destination;
+  const note = payRequest ? initialNote : typedNote;
+  const review = { ...params, currency, initialNote: note };
+  const railSelector = onchainDestination !== undefined && (
     <SegmentedControl
       options={UNIFIED_CODE_RAILS.map((value) => ({ value, label: t(`wallet.rails.${value}`) }))}
       selectedValue={rail}
@@ -27,15 +46,14 @@ export function SendReviewScreen({ navigation, route: { params } }: ScreenProps<
   );
   return (
     <TransferReview
-      key={request.destination}
-      request={request}
+      key={[destination, currency, initialNote].join()}
+      request={{ ...review, destination }}
       railSelector={railSelector}
+      chosenCurrency={chosenCurrency}
+      onChooseCurrency={setChosenCurrency}
       note={note}
-      onChangeNote={setNote}
-      onChooseSpeed={(feeOptions) => navigation.navigate('OnchainSpeed', { review: params, feeOptions })}
-      onSubmitted={(transactionId) =>
-        replaceFlow('SendResult', { transactionId, review: { ...params, initialNote: note } })
-      }
+      onChangeNote={setTypedNote}
+      onSubmitted={(transactionId) => replaceFlow('SendResult', { transactionId, review })}
     />
   );
 }

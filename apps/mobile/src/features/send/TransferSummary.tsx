@@ -1,9 +1,12 @@
-import type { FeeOption, TransferPreview, TransferPreviewRequest } from '@wallet/api';
+import { useRoute } from '@react-navigation/native';
+import type { TransferPreview } from '@wallet/api';
 import { type Currency, formatAmount, isHighFee } from '@wallet/domain';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { type ScreenProps, useAppNavigation } from '../../routes/index.ts';
 import { AmountSummary } from '../../ui/AmountSummary.tsx';
 import { Banner } from '../../ui/Banner.tsx';
 import { Card, Divider } from '../../ui/Card.tsx';
@@ -14,17 +17,49 @@ import { useDollarValue } from '../payments/index.ts';
 import { getBalanceName } from '../wallet/index.ts';
 import { DestinationCard } from './DestinationCard.tsx';
 import { formatArrival, selectFeeOption } from './onchain-speed.ts';
+import type { ReviewRequest } from './preview-transfer.ts';
 
 interface TransferSummaryProps {
-  request: TransferPreviewRequest;
+  request: ReviewRequest;
   preview: TransferPreview;
-  onChooseSpeed: (feeOptions: FeeOption[]) => void;
+  /** Undefined if the amount was entered for one balance. */
+  onSwitchBalance: (() => void) | undefined;
 }
 
-function ArrivalRow({ request, preview, onChooseSpeed }: TransferSummaryProps): ReactNode {
+function BalanceRow({ request: { walletId, currency }, onSwitchBalance }: TransferSummaryProps): ReactNode {
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
+  const rowProps = { label: t('send.from'), value: getBalanceName(walletId, currency, t) };
+  if (onSwitchBalance) {
+    return <DetailRow {...rowProps} valueColor="primary" icon={ChevronsUpDown} onPress={onSwitchBalance} />;
+  }
+  return (!isCompact || walletId !== undefined) && <DetailRow {...rowProps} />;
+}
+
+function CommentRow({ request: { payRequest, initialNote: comment = '' } }: TransferSummaryProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const review = useRoute<ScreenProps<'SendReview'>['route']>().params;
+  if (!payRequest?.maxCommentLength) {
+    return null;
+  }
+  return (
+    <DetailRow
+      label={t('send.comment.label')}
+      value={comment || t('send.comment.add')}
+      valueColor="primary"
+      icon={ChevronRight}
+      onPress={() => navigation.navigate('SendComment', { review, payRequest })}
+    />
+  );
+}
+
+function ArrivalRow({ request: { currency, speed }, preview }: TransferSummaryProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const review = useRoute<ScreenProps<'SendReview'>['route']>().params;
   const feeOptions = preview.rail === 'onchain' ? preview.feeOptions : [];
-  const feeOption = selectFeeOption(feeOptions, request.speed);
+  const feeOption = selectFeeOption(feeOptions, speed);
   if (!feeOption) {
     return <DetailRow label={t('send.arrives')} value={t('send.instantly')} />;
   }
@@ -34,7 +69,7 @@ function ArrivalRow({ request, preview, onChooseSpeed }: TransferSummaryProps): 
       value={formatArrival(feeOption, t)}
       valueColor="primary"
       icon={ChevronRight}
-      onPress={() => onChooseSpeed(feeOptions)}
+      onPress={() => navigation.navigate('OnchainSpeed', { review, currency, feeOptions })}
     />
   );
 }
@@ -57,18 +92,19 @@ export function TransferSummary(props: TransferSummaryProps): ReactNode {
   const isCompact = useIsCompact();
   const { request, preview } = props;
   const { currency } = request;
-  const { amount, feeAmount } = preview;
+  const { amount, feeAmount, counterAmount } = preview;
+  const dollarValue = useDollarValue(amount, currency);
   const feeType = feeAmount === 0 ? 'internal' : preview.rail;
   const costProps = { currency, showsDollarValue: feeAmount > 0 };
   return (
     <>
       <AmountSummary
-        icon={!isCompact && <CurrencyIcon currency={currency} size={56} />}
+        icon={!isCompact && !preview.quoteId && <CurrencyIcon currency={currency} size={56} />}
         amount={formatAmount(amount, currency)}
-        secondaryAmount={useDollarValue(amount, currency)}
+        secondaryAmount={counterAmount === undefined ? dollarValue : formatAmount(counterAmount, 'BTC')}
       />
       {preview.rail === 'onchain' && isHighFee(preview) && <Banner message={t('send.highFee')} />}
-      <DestinationCard preview={preview} />
+      <DestinationCard preview={preview} payRequest={request.payRequest} />
       {preview.rail === 'internal' && preview.recipient.isFirstPayment && (
         <Banner icon={Info} message={t('send.firstPayment')} />
       )}
@@ -76,10 +112,9 @@ export function TransferSummary(props: TransferSummaryProps): ReactNode {
         <Banner icon={Info} tone="success" message={t('send.inApp')} />
       )}
       <Card variant="outlined" hasRows>
-        {(!isCompact || request.walletId !== undefined) && (
-          <DetailRow label={t('send.from')} value={getBalanceName(request.walletId, currency, t)} />
-        )}
+        <BalanceRow {...props} />
         <ArrivalRow {...props} />
+        <CommentRow {...props} />
         <CostRow {...costProps} label={t(`send.feeLabels.${feeType}`)} amount={feeAmount} />
         <Divider />
         <CostRow

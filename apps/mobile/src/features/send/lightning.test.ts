@@ -7,9 +7,11 @@ import {
   INVOICE,
   INVOICE_WITHOUT_AMOUNT,
 } from '../../../test/bitcoin-records.ts';
-import { buildWallet, PIN } from '../../../test/records.ts';
+import { PIN } from '../../../test/records.ts';
 import { startApp } from '../../../test/start-app.ts';
-import { stubBitcoinTransfer } from '../../../test/transfer-stubs.ts';
+import { stubBitcoinTransfer, stubWallet } from '../../../test/transfer-stubs.ts';
+
+beforeEach(() => stubWallet({ usdCents: 0 }));
 
 async function payInvoice() {
   const app = await startApp();
@@ -55,7 +57,7 @@ it('limits the fee to the maximum that Review showed', async () => {
 
 describe('Review', () => {
   it('cannot be confirmed when the balance does not cover the maximum fee', async () => {
-    stubRoute('GET', '/wallet', () => buildWallet({ btcSats: 21_104 }));
+    stubWallet({ usdCents: 0, btcSats: 21_104 });
 
     await pasteText(await startApp(), INVOICE);
 

@@ -1,7 +1,6 @@
 import type { FeeOption, OnchainSpeed, TransferPreview } from '@wallet/api';
 import { decodeAddress, getDustLimitSats } from '@wallet/domain';
 import type { TFunction } from 'i18next';
-import type { ApprovedTransfer } from './send-machine.ts';
 
 /** With Send all, a higher fee can leave less than the dust limit. */
 export function omitUnpayableSpeeds(preview: TransferPreview): TransferPreview {
@@ -10,7 +9,10 @@ export function omitUnpayableSpeeds(preview: TransferPreview): TransferPreview {
   }
   const decoded = decodeAddress(preview.address);
   const minimumSats = decoded ? getDustLimitSats(decoded.addressType) : 1;
-  return { ...preview, feeOptions: preview.feeOptions.filter(({ amount }) => amount >= minimumSats) };
+  return {
+    ...preview,
+    feeOptions: preview.feeOptions.filter(({ amount, counterAmount }) => (counterAmount ?? amount) >= minimumSats),
+  };
 }
 
 /** Returns the option of `speed`, or else the cheapest one. */
@@ -19,15 +21,16 @@ export function selectFeeOption(feeOptions: FeeOption[], speed: OnchainSpeed = '
 }
 
 /** Returns `preview` with the amount and fee of `speed`. The amount depends on the speed only for Send all. */
-export function applySpeed(
-  preview: TransferPreview,
+export function applySpeed<Preview extends TransferPreview>(
+  preview: Preview,
   speed: OnchainSpeed | undefined,
-): Pick<ApprovedTransfer, 'preview' | 'speed'> {
+): { preview: Preview; speed?: OnchainSpeed } {
   const option = preview.rail === 'onchain' && selectFeeOption(preview.feeOptions, speed);
   if (!option) {
     return { preview };
   }
-  return { preview: { ...preview, amount: option.amount, feeAmount: option.feeAmount }, speed: option.speed };
+  const { amount, feeAmount, counterAmount } = option;
+  return { preview: { ...preview, amount, feeAmount, counterAmount }, speed: option.speed };
 }
 
 export function formatArrival({ estimatedMinutes }: FeeOption, t: TFunction): string {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { stubRoute } from '../../../test/api-stub.ts';
 import { enterPin, findButton, pressControl, scanCode } from '../../../test/app-driver.tsx';
-import { buildLightningPreview, INVOICE } from '../../../test/bitcoin-records.ts';
+import { buildLightningPreview, INVOICE, QUOTE_FIELDS } from '../../../test/bitcoin-records.ts';
 import { CHARGE_LINK } from '../../../test/business-stubs.ts';
 import { buildWallet, PIN, RECIPIENT } from '../../../test/records.ts';
 import { startApp } from '../../../test/start-app.ts';
@@ -26,13 +26,33 @@ it('reviews a dollar charge without asking for an amount', async () => {
   expect(screen.getByLabelText('Total: $10.50')).toBeOnTheScreen();
 });
 
+it('pays a dollar charge from bitcoin with the quote that Review showed', async () => {
+  stubRoute('GET', '/wallet', () => buildWallet({ usdCents: 0 }));
+  stubRoute('POST', '/transfers/preview', ({ body }) => ({
+    ...(body.currency === 'USD' ? { amount: 1050 } : { amount: 21_000, ...QUOTE_FIELDS }),
+    rail: 'internal',
+    feeAmount: 0,
+    recipient: RECIPIENT,
+    charge: { ...CHARGE, paymentOptions: [DOLLAR_OPTION, BITCOIN_OPTION] },
+  }));
+  const createTransfer = stubBitcoinTransfer();
+  await scanCode(await startApp(), CHARGE_LINK);
+  await screen.findByText('1 BTC = $50,000.00');
+
+  await pressControl('Confirm and send');
+  await enterPin(PIN);
+
+  await findButton('Done');
+  expect(createTransfer.mock.lastCall[0].body).toMatchObject({ ...BITCOIN_OPTION, quoteId: 'quote-id' });
+});
+
 it.each([
   [1050, DOLLAR_OPTION],
   [1049, BITCOIN_OPTION],
 ])('with usdCents=%i, pays a Lightning charge with %j', async (usdCents, expectedOption) => {
   stubRoute('GET', '/wallet', () => buildWallet({ usdCents }));
   stubRoute('POST', '/transfers/preview', ({ body }) => ({
-    ...buildLightningPreview(body),
+    ...buildLightningPreview(body.currency === 'USD' ? DOLLAR_OPTION : BITCOIN_OPTION),
     feeAmount: 0,
     charge: { ...CHARGE, paymentOptions: [DOLLAR_OPTION, BITCOIN_OPTION] },
   }));

@@ -1,24 +1,25 @@
-import { hasErrorCode, type OnchainSpeed, type TransferPreview } from '@wallet/api';
+import { hasErrorCode, type OnchainSpeed } from '@wallet/api';
 import type { Currency } from '@wallet/domain';
 import { assign, fromPromise, setup } from 'xstate';
+import type { PreviewedTransfer } from './preview-transfer.ts';
 
 /** What Review showed when the user confirmed. */
 export interface ApprovedTransfer {
   /** Has the amount and fee of `speed`. */
-  preview: TransferPreview;
+  preview: PreviewedTransfer;
   speed?: OnchainSpeed;
   currency: Currency;
   note: string;
 }
 
 interface SendOperations {
-  previewTransfer: () => Promise<TransferPreview>;
+  previewTransfer: () => Promise<PreviewedTransfer>;
   /** Has the contract of `useSubmitPayment`. */
   submitTransfer: (transfer: ApprovedTransfer) => Promise<string | null>;
 }
 
 interface SendContext extends SendOperations {
-  preview: TransferPreview | null;
+  preview: PreviewedTransfer | null;
   transfer: ApprovedTransfer | null;
   transactionId: string | null;
   error: unknown;
@@ -29,7 +30,7 @@ type SendEvent = { type: 'retry' } | { type: 'confirm'; transfer: ApprovedTransf
 export const sendMachine = setup({
   types: { input: {} as SendOperations, context: {} as SendContext, events: {} as SendEvent },
   actors: {
-    previewTransfer: fromPromise<TransferPreview, SendContext>(({ input }) => input.previewTransfer()),
+    previewTransfer: fromPromise<PreviewedTransfer, SendContext>(({ input }) => input.previewTransfer()),
     submitTransfer: fromPromise<string | null, SendContext>(
       async ({ input }) => input.transfer && input.submitTransfer(input.transfer),
     ),
@@ -51,6 +52,7 @@ export const sendMachine = setup({
     // Only this state accepts `confirm`, so a second tap cannot start a second payment.
     reviewing: {
       on: {
+        retry: { target: 'previewing', actions: assign({ error: null }) },
         confirm: { target: 'submitting', actions: assign({ transfer: ({ event }) => event.transfer, error: null }) },
       },
     },

@@ -1,10 +1,11 @@
-import type { Transaction, TransferPreview, TransferPreviewRequest, TransferRequest } from '@wallet/api';
+import type { Transaction, TransferPreview, TransferRequest } from '@wallet/api';
 import { type Currency, formatAmount } from '@wallet/domain';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/use-api.ts';
 import { useSubmitPayment } from '../payments/index.ts';
 import { getCharge } from './get-charge.ts';
+import type { ReviewRequest } from './preview-transfer.ts';
 import type { ApprovedTransfer } from './send-machine.ts';
 
 function buildFeeFields({ preview, speed }: ApprovedTransfer): Partial<TransferRequest> {
@@ -50,21 +51,31 @@ function describePayment(preview: TransferPreview, currency: Currency, t: TFunct
 /** Returns the function that sends exactly the amount and fee that Review showed. */
 export function useSubmitTransfer({
   walletId,
-  destination,
-}: TransferPreviewRequest): (transfer: ApprovedTransfer) => Promise<string | null> {
+  payRequest,
+}: ReviewRequest): (transfer: ApprovedTransfer) => Promise<string | null> {
   const { t } = useTranslation();
   const api = useApi();
   const submitPayment = useSubmitPayment();
 
   return (transfer) => {
-    const { preview, currency, note } = transfer;
-    const { rail, amount, feeAmount } = preview;
+    const { preview, currency } = transfer;
+    const { destination, rail, amount, feeAmount, counterAmount, quoteId } = preview;
+    // An LNURL invoice has only the hash of its description, so the server cannot name the payment.
+    const note = transfer.note || (payRequest?.description ?? '');
+    const fields = { currency, amount, ...(payRequest && { counterparty: payRequest.name }) };
     return submitPayment({
       walletId,
       description: describePayment(preview, currency, t),
-      expectedTransaction: { ...buildHistoryFields(preview, note), type: 'send', rail, currency, amount, feeAmount },
+      expectedTransaction: {
+        ...buildHistoryFields(preview, note),
+        ...fields,
+        type: 'send',
+        rail,
+        feeAmount,
+        counterAmount,
+      },
       sendRequest: (request) =>
-        api.createTransfer({ ...buildFeeFields(transfer), ...request, destination, currency, amount, note }),
+        api.createTransfer({ ...buildFeeFields(transfer), ...request, ...fields, destination, note, quoteId }),
     });
   };
 }

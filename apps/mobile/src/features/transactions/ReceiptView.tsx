@@ -1,16 +1,15 @@
-import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDevice } from '../../device/device-services.ts';
 import { useLanguage } from '../../i18n/language.ts';
 import { AddressCard } from '../../ui/AddressCard.tsx';
 import { AmountSummary } from '../../ui/AmountSummary.tsx';
-import { Button } from '../../ui/Button.tsx';
 import { Card, Divider } from '../../ui/Card.tsx';
 import { CopyableRow, DetailRow } from '../../ui/DetailRow.tsx';
 import { useAnnouncement } from '../../ui/use-announcement.ts';
 import type { DisplayedTransaction } from '../payments/index.ts';
-import { buildReceipt, formatReceiptText, type Receipt } from './build-receipt.ts';
+import { type Receipt, ShareButton } from '../receipts/index.ts';
+import { buildReceipt } from './build-receipt.ts';
+import { ConversionNotice } from './ConversionNotice.tsx';
 import { getStatusLabel } from './describe-transaction.ts';
 import { StatusNotice } from './StatusNotice.tsx';
 
@@ -47,20 +46,8 @@ export function ReceiptView({ transaction, icon }: { transaction: DisplayedTrans
   return (
     <ReceiptDetails receipt={buildReceipt(transaction, t, useLanguage())} icon={icon}>
       <StatusNotice transaction={transaction} />
+      <ConversionNotice transaction={transaction} />
     </ReceiptDetails>
-  );
-}
-
-export function ShareButton({ receipt }: { receipt: Receipt }): ReactNode {
-  const { t } = useTranslation();
-  const { sharing } = useDevice();
-  return (
-    <Button
-      variant="secondary"
-      icon={Share}
-      label={t('transactions.shareReceipt')}
-      onPress={() => void sharing.shareText(formatReceiptText(receipt, t))}
-    />
   );
 }
 

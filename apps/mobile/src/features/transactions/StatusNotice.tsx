@@ -1,3 +1,4 @@
+import { DOLLAR_REFUND_WINDOW_MINUTES } from '@wallet/domain';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +11,7 @@ import { ConfirmationProgress } from './ConfirmationProgress.tsx';
 export function StatusNotice({ transaction }: { transaction: DisplayedTransaction }): ReactNode {
   const { t } = useTranslation();
   const { describeCode } = useErrorMessages();
-  const { status, rail, failureReason } = transaction;
+  const { status, rail, currency, failureReason } = transaction;
 
   if (failureReason) {
     return <Banner tone="danger" message={describeCode(failureReason)} />;
@@ -25,7 +26,8 @@ export function StatusNotice({ transaction }: { transaction: DisplayedTransactio
     return <Banner icon={Hourglass} message={t('transactions.unconfirmed')} />;
   }
   if (rail === 'lightning') {
-    return <Banner icon={Hourglass} message={t('transactions.lightningPending')} />;
+    const message = t(`transactions.lightningPending.${currency}`, { minuteCount: DOLLAR_REFUND_WINDOW_MINUTES });
+    return <Banner icon={Hourglass} message={message} />;
   }
   return rail === 'onchain' && <ConfirmationProgress transaction={transaction} />;
 }

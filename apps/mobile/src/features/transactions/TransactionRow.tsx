@@ -25,12 +25,13 @@ export const TransactionRow = memo(function TransactionRow({ transaction, timeLa
   const { t } = useTranslation();
   const maskAmount = useMaskAmount();
   const openTransaction = useOpenTransaction();
-  const { status, note } = transaction;
+  const { status, note, currency, unconvertedReason } = transaction;
   const { amount, sign, secondaryAmount } = getTransactionAmounts(transaction, t);
   const signedAmount = maskAmount(sign + amount);
+  const isUnconverted = currency === 'BTC' && unconvertedReason !== undefined;
   const subtitleParts =
     status === 'completed'
-      ? [note, timeLabel]
+      ? [isUnconverted && t('transactions.keptAsBitcoin'), note, timeLabel]
       : [getStatusLabel(transaction, t), formatConfirmationProgress(transaction, t)];
 
   return (

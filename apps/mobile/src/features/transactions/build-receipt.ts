@@ -1,8 +1,8 @@
 import { formatAmount, isIncomingType, type Language } from '@wallet/domain';
 import type { TFunction } from 'i18next';
 import { formatDateTime } from '../../i18n/format-date.ts';
-import type { ColorName } from '../../ui/tokens.ts';
 import type { DisplayedTransaction } from '../payments/index.ts';
+import type { Receipt, ReceiptField } from '../receipts/index.ts';
 import {
   formatRate,
   getStatusLabel,
@@ -16,23 +16,6 @@ import {
 
 /** The server stops counting at this depth. */
 const FINAL_CONFIRMATION_COUNT = 6;
-
-interface ReceiptField {
-  label: string;
-  value: string;
-  valueColor?: ColorName;
-}
-
-/** The content of a receipt, on screen and when shared. */
-export interface Receipt {
-  amount: string;
-  secondaryAmount: string | null;
-  description: string;
-  /** The address that an on-chain payment was sent to. */
-  address: ReceiptField | null;
-  fields: ReceiptField[];
-  identifiers: ReceiptField[];
-}
 
 function getDescription(transaction: DisplayedTransaction, t: TFunction): string {
   const { type, status, counterparty: name } = transaction;
@@ -82,7 +65,7 @@ function buildIdentifiers(transaction: DisplayedTransaction, t: TFunction): Rece
 }
 
 export function buildReceipt(transaction: DisplayedTransaction, t: TFunction, language: Language): Receipt {
-  const { type, rail, status, counterparty, rateUsdPerBtc } = transaction;
+  const { type, rail, status, counterparty, rateUsdPerBtc, returnedSats } = transaction;
   const fields = [
     {
       label: t('transactions.fields.status'),
@@ -98,6 +81,7 @@ export function buildReceipt(transaction: DisplayedTransaction, t: TFunction, la
     { label: t('transactions.fields.note'), value: transaction.note },
     { label: t('transactions.fields.rate'), value: rateUsdPerBtc === null ? '' : formatRate(rateUsdPerBtc) },
     buildFeeField(transaction, t),
+    { label: t('transactions.fields.returned'), value: returnedSats ? formatAmount(returnedSats, 'BTC') : '' },
   ];
   const hasAddress = rail === 'onchain' && type === 'send' && counterparty !== '';
   return {
@@ -107,12 +91,4 @@ export function buildReceipt(transaction: DisplayedTransaction, t: TFunction, la
     fields: fields.filter(({ value }) => value),
     identifiers: buildIdentifiers(transaction, t).filter(({ value }) => value),
   };
-}
-
-export function formatReceiptText(receipt: Receipt, t: TFunction): string {
-  const amountLine = receipt.secondaryAmount ? `${receipt.amount} (${receipt.secondaryAmount})` : receipt.amount;
-  const fieldLines = [receipt.address, ...receipt.fields, ...receipt.identifiers]
-    .filter((field) => field !== null)
-    .map(({ label, value }) => `${label}: ${value}`);
-  return [t('transactions.receiptHeading'), '', amountLine, receipt.description, '', ...fieldLines].join('\n');
 }

@@ -23,7 +23,7 @@ interface TransactionAmounts {
   amount: string;
   /** Empty for a conversion, and for money that has not moved. */
   sign: '+' | '−' | '';
-  /** The input of a conversion, or the dollar value of sats at the transaction's own rate. */
+  /** The other side of a conversion, or the dollar value of sats at the transaction's own rate. */
   secondaryAmount: string | null;
 }
 
@@ -32,7 +32,10 @@ export function isUnsuccessful({ status }: DisplayedTransaction): boolean {
   return status !== 'completed' && status !== 'pending';
 }
 
-export function getStatusLabel({ type, status }: DisplayedTransaction, t: TFunction): string {
+export function getStatusLabel({ type, status, returnedSats }: DisplayedTransaction, t: TFunction): string {
+  if (status === 'failed' && returnedSats) {
+    return t('transactions.returnedAsBitcoin');
+  }
   // A failed deposit debited nothing, so no money was returned.
   return t(
     status === 'failed' && isIncomingType(type) ? 'transactions.notReceived' : `transactions.statuses.${status}`,
@@ -88,13 +91,20 @@ function getSign(transaction: DisplayedTransaction): TransactionAmounts['sign'] 
 }
 
 export function getTransactionAmounts(transaction: DisplayedTransaction, t: TFunction): TransactionAmounts {
-  const { currency, outputAmount, rateUsdPerBtc } = transaction;
+  const { currency, outputAmount, counterAmount, rateUsdPerBtc } = transaction;
   const amount = formatAmount(transaction.amount, currency);
   if (outputAmount !== null) {
     return {
       amount: formatAmount(outputAmount, getOtherCurrency(currency)),
       sign: '',
       secondaryAmount: t('transactions.forAmount', { amount }),
+    };
+  }
+  if (counterAmount !== undefined) {
+    return {
+      amount,
+      sign: getSign(transaction),
+      secondaryAmount: formatAmount(counterAmount, getOtherCurrency(currency)),
     };
   }
   const hasDollarValue = currency === 'BTC' && rateUsdPerBtc !== null;

@@ -1,10 +1,11 @@
-export { type Receipt } from './build-receipt.ts';
+export { type Receipt, ShareButton } from '../receipts/index.ts';
 export { ConfirmationProgress } from './ConfirmationProgress.tsx';
+export { ConversionNotice } from './ConversionNotice.tsx';
 export { formatRate, getTransactionAmounts } from './describe-transaction.ts';
 export { OutcomeIcon } from './OutcomeIcon.tsx';
 export { PaymentResult, PaymentResultScreen } from './PaymentResultScreen.tsx';
 export { useTransactions } from './queries.ts';
-export { ShareButton, ReceiptDetails } from './ReceiptView.tsx';
+export { ReceiptDetails } from './ReceiptView.tsx';
 export { TransactionDetailScreen } from './TransactionDetailScreen.tsx';
 export { TransactionRow } from './TransactionRow.tsx';
 export { useOpenTransaction } from './use-open-transaction.ts';

@@ -33,6 +33,15 @@ export const en = {
   transferTitle: 'Move money',
   transferAll: 'Move all',
   directions: { toPersonal: 'To my wallet', toBusiness: 'To the business' },
+  poster: {
+    title: 'Counter poster',
+    print: 'Print',
+    share: 'Share PDF',
+    fileName: 'poster-{{username}}.pdf',
+    headline: 'Pay here',
+    instruction: 'Scan with Bitcoin Dollar Wallet or any Lightning wallet.',
+    failed: 'We couldn’t create the poster. Try again.',
+  },
 };
 
 export const es: typeof en = {
@@ -70,4 +79,13 @@ export const es: typeof en = {
   transferTitle: 'Mover dinero',
   transferAll: 'Mover todo',
   directions: { toPersonal: 'A mi billetera', toBusiness: 'Al negocio' },
+  poster: {
+    title: 'Cartel de cobro',
+    print: 'Imprimir',
+    share: 'Compartir',
+    fileName: 'cartel-{{username}}.pdf',
+    headline: 'Paga aquí',
+    instruction: 'Escanea con Bitcoin Dollar Wallet o cualquier billetera Lightning.',
+    failed: 'No pudimos crear el cartel. Inténtalo de nuevo.',
+  },
 };

@@ -36,7 +36,6 @@ export const en = {
     onchain: 'Network fee',
   },
   maximumTotal: 'Maximum total',
-  belowMinimum: 'The minimum for this address is {{amount}}',
   sendAllHint: 'The fee will come out of this amount',
   insufficientBalance: 'Insufficient balance. You have {{amount}}.',
   highFee: 'The fee is more than half of the amount. Lightning usually costs much less.',
@@ -61,6 +60,17 @@ export const en = {
   },
   goBack: 'Go back',
   notSent: 'Not sent. {{reason}}',
+  needsRate: 'No bitcoin price right now. Pay with bitcoin or try later.',
+  payWithBitcoin: 'Pay with bitcoin',
+  serviceReason: '{{message}} It said: “{{reason}}”',
+  comment: {
+    title: 'Add a comment',
+    label: 'Comment',
+    add: 'Add one',
+    explanation: '{{name}} will see it with your payment.',
+    tooLong: 'This recipient accepts up to {{maxCommentLength}} characters.',
+    save: 'Save comment',
+  },
 };
 
 export const es: typeof en = {
@@ -101,7 +111,6 @@ export const es: typeof en = {
     onchain: 'Comisión',
   },
   maximumTotal: 'Total máx.',
-  belowMinimum: 'El mínimo para esta dirección es {{amount}}',
   sendAllHint: 'La comisión se descontará de este monto',
   insufficientBalance: 'Saldo insuficiente. Tienes {{amount}}.',
   highFee: 'La comisión supera la mitad del monto. Lightning suele costar mucho menos.',
@@ -126,4 +135,15 @@ export const es: typeof en = {
   },
   goBack: 'Volver',
   notSent: 'No se envió. {{reason}}',
+  needsRate: 'No hay precio de bitcoin. Paga con bitcoin o inténtalo luego.',
+  payWithBitcoin: 'Pagar con bitcoin',
+  serviceReason: '{{message}} Su respuesta: “{{reason}}”',
+  comment: {
+    title: 'Agregar comentario',
+    label: 'Comentario',
+    add: 'Agregar',
+    explanation: '{{name}} lo verá junto con tu pago.',
+    tooLong: 'Este destinatario acepta hasta {{maxCommentLength}} caracteres.',
+    save: 'Guardar comentario',
+  },
 };

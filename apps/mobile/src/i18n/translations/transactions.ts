@@ -22,8 +22,14 @@ export const en = {
   broadcasting: 'Sending to the network',
   depositPending: 'Each one takes about 10 minutes. You can leave: we’ll add the money to your balance.',
   withdrawalPending: 'You can leave this screen. We’ll keep its status up to date in History.',
-  lightningPending:
-    'Still on its way. You can leave this screen. If it fails, the amount and the fee go back to your balance.',
+  lightningPending: {
+    BTC: 'Still on its way. You can leave this screen. If it fails, the amount and the fee go back to your balance.',
+    USD: 'Still on its way. You can leave this screen. If it fails within {{minuteCount}} minutes, you get your dollars back; later, it comes back as bitcoin.',
+  },
+  returnedAsBitcoin: 'Failed · returned as bitcoin',
+  keptAsBitcoin: 'Kept as bitcoin',
+  convertedReceipt: 'Arrived as {{amount}} and converted with no fee.',
+  convertedPayment: 'Delivered as {{amount}}, with no conversion fee.',
   statuses: {
     pending: 'Pending',
     completed: 'Completed',
@@ -44,6 +50,7 @@ export const en = {
     rate: 'Rate',
     fee: 'Fee',
     total: 'Total',
+    returned: 'Returned',
     reference: 'Reference',
     confirmations: 'Confirmations',
     paymentHash: 'Payment hash',
@@ -56,7 +63,6 @@ export const en = {
   void: 'This payment never reached us, so the money is still in your balance. You can send it again.',
   dismiss: 'Remove from history',
   shareReceipt: 'Share receipt',
-  receiptHeading: 'Bitcoin Dollar Wallet receipt',
 };
 
 export const es: typeof en = {
@@ -83,8 +89,14 @@ export const es: typeof en = {
   broadcasting: 'Enviando a la red',
   depositPending: 'Cada una tarda unos 10 minutos. Puedes salir: sumaremos el dinero a tu saldo.',
   withdrawalPending: 'Puedes salir de esta pantalla. Verás su estado en el Historial.',
-  lightningPending:
-    'Sigue en camino. Puedes salir de esta pantalla. Si falla, el monto y la comisión vuelven a tu saldo.',
+  lightningPending: {
+    BTC: 'Sigue en camino. Puedes salir de esta pantalla. Si falla, el monto y la comisión vuelven a tu saldo.',
+    USD: 'Sigue en camino. Puedes salir de esta pantalla. Si falla en los primeros {{minuteCount}} minutos, recuperas tus dólares; después, vuelve en bitcoin.',
+  },
+  returnedAsBitcoin: 'Falló · devuelto en bitcoin',
+  keptAsBitcoin: 'Quedó en bitcoin',
+  convertedReceipt: 'Llegó como {{amount}} y se convirtió sin comisión.',
+  convertedPayment: 'Se entregó como {{amount}}, sin comisión de cambio.',
   statuses: {
     pending: 'Pendiente',
     completed: 'Completado',
@@ -105,6 +117,7 @@ export const es: typeof en = {
     rate: 'Tasa',
     fee: 'Comisión',
     total: 'Total',
+    returned: 'Devuelto',
     reference: 'Referencia',
     confirmations: 'Confirmaciones',
     paymentHash: 'Hash del pago',
@@ -117,5 +130,4 @@ export const es: typeof en = {
   void: 'Este pago nunca nos llegó, así que el dinero sigue en tu saldo. Puedes enviarlo de nuevo.',
   dismiss: 'Quitar del historial',
   shareReceipt: 'Compartir comprobante',
-  receiptHeading: 'Comprobante de Bitcoin Dollar Wallet',
 };

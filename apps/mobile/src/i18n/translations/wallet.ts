@@ -26,6 +26,9 @@ export const en = {
     kycRejected: 'We couldn’t verify your ID. Send it again to start moving money.',
     locked: 'Too many wrong PINs. Payments are locked until {{time}}',
   },
+  amountRange: '{{minimum}} to {{maximum}}',
+  belowMinimum: 'The minimum is {{amount}}',
+  aboveMaximum: 'The maximum is {{amount}}',
 };
 
 export const es: typeof en = {
@@ -56,4 +59,7 @@ export const es: typeof en = {
     kycRejected: 'No pudimos verificar tu DUI. Envíalo de nuevo para mover dinero.',
     locked: 'Demasiados PIN incorrectos. Pagos bloqueados hasta las {{time}}',
   },
+  amountRange: 'De {{minimum}} a {{maximum}}',
+  belowMinimum: 'El mínimo es {{amount}}',
+  aboveMaximum: 'El máximo es {{amount}}',
 };

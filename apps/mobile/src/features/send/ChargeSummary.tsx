@@ -1,7 +1,7 @@
 import type { ChargePreview, TransferPreview, TransferPreviewRequest } from '@wallet/api';
 import { type Currency, formatAmount, getBalance } from '@wallet/domain';
 import Store from 'lucide-react-native/icons/store';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AmountSummary } from '../../ui/AmountSummary.tsx';
 import { Card } from '../../ui/Card.tsx';
@@ -10,33 +10,36 @@ import { IconCircle } from '../../ui/IconCircle.tsx';
 import { SectionHeader } from '../../ui/SectionHeader.tsx';
 import { useIsCompact } from '../../ui/theme.ts';
 import { BalanceOption } from '../payments/index.ts';
-import { useWallet, WalletScreen } from '../wallet/index.ts';
-import { ConfirmFooter } from './ConfirmFooter.tsx';
-import type { ApprovedTransfer } from './send-machine.ts';
+import { useWallet } from '../wallet/index.ts';
 
-interface ChargeReviewProps {
+interface ChargeSummaryProps {
   request: TransferPreviewRequest;
   preview: TransferPreview;
   charge: ChargePreview;
-  /** The rejection of the previous attempt. */
-  error: unknown;
-  isSubmitting: boolean;
-  onConfirm: (transfer: ApprovedTransfer) => void;
+  /** While it is null, the first balance that covers the charge is chosen. */
+  chosenCurrency: Currency | null;
+  onChooseCurrency: (currency: Currency) => void;
 }
 
 /** The Review of a business's charge. Its amount is fixed, so the customer only chooses the balance. */
-export function ChargeReview({ request, preview, charge, onConfirm, ...footerProps }: ChargeReviewProps): ReactNode {
+export function ChargeSummary({
+  request,
+  preview,
+  charge,
+  chosenCurrency,
+  onChooseCurrency,
+}: ChargeSummaryProps): ReactNode {
   const { t } = useTranslation();
   const isCompact = useIsCompact();
-  const { data: wallet } = useWallet(request.walletId);
-  const [chosenCurrency, setChosenCurrency] = useState<Currency | null>(null);
+  const { walletId, currency } = request;
+  const { data: wallet } = useWallet(walletId);
   const { paymentOptions, usdCents } = charge;
-  const { currency, amount } = paymentOptions.find((option) =>
-    chosenCurrency
-      ? option.currency === chosenCurrency
-      : wallet && option.amount <= getBalance(wallet, option.currency),
-  ) ?? { currency: 'USD', amount: usdCents };
-  const transfer = { preview: { ...preview, amount }, currency, note: '' };
+  const coveredOption = paymentOptions.find((option) => wallet && option.amount <= getBalance(wallet, option.currency));
+  useEffect(() => {
+    if (chosenCurrency === null && wallet) {
+      onChooseCurrency(coveredOption?.currency ?? currency);
+    }
+  }, [chosenCurrency, coveredOption, currency, onChooseCurrency, wallet]);
 
   function describeOption(option: ChargePreview['paymentOptions'][number]): string {
     const balance = wallet && formatAmount(getBalance(wallet, option.currency), option.currency);
@@ -44,32 +47,17 @@ export function ChargeReview({ request, preview, charge, onConfirm, ...footerPro
     return [cost, balance && t('wallet.available', { amount: balance })].filter(Boolean).join(' · ');
   }
 
-  function confirmPayment(): void {
-    // The payment lowers the balance, which would otherwise change the default choice.
-    setChosenCurrency(currency);
-    onConfirm(transfer);
-  }
-
   return (
-    <WalletScreen
-      footer={
-        <ConfirmFooter
-          {...footerProps}
-          request={{ ...request, currency }}
-          transfer={transfer}
-          onConfirm={confirmPayment}
-        />
-      }
-    >
+    <>
       <AmountSummary
-        icon={!isCompact && <IconCircle icon={Store} tone="primary" size={56} />}
+        icon={!isCompact && !preview.quoteId && <IconCircle icon={Store} tone="primary" size={56} />}
         amount={formatAmount(usdCents, 'USD')}
         description={t('send.toName', { name: charge.businessName })}
       />
       <Card hasRows>
         {charge.note !== '' && <DetailRow label={t('transactions.fields.note')} value={charge.note} />}
         <DetailRow label={t('transactions.fields.fee')} value={formatAmount(preview.feeAmount, currency)} />
-        <DetailRow label={t('transactions.fields.total')} value={formatAmount(amount, currency)} />
+        <DetailRow label={t('transactions.fields.total')} value={formatAmount(preview.amount, currency)} />
       </Card>
       <SectionHeader title={t('wallet.payFrom')} />
       {paymentOptions.map((option) => (
@@ -78,9 +66,9 @@ export function ChargeReview({ request, preview, charge, onConfirm, ...footerPro
           currency={option.currency}
           description={describeOption(option)}
           isSelected={option.currency === currency}
-          onPress={() => setChosenCurrency(option.currency)}
+          onPress={() => onChooseCurrency(option.currency)}
         />
       ))}
-    </WalletScreen>
+    </>
   );
 }

@@ -1,0 +1,27 @@
+import { QUOTE_LIFETIME_SECONDS } from '@wallet/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRemainingSeconds } from '../../api/countdown.ts';
+import { Column, Row } from '../../ui/layout.tsx';
+import { ProgressBar } from '../../ui/ProgressBar.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { formatRate } from '../transactions/index.ts';
+
+/** A quote's rate and countdown, short enough for a footer, where they are always visible. */
+export function LockedRateNote({ rate, expiresAt }: { rate: number; expiresAt: string }): ReactNode {
+  const { t } = useTranslation();
+  const seconds = Math.min(useRemainingSeconds(expiresAt), QUOTE_LIFETIME_SECONDS);
+  return (
+    <Column gap={4}>
+      <Row wraps justify="space-between" style={{ columnGap: 12 }}>
+        <Text variant="caption" weight="semibold">
+          {formatRate(rate)}
+        </Text>
+        <Text variant="caption" color="textMuted" isTabular>
+          {`${t('convert.rateLocked')} · ${t('convert.secondsLeft', { seconds })}`}
+        </Text>
+      </Row>
+      <ProgressBar fraction={seconds / QUOTE_LIFETIME_SECONDS} />
+    </Column>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScreenProps } from '../../routes/index.ts';
+import { Button } from '../../ui/Button.tsx';
+import { Keypad } from '../../ui/Keypad.tsx';
+import { describeRange, describeRangeError, TypedAmount, useAmountInput } from '../payments/index.ts';
+import { WalletScreen } from '../wallet/index.ts';
+
+export function RedeemAmountScreen({ navigation, route: { params } }: ScreenProps<'RedeemAmount'>): ReactNode {
+  const { t } = useTranslation();
+  const input = useAmountInput('BTC');
+  const errorMessage = input.amount > 0 ? describeRangeError(input.amount, params.withdrawRequest, t) : null;
+  const footer = (
+    <>
+      <Keypad onKeyPress={input.pressKey} extraKey={input.unit === 'USD' ? 'decimalPoint' : undefined} />
+      <Button
+        label={t('common.continue')}
+        isDisabled={input.amount === 0 || errorMessage !== null}
+        onPress={() => navigation.popTo('Redeem', { ...params, amountSats: input.amount })}
+      />
+    </>
+  );
+  return (
+    <WalletScreen footer={footer}>
+      <TypedAmount input={input} errorMessage={errorMessage} hint={describeRange(params.withdrawRequest, t)} />
+    </WalletScreen>
+  );
+}
