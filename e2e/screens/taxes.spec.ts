@@ -68,7 +68,7 @@ test('rejected and pending payments', async ({ app, backend }) => {
   await app.waitForText(t('taxes.seePastPayments'));
   await app.captureScreen('tax-already-pending');
   await app.pressControl(t('taxes.seePastPayments'));
-  await app.waitForText(forms.failed.formNumber);
+  await app.waitForText(forms.failed.formNumber.slice(-4));
   await app.captureScreen('tax-payments');
 });
 

@@ -7,8 +7,14 @@ import { es } from 'date-fns/locale/es';
 const DATE_LOCALES = { en: enUS, es };
 
 const PATTERNS = {
-  en: { shortDate: 'MMM d', date: 'MMM d, yyyy', weekday: 'EEEE, MMMM d', month: 'MMMM yyyy' },
-  es: { shortDate: 'd MMM', date: 'd MMM yyyy', weekday: "EEEE d 'de' MMMM", month: "MMMM 'de' yyyy" },
+  en: { shortDate: 'MMM d', date: 'MMM d, yyyy', weekday: 'EEEE, MMMM d', month: 'MMMM yyyy', shortMonth: 'MMM yyyy' },
+  es: {
+    shortDate: 'd MMM',
+    date: 'd MMM yyyy',
+    weekday: "EEEE d 'de' MMMM",
+    month: "MMMM 'de' yyyy",
+    shortMonth: 'MMM yyyy',
+  },
 };
 
 const DAY_PERIODS = { en: { morning: 'AM', afternoon: 'PM' }, es: { morning: 'a.\u00A0m.', afternoon: 'p.\u00A0m.' } };
@@ -69,8 +75,8 @@ export function formatShortDate(instant: Date, language: Language): string {
 }
 
 /** Formats a `month` of the form `YYYY-MM`. */
-export function formatMonth(month: string, language: Language): string {
-  return capitalizeText(formatPattern(getStartOfLocalDate(`${month}-01`), 'month', language));
+export function formatMonth(month: string, patternName: 'month' | 'shortMonth', language: Language): string {
+  return capitalizeText(formatPattern(getStartOfLocalDate(`${month}-01`), patternName, language));
 }
 
 /** Formats an `hour` from 0 to 24, as in "6 PM". */

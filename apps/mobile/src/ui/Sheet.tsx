@@ -17,19 +17,19 @@ export function Sheet({ title, subtitle, badge, children }: SheetProps): ReactNo
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, SIZES.screenPadding);
   return (
     <Column testID="sheet" gap={16} style={[useStyles().sheet, { paddingBottom }]}>
-      <Row gap={12}>
-        <Column fillsWidth>
-          <Text variant="subtitle" role="heading" numberOfLines={2}>
+      <Column>
+        <Row gap={12}>
+          <Text variant="subtitle" role="heading" numberOfLines={2} style={{ flex: 1 }}>
             {title}
           </Text>
-          {Boolean(subtitle) && (
-            <Text color="textMuted" numberOfLines={2}>
-              {subtitle}
-            </Text>
-          )}
-        </Column>
-        {badge}
-      </Row>
+          {badge}
+        </Row>
+        {Boolean(subtitle) && (
+          <Text color="textMuted" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        )}
+      </Column>
       {children}
     </Column>
   );

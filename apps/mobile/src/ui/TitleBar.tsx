@@ -15,16 +15,16 @@ interface TitleBarProps {
 
 /** The header of a screen whose title has two lines or changes with its state. */
 export function TitleBar({ title, subtitle, leftButton, rightButton }: TitleBarProps): ReactNode {
-  const textProps = { align: leftButton && 'center', numberOfLines: 1, maxFontSizeMultiplier: 1.3 } as const;
+  const textProps = { align: leftButton && 'center', numberOfLines: 1 } as const;
   return (
     <Row gap={8} style={{ minHeight: 52 }}>
       {leftButton && <IconButton {...leftButton} />}
       <Column fillsWidth>
-        <Text {...textProps} variant="heading" role="heading">
+        <Text {...textProps} variant="barTitle" role="heading">
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text {...textProps} variant="caption" color="textMuted">
+          <Text {...textProps} variant="segment" weight="regular" color="textMuted">
             {subtitle}
           </Text>
         )}

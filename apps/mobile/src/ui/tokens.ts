@@ -104,6 +104,7 @@ export const TEXT_VARIANTS = {
   title: { fontSize: 28, lineHeight: 34, letterSpacing: -0.5, weight: 'bold', maxScale: 1.4 },
   subtitle: { fontSize: 22, lineHeight: 28, letterSpacing: -0.3, weight: 'semibold', maxScale: 1.6 },
   heading: { fontSize: 18, lineHeight: 24, letterSpacing: -0.2, weight: 'semibold', maxScale: 1.8 },
+  barTitle: { fontSize: 17, lineHeight: 22, letterSpacing: -0.1, weight: 'semibold', maxScale: 1.3 },
   body: { fontSize: 16, lineHeight: 22, letterSpacing: -0.1, weight: 'regular', maxScale: 2 },
   label: { fontSize: 15, lineHeight: 20, letterSpacing: -0.1, weight: 'semibold', maxScale: 2 },
   segment: { fontSize: 14, lineHeight: 20, letterSpacing: -0.1, weight: 'semibold', maxScale: 1.4 },

@@ -13,6 +13,16 @@ async function fillBusinessForm(taxId) {
   return app;
 }
 
+async function reviewOwnerTransfer(direction) {
+  await openBusinessTab();
+  await pressControl('More');
+  await pressControl('Move between my wallets');
+  await pressControl(direction);
+  await pressKeys('4');
+  await pressControl('Review');
+  await findButton('Confirm and send');
+}
+
 it('disables Create business until KYC is approved', async () => {
   stubRoute('GET', '/me', () => buildUser({ kycStatus: 'pending' }));
   stubRoute('GET', '/businesses', () => buildPage([]));
@@ -68,16 +78,19 @@ it.each([
     feeAmount: 0,
     recipient: RECIPIENT,
   }));
-  await openBusinessTab();
-  await pressControl('More');
-  await pressControl('Move between my wallets');
-  await pressControl(direction);
-  await pressKeys('4');
 
-  await pressControl('Review');
+  await reviewOwnerTransfer(direction);
 
-  await findButton('Confirm and send');
   expect(previewTransfer.mock.lastCall[0].body).toEqual({ ...expectedFields, currency: 'USD', amount: 400 });
+});
+
+it('omits the first-payment warning between the owner’s wallets', async () => {
+  const recipient = { username: 'ana', displayName: 'Ana M.', isFirstPayment: true };
+  stubRoute('POST', '/transfers/preview', () => ({ rail: 'internal', amount: 400, feeAmount: 0, recipient }));
+
+  await reviewOwnerTransfer('To my wallet');
+
+  expect(screen.queryByText(/first payment/)).toBeNull();
 });
 
 it('filters the history of the business wallet', async () => {

@@ -3,7 +3,7 @@ import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import MenuIcon from 'lucide-react-native/icons/menu';
 import Pause from 'lucide-react-native/icons/pause';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryFallback } from '../../api/QueryFallback.tsx';
 import { useErrorMessages } from '../../i18n/use-error-messages.ts';
@@ -81,6 +81,13 @@ export function CashierScreen({ navigation }: ScreenProps<'Cashier'>): ReactNode
   const query = useCashierStatus({ refetchInterval: STATUS_POLL_INTERVAL_MS });
   const { data: status } = query;
   const terminal = status?.currentTerminal;
+  const isRevoked = status?.access === 'suspended' || status?.access === 'removed';
+  useEffect(() => {
+    if (isRevoked) {
+      navigation.popTo('Cashier');
+    }
+  }, [isRevoked, navigation]);
+
   const titleBar = (
     <TitleBar
       title={terminal?.businessName ?? t('cashier.title')}

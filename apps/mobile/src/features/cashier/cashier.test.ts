@@ -95,6 +95,16 @@ it.each([
   expect(screen.queryByLabelText('Charge')).toBeNull();
 });
 
+it('closes the list of sales when the terminal is suspended', async () => {
+  await startCashierApp();
+  await pressControl('Menu');
+  await pressControl('Today’s sales, $7.25');
+
+  setCashierStatus({ access: 'suspended' });
+
+  expect(await screen.findByText('This terminal is suspended')).toBeOnTheScreen();
+});
+
 it('opens the terminal that the cashier picks from several', async () => {
   const patio = { ...TERMINAL, id: 'patio-id', name: 'Patio' };
   const terminals = [TERMINAL, patio];

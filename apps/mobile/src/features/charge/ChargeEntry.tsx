@@ -79,7 +79,7 @@ export function ChargeEntry({ titleBar, initialRequest, error, isSubmitting, onS
   return (
     <Screen hasHeader={false} footer={footer}>
       {titleBar}
-      <Column fillsHeight justify="center">
+      <Column fillsHeight={!isEditingNote} justify="center" gap={8}>
         <AmountDisplay text={text} unit="USD" />
         <ErrorMessage message={isUnchanged && !restriction ? describeError(error) : null} isCentered />
         {restriction !== null && !isEditingNote ? <Banner message={restriction} /> : noteControl}

@@ -21,6 +21,7 @@ export function RefundInvoiceScreen({ navigation, route: { params } }: ScreenPro
   });
   return (
     <Scanner
+      title={t('refunds.scanTitle')}
       onText={(destination) =>
         validation.mutate(destination, {
           onSuccess: () => navigation.navigate('RefundReview', { ...params, destination }),

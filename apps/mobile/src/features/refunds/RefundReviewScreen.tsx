@@ -52,10 +52,7 @@ function RefundSummary({ sale, preview }: { sale: Sale; preview: RefundPreview }
         secondaryAmount={currency === 'BTC' ? formatAmount(amount, currency) : null}
       />
       <Card hasRows>
-        <DetailRow
-          label={t('transactions.fields.to')}
-          value={sale.customerName ?? t('send.destinationTitles.lightning')}
-        />
+        <DetailRow label={t('transactions.fields.to')} value={sale.customerName ?? t('refunds.customerInvoice')} />
         <DetailRow label={t('send.from')} value={t(`business.balanceNames.${currency}`)} />
         <DetailRow
           label={t(`send.feeLabels.${feeAmount === 0 ? 'internal' : 'lightning'}`)}
@@ -126,6 +123,9 @@ export function RefundReviewScreen({ route: { params } }: ScreenProps<'RefundRev
   );
   return (
     <WalletScreen footer={footer}>
+      {preview.usdCents !== usdCents && (
+        <Banner message={t('refunds.amountDiffers', { amount: formatAmount(usdCents, 'USD') })} />
+      )}
       <RefundSummary sale={sale} preview={preview} />
     </WalletScreen>
   );

@@ -14,7 +14,7 @@ import { StatusView } from '../../ui/StatusView.tsx';
 import { usePaymentRestriction, WalletScreen } from '../wallet/index.ts';
 import { Viewfinder } from './Viewfinder.tsx';
 
-function PermissionView({ isDenied }: { isDenied: boolean }): ReactNode {
+function PermissionView({ title, isDenied }: { title: string; isDenied: boolean }): ReactNode {
   const { t } = useTranslation();
   return isDenied ? (
     <StatusView
@@ -24,11 +24,13 @@ function PermissionView({ isDenied }: { isDenied: boolean }): ReactNode {
       description={t('scan.deniedDescription')}
     />
   ) : (
-    <StatusView icon={ScanLine} title={t('scan.permissionTitle')} description={t('scan.permissionExplanation')} />
+    <StatusView icon={ScanLine} title={title} description={t('scan.permissionExplanation')} />
   );
 }
 
 interface ScannerProps {
+  /** Shown while the camera is off. */
+  title: string;
   onText: (text: string) => void;
   /** Why the last text was rejected. */
   errorMessage: string | null;
@@ -39,7 +41,7 @@ interface ScannerProps {
 }
 
 /** The screen that reads a code from the camera, a photo or the clipboard. */
-export function Scanner({ onText, errorMessage, isPending, children }: ScannerProps): ReactNode {
+export function Scanner({ title, onText, errorMessage, isPending, children }: ScannerProps): ReactNode {
   const { t } = useTranslation();
   const { camera, clipboard, links } = useDevice();
   const restriction = usePaymentRestriction();
@@ -58,7 +60,7 @@ export function Scanner({ onText, errorMessage, isPending, children }: ScannerPr
   if (restriction !== null) {
     return (
       <WalletScreen>
-        <StatusView icon={ScanLine} tone="warning" title={t('scan.permissionTitle')} description={restriction} />
+        <StatusView icon={ScanLine} tone="warning" title={title} description={restriction} />
       </WalletScreen>
     );
   }
@@ -92,7 +94,7 @@ export function Scanner({ onText, errorMessage, isPending, children }: ScannerPr
       {status === 'granted' ? (
         <Viewfinder onScan={openText} isPaused={isPending || photoScan.isPending} />
       ) : (
-        status && <PermissionView isDenied={status === 'denied'} />
+        status && <PermissionView title={title} isDenied={status === 'denied'} />
       )}
     </WalletScreen>
   );

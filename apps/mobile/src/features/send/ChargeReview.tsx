@@ -41,7 +41,7 @@ export function ChargeReview({ request, preview, charge, onConfirm, ...footerPro
   function describeOption(option: ChargePreview['paymentOptions'][number]): string {
     const balance = wallet && formatAmount(getBalance(wallet, option.currency), option.currency);
     const cost = option.currency === 'BTC' && t('charge.costs', { amount: formatAmount(option.amount, 'BTC') });
-    return [cost, balance && t('wallet.available', { amount: balance })].filter(Boolean).join(' · ');
+    return [cost, balance && t('wallet.available', { amount: balance })].filter(Boolean).join('\n');
   }
 
   function confirmPayment(): void {

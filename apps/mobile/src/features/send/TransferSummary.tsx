@@ -4,6 +4,8 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useBusiness } from '../../session/use-business.ts';
+import { useUser } from '../../session/use-user.ts';
 import { AmountSummary } from '../../ui/AmountSummary.tsx';
 import { Banner } from '../../ui/Banner.tsx';
 import { Card, Divider } from '../../ui/Card.tsx';
@@ -52,6 +54,13 @@ function CostRow({ label, amount, currency, showsDollarValue }: CostRowProps): R
   return <DetailRow label={label} value={showsDollarValue && dollarValue ? `${value} · ${dollarValue}` : value} />;
 }
 
+/** Renders nothing for a transfer between the user's own wallets. */
+function FirstPaymentWarning({ username }: { username: string }): ReactNode {
+  const { t } = useTranslation();
+  const ownUsernames = [useUser().data?.username, useBusiness().data?.username];
+  return !ownUsernames.includes(username) && <Banner icon={Info} message={t('send.firstPayment')} />;
+}
+
 export function TransferSummary(props: TransferSummaryProps): ReactNode {
   const { t } = useTranslation();
   const isCompact = useIsCompact();
@@ -70,7 +79,7 @@ export function TransferSummary(props: TransferSummaryProps): ReactNode {
       {preview.rail === 'onchain' && isHighFee(preview) && <Banner message={t('send.highFee')} />}
       <DestinationCard preview={preview} />
       {preview.rail === 'internal' && preview.recipient.isFirstPayment && (
-        <Banner icon={Info} message={t('send.firstPayment')} />
+        <FirstPaymentWarning username={preview.recipient.username} />
       )}
       {preview.rail !== 'internal' && preview.isInApp && (
         <Banner icon={Info} tone="success" message={t('send.inApp')} />

@@ -26,8 +26,8 @@ function TaxPaymentRow({ taxPayment }: { taxPayment: TaxPayment }): ReactNode {
   return (
     <ListRow
       leading={<IconCircle icon={Landmark} tone={STATUS_TONES[status]} />}
-      title={formatMonth(period, useLanguage())}
-      subtitle={`${t(`taxes.statuses.${status}`)} · ${formNumber}`}
+      title={formatMonth(period, 'shortMonth', useLanguage())}
+      subtitle={`${t(`taxes.statuses.${status}`)} · ${t('taxes.formEnding', { ending: formNumber.slice(-4) })}`}
       subtitleColor={status === 'completed' ? 'textMuted' : STATUS_TONES[status]}
       trailing={<RowAmount amount={amount} isStruck={status === 'failed'} />}
       trailingLabel={amount}

@@ -8,7 +8,7 @@ export function buildFormFields(form: TaxForm, t: TFunction, language: Language)
   return [
     { label: t('taxes.taxpayer'), value: form.taxpayerName },
     { label: t('taxes.formNumber'), value: form.formNumber },
-    { label: t('taxes.period'), value: formatMonth(form.period, language) },
+    { label: t('taxes.period'), value: formatMonth(form.period, 'month', language) },
   ];
 }
 
