@@ -12,7 +12,14 @@ import { convertAtQuote } from '../conversions/index.ts';
 import { executeLightningPayment, inspectInvoice } from '../lightning/index.ts';
 import { requireOwnSale, type SaleRecord } from '../sales/index.ts';
 import { getParty } from '../wallets/index.ts';
-import { assertRefundable, getRefundAmounts, type RefundAmounts, selectRefundDestination } from './refund-terms.ts';
+import {
+  applyRefundRate,
+  assertRefundable,
+  getRefundAmounts,
+  type RefundAmounts,
+  selectRefundDestination,
+  selectRefundRate,
+} from './refund-terms.ts';
 
 interface RefundOperation extends IdempotentOperation<RefundRequest> {
   session: Session;
@@ -22,7 +29,7 @@ interface RefundOperation extends IdempotentOperation<RefundRequest> {
 /** Counts the refund against its sale. The row lock keeps concurrent refunds from exceeding the sale together. */
 async function claimRefund(
   dbTransaction: DbTransaction,
-  { session, request: { id, saleId } }: RefundOperation,
+  { session, sale, request: { id, saleId } }: RefundOperation,
   amounts: RefundAmounts,
   createdAt: Date,
 ): Promise<void> {
@@ -32,7 +39,7 @@ async function claimRefund(
     .where('id', '=', saleId)
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow();
-  assertRefundable(await requireOwnSale(dbTransaction, session, saleId), amounts);
+  assertRefundable(applyRefundRate(await requireOwnSale(dbTransaction, session, saleId), sale.centsPerBtc), amounts);
   await dbTransaction
     .insertInto('refunds')
     .values({ id, saleId, businessId, usdCents: amounts.usdCents, createdAt })
@@ -104,9 +111,11 @@ export async function createRefund(context: Context, session: Session, request: 
   const operation = { name: 'refund', callerId: session.userId, request, session, sale };
   const transaction = await replayOnError(context, operation, async () => {
     const destination = await selectRefundDestination(context, sale, request.destination);
-    return destination.type === 'lightningInvoice'
-      ? refundByLightning(context, operation, destination)
-      : refundInApp(context, operation, destination.walletId);
+    if (destination.type === 'wallet') {
+      return refundInApp(context, operation, destination.walletId);
+    }
+    const valuedSale = applyRefundRate(sale, await selectRefundRate(context, sale, request.quoteId));
+    return refundByLightning(context, { ...operation, sale: valuedSale }, destination);
   });
   return { id, saleId, usdCents, transaction };
 }

@@ -5,7 +5,7 @@ import { getWalletBalances } from '../../ledger/accounts.ts';
 import { createQuote } from '../conversions/index.ts';
 import { previewLightningPayment } from '../lightning/index.ts';
 import { requireOwnSale } from '../sales/index.ts';
-import { getRefundAmounts, selectRefundDestination } from './refund-terms.ts';
+import { applyRefundRate, getRefundAmounts, selectRefundDestination, selectRefundRate } from './refund-terms.ts';
 
 /** Returns what the owner reviews. If the bitcoin balance cannot cover a Lightning refund, it quotes the missing sats. */
 export async function previewRefund(
@@ -20,7 +20,8 @@ export async function previewRefund(
     return { ...getRefundAmounts(sale, request.usdCents, null), rail: 'internal', feeAmount: 0, quote: null };
   }
 
-  const amounts = getRefundAmounts(sale, request.usdCents, destination.amountMsat);
+  const valuedSale = applyRefundRate(sale, await selectRefundRate(context, sale));
+  const amounts = getRefundAmounts(valuedSale, request.usdCents, destination.amountMsat);
   const payment = { ...amounts, destination: destination.paymentRequest };
   const { feeAmount } = await previewLightningPayment(context, walletId, payment, destination);
   const { btcSats } = await getWalletBalances(context.database, walletId);

@@ -1,12 +1,14 @@
 import type { RefundPreview, Sale } from '@wallet/api';
 import {
   convertMsatToSatsRoundingUp,
+  convertRoundingUp,
   getRefundCents,
   getRefundSats,
   type LightningInvoiceDestination,
 } from '@wallet/domain';
 import type { Context } from '../../context.ts';
 import { ApiError } from '../../http/api-error.ts';
+import { getFreshCentsPerBtc } from '../rates/index.ts';
 import type { SaleRecord } from '../sales/index.ts';
 import { requireDestination } from '../transfers/index.ts';
 
@@ -25,7 +27,32 @@ export function assertRefundable(sale: Sale, { usdCents, amount }: RefundAmounts
   }
 }
 
-/** Values a refund at the sale's own rate. `invoiceMsat`, the amount that the customer's invoice fixes, overrides `usdCents`. */
+/** Returns the rate for an outside payer's refund: the sale's own if it was kept as sats, and otherwise today's. */
+export async function selectRefundRate(
+  { database, clock }: Context,
+  sale: SaleRecord,
+  quoteId?: string,
+): Promise<number | null> {
+  if (!sale.isKeptAsDollars) {
+    return sale.centsPerBtc;
+  }
+  const quote = await database
+    .selectFrom('quotes')
+    .select(['id', 'centsPerBtc'])
+    .where('walletId', '=', sale.walletId)
+    .executeTakeFirst();
+  return quote && quote.id === quoteId ? quote.centsPerBtc : getFreshCentsPerBtc(database, clock.getNow());
+}
+
+/** Makes a sale that was kept as dollars refundable by what those dollars buy, so a refund never costs more than it. */
+export function applyRefundRate(sale: SaleRecord, centsPerBtc: number | null): SaleRecord {
+  if (!sale.isKeptAsDollars || sale.refundableSats === null || centsPerBtc === null) {
+    return sale;
+  }
+  return { ...sale, centsPerBtc, refundableSats: convertRoundingUp(sale.refundableCents, 'USD', centsPerBtc) };
+}
+
+/** Values a refund in proportion to what is refundable. `invoiceMsat`, the amount that the customer's invoice fixes, overrides `usdCents`. */
 export function getRefundAmounts(sale: Sale, usdCents: number, invoiceMsat: bigint | null): RefundAmounts {
   const { refundableCents, refundableSats } = sale;
   if (refundableSats === 0 || refundableCents === 0) {

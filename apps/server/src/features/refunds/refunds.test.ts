@@ -92,7 +92,25 @@ describe('a sale to an outside payer', () => {
     await expect(refundSale(500)).rejects.toMatchObject({ code: 'refund_invoice_required' });
   });
 
-  it('returns the sats that were paid, whatever the current rate', async () => {
+  it('returns the dollar value of a sale kept as dollars after the rate rises', async () => {
+    await setRate(62_500);
+
+    const { transaction } = await refundToInvoice(500);
+
+    expect(transaction).toMatchObject({ amount: 8000, rateUsdPerBtc: 62_500 });
+  });
+
+  it('keeps the previewed rate until the quote expires', async () => {
+    const submitRefund = await prepareRefund(500);
+
+    await setRate(46_000);
+
+    expect(await submitRefund()).toMatchObject({ transaction: { amount: 10_000 } });
+  });
+
+  it('returns the sats of a sale kept as bitcoin, whatever the current rate', async () => {
+    owner = await createOwner({ usdCents: 1000, settlementCurrency: 'BTC' });
+    saleId = await makeSale(owner, 500);
     await setRate(54_000);
 
     const { transaction } = await refundToInvoice(500, { amountMsat: 10_000_000 });

@@ -10,7 +10,12 @@ import { requireTransaction, toTransaction } from '../../ledger/transactions.ts'
 import { buildScopeCondition, resolveSalesScope } from './sales-scope.ts';
 
 /** A sale with the wallets and the rate of its refunds. The response schema omits them. */
-export type SaleRecord = Sale & { walletId: string; payerWalletId: string | null; centsPerBtc: number | null };
+export type SaleRecord = Sale & {
+  walletId: string;
+  payerWalletId: string | null;
+  centsPerBtc: number | null;
+  isKeptAsDollars: boolean;
+};
 
 /** Sums `column` over the pending and completed refunds of the selected sale. */
 function sumRefunds(column: 'refunds.usd_cents' | 'payments.amount'): RawBuilder<number> {
@@ -48,6 +53,7 @@ async function querySales(database: Database, condition: RawBuilder<boolean>, ro
     const isRefundedInSats = sale.payerWalletId === null || settlementCurrency === 'BTC';
     return {
       ...sale,
+      isKeptAsDollars: settlementCurrency === 'USD',
       customerName: counterparty || null,
       refundRail: sale.payerWalletId ? 'internal' : 'lightning',
       refundableCents: sale.usdCents - refundedCents,

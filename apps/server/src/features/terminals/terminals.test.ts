@@ -21,6 +21,12 @@ it('sends the employee an invite that names the business', async () => {
   ]);
 });
 
+it('breaks a link in the business name of an invite', async () => {
+  const { employeePhone } = await inviteEmployee(await createOwner({ tradeName: 'prize.example' }));
+
+  expect(testContext.fakes.sms.listMessages(employeePhone)[0].text).toContain('"prize. example"');
+});
+
 it('keeps an assignment whose invite fails', async () => {
   vi.spyOn(testContext.gateways.sms, 'sendMessage').mockRejectedValueOnce(new Error('connection refused'));
 

@@ -29,7 +29,9 @@ async function sendInvite(context: Context, business: BusinessRow, phone: string
   try {
     await enforceRateLimit(context, BUSINESS_INVITE_LIMIT, business.id);
     await enforceRateLimit(context, EMPLOYEE_INVITE_LIMIT, `${business.id}:${phone}`);
-    await context.gateways.sms.sendMessage({ phone, text: INVITE_TEMPLATES[language](getDisplayName(business)) });
+    // The owner chooses the name, so it must not form a link in a message from the national sender.
+    const name = getDisplayName(business).replace(/([.:。．])(?=[^\s,])/g, '$1 ');
+    await context.gateways.sms.sendMessage({ phone, text: INVITE_TEMPLATES[language](name) });
   } catch (error) {
     context.logger.warn({ err: error, businessId: business.id }, 'an invite was not sent');
     throw new ApiError('invite_not_sent', 'a rate limit or the SMS gateway refused the invite');
