@@ -9,8 +9,8 @@ import { IconCircle } from '../../ui/IconCircle.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { TextButton } from '../../ui/TextButton.tsx';
-import { usePosition } from './queries.ts';
 import { useIsCompact } from '../../ui/theme.ts';
+import { usePosition } from './queries.ts';
 import { useAtmDescription } from './use-atm-description.ts';
 
 /** The ATM of a cash code, with directions to it. */

@@ -7,15 +7,16 @@ import { PaidCharge, type Seller } from './PaidCharge.tsx';
 import { useChargeMachine } from './use-charge-machine.ts';
 
 interface ChargeFlowProps extends WalletSelector {
+  terminalId?: string;
   seller: Seller;
   /** Shown above the keypad. */
   titleBar: ReactNode;
 }
 
-/** Takes one payment after another. A cashier omits `walletId`; the owner passes the business wallet's. */
-export function ChargeFlow({ walletId, seller, titleBar }: ChargeFlowProps): ReactNode {
-  const [state, sendEvent] = useChargeMachine(walletId);
-  const { request, charge, error } = state.context;
+/** Takes one payment after another. A cashier passes `terminalId`, and the owner the business's `walletId`. */
+export function ChargeFlow({ walletId, terminalId, seller, titleBar }: ChargeFlowProps): ReactNode {
+  const [state, sendEvent] = useChargeMachine(walletId, terminalId);
+  const { request, charge, error, cancelFailure } = state.context;
 
   function startNewCharge(): void {
     sendEvent({ type: 'reset' });
@@ -50,7 +51,7 @@ export function ChargeFlow({ walletId, seller, titleBar }: ChargeFlowProps): Rea
       charge={charge}
       businessName={seller.businessName}
       isCanceling={state.matches({ unpaid: 'canceling' })}
-      hasCancelFailed={error !== null}
+      cancelFailure={cancelFailure}
       onCancel={() => sendEvent({ type: 'cancel' })}
       onDismiss={startNewCharge}
     />

@@ -18,12 +18,13 @@ import { useAnnouncement } from '../../ui/use-announcement.ts';
 import { useCopyText } from '../../ui/use-copy-text.ts';
 import { CodeLayout, InvoiceCountdown } from '../receive/index.ts';
 import { OfflineBanner } from '../wallet/index.ts';
+import type { CancelFailure } from './charge-machine.ts';
 
 interface OpenChargeProps {
   charge: Charge;
   businessName: string;
   isCanceling: boolean;
-  hasCancelFailed: boolean;
+  cancelFailure: CancelFailure | null;
   onCancel: () => void;
   /** Returns to the keypad and leaves the charge payable. */
   onDismiss: () => void;
@@ -34,7 +35,7 @@ export function OpenCharge({
   charge,
   businessName,
   isCanceling,
-  hasCancelFailed,
+  cancelFailure,
   onCancel,
   onDismiss,
 }: OpenChargeProps): ReactNode {
@@ -46,9 +47,9 @@ export function OpenCharge({
   usePreventRemove(true, onCancel);
   useAnnouncement(t('receive.waiting'));
 
-  const footer = hasCancelFailed ? (
+  const footer = cancelFailure ? (
     <>
-      <ErrorMessage message={t('charge.cancelFailed')} isCentered />
+      <ErrorMessage message={t(`charge.cancelFailures.${cancelFailure}`)} isCentered />
       <Row gap={12}>
         <Button fillsWidth variant="secondary" label={t('charge.leaveOpen')} onPress={onDismiss} />
         <Button fillsWidth label={t('common.retry')} onPress={onCancel} />
@@ -84,7 +85,7 @@ export function OpenCharge({
         qrValue={isLightning ? `lightning:${paymentRequest.toUpperCase()}` : paymentRequest}
         qrLabel={t('charge.qrCode')}
       >
-        <InvoiceCountdown invoice={charge} />
+        {!cancelFailure && <InvoiceCountdown invoice={charge} />}
       </CodeLayout>
     </Screen>
   );

@@ -72,7 +72,7 @@ export function PaidCharge({ charge, seller, onNewCharge }: PaidChargeProps): Re
             {amount}
           </Text>
           <Text color="white" align="center">
-            {details.filter(Boolean).join(' · ')}
+            {details.join('\n')}
           </Text>
         </Column>
       </Column>

@@ -1,16 +1,22 @@
 import type { Charge, ChargeRequest } from '@wallet/api';
 import { assign, fromPromise, setup } from 'xstate';
 
-interface ChargeOperations {
+interface ChargeInput {
+  /** As input, an open charge to resume. */
+  charge: Charge | null;
   createCharge: (request: ChargeRequest) => Promise<Charge>;
   cancelCharge: (id: string) => Promise<Charge>;
 }
 
-interface ChargeContext extends ChargeOperations {
+export type CancelFailure = 'requestFailed' | 'paymentInProgress';
+
+interface ChargeContext extends ChargeInput {
   /** Kept after a cancellation or a failure, so that the cashier does not type it again. */
   request: ChargeRequest;
-  charge: Charge | null;
+  /** The rejection of `request`. */
   error: unknown;
+  /** Why the charge is still open after a cancellation. */
+  cancelFailure: CancelFailure | null;
 }
 
 export type ChargeEvent =
@@ -21,7 +27,7 @@ export type ChargeEvent =
   | { type: 'reset' };
 
 export const chargeMachine = setup({
-  types: { input: {} as ChargeOperations, context: {} as ChargeContext, events: {} as ChargeEvent },
+  types: { input: {} as ChargeInput, context: {} as ChargeContext, events: {} as ChargeEvent },
   actors: {
     createCharge: fromPromise<Charge, ChargeContext>(({ input }) => input.createCharge(input.request)),
     cancelCharge: fromPromise<Charge | null, ChargeContext>(
@@ -30,16 +36,28 @@ export const chargeMachine = setup({
   },
 }).createMachine({
   id: 'charge',
-  context: ({ input }) => ({ ...input, request: { rail: 'internal', usdCents: 0 }, charge: null, error: null }),
-  initial: 'entering',
+  context: ({ input }) => ({
+    ...input,
+    request: {
+      rail: input.charge?.rail ?? 'internal',
+      usdCents: input.charge?.usdCents ?? 0,
+      note: input.charge?.note,
+    },
+    error: null,
+    cancelFailure: null,
+  }),
+  initial: 'starting',
   states: {
+    starting: {
+      always: [{ guard: ({ context }) => context.charge !== null, target: 'unpaid' }, { target: 'entering' }],
+    },
     // `creating` ignores `create`, so a second tap cannot create a second charge.
     entering: {
       entry: assign({ charge: null }),
       on: { create: { target: 'creating', actions: assign({ request: ({ event }) => event.request }) } },
     },
     creating: {
-      entry: assign({ charge: null, error: null }),
+      entry: assign({ charge: null, error: null, cancelFailure: null }),
       invoke: {
         src: 'createCharge',
         input: ({ context }) => context,
@@ -58,15 +76,18 @@ export const chargeMachine = setup({
           on: { cancel: 'canceling', expire: 'expired' },
         },
         canceling: {
-          entry: assign({ error: null }),
+          entry: assign({ cancelFailure: null }),
           invoke: {
             src: 'cancelCharge',
             input: ({ context }) => context,
             onDone: [
               { guard: ({ event }) => event.output?.status === 'expired', target: '#charge.entering' },
-              { target: 'waiting', actions: assign({ charge: ({ event }) => event.output }) },
+              {
+                target: 'waiting',
+                actions: assign({ charge: ({ event }) => event.output, cancelFailure: 'paymentInProgress' }),
+              },
             ],
-            onError: { target: 'waiting', actions: assign({ error: ({ event }) => event.error }) },
+            onError: { target: 'waiting', actions: assign({ cancelFailure: 'requestFailed' }) },
           },
         },
         expired: { on: { create: '#charge.creating' } },

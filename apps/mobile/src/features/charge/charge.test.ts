@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildErrorResponse, dropConnection, stubRoute } from '../../../test/api-stub.ts';
 import { fillField, findButton, pressControl, pressKeys } from '../../../test/app-driver.tsx';
 import { buildCharge, CHARGE_LINK, openBusinessTab, startCashierApp } from '../../../test/business-stubs.ts';
@@ -115,6 +115,24 @@ it('warns that a charge stays payable when the cancellation fails', async () => 
   await pressControl('Cancel charge');
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/can still be paid/);
+});
+
+it('explains a cancellation that a payment in progress prevents', async () => {
+  stubRoute('POST', '/invoices/:id/cancel', () => buildCharge());
+  await startCharge();
+
+  await pressControl('Cancel charge');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/^A payment is in progress/);
+});
+
+it('resumes an open charge after a restart', async () => {
+  const { device, restartApp } = await startCharge();
+  await waitFor(() => expect(device.dumpStorage()).toContain(CHARGE_LINK));
+
+  await restartApp();
+
+  expect(await screen.findByLabelText('QR code of this charge')).toBeOnTheScreen();
 });
 
 it('hides the QR code when the countdown ends', async () => {

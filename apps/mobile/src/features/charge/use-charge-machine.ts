@@ -9,18 +9,26 @@ import { useApi } from '../../api/use-api.ts';
 import { useRefreshCashierStatus } from '../../session/cashier-mode.ts';
 import { useRefreshLedger } from '../wallet/index.ts';
 import { type ChargeEvent, chargeMachine } from './charge-machine.ts';
+import { useStoredCharge } from './use-stored-charge.ts';
 
 /** Runs `chargeMachine`, and sends it the server's updates and the end of the countdown. */
 export function useChargeMachine(
   walletId: string | undefined,
+  terminalId: string | undefined,
 ): [SnapshotFrom<typeof chargeMachine>, (event: ChargeEvent) => void] {
   const api = useApi();
   const refreshLedger = useRefreshLedger();
   const refreshCashierStatus = useRefreshCashierStatus();
+  const [storedCharge, storeCharge] = useStoredCharge(terminalId);
   const [state, sendEvent] = useMachine(chargeMachine, {
-    input: { createCharge: (request) => api.createCharge({ ...request, walletId }), cancelCharge: api.cancelCharge },
+    input: {
+      createCharge: (request) => api.createCharge({ ...request, walletId }),
+      cancelCharge: api.cancelCharge,
+      charge: storedCharge,
+    },
   });
   const { charge, error } = state.context;
+  useEffect(() => storeCharge(charge?.status === 'open' ? charge : null), [charge, storeCharge]);
 
   const { data: polledCharge, error: pollError } = useQuery({
     queryKey: ['charge', charge?.id],

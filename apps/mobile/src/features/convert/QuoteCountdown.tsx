@@ -10,9 +10,6 @@ export function QuoteCountdown({ expiresAt }: { expiresAt: string }): ReactNode 
   const { t } = useTranslation();
   // The estimate of the server's time can lag by up to a second.
   const seconds = Math.min(useRemainingSeconds(expiresAt), QUOTE_LIFETIME_SECONDS);
-  if (seconds === 0) {
-    return null;
-  }
   return (
     <ProgressCard
       icon={<Icon icon={Lock} size={16} />}

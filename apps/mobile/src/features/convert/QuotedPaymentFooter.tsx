@@ -1,15 +1,27 @@
 import { hasErrorCode, type Quote } from '@wallet/api';
+import { QUOTE_LIFETIME_SECONDS } from '@wallet/domain';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import TimerOff from 'lucide-react-native/icons/timer-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIsBefore } from '../../api/countdown.ts';
+import { useIsBefore, useRemainingSeconds } from '../../api/countdown.ts';
 import { useErrorMessages } from '../../i18n/use-error-messages.ts';
 import { useBiometricIcon } from '../../session/use-biometrics.ts';
 import { Banner } from '../../ui/Banner.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { ErrorMessage, FooterNote } from '../../ui/messages.tsx';
+import { formatRate } from '../transactions/index.ts';
 import { usePaymentRestriction } from '../wallet/index.ts';
+
+function LockedRateNote({ quote: { rate, expiresAt } }: { quote: Quote }): ReactNode {
+  const { t } = useTranslation();
+  const seconds = Math.min(useRemainingSeconds(expiresAt), QUOTE_LIFETIME_SECONDS);
+  return (
+    <FooterNote
+      message={`${formatRate(rate)}\n${t('convert.rateLocked')} · ${t('convert.secondsLeft', { seconds })}`}
+    />
+  );
+}
 
 interface QuotedPaymentFooterProps {
   label: string;
@@ -56,6 +68,7 @@ export function QuotedPaymentFooter({
   }
   return (
     <>
+      {quote && <LockedRateNote quote={quote} />}
       <ErrorMessage message={validationMessage ?? describeError(error)} isCentered />
       <FooterNote message={restriction} />
       <Button

@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-import { formatAmount, getRefundSats } from '@wallet/domain';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +14,6 @@ export function RefundInvoiceScreen({ navigation, route: { params } }: ScreenPro
   const { describeError } = useErrorMessages();
   const api = useApi();
   const { sale, usdCents } = params;
-  const amountSats = getRefundSats({ ...sale, refundableSats: sale.refundableSats ?? 0 }, usdCents);
   const validation = useMutation({
     mutationFn: (destination: string) => api.previewRefund({ saleId: sale.id, usdCents, destination }),
   });
@@ -30,11 +28,7 @@ export function RefundInvoiceScreen({ navigation, route: { params } }: ScreenPro
       errorMessage={describeError(validation.error)}
       isPending={validation.isPending}
     >
-      <Banner
-        icon={Zap}
-        tone="primary"
-        message={t('refunds.askForInvoice', { amount: formatAmount(amountSats, 'BTC') })}
-      />
+      <Banner icon={Zap} tone="primary" message={t('refunds.askForInvoice')} />
     </Scanner>
   );
 }

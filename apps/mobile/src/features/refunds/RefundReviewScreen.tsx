@@ -1,6 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { hasErrorCode, type RefundPreview, type Sale } from '@wallet/api';
-import { formatAmount } from '@wallet/domain';
+import { CURRENCIES, type Currency, formatAmount, getBalance } from '@wallet/domain';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { FETCHED_ONCE } from '../../api/query-options.ts';
 import { QueryFallback } from '../../api/QueryFallback.tsx';
 import { useApi } from '../../api/use-api.ts';
+import { useErrorMessages } from '../../i18n/use-error-messages.ts';
 import type { RouteParams, ScreenProps } from '../../routes/index.ts';
 import { useReplaceFlow } from '../../routes/use-replace-flow.ts';
 import { AmountSummary } from '../../ui/AmountSummary.tsx';
@@ -17,10 +18,10 @@ import { DetailRow } from '../../ui/DetailRow.tsx';
 import { IconCircle } from '../../ui/IconCircle.tsx';
 import { SummarySkeleton } from '../../ui/SummarySkeleton.tsx';
 import { useIsCompact } from '../../ui/theme.ts';
-import { QuoteCountdown, QuotedPaymentFooter } from '../convert/index.ts';
+import { QuotedPaymentFooter } from '../convert/index.ts';
 import { useSubmitPayment } from '../payments/index.ts';
 import { PreviewFailure, PreviewFailureFooter } from '../send/index.ts';
-import { WalletScreen } from '../wallet/index.ts';
+import { useWallet, WalletScreen } from '../wallet/index.ts';
 
 function useSubmitRefund({
   sale,
@@ -33,7 +34,12 @@ function useSubmitRefund({
     const refund = { saleId: sale.id, usdCents, destination, maxFeeAmount: feeAmount, quoteId: quote?.id };
     return submitPayment({
       walletId: sale.transaction.walletId,
-      description: t('refunds.authorize', { amount: formatAmount(amount, currency) }),
+      description: quote
+        ? t('refunds.authorizeWithConversion', {
+            amount: formatAmount(amount, currency),
+            cost: formatAmount(quote.inputAmount, 'USD'),
+          })
+        : t('refunds.authorize', { amount: formatAmount(amount, currency) }),
       expectedTransaction: { type: 'refund', rail, currency, amount, feeAmount, counterparty: sale.customerName ?? '' },
       sendRequest: async ({ id, authorization }) =>
         (await api.createRefund({ ...refund, id, authorization })).transaction,
@@ -41,9 +47,18 @@ function useSubmitRefund({
   };
 }
 
+/** Returns the most that the refund takes from each balance. */
+function getDebits({ currency, amount, feeAmount, quote }: RefundPreview): Record<Currency, number> {
+  if (currency === 'USD') {
+    return { USD: amount, BTC: 0 };
+  }
+  return { USD: quote?.inputAmount ?? 0, BTC: Math.max(0, amount + feeAmount - (quote?.outputAmount ?? 0)) };
+}
+
 function RefundSummary({ sale, preview }: { sale: Sale; preview: RefundPreview }): ReactNode {
   const { t } = useTranslation();
   const { usdCents, currency, amount, feeAmount, quote } = preview;
+  const debits = getDebits(preview);
   return (
     <>
       <AmountSummary
@@ -53,11 +68,13 @@ function RefundSummary({ sale, preview }: { sale: Sale; preview: RefundPreview }
       />
       <Card hasRows>
         <DetailRow label={t('transactions.fields.to')} value={sale.customerName ?? t('refunds.customerInvoice')} />
-        <DetailRow label={t('send.from')} value={t(`business.balanceNames.${currency}`)} />
         <DetailRow
           label={t(`send.feeLabels.${feeAmount === 0 ? 'internal' : 'lightning'}`)}
           value={formatAmount(feeAmount, currency)}
         />
+        {CURRENCIES.filter((source) => debits[source] > 0).map((source) => (
+          <DetailRow key={source} label={t(`refunds.debits.${source}`)} value={formatAmount(debits[source], source)} />
+        ))}
         <Divider />
         <DetailRow label={t('refunds.remaining')} value={formatAmount(sale.refundableCents - usdCents, 'USD')} />
       </Card>
@@ -71,7 +88,6 @@ function RefundSummary({ sale, preview }: { sale: Sale; preview: RefundPreview }
           })}
         />
       )}
-      {quote && <QuoteCountdown expiresAt={quote.expiresAt} />}
     </>
   );
 }
@@ -93,6 +109,8 @@ export function RefundReviewScreen({ route: { params } }: ScreenProps<'RefundRev
     onError: (error) => hasErrorCode(error, 'fee_changed') && query.refetch(),
   });
   const { data: preview } = query;
+  const { data: wallet } = useWallet(sale.transaction.walletId);
+  const { describeCode } = useErrorMessages();
 
   if (!preview || query.isError) {
     return (
@@ -107,11 +125,13 @@ export function RefundReviewScreen({ route: { params } }: ScreenProps<'RefundRev
       </WalletScreen>
     );
   }
+  const isUnaffordable =
+    wallet && CURRENCIES.some((currency) => getDebits(preview)[currency] > getBalance(wallet, currency));
   const footer = (
     <QuotedPaymentFooter
       label={t('refunds.confirm', { amount: formatAmount(preview.usdCents, 'USD') })}
       quote={preview.quote}
-      validationMessage={null}
+      validationMessage={isUnaffordable ? describeCode('insufficient_balance') : null}
       error={refund.error}
       isBusy={refund.isPending || query.isFetching}
       onRefresh={() => {

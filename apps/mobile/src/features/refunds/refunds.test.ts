@@ -23,8 +23,31 @@ it('rejects an amount above what is left of the sale', async () => {
   expect(await findButton('Review')).toBeDisabled();
 });
 
+it('disables a refund that the business balance cannot cover', async () => {
+  stubRoute('POST', '/refunds/preview', () => ({
+    rail: 'internal',
+    usdCents: 60_000,
+    currency: 'USD',
+    amount: 60_000,
+    feeAmount: 0,
+    quote: null,
+  }));
+  await openRefund({ usdCents: 60_000, refundableCents: 60_000 });
+  await pressControl('Refund all $600.00');
+
+  await pressControl('Review');
+
+  expect(await findButton('Refund $600.00')).toBeDisabled();
+});
+
 it('refunds an outside payer with the fee and the quote that Review showed', async () => {
-  const quote = { id: 'quote-id', inputAmount: 726, outputAmount: 14_520, expiresAt: '2024-06-10T15:41:30Z' };
+  const quote = {
+    id: 'quote-id',
+    inputAmount: 726,
+    outputAmount: 14_520,
+    rate: 50_000,
+    expiresAt: '2024-06-10T15:41:30Z',
+  };
   const transaction = buildTransaction({ type: 'refund', rail: 'lightning', counterparty: '' });
   stubRoute('POST', '/refunds/preview', () => ({
     rail: 'lightning',
@@ -40,7 +63,7 @@ it('refunds an outside payer with the fee and the quote that Review showed', asy
   await services.clipboard.writeText(INVOICE);
   await pressControl('Refund all $7.25');
   await pressControl('Continue');
-  await screen.findByText(/invoice of 14,500 sats/);
+  await screen.findByText(/invoice with no amount/);
 
   await pressControl('Paste');
   await pressControl('Refund $7.25');

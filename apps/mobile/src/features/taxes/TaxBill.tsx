@@ -20,7 +20,7 @@ import { ErrorMessage } from '../../ui/messages.tsx';
 import { SectionHeader } from '../../ui/SectionHeader.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { useIsCompact } from '../../ui/theme.ts';
-import { QuoteCountdown, QuotedPaymentFooter } from '../convert/index.ts';
+import { QuotedPaymentFooter } from '../convert/index.ts';
 import { BalanceOption } from '../payments/index.ts';
 import { useRate } from '../rates/index.ts';
 import { formatRate } from '../transactions/index.ts';
@@ -144,7 +144,6 @@ export function TaxBill({ walletId, form, payment }: TaxBillProps): ReactNode {
           onPress={() => selectCurrency(option)}
         />
       ))}
-      {quote && <QuoteCountdown expiresAt={quote.expiresAt} />}
     </WalletScreen>
   );
 }

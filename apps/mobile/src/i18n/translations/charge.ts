@@ -7,7 +7,10 @@ export const en = {
   scanWithApp: 'Scan with Bitcoin Dollar Wallet',
   anyLightningWallet: '{{amount}} · any Lightning wallet',
   cancel: 'Cancel charge',
-  cancelFailed: 'We couldn’t cancel it, so it can still be paid.',
+  cancelFailures: {
+    requestFailed: 'We couldn’t cancel it, so it can still be paid.',
+    paymentInProgress: 'A payment is in progress, so it can’t be canceled.',
+  },
   leaveOpen: 'Leave it open',
   paid: 'Paid',
   newCharge: 'New charge',
@@ -29,7 +32,10 @@ export const es: typeof en = {
   scanWithApp: 'Escanea con Bitcoin Dollar Wallet',
   anyLightningWallet: '{{amount}} · cualquier billetera Lightning',
   cancel: 'Cancelar cobro',
-  cancelFailed: 'No pudimos cancelarlo; aún se puede pagar.',
+  cancelFailures: {
+    requestFailed: 'No pudimos cancelarlo; aún se puede pagar.',
+    paymentInProgress: 'Hay un pago en curso; no se puede cancelar.',
+  },
   leaveOpen: 'Dejar abierto',
   paid: 'Pagado',
   newCharge: 'Nuevo cobro',
