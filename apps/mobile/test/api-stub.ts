@@ -20,7 +20,9 @@ export function stubRoute(method, path, buildResponse) {
   server.use(
     http[method.toLowerCase()](STUB_API_URL + path, async ({ request, params }) => {
       const text = await request.text();
-      const query = Object.fromEntries(new URL(request.url).searchParams);
+      const { searchParams } = new URL(request.url);
+      // The values of a repeated parameter are joined with commas.
+      const query = Object.fromEntries([...searchParams].map(([name]) => [name, searchParams.getAll(name).join()]));
       const result = await handler({ body: text ? JSON.parse(text) : undefined, query, params });
       return result instanceof Response
         ? result

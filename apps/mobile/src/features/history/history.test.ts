@@ -29,7 +29,7 @@ it('values sats at the transaction’s rate instead of the current one', async (
 
 it.each([
   { filter: 'Currency', option: 'Bitcoin', query: { currency: 'BTC' } },
-  { filter: 'Type', option: 'Sent', query: { type: 'send' } },
+  { filter: 'Type', option: 'Sent', query: { type: 'send,refund,tax' } },
   { filter: 'Date', option: 'Last month', query: { from: '2024-05-01T06:00:00.000Z', to: '2024-06-01T06:00:00.000Z' } },
 ])('requests the filter $filter: $option', async ({ filter, option, query }) => {
   const { listRoute } = await openHistory();
