@@ -6,6 +6,7 @@ import { Button } from '../../ui/Button.tsx';
 import { ErrorMessage, FooterNote } from '../../ui/messages.tsx';
 import { usePaymentRestriction } from '../wallet/index.ts';
 import { ExpiredQuoteFooter, useIsQuoteExpired } from './ExpiredQuoteFooter.tsx';
+import { LockedRateNote } from './LockedRateNote.tsx';
 
 interface QuotedPaymentFooterProps {
   label: string;
@@ -44,6 +45,7 @@ export function QuotedPaymentFooter({
   }
   return (
     <>
+      {quote && <LockedRateNote {...quote} />}
       <ErrorMessage message={validationMessage ?? describeError(error)} isCentered />
       <FooterNote message={restriction} />
       <Button
