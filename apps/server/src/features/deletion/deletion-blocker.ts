@@ -1,7 +1,7 @@
 import type { DeletionEligibility } from '@wallet/api';
+import { CURRENCIES } from '@wallet/domain';
 import { sql } from 'kysely';
 import type { Database, DbTransaction } from '../../database/create-database.ts';
-import { CURRENCIES } from '@wallet/domain';
 import { ApiError } from '../../http/api-error.ts';
 import { getWalletAccount } from '../../ledger/accounts.ts';
 import { lockBalances } from '../../ledger/post-entries.ts';

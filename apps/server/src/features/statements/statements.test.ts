@@ -1,10 +1,10 @@
 import { once } from 'node:events';
+import { insertFailedPayments } from '@wallet/dev/sample-data/long-history.ts';
 import { expect, it } from 'vitest';
 import { createCashier, createOwner, makeSale } from '../../../test/businesses.ts';
 import { prepareCashCode } from '../../../test/dollar-transfers.ts';
 import { buildTransferRequest, convertAmount } from '../../../test/requests.ts';
 import { advanceTime, createTestClient, createTestUser, testContext } from '../../../test/test-server.ts';
-import { insertFailedPayments } from '@wallet/dev/sample-data/long-history.ts';
 import { requireSession } from '../../auth/sessions.ts';
 import { createStatement } from './create-statement.ts';
 
