@@ -5,7 +5,7 @@ const WALLET_ACCOUNT_KINDS = ['available', 'reserved'] as const;
 type WalletAccountKind = (typeof WALLET_ACCOUNT_KINDS)[number];
 
 /** `treasury` stores a balance, the conversion inventory. The other system accounts store none. */
-type SystemAccountKind = 'treasury' | 'node' | 'bank' | 'atm' | 'tax' | 'fees' | 'receivable' | 'overdraft';
+type SystemAccountKind = 'treasury' | 'node' | 'bank' | 'atm' | 'tax' | 'fees' | 'receivable' | 'overdraft' | 'escrow';
 
 /** An account's id derives from its owner, kind and currency, so no query is needed to find it. */
 export interface Account {
@@ -19,6 +19,14 @@ export function getWalletAccount(walletId: string, currency: Currency, kind: Wal
 
 export function getSystemAccount(kind: SystemAccountKind, currency: Currency): Account {
   return { id: `${kind}:${currency}`, currency };
+}
+
+export const TREASURY_ACCOUNT_IDS = CURRENCIES.map((currency) => getSystemAccount('treasury', currency).id);
+
+export function listWalletAccountIds(walletId: string): string[] {
+  return WALLET_ACCOUNT_KINDS.flatMap((kind) =>
+    CURRENCIES.map((currency) => getWalletAccount(walletId, currency, kind).id),
+  );
 }
 
 export async function createWalletAccounts(dbTransaction: DbTransaction, walletIds: string[]): Promise<void> {

@@ -17,6 +17,19 @@ export async function getUsedCents(database: Database, { key, periodStart }: Usa
   return row?.usedCents ?? 0;
 }
 
+export interface LimitStatus {
+  limitCents: number;
+  remainingCents: number;
+}
+
+export async function getLimitStatus(
+  database: Database,
+  counter: UsageCounter,
+  limitCents: number,
+): Promise<LimitStatus> {
+  return { limitCents, remainingCents: Math.max(0, limitCents - (await getUsedCents(database, counter))) };
+}
+
 /**
  * Adds `changeCents` to `counter` and returns its previous total.
  * The row stays locked until the commit, so concurrent requests cannot pass a limit together.

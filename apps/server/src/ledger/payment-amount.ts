@@ -8,6 +8,14 @@ export function requireAmount(amount: number | null | undefined): number {
   return amount;
 }
 
+/** Returns `fixedAmount`, which the request may repeat but not change. */
+export function requireFixedAmount(fixedAmount: number, requestedAmount: number = fixedAmount): number {
+  if (requestedAmount !== fixedAmount) {
+    throw new ApiError('invoice_amount_mismatch', `amount=${requestedAmount} differs from fixedAmount=${fixedAmount}`);
+  }
+  return fixedAmount;
+}
+
 /** Returns the amount that, together with `feeAmount`, empties `balance`. */
 export function getSendAllAmount(balance: number, feeAmount: number): number {
   if (balance <= feeAmount) {

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { v7 as generateUuidV7 } from 'uuid';
 import type { DbTransaction } from '../database/create-database.ts';
 import { ApiError } from '../http/api-error.ts';
-import type { Account } from './accounts.ts';
+import { type Account, listWalletAccountIds, TREASURY_ACCOUNT_IDS } from './accounts.ts';
 
 export interface Posting {
   account: Account;
@@ -45,6 +45,17 @@ export async function lockBalances(dbTransaction: DbTransaction, accountIds: str
     for no key update
   `.execute(dbTransaction);
   return new Map(rows.map((row) => [row.id, row.balance]));
+}
+
+/** Locks every account of `wallets`. An operation that posts several entries does so first, to keep the id order. */
+export async function lockWallets(dbTransaction: DbTransaction, wallets: { walletId: string }[]): Promise<void> {
+  const accountIds = wallets.flatMap(({ walletId }) => listWalletAccountIds(walletId));
+  await lockBalances(dbTransaction, accountIds);
+}
+
+/** `lockWallets` for an operation that trades with the treasury. */
+export async function lockWalletAndTreasury(dbTransaction: DbTransaction, walletId: string): Promise<void> {
+  await lockBalances(dbTransaction, [...listWalletAccountIds(walletId), ...TREASURY_ACCOUNT_IDS]);
 }
 
 /**

@@ -3,7 +3,8 @@ import type { DbTransaction } from '../database/create-database.ts';
 import { type Account, getWalletAccount } from './accounts.ts';
 import { buildPostings, postEntries } from './post-entries.ts';
 import type { Release } from './reservations.ts';
-import { insertTransaction, type NewTransaction } from './transactions.ts';
+import { insertTransaction, type NewTransaction, type ReceiptConversion } from './transactions.ts';
+import { buildCreditPostings } from './treasury-postings.ts';
 
 /** Credits a wallet with money that has arrived through `clearingAccount`, and adds the completed history row. */
 export async function recordDeposit(
@@ -29,8 +30,9 @@ export function recordPendingDeposit(
 interface DepositCompletion {
   transactionId: string;
   clearingAccount: Account;
-  /** What arrived, which can differ from what was expected. */
-  amount: number;
+  /** What arrived, if it can differ from what was expected. */
+  amount?: number;
+  conversion?: ReceiptConversion;
   externalRef?: string;
   completedAt: Date;
 }
@@ -40,18 +42,18 @@ interface DepositCompletion {
  * credited. Returns false if it was already credited.
  */
 export async function completeDeposit(dbTransaction: DbTransaction, completion: DepositCompletion): Promise<boolean> {
-  const { transactionId, clearingAccount, amount, externalRef, completedAt } = completion;
+  const { transactionId, clearingAccount, amount, conversion, externalRef, completedAt } = completion;
   const deposit = await dbTransaction
     .updateTable('transactions')
-    .set({ status: 'completed', amount, externalRef, failureReason: null, updatedAt: completedAt })
+    .set({ status: 'completed', amount, ...conversion, externalRef, failureReason: null, updatedAt: completedAt })
     .where('id', '=', transactionId)
     .where('status', '<>', 'completed')
-    .returning(['walletId', 'currency'])
+    .returning(['walletId', 'currency', 'amount', 'counterAmount'])
     .executeTakeFirst();
   if (!deposit) {
     return false;
   }
-  const postings = buildPostings(clearingAccount, getWalletAccount(deposit.walletId, deposit.currency), amount);
+  const postings = await buildCreditPostings(dbTransaction, clearingAccount, deposit);
   await postEntries(dbTransaction, [{ operationId: transactionId, kind: 'deposit', createdAt: completedAt, postings }]);
   return true;
 }

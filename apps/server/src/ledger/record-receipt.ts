@@ -1,9 +1,10 @@
 import type { Currency } from '@wallet/domain';
 import type { DbTransaction } from '../database/create-database.ts';
 import { type Account, getSystemAccount, getWalletAccount } from './accounts.ts';
-import { buildPostings, lockBalances, postEntries } from './post-entries.ts';
+import { buildPostings, lockWallets, postEntries } from './post-entries.ts';
 import { settleReservation } from './reservations.ts';
 import { insertTransaction, type NewTransaction } from './transactions.ts';
+import { buildTreasuryPayout } from './treasury-postings.ts';
 
 export interface IncomingPayment {
   currency: Currency;
@@ -41,32 +42,14 @@ export async function recordReceipt(
   receipt: Receipt,
 ): Promise<void> {
   const { currency, payer } = payment;
-  const isConverted = currency !== receipt.currency;
   const recipientAccount = getWalletAccount(receipt.walletId, receipt.currency);
-  const inventoryAccount = getSystemAccount('treasury', receipt.currency);
-  const collectingAccount = isConverted ? getSystemAccount('treasury', currency) : recipientAccount;
+  await lockWallets(dbTransaction, payer ? [payer, receipt] : [receipt]);
 
-  // Locking the accounts of both entries together keeps the id order, which prevents deadlocks.
-  const accounts = [
-    recipientAccount,
-    ...(isConverted ? [collectingAccount, inventoryAccount] : []),
-    ...(payer
-      ? [getWalletAccount(payer.walletId, currency), getWalletAccount(payer.walletId, currency, 'reserved')]
-      : []),
-  ];
-  const balances = await lockBalances(
-    dbTransaction,
-    accounts.map((account) => account.id),
-  );
-
-  await collectPayment(dbTransaction, payment, collectingAccount, receipt);
-  if (isConverted) {
-    const coveredAmount = Math.min(receipt.amount, balances.get(inventoryAccount.id) ?? 0);
-    const postings = [
-      { account: inventoryAccount, amount: -coveredAmount },
-      { account: getSystemAccount('overdraft', receipt.currency), amount: coveredAmount - receipt.amount },
-      { account: recipientAccount, amount: receipt.amount },
-    ];
+  if (currency === receipt.currency) {
+    await collectPayment(dbTransaction, payment, recipientAccount, receipt);
+  } else {
+    const postings = await buildTreasuryPayout(dbTransaction, recipientAccount, receipt.amount);
+    await collectPayment(dbTransaction, payment, getSystemAccount('treasury', currency), receipt);
     await postEntries(dbTransaction, [
       { operationId: receipt.id, kind: 'conversion', createdAt: receipt.createdAt, postings },
     ]);

@@ -3,8 +3,9 @@ import type { Currency, TransactionType } from '@wallet/domain';
 import { v7 as generateUuidV7 } from 'uuid';
 import type { DbTransaction } from '../database/create-database.ts';
 import { getWalletAccount } from './accounts.ts';
-import { buildPostings, postEntries } from './post-entries.ts';
-import { insertTransaction, type NewTransaction } from './transactions.ts';
+import { postEntries } from './post-entries.ts';
+import { insertTransaction, type NewTransaction, type ReceiptConversion } from './transactions.ts';
+import { buildCreditPostings } from './treasury-postings.ts';
 
 /** A wallet, as the other party's history shows it. */
 export interface Party {
@@ -21,6 +22,8 @@ interface Transfer {
   amount: number;
   note: string;
   centsPerBtc: number | null;
+  /** Applies to the recipient's side. */
+  conversion?: ReceiptConversion;
   createdAt: Date;
 }
 
@@ -51,18 +54,15 @@ export async function recordTransfer(
   transfer: Transfer,
   { senderType, recipientType }: HistoryTypes = { senderType: 'send', recipientType: 'receive' },
 ): Promise<Transaction> {
-  const { id, sender, recipient, currency, amount, createdAt } = transfer;
+  const { id, sender, recipient, currency, conversion, createdAt } = transfer;
+  const receipt = { ...buildHistoryRow(transfer, recipient, sender), ...conversion };
   const transaction = await insertTransaction(
     dbTransaction,
     { ...buildHistoryRow(transfer, sender, recipient), id, type: senderType },
-    { ...buildHistoryRow(transfer, recipient, sender), id: generateUuidV7(), type: recipientType },
+    { ...receipt, id: generateUuidV7(), type: recipientType },
   );
   // Posting last minimizes the time for which the account rows stay locked.
-  const postings = buildPostings(
-    getWalletAccount(sender.walletId, currency),
-    getWalletAccount(recipient.walletId, currency),
-    amount,
-  );
+  const postings = await buildCreditPostings(dbTransaction, getWalletAccount(sender.walletId, currency), receipt);
   await postEntries(dbTransaction, [{ operationId: id, kind: 'transfer', createdAt, postings }]);
   return transaction;
 }

@@ -25,7 +25,7 @@ async function repayOverdraft(dbTransaction: DbTransaction, currency: Currency, 
   return owedAmount - repaidAmount;
 }
 
-/** Repays the overdrafts of `recordReceipt` from the treasury's inventory, and logs an alert for what remains. */
+/** Repays the overdrafts of `buildTreasuryPayout` from the treasury's inventory, and logs an alert for what remains. */
 export async function repayOverdrafts({ database, clock, logger }: Context): Promise<void> {
   for (const currency of CURRENCIES) {
     const owedAmount = await database

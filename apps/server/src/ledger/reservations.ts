@@ -3,13 +3,14 @@ import type { TransactionStatus } from '@wallet/domain';
 import type { DbTransaction } from '../database/create-database.ts';
 import type { Tables } from '../database/tables/index.ts';
 import { type Account, getWalletAccount } from './accounts.ts';
-import { buildPostings, postEntries } from './post-entries.ts';
+import { buildEscrowPostings, spendEscrow, type Spending } from './escrow.ts';
+import { buildPostings, lockWalletAndTreasury, postEntries } from './post-entries.ts';
 import { insertTransaction, type NewTransaction } from './transactions.ts';
 
 interface Settlement {
   transactionId: string;
   clearingAccount: Account;
-  /** What the rail paid out and charged. Their sum cannot exceed the reservation. */
+  /** What the rail paid out and charged, in the currency of `clearingAccount`. Their sum cannot exceed the reservation. */
   amount: number;
   feeAmount: number;
   externalRef?: string;
@@ -23,24 +24,32 @@ export interface Release {
   releasedAt: Date;
 }
 
+export interface NewReservation extends Omit<NewTransaction, 'status'> {
+  /** For a payment that converts: its `counterAmount` and its fee limit, in the other currency. */
+  escrowAmount?: number;
+}
+
 /** Starts an external payment: reserves its amount and fee, and adds the pending history row. */
 export async function reserveFunds(
   dbTransaction: DbTransaction,
-  payment: Omit<NewTransaction, 'status'>,
+  { escrowAmount, ...payment }: NewReservation,
 ): Promise<Transaction> {
   const transaction = await insertTransaction(dbTransaction, { ...payment, status: 'pending' });
   const { id, walletId, currency } = transaction;
   const amount = transaction.amount + transaction.feeAmount;
 
-  await dbTransaction
+  const reservation = await dbTransaction
     .insertInto('reservations')
-    .values({ transactionId: id, walletId, currency, amount, status: 'open' })
-    .execute();
-  const postings = buildPostings(
-    getWalletAccount(walletId, currency),
-    getWalletAccount(walletId, currency, 'reserved'),
-    amount,
-  );
+    .values({ transactionId: id, walletId, currency, amount, escrowAmount, status: 'open' })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  if (escrowAmount) {
+    await lockWalletAndTreasury(dbTransaction, walletId);
+  }
+  const postings = [
+    ...buildPostings(getWalletAccount(walletId, currency), getWalletAccount(walletId, currency, 'reserved'), amount),
+    ...buildEscrowPostings(reservation, escrowAmount ?? 0),
+  ];
   await postEntries(dbTransaction, [{ operationId: id, kind: 'reservation', createdAt: payment.createdAt, postings }]);
   return transaction;
 }
@@ -60,25 +69,42 @@ function closeReservation(
     .executeTakeFirst();
 }
 
+async function spendReservation(
+  dbTransaction: DbTransaction,
+  reservation: Tables['reservations'],
+  { transactionId, clearingAccount, amount, feeAmount }: Settlement,
+): Promise<Spending> {
+  const { escrowAmount } = reservation;
+  const reservedAmount = escrowAmount ?? reservation.amount;
+  const spentAmount = amount + feeAmount;
+  if (spentAmount > reservedAmount) {
+    throw new RangeError(
+      `spentAmount=${spentAmount} exceeds reservedAmount=${reservedAmount} of transactionId=${transactionId}`,
+    );
+  }
+  return escrowAmount
+    ? await spendEscrow(dbTransaction, reservation, { escrowAmount, spentAmount, target: clearingAccount })
+    : { amount, feeAmount, postings: [{ account: clearingAccount, amount: spentAmount }] };
+}
+
 /** Completes a reserved payment and returns the unused part to the wallet. Returns false if it was already closed. */
 export async function settleReservation(dbTransaction: DbTransaction, settlement: Settlement): Promise<boolean> {
-  const { transactionId, clearingAccount, amount, feeAmount, externalRef, settledAt } = settlement;
+  const { transactionId, externalRef, settledAt } = settlement;
   const reservation = await closeReservation(dbTransaction, transactionId, 'settled');
   if (!reservation) {
     return false;
   }
-  const spentAmount = amount + feeAmount;
-  if (spentAmount > reservation.amount) {
-    throw new RangeError(
-      `spentAmount=${spentAmount} exceeds reservedAmount=${reservation.amount} of transactionId=${transactionId}`,
-    );
-  }
 
   const { walletId, currency } = reservation;
+  const {
+    amount,
+    feeAmount,
+    postings: payoutPostings,
+  } = await spendReservation(dbTransaction, reservation, settlement);
   const postings = [
     { account: getWalletAccount(walletId, currency, 'reserved'), amount: -reservation.amount },
-    { account: clearingAccount, amount: spentAmount },
-    { account: getWalletAccount(walletId, currency), amount: reservation.amount - spentAmount },
+    { account: getWalletAccount(walletId, currency), amount: reservation.amount - amount - feeAmount },
+    ...payoutPostings,
   ];
   await postEntries(dbTransaction, [
     { operationId: transactionId, kind: 'settlement', createdAt: settledAt, postings },
@@ -99,12 +125,11 @@ export async function releaseReservation(dbTransaction: DbTransaction, release: 
     return false;
   }
 
-  const { walletId, currency, amount } = reservation;
-  const postings = buildPostings(
-    getWalletAccount(walletId, currency, 'reserved'),
-    getWalletAccount(walletId, currency),
-    amount,
-  );
+  const { walletId, currency, amount, escrowAmount } = reservation;
+  const postings = [
+    ...buildPostings(getWalletAccount(walletId, currency, 'reserved'), getWalletAccount(walletId, currency), amount),
+    ...buildEscrowPostings(reservation, -(escrowAmount ?? 0)),
+  ];
   await postEntries(dbTransaction, [{ operationId: transactionId, kind: 'release', createdAt: releasedAt, postings }]);
   await dbTransaction
     .updateTable('transactions')

@@ -2,6 +2,7 @@ import type { ErrorCode } from '@wallet/api';
 import type { DbTransaction } from '../database/create-database.ts';
 import { type Account, getSystemAccount, getWalletAccount } from './accounts.ts';
 import { buildPostings, lockBalances, postEntries } from './post-entries.ts';
+import { buildTreasuryPayout } from './treasury-postings.ts';
 import { freezeWallet, removeFreeze } from './wallet-freezes.ts';
 
 interface Reversal {
@@ -13,16 +14,16 @@ interface Reversal {
 
 /**
  * Debits a completed deposit whose money has left `clearingAccount` again, and freezes the wallet for review.
- * The part that the balance cannot cover is posted to the receivable account.
+ * The part that the balance cannot cover is posted to the receivable account. A conversion is undone at its own rate.
  */
 export async function reverseDeposit(dbTransaction: DbTransaction, reversal: Reversal): Promise<void> {
   const { transactionId, clearingAccount, failureReason, reversedAt } = reversal;
-  const { walletId, currency, amount } = await dbTransaction
+  const { walletId, currency, amount, counterAmount } = await dbTransaction
     .updateTable('transactions')
     .set({ status: 'failed', failureReason, updatedAt: reversedAt })
     .where('id', '=', transactionId)
     .where('status', '=', 'completed')
-    .returning(['walletId', 'currency', 'amount'])
+    .returning(['walletId', 'currency', 'amount', 'counterAmount'])
     .executeTakeFirstOrThrow();
 
   const walletAccount = getWalletAccount(walletId, currency);
@@ -31,7 +32,8 @@ export async function reverseDeposit(dbTransaction: DbTransaction, reversal: Rev
   const postings = [
     { account: walletAccount, amount: shortfall - amount },
     { account: getSystemAccount('receivable', currency), amount: -shortfall },
-    { account: clearingAccount, amount },
+    { account: counterAmount ? getSystemAccount('treasury', currency) : clearingAccount, amount },
+    ...(counterAmount ? await buildTreasuryPayout(dbTransaction, clearingAccount, counterAmount) : []),
   ];
   await postEntries(dbTransaction, [{ operationId: transactionId, kind: 'reversal', createdAt: reversedAt, postings }]);
   if (shortfall > 0) {

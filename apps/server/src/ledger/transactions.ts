@@ -7,6 +7,11 @@ import type { Tables } from '../database/tables/index.ts';
 export type TransactionRow = Selectable<Tables['transactions']>;
 export type NewTransaction = Omit<Insertable<Tables['transactions']>, 'updatedAt'>;
 
+/** The fields that turn the row of received sats into a dollar row, or that explain why it stays in bitcoin. */
+export type ReceiptConversion = Partial<
+  Pick<TransactionRow, 'currency' | 'amount' | 'counterAmount' | 'centsPerBtc' | 'unconvertedReason'>
+>;
+
 export function toTransaction(row: TransactionRow): Transaction {
   return {
     id: row.id,
@@ -67,7 +72,9 @@ export async function requireTransaction(database: Database, transactionId: stri
 export async function updateRailDetails(
   dbTransaction: DbTransaction,
   transactionId: string,
-  details: Partial<Pick<TransactionRow, 'externalRef' | 'preimage' | 'confirmationCount'>>,
+  details: Partial<
+    Pick<TransactionRow, 'externalRef' | 'preimage' | 'confirmationCount' | 'returnedSats' | 'unconvertedReason'>
+  >,
   updatedAt: Date,
 ): Promise<void> {
   await dbTransaction

@@ -1,8 +1,9 @@
-import { isIncomingType, TRANSACTION_TYPES } from '@wallet/domain';
+import { isIncomingType, SATS_PER_BTC, TRANSACTION_TYPES } from '@wallet/domain';
 import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../database/create-database.ts';
 
 const MAX_VIOLATIONS_PER_INVARIANT = 20;
+const INCOMING_TYPES = TRANSACTION_TYPES.filter(isIncomingType);
 
 /** Each query selects the `id` of every record that has the described defect. */
 const VIOLATION_QUERIES: Record<string, RawBuilder<unknown>> = {
@@ -28,6 +29,24 @@ const VIOLATION_QUERIES: Record<string, RawBuilder<unknown>> = {
       and (select coalesce(-sum(amount), 0) from postings where account_id = id)
         <> (select coalesce(sum(amount), 0) from receivables where receivables.currency = accounts.currency)`,
 
+  'escrow account differs from the open reservations': sql`
+    select id from accounts
+    where kind = 'escrow'
+      and (select coalesce(sum(amount), 0) from postings where account_id = id) <> (
+        select coalesce(sum(escrow_amount), 0) from reservations
+        where status = 'open' and reservations.currency <> accounts.currency
+      )`,
+
+  'converted payment or receipt has no rate or gains at its rate': sql`
+    select id from transactions, lateral (
+      select case currency
+        when 'USD' then amount::numeric * ${SATS_PER_BTC} - counter_amount::numeric * cents_per_btc
+        else amount::numeric * cents_per_btc - counter_amount::numeric * ${SATS_PER_BTC}
+      end as surplus
+    ) valuation
+    where counter_amount is not null
+      and (cents_per_btc is null or case when type = any(${INCOMING_TYPES}) then surplus > 0 else surplus < 0 end)`,
+
   'transaction status contradicts its reservation': sql`
     select id from reservations join transactions on id = transaction_id
     where (reservations.status = 'open') <> (transactions.status = 'pending')
@@ -36,7 +55,7 @@ const VIOLATION_QUERIES: Record<string, RawBuilder<unknown>> = {
   'available balance differs from the transaction history': sql`
     with changes as (
       select wallet_id, currency, case
-        when type = any(${TRANSACTION_TYPES.filter(isIncomingType)}) then case when status = 'completed' then amount end
+        when type = any(${INCOMING_TYPES}) then case when status = 'completed' then amount end
         when status in ('pending', 'completed') then -(amount + fee_amount)
       end as amount
       from transactions

@@ -8,11 +8,6 @@ export const BITCOIN_ERRORS = {
     en: 'Lightning and on-chain payments aren’t available right now. Your money is safe. Try again in a few minutes.',
     es: 'Los pagos por Lightning y en cadena no están disponibles ahora. Tu dinero está seguro. Inténtalo en unos minutos.',
   },
-  bitcoin_balance_required: {
-    status: 422,
-    en: 'Pay this from your bitcoin balance. You can convert dollars first, with no fee.',
-    es: 'Paga esto con tu saldo en bitcoin. Puedes convertir dólares primero, sin comisión.',
-  },
   unsupported_address_type: {
     status: 422,
     en: 'That type of bitcoin address is not supported. Ask the recipient for another address.',

@@ -61,11 +61,6 @@ export const BUSINESS_ERRORS = {
     en: 'We couldn’t find this charge. Ask the cashier for a new code.',
     es: 'No encontramos este cobro. Pide un código nuevo en caja.',
   },
-  dollar_balance_required: {
-    status: 422,
-    en: 'Pay this from your dollar balance. You can convert bitcoin first, with no fee.',
-    es: 'Paga esto con tu saldo en dólares. Puedes convertir bitcoin primero, sin comisión.',
-  },
   invalid_date_range: {
     status: 400,
     en: `Choose a range of 1 to ${MAX_SALES_RANGE_DAYS} days, with the earlier date first.`,

@@ -1,23 +1,35 @@
-import { type AddressType, convertMsatToSatsRoundingUp, type Currency, getDustLimitSats } from '@wallet/domain';
+import type { FeeOption } from '@wallet/api';
+import { type AddressType, convertMsatToSatsRoundingUp, getDustLimitSats } from '@wallet/domain';
 import { ApiError } from '../../http/api-error.ts';
-import { requireAmount } from '../../ledger/payment-amount.ts';
+import { requireAmount, requireFixedAmount } from '../../ledger/payment-amount.ts';
+import { getAffordableSats, getCost, type Pricing } from './pricing.ts';
 
-export function assertBitcoinBalance(currency: Currency): void {
-  if (currency !== 'BTC') {
-    throw new ApiError('bitcoin_balance_required', `currency=${currency} cannot pay a bitcoin destination`);
-  }
+export interface SendAmounts {
+  /** In the currency of the paying balance. */
+  amount: number;
+  amountSats: number;
 }
 
-/** Returns the amount that the destination fixes, rounded up to a whole sat, or else `requestedSats`. */
-export function selectAmountSats(fixedMsat: bigint | null, requestedSats: number | undefined): number {
-  if (fixedMsat === null) {
-    return requireAmount(requestedSats);
+/** Prices the amount that the destination fixes, rounded up to a whole sat, or else `requestedAmount`. */
+export function selectAmounts(pricing: Pricing, fixedMsat: bigint | null, requestedAmount?: number): SendAmounts {
+  if (fixedMsat !== null) {
+    const amountSats = requireAmount(convertMsatToSatsRoundingUp(fixedMsat));
+    return { amount: requireFixedAmount(getCost(pricing, amountSats), requestedAmount), amountSats };
   }
-  const fixedSats = requireAmount(convertMsatToSatsRoundingUp(fixedMsat));
-  if (requestedSats !== undefined && requestedSats !== fixedSats) {
-    throw new ApiError('invoice_amount_mismatch', `amount=${requestedSats} differs from fixedSats=${fixedSats}`);
+  const amount = requireAmount(requestedAmount);
+  const amountSats = getAffordableSats(pricing, amount);
+  if (amountSats === 0) {
+    throw new ApiError('conversion_too_small', `amount=${amount} converts to zero sats`);
   }
-  return fixedSats;
+  return { amount, amountSats };
+}
+
+export function toPreviewAmounts(
+  { currency }: Pricing,
+  { amount, amountSats }: SendAmounts,
+  feeAmount: number,
+): Pick<FeeOption, 'amount' | 'feeAmount' | 'counterAmount'> {
+  return { amount, feeAmount, counterAmount: currency === 'USD' ? amountSats : undefined };
 }
 
 export function assertAboveDust(amountSats: number, addressType: AddressType): void {

@@ -1,10 +1,9 @@
-import type { ErrorCode, Transaction } from '@wallet/api';
+import type { Transaction } from '@wallet/api';
 import { convertRoundingUp, getStartOfLocalDay } from '@wallet/domain';
-import type { DbTransaction } from '../../database/create-database.ts';
+import type { Database, DbTransaction } from '../../database/create-database.ts';
 import { ApiError } from '../../http/api-error.ts';
-import { addUsage, type UsageCounter } from '../../ledger/limit-usage.ts';
-import { releaseReservation, reserveFunds } from '../../ledger/reservations.ts';
-import { requireTransaction } from '../../ledger/transactions.ts';
+import { addUsage, getLimitStatus, type LimitStatus, type UsageCounter } from '../../ledger/limit-usage.ts';
+import { reserveFunds } from '../../ledger/reservations.ts';
 import { findRate } from '../rates/index.ts';
 import type { SendRow } from './send-row.ts';
 
@@ -25,8 +24,8 @@ export async function reserveExternalSend(dbTransaction: DbTransaction, send: Se
     throw new ApiError('rate_unavailable', 'the daily send limit needs a price, and the treasury has posted none');
   }
   // The fee counts, because a payer who owns a routing node could withdraw through fees.
-  const countedSats = transaction.amount + transaction.feeAmount;
-  const usedCents = convertRoundingUp(countedSats, 'BTC', rate.centsPerBtc);
+  const totalAmount = transaction.amount + transaction.feeAmount;
+  const usedCents = send.currency === 'USD' ? totalAmount : convertRoundingUp(totalAmount, 'BTC', rate.centsPerBtc);
   const remainingCents = DAILY_SEND_LIMIT_CENTS - (await addUsage(dbTransaction, getDailyCounter(send), usedCents));
   if (usedCents > remainingCents) {
     throw new ApiError('send_limit_exceeded', `usedCents=${usedCents} exceeds remainingCents=${remainingCents}`, {
@@ -41,28 +40,22 @@ export async function reserveExternalSend(dbTransaction: DbTransaction, send: Se
 export async function returnUnusedLimit(
   dbTransaction: DbTransaction,
   transactionId: string,
-  { reservedSats, unusedSats }: { reservedSats: number; unusedSats: number },
+  spentSats: number,
 ): Promise<void> {
   const externalSend = await dbTransaction
     .selectFrom('externalSends')
     .innerJoin('transactions', 'transactions.id', 'externalSends.transactionId')
-    .select(['walletId', 'createdAt', 'usedCents'])
-    .where('transactionId', '=', transactionId)
+    .innerJoin('reservations', 'reservations.transactionId', 'externalSends.transactionId')
+    .select(['reservations.walletId', 'reservations.amount', 'escrowAmount', 'createdAt', 'usedCents'])
+    .where('externalSends.transactionId', '=', transactionId)
     .executeTakeFirst();
   if (externalSend) {
-    const unusedCents = Number((BigInt(externalSend.usedCents) * BigInt(unusedSats)) / BigInt(reservedSats));
-    await addUsage(dbTransaction, getDailyCounter(externalSend), -unusedCents);
+    const reservedSats = externalSend.escrowAmount ?? externalSend.amount;
+    const unusedCents = (BigInt(externalSend.usedCents) * BigInt(reservedSats - spentSats)) / BigInt(reservedSats);
+    await addUsage(dbTransaction, getDailyCounter(externalSend), -Number(unusedCents));
   }
 }
 
-/** Returns the amount and fee of a payment that has definitely failed, and what it used of the daily limit. */
-export async function releaseSend(
-  dbTransaction: DbTransaction,
-  release: { transactionId: string; failureReason: ErrorCode; releasedAt: Date },
-): Promise<void> {
-  if (await releaseReservation(dbTransaction, { ...release, status: 'failed' })) {
-    const { amount, feeAmount } = await requireTransaction(dbTransaction, release.transactionId);
-    const reservedSats = amount + feeAmount;
-    await returnUnusedLimit(dbTransaction, release.transactionId, { reservedSats, unusedSats: reservedSats });
-  }
+export function getSendLimit(database: Database, walletId: string, now: Date): Promise<LimitStatus> {
+  return getLimitStatus(database, getDailyCounter({ walletId, createdAt: now }), DAILY_SEND_LIMIT_CENTS);
 }

@@ -1,6 +1,15 @@
-export { assertAboveDust, assertBitcoinBalance, selectAmountSats } from './amounts.ts';
-export { releaseSend, reserveExternalSend, returnUnusedLimit } from './external-sends.ts';
+export { assertAboveDust, selectAmounts, toPreviewAmounts } from './amounts.ts';
+export { releaseSend, settleSend } from './close-send.ts';
+export { getSendLimit, reserveExternalSend } from './external-sends.ts';
 export { getBitcoinStatus } from './get-bitcoin-status.ts';
+export {
+  consumePricingQuote,
+  getAffordableSats,
+  getCost,
+  getCurrentPricing,
+  getQuotedPricing,
+  quotePricing,
+} from './pricing.ts';
 export { reconcileNodeAssets } from './reconcile-node-assets.ts';
 export { sanitizeDescription } from './sanitize-description.ts';
 export { buildSendRow, type SendRow, type TransferOperation } from './send-row.ts';

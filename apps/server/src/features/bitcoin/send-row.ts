@@ -2,8 +2,10 @@ import type { TransferRequest } from '@wallet/api';
 import type { BitcoinDestination } from '@wallet/domain';
 import type { Context } from '../../context.ts';
 import type { IdempotentOperation } from '../../ledger/idempotency.ts';
-import type { NewTransaction } from '../../ledger/transactions.ts';
+import type { NewReservation } from '../../ledger/reservations.ts';
 import { findFreshCentsPerBtc } from '../rates/index.ts';
+import type { SendAmounts } from './amounts.ts';
+import { getAffordableSats, type Pricing } from './pricing.ts';
 import { sanitizeDescription } from './sanitize-description.ts';
 
 /** A transfer that `authorizePayment` has approved for `walletId`. */
@@ -11,27 +13,40 @@ export interface TransferOperation extends IdempotentOperation<TransferRequest> 
   walletId: string;
 }
 
-export type SendRow = Omit<NewTransaction, 'status'>;
+export type SendRow = NewReservation;
 
-/** Builds the payer's history row for a payment of `amount` sats to `destination`. */
+interface SendTerms extends SendAmounts {
+  pricing: Pricing;
+  /** In the currency of the paying balance. */
+  feeAmount: number;
+}
+
+/** Builds the payer's history row and reservation for a payment to `destination`. */
 export async function buildSendRow(
   { database, clock }: Context,
   { walletId, request }: TransferOperation,
   destination: BitcoinDestination,
-  amount: number,
+  { pricing, amount, amountSats, feeAmount }: SendTerms,
 ): Promise<SendRow> {
-  const createdAt = clock.getNow();
-  return {
+  const row: SendRow = {
     id: request.id,
     walletId,
     type: 'send',
-    currency: 'BTC',
+    currency: pricing.currency,
     amount,
+    feeAmount,
     ...(destination.type === 'onchain'
       ? { rail: 'onchain', counterparty: destination.address }
-      : { rail: 'lightning' }),
+      : { rail: 'lightning', counterparty: request.counterparty }),
     note: request.note || sanitizeDescription(destination.description),
-    centsPerBtc: await findFreshCentsPerBtc(database, createdAt),
-    createdAt,
+    createdAt: clock.getNow(),
   };
+  if (pricing.currency === 'BTC') {
+    return { ...row, centsPerBtc: await findFreshCentsPerBtc(database, row.createdAt) };
+  }
+  if (pricing.recipientCurrency === 'USD') {
+    return row;
+  }
+  const escrowAmount = amountSats + getAffordableSats(pricing, feeAmount);
+  return { ...row, centsPerBtc: pricing.centsPerBtc, counterAmount: amountSats, escrowAmount };
 }

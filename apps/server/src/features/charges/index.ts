@@ -3,7 +3,8 @@ import { retryCancellations } from './cancel-charges.ts';
 
 export { cancelAtNode, expireTerminalCharges } from './cancel-charges.ts';
 export { payCharge } from './pay-charge.ts';
-export { findLightningCharge, previewChargePayment, requireDollarCharge } from './payable-charge.ts';
+export { findLightningCharge, requireDollarCharge } from './payable-charge.ts';
+export { previewChargePayment } from './preview-charge-payment.ts';
 export { registerChargeRoutes } from './routes.ts';
 
 const CANCELLATION_INTERVAL_MS = 2000;

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it, onTestFinished } from 'vitest';
 import { parseRegtestDestination, runWorkerAfter } from '../../../test/bitcoin.ts';
 import { createOwner, makeSale, payFromOutside, payInApp, requestCharge } from '../../../test/businesses.ts';
+import { reduceInventoryTo } from '../../../test/either-balance.ts';
 import { countConcurrentOutcomes } from '../../../test/requests.ts';
 import { advanceTime, createTestUser, setRate, treasuryApi } from '../../../test/test-server.ts';
 
@@ -37,13 +38,12 @@ it('credits the sats to a business that keeps bitcoin', async () => {
   expect(await owner.getBusinessWallet()).toMatchObject({ usdCents: 0, btcSats: 14_500 });
 });
 
-it('rounds down the sats that a payment in dollars buys', async () => {
-  await setRate(67_114.09);
+it('credits a payment in dollars as dollars to a business that keeps bitcoin', async () => {
   await owner.api.updateBusiness(owner.business.id, { settlementCurrency: 'BTC' });
 
   await payInApp(await createTestUser({ usdCents: 500 }), await requestCharge(owner, 'lightning', 500));
 
-  expect(await owner.getBusinessWallet()).toMatchObject({ btcSats: 7450 });
+  expect(await owner.getBusinessWallet()).toMatchObject({ usdCents: 500, btcSats: 0 });
 });
 
 it('credits an overpayment as bitcoin', async () => {
@@ -84,12 +84,6 @@ it('frees the limit that a canceled charge held', async () => {
 describe('a treasury that runs out of dollars', () => {
   function fundTreasury(type, amount) {
     return treasuryApi.recordFunding({ id: randomUUID(), type, currency: 'USD', amount });
-  }
-
-  async function reduceInventoryTo(remainingCents) {
-    const amount = (await treasuryApi.getInventory()).usdCents - remainingCents;
-    await fundTreasury('withdraw', amount);
-    onTestFinished(() => fundTreasury('deposit', amount));
   }
 
   it('refuses a new charge', async () => {

@@ -8,50 +8,55 @@ import type { Context } from '../../context.ts';
 import type { Database, DbTransaction } from '../../database/create-database.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { getTreasuryBalances } from '../../ledger/accounts.ts';
-import { addUsage, getUsedCents, type UsageCounter } from '../../ledger/limit-usage.ts';
+import {
+  addUsage,
+  getLimitStatus,
+  getUsedCents,
+  type LimitStatus,
+  type UsageCounter,
+} from '../../ledger/limit-usage.ts';
 
-interface ConversionAmounts {
+export interface ConversionAmounts {
   walletId: string;
   direction: ConversionDirection;
   inputAmount: number;
   outputAmount: number;
 }
 
-/** Returns the total of `counter` before `changeCents`. */
-type ReadUsage = (counter: UsageCounter, changeCents: number) => Promise<number>;
-
-type Usage = [counter: UsageCounter, changeCents: number];
-
-/** Returns what `conversion` adds to its wallet's daily total and to the system's hourly net total. */
-function getUsage(conversion: ConversionAmounts, now: Date): { daily: Usage; hourly: Usage } {
-  const isPurchase = conversion.direction === 'usdToBtc';
-  const usdCents = isPurchase ? conversion.inputAmount : conversion.outputAmount;
-  return {
-    daily: [{ key: `conversion:${conversion.walletId}`, periodStart: getStartOfLocalDay(now) }, usdCents],
-    hourly: [{ key: 'netConversion', periodStart: getStartOfLocalHour(now) }, isPurchase ? usdCents : -usdCents],
-  };
+function getDailyCounter(walletId: string, now: Date): UsageCounter {
+  return { key: `conversion:${walletId}`, periodStart: getStartOfLocalDay(now) };
 }
 
-async function enforceLimits(
-  { config, clock }: Context,
-  conversion: ConversionAmounts,
-  readUsage: ReadUsage,
-): Promise<void> {
-  const { daily, hourly } = getUsage(conversion, clock.getNow());
+function getHourlyCounter(now: Date): UsageCounter {
+  return { key: 'netConversion', periodStart: getStartOfLocalHour(now) };
+}
 
-  const [dailyCounter, usdCents] = daily;
-  const remainingCents = DAILY_CONVERSION_LIMIT_CENTS - (await readUsage(dailyCounter, usdCents));
+/** Returns what `conversion` adds to its wallet's daily total and to the system's hourly net total. */
+function getUsage({ direction, inputAmount, outputAmount }: ConversionAmounts): { usdCents: number; netCents: number } {
+  return direction === 'usdToBtc'
+    ? { usdCents: inputAmount, netCents: inputAmount }
+    : { usdCents: outputAmount, netCents: -outputAmount };
+}
+
+function assertWithinDailyLimit(usedCents: number, usdCents: number): void {
+  const remainingCents = Math.max(0, DAILY_CONVERSION_LIMIT_CENTS - usedCents);
   if (usdCents > remainingCents) {
     throw new ApiError('conversion_limit_exceeded', `usdCents=${usdCents} exceeds remainingCents=${remainingCents}`, {
       remainingCents,
     });
   }
+}
 
-  const [hourlyCounter, netChangeCents] = hourly;
-  const netCents = (await readUsage(hourlyCounter, netChangeCents)) + netChangeCents;
-  if (Math.abs(netCents) > config.hourlyNetConversionLimitCents) {
+/** Paid charges can take the net total past the limit. A conversion that reduces it is then still allowed. */
+function assertWithinHourlyLimit({ config }: Context, previousNetCents: number, changeCents: number): void {
+  const netCents = previousNetCents + changeCents;
+  if (netCents * Math.sign(changeCents) > config.hourlyNetConversionLimitCents) {
     throw new ApiError('conversion_capacity_exceeded', `netCents=${netCents} exceeds the system-wide hourly limit`);
   }
+}
+
+export function getConversionLimit(database: Database, walletId: string, now: Date): Promise<LimitStatus> {
+  return getLimitStatus(database, getDailyCounter(walletId, now), DAILY_CONVERSION_LIMIT_CENTS);
 }
 
 export async function checkInventory(
@@ -65,32 +70,48 @@ export async function checkInventory(
   }
 }
 
-/** Throws if `conversion` would exceed its wallet's daily limit, the hourly net limit or the inventory. Changes nothing. */
+/**
+ * Throws if `conversion` would exceed its wallet's daily limit, or `systemTotal` the hourly net limit or the inventory.
+ * `systemTotal` is `conversion` together with any that are promised to other wallets. Changes nothing.
+ */
 export async function checkConversionCapacity(
   context: Context,
   database: Database,
   conversion: ConversionAmounts,
+  systemTotal: ConversionAmounts = conversion,
 ): Promise<void> {
-  await enforceLimits(context, conversion, (counter) => getUsedCents(database, counter));
-  await checkInventory(database, conversion);
+  const now = context.clock.getNow();
+  const usedCents = await getUsedCents(database, getDailyCounter(conversion.walletId, now));
+  assertWithinDailyLimit(usedCents, getUsage(conversion).usdCents);
+  assertWithinHourlyLimit(context, await getUsedCents(database, getHourlyCounter(now)), getUsage(systemTotal).netCents);
+  await checkInventory(database, systemTotal);
 }
 
-/** Counts a conversion that was promised earlier towards both limits, even if it exceeds them. */
+/** Serializes conversions until the commit. To prevent deadlocks, take this lock before that of any account. */
+export async function lockConversionLimits(dbTransaction: DbTransaction, walletId: string, now: Date): Promise<void> {
+  await addUsage(dbTransaction, getDailyCounter(walletId, now), 0);
+  await addUsage(dbTransaction, getHourlyCounter(now), 0);
+}
+
+/** Counts a conversion towards both limits, even if it exceeds them. Negative amounts undo an earlier count. */
 export async function countConversion(
   dbTransaction: DbTransaction,
   conversion: ConversionAmounts,
   now: Date,
 ): Promise<void> {
-  const { daily, hourly } = getUsage(conversion, now);
-  await addUsage(dbTransaction, ...daily);
-  await addUsage(dbTransaction, ...hourly);
+  const { usdCents, netCents } = getUsage(conversion);
+  await addUsage(dbTransaction, getDailyCounter(conversion.walletId, now), usdCents);
+  await addUsage(dbTransaction, getHourlyCounter(now), netCents);
 }
 
 /** Counts `conversion` towards both limits, under row locks. Throws if it exceeds either. */
-export function consumeConversionLimits(
+export async function consumeConversionLimits(
   context: Context,
   dbTransaction: DbTransaction,
   conversion: ConversionAmounts,
+  now: Date,
 ): Promise<void> {
-  return enforceLimits(context, conversion, (counter, changeCents) => addUsage(dbTransaction, counter, changeCents));
+  const { usdCents, netCents } = getUsage(conversion);
+  assertWithinDailyLimit(await addUsage(dbTransaction, getDailyCounter(conversion.walletId, now), usdCents), usdCents);
+  assertWithinHourlyLimit(context, await addUsage(dbTransaction, getHourlyCounter(now), netCents), netCents);
 }

@@ -30,7 +30,7 @@ export async function convertAtQuote(
   if (direction && quote.direction !== direction) {
     throw new ApiError('quote_not_found', `quoteId=${quoteId} does not have direction=${direction}`);
   }
-  await consumeConversionLimits(context, dbTransaction, quote);
+  await consumeConversionLimits(context, dbTransaction, quote, now);
   return recordConversion(dbTransaction, {
     id,
     walletId,

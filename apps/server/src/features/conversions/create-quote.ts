@@ -1,21 +1,12 @@
-import { randomUUID } from 'node:crypto';
 import type { FixedOutputQuoteRequest, Quote, QuoteRequest } from '@wallet/api';
-import {
-  convertRoundingDown,
-  convertRoundingUp,
-  getInputCurrency,
-  getOtherCurrency,
-  QUOTE_LIFETIME_SECONDS,
-  toUsdPerBtc,
-} from '@wallet/domain';
-import { addSeconds } from 'date-fns';
+import { convertRoundingDown, convertRoundingUp, getInputCurrency, getOtherCurrency } from '@wallet/domain';
 import type { Session } from '../../auth/sessions.ts';
 import { selectApprovedWallet } from '../../auth/wallet-access.ts';
 import type { Context } from '../../context.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { getFreshCentsPerBtc } from '../rates/index.ts';
 import { checkConversionCapacity } from './conversion-limits.ts';
-import { replaceQuote } from './quotes.ts';
+import { issueQuote } from './quotes.ts';
 
 /** Locks the current rate for one conversion. It reserves nothing; the conversion checks balance, limits and inventory. */
 export async function createQuote(
@@ -27,8 +18,7 @@ export async function createQuote(
   const { direction } = request;
   const walletId = await selectApprovedWallet(database, session, request);
 
-  const now = clock.getNow();
-  const centsPerBtc = await getFreshCentsPerBtc(database, now);
+  const centsPerBtc = await getFreshCentsPerBtc(database, clock.getNow());
   const inputCurrency = getInputCurrency(direction);
   const outputCurrency = getOtherCurrency(inputCurrency);
   const [inputAmount, outputAmount] =
@@ -41,11 +31,7 @@ export async function createQuote(
       `inputAmount=${inputAmount} converts to zero at centsPerBtc=${centsPerBtc}`,
     );
   }
-  const amounts = { direction, inputAmount, outputAmount };
-  await checkConversionCapacity(context, database, { ...amounts, walletId });
-
-  const id = randomUUID();
-  const expiresAt = addSeconds(now, QUOTE_LIFETIME_SECONDS);
-  await replaceQuote(database, { ...amounts, id, walletId, centsPerBtc, status: 'open', expiresAt });
-  return { ...amounts, id, rate: toUsdPerBtc(centsPerBtc), expiresAt: expiresAt.toISOString() };
+  const terms = { walletId, direction, inputAmount, outputAmount, centsPerBtc };
+  await checkConversionCapacity(context, database, terms);
+  return issueQuote(context, terms);
 }

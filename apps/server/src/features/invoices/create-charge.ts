@@ -9,8 +9,8 @@ import type { Context } from '../../context.ts';
 import type { DbTransaction } from '../../database/create-database.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { enforceRateLimit, type RateLimit } from '../../http/rate-limit.ts';
-import { type BusinessRow, lockBusiness, requireSeller, type Seller } from '../businesses/index.ts';
-import { checkConversionCapacity } from '../conversions/index.ts';
+import { type BusinessRow, requireSeller, type Seller } from '../businesses/index.ts';
+import { checkConversionCapacity, lockConversionLimits } from '../conversions/index.ts';
 import { findFreshCentsPerBtc } from '../rates/index.ts';
 import { addNodeInvoice, INVOICE_LIFETIME_SECONDS } from './create-invoice.ts';
 import { type InvoiceRow, toCharge, toInvoice } from './invoices.ts';
@@ -63,32 +63,37 @@ async function issueLightningTerms(
   return { centsPerBtc, invoice: { ...nodeInvoice, amountSats, expiresAt: addSeconds(now, expirySeconds) } };
 }
 
-/** A paid charge is always honored, so the limits and the inventory must cover all open charges of the business. */
-async function checkOpenConversions(
-  context: Context,
+/** Sums the open Lightning charges that are kept as dollars: those of `walletId`, or without it those of every business. */
+function sumOpenConversions(
   dbTransaction: DbTransaction,
-  business: BusinessRow,
-): Promise<void> {
-  await lockBusiness(dbTransaction, business.id);
-  const amounts = await dbTransaction
+  now: Date,
+  filter: { walletId?: string } = {},
+): Promise<{ inputAmount: number; outputAmount: number }> {
+  return dbTransaction
     .selectFrom('invoices')
     .innerJoin('charges', 'charges.id', 'invoices.id')
     .select([
       sql<number>`sum(amount_sats)::bigint`.as('inputAmount'),
       sql<number>`sum(usd_cents)::bigint`.as('outputAmount'),
     ])
-    .where('walletId', '=', business.walletId)
-    .where('status', '=', 'open')
-    .where('expiresAt', '>', context.clock.getNow())
-    .where('rail', '=', 'lightning')
-    .where('settlementCurrency', '=', 'USD')
+    .where((builder) => builder.and({ ...filter, status: 'open', rail: 'lightning', settlementCurrency: 'USD' }))
+    .where('expiresAt', '>', now)
     .executeTakeFirstOrThrow();
+}
+
+/** A paid charge is always honored, so the limits and the inventory must cover all open charges. */
+async function checkOpenConversions(
+  context: Context,
+  dbTransaction: DbTransaction,
+  { walletId }: BusinessRow,
+): Promise<void> {
+  const now = context.clock.getNow();
+  await lockConversionLimits(dbTransaction, walletId, now);
+  const conversion = { walletId, direction: 'btcToUsd' } as const;
+  const businessTotal = { ...conversion, ...(await sumOpenConversions(dbTransaction, now, { walletId })) };
+  const systemTotal = { ...conversion, ...(await sumOpenConversions(dbTransaction, now)) };
   try {
-    await checkConversionCapacity(context, dbTransaction, {
-      ...amounts,
-      walletId: business.walletId,
-      direction: 'btcToUsd',
-    });
+    await checkConversionCapacity(context, dbTransaction, businessTotal, systemTotal);
   } catch (error) {
     // The original error states the business's conversion volume, which a cashier must not see.
     throw error instanceof ApiError ? new ApiError('lightning_charge_limit_exceeded', error.message) : error;

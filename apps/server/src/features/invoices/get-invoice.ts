@@ -28,7 +28,32 @@ async function assertAccess(
   }
 }
 
-export function readInvoice({ database, clock }: Context, session: Session, invoiceId: string): Promise<Invoice> {
+/** Waits for the commit of an in-app payment that locked the invoice just before its expiry. */
+async function waitForLastPayment(database: Database, invoiceId: string, now: Date): Promise<void> {
+  await database
+    .selectFrom('invoices')
+    .select('id')
+    .where('id', '=', invoiceId)
+    .where('status', '=', 'open')
+    .where('expiresAt', '<=', now)
+    .forShare()
+    .execute();
+}
+
+/** Reports whether an in-app payment is reserved and waits for the node. It completes even after the invoice's expiry. */
+async function hasPendingPayment(database: Database, { paymentHash }: InvoiceRow): Promise<boolean> {
+  const payment = await database
+    .selectFrom('lightningPayments')
+    .select('transactionId')
+    .where('paymentHash', '=', paymentHash)
+    .where('status', '=', 'pending')
+    .executeTakeFirst();
+  return payment !== undefined;
+}
+
+export async function readInvoice({ database, clock }: Context, session: Session, invoiceId: string): Promise<Invoice> {
+  const now = clock.getNow();
+  await waitForLastPayment(database, invoiceId, now);
   // One snapshot keeps the invoice's status consistent with its transaction's.
   return database
     .transaction()
@@ -41,7 +66,10 @@ export function readInvoice({ database, clock }: Context, session: Session, invo
       const charge = await findCharge(dbTransaction, invoiceId);
       await assertAccess(dbTransaction, session, row, charge);
       const transaction = row.transactionId ? await findTransaction(dbTransaction, row.transactionId) : null;
-      const invoice = toInvoice(row, transaction, clock.getNow());
+      const invoice = toInvoice(row, transaction, now);
+      if (invoice.status === 'expired' && (await hasPendingPayment(dbTransaction, row))) {
+        invoice.status = 'open';
+      }
       return charge ? toCharge(invoice, charge) : invoice;
     });
 }
@@ -61,13 +89,15 @@ export async function getInvoice(
   // Subscribing before the first read leaves no interval in which a change is missed.
   const unsubscribe = await listener.subscribe(id, () => stopWaiting(undefined));
   try {
+    const readAt = context.clock.getNow();
     const invoice = await readInvoice(context, session, id);
     if (invoice.status !== 'open') {
       return invoice;
     }
-    const isConfirming = invoice.transaction?.status === 'pending';
-    const remainingMs = isConfirming ? Infinity : differenceInMilliseconds(invoice.expiresAt, context.clock.getNow());
-    const timer = setTimeout(stopWaiting, Math.max(0, Math.min(timeoutSeconds * 1000, remainingMs)), undefined);
+    // An invoice that is open after its expiry has a payment in progress.
+    const remainingMs = differenceInMilliseconds(invoice.expiresAt, readAt);
+    const delayMs = Math.min(timeoutSeconds * 1000, remainingMs > 0 ? remainingMs : Infinity);
+    const timer = setTimeout(stopWaiting, delayMs, undefined);
     await changeOrTimeout;
     clearTimeout(timer);
     return await readInvoice(context, session, id);

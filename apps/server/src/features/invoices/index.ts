@@ -9,8 +9,15 @@ export {
   MAX_LIGHTNING_INVOICE_SATS,
 } from './create-invoice.ts';
 export { readInvoice } from './get-invoice.ts';
-export { buildReceiptRow, findInvoiceBy, type InvoiceRow, lockInvoice, updateInvoice } from './invoices.ts';
+export {
+  buildReceiptRow,
+  findInvoiceBy,
+  getReceiveCurrency,
+  type InvoiceRow,
+  lockInvoice,
+  updateInvoice,
+} from './invoices.ts';
 export { registerInvoiceRoutes } from './routes.ts';
-export { assertOtherWallet, creditInvoice, payInLedger, settleInLedger } from './settle-in-ledger.ts';
+export { assertPayableBy, creditInvoice, payInLedger, settleInLedger } from './settle-in-ledger.ts';
 
 export const INVOICE_WORK: BackgroundWork = { expiryTasks: [expireInvoices] };

@@ -1,5 +1,5 @@
 import type { Charge, Invoice, Transaction } from '@wallet/api';
-import { toUsdPerBtc } from '@wallet/domain';
+import { type Currency, toUsdPerBtc } from '@wallet/domain';
 import { v7 as generateUuidV7 } from 'uuid';
 import type { Context } from '../../context.ts';
 import type { Database, DbTransaction } from '../../database/create-database.ts';
@@ -76,23 +76,32 @@ export async function updateInvoice(
   await notifyInvoiceChange(dbTransaction, invoiceId);
 }
 
-/** Builds the recipient's history row for a payment of `amount` sats to `invoice`. */
+/** Returns the currency in which the owner of `invoice` now receives bitcoin. An outside wallet has no `invoice`. */
+export async function getReceiveCurrency(database: Database, invoice: InvoiceRow | undefined): Promise<Currency> {
+  if (!invoice) {
+    return 'BTC';
+  }
+  const walletQuery = database.selectFrom('wallets').select('receiveAs').where('id', '=', invoice.walletId);
+  return invoice.receiveAs ?? (await walletQuery.executeTakeFirstOrThrow()).receiveAs;
+}
+
+/** Builds the recipient's history row for a payment to `invoice`. */
 export async function buildReceiptRow(
   database: Database,
   invoice: InvoiceRow,
-  amount: number,
+  { currency, amount }: { currency: Currency; amount: number },
   createdAt: Date,
 ): Promise<Omit<NewTransaction, 'status'>> {
   return {
     id: generateUuidV7(),
     walletId: invoice.walletId,
     type: 'receive',
-    currency: 'BTC',
+    currency,
     amount,
     rail: invoice.rail,
     note: invoice.note,
     externalRef: invoice.paymentHash,
-    centsPerBtc: await findFreshCentsPerBtc(database, createdAt),
+    centsPerBtc: currency === 'BTC' ? await findFreshCentsPerBtc(database, createdAt) : null,
     createdAt,
   };
 }

@@ -1,16 +1,19 @@
 import type { Transaction } from '@wallet/api';
-import type { Currency } from '@wallet/domain';
-import type { DbTransaction } from '../../database/create-database.ts';
+import { type Currency, getOtherCurrency } from '@wallet/domain';
+import type { Context } from '../../context.ts';
+import type { Database, DbTransaction } from '../../database/create-database.ts';
 import { ApiError } from '../../http/api-error.ts';
-import { getWalletAccount } from '../../ledger/accounts.ts';
-import { lockBalances } from '../../ledger/post-entries.ts';
+import { lockWallets } from '../../ledger/post-entries.ts';
 import { type IncomingPayment, recordReceipt } from '../../ledger/record-receipt.ts';
 import { reserveFunds } from '../../ledger/reservations.ts';
 import { requireTransaction } from '../../ledger/transactions.ts';
 import type { SendRow } from '../bitcoin/index.ts';
+import { convertReceipt, lockConversionLimits } from '../conversions/index.ts';
 import { findCharge, recordSale } from '../sales/index.ts';
-import { buildReceiptRow, type InvoiceRow, updateInvoice } from './invoices.ts';
+import { getParty } from '../wallets/index.ts';
+import { buildReceiptRow, getReceiveCurrency, type InvoiceRow, updateInvoice } from './invoices.ts';
 
+/** `currency` and `amount` are what the reservation delivers, whichever balance it debits. */
 interface ReservedPayment {
   transactionId: string;
   walletId: string;
@@ -18,68 +21,83 @@ interface ReservedPayment {
   amount: number;
 }
 
-export function assertOtherWallet(invoice: InvoiceRow, payerWalletId: string): void {
-  if (invoice.walletId === payerWalletId) {
+/** Throws if the invoice belongs to the payer, or to a wallet that no longer receives in-app payments. */
+export async function assertPayableBy(database: Database, invoice: InvoiceRow, payerWalletId: string): Promise<void> {
+  const recipient = await getParty(database, invoice.walletId);
+  if (recipient.walletId === payerWalletId) {
     throw new ApiError('self_transfer', `invoiceId=${invoice.id} belongs to the payer's walletId=${payerWalletId}`);
   }
 }
 
-/** Credits sats that are not a sale, and returns the id of the history row. It does not name an in-app payer. */
-async function creditSats(
+/** Credits a payment that is not a sale, and returns the id of the history row. It does not name an in-app payer. */
+async function creditReceipt(
+  context: Context,
   dbTransaction: DbTransaction,
   invoice: InvoiceRow,
   payment: IncomingPayment,
-  now: Date,
 ): Promise<string> {
-  const receipt = await buildReceiptRow(dbTransaction, invoice, payment.amount, now);
-  await recordReceipt(dbTransaction, payment, { ...receipt, counterpartyWalletId: payment.payer?.walletId });
+  const receipt = await buildReceiptRow(dbTransaction, invoice, payment, context.clock.getNow());
+  const isConverted = payment.currency === 'BTC' && (await getReceiveCurrency(dbTransaction, invoice)) === 'USD';
+  await recordReceipt(dbTransaction, payment, {
+    ...receipt,
+    ...(isConverted && (await convertReceipt(context, dbTransaction, invoice.walletId, payment.amount))),
+    counterpartyWalletId: payment.payer?.walletId,
+  });
   return receipt.id;
 }
 
 /** Credits `payment` to a locked invoice and marks it as paid. A charge's rate applies only to the charge's amount. */
 export async function creditInvoice(
+  context: Context,
   dbTransaction: DbTransaction,
   invoice: InvoiceRow,
   payment: IncomingPayment,
-  now: Date,
 ): Promise<void> {
   const charge = await findCharge(dbTransaction, invoice.id);
   const excessSats = payment.currency === 'BTC' ? payment.amount - (invoice.amountSats ?? 0) : 0;
   if (!charge || excessSats < 0) {
-    const transactionId = await creditSats(dbTransaction, invoice, payment, now);
+    const transactionId = await creditReceipt(context, dbTransaction, invoice, payment);
     return updateInvoice(dbTransaction, invoice.id, { status: 'paid', transactionId });
   }
 
+  const paidAt = context.clock.getNow();
   const salePayment = { ...payment, amount: payment.amount - excessSats };
-  const transactionId = await recordSale(dbTransaction, { invoice, charge, payment: salePayment, paidAt: now });
+  const transactionId = await recordSale(dbTransaction, { invoice, charge, payment: salePayment, paidAt });
   if (excessSats > 0) {
-    await creditSats(dbTransaction, invoice, { ...payment, amount: excessSats }, now);
+    await creditReceipt(context, dbTransaction, { ...invoice, receiveAs: 'BTC' }, { ...payment, amount: excessSats });
   }
   await updateInvoice(dbTransaction, invoice.id, { status: 'paid', transactionId });
 }
 
 /** Pays a locked invoice from another wallet's open reservation, with no fee. */
 export function settleInLedger(
+  context: Context,
   dbTransaction: DbTransaction,
   invoice: InvoiceRow,
   { transactionId, walletId, currency, amount }: ReservedPayment,
-  now: Date,
 ): Promise<void> {
-  return creditInvoice(dbTransaction, invoice, { currency, amount, payer: { walletId, transactionId } }, now);
+  return creditInvoice(context, dbTransaction, invoice, { currency, amount, payer: { walletId, transactionId } });
 }
 
-/** Reserves and settles `send` at once, for a locked invoice that needs no cancellation at the node and no conversion. */
+/** Reserves and settles `send` at once, for a locked invoice that needs no cancellation at the node. */
 export async function payInLedger(
+  context: Context,
   dbTransaction: DbTransaction,
   invoice: InvoiceRow,
   send: SendRow,
 ): Promise<Transaction> {
-  // Locking both wallets before the reservation keeps the id order, which prevents deadlocks.
-  await lockBalances(
-    dbTransaction,
-    [send, invoice].map(({ walletId }) => getWalletAccount(walletId, send.currency).id),
-  );
+  const payment = {
+    ...send,
+    ...(send.counterAmount && { currency: getOtherCurrency(send.currency), amount: send.counterAmount }),
+    transactionId: send.id,
+  };
+  const receiveAs = await getReceiveCurrency(dbTransaction, invoice);
+  // Taking the locks of the credit before the reservation keeps their order, which prevents deadlocks.
+  if (payment.currency === 'BTC' && receiveAs === 'USD') {
+    await lockConversionLimits(dbTransaction, invoice.walletId, send.createdAt);
+  }
+  await lockWallets(dbTransaction, [send, invoice]);
   await reserveFunds(dbTransaction, send);
-  await settleInLedger(dbTransaction, invoice, { ...send, transactionId: send.id }, send.createdAt);
+  await settleInLedger(context, dbTransaction, { ...invoice, receiveAs }, payment);
   return requireTransaction(dbTransaction, send.id);
 }

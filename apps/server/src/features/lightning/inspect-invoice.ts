@@ -2,7 +2,7 @@ import type { LightningInvoiceDestination } from '@wallet/domain';
 import type { Context } from '../../context.ts';
 import type { Database } from '../../database/create-database.ts';
 import { ApiError } from '../../http/api-error.ts';
-import { assertOtherWallet, findInvoiceBy, type InvoiceRow } from '../invoices/index.ts';
+import { assertPayableBy, findInvoiceBy, type InvoiceRow } from '../invoices/index.ts';
 import { findActivePayment } from './lightning-payments.ts';
 
 export interface PayableInvoice {
@@ -55,7 +55,7 @@ export async function inspectInvoice(
     throw new ApiError('invoice_not_payable', `the ledger did not issue this invoice for paymentHash=${paymentHash}`);
   }
   if (ownInvoice) {
-    assertOtherWallet(ownInvoice, walletId);
+    await assertPayableBy(database, ownInvoice, walletId);
     assertInvoiceOpen(ownInvoice, clock.getNow());
   }
   return { paymentHash, amountMsat, ownInvoice };

@@ -1,16 +1,17 @@
 import type { ErrorCode } from '@wallet/api';
 import type { Currency } from '@wallet/domain';
-import type { Insertable, Selectable } from 'kysely';
+import { type Insertable, type Selectable, sql } from 'kysely';
 import type { Context } from '../../context.ts';
 import type { Database, DbTransaction } from '../../database/create-database.ts';
 import { isUniqueViolation } from '../../database/errors.ts';
 import type { Tables } from '../../database/tables/index.ts';
 import { ApiError } from '../../http/api-error.ts';
+import { RAIL_AMOUNT_COLUMNS } from '../../ledger/escrow.ts';
 import { releaseSend } from '../bitcoin/index.ts';
 
 type PaymentRow = Selectable<Tables['lightningPayments']>;
 
-/** While the payment is pending, `feeAmount` is its fee limit. */
+/** The amounts are what the payment delivers, whichever balance it debits. While it is pending, `feeAmount` is its fee limit. */
 export type LightningPayment = PaymentRow & { walletId: string; currency: Currency; amount: number; feeAmount: number };
 
 export function getLightningPayment(database: Database, transactionId: string): Promise<LightningPayment> {
@@ -18,7 +19,8 @@ export function getLightningPayment(database: Database, transactionId: string): 
     .selectFrom('lightningPayments')
     .innerJoin('transactions', 'transactions.id', 'lightningPayments.transactionId')
     .selectAll('lightningPayments')
-    .select(['walletId', 'currency', 'amount', 'feeAmount'])
+    .select(['walletId', ...RAIL_AMOUNT_COLUMNS])
+    .select(sql<Currency>`case when counter_amount is null then currency else 'BTC' end`.as('currency'))
     .where('transactionId', '=', transactionId)
     .executeTakeFirstOrThrow();
 }
@@ -67,15 +69,18 @@ export async function closePayment(
   return numUpdatedRows > 0n;
 }
 
+/** Refunds `payment`. `wasRouted` means that the node has a record of it, so the recipient could have held it. */
 export function failPayment(
   { database, clock }: Context,
   payment: LightningPayment,
   failureReason: ErrorCode,
+  { wasRouted } = { wasRouted: false },
 ): Promise<void> {
   const { transactionId } = payment;
+  const dispatchedAt = wasRouted ? payment.dispatchedAt : null;
   return database.transaction().execute(async (dbTransaction) => {
     if (await closePayment(dbTransaction, payment, 'failed')) {
-      await releaseSend(dbTransaction, { transactionId, failureReason, releasedAt: clock.getNow() });
+      await releaseSend(dbTransaction, { transactionId, failureReason, dispatchedAt, closedAt: clock.getNow() });
     }
   });
 }

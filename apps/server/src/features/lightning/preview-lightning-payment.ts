@@ -1,11 +1,19 @@
 import type { TransferPreview, TransferPreviewRequest } from '@wallet/api';
-import { convertMsatToSatsRoundingUp, type LightningInvoiceDestination } from '@wallet/domain';
+import { convertMsatToSatsRoundingUp, getBalance, type LightningInvoiceDestination } from '@wallet/domain';
 import type { Context } from '../../context.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { enforceRateLimit, type RateLimit } from '../../http/rate-limit.ts';
 import { getWalletBalances } from '../../ledger/accounts.ts';
 import { getSendAllAmount } from '../../ledger/payment-amount.ts';
-import { assertBitcoinBalance, sanitizeDescription, selectAmountSats } from '../bitcoin/index.ts';
+import {
+  getCost,
+  getCurrentPricing,
+  quotePricing,
+  sanitizeDescription,
+  selectAmounts,
+  toPreviewAmounts,
+} from '../bitcoin/index.ts';
+import { getReceiveCurrency } from '../invoices/index.ts';
 import { inspectInvoice } from './inspect-invoice.ts';
 
 const MIN_FEE_LIMIT_SATS = 10;
@@ -40,25 +48,29 @@ export async function previewLightningPayment(
   request: TransferPreviewRequest,
   destination: LightningInvoiceDestination,
 ): Promise<TransferPreview> {
-  assertBitcoinBalance(request.currency);
+  const { database } = context;
   const { amountMsat, ownInvoice } = await inspectInvoice(context, walletId, destination);
-  const { btcSats } = await getWalletBalances(context.database, walletId);
-  const preview = {
+  const balance = getBalance(await getWalletBalances(database, walletId), request.currency);
+  const recipientCurrency = await getReceiveCurrency(database, ownInvoice);
+  let pricing = await getCurrentPricing(context, request.currency, recipientCurrency);
+
+  const isSendAll = request.sendAll && amountMsat === null;
+  const estimate = selectAmounts(pricing, amountMsat, isSendAll ? getSendAllAmount(balance, 0) : request.amount);
+  let feeLimitSats = ownInvoice ? 0 : getDefaultFeeLimit(estimate.amountSats);
+  if (!ownInvoice && amountMsat !== null && estimate.amount <= balance) {
+    feeLimitSats = Math.max(feeLimitSats, await probeFeeLimit(context, walletId, destination.paymentRequest));
+    // The recipient can delay the probe, which must not extend the time for which a rate is locked.
+    pricing = await getCurrentPricing(context, request.currency, recipientCurrency);
+  }
+
+  const feeAmount = getCost(pricing, feeLimitSats);
+  const amounts = selectAmounts(pricing, amountMsat, isSendAll ? getSendAllAmount(balance, feeAmount) : request.amount);
+  return {
+    ...toPreviewAmounts(pricing, amounts, feeAmount),
+    ...(await quotePricing(context, walletId, pricing, amounts.amount + feeAmount)),
     rail: 'lightning',
     isInApp: ownInvoice !== undefined,
     description: sanitizeDescription(destination.description),
     expiresAt: destination.expiresAt.toISOString(),
-  } as const;
-
-  if (request.sendAll && amountMsat === null) {
-    const feeAmount = ownInvoice ? 0 : getDefaultFeeLimit(btcSats);
-    return { ...preview, amount: getSendAllAmount(btcSats, feeAmount), feeAmount };
-  }
-  const amount = selectAmountSats(amountMsat, request.amount);
-  if (ownInvoice) {
-    return { ...preview, amount, feeAmount: 0 };
-  }
-  const canProbe = amountMsat !== null && amount <= btcSats;
-  const probedLimit = canProbe ? await probeFeeLimit(context, walletId, destination.paymentRequest) : 0;
-  return { ...preview, amount, feeAmount: Math.max(getDefaultFeeLimit(amount), probedLimit) };
+  };
 }

@@ -4,10 +4,8 @@ import { addSeconds } from 'date-fns';
 import type { Context } from '../../context.ts';
 import type { NodePayment, PaymentFailure } from '../../gateways/lnd/payments.ts';
 import { LEASE_SECONDS, type PaymentProcessor } from '../../jobs/pending-payments.ts';
-import { getSystemAccount } from '../../ledger/accounts.ts';
-import { settleReservation } from '../../ledger/reservations.ts';
 import { updateRailDetails } from '../../ledger/transactions.ts';
-import { returnUnusedLimit } from '../bitcoin/index.ts';
+import { settleSend } from '../bitcoin/index.ts';
 import { closePayment, failPayment, getLightningPayment, type LightningPayment } from './lightning-payments.ts';
 
 /** A request starts within one lease of `dispatchedAt`. The second lease is the margin for its deadline and clock skew. */
@@ -24,18 +22,13 @@ function settlePayment(
   payment: LightningPayment,
   { preimage, feeMsat }: Extract<NodePayment, { status: 'succeeded' }>,
 ): Promise<void> {
-  const { transactionId, amount } = payment;
+  const { transactionId, amount: amountSats, dispatchedAt } = payment;
   return database.transaction().execute(async (dbTransaction) => {
     if (await closePayment(dbTransaction, payment, 'succeeded')) {
-      const settledAt = clock.getNow();
-      const feeAmount = convertMsatToSatsRoundingUp(feeMsat);
-      const clearingAccount = getSystemAccount('node', 'BTC');
-      await settleReservation(dbTransaction, { transactionId, clearingAccount, amount, feeAmount, settledAt });
-      await returnUnusedLimit(dbTransaction, transactionId, {
-        reservedSats: amount + payment.feeAmount,
-        unusedSats: payment.feeAmount - feeAmount,
-      });
-      await updateRailDetails(dbTransaction, transactionId, { preimage }, settledAt);
+      const closedAt = clock.getNow();
+      const feeSats = convertMsatToSatsRoundingUp(feeMsat);
+      await settleSend(dbTransaction, { transactionId, amountSats, feeSats, dispatchedAt, closedAt });
+      await updateRailDetails(dbTransaction, transactionId, { preimage }, closedAt);
     }
   });
 }
@@ -55,7 +48,7 @@ async function trackPayment(context: Context, payment: LightningPayment, canBeIn
   } else if (record.status === 'succeeded') {
     await settlePayment(context, payment, record);
   } else if (record.status === 'failed') {
-    await failPayment(context, payment, FAILURE_REASONS[record.failure]);
+    await failPayment(context, payment, FAILURE_REASONS[record.failure], { wasRouted: true });
   } else if (!payment.isAcknowledged) {
     await context.database
       .updateTable('lightningPayments')

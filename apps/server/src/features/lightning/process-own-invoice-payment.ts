@@ -5,7 +5,7 @@ import { closePayment, failPayment, getLightningPayment } from './lightning-paym
 
 /** Pays one of this ledger's invoices. The node cancels it first, so that no outside wallet can pay it as well. */
 async function processOwnInvoicePayment(context: Context, { transactionId }: PaymentAttempt): Promise<void> {
-  const { database, clock, gateways } = context;
+  const { database, gateways } = context;
   const payment = await getLightningPayment(database, transactionId);
   const invoice = await findInvoiceBy(database, 'paymentHash', payment.paymentHash);
   if (!invoice) {
@@ -18,7 +18,7 @@ async function processOwnInvoicePayment(context: Context, { transactionId }: Pay
   await database.transaction().execute(async (dbTransaction) => {
     await lockInvoice(dbTransaction, invoice.id);
     if (await closePayment(dbTransaction, payment, 'succeeded')) {
-      await settleInLedger(dbTransaction, invoice, payment, clock.getNow());
+      await settleInLedger(context, dbTransaction, invoice, payment);
     }
   });
 }

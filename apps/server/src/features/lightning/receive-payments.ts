@@ -12,10 +12,10 @@ const RESUBSCRIBE_INTERVAL_MS = 2000;
 
 /** Credits what arrived, whatever the invoice's amount and status. A fraction of a sat goes to the rounding account. */
 async function creditSettlement(
+  context: Context,
   dbTransaction: DbTransaction,
   invoice: InvoiceRow,
   receivedMsat: bigint,
-  now: Date,
 ): Promise<void> {
   const amountSats = Number(receivedMsat / MSAT_PER_SAT);
   const remainderMsat = Number(receivedMsat % MSAT_PER_SAT);
@@ -28,12 +28,13 @@ async function creditSettlement(
       .execute();
   }
   if (amountSats > 0) {
-    await creditInvoice(dbTransaction, invoice, { currency: 'BTC', amount: amountSats, payer: null }, now);
+    await creditInvoice(context, dbTransaction, invoice, { currency: 'BTC', amount: amountSats, payer: null });
   }
 }
 
 /** Applies the final state of an invoice at the node, once. Invoices that the ledger did not issue are ignored. */
-async function applyNodeInvoice({ database, clock, logger }: Context, nodeInvoice: NodeInvoice): Promise<void> {
+async function applyNodeInvoice(context: Context, nodeInvoice: NodeInvoice): Promise<void> {
+  const { database, logger } = context;
   const { paymentHash, status, receivedMsat } = nodeInvoice;
   const invoice = await findInvoiceBy(database, 'paymentHash', paymentHash);
   if (!invoice) {
@@ -44,7 +45,7 @@ async function applyNodeInvoice({ database, clock, logger }: Context, nodeInvoic
       return;
     }
     if (status === 'settled') {
-      return creditSettlement(dbTransaction, invoice, receivedMsat, clock.getNow());
+      return creditSettlement(context, dbTransaction, invoice, receivedMsat);
     }
     if (receivedMsat > 0n) {
       logger.error(

@@ -46,7 +46,7 @@ describe('preview', () => {
     ['amount_required', { amountMsat: 0 }, {}],
     ['amount_not_positive', { amountMsat: 0 }, { amount: -5 }],
     ['invoice_amount_mismatch', {}, { amount: 999 }],
-    ['bitcoin_balance_required', {}, { currency: 'USD' }],
+    ['invalid_request', {}, { currency: 'USD' }],
   ])('responds %s', async (code, invoiceOverrides, requestOverrides) => {
     await expect(previewBitcoin(user, await createInvoice(invoiceOverrides), requestOverrides)).rejects.toMatchObject({
       code,

@@ -7,14 +7,15 @@ import { executePaymentOnce, type IdempotentOperation } from '../../ledger/idemp
 import { reserveFunds } from '../../ledger/reservations.ts';
 import { requireTransaction } from '../../ledger/transactions.ts';
 import {
-  assertBitcoinBalance,
   buildSendRow,
+  consumePricingQuote,
+  getQuotedPricing,
   reserveExternalSend,
-  selectAmountSats,
+  selectAmounts,
   type SendRow,
   type TransferOperation,
 } from '../bitcoin/index.ts';
-import { lockInvoice } from '../invoices/index.ts';
+import { getReceiveCurrency, lockInvoice } from '../invoices/index.ts';
 import { assertInvoiceOpen, inspectInvoice, type PayableInvoice } from './inspect-invoice.ts';
 import { claimPaymentHash } from './lightning-payments.ts';
 import { OUTGOING_PAYMENT_PROCESSOR } from './process-outgoing-payment.ts';
@@ -24,8 +25,8 @@ interface LightningOrder {
   destination: LightningInvoiceDestination;
   invoice: PayableInvoice;
   send: SendRow;
-  /** Not reserved for an invoice of this ledger, which is paid with no fee. */
-  feeLimitSats: number;
+  /** For a `send` in sats with no `feeAmount`. Not reserved for an invoice of this ledger, which is paid with no fee. */
+  feeLimitSats?: number;
   /** Runs just before the reservation and commits with it. */
   prepareReservation?: (dbTransaction: DbTransaction) => Promise<void>;
 }
@@ -55,7 +56,7 @@ export async function executeLightningPayment(
     await prepareReservation?.(dbTransaction);
     const transaction = ownInvoice
       ? await reserveFunds(dbTransaction, send)
-      : await reserveExternalSend(dbTransaction, { ...send, feeAmount: feeLimitSats });
+      : await reserveExternalSend(dbTransaction, { feeAmount: feeLimitSats, ...send });
     await insertPendingPayment(dbTransaction, processor, send.id, send.createdAt);
     return transaction;
   });
@@ -71,14 +72,18 @@ export async function sendLightningPayment(
   destination: LightningInvoiceDestination,
 ): Promise<Transaction> {
   const { walletId, request } = operation;
-  assertBitcoinBalance(request.currency);
   const invoice = await inspectInvoice(context, walletId, destination);
-  const send = await buildSendRow(
-    context,
-    operation,
+  const { amountMsat, ownInvoice } = invoice;
+  const pricing = await getQuotedPricing(context, operation, await getReceiveCurrency(context.database, ownInvoice));
+  const send = await buildSendRow(context, operation, destination, {
+    ...selectAmounts(pricing, amountMsat, request.amount),
+    pricing,
+    feeAmount: ownInvoice ? 0 : (request.maxFeeAmount ?? 0),
+  });
+  return executeLightningPayment(context, operation, {
     destination,
-    selectAmountSats(invoice.amountMsat, request.amount),
-  );
-  const feeLimitSats = request.maxFeeAmount ?? 0;
-  return executeLightningPayment(context, operation, { destination, invoice, send, feeLimitSats });
+    invoice,
+    send,
+    prepareReservation: (dbTransaction) => consumePricingQuote(context, dbTransaction, pricing, send),
+  });
 }

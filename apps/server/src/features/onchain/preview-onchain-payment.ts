@@ -1,10 +1,18 @@
 import type { FeeOption, OnchainSpeed, TransferPreview, TransferPreviewRequest } from '@wallet/api';
-import type { OnchainDestination } from '@wallet/domain';
+import { getBalance, type OnchainDestination } from '@wallet/domain';
 import type { Context } from '../../context.ts';
 import { getWalletBalances } from '../../ledger/accounts.ts';
 import { getSendAllAmount } from '../../ledger/payment-amount.ts';
-import { assertAboveDust, assertBitcoinBalance, selectAmountSats } from '../bitcoin/index.ts';
-import { assertOtherWallet, findInvoiceBy } from '../invoices/index.ts';
+import {
+  assertAboveDust,
+  getAffordableSats,
+  getCost,
+  getCurrentPricing,
+  quotePricing,
+  selectAmounts,
+  toPreviewAmounts,
+} from '../bitcoin/index.ts';
+import { assertPayableBy, findInvoiceBy, getReceiveCurrency } from '../invoices/index.ts';
 import { DEFAULT_SPEED, estimateFees, TARGET_BLOCK_COUNTS } from './fees.ts';
 
 const MINUTES_PER_BLOCK = 10;
@@ -15,29 +23,43 @@ export async function previewOnchainPayment(
   request: TransferPreviewRequest,
   destination: OnchainDestination,
 ): Promise<TransferPreview> {
-  assertBitcoinBalance(request.currency);
+  const { database } = context;
   const { address, addressType, amountMsat } = destination;
-  const { btcSats: balanceSats } = await getWalletBalances(context.database, walletId);
+  const ownInvoice = await findInvoiceBy(database, 'address', address);
+  const pricing = await getCurrentPricing(context, request.currency, await getReceiveCurrency(database, ownInvoice));
+  const balance = getBalance(await getWalletBalances(database, walletId), request.currency);
   const isSendAll = request.sendAll && amountMsat === null;
-  const amountSats = isSendAll ? getSendAllAmount(balanceSats, 0) : selectAmountSats(amountMsat, request.amount);
+  const amounts = selectAmounts(pricing, amountMsat, isSendAll ? getSendAllAmount(balance, 0) : request.amount);
 
-  const ownInvoice = await findInvoiceBy(context.database, 'address', address);
   if (ownInvoice) {
-    assertOtherWallet(ownInvoice, walletId);
-    return { rail: 'onchain', address, isInApp: true, amount: amountSats, feeAmount: 0, feeOptions: [] };
+    await assertPayableBy(database, ownInvoice, walletId);
+    const quote = await quotePricing(context, walletId, pricing, amounts.amount);
+    return {
+      rail: 'onchain',
+      address,
+      isInApp: true,
+      feeOptions: [],
+      ...toPreviewAmounts(pricing, amounts, 0),
+      ...quote,
+    };
   }
 
-  const estimates = await estimateFees(context, { destination, amountSats, balanceSats });
+  const balanceSats = getAffordableSats(pricing, balance);
+  const estimates = await estimateFees(context, { destination, amountSats: amounts.amountSats, balanceSats });
 
   function buildFeeOption(speed: OnchainSpeed): FeeOption {
-    const { feeSats } = estimates[speed];
-    const amount = isSendAll ? Math.max(0, amountSats - feeSats) : amountSats;
-    return { speed, amount, feeAmount: feeSats, estimatedMinutes: TARGET_BLOCK_COUNTS[speed] * MINUTES_PER_BLOCK };
+    const feeAmount = getCost(pricing, estimates[speed].feeSats);
+    const amount = Math.max(0, balance - feeAmount);
+    const sentAmounts = isSendAll ? { amount, amountSats: getAffordableSats(pricing, amount) } : amounts;
+    const estimatedMinutes = TARGET_BLOCK_COUNTS[speed] * MINUTES_PER_BLOCK;
+    return { ...toPreviewAmounts(pricing, sentAmounts, feeAmount), speed, estimatedMinutes };
   }
 
-  const { amount, feeAmount } = buildFeeOption(request.speed ?? DEFAULT_SPEED);
+  const [fast, standard, slow] = [buildFeeOption('fast'), buildFeeOption('standard'), buildFeeOption('slow')];
   // With Send all, the amount depends on the speed. Review opens if the cheapest one leaves enough.
-  assertAboveDust(buildFeeOption('slow').amount, addressType);
-  const feeOptions = [buildFeeOption('fast'), buildFeeOption('standard'), buildFeeOption('slow')];
-  return { rail: 'onchain', address, isInApp: false, amount, feeAmount, feeOptions };
+  assertAboveDust(slow.counterAmount ?? slow.amount, addressType);
+  const quote = await quotePricing(context, walletId, pricing, slow.amount + slow.feeAmount);
+  const { amount, feeAmount, counterAmount } = { fast, standard, slow }[request.speed ?? DEFAULT_SPEED];
+  const feeOptions = [fast, standard, slow];
+  return { rail: 'onchain', address, isInApp: false, amount, feeAmount, counterAmount, feeOptions, ...quote };
 }

@@ -36,10 +36,10 @@ async function signWithdrawal(context: Context, withdrawal: Withdrawal): Promise
   }
 
   await database.transaction().execute(async (dbTransaction) => {
-    if (
-      await transitionWithdrawal(dbTransaction, withdrawal, { ...signed, status: 'signed', signedHeight: blockHeight })
-    ) {
-      await updateRailDetails(dbTransaction, transactionId, { externalRef: signed.txid }, clock.getNow());
+    const signedAt = clock.getNow();
+    const changes = { ...signed, status: 'signed', signedAt, signedHeight: blockHeight } as const;
+    if (await transitionWithdrawal(dbTransaction, withdrawal, changes)) {
+      await updateRailDetails(dbTransaction, transactionId, { externalRef: signed.txid }, signedAt);
     }
   });
 }

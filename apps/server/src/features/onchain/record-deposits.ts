@@ -8,7 +8,8 @@ import { getSystemAccount } from '../../ledger/accounts.ts';
 import { completeDeposit, recordPendingDeposit, reopenDeposit } from '../../ledger/record-deposit.ts';
 import { closeReversal } from '../../ledger/reverse-deposit.ts';
 import { updateRailDetails } from '../../ledger/transactions.ts';
-import { buildReceiptRow, type InvoiceRow, lockInvoice, updateInvoice } from '../invoices/index.ts';
+import { convertReceipt } from '../conversions/index.ts';
+import { buildReceiptRow, getReceiveCurrency, type InvoiceRow, lockInvoice, updateInvoice } from '../invoices/index.ts';
 import type { ChainSnapshot } from './chain-snapshot.ts';
 import { isDropped } from './close-lost-deposits.ts';
 import {
@@ -75,7 +76,7 @@ async function findOrCreateDeposit(
     return deposit;
   }
   const { id: transactionId } = await recordPendingDeposit(dbTransaction, {
-    ...(await buildReceiptRow(dbTransaction, invoice, output.amountSats, now)),
+    ...(await buildReceiptRow(dbTransaction, invoice, { currency: 'BTC', amount: output.amountSats }, now)),
     externalRef: transaction.txid,
     requiredConfirmationCount: getRequiredConfirmationCount(transaction),
   });
@@ -86,8 +87,30 @@ async function findOrCreateDeposit(
     .executeTakeFirstOrThrow();
 }
 
-async function recordReceipt(dbTransaction: DbTransaction, receipt: Receipt, now: Date): Promise<void> {
-  const { transaction, output, invoice } = receipt;
+/** A reversed deposit is credited as it was the first time, which is what its reversal debited. */
+async function creditDeposit(
+  context: Context,
+  dbTransaction: DbTransaction,
+  { output, invoice }: Receipt,
+  { transactionId, isReversed }: { transactionId: string; isReversed: boolean },
+): Promise<void> {
+  const { walletId } = invoice;
+  const now = context.clock.getNow();
+  const isConverted = !isReversed && (await getReceiveCurrency(dbTransaction, invoice)) === 'USD';
+  await completeDeposit(dbTransaction, {
+    transactionId,
+    clearingAccount: getSystemAccount('node', 'BTC'),
+    conversion: isConverted ? await convertReceipt(context, dbTransaction, walletId, output.amountSats) : undefined,
+    completedAt: now,
+  });
+  if (isReversed) {
+    await closeReversal(dbTransaction, { transactionId, walletId, closedAt: now });
+  }
+}
+
+async function recordReceipt(context: Context, dbTransaction: DbTransaction, receipt: Receipt): Promise<void> {
+  const now = context.clock.getNow();
+  const { transaction, invoice } = receipt;
   const { blockHash, blockHeight } = transaction;
   await lockInvoice(dbTransaction, invoice.id);
   const { transactionId, status } = await findOrCreateDeposit(dbTransaction, receipt, now);
@@ -114,24 +137,16 @@ async function recordReceipt(dbTransaction: DbTransaction, receipt: Receipt, now
 
   await updateInvoice(dbTransaction, invoice.id, { transactionId, status: isFinal ? 'paid' : undefined });
   if (isFinal) {
-    const clearingAccount = getSystemAccount('node', 'BTC');
-    await completeDeposit(dbTransaction, {
-      transactionId,
-      clearingAccount,
-      amount: output.amountSats,
-      completedAt: now,
-    });
-  }
-  if (isFinal && status === 'reversed') {
-    await closeReversal(dbTransaction, { transactionId, walletId: invoice.walletId, closedAt: now });
+    await creditDeposit(context, dbTransaction, receipt, { transactionId, isReversed: status === 'reversed' });
   }
 }
 
 /** Records each output to a deposit address once, by outpoint, and credits it when it has enough confirmations. */
-export async function recordDeposits({ database, clock }: Context, snapshot: ChainSnapshot): Promise<void> {
+export async function recordDeposits(context: Context, snapshot: ChainSnapshot): Promise<void> {
+  const { database, clock } = context;
   const transactions = snapshot.transactions.filter((transaction) => !isDropped(snapshot, transaction, clock.getNow()));
   const receipts = await filterChangedReceipts(database, await listReceipts(database, transactions));
   await processEach(receipts, (receipt) =>
-    database.transaction().execute((dbTransaction) => recordReceipt(dbTransaction, receipt, clock.getNow())),
+    database.transaction().execute((dbTransaction) => recordReceipt(context, dbTransaction, receipt)),
   );
 }

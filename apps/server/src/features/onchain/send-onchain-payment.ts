@@ -1,5 +1,5 @@
 import type { Transaction } from '@wallet/api';
-import type { OnchainDestination } from '@wallet/domain';
+import { getBalance, type OnchainDestination } from '@wallet/domain';
 import type { Context } from '../../context.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { insertPendingPayment, runPaymentAttempt } from '../../jobs/pending-payments.ts';
@@ -8,14 +8,23 @@ import { executePaymentOnce } from '../../ledger/idempotency.ts';
 import { requireTransaction } from '../../ledger/transactions.ts';
 import {
   assertAboveDust,
-  assertBitcoinBalance,
   buildSendRow,
+  consumePricingQuote,
+  getAffordableSats,
+  getCost,
+  getQuotedPricing,
   reserveExternalSend,
-  selectAmountSats,
-  type SendRow,
+  selectAmounts,
   type TransferOperation,
 } from '../bitcoin/index.ts';
-import { assertOtherWallet, findInvoiceBy, type InvoiceRow, lockInvoice, payInLedger } from '../invoices/index.ts';
+import {
+  assertPayableBy,
+  findInvoiceBy,
+  getReceiveCurrency,
+  type InvoiceRow,
+  lockInvoice,
+  payInLedger,
+} from '../invoices/index.ts';
 import { REQUIRED_CONFIRMATION_COUNT } from './confirmations.ts';
 import { DEFAULT_SPEED, estimateFees, TARGET_BLOCK_COUNTS } from './fees.ts';
 import { WITHDRAWAL_PROCESSOR } from './process-withdrawal.ts';
@@ -25,13 +34,19 @@ import { assertWithdrawalCapacity } from './withdrawals.ts';
 async function payOwnAddress(
   context: Context,
   operation: TransferOperation,
+  destination: OnchainDestination,
   invoice: InvoiceRow,
-  send: SendRow,
 ): Promise<void> {
-  assertOtherWallet(invoice, send.walletId);
+  await assertPayableBy(context.database, invoice, operation.walletId);
+  const receiveAs = await getReceiveCurrency(context.database, invoice);
+  const pricing = await getQuotedPricing(context, operation, receiveAs);
+  const amounts = selectAmounts(pricing, destination.amountMsat, operation.request.amount);
+  const send = await buildSendRow(context, operation, destination, { ...amounts, pricing, feeAmount: 0 });
+
   await executePaymentOnce(context, operation, async (dbTransaction) => {
     await lockInvoice(dbTransaction, invoice.id);
-    return payInLedger(dbTransaction, invoice, send);
+    await consumePricingQuote(context, dbTransaction, pricing, send);
+    return payInLedger(context, dbTransaction, { ...invoice, receiveAs }, send);
   });
 }
 
@@ -39,26 +54,31 @@ async function startWithdrawal(
   context: Context,
   operation: TransferOperation,
   destination: OnchainDestination,
-  send: SendRow,
 ): Promise<void> {
-  const { speed = DEFAULT_SPEED, feeAmount, maxFeeAmount = 0 } = operation.request;
-  assertAboveDust(send.amount, destination.addressType);
-  const { btcSats: balanceSats } = await getWalletBalances(context.database, send.walletId);
-  const estimates = await estimateFees(context, { destination, amountSats: send.amount, balanceSats });
-  const { feeSats, satsPerKw } = estimates[speed];
-  const approvedFeeSats = feeAmount ?? maxFeeAmount;
+  const { walletId, request } = operation;
+  const { speed = DEFAULT_SPEED, maxFeeAmount = 0 } = request;
+  const pricing = await getQuotedPricing(context, operation, 'BTC');
+  const { amount, amountSats } = selectAmounts(pricing, destination.amountMsat, request.amount);
+  assertAboveDust(amountSats, destination.addressType);
+
+  const balance = getBalance(await getWalletBalances(context.database, walletId), request.currency);
+  const balanceSats = getAffordableSats(pricing, balance);
+  const { feeSats, satsPerKw } = (await estimateFees(context, { destination, amountSats, balanceSats }))[speed];
+  const approvedFeeSats = getAffordableSats(pricing, request.feeAmount ?? maxFeeAmount);
   if (feeSats > approvedFeeSats) {
     throw new ApiError('fee_changed', `feeSats=${feeSats} exceeds approvedFeeSats=${approvedFeeSats}`);
   }
+  const feeAmount = request.feeAmount ?? getCost(pricing, feeSats);
+  const send = await buildSendRow(context, operation, destination, { pricing, amount, amountSats, feeAmount });
 
   await executePaymentOnce(context, operation, async (dbTransaction) => {
+    await consumePricingQuote(context, dbTransaction, pricing, send);
     const transaction = await reserveExternalSend(dbTransaction, {
       ...send,
-      feeAmount: feeAmount ?? feeSats,
       confirmationCount: 0,
       requiredConfirmationCount: REQUIRED_CONFIRMATION_COUNT,
     });
-    await assertWithdrawalCapacity(dbTransaction, send.walletId);
+    await assertWithdrawalCapacity(dbTransaction, walletId);
     await dbTransaction
       .insertInto('onchainWithdrawals')
       .values({
@@ -82,15 +102,11 @@ export async function sendOnchainPayment(
   operation: TransferOperation,
   destination: OnchainDestination,
 ): Promise<Transaction> {
-  assertBitcoinBalance(operation.request.currency);
-  const amount = selectAmountSats(destination.amountMsat, operation.request.amount);
-  const send = await buildSendRow(context, operation, destination, amount);
-
   const ownInvoice = await findInvoiceBy(context.database, 'address', destination.address);
   if (ownInvoice) {
-    await payOwnAddress(context, operation, ownInvoice, send);
+    await payOwnAddress(context, operation, destination, ownInvoice);
   } else {
-    await startWithdrawal(context, operation, destination, send);
+    await startWithdrawal(context, operation, destination);
   }
-  return requireTransaction(context.database, send.id);
+  return requireTransaction(context.database, operation.request.id);
 }

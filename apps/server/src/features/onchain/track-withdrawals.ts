@@ -4,8 +4,8 @@ import type { DbTransaction } from '../../database/create-database.ts';
 import type { ChainTransaction } from '../../gateways/lnd/chain.ts';
 import { getSystemAccount } from '../../ledger/accounts.ts';
 import { buildPostings, postEntries } from '../../ledger/post-entries.ts';
-import { settleReservation } from '../../ledger/reservations.ts';
 import { updateRailDetails } from '../../ledger/transactions.ts';
+import { settleSend } from '../bitcoin/index.ts';
 import type { ChainSnapshot } from './chain-snapshot.ts';
 import { getReportedConfirmationCount, hasRequiredConfirmations } from './confirmations.ts';
 import { failWithdrawal, selectWithdrawals, transitionWithdrawal, type Withdrawal } from './withdrawals.ts';
@@ -39,12 +39,12 @@ async function recordConfirmations(
     const now = clock.getNow();
     const isDue = withdrawal.status === 'signed' && hasRequiredConfirmations(transaction);
     if (isDue && (await transitionWithdrawal(dbTransaction, withdrawal, { status: 'confirmed' }))) {
-      await settleReservation(dbTransaction, {
+      await settleSend(dbTransaction, {
         transactionId,
-        clearingAccount: NODE_ACCOUNT,
-        amount,
-        feeAmount,
-        settledAt: now,
+        amountSats: amount,
+        feeSats: feeAmount,
+        dispatchedAt: withdrawal.signedAt,
+        closedAt: now,
       });
       await recordSubsidy(dbTransaction, transactionId, minerFeeSats - feeAmount, now);
     }

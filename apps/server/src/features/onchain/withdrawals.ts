@@ -4,13 +4,14 @@ import type { Context } from '../../context.ts';
 import type { Database, DbTransaction } from '../../database/create-database.ts';
 import type { Tables } from '../../database/tables/index.ts';
 import { ApiError } from '../../http/api-error.ts';
+import { RAIL_AMOUNT_COLUMNS } from '../../ledger/escrow.ts';
 import type { TransactionRow } from '../../ledger/transactions.ts';
 import { releaseSend } from '../bitcoin/index.ts';
 
 /** Each withdrawal occupies a coin of the node until it confirms, so one wallet could otherwise occupy them all. */
 const MAX_UNFINISHED_WITHDRAWAL_COUNT = 3;
 
-/** `feeAmount` is what the user approved and pays. `minerFeeSats` is what the signed transaction pays. */
+/** All amounts are in sats. `feeAmount` is what the user approved and pays, and `minerFeeSats` what the signed transaction pays. */
 export type Withdrawal = Selectable<Tables['onchainWithdrawals']> &
   Pick<TransactionRow, 'amount' | 'feeAmount' | 'confirmationCount' | 'createdAt'>;
 
@@ -21,7 +22,7 @@ export function selectWithdrawals(
     .selectFrom('onchainWithdrawals')
     .innerJoin('transactions', 'transactions.id', 'onchainWithdrawals.transactionId')
     .selectAll('onchainWithdrawals')
-    .select(['amount', 'feeAmount', 'confirmationCount', 'createdAt']);
+    .select([...RAIL_AMOUNT_COLUMNS, 'confirmationCount', 'createdAt']);
 }
 
 /** Applies `changes` only if the withdrawal still has the status with which it was read. Returns whether it did. */
@@ -56,10 +57,10 @@ export function failWithdrawal(
   withdrawal: Withdrawal,
   failureReason: ErrorCode,
 ): Promise<void> {
-  const { transactionId } = withdrawal;
+  const { transactionId, signedAt: dispatchedAt } = withdrawal;
   return database.transaction().execute(async (dbTransaction) => {
     if (await transitionWithdrawal(dbTransaction, withdrawal, { status: 'failed', needsInputRelease: true })) {
-      await releaseSend(dbTransaction, { transactionId, failureReason, releasedAt: clock.getNow() });
+      await releaseSend(dbTransaction, { transactionId, failureReason, dispatchedAt, closedAt: clock.getNow() });
     }
   });
 }

@@ -1,3 +1,3 @@
-export { type ChargeRow, findCharge, getSettlementAmount, recordSale } from './record-sale.ts';
+export { type ChargeRow, findCharge, recordSale } from './record-sale.ts';
 export { registerSalesRoutes } from './routes.ts';
 export { listSales, requireOwnSale, type SaleRecord } from './sales.ts';

@@ -1,4 +1,4 @@
-import { convertRoundingDown, getStartOfLocalHour } from '@wallet/domain';
+import { getStartOfLocalHour } from '@wallet/domain';
 import { sql } from 'kysely';
 import { v7 as generateUuidV7 } from 'uuid';
 import type { Database, DbTransaction } from '../../database/create-database.ts';
@@ -11,17 +11,6 @@ export type ChargeRow = Tables['charges'];
 /** Returns the terms of an invoice that is a business's charge. */
 export function findCharge(database: Database, invoiceId: string): Promise<ChargeRow | undefined> {
   return database.selectFrom('charges').selectAll().where('id', '=', invoiceId).executeTakeFirst();
-}
-
-/** Returns what the business receives for `payment`, in the charge's settlement currency. */
-export function getSettlementAmount(
-  { settlementCurrency, usdCents, centsPerBtc }: ChargeRow,
-  payment: Pick<IncomingPayment, 'currency' | 'amount'>,
-): number {
-  if (settlementCurrency === 'USD' || centsPerBtc === null) {
-    return usdCents;
-  }
-  return payment.currency === 'BTC' ? payment.amount : convertRoundingDown(usdCents, 'USD', centsPerBtc);
 }
 
 async function addToHourlySales(dbTransaction: DbTransaction, charge: ChargeRow, paidAt: Date): Promise<void> {
@@ -60,7 +49,11 @@ export async function recordSale(
     ? await dbTransaction.selectFrom('wallets').select('displayName').where('id', '=', payerWalletId).executeTakeFirst()
     : undefined;
   const paidSats = payment.currency === 'BTC' ? payment.amount : null;
-  const involvesBitcoin = paidSats !== null || settlementCurrency === 'BTC';
+  // Dollars stay dollars. Buying sats at the charge's rate would give its owner a free option for the charge's lifetime.
+  const proceeds =
+    paidSats !== null && settlementCurrency === 'BTC'
+      ? ({ currency: 'BTC', amount: paidSats } as const)
+      : ({ currency: 'USD', amount: usdCents, counterAmount: paidSats } as const);
 
   if (paidSats !== null && settlementCurrency === 'USD') {
     const conversion = { walletId, direction: 'btcToUsd', inputAmount: paidSats, outputAmount: usdCents } as const;
@@ -70,13 +63,12 @@ export async function recordSale(
     id: transactionId,
     walletId,
     type: 'charge',
-    currency: settlementCurrency,
-    amount: getSettlementAmount(charge, payment),
+    ...proceeds,
     rail: invoice.rail,
     counterparty: payerWallet?.displayName ?? '',
     counterpartyWalletId: payerWalletId,
     note: invoice.note,
-    centsPerBtc: involvesBitcoin ? charge.centsPerBtc : null,
+    centsPerBtc: paidSats === null ? null : charge.centsPerBtc,
     externalRef: invoice.paymentHash,
     createdAt: paidAt,
   });

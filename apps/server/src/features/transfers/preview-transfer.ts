@@ -11,7 +11,7 @@ import { previewOnchainPayment } from '../onchain/index.ts';
 import { lookUpRecipient } from './look-up-recipient.ts';
 import { requireDestination } from './require-destination.ts';
 
-/** Returns what Review shows. It moves and reserves nothing. */
+/** Returns what Review shows. It moves and reserves nothing. If the payment converts, it replaces the wallet's quote. */
 export async function previewTransfer(
   context: Context,
   session: Session,
@@ -20,12 +20,12 @@ export async function previewTransfer(
   const walletId = await selectApprovedWallet(context.database, session, request);
   const destination = await requireDestination(context, request.destination);
   if (destination.type === 'internalInvoice') {
-    return previewChargePayment(await requireDollarCharge(context, walletId, destination), request);
+    return previewChargePayment(context, walletId, request, await requireDollarCharge(context, walletId, destination));
   }
   if (destination.type === 'lightningInvoice') {
     const charge = await findLightningCharge(context, walletId, destination);
     return charge
-      ? previewChargePayment(charge, request)
+      ? previewChargePayment(context, walletId, request, charge)
       : previewLightningPayment(context, walletId, request, destination);
   }
   if (destination.type === 'onchain') {

@@ -7,6 +7,7 @@ import { executePaymentOnce } from '../../ledger/idempotency.ts';
 import { requireAmount } from '../../ledger/payment-amount.ts';
 import { recordTransfer } from '../../ledger/record-transfer.ts';
 import type { TransferOperation } from '../bitcoin/index.ts';
+import { convertReceipt } from '../conversions/index.ts';
 import { findFreshCentsPerBtc } from '../rates/index.ts';
 import { getParty } from '../wallets/index.ts';
 import { LOOKUP_LIMIT } from './look-up-recipient.ts';
@@ -20,11 +21,15 @@ function executeTransfer(
   const { walletId, request } = operation;
   return executePaymentOnce(context, operation, async (dbTransaction) => {
     const now = context.clock.getNow();
+    const amount = requireAmount(request.amount);
+    const recipient = await getRecipient(dbTransaction, walletId, destination);
+    const isConverted = request.currency === 'BTC' && recipient.receiveAs === 'USD';
     return recordTransfer(dbTransaction, {
       id: request.id,
-      amount: requireAmount(request.amount),
+      amount,
       sender: await getParty(dbTransaction, walletId),
-      recipient: await getRecipient(dbTransaction, walletId, destination),
+      recipient,
+      conversion: isConverted ? await convertReceipt(context, dbTransaction, recipient.walletId, amount) : undefined,
       currency: request.currency,
       note: request.note ?? '',
       // History shows the dollar value that sats had when they moved.

@@ -3,6 +3,7 @@ import type { InternalDestination } from '@wallet/domain';
 import type { NotNull, SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../database/create-database.ts';
 import type { Tables } from '../../database/tables/index.ts';
+import { ApiError } from '../../http/api-error.ts';
 import type { Party } from '../../ledger/record-transfer.ts';
 
 export type WalletParty = Party & Pick<Wallet, 'ownerType' | 'receiveAs'>;
@@ -17,7 +18,9 @@ export function selectParties(database: Database): SelectQueryBuilder<Tables, 'w
 }
 
 export function getParty(database: Database, walletId: string): Promise<WalletParty> {
-  return selectParties(database).where('id', '=', walletId).executeTakeFirstOrThrow();
+  return selectParties(database)
+    .where('id', '=', walletId)
+    .executeTakeFirstOrThrow(() => new ApiError('recipient_not_found', `walletId=${walletId} accepts no payments`));
 }
 
 /** Returns the wallet that receives at `destination`, which can be a former username. */
