@@ -54,7 +54,7 @@ export const AUTH_ERRORS = {
   },
   pin_reset_required: {
     status: 423,
-    en: 'Too many wrong PINs. Your money is safe, but your PIN has to be reset. Contact support.',
-    es: 'Demasiados PIN incorrectos. Tu dinero está seguro, pero hay que restablecer tu PIN. Contacta a soporte.',
+    en: 'Too many wrong PINs. Your money is safe, but your PIN has to be reset.',
+    es: 'Demasiados PIN incorrectos. Tu dinero está seguro, pero hay que restablecer tu PIN.',
   },
 } satisfies ErrorDefinitions;

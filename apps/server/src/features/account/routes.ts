@@ -1,10 +1,12 @@
 import {
+  dailyLimitsSchema,
   emptyResponseSchema,
   personalDetailsSchema,
   phoneChangeSchema,
   signInCodeRequestSchema,
   supportInfoSchema,
   userSchema,
+  walletSelectorSchema,
 } from '@wallet/api/schemas';
 import { getSession } from '../../auth/access-control.ts';
 import type { Context } from '../../context.ts';
@@ -14,6 +16,7 @@ import { getPersonalDetails } from '../kyc/index.ts';
 import { sendSignInCode } from '../sign-in/index.ts';
 import { getUser } from '../users/index.ts';
 import { assertNewPhone, changePhone } from './change-phone.ts';
+import { getDailyLimits } from './get-daily-limits.ts';
 
 export function registerAccountRoutes(server: Server, context: Context): void {
   server.get('/me/details', {
@@ -43,6 +46,16 @@ export function registerAccountRoutes(server: Server, context: Context): void {
       await changePhone(context, getSession(request), request.body);
       return getUser(context, getSession(request));
     },
+  });
+
+  server.get('/limits', {
+    config: { roles: ['user'] },
+    schema: {
+      summary: 'Get today’s conversion and bitcoin limits',
+      querystring: walletSelectorSchema,
+      response: { 200: dailyLimitsSchema },
+    },
+    handler: (request) => getDailyLimits(context, getSession(request), request.query),
   });
 
   server.get('/support', {
