@@ -88,6 +88,12 @@ it.each([
   expect(await getBalances(user)).toEqual({ usdCents: 10_000, btcSats: 0 });
 });
 
+it('rejects a transfer without its quote', async () => {
+  const request = { ...(await prepareTransfer(user, await createInvoice())), quoteId: undefined };
+
+  await expect(user.api.createTransfer(request)).rejects.toMatchObject({ code: 'invalid_request' });
+});
+
 it('converts nothing if the balance cannot cover the fee limit', async () => {
   const response = payAtQuote(user, await createInvoice({ amountMsat: 200_000_000 }));
 

@@ -46,14 +46,13 @@ describe('preview', () => {
     ['amount_required', { amountMsat: 0 }, {}],
     ['amount_not_positive', { amountMsat: 0 }, { amount: -5 }],
     ['invoice_amount_mismatch', {}, { amount: 999 }],
-    ['invalid_request', {}, { currency: 'USD' }],
   ])('responds %s', async (code, invoiceOverrides, requestOverrides) => {
     await expect(previewBitcoin(user, await createInvoice(invoiceOverrides), requestOverrides)).rejects.toMatchObject({
       code,
     });
   });
 
-  it('says that a Lightning address is not supported', async () => {
+  it('rejects an outside Lightning address, which the phone must resolve', async () => {
     await expect(previewBitcoin(user, 'ana@example.com')).rejects.toMatchObject({ code: 'unsupported_lnurl' });
   });
 });
