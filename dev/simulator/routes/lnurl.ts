@@ -1,7 +1,7 @@
 import { amountSchema, noteSchema } from '@wallet/api/schemas';
 import { parseDestination } from '@wallet/domain';
-import { createAddressInvoice } from '@wallet/server/features/lightning-addresses/index.ts';
 import { reconcileInvoice } from '@wallet/server/features/lightning/index.ts';
+import { createAddressInvoice } from '@wallet/server/features/lightning-addresses/index.ts';
 import { ApiError } from '@wallet/server/http/api-error.ts';
 import type { Server } from '@wallet/server/http/server.ts';
 import { z } from 'zod';

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { beforeEach, describe, expect, it, onTestFinished } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import { parseRegtestDestination, runWorkerAfter } from '../../../test/bitcoin.ts';
 import { createOwner, makeSale, payFromOutside, payInApp, requestCharge } from '../../../test/businesses.ts';
 import { reduceInventoryTo } from '../../../test/either-balance.ts';

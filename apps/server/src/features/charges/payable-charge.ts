@@ -4,7 +4,7 @@ import { ApiError } from '../../http/api-error.ts';
 import { assertPayableBy, findInvoiceBy, type InvoiceRow } from '../invoices/index.ts';
 import { assertInvoiceOpen, inspectInvoice, type PayableInvoice } from '../lightning/index.ts';
 import { type ChargeRow, findCharge } from '../sales/index.ts';
-import { getParty, toRecipient, type WalletParty } from '../wallets/index.ts';
+import { getParty, type WalletParty } from '../wallets/index.ts';
 
 export interface PayableCharge {
   invoice: InvoiceRow;

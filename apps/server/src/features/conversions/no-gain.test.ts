@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { fakeLnd, runWorkerAfter } from '../../../test/bitcoin.ts';
 import { getBalances, payAtQuote } from '../../../test/either-balance.ts';
