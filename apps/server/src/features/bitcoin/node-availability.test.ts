@@ -35,7 +35,7 @@ it.each([
   Object.assign(fakeLnd.conditions, conditions);
   await fakeLnd.setOnline(true);
 
-  expect(await publicApi.getBitcoinStatus()).toEqual({ network: 'regtest', isAvailable });
+  expect(await publicApi.getBitcoinStatus()).toEqual({ network: 'regtest', ownDomain: '127.0.0.1:4000', isAvailable });
 });
 
 it.each([
