@@ -26,7 +26,6 @@ it('denies a code-only session every route but those of sign-in, recovery and te
   const allowedResponses = responses.filter(({ text }) => !DENIAL_CODES.includes(JSON.parse(text).code));
   expect(allowedResponses.map(({ route }) => route)).toEqual([
     'DELETE /auth/session/terminal',
-    'DELETE /cashier/terminals/:id',
     'GET /auth/session',
     'GET /cashier/status',
     'GET /recovery',
