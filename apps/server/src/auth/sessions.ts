@@ -1,5 +1,6 @@
 import type { KycStatus } from '@wallet/domain';
 import { addHours } from 'date-fns';
+import { type RawBuilder, sql } from 'kysely';
 import type { Context } from '../context.ts';
 import { computeHash, computeHmac, generateToken } from '../crypto/secrets.ts';
 import type { Database } from '../database/create-database.ts';
@@ -82,6 +83,8 @@ export async function setCashierMode(
     .set({ ...mode, pinVerifier: null })
     .where('id', '=', session.id)
     .execute();
+  // A phone at a shop's counter must not announce its owner's personal payments.
+  await database.deleteFrom('pushTokens').where('sessionId', '=', session.id).execute();
 }
 
 /** The key is the session token, which the database lacks, so a dump of verifiers cannot be used to test PINs. */
@@ -103,8 +106,20 @@ export async function revokeSession(database: Database, sessionId: string): Prom
   await database.deleteFrom('sessions').where('id', '=', sessionId).execute();
 }
 
+/** Selects the ids of the user's sessions, and of sessions on other numbers that are recovering this account. */
+export function selectAccountSessionIds(userId: string): RawBuilder<string> {
+  return sql`(
+    select id from sessions where user_id = ${userId}
+    union select session_id from recoveries where user_id = ${userId}
+  )`;
+}
+
 export async function revokeOtherSessions(database: Database, session: Session): Promise<void> {
-  await database.deleteFrom('sessions').where('userId', '=', session.userId).where('id', '<>', session.id).execute();
+  await database
+    .deleteFrom('sessions')
+    .where('id', 'in', selectAccountSessionIds(session.userId))
+    .where('id', '<>', session.id)
+    .execute();
 }
 
 export async function revokeUserSessions(database: Database, userId: string): Promise<void> {

@@ -10,7 +10,12 @@ import { createTestUser, testContext } from '../../../test/test-server.ts';
 import { verifyLedger } from '../../ledger/verify-ledger.ts';
 import { decideKyc, listPendingKycCases } from '../kyc/index.ts';
 import { queryHistory } from '../transactions/index.ts';
-import { cancelDeletion, eraseUser, listDeletionCases } from './index.ts';
+import { cancelDeletion, eraseUser, listDeletionCases, returnErasedBalance } from './index.ts';
+
+async function approveIdentity(phone) {
+  const { id } = (await listPendingKycCases(testContext)).find((kycCase) => kycCase.phone === phone);
+  await decideKyc(testContext, id, { status: 'approved' });
+}
 
 async function deleteUser(user) {
   await requestDeletion(user);
@@ -104,6 +109,15 @@ describe('a deletion request', () => {
     await expect(signInWithCode(user.phone)).rejects.toMatchObject({ code: 'deletion_in_progress' });
   });
 
+  it('keeps payments stopped after a later KYC approval', async () => {
+    const user = await createTestUser({ kycStatus: 'pending' });
+    await requestDeletion(user);
+
+    await approveIdentity(user.phone);
+
+    await expect(payUser(user)).rejects.toMatchObject({ code: 'recipient_not_found' });
+  });
+
   it('stops payments to the username', async () => {
     const user = await createTestUser();
 
@@ -158,6 +172,20 @@ describe('a later on-chain deposit', () => {
     await depositOnchain(invoice);
 
     await expect(eraseUser(testContext, recipient.userId)).rejects.toMatchObject({ code: 'deletion_has_balance' });
+  });
+
+  it('is returned to the new account of the same national ID', async () => {
+    const { recipient, invoice } = await createRecipient({ rail: 'onchain' });
+    await deleteUser(recipient);
+    await depositOnchain(invoice);
+    const { api, phone } = await signInWithCode();
+    await api.submitKyc(buildKycRequest({ nationalId: recipient.nationalId }));
+    await api.setPin({ pin: NEW_PIN });
+    await approveIdentity(phone);
+
+    await returnErasedBalance(testContext, recipient.userId);
+
+    expect(await api.getWallet()).toMatchObject({ btcSats: 50_000 });
   });
 
   it('sends an erased account to review', async () => {

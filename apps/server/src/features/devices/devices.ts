@@ -1,5 +1,5 @@
 import type { Device, Page } from '@wallet/api';
-import type { Session } from '../../auth/sessions.ts';
+import { selectAccountSessionIds, type Session } from '../../auth/sessions.ts';
 import type { Context } from '../../context.ts';
 import { ApiError } from '../../http/api-error.ts';
 
@@ -8,7 +8,7 @@ export async function listDevices({ database, clock }: Context, session: Session
   const rows = await database
     .selectFrom('sessions')
     .select(['id', 'deviceName', 'createdAt', 'lastUnlockedAt'])
-    .where('userId', '=', session.userId)
+    .where('id', 'in', selectAccountSessionIds(session.userId))
     .where('expiresAt', '>', clock.getNow())
     .orderBy((builder) => builder('id', '=', session.id), 'desc')
     .orderBy('createdAt', 'desc')
@@ -27,7 +27,7 @@ export async function revokeDevice({ database }: Context, { userId }: Session, d
   await database
     .deleteFrom('sessions')
     .where('id', '=', deviceId)
-    .where('userId', '=', userId)
+    .where('id', 'in', selectAccountSessionIds(userId))
     .returning('id')
     .executeTakeFirstOrThrow(() => new ApiError('not_found', `userId=${userId} has no deviceId=${deviceId}`));
 }

@@ -32,7 +32,14 @@ async function approveUser(
   await dbTransaction
     .updateTable('wallets')
     .set({ displayName: getPartialName(fullName) })
-    .where('ownerId', '=', userId)
+    // A display name would reopen a wallet that a deletion request has closed to payments.
+    .where('ownerId', '=', (builder) =>
+      builder
+        .selectFrom('users')
+        .select('users.id')
+        .where('users.id', '=', userId)
+        .where('deletionRequestedAt', 'is', null),
+    )
     .execute();
 }
 

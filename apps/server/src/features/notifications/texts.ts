@@ -23,7 +23,7 @@ const ENGLISH_TEXTS = {
   },
   recoveryRequest: {
     title: 'Account recovery requested',
-    body: 'Someone asked to recover your account. If it wasn’t you, contact support now.',
+    body: 'Someone asked to recover your account. If it wasn’t you, sign that device out now.',
   },
 };
 
@@ -50,7 +50,7 @@ const SPANISH_TEXTS: typeof ENGLISH_TEXTS = {
   },
   recoveryRequest: {
     title: 'Solicitud de recuperación',
-    body: 'Alguien pidió recuperar tu cuenta. Si no fuiste tú, contacta a soporte ahora.',
+    body: 'Alguien pidió recuperar tu cuenta. Si no fuiste tú, cierra esa sesión ahora.',
   },
 };
 

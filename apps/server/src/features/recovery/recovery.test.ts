@@ -44,6 +44,16 @@ describe.each([
     expect(await getUsdCents(session)).toBe(700);
   });
 
+  it('ends when the owner revokes the requesting device', async () => {
+    const user = await createTestUser();
+    const session = await requestRecovery(user);
+    const { items } = await user.api.listDevices();
+
+    await user.api.revokeDevice(items.find((device) => !device.isCurrent).id);
+
+    await expect(session.api.completeRecovery({ pin: NEW_PIN })).rejects.toMatchObject({ status: 401 });
+  });
+
   it('lists the case for review', async () => {
     const user = await createTestUser();
 
