@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { getStartOfLocalDay } from '@wallet/domain';
 import { requireSession } from '@wallet/server/auth/sessions.ts';
-import { add, compareAsc, subHours } from 'date-fns';
+import { add } from 'date-fns/add';
+import { compareAsc } from 'date-fns/compareAsc';
+import { subHours } from 'date-fns/subHours';
 import type { DevContext } from '../dev-context.ts';
 import { createSampleUser } from '../sample-data/create-sample-user.ts';
 import { fundTreasury } from '../sample-data/funds.ts';

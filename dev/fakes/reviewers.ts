@@ -2,7 +2,7 @@ import type { Context } from '@wallet/server/context.ts';
 import { decideKyc, listPendingKycCases } from '@wallet/server/features/kyc/index.ts';
 import { decideRecovery, listPendingRecoveryCases } from '@wallet/server/features/recovery/index.ts';
 import { ApiError } from '@wallet/server/http/api-error.ts';
-import { differenceInSeconds } from 'date-fns';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 
 const REVIEW_DELAY_SECONDS = 5;
 

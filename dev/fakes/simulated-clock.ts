@@ -1,5 +1,5 @@
 import type { Clock } from '@wallet/server/clock.ts';
-import { addSeconds } from 'date-fns';
+import { addSeconds } from 'date-fns/addSeconds';
 import type { StateStore } from '../database/state-store.ts';
 
 export interface SimulatedClock extends Clock {

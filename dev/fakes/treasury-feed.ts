@@ -1,6 +1,8 @@
 import type { Context } from '@wallet/server/context.ts';
 import { findRate, recordRateInput } from '@wallet/server/features/rates/index.ts';
-import { addMinutes, max, subHours } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
+import { max } from 'date-fns/max';
+import { subHours } from 'date-fns/subHours';
 import pLimit from 'p-limit';
 import type { StateStore } from '../database/state-store.ts';
 import { getMarketCentsPerBtc } from './market-price.ts';

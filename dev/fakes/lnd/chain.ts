@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 import { parseDestination } from '@wallet/domain';
-import { getUnixTime } from 'date-fns';
+import { getUnixTime } from 'date-fns/getUnixTime';
 import { RejectionError } from './grpc-server.ts';
 import type { Block, FakeTransaction, NodeState, Output } from './node-state.ts';
 import {

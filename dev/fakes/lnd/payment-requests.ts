@@ -1,7 +1,7 @@
 import { hash, randomBytes } from 'node:crypto';
 import { type LightningInvoiceDestination, parseDestination } from '@wallet/domain';
 import bolt11 from 'bolt11';
-import { getUnixTime } from 'date-fns';
+import { getUnixTime } from 'date-fns/getUnixTime';
 import { RejectionError } from './grpc-server.ts';
 import { REGTEST } from './raw-transactions.ts';
 

@@ -10,7 +10,8 @@ import {
 } from '@wallet/server/gateways/tax/tax-gateway.ts';
 import { ApiError } from '@wallet/server/http/api-error.ts';
 import type { Server } from '@wallet/server/http/server.ts';
-import { format, subMonths } from 'date-fns';
+import { format } from 'date-fns/format';
+import { subMonths } from 'date-fns/subMonths';
 import { loadEncryptedState } from '../../database/encrypted-state.ts';
 import type { FakeDependencies } from '../fake-dependencies.ts';
 import { applyConnectionOutcome, type FakeHttpsServer, startFakeHttpsServer } from '../start-fake-https-server.ts';

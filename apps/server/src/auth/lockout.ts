@@ -1,5 +1,6 @@
 import { MAX_PIN_ATTEMPTS, PIN_LOCKOUT_MINUTES } from '@wallet/domain';
-import { addMinutes, differenceInSeconds } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { ApiError } from '../http/api-error.ts';
 
 const MAX_CONSECUTIVE_LOCKOUTS = 3;

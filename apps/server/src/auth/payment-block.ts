@@ -1,4 +1,4 @@
-import { differenceInSeconds } from 'date-fns';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { ApiError } from '../http/api-error.ts';
 import type { Session } from './sessions.ts';
 

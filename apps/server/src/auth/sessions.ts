@@ -1,5 +1,5 @@
 import type { KycStatus } from '@wallet/domain';
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 import { type RawBuilder, sql } from 'kysely';
 import type { Context } from '../context.ts';
 import { computeHash, computeHmac, generateToken } from '../crypto/secrets.ts';

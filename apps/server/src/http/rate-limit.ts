@@ -1,4 +1,5 @@
-import { addSeconds, differenceInSeconds } from 'date-fns';
+import { addSeconds } from 'date-fns/addSeconds';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import ipaddr from 'ipaddr.js';
 import { sql } from 'kysely';
 import type { Context } from '../context.ts';

@@ -1,4 +1,4 @@
-import { addSeconds } from 'date-fns';
+import { addSeconds } from 'date-fns/addSeconds';
 import { sql } from 'kysely';
 import type { Context } from '../context.ts';
 import type { Database, DbTransaction } from '../database/create-database.ts';

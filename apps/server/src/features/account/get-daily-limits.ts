@@ -1,6 +1,6 @@
 import type { DailyLimits, WalletSelector } from '@wallet/api';
 import { getStartOfLocalDay } from '@wallet/domain';
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 import type { Session } from '../../auth/sessions.ts';
 import { selectWallet } from '../../auth/wallet-access.ts';
 import type { Context } from '../../context.ts';

@@ -1,5 +1,5 @@
 import type { Atm, AtmHeartbeat, AtmSite } from '@wallet/api';
-import { subMinutes } from 'date-fns';
+import { subMinutes } from 'date-fns/subMinutes';
 import type { Selectable } from 'kysely';
 import type { Context } from '../../context.ts';
 import type { Database } from '../../database/create-database.ts';

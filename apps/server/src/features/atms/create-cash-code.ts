@@ -1,6 +1,6 @@
 import type { CashCodeRequest, NewCashCode } from '@wallet/api';
 import { CASH_CODE_LENGTH, CASH_CODE_LIFETIME_SECONDS, validateAtmService, validateCashAmount } from '@wallet/domain';
-import { addSeconds } from 'date-fns';
+import { addSeconds } from 'date-fns/addSeconds';
 import { authorizePayment } from '../../auth/authorize-payment.ts';
 import type { Session } from '../../auth/sessions.ts';
 import type { ServerConfig } from '../../config/server-config.ts';

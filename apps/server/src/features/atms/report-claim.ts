@@ -1,6 +1,6 @@
 import type { AtmClaim, AtmReport } from '@wallet/api';
 import { MAX_CASH_CENTS } from '@wallet/domain';
-import { subMinutes } from 'date-fns';
+import { subMinutes } from 'date-fns/subMinutes';
 import type { Context } from '../../context.ts';
 import type { Database, DbTransaction } from '../../database/create-database.ts';
 import type { Tables } from '../../database/tables/index.ts';

@@ -1,6 +1,6 @@
 import type { ErrorCode } from '@wallet/api';
 import { convertRoundingDown, DOLLAR_REFUND_WINDOW_MINUTES } from '@wallet/domain';
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import type { NotNull } from 'kysely';
 import { v7 as generateUuidV7 } from 'uuid';
 import type { DbTransaction } from '../../database/create-database.ts';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Quote } from '@wallet/api';
 import { QUOTE_LIFETIME_SECONDS, toUsdPerBtc } from '@wallet/domain';
-import { addSeconds } from 'date-fns';
+import { addSeconds } from 'date-fns/addSeconds';
 import type { Context } from '../../context.ts';
 import type { Database, DbTransaction } from '../../database/create-database.ts';
 import type { Tables } from '../../database/tables/index.ts';

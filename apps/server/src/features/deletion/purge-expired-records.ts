@@ -1,4 +1,4 @@
-import { subYears } from 'date-fns';
+import { subYears } from 'date-fns/subYears';
 import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
 import { encryptData } from '../../crypto/encryption.ts';

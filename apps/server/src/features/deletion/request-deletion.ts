@@ -1,6 +1,8 @@
 import type { Authorization, DeletionRequest } from '@wallet/api';
 import { toLocalTime } from '@wallet/domain';
-import { addBusinessDays, addHours, differenceInHours } from 'date-fns';
+import { addBusinessDays } from 'date-fns/addBusinessDays';
+import { addHours } from 'date-fns/addHours';
+import { differenceInHours } from 'date-fns/differenceInHours';
 import { revokeUserSessions, type Session } from '../../auth/sessions.ts';
 import { verifyAuthorization } from '../../auth/verify-authorization.ts';
 import type { Context } from '../../context.ts';

@@ -1,6 +1,6 @@
 import type { Charge, ChargeRequest } from '@wallet/api';
 import { buildChargeLink, convertRoundingUp } from '@wallet/domain';
-import { addSeconds } from 'date-fns';
+import { addSeconds } from 'date-fns/addSeconds';
 import { sql } from 'kysely';
 import { v7 as generateUuidV7 } from 'uuid';
 import type { Session } from '../../auth/sessions.ts';

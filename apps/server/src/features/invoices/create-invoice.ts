@@ -1,6 +1,6 @@
 import type { Invoice, InvoiceRequest } from '@wallet/api';
 import { MSAT_PER_SAT } from '@wallet/domain';
-import { addSeconds } from 'date-fns';
+import { addSeconds } from 'date-fns/addSeconds';
 import { v7 as generateUuidV7 } from 'uuid';
 import type { Session } from '../../auth/sessions.ts';
 import { selectApprovedWallet } from '../../auth/wallet-access.ts';

@@ -1,6 +1,6 @@
 import type { ErrorCode } from '@wallet/api';
 import { convertMsatToSatsRoundingUp } from '@wallet/domain';
-import { addSeconds } from 'date-fns';
+import { addSeconds } from 'date-fns/addSeconds';
 import type { Context } from '../../context.ts';
 import type { NodePayment, PaymentFailure } from '../../gateways/lnd/payments.ts';
 import { LEASE_SECONDS, type PaymentProcessor } from '../../jobs/pending-payments.ts';

@@ -1,5 +1,5 @@
 import type { Language } from '@wallet/domain';
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import { type Selectable, sql } from 'kysely';
 import type { Context } from '../../context.ts';
 import type { Database } from '../../database/create-database.ts';

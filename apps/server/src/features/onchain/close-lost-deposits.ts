@@ -1,4 +1,4 @@
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 import type { Context } from '../../context.ts';
 import type { Tables } from '../../database/tables/index.ts';
 import type { ChainTransaction } from '../../gateways/lnd/chain.ts';

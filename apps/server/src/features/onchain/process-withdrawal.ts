@@ -1,4 +1,4 @@
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 import type { Context } from '../../context.ts';
 import type { PaymentAttempt, PaymentProcessor } from '../../jobs/pending-payments.ts';
 import { updateRailDetails } from '../../ledger/transactions.ts';

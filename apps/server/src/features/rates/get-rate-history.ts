@@ -1,5 +1,6 @@
 import type { RateHistory } from '@wallet/api';
-import { roundToNearestMinutes, subHours } from 'date-fns';
+import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
+import { subHours } from 'date-fns/subHours';
 import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
 import { findRate, type SnapshotRow, toRateSnapshot } from './current-rate.ts';

@@ -1,4 +1,4 @@
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 import { revokeOtherSessions, type Session, storePinVerifier } from '../../auth/sessions.ts';
 import type { Context } from '../../context.ts';
 import type { DbTransaction } from '../../database/create-database.ts';

@@ -1,5 +1,5 @@
 import { generateNationalId } from '@wallet/dev/sample-data/identity.ts';
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 import { describe, expect, it } from 'vitest';
 import { NEW_PIN, PHOTO, requestLostPhone, requestPinReset, signInWithPin } from '../../../test/accounts.ts';
 import { createOwner } from '../../../test/businesses.ts';

@@ -1,6 +1,6 @@
 import type { SalesFilter } from '@wallet/api';
 import { getLocalDate, getStartOfLocalDate, MAX_SALES_RANGE_DAYS } from '@wallet/domain';
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 import { type RawBuilder, sql } from 'kysely';
 import type { Session } from '../../auth/sessions.ts';
 import type { Context } from '../../context.ts';

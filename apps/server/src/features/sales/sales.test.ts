@@ -1,5 +1,6 @@
 import { getLocalDate, getStartOfLocalDay } from '@wallet/domain';
-import { addHours, differenceInSeconds } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { beforeEach, expect, it } from 'vitest';
 import { createCashier, createOwner, makeSale } from '../../../test/businesses.ts';
 import { buildPaymentRequest } from '../../../test/requests.ts';

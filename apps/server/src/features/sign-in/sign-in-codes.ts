@@ -1,5 +1,5 @@
 import { SIGN_IN_CODE_LENGTH } from '@wallet/domain';
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import type { Context } from '../../context.ts';
 import { computeHmac, generateDigits } from '../../crypto/secrets.ts';
 import { ApiError } from '../../http/api-error.ts';

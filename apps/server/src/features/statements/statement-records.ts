@@ -1,5 +1,5 @@
 import { type Balances, type Currency, toLocalTime } from '@wallet/domain';
-import { lightFormat } from 'date-fns';
+import { lightFormat } from 'date-fns/lightFormat';
 import type { StatementRow } from './statement-rows.ts';
 import type { Column, StatementTexts } from './texts.ts';
 
