@@ -102,7 +102,7 @@ test('cash code', async ({ app, backend }) => {
   await app.captureScreen('cash-code');
 
   const title = t('cashCodes.withdraw.title', { amount: '$60.00' });
-  await page.reload();
+  await app.openApp(user);
   await app.waitForText(title);
   await app.captureScreen('home-cash-code');
   await pressRow(app, title);

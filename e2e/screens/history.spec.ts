@@ -1,4 +1,5 @@
 import { test } from '../support/fixtures.ts';
+import { openBusinessTab } from '../support/steps.ts';
 
 async function openHistory(app, user) {
   await app.openApp(user);
@@ -22,9 +23,62 @@ test('content', async ({ app, demoUser }) => {
   await app.pressControl(t('common.back'));
 
   await app.pressControl(t('history.filterNames.period'));
-  await app.pressControl(t('history.filterValues.today'), 'radio');
+  await app.pressControl(t('periods.names.today'), 'radio');
   await app.waitForText(t('history.noMatchesTitle'));
   await app.captureScreen('history-no-matches');
+});
+
+test('search, dates and statement', async ({ app, demoUser }) => {
+  const { t } = app;
+  await openHistory(app, demoUser);
+  await app.pressControl(t('history.filterNames.period'));
+  await app.captureScreen('history-date-sheet');
+  await app.pressControl(t('periods.custom'));
+  await app.fillField(t('periods.fromDate'), '01012099');
+  await app.pressControl(t('periods.apply'));
+  await app.captureScreen('history-dates-invalid');
+  await app.fillField(t('periods.fromDate'), '01012024');
+  await app.pressControl(t('periods.apply'));
+  await Promise.all([app.page.waitForResponse(/search=/), app.fillField(t('history.search'), 'LUZ')]);
+  await app.waitForText('Luz y agua');
+  await app.captureScreen('history-search');
+
+  await app.pressControl(t('history.statement.open'));
+  await app.pressControl(t('periods.names.lastMonth'));
+  await app.captureScreen('statement');
+  await app.interceptRequests('/statement?*', (route) => route.abort());
+  await app.pressControl(t('history.statement.export'));
+  await app.waitForError();
+  await app.captureScreen('statement-failed');
+});
+
+test('business statement', async ({ app, demoOwner }) => {
+  await openBusinessTab(app, demoOwner);
+  await app.pressControl(app.t('business.more'));
+  await app.pressControl(app.t('business.history'));
+  await app.pressControl(app.t('history.statement.open'));
+  await app.page.context().setOffline(true);
+  await app.captureScreen('statement-business-offline');
+});
+
+test('help and PDF receipt', async ({ app, demoUser, previewUrl }) => {
+  const { t, page } = app;
+  await openHistory(app, demoUser);
+  await app.pressControl(/Luz y agua/);
+  await app.pressControl(t('support.title'));
+  await app.waitForText(t('support.call'));
+  await app.captureScreen('help-transaction');
+
+  await app.pressControl(t('common.back'));
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    app.pressControl(t('transactions.shareReceipt')),
+  ]);
+  await page.route('**/receipt', async (route) =>
+    route.fulfill({ path: await download.path(), contentType: 'text/html' }),
+  );
+  await page.goto(`${previewUrl}/receipt`);
+  await app.captureScreen('receipt-pdf');
 });
 
 test('empty', async ({ app, backend }) => {

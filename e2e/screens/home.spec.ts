@@ -24,6 +24,7 @@ test('content', async ({ app, demoUser }) => {
 
 test('loading', async ({ app, demoUser }) => {
   await app.interceptRequests('/**', () => {});
+  await app.interceptRequests('/auth/app-unlock', (route) => route.continue());
   await app.openApp(demoUser);
   await app.waitForText(app.t('home.price'));
   await app.captureScreen('home-loading');
@@ -64,7 +65,8 @@ test.describe('with manual review', () => {
       await app.waitForText(t('history.emptyTitle'));
       await app.captureScreen(`home-empty-kyc-${kycStatus}`);
       await app.pressControl(t('profile.title'), 'tab');
-      await app.pressControl(t('profile.identity'));
+      await app.pressControl(t('profile.details'));
+      await app.pressControl(new RegExp(`^${t('profile.identity')}`));
       await app.captureScreen(`identity-status-${kycStatus}`);
     });
   }

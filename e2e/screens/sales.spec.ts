@@ -21,9 +21,9 @@ async function openRefund(app, backend, rail) {
 test('filters', async ({ app, demoOwner }) => {
   const { t } = app;
   await openSales(app, demoOwner);
-  await app.pressControl(`${t('sales.filterNames.period')}: ${t('sales.periods.today')}`);
+  await app.pressControl(`${t('sales.filterNames.period')}: ${t('periods.names.today')}`);
   await app.captureScreen('sales-period-filter');
-  await app.pressControl(t('sales.periods.lastSevenDays'), 'radio');
+  await app.pressControl(t('periods.names.lastSevenDays'), 'radio');
   await app.waitForText(t('sales.charged'));
   await app.captureScreen('sales');
   await app.pressControl(t('sales.filterNames.cashier'));

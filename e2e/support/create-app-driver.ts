@@ -34,8 +34,8 @@ export async function createAppDriver(page, { previewUrl, apiUrl, language }) {
     setAcceptingDialogs: (isAccepting) => Object.assign(dialogs, { isAccepting }),
     /** Routes the API requests whose path matches the glob `pathPattern` through `handleRoute`. */
     interceptRequests: (pathPattern, handleRoute) => page.route(apiUrl + pathPattern, handleRoute),
-    /** Opens the app, signed in as the sample `user` if one is given. */
-    async openApp(user) {
+    /** Opens the app, signed in and unlocked as the sample `user` if one is given. */
+    async openApp(user, { isLocked = false } = {}) {
       if (user) {
         const session = { token: user.token, userId: user.userId, role: user.role ?? 'user', nextStep: 'home' };
         await page.addInitScript(
@@ -44,6 +44,10 @@ export async function createAppDriver(page, { previewUrl, apiUrl, language }) {
         );
       }
       await page.goto(`${previewUrl}/?api=${apiUrl}`);
+      if (user && user.role !== 'cashier' && !isLocked) {
+        await pressKeys(user.pin);
+        await expect(page.getByTestId('app-lock')).toBeHidden();
+      }
     },
     async enterPin(pin) {
       await expect(page.getByLabel(t('pin.progress', { digitCount: 0, total: 6 }))).toBeVisible();

@@ -20,13 +20,15 @@ export function createBackendDriver({ apiUrl, simulatorUrl }) {
       const { items } = await callSimulator('GET', `/messages?phone=${encodeURIComponent(phone)}`);
       return /\d{6}/.exec(items[0].text)[0];
     },
-    /** Signs in to an existing account through the API. */
-    async signIn(phone, pin) {
+    /** Signs in to an existing account through the API. Without `pin`, the session has passed only the code. */
+    async signIn(phone, pin, deviceName) {
       const publicApi = createApiClient({ baseUrl: apiUrl });
       await publicApi.requestSignInCode({ phone });
-      const session = await publicApi.verifySignInCode({ phone, code: await this.readSignInCode(phone) });
+      const session = await publicApi.verifySignInCode({ phone, code: await this.readSignInCode(phone), deviceName });
       const api = createApiClient({ baseUrl: apiUrl, token: session.token });
-      await api.unlockSession({ pin });
+      if (pin) {
+        await api.unlockSession({ pin });
+      }
       return { ...session, phone, pin, api };
     },
   };

@@ -15,8 +15,9 @@ import {
 } from './features/payments/index.ts';
 import { I18nProvider } from './i18n/I18nProvider.tsx';
 import { RootNavigator } from './navigation/RootNavigator.tsx';
+import { AppLockProvider } from './session/app-lock.tsx';
 import { loadSessionStore, SessionContext, type SessionStore } from './session/session-store.ts';
-import { loadPreferencesStore, PreferencesContext, type PreferencesStore } from './state/preferences.ts';
+import { loadPreferencesStore, PreferencesContext, type PreferencesStore, usePreference } from './state/preferences.ts';
 import { ThemeContext } from './ui/theme.ts';
 import { DARK_THEME, LIGHT_THEME } from './ui/tokens.ts';
 import { useAppFonts } from './ui/use-app-fonts.ts';
@@ -49,7 +50,11 @@ function StoredStateProvider({ children }: { children: ReactNode }): ReactNode {
 }
 
 function UiProvider({ children }: { children: ReactNode }): ReactNode {
-  const theme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+  const { appearance } = useDevice();
+  const [chosenColorScheme] = usePreference('colorScheme');
+  const deviceColorScheme = useColorScheme();
+  useEffect(() => appearance.setColorScheme(chosenColorScheme), [appearance, chosenColorScheme]);
+  const theme = (chosenColorScheme ?? deviceColorScheme) === 'dark' ? DARK_THEME : LIGHT_THEME;
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
@@ -73,7 +78,9 @@ export function App({ services }: { services: DeviceServices & ApiServices }): R
           <StoredStateProvider>
             <UiProvider>
               <QueryProvider>
-                <RootNavigator />
+                <AppLockProvider>
+                  <RootNavigator />
+                </AppLockProvider>
               </QueryProvider>
             </UiProvider>
           </StoredStateProvider>

@@ -1,23 +1,50 @@
-import { render, screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { fireEvent, render, screen, userEvent, waitFor, within } from '@testing-library/react-native';
 import { App } from '../src/App.tsx';
 
 // Actions on the rendered `<App>`, shared by the phone tests and the acceptance checks.
 
 export function storeSession(
   device,
-  { token, userId, role = 'user', nextStep = 'home', biometricType, previousTerminalId },
+  { token, userId, role = 'user', nextStep = 'home', biometricType, previousTerminalId, recoveryType },
 ) {
-  const session = { token, userId, role, nextStep, biometricType, previousTerminalId };
+  const session = { token, userId, role, nextStep, biometricType, previousTerminalId, recoveryType };
   return device.services.secureStorage.setItem('session', JSON.stringify({ state: { session }, version: 0 }));
 }
 
-/** Starts the app on `device`, and returns a function that closes and reopens it. */
-export async function launchApp(device, apiServices) {
+/** Passes the app lock if the stored session has one: by the phone's own check, by biometrics or with `pin`. */
+export async function unlockApp(device, pin) {
+  const session = JSON.parse(await device.services.secureStorage.getItem('session'))?.state.session;
+  if (session?.role !== 'user' || session.nextStep !== 'home') {
+    return;
+  }
+  if (!device.isOnline()) {
+    await pressControl('Unlock with this phone');
+  } else if (session.biometricType) {
+    await waitFor(() => expect(device.services.biometrics.readToken).toHaveBeenCalled());
+  } else {
+    const lockScreen = within(await screen.findByTestId('app-lock'));
+    // Nearly every test runs this, and fireEvent omits the press duration that userEvent simulates.
+    for (const digit of pin) {
+      await fireEvent.press(lockScreen.getByLabelText(digit));
+    }
+  }
+  await waitFor(() => expect(screen.queryAllByTestId('app-lock').length).toBe(0));
+}
+
+/** Starts the app on `device` and unlocks it, unless `pin` is absent. Returns a function that does both again. */
+export async function launchApp(device, apiServices, pin) {
   const services = { ...device.services, ...apiServices };
-  await render(<App services={services} />);
+  async function openApp() {
+    await render(<App services={services} />);
+    if (pin) {
+      await unlockApp(device, pin);
+    }
+  }
+
+  await openApp();
   return async function restartApp() {
     await screen.unmount();
-    await render(<App services={services} />);
+    await openApp();
   };
 }
 

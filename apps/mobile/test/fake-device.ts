@@ -23,8 +23,29 @@ function createFakeBiometrics(type) {
   };
 }
 
+function createFakeNotifications(isAvailable) {
+  const pendingTaps = [];
+  let tapListener = null;
+  return {
+    ...createFakePermission(),
+    isAvailable,
+    getPushToken: async () => 'ExponentPushToken[test]',
+    subscribeToTaps(listener) {
+      tapListener = listener;
+      pendingTaps.splice(0).forEach(listener);
+      return () => (tapListener = null);
+    },
+    emitTap: (data) => (tapListener ? tapListener(data) : pendingTaps.push(data)),
+  };
+}
+
 /** A phone: its `services` for `<App>`, and methods for what happens to it. Its storage outlasts a restart of the app. */
-export function createFakeDevice({ biometricType = null, languageTags = ['en-US'], getTimeMs = Date.now } = {}) {
+export function createFakeDevice({
+  biometricType = null,
+  languageTags = ['en-US'],
+  getTimeMs = Date.now,
+  hasPushSupport = true,
+} = {}) {
   const events = new EventEmitter();
   const state = { isOnline: true, clockOffsetMs: 0, clipboardText: '' };
 
@@ -35,18 +56,26 @@ export function createFakeDevice({ biometricType = null, languageTags = ['en-US'
 
   const services = {
     alerts: { requestConfirmation: jest.fn(async () => true) },
+    appearance: { setColorScheme: jest.fn() },
+    appSwitcher: { hidePreview: jest.fn(async () => {}), showPreview: jest.fn(async () => {}) },
     biometrics: createFakeBiometrics(biometricType),
     camera: createFakeCamera((listener) => subscribeTo('scan', listener)),
     clipboard: { readText: async () => state.clipboardText, writeText: async (text) => (state.clipboardText = text) },
     clock: { getNow: () => new Date(getTimeMs() + state.clockOffsetMs) },
     contacts: { ...createFakePermission(), listEntries: jest.fn(async () => []) },
+    deviceName: 'Pixel 8',
     documents: {
       sharePdf: jest.fn(async () => {}),
       printPdf: jest.fn(async () => {}),
       shareCsv: jest.fn(async () => {}),
     },
     haptics: { playFeedback: jest.fn() },
-    links: { subscribe: (listener) => subscribeTo('link', listener), openSettings: jest.fn(async () => {}) },
+    lifecycle: { subscribe: (listener) => subscribeTo('appState', listener) },
+    links: {
+      subscribe: (listener) => subscribeTo('link', listener),
+      openSettings: jest.fn(async () => {}),
+      openUrl: jest.fn(async () => {}),
+    },
     locale: { getLanguageTags: () => languageTags },
     location: { ...createFakePermission(), getPosition: jest.fn(async () => ({ lat: 13.7, lng: -89.2 })) },
     maps: { MapView: null, openDirections: jest.fn(async () => {}) },
@@ -56,11 +85,13 @@ export function createFakeDevice({ biometricType = null, languageTags = ['en-US'
         return subscribeTo('network', listener);
       },
     },
+    notifications: createFakeNotifications(hasPushSupport),
     photos: {
       takePhoto: jest.fn(async () => btoa('camera photo')),
       pickPhoto: jest.fn(async () => btoa('library photo')),
     },
     random: { generateUuid: randomUUID },
+    screenLock: { isEnabled: jest.fn(async () => true), authenticateOwner: jest.fn(async () => true) },
     secureStorage: createFakeStorage(),
     sharing: { shareText: jest.fn(async () => {}) },
     splashScreen: { hide: jest.fn() },
@@ -70,8 +101,10 @@ export function createFakeDevice({ biometricType = null, languageTags = ['en-US'
 
   return {
     services,
+    isOnline: () => state.isOnline,
     setOnline: (isOnline) => events.emit('network', (state.isOnline = isOnline)),
     advanceClock: (seconds) => (state.clockOffsetMs += seconds * 1000),
+    setAppState: (appState) => events.emit('appState', appState),
     scanCode: (text) => events.emit('scan', text),
     openLink: (url) => events.emit('link', url),
     /** Returns everything in the unencrypted storage as one string. */

@@ -8,6 +8,8 @@ export const biometrics: BiometricsService = {
   getType: () => Promise.resolve('faceId'),
   saveToken: (token) => tabStorage.setItem(TOKEN_KEY, token).then(() => true),
   readToken: (prompt) =>
-    window.confirm(`Face ID\n\n${prompt}`) ? tabStorage.getItem(TOKEN_KEY) : Promise.resolve(null),
+    window.confirm(`Face ID\n\n${prompt}`)
+      ? tabStorage.getItem(TOKEN_KEY)
+      : Promise.reject(new Error('The biometric prompt was canceled')),
   deleteToken: () => tabStorage.removeItem(TOKEN_KEY),
 };

@@ -1,11 +1,12 @@
 import type { DeviceServices } from '@wallet/mobile/src/device/device-services.ts';
+import { lifecycle } from '@wallet/mobile/src/device/expo/lifecycle.ts';
 import { biometrics } from './biometrics.ts';
 import { camera } from './camera.tsx';
 import { contacts } from './contacts.ts';
 import { documents } from './documents.ts';
 import { pickPhoto } from './images.ts';
 import { location, maps } from './maps.tsx';
-import { resetPermissions } from './permissions.ts';
+import { createPermissionService, resetPermissions } from './permissions.ts';
 import { tabStorage } from './tab-storage.ts';
 
 /** Calls `listener` now and at each of `eventNames`. Returns a function that unsubscribes. */
@@ -21,24 +22,39 @@ function observeWindow(eventNames: string[], listener: () => void): () => void {
 export function createBrowserServices(): DeviceServices {
   return {
     alerts: { requestConfirmation: ({ title, message }) => Promise.resolve(window.confirm(`${title}\n\n${message}`)) },
+    appearance: { setColorScheme: () => undefined },
+    appSwitcher: { hidePreview: () => Promise.resolve(), showPreview: () => Promise.resolve() },
     biometrics,
     camera,
     clipboard: navigator.clipboard,
     clock: { getNow: () => new Date() },
     contacts,
+    deviceName: 'Browser preview',
     documents,
     haptics: { playFeedback: () => undefined },
+    lifecycle,
     links: {
       // The URL's fragment stands in for a link that opens the app.
       subscribe: (listener) => observeWindow(['hashchange'], () => listener(window.location.hash.slice(1))),
       openSettings: resetPermissions,
+      openUrl: (url) => Promise.resolve(window.alert(`A phone opens:\n\n${url}`)),
     },
     locale: { getLanguageTags: () => navigator.languages },
     location,
     maps,
     network: { subscribe: (listener) => observeWindow(['online', 'offline'], () => listener(navigator.onLine)) },
+    notifications: {
+      ...createPermissionService('notifications'),
+      isAvailable: true,
+      getPushToken: () => Promise.resolve(`ExponentPushToken[${crypto.randomUUID()}]`),
+      subscribeToTaps: () => () => undefined,
+    },
     photos: { takePhoto: pickPhoto, pickPhoto },
     random: { generateUuid: () => crypto.randomUUID() },
+    screenLock: {
+      isEnabled: async () => (await tabStorage.getItem('screenLock')) !== 'disabled',
+      authenticateOwner: (prompt) => Promise.resolve(window.confirm(`Phone passcode\n\n${prompt}`)),
+    },
     secureStorage: tabStorage,
     sharing: { shareText: (text) => Promise.resolve(window.alert(`A phone opens its share sheet with:\n\n${text}`)) },
     splashScreen: { hide: () => undefined },

@@ -27,6 +27,6 @@ export async function openApp(user) {
   if (user) {
     await storeSession(device, user);
   }
-  const restartApp = await launchApp(device, createApiServices(backend.apiUrl));
+  const restartApp = await launchApp(device, createApiServices(backend.apiUrl), user?.pin);
   return { device, restartApp };
 }

@@ -2,7 +2,6 @@ import { focusManager, onlineManager, QueryClient, useIsRestoring, useQueryClien
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { isDefiniteRejection } from '@wallet/api';
 import { type ReactNode, useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 import { useDevice } from '../device/device-services.ts';
 import { useIsCashier } from '../session/cashier-mode.ts';
 import { useSession } from '../session/session-store.ts';
@@ -56,15 +55,12 @@ function RestoredCache({
 }
 
 export function QueryProvider({ children }: { children: ReactNode }): ReactNode {
-  const { network, storage } = useDevice();
+  const { lifecycle, network, storage } = useDevice();
   const [queryClient] = useState(createQueryClient);
   const [persistOptions] = useState(() => createPersistOptions(storage));
 
   useEffect(() => network.subscribe((isOnline) => onlineManager.setOnline(isOnline)), [network]);
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
-    return () => subscription.remove();
-  }, []);
+  useEffect(() => lifecycle.subscribe((appState) => focusManager.setFocused(appState === 'active')), [lifecycle]);
 
   return (
     <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>

@@ -4,7 +4,7 @@ import type { PersistedClient, PersistQueryClientOptions } from '@tanstack/react
 import type { KeyValueStorage } from '../state/load-persisted-store.ts';
 
 /** Change this when the shape of a persisted query's data changes. A cache with another version is fetched again. */
-const CACHE_VERSION = '1';
+const CACHE_VERSION = '2';
 const MAX_PERSISTED_PAGE_COUNT = 4;
 
 export type PersistOptions = Omit<PersistQueryClientOptions, 'queryClient'>;

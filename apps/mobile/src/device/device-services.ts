@@ -1,8 +1,10 @@
+import type { AppStateStatus } from 'react-native';
 import { createRequiredContext } from '../state/create-required-context.ts';
 import type { KeyValueStorage } from '../state/load-persisted-store.ts';
 import type { CameraService } from './camera-service.ts';
 import type { DocumentsService } from './documents-service.ts';
 import type { LocationService, MapsService } from './map-services.ts';
+import type { NotificationsService } from './notifications-service.ts';
 import type { PermissionService } from './permission-service.ts';
 
 export interface Clock {
@@ -16,7 +18,7 @@ export interface BiometricsService {
   getType: () => Promise<BiometricType | null>;
   /** Returns false if the user cancels or the device refuses. */
   saveToken: (token: string, prompt: string) => Promise<boolean>;
-  /** Returns null if the user cancels, the check fails or the enrollment has changed. */
+  /** Returns null if a changed enrollment has invalidated the token. Rejects if the user cancels or the check fails. */
   readToken: (prompt: string) => Promise<string | null>;
   deleteToken: () => Promise<void>;
 }
@@ -43,27 +45,42 @@ export interface Confirmation {
   cancelLabel: string;
 }
 
+export type ColorScheme = 'light' | 'dark';
+
 export type HapticFeedback = 'key' | 'success' | 'failure';
 
 /** Everything that the app needs from the phone. An entry point passes in the implementations. */
 export interface DeviceServices {
   alerts: { requestConfirmation: (confirmation: Confirmation) => Promise<boolean> };
+  /** Sets the color scheme of the system's own views, such as alerts. Null follows the device. */
+  appearance: { setColorScheme: (colorScheme: ColorScheme | null) => void };
+  appSwitcher: Record<'hidePreview' | 'showPreview', () => Promise<void>>;
   biometrics: BiometricsService;
   camera: CameraService;
   clipboard: { readText: () => Promise<string>; writeText: (text: string) => Promise<unknown> };
   clock: Clock;
   contacts: ContactsService;
+  deviceName: string | undefined;
   documents: DocumentsService;
   haptics: { playFeedback: (feedback: HapticFeedback) => void };
-  /** `listener` receives the link that launched the app, and each later one. */
-  links: { subscribe: (listener: (url: string) => void) => () => void; openSettings: () => Promise<void> };
+  lifecycle: { subscribe: (listener: (appState: AppStateStatus) => void) => () => void };
+  links: {
+    /** `listener` receives the link that launched the app, and each later one. */
+    subscribe: (listener: (url: string) => void) => () => void;
+    openSettings: () => Promise<void>;
+    /** Rejects if no app handles `url`. */
+    openUrl: (url: string) => Promise<unknown>;
+  };
   locale: { getLanguageTags: () => readonly string[] };
   location: LocationService;
   maps: MapsService;
   /** `listener` receives the current state, and each change. */
   network: { subscribe: (listener: (isOnline: boolean) => void) => () => void };
+  notifications: NotificationsService;
   photos: PhotosService;
   random: { generateUuid: () => string };
+  /** The device's own biometrics or passcode. */
+  screenLock: { isEnabled: () => Promise<boolean>; authenticateOwner: (prompt: string) => Promise<boolean> };
   secureStorage: KeyValueStorage;
   sharing: { shareText: (text: string) => Promise<unknown> };
   splashScreen: { hide: () => void };

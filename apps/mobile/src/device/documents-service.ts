@@ -5,7 +5,7 @@ interface PdfDocument {
   fileName: string;
 }
 
-export interface CsvDownload {
+interface CsvDownload {
   url: string;
   headers: Record<string, string>;
   /** Includes the extension. */

@@ -9,7 +9,7 @@ interface Permission {
 }
 
 /** Tracks a permission. It is read again when the app returns to the foreground, for example from Settings. */
-export function usePermission(serviceName: 'camera' | 'contacts' | 'location'): Permission {
+export function usePermission(serviceName: 'camera' | 'contacts' | 'location' | 'notifications'): Permission {
   const service = useDevice()[serviceName];
   const queryClient = useQueryClient();
   const queryKey = ['permission', serviceName];

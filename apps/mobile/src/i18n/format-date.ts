@@ -45,8 +45,12 @@ export function formatTime(instant: Date, language: Language): string {
   return `${format(localTime, 'h:mm')}\u00A0${DAY_PERIODS[language][localTime.getHours() < 12 ? 'morning' : 'afternoon']}`;
 }
 
+export function formatDate(instant: Date, language: Language): string {
+  return formatPattern(instant, 'date', language);
+}
+
 export function formatDateTime(instant: Date, language: Language): string {
-  return `${formatPattern(instant, 'date', language)}, ${formatTime(instant, language)}`;
+  return `${formatDate(instant, language)}, ${formatTime(instant, language)}`;
 }
 
 /** Returns the time alone for today, and otherwise the date and time. */

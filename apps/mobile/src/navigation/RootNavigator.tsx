@@ -1,12 +1,15 @@
 import { DefaultTheme, NavigationContainer, type Theme as NavigationTheme } from '@react-navigation/native';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { useDevice } from '../device/device-services.ts';
+import { AppLockGate } from '../features/app-lock/index.ts';
 import { useEraseCashCodesAtSignOut } from '../features/atms/index.ts';
+import { useAppLock } from '../session/app-lock.tsx';
 import { useSession } from '../session/session-store.ts';
 import { useTheme } from '../ui/theme.ts';
 import type { Theme } from '../ui/tokens.ts';
 import { CashierNavigator } from './CashierNavigator.tsx';
 import { OnboardingNavigator } from './OnboardingNavigator.tsx';
+import { RecoveryNavigator } from './RecoveryNavigator.tsx';
 import { SignedOutNavigator } from './SignedOutNavigator.tsx';
 import { PendingLinkContext } from './use-open-pending-link.ts';
 import { UserNavigator } from './UserNavigator.tsx';
@@ -26,10 +29,20 @@ function RoleNavigator(): ReactNode {
   if (!session) {
     return <SignedOutNavigator />;
   }
+  if (session.recoveryType) {
+    return <RecoveryNavigator type={session.recoveryType} />;
+  }
   if (session.role === 'cashier') {
     return <CashierNavigator />;
   }
-  return session.nextStep === 'home' ? <UserNavigator /> : <OnboardingNavigator nextStep={session.nextStep} />;
+  if (session.nextStep !== 'home') {
+    return <OnboardingNavigator nextStep={session.nextStep} />;
+  }
+  return (
+    <AppLockGate>
+      <UserNavigator />
+    </AppLockGate>
+  );
 }
 
 export function RootNavigator(): ReactNode {
@@ -37,7 +50,8 @@ export function RootNavigator(): ReactNode {
   const navigationTheme = useMemo(() => toNavigationTheme(theme), [theme]);
   const { links, splashScreen } = useDevice();
   const [url, setUrl] = useState<string | null>(null);
-  const pendingLink = useMemo(() => ({ url, clearUrl: () => setUrl(null) }), [url]);
+  const isLocked = useAppLock().lockStatus === 'locked';
+  const pendingLink = useMemo(() => ({ url: isLocked ? null : url, clearUrl: () => setUrl(null) }), [isLocked, url]);
   useEffect(() => links.subscribe(setUrl), [links]);
 
   return (

@@ -11,6 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BusinessScreen } from '../features/business/index.ts';
 import { HistoryScreen } from '../features/history/index.ts';
 import { HomeScreen } from '../features/home/index.ts';
+import { useOpenTappedNotification } from '../features/notifications/index.ts';
 import { ProfileScreen } from '../features/profile/index.ts';
 import type { ScreenProps } from '../routes/index.ts';
 import type { TabParams } from '../routes/tabs.ts';
@@ -37,6 +38,7 @@ export function TabNavigator({ navigation }: ScreenProps<'Tabs'>): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   useOpenPendingLink();
+  useOpenTappedNotification();
 
   const scanButton = (
     <IconButton

@@ -2,13 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OfflineAtmData } from '../features/atms/index.ts';
 import { ConvertAmountScreen, ConvertQuoteScreen } from '../features/convert/index.ts';
-import { HistoryFilterScreen } from '../features/history/index.ts';
-import { IdentityStatusScreen } from '../features/identity/index.ts';
+import { HistoryDatesScreen, HistoryFilterScreen, StatementScreen } from '../features/history/index.ts';
+import { PushRegistration } from '../features/notifications/index.ts';
 import { UnconfirmedPaymentResolver } from '../features/payments/index.ts';
-import { LanguageScreen } from '../features/profile/index.ts';
+import { useSupportInfo } from '../features/support/index.ts';
 import { PaymentResultScreen, TransactionDetailScreen } from '../features/transactions/index.ts';
 import { WalletPoller } from '../features/wallet/index.ts';
 import { PinPromptProvider } from '../session/PinPromptProvider.tsx';
+import { renderAccountScreens } from './account-screens.tsx';
 import { renderBusinessScreens } from './business-screens.tsx';
 import { renderDollarTransferScreens } from './dollar-transfer-screens.tsx';
 import { renderIdentityScreens } from './identity-screens.tsx';
@@ -20,11 +21,14 @@ export function UserNavigator(): ReactNode {
   const { t } = useTranslation();
   const stackOptions = useStackOptions();
   const { defaultOptions, buildFlowOptions } = stackOptions;
+  // Caches the support contacts, so that Get help works offline.
+  useSupportInfo();
   return (
     <PinPromptProvider>
       <WalletPoller />
       <UnconfirmedPaymentResolver />
       <OfflineAtmData />
+      <PushRegistration />
       <Stack.Navigator screenOptions={defaultOptions}>
         <Stack.Screen name="Tabs" component={TabNavigator} options={NO_HEADER_OPTIONS} />
 
@@ -46,13 +50,14 @@ export function UserNavigator(): ReactNode {
           options={{ title: t('transactions.detailTitle') }}
         />
         <Stack.Screen name="HistoryFilter" component={HistoryFilterScreen} options={SHEET_OPTIONS} />
-
-        <Stack.Screen name="Language" component={LanguageScreen} options={SHEET_OPTIONS} />
         <Stack.Screen
-          name="IdentityStatus"
-          component={IdentityStatusScreen}
-          options={{ title: t('profile.identity') }}
+          name="HistoryDates"
+          component={HistoryDatesScreen}
+          options={buildFlowOptions(t('periods.custom'))}
         />
+        <Stack.Screen name="Statement" component={StatementScreen} options={buildFlowOptions('')} />
+
+        {renderAccountScreens(t)}
         {renderIdentityScreens()}
       </Stack.Navigator>
     </PinPromptProvider>

@@ -3,17 +3,15 @@ import type {
   BusinessSummary,
   Sale,
   SaleDetail,
-  SalesFilter,
   TaxLookupRequest,
   Terminal,
   WalletSelector,
 } from '@wallet/api';
-
-export type DateRange = Required<Pick<SalesFilter, 'fromDate' | 'toDate'>>;
+import type { Period } from './periods.ts';
 
 export interface SalesFilters {
   /** Defaults to today. */
-  period?: 'today' | 'yesterday' | 'lastSevenDays' | 'thisMonth' | 'lastMonth' | DateRange;
+  period?: Period;
   terminal?: { id: string; name: string };
   cashier?: { id: string; name: string };
 }

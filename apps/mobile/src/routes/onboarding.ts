@@ -1,13 +1,19 @@
-import type { KycRequest } from '@wallet/api';
+import type { KycRequest, Recovery } from '@wallet/api';
 
 export type OnboardingRoutes = {
   Welcome: undefined;
-  Phone: undefined;
-  SignInCode: { phone: string };
+  Phone: { recoveryType: 'lostPhone' } | undefined;
+  SignInCode: { phone: string; recoveryType?: Recovery['type'] };
   Unlock: undefined;
   IdentityDetails: undefined;
   IdPhoto: Omit<KycRequest, 'idPhoto' | 'selfie'>;
   Selfie: Omit<KycRequest, 'selfie'>;
   IdentityStatus: undefined;
   SetPin: undefined;
+  LostPhone: undefined;
+  Recovery: Pick<Recovery, 'type'>;
+  RecoveryNationalId: undefined;
+  RecoveryIdPhoto: { nationalId: string };
+  RecoverySelfie: { type: 'forgotPin' } | { type: 'lostPhone'; nationalId: string; idPhoto: string };
+  RecoveryPin: undefined;
 };

@@ -6,11 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { useIsBefore, useRemainingSeconds } from '../api/countdown.ts';
 import { formatCountdown } from '../i18n/format-date.ts';
 import { useErrorMessages } from '../i18n/use-error-messages.ts';
+import { Button } from '../ui/Button.tsx';
 import type { KeyProps } from '../ui/Keypad.tsx';
 import { Screen } from '../ui/Screen.tsx';
 import { StatusView } from '../ui/StatusView.tsx';
 import { Text } from '../ui/Text.tsx';
 import { PinEntry } from './PinEntry.tsx';
+import { useSetRecoveryType } from './session-store.ts';
 
 function LockoutCountdown({ lockedUntil }: { lockedUntil: string }): ReactNode {
   return (
@@ -20,7 +22,7 @@ function LockoutCountdown({ lockedUntil }: { lockedUntil: string }): ReactNode {
   );
 }
 
-interface PinChallengeProps {
+export interface PinChallengeProps {
   description: string;
   /** The failure of the last attempt. */
   error: unknown;
@@ -35,10 +37,18 @@ export function PinChallenge({ error, ...entryProps }: PinChallengeProps): React
   const lockedUntil = hasErrorCode(error, 'account_locked') ? error.details.lockedUntil : undefined;
   const isLocked = useIsBefore(lockedUntil);
   const resetMessage = hasErrorCode(error, 'pin_reset_required') ? error.message : null;
+  const setRecoveryType = useSetRecoveryType();
+  const resetButton = (
+    <Button
+      variant={resetMessage ? 'primary' : 'link'}
+      label={t(resetMessage ? 'recovery.forgotPin.title' : 'recovery.forgotPin.link')}
+      onPress={() => setRecoveryType('forgotPin')}
+    />
+  );
 
   if (isLocked || resetMessage) {
     return (
-      <Screen>
+      <Screen footer={resetButton}>
         <StatusView
           icon={Lock}
           tone="danger"
@@ -51,6 +61,11 @@ export function PinChallenge({ error, ...entryProps }: PinChallengeProps): React
     );
   }
   return (
-    <PinEntry {...entryProps} title={t('pin.enterTitle')} errorMessage={lockedUntil ? null : describeError(error)} />
+    <PinEntry
+      {...entryProps}
+      title={t('pin.enterTitle')}
+      errorMessage={lockedUntil ? null : describeError(error)}
+      action={resetButton}
+    />
   );
 }

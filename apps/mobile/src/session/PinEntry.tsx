@@ -19,6 +19,8 @@ interface PinEntryProps {
   /** Receives each complete PIN. The keypad ignores input until it settles, and then starts again. */
   onComplete: (pin: string) => Promise<void> | void;
   biometricKey?: KeyProps;
+  /** Shown below the keypad. */
+  action?: ReactNode;
   /** Shown above the title, such as a progress bar. */
   children?: ReactNode;
 }
@@ -29,6 +31,7 @@ export function PinEntry({
   errorMessage,
   onComplete,
   biometricKey,
+  action,
   children,
 }: PinEntryProps): ReactNode {
   const { t } = useTranslation();
@@ -56,8 +59,14 @@ export function PinEntry({
     }
   }
 
+  const footer = (
+    <>
+      <Keypad onKeyPress={(key) => void handleKey(key)} extraKey={biometricKey} />
+      {action}
+    </>
+  );
   return (
-    <Screen footer={<Keypad onKeyPress={(key) => void handleKey(key)} extraKey={biometricKey} />}>
+    <Screen footer={footer}>
       {children}
       <Column fillsHeight align="center" justify="center" gap={isCompact ? 12 : 24}>
         {!isCompact && <IconCircle icon={Lock} tone="primary" size={60} />}

@@ -1,4 +1,4 @@
-import type { NewSession } from '@wallet/api';
+import type { NewSession, Recovery } from '@wallet/api';
 import { useStore } from 'zustand';
 import type { BiometricType } from '../device/device-services.ts';
 import { createRequiredContext } from '../state/create-required-context.ts';
@@ -9,12 +9,20 @@ interface Session extends NewSession {
   biometricType?: BiometricType;
   /** The terminal that was open before "Open my own wallet". */
   previousTerminalId?: string;
+  /** Set while the app shows the recovery screens instead of the wallet. */
+  recoveryType?: Recovery['type'];
 }
 
-export type SessionStore = PersistedStore<{ session: Session | null }>;
+interface SessionState {
+  session: Session | null;
+  /** Set from a deletion request until the signed-out user has seen its confirmation. */
+  deletionDueAt?: string;
+}
+
+export type SessionStore = PersistedStore<SessionState>;
 
 export function loadSessionStore(secureStorage: KeyValueStorage): Promise<SessionStore> {
-  return loadPersistedStore<{ session: Session | null }>(secureStorage, 'session', { session: null });
+  return loadPersistedStore<SessionState>(secureStorage, 'session', { session: null });
 }
 
 export const [SessionContext, useSessionStore] = createRequiredContext<SessionStore>('Session');
@@ -27,4 +35,10 @@ export function useSession(): Session | null {
 export function updateSession(store: SessionStore, changes: Partial<Session>): Promise<void> {
   const { session } = store.getState();
   return store.saveState({ session: session && { ...session, ...changes } });
+}
+
+/** Returns a function that opens the recovery screens, or closes them if `recoveryType` is undefined. */
+export function useSetRecoveryType(): (recoveryType: Session['recoveryType']) => void {
+  const store = useSessionStore();
+  return (recoveryType) => void updateSession(store, { recoveryType });
 }

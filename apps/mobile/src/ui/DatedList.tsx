@@ -82,6 +82,8 @@ export function DatedList<Item extends { id: string }>({
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
       ListFooterComponent={query.isFetchingNextPage ? <ListSkeleton rowCount={2} /> : retryButton}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}
       style={styles.list}

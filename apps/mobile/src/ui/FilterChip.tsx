@@ -11,6 +11,7 @@ export function ChipRow({ children }: { children: ReactNode }): ReactNode {
   return (
     <ScrollView
       horizontal
+      keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={styles.row}
       contentContainerStyle={styles.content}

@@ -33,7 +33,7 @@ function MenuLabel({ icon, label, value }: MenuLabelProps): ReactNode {
       <Row fillsWidth wraps justify="space-between" style={styles.texts}>
         <Text weight="medium">{label}</Text>
         {Boolean(value) && (
-          <Text variant="label" weight="regular" color="textMuted">
+          <Text variant="label" weight="regular" color="textMuted" style={styles.value}>
             {value}
           </Text>
         )}
@@ -99,5 +99,6 @@ const styles = StyleSheet.create({
   menu: { paddingVertical: 0 },
   row: { minHeight: 56, paddingVertical: 8, flexDirection: 'row', alignItems: 'center', gap: 12 },
   texts: { columnGap: 12 },
+  value: { maxWidth: '100%' },
   switch: { alignSelf: 'center' },
 });

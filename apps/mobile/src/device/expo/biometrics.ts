@@ -27,7 +27,6 @@ export const biometrics: BiometricsService = {
       () => true,
       () => false,
     ),
-  readToken: (authenticationPrompt) =>
-    SecureStore.getItemAsync(TOKEN_KEY, { ...STORE_OPTIONS, authenticationPrompt }).catch(() => null),
+  readToken: (authenticationPrompt) => SecureStore.getItemAsync(TOKEN_KEY, { ...STORE_OPTIONS, authenticationPrompt }),
   deleteToken: () => SecureStore.deleteItemAsync(TOKEN_KEY, STORE_OPTIONS),
 };

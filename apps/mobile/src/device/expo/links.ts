@@ -8,4 +8,5 @@ export const links: DeviceServices['links'] = {
     return () => subscription.remove();
   },
   openSettings: () => Linking.openSettings(),
+  openUrl: (url) => Linking.openURL(url),
 };

@@ -1,5 +1,4 @@
 import type { Atm } from '@wallet/api';
-import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
@@ -8,10 +7,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { QueryFallback } from '../../api/QueryFallback.tsx';
 import { useDevice } from '../../device/device-services.ts';
 import type { ScreenProps } from '../../routes/index.ts';
-import { Icon } from '../../ui/Icon.tsx';
+import { SearchField } from '../../ui/SearchField.tsx';
 import { ListSkeleton } from '../../ui/Skeleton.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { TextField } from '../../ui/TextField.tsx';
 import { createThemedStyles, useIsCompact } from '../../ui/theme.ts';
 import { SIZES } from '../../ui/tokens.ts';
 import { OfflineBanner } from '../wallet/index.ts';
@@ -61,17 +59,7 @@ export function AtmsScreen({ navigation, route }: ScreenProps<'Atms'>): ReactNod
           {t(position ? 'atms.nearTitle' : 'atms.listTitle')}
         </Text>
         <OfflineBanner />
-        <TextField
-          hidesLabel
-          label={t('atms.search')}
-          placeholder={t('atms.search')}
-          leading={<Icon icon={Search} color="textMuted" />}
-          value={searchText}
-          onChangeText={setSearchText}
-          autoCorrect={false}
-          clearButtonMode="while-editing"
-          returnKeyType="search"
-        />
+        <SearchField label={t('atms.search')} value={searchText} onChangeText={setSearchText} />
         {query.data ? (
           <AtmList atms={atms} isSearching={isSearching} onSelect={openAtm} />
         ) : (

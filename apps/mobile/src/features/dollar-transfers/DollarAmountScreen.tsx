@@ -22,7 +22,7 @@ export function DollarAmountScreen({ navigation, route: { params } }: ScreenProp
   const { t } = useTranslation();
   const language = useLanguage();
   const { walletId, type, target } = params;
-  const restriction = usePaymentRestriction();
+  const restriction = usePaymentRestriction({ isDebit: type === 'withdraw' });
   const { data: wallet } = useWallet(walletId);
   const remainingCents = useWithdrawalLimit(walletId).data?.remainingCents;
   const input = useAmountInput('USD');

@@ -20,7 +20,7 @@ import { useSubmitDollarTransfer } from './use-submit-dollar-transfer.ts';
 export function DollarReviewScreen({ route: { params: draft } }: ScreenProps<'DollarReview'>): ReactNode {
   const { t } = useTranslation();
   const { describeError } = useErrorMessages();
-  const restriction = usePaymentRestriction();
+  const restriction = usePaymentRestriction({ isDebit: draft.type === 'withdraw' });
   const biometricIcon = useBiometricIcon();
   const isCompact = useIsCompact();
   const submission = useMutation({ mutationFn: useSubmitDollarTransfer(draft) });

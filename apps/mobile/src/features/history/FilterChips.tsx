@@ -1,10 +1,11 @@
 import type { WalletSelector } from '@wallet/api';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useLanguage } from '../../i18n/language.ts';
 import { useAppNavigation } from '../../routes/index.ts';
 import type { HistoryFilters } from '../../routes/transactions.ts';
 import { ChipRow, FilterChip } from '../../ui/FilterChip.tsx';
-import { FILTER_NAMES } from './filters.ts';
+import { FILTER_NAMES, formatFilters } from './filters.ts';
 
 interface FilterChipsProps extends WalletSelector {
   filters: HistoryFilters;
@@ -14,13 +15,14 @@ interface FilterChipsProps extends WalletSelector {
 export function FilterChips({ walletId, filters, onChange }: FilterChipsProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const labels = formatFilters(filters, t, useLanguage());
   return (
     <ChipRow>
       {FILTER_NAMES.map((name) => (
         <FilterChip
           key={name}
           name={t(`history.filterNames.${name}`)}
-          value={filters[name] && t(`history.filterValues.${filters[name]}`)}
+          value={labels[name]}
           onChoose={() => navigation.navigate('HistoryFilter', { walletId, name, filters })}
           onRemove={() => onChange({ ...filters, [name]: undefined })}
         />

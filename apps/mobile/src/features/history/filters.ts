@@ -1,17 +1,18 @@
 import type { TransactionQuery } from '@wallet/api';
-import { CURRENCIES, getStartOfLocalDay, getStartOfLocalMonth, type TransactionType } from '@wallet/domain';
-import { subHours } from 'date-fns/subHours';
+import { CURRENCIES, type Language, type TransactionType } from '@wallet/domain';
+import type { TFunction } from 'i18next';
 import type { HistoryFilters } from '../../routes/transactions.ts';
+import { formatPeriod, getDateRange, toTimestampRange } from '../periods/index.ts';
 
 type Filters = Required<HistoryFilters>;
 
 export const FILTER_NAMES = ['currency', 'type', 'period'] as const;
 
-export const FILTER_OPTIONS: { [Name in keyof Filters]: readonly Filters[Name][] } = {
+export const FILTER_OPTIONS = {
   currency: CURRENCIES,
   type: ['sent', 'received', 'conversions', 'deposits', 'withdrawals'],
   period: ['today', 'lastSevenDays', 'thisMonth', 'lastMonth'],
-};
+} as const satisfies { [Name in keyof Filters]: readonly Filters[Name][] };
 
 const TRANSACTION_TYPES_BY_FILTER: Record<Filters['type'], TransactionType[]> = {
   sent: ['send', 'refund', 'tax'],
@@ -21,26 +22,23 @@ const TRANSACTION_TYPES_BY_FILTER: Record<Filters['type'], TransactionType[]> = 
   withdrawals: ['bankOut', 'atmOut'],
 };
 
-function getPeriodRange(period: Filters['period'], now: Date): { from: Date; to?: Date } {
-  const monthStart = getStartOfLocalMonth(now);
-  switch (period) {
-    case 'today':
-      return { from: getStartOfLocalDay(now) };
-    case 'lastSevenDays':
-      return { from: getStartOfLocalDay(subHours(now, 6 * 24)) };
-    case 'thisMonth':
-      return { from: monthStart };
-    case 'lastMonth':
-      return { from: getStartOfLocalMonth(subHours(monthStart, 1)), to: monthStart };
-  }
-}
-
 export function toTransactionQuery({ currency, type, period }: HistoryFilters, now: Date): TransactionQuery {
-  const range = period && getPeriodRange(period, now);
   return {
     currency,
     type: type && TRANSACTION_TYPES_BY_FILTER[type],
-    from: range?.from.toISOString(),
-    to: range?.to?.toISOString(),
+    ...(period && toTimestampRange(getDateRange(period, now))),
+  };
+}
+
+/** Returns the label of each filter that is applied. */
+export function formatFilters(
+  { currency, type, period }: HistoryFilters,
+  t: TFunction,
+  language: Language,
+): Record<keyof Filters, string | undefined> {
+  return {
+    currency: currency && t(`history.filterValues.${currency}`),
+    type: type && t(`history.filterValues.${type}`),
+    period: period && formatPeriod(period, t, language),
   };
 }

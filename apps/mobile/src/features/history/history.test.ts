@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { stubRoute } from '../../../test/api-stub.ts';
-import { pressControl } from '../../../test/app-driver.tsx';
+import { fillField, findButton, pressControl } from '../../../test/app-driver.tsx';
 import { buildPage, buildTransaction } from '../../../test/records.ts';
 import { startApp } from '../../../test/start-app.ts';
 
@@ -40,6 +40,41 @@ it.each([
   await waitFor(() => expect(listRoute.mock.lastCall[0].query).toEqual(query));
 });
 
+async function submitDateRange(fromText, toText) {
+  await pressControl('Date');
+  await pressControl('Other dates');
+  await fillField(/^First day/, fromText);
+  await fillField(/^Last day/, toText);
+  await pressControl('Show these dates');
+}
+
+it('includes the last day of a typed date range', async () => {
+  const { listRoute } = await openHistory();
+
+  await submitDateRange('01052024', '9/6/2024');
+
+  const expectedQuery = { from: '2024-05-01T06:00:00.000Z', to: '2024-06-10T06:00:00.000Z' };
+  await waitFor(() => expect(listRoute.mock.lastCall[0].query).toEqual(expectedQuery));
+});
+
+it('refuses a date range that ends before it starts', async () => {
+  await openHistory();
+
+  await submitDateRange('09/06/2024', '01/05/2024');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent('The end date can’t be before the start date.');
+});
+
+it('keeps the search field when nothing matches', async () => {
+  const { listRoute } = await openHistory();
+  listRoute.mockImplementation(() => buildPage([]));
+
+  await fillField('Search name or note', 'jose');
+
+  await screen.findByText('Nothing matches');
+  expect(screen.getByLabelText('Search name or note')).toHaveDisplayValue('jose');
+});
+
 it('opens a detail while offline', async () => {
   const { device } = await openHistory({ note: 'Pupusas' });
   device.setOnline(false);
@@ -55,5 +90,73 @@ it('shares a receipt with the complete transaction id', async () => {
 
   await pressControl('Share receipt');
 
-  expect(services.sharing.shareText).toHaveBeenCalledWith(expect.stringContaining(`Transaction ID: ${transaction.id}`));
+  expect(services.documents.sharePdf.mock.lastCall[0].html).toContain(transaction.id);
+});
+
+it.each([
+  ['<b>hi</b>', '>&lt;b&gt;hi&lt;/b&gt;</td>'],
+  ['=1+1', '>=1+1</td>'],
+])('keeps the note %s as text in the PDF', async (note, expectedHtml) => {
+  const { services } = await openHistory({ note });
+  await pressControl(/^Carlos R\./);
+
+  await pressControl('Share receipt');
+
+  expect(services.documents.sharePdf.mock.lastCall[0].html).toContain(expectedHtml);
+});
+
+it('marks the PDF of a failed payment as no proof', async () => {
+  const { services } = await openHistory({ status: 'failed' });
+  await pressControl(/^Carlos R\./);
+
+  await pressControl('Share receipt');
+
+  expect(services.documents.sharePdf.mock.lastCall[0].html).toContain('This is not proof of payment.');
+});
+
+it('puts the transaction id in an email to support', async () => {
+  const { services, transaction } = await openHistory();
+  await pressControl(/^Carlos R\./);
+  await pressControl('Get help');
+
+  await pressControl(/^Email us/);
+
+  expect(services.links.openUrl.mock.lastCall[0]).toBe(
+    `mailto:support@example.com?subject=Help%20with%20transaction%20${transaction.id}`,
+  );
+});
+
+describe('a statement', () => {
+  it('covers the chosen period', async () => {
+    const { services } = await openHistory();
+    await pressControl('Export statement');
+    await pressControl('Last month');
+
+    await pressControl('Export CSV');
+
+    const { searchParams } = new URL(services.documents.shareCsv.mock.lastCall[0].url);
+    expect(Object.fromEntries(searchParams)).toEqual({
+      from: '2024-05-01T06:00:00.000Z',
+      to: '2024-06-01T06:00:00.000Z',
+    });
+  });
+
+  it('reports a failed download', async () => {
+    const { services } = await openHistory();
+    services.documents.shareCsv.mockRejectedValue(new Error('status=500'));
+    await pressControl('Export statement');
+
+    await pressControl('Export CSV');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/^We couldn’t get your statement/);
+  });
+
+  it('is disabled offline', async () => {
+    const { device } = await openHistory();
+    device.setOnline(false);
+
+    await pressControl('Export statement');
+
+    expect(await findButton('Export CSV')).toBeDisabled();
+  });
 });

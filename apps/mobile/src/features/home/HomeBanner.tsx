@@ -20,6 +20,7 @@ export function HomeBanner(): ReactNode {
   }
   switch (restriction?.type) {
     case 'kycPending':
+    case 'blocked':
       return <Banner icon={Hourglass} message={restriction.message} />;
     case 'kycRejected':
       return (

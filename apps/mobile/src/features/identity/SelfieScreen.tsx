@@ -10,26 +10,11 @@ import { Button } from '../../ui/Button.tsx';
 import { ErrorMessage } from '../../ui/messages.tsx';
 import { PhotoStep } from './PhotoStep.tsx';
 
-export function SelfieScreen({ navigation, route }: ScreenProps<'Selfie'>): ReactNode {
+/** The last photo of a review. A rejection of `onSubmit` is shown, and the photo is kept for another attempt. */
+export function SelfieStep({ onSubmit }: { onSubmit: (selfie: string) => Promise<void> }): ReactNode {
   const { t } = useTranslation();
   const { describeError } = useErrorMessages();
-  const api = useApi();
-  const queryClient = useQueryClient();
-  const sessionStore = useSessionStore();
-  const isResubmission = useSession()?.nextStep === 'home';
-
-  const submission = useMutation({
-    mutationFn: (selfie: string) => api.submitKyc({ ...route.params, selfie }),
-    async onSuccess() {
-      if (isResubmission) {
-        await queryClient.invalidateQueries({ queryKey: USER_QUERY_KEY });
-        navigation.popTo('IdentityStatus');
-      } else {
-        await updateSession(sessionStore, { nextStep: 'setPin' });
-      }
-    },
-  });
-
+  const submission = useMutation({ mutationFn: onSubmit });
   return (
     <PhotoStep
       kind="selfie"
@@ -45,4 +30,22 @@ export function SelfieScreen({ navigation, route }: ScreenProps<'Selfie'>): Reac
       )}
     />
   );
+}
+
+export function SelfieScreen({ navigation, route }: ScreenProps<'Selfie'>): ReactNode {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const sessionStore = useSessionStore();
+  const isResubmission = useSession()?.nextStep === 'home';
+
+  async function submitKyc(selfie: string): Promise<void> {
+    await api.submitKyc({ ...route.params, selfie });
+    if (isResubmission) {
+      await queryClient.invalidateQueries({ queryKey: USER_QUERY_KEY });
+      navigation.popTo('IdentityStatus');
+    } else {
+      await updateSession(sessionStore, { nextStep: 'setPin' });
+    }
+  }
+  return <SelfieStep onSubmit={submitKyc} />;
 }

@@ -4,14 +4,22 @@ import { useScreenTitle } from '../../routes/use-screen-title.ts';
 import { useSession } from '../../session/session-store.ts';
 import { ProgressBar } from '../../ui/ProgressBar.tsx';
 
-const SIGN_UP_STEPS = ['details', 'idPhoto', 'selfie', 'pin'] as const;
+type Step = 'details' | 'idPhoto' | 'selfie' | 'pin';
 
-/** Shows the position of `step` as the header title and a bar. A resubmission has no PIN step. */
-export function StepProgress({ step }: { step: (typeof SIGN_UP_STEPS)[number] }): ReactNode {
+function useSteps(): Step[] {
+  const session = useSession();
+  if (session?.recoveryType === 'forgotPin') {
+    return ['selfie', 'pin'];
+  }
+  const isResubmission = session?.nextStep === 'home';
+  return isResubmission ? ['details', 'idPhoto', 'selfie'] : ['details', 'idPhoto', 'selfie', 'pin'];
+}
+
+/** Shows the position of `step` in the sign-up, resubmission or recovery, as the header title and a bar. */
+export function StepProgress({ step }: { step: Step }): ReactNode {
   const { t } = useTranslation();
-  const hasPin = useSession()?.nextStep === 'home';
-  const total = hasPin ? SIGN_UP_STEPS.length - 1 : SIGN_UP_STEPS.length;
-  const stepNumber = SIGN_UP_STEPS.indexOf(step) + 1;
-  useScreenTitle(t('identity.step', { step: stepNumber, total }));
-  return <ProgressBar fraction={stepNumber / total} />;
+  const steps = useSteps();
+  const stepNumber = steps.indexOf(step) + 1;
+  useScreenTitle(t('identity.step', { step: stepNumber, total: steps.length }));
+  return <ProgressBar fraction={stepNumber / steps.length} />;
 }

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useErrorMessages } from '../../i18n/use-error-messages.ts';
 import { useRequestAuthorization } from '../../session/pin-prompt.ts';
 import { BIOMETRIC_ICONS, useBiometrics } from '../../session/use-biometrics.ts';
-import { Menu, MenuSwitch } from '../../ui/Menu.tsx';
+import { Column } from '../../ui/layout.tsx';
+import { MenuSwitch } from '../../ui/Menu.tsx';
 import { ErrorMessage } from '../../ui/messages.tsx';
-import { SectionLabel } from '../../ui/SectionLabel.tsx';
 
 export function BiometricsSetting(): ReactNode {
   const { t } = useTranslation();
@@ -24,20 +24,20 @@ export function BiometricsSetting(): ReactNode {
   if (!availableType) {
     return null;
   }
+  const errorMessage = enrollment.data === false ? t('pin.biometrics.saveFailed') : describeError(enrollment.error);
   return (
     <>
-      <SectionLabel label={t('profile.security')} />
-      <Menu>
-        <MenuSwitch
-          icon={BIOMETRIC_ICONS[availableType]}
-          label={t(`pin.biometrics.name.${availableType}`)}
-          isOn={isEnabled}
-          onChange={(isOn) => (isOn ? enrollment.mutate() : void disableBiometrics())}
-        />
-      </Menu>
-      <ErrorMessage
-        message={enrollment.data === false ? t('pin.biometrics.saveFailed') : describeError(enrollment.error)}
+      <MenuSwitch
+        icon={BIOMETRIC_ICONS[availableType]}
+        label={t(`pin.biometrics.name.${availableType}`)}
+        isOn={isEnabled}
+        onChange={(isOn) => (isOn ? enrollment.mutate() : void disableBiometrics())}
       />
+      {errorMessage !== null && (
+        <Column style={{ paddingBottom: 8 }}>
+          <ErrorMessage message={errorMessage} />
+        </Column>
+      )}
     </>
   );
 }

@@ -1,12 +1,11 @@
-import { getStartOfLocalDate } from '@wallet/domain';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatShortDate } from '../../i18n/format-date.ts';
 import { useLanguage } from '../../i18n/language.ts';
 import type { ScreenProps } from '../../routes/index.ts';
 import { Chip } from '../../ui/Chip.tsx';
 import { ChipRow, FilterChip } from '../../ui/FilterChip.tsx';
+import { formatPeriod } from '../periods/index.ts';
 import { useStartOfToday } from './queries.ts';
 import { toSalesFilter } from './sales-filters.ts';
 import { SalesReport } from './SalesReport.tsx';
@@ -17,12 +16,7 @@ export function SalesScreen({ navigation, route: { params: filters } }: ScreenPr
   const { t } = useTranslation();
   const language = useLanguage();
   const { period = 'today' } = filters;
-  const periodLabel =
-    typeof period === 'string'
-      ? t(`sales.periods.${period}`)
-      : [period.fromDate, period.toDate]
-          .map((date) => formatShortDate(getStartOfLocalDate(date), language))
-          .join(' – ');
+  const periodLabel = formatPeriod(period, t, language);
   return (
     <SalesReport
       filter={toSalesFilter(filters, useStartOfToday())}

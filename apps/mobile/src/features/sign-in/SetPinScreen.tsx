@@ -1,5 +1,7 @@
+import { isDefiniteRejection } from '@wallet/api';
 import type { ReactNode } from 'react';
 import { useApi } from '../../api/use-api.ts';
+import { useAppLock } from '../../session/app-lock.tsx';
 import { NewPinEntry } from '../../session/NewPinEntry.tsx';
 import { useRefreshNextStep } from '../../session/use-refresh-next-step.ts';
 import { StepProgress } from '../identity/index.ts';
@@ -7,6 +9,7 @@ import { useFinishSignIn } from './use-finish-sign-in.tsx';
 
 export function SetPinScreen(): ReactNode {
   const api = useApi();
+  const { setLockStatus } = useAppLock();
   const refreshNextStep = useRefreshNextStep();
   const { finishSignIn, biometricsOffer } = useFinishSignIn();
 
@@ -14,6 +17,10 @@ export function SetPinScreen(): ReactNode {
     try {
       await api.setPin({ pin });
     } catch (error) {
+      // If only the response was lost, the refresh opens Home, which must not ask for the PIN a third time.
+      if (!isDefiniteRejection(error)) {
+        setLockStatus('unlocked');
+      }
       refreshNextStep();
       throw error;
     }

@@ -1,101 +1,33 @@
-import { useMutation } from '@tanstack/react-query';
-import { isDefiniteRejection } from '@wallet/api';
-import { formatPhone, SIGN_IN_CODE_LENGTH } from '@wallet/domain';
-import { addSeconds } from 'date-fns/addSeconds';
-import Check from 'lucide-react-native/icons/check';
-import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useRemainingSeconds } from '../../api/countdown.ts';
+import type { ReactNode } from 'react';
 import { useApi } from '../../api/use-api.ts';
 import { useDevice } from '../../device/device-services.ts';
-import { formatCountdown } from '../../i18n/format-date.ts';
 import type { ScreenProps } from '../../routes/index.ts';
 import { useSessionStore } from '../../session/session-store.ts';
-import { Banner } from '../../ui/Banner.tsx';
-import { Button } from '../../ui/Button.tsx';
-import { Heading } from '../../ui/Heading.tsx';
-import { Row } from '../../ui/layout.tsx';
-import { ErrorMessage } from '../../ui/messages.tsx';
-import { Screen } from '../../ui/Screen.tsx';
-import { Text } from '../../ui/Text.tsx';
-import { TextButton } from '../../ui/TextButton.tsx';
-import { SIZES } from '../../ui/tokens.ts';
-import { CodeInput } from './CodeInput.tsx';
-import { useSignInErrorMessage } from './use-sign-in-error-message.ts';
-
-const RESEND_DELAY_SECONDS = 30;
-
-function ResendControl({ onResend }: { onResend: () => void }): ReactNode {
-  const { t } = useTranslation();
-  const { clock } = useDevice();
-  const [requestedAt, setRequestedAt] = useState(clock.getNow);
-  const remainingSeconds = useRemainingSeconds(addSeconds(requestedAt, RESEND_DELAY_SECONDS), clock);
-
-  function resendCode(): void {
-    setRequestedAt(clock.getNow());
-    onResend();
-  }
-  return (
-    <Row style={{ minHeight: SIZES.touchTarget }}>
-      {remainingSeconds > 0 ? (
-        <Text variant="label" weight="regular" color="textMuted" isTabular>
-          {t('signIn.resendIn', { countdown: formatCountdown(remainingSeconds) })}
-        </Text>
-      ) : (
-        <TextButton label={t('signIn.resend')} onPress={resendCode} />
-      )}
-    </Row>
-  );
-}
+import { CodeForm } from './CodeForm.tsx';
+import { useDescribeSignInError } from './use-describe-sign-in-error.ts';
 
 export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>): ReactNode {
-  const { t } = useTranslation();
-  const { phone } = route.params;
+  const { phone, recoveryType } = route.params;
   const api = useApi();
-  const { haptics } = useDevice();
+  const { biometrics, deviceName } = useDevice();
   const sessionStore = useSessionStore();
-  const [code, setCode] = useState('');
-  const verification = useMutation({
-    mutationFn: api.verifySignInCode,
-    onSuccess: (session) => sessionStore.saveState({ session }),
-    onError(error) {
-      haptics.playFeedback('failure');
-      // After a connection failure the same code is still worth retrying.
-      if (isDefiniteRejection(error)) {
-        setCode('');
-      }
-    },
-  });
-  const codeRequest = useMutation({ mutationFn: api.requestSignInCode, onMutate: () => verification.reset() });
 
-  function handleChange(nextCode: string): void {
-    setCode(nextCode);
-    if (nextCode.length === SIGN_IN_CODE_LENGTH && !verification.isPending) {
-      codeRequest.reset();
-      verification.mutate({ phone, code: nextCode });
+  async function verifyCode(code: string): Promise<void> {
+    const previousSession = sessionStore.getState().session;
+    const session = await api.verifySignInCode({ phone, code, deviceName });
+    await sessionStore.saveState({ session: { ...session, recoveryType } });
+    // A PIN reset replaces a signed-in session, whose token `api` still has.
+    if (previousSession) {
+      await Promise.allSettled([api.revokeSession(), biometrics.deleteToken()]);
     }
   }
 
-  const isComplete = code.length === SIGN_IN_CODE_LENGTH;
   return (
-    <Screen
-      footer={
-        <Button
-          label={t('common.continue')}
-          onPress={() => handleChange(code)}
-          isDisabled={!isComplete}
-          isBusy={verification.isPending}
-        />
-      }
-    >
-      <Heading
-        title={t('signIn.codeTitle')}
-        description={t('signIn.codeDescription', { phone: formatPhone(phone).replaceAll(' ', '\u00A0') })}
-      />
-      <CodeInput code={code} onChange={handleChange} />
-      <ErrorMessage message={useSignInErrorMessage(verification.error ?? codeRequest.error)} />
-      {codeRequest.isSuccess && <Banner icon={Check} tone="success" message={t('signIn.resent')} />}
-      <ResendControl onResend={() => codeRequest.mutate({ phone })} />
-    </Screen>
+    <CodeForm
+      phone={phone}
+      requestCode={api.requestSignInCode}
+      verifyCode={verifyCode}
+      describeError={useDescribeSignInError()}
+    />
   );
 }

@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import { useAppLock } from '../../session/app-lock.tsx';
 import { updateSession, useSessionStore } from '../../session/session-store.ts';
 import { useBiometrics } from '../../session/use-biometrics.ts';
 import { BiometricsOffer } from './BiometricsOffer.tsx';
@@ -12,14 +13,22 @@ interface SignInCompletion {
 
 export function useFinishSignIn(): SignInCompletion {
   const sessionStore = useSessionStore();
+  const { setLockStatus } = useAppLock();
   const { availableType, isEnabled } = useBiometrics();
   const [acceptedPin, setAcceptedPin] = useState<string | null>(null);
 
   function openHome(): void {
-    void updateSession(sessionStore, { nextStep: 'home' });
+    void updateSession(sessionStore, { nextStep: 'home', recoveryType: undefined });
   }
   return {
-    finishSignIn: availableType && !isEnabled ? setAcceptedPin : openHome,
+    finishSignIn(pin) {
+      setLockStatus('unlocked');
+      if (availableType && !isEnabled) {
+        setAcceptedPin(pin);
+      } else {
+        openHome();
+      }
+    },
     biometricsOffer:
       availableType && acceptedPin ? (
         <BiometricsOffer type={availableType} pin={acceptedPin} onDone={openHome} />

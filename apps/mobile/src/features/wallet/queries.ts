@@ -1,8 +1,9 @@
-import { onlineManager, type QueryKey, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { type QueryKey, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import type { Wallet } from '@wallet/api';
-import { useCallback, useSyncExternalStore } from 'react';
+import { useCallback } from 'react';
 import { PERSISTED } from '../../api/query-options.ts';
 import { useApi } from '../../api/use-api.ts';
+import { useIsConnected } from '../../api/use-is-connected.ts';
 import { useCashierStatus, useIsCashier } from '../../session/cashier-mode.ts';
 
 const WALLET_KEY = 'wallet';
@@ -34,10 +35,6 @@ export function useRefreshLedger(): () => void {
   }, [queryClient]);
 }
 
-function subscribeToConnectivity(listener: () => void): () => void {
-  return onlineManager.subscribe(listener);
-}
-
 /** Returns the query that the session polls at all times: the wallet, or for a cashier the terminal's status. */
 export function usePolledQuery(): UseQueryResult {
   const isCashier = useIsCashier();
@@ -48,7 +45,7 @@ export function usePolledQuery(): UseQueryResult {
 
 /** Returns true if the phone has no connection, or has one over which the last poll failed. */
 export function useIsOffline(): boolean {
-  const isConnected = useSyncExternalStore(subscribeToConnectivity, () => onlineManager.isOnline());
+  const isConnected = useIsConnected();
   const { isError } = usePolledQuery();
   return !isConnected || isError;
 }

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { useIsBefore } from '../../api/countdown.ts';
-import { formatTime } from '../../i18n/format-date.ts';
+import { formatDateTime, formatTime } from '../../i18n/format-date.ts';
 import { useLanguage } from '../../i18n/language.ts';
 import { useErrorMessages } from '../../i18n/use-error-messages.ts';
 import { useUser } from '../../session/use-user.ts';
 import { useIsOffline } from './queries.ts';
 
 interface AccountRestriction {
-  type: 'kycPending' | 'kycRejected' | 'locked';
+  type: 'kycPending' | 'kycRejected' | 'locked' | 'blocked';
   message: string;
 }
 
@@ -18,6 +18,7 @@ export function useAccountRestriction(): AccountRestriction | null {
   const { describeCode } = useErrorMessages();
   const { data: user } = useUser();
   const isLocked = useIsBefore(user?.lockedUntil);
+  const isBlocked = useIsBefore(user?.paymentsBlockedUntil);
 
   if (!user) {
     return null;
@@ -35,12 +36,22 @@ export function useAccountRestriction(): AccountRestriction | null {
       message: t('wallet.restrictions.locked', { time: formatTime(new Date(user.lockedUntil), language) }),
     };
   }
+  if (isBlocked && user.paymentsBlockedUntil) {
+    const time = formatDateTime(new Date(user.paymentsBlockedUntil), language);
+    return { type: 'blocked', message: t('recovery.blockedUntil', { time }) };
+  }
   return null;
 }
 
-/** Returns the reason to show beside a disabled money action, or null if the action is available. */
-export function usePaymentRestriction(): string | null {
+/**
+ * Returns the reason to show beside a disabled money action, or null if the action is available. The block after a
+ * recovery applies only if `isDebit` is true.
+ */
+export function usePaymentRestriction({ isDebit } = { isDebit: true }): string | null {
   const { t } = useTranslation();
   const accountRestriction = useAccountRestriction();
-  return useIsOffline() ? t('wallet.restrictions.offline') : (accountRestriction?.message ?? null);
+  if (useIsOffline()) {
+    return t('wallet.restrictions.offline');
+  }
+  return accountRestriction && (isDebit || accountRestriction.type !== 'blocked') ? accountRestriction.message : null;
 }

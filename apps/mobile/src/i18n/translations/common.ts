@@ -1,6 +1,7 @@
 export const en = {
   back: 'Back',
   cancel: 'Cancel',
+  clearSearch: 'Clear search',
   close: 'Close',
   continue: 'Continue',
   copied: 'Copied',
@@ -31,6 +32,7 @@ export const en = {
 export const es: typeof en = {
   back: 'Atrás',
   cancel: 'Cancelar',
+  clearSearch: 'Borrar búsqueda',
   close: 'Cerrar',
   continue: 'Continuar',
   copied: 'Copiado',

@@ -7,6 +7,24 @@ export const en = {
   noMatchesDescription: 'No transactions match these filters.',
   clearFilters: 'Clear filters',
   removeFilter: 'Remove filter: {{label}}',
+  search: 'Search name or note',
+  statement: {
+    open: 'Export statement',
+    personal: {
+      title: 'Export a statement',
+      description: 'Every transaction with your balance after it, in a file that opens in any spreadsheet.',
+      filePrefix: 'statement',
+    },
+    business: {
+      title: 'Export a business statement',
+      description:
+        'Every transaction with its terminal, cashier and the balance after it, in a file that opens in any spreadsheet.',
+      filePrefix: 'business-statement',
+    },
+    export: 'Export CSV',
+    offline: 'You’re offline. Reconnect to export.',
+    failed: 'We couldn’t get your statement. Try again.',
+  },
   all: 'All',
   filterNames: {
     currency: 'Currency',
@@ -21,10 +39,6 @@ export const en = {
     conversions: 'Conversions',
     deposits: 'Deposits',
     withdrawals: 'Withdrawals',
-    today: 'Today',
-    lastSevenDays: 'Last 7 days',
-    thisMonth: 'This month',
-    lastMonth: 'Last month',
   },
 };
 
@@ -37,6 +51,24 @@ export const es: typeof en = {
   noMatchesDescription: 'Ninguna transacción coincide con estos filtros.',
   clearFilters: 'Quitar filtros',
   removeFilter: 'Quitar filtro: {{label}}',
+  search: 'Buscar nombre o nota',
+  statement: {
+    open: 'Exportar estado de cuenta',
+    personal: {
+      title: 'Estado de cuenta',
+      description: 'Cada transacción con tu saldo, en un archivo que abre cualquier hoja de cálculo.',
+      filePrefix: 'estado-de-cuenta',
+    },
+    business: {
+      title: 'Estado de cuenta del negocio',
+      description:
+        'Cada transacción con su terminal, quién cobró y el saldo, en un archivo que abre cualquier hoja de cálculo.',
+      filePrefix: 'estado-de-cuenta-negocio',
+    },
+    export: 'Exportar CSV',
+    offline: 'Sin conexión. Conéctate para exportar.',
+    failed: 'No pudimos obtener tu estado de cuenta. Inténtalo de nuevo.',
+  },
   all: 'Todo',
   filterNames: {
     currency: 'Moneda',
@@ -51,9 +83,5 @@ export const es: typeof en = {
     conversions: 'Conversiones',
     deposits: 'Depósitos',
     withdrawals: 'Retiros',
-    today: 'Hoy',
-    lastSevenDays: 'Últimos 7 días',
-    thisMonth: 'Este mes',
-    lastMonth: 'El mes pasado',
   },
 };

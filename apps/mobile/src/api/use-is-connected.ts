@@ -1,0 +1,10 @@
+import { onlineManager } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+
+function subscribeToConnectivity(listener: () => void): () => void {
+  return onlineManager.subscribe(listener);
+}
+
+export function useIsConnected(): boolean {
+  return useSyncExternalStore(subscribeToConnectivity, () => onlineManager.isOnline());
+}

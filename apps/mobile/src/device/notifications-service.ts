@@ -1,0 +1,10 @@
+import type { NotificationData } from '@wallet/api';
+import type { PermissionService } from './permission-service.ts';
+
+export interface NotificationsService extends PermissionService {
+  /** False in a build that cannot receive push notifications. */
+  isAvailable: boolean;
+  getPushToken: () => Promise<string>;
+  /** `listener` receives each tap once, starting with the last one that occurred while nothing was subscribed. */
+  subscribeToTaps: (listener: (data: NotificationData) => void) => () => void;
+}

@@ -1,0 +1,31 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatDate } from '../../i18n/format-date.ts';
+import { useLanguage } from '../../i18n/language.ts';
+import type { ScreenProps } from '../../routes/index.ts';
+import { useSessionStore } from '../../session/session-store.ts';
+import { Button } from '../../ui/Button.tsx';
+import { Screen } from '../../ui/Screen.tsx';
+import { StatusView } from '../../ui/StatusView.tsx';
+
+export function DeletionRequestedScreen({ route }: ScreenProps<'DeletionRequested'>): ReactNode {
+  const { t } = useTranslation();
+  const sessionStore = useSessionStore();
+  const date = formatDate(new Date(route.params.dueAt), useLanguage());
+  return (
+    <Screen
+      hasHeader={false}
+      footer={
+        <Button label={t('common.done')} onPress={() => void sessionStore.saveState({ deletionDueAt: undefined })} />
+      }
+    >
+      <StatusView
+        icon={Check}
+        tone="success"
+        title={t('deletion.requestedTitle')}
+        description={t('deletion.requestedDescription', { date })}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+export { DeletionRequestedScreen } from './DeletionRequestedScreen.tsx';
+export { DeletionScreen } from './DeletionScreen.tsx';
+export { PrivacyScreen } from './PrivacyScreen.tsx';

@@ -1,0 +1,50 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useMutation } from '@tanstack/react-query';
+import { parseUsername } from '@wallet/domain';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { object } from 'yup';
+import { useApi } from '../../api/use-api.ts';
+import type { ScreenProps } from '../../routes/index.ts';
+import { buildParsedField } from '../../ui/form-schemas.ts';
+import { FormField } from '../../ui/FormField.tsx';
+import { Heading } from '../../ui/Heading.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { SettingsForm } from '../wallet/index.ts';
+import { useCacheChangedUser } from './use-cache-changed-user.ts';
+
+const formSchema = object({ username: buildParsedField(parseUsername, 'invalid_username') });
+
+export function ChangeUsernameScreen({ navigation, route }: ScreenProps<'ChangeUsername'>): ReactNode {
+  const { t } = useTranslation();
+  const { control, handleSubmit, formState } = useForm({
+    defaultValues: route.params,
+    resolver: yupResolver(formSchema),
+  });
+  const saving = useMutation({ mutationFn: useApi().changeUsername, onSuccess: useCacheChangedUser() });
+  const submitForm = handleSubmit((form) => saving.mutate(form));
+  return (
+    <SettingsForm
+      saving={saving}
+      isDirty={formState.isDirty}
+      submitLabel={t('common.save')}
+      onSubmit={submitForm}
+      onSaved={() => navigation.goBack()}
+    >
+      <Heading title={t('profile.usernameTitle')} description={t('profile.usernameDescription')} />
+      <FormField
+        control={control}
+        name="username"
+        label={t('profile.username')}
+        leading={<Text weight="semibold">@</Text>}
+        autoFocus
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType="done"
+        onSubmitEditing={() => void submitForm()}
+      />
+    </SettingsForm>
+  );
+}

@@ -1,0 +1,34 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { hasErrorCode } from '@wallet/api';
+import type { ReactNode } from 'react';
+import { useApi } from '../../api/use-api.ts';
+import type { ScreenProps } from '../../routes/index.ts';
+import { IdPhotoStep, SelfieStep } from '../identity/index.ts';
+import { RECOVERY_QUERY_KEY } from './queries.ts';
+
+export function RecoveryIdPhotoScreen({ navigation, route }: ScreenProps<'RecoveryIdPhoto'>): ReactNode {
+  return (
+    <IdPhotoStep
+      onContinue={(idPhoto) => navigation.navigate('RecoverySelfie', { ...route.params, type: 'lostPhone', idPhoto })}
+    />
+  );
+}
+
+export function RecoverySelfieScreen({ navigation, route }: ScreenProps<'RecoverySelfie'>): ReactNode {
+  const api = useApi();
+  const queryClient = useQueryClient();
+
+  async function submitRecovery(selfie: string): Promise<void> {
+    try {
+      await api.submitRecovery({ ...route.params, selfie });
+    } catch (error) {
+      // This code means that an earlier attempt succeeded, but its response was lost.
+      if (!hasErrorCode(error, 'recovery_already_submitted')) {
+        throw error;
+      }
+    }
+    await queryClient.resetQueries({ queryKey: RECOVERY_QUERY_KEY });
+    navigation.popToTop();
+  }
+  return <SelfieStep onSubmit={submitRecovery} />;
+}

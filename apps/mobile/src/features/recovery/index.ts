@@ -1,0 +1,5 @@
+export { LostPhoneScreen } from './RecoveryIntroduction.tsx';
+export { RecoveryNationalIdScreen } from './RecoveryNationalIdScreen.tsx';
+export { RecoveryIdPhotoScreen, RecoverySelfieScreen } from './RecoveryPhotoScreens.tsx';
+export { RecoveryPinScreen } from './RecoveryPinScreen.tsx';
+export { RecoveryScreen } from './RecoveryScreen.tsx';

@@ -1,0 +1,101 @@
+import { useMutation } from '@tanstack/react-query';
+import { isDefiniteRejection, type SignInCodeRequest } from '@wallet/api';
+import { formatPhone, SIGN_IN_CODE_LENGTH } from '@wallet/domain';
+import { addSeconds } from 'date-fns/addSeconds';
+import Check from 'lucide-react-native/icons/check';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRemainingSeconds } from '../../api/countdown.ts';
+import { useDevice } from '../../device/device-services.ts';
+import { formatCountdown } from '../../i18n/format-date.ts';
+import { Banner } from '../../ui/Banner.tsx';
+import { Button } from '../../ui/Button.tsx';
+import { Heading } from '../../ui/Heading.tsx';
+import { Row } from '../../ui/layout.tsx';
+import { ErrorMessage } from '../../ui/messages.tsx';
+import { Screen } from '../../ui/Screen.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { TextButton } from '../../ui/TextButton.tsx';
+import { SIZES } from '../../ui/tokens.ts';
+import { CodeInput } from './CodeInput.tsx';
+
+const RESEND_DELAY_SECONDS = 30;
+
+function ResendControl({ onResend }: { onResend: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const { clock } = useDevice();
+  const [requestedAt, setRequestedAt] = useState(clock.getNow);
+  const remainingSeconds = useRemainingSeconds(addSeconds(requestedAt, RESEND_DELAY_SECONDS), clock);
+
+  function resendCode(): void {
+    setRequestedAt(clock.getNow());
+    onResend();
+  }
+  return (
+    <Row style={{ minHeight: SIZES.touchTarget }}>
+      {remainingSeconds > 0 ? (
+        <Text variant="label" weight="regular" color="textMuted" isTabular>
+          {t('signIn.resendIn', { countdown: formatCountdown(remainingSeconds) })}
+        </Text>
+      ) : (
+        <TextButton label={t('signIn.resend')} onPress={resendCode} />
+      )}
+    </Row>
+  );
+}
+
+interface CodeFormProps {
+  phone: string;
+  requestCode: (request: SignInCodeRequest) => Promise<void>;
+  verifyCode: (code: string) => Promise<void>;
+  describeError: (error: Error | null) => string | null;
+}
+
+/** Asks for the one-time code that was sent to `phone`. */
+export function CodeForm({ phone, requestCode, verifyCode, describeError }: CodeFormProps): ReactNode {
+  const { t } = useTranslation();
+  const { haptics } = useDevice();
+  const [code, setCode] = useState('');
+  const verification = useMutation({
+    mutationFn: verifyCode,
+    onError(error) {
+      haptics.playFeedback('failure');
+      // After a connection failure the same code is still worth retrying.
+      if (isDefiniteRejection(error)) {
+        setCode('');
+      }
+    },
+  });
+  const codeRequest = useMutation({ mutationFn: requestCode, onMutate: () => verification.reset() });
+
+  function handleChange(nextCode: string): void {
+    setCode(nextCode);
+    if (nextCode.length === SIGN_IN_CODE_LENGTH && !verification.isPending) {
+      codeRequest.reset();
+      verification.mutate(nextCode);
+    }
+  }
+
+  const isComplete = code.length === SIGN_IN_CODE_LENGTH;
+  return (
+    <Screen
+      footer={
+        <Button
+          label={t('common.continue')}
+          onPress={() => handleChange(code)}
+          isDisabled={!isComplete}
+          isBusy={verification.isPending}
+        />
+      }
+    >
+      <Heading
+        title={t('signIn.codeTitle')}
+        description={t('signIn.codeDescription', { phone: formatPhone(phone).replaceAll(' ', '\u00A0') })}
+      />
+      <CodeInput code={code} onChange={handleChange} />
+      <ErrorMessage message={describeError(verification.error ?? codeRequest.error)} />
+      {codeRequest.isSuccess && <Banner icon={Check} tone="success" message={t('signIn.resent')} />}
+      <ResendControl onResend={() => codeRequest.mutate({ phone })} />
+    </Screen>
+  );
+}
