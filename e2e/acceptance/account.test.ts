@@ -138,7 +138,7 @@ it('finds José in names and notes with a search for jose', async () => {
   await openApp(user);
   await pressControl('History');
 
-  await fillField('Search name or note', 'jose');
+  await fillField('Name or note', 'jose');
 
   await waitFor(() => expect(screen.getAllByText('−$1.00').length).toBe(2));
   expect(screen.getAllByLabelText(/José/)).toHaveLength(2);

@@ -30,6 +30,7 @@ function createFakeNotifications(isAvailable) {
     ...createFakePermission(),
     isAvailable,
     getPushToken: async () => 'ExponentPushToken[test]',
+    unregisterDevice: jest.fn(async () => {}),
     subscribeToTaps(listener) {
       tapListener = listener;
       pendingTaps.splice(0).forEach(listener);
@@ -68,6 +69,7 @@ export function createFakeDevice({
       sharePdf: jest.fn(async () => {}),
       printPdf: jest.fn(async () => {}),
       shareCsv: jest.fn(async () => {}),
+      deleteSharedFiles: jest.fn(),
     },
     haptics: { playFeedback: jest.fn() },
     lifecycle: { subscribe: (listener) => subscribeTo('appState', listener) },

@@ -47,6 +47,7 @@ export function createBrowserServices(): DeviceServices {
       ...createPermissionService('notifications'),
       isAvailable: true,
       getPushToken: () => Promise.resolve(`ExponentPushToken[${crypto.randomUUID()}]`),
+      unregisterDevice: () => Promise.resolve(),
       subscribeToTaps: () => () => undefined,
     },
     photos: { takePhoto: pickPhoto, pickPhoto },

@@ -16,4 +16,5 @@ export const documents: DocumentsService = {
     }
     await downloadBlob(await response.blob(), fileName);
   },
+  deleteSharedFiles: () => undefined,
 };

@@ -12,10 +12,11 @@ interface CsvDownload {
   fileName: string;
 }
 
-/** Each method also resolves if the user closes the system's sheet without sharing or printing. */
+/** Sharing and printing also resolve if the user cancels the system's sheet. */
 export interface DocumentsService {
   sharePdf: (document: PdfDocument) => Promise<void>;
   printPdf: (html: string) => Promise<void>;
   /** Streams the response to a file and shares it. Rejects unless the response status is 2xx. */
   shareCsv: (download: CsvDownload) => Promise<void>;
+  deleteSharedFiles: () => void;
 }

@@ -3,6 +3,7 @@ import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { useDevice } from '../device/device-services.ts';
 import { AppLockGate } from '../features/app-lock/index.ts';
 import { useEraseCashCodesAtSignOut } from '../features/atms/index.ts';
+import type { RouteParams } from '../routes/index.ts';
 import { useAppLock } from '../session/app-lock.tsx';
 import { useSession } from '../session/session-store.ts';
 import { useTheme } from '../ui/theme.ts';
@@ -14,6 +15,16 @@ import { SignedOutNavigator } from './SignedOutNavigator.tsx';
 import { PendingLinkContext } from './use-open-pending-link.ts';
 import { UserNavigator } from './UserNavigator.tsx';
 
+/** People share these screens as screenshots, and none shows a balance. */
+const SCREENSHOT_ROUTE_NAMES = [
+  'Receive',
+  'PaymentResult',
+  'SendResult',
+  'TransactionDetail',
+  'SaleReceipt',
+  'TaxReceipt',
+] satisfies (keyof RouteParams)[];
+
 function toNavigationTheme({ isDark, colors }: Theme): NavigationTheme {
   const { primary, background, text, border, danger } = colors;
   return {
@@ -23,7 +34,7 @@ function toNavigationTheme({ isDark, colors }: Theme): NavigationTheme {
   };
 }
 
-function RoleNavigator(): ReactNode {
+function RoleNavigator({ allowsScreenshots }: { allowsScreenshots: boolean }): ReactNode {
   const session = useSession();
   useEraseCashCodesAtSignOut();
   if (!session) {
@@ -39,7 +50,7 @@ function RoleNavigator(): ReactNode {
     return <OnboardingNavigator nextStep={session.nextStep} />;
   }
   return (
-    <AppLockGate>
+    <AppLockGate allowsScreenshots={allowsScreenshots}>
       <UserNavigator />
     </AppLockGate>
   );
@@ -50,14 +61,21 @@ export function RootNavigator(): ReactNode {
   const navigationTheme = useMemo(() => toNavigationTheme(theme), [theme]);
   const { links, splashScreen } = useDevice();
   const [url, setUrl] = useState<string | null>(null);
+  const [allowsScreenshots, setAllowsScreenshots] = useState(false);
   const isLocked = useAppLock().lockStatus === 'locked';
   const pendingLink = useMemo(() => ({ url: isLocked ? null : url, clearUrl: () => setUrl(null) }), [isLocked, url]);
   useEffect(() => links.subscribe(setUrl), [links]);
 
   return (
     <PendingLinkContext value={pendingLink}>
-      <NavigationContainer theme={navigationTheme} onReady={splashScreen.hide}>
-        <RoleNavigator />
+      <NavigationContainer
+        theme={navigationTheme}
+        onReady={splashScreen.hide}
+        onStateChange={(state) =>
+          setAllowsScreenshots(SCREENSHOT_ROUTE_NAMES.some((name) => name === state?.routes.at(-1)?.name))
+        }
+      >
+        <RoleNavigator allowsScreenshots={allowsScreenshots} />
       </NavigationContainer>
     </PendingLinkContext>
   );

@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect } from 'react';
 import { useStore } from 'zustand';
+import { useDevice } from '../device/device-services.ts';
 import { useUnconfirmedPayments } from '../features/payments/index.ts';
 import { DeletionRequestedScreen } from '../features/privacy/index.ts';
 import { LostPhoneScreen } from '../features/recovery/index.ts';
@@ -11,6 +12,13 @@ export function SignedOutNavigator(): ReactNode {
   const unconfirmedPayments = useUnconfirmedPayments();
   const dueAt = useStore(useSessionStore(), (state) => state.deletionDueAt);
   useEffect(() => void unconfirmedPayments.removeVoidPayments(), [unconfirmedPayments]);
+
+  // After an offline sign-out the server still has the push token. A failure here is retried at the next start.
+  const { documents, notifications } = useDevice();
+  useEffect(() => {
+    documents.deleteSharedFiles();
+    notifications.unregisterDevice().catch(() => undefined);
+  }, [documents, notifications]);
 
   return (
     <Stack.Navigator screenOptions={useStackOptions().defaultOptions}>

@@ -3,12 +3,17 @@ import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import type { DocumentsService } from '../documents-service.ts';
 
-/** Also deletes the previously shared file, so that financial documents do not accumulate in the cache. */
-function prepareSharedFile(fileName: string): File {
-  const directory = new Directory(Paths.cache, 'documents');
+const directory = new Directory(Paths.cache, 'documents');
+
+function deleteSharedFiles(): void {
   if (directory.exists) {
     directory.delete();
   }
+}
+
+/** Also deletes the previously shared file, so that financial documents do not accumulate in the cache. */
+function prepareSharedFile(fileName: string): File {
+  deleteSharedFiles();
   directory.create();
   return new File(directory, fileName);
 }
@@ -31,4 +36,5 @@ export const documents: DocumentsService = {
     const file = await File.downloadFileAsync(url, prepareSharedFile(fileName), { headers });
     await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
   },
+  deleteSharedFiles,
 };

@@ -23,6 +23,7 @@ function subscribeToTaps(listener: (data: NotificationData) => void): () => void
 
 export function createNotificationsService(): NotificationsService {
   const projectId = (Constants.expoConfig?.extra?.eas as { projectId?: string } | undefined)?.projectId;
+  const isAvailable = Boolean(projectId) && !isRunningInExpoGo();
   Notifications.setNotificationHandler({
     handleNotification: () =>
       Promise.resolve({ shouldShowBanner: true, shouldShowList: true, shouldPlaySound: true, shouldSetBadge: false }),
@@ -36,8 +37,14 @@ export function createNotificationsService(): NotificationsService {
   }
   return {
     ...createPermissionService(Notifications.getPermissionsAsync, Notifications.requestPermissionsAsync),
-    isAvailable: Boolean(projectId) && !isRunningInExpoGo(),
+    isAvailable,
     getPushToken: async () => (await Notifications.getExpoPushTokenAsync({ projectId })).data,
+    async unregisterDevice() {
+      if (isAvailable) {
+        await Notifications.dismissAllNotificationsAsync();
+        await Notifications.unregisterForNotificationsAsync();
+      }
+    },
     subscribeToTaps,
   };
 }

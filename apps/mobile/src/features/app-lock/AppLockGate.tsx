@@ -1,9 +1,9 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { BackHandler, Modal, Platform, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
-import { useDevice } from '../../device/device-services.ts';
 import { useAppLock } from '../../session/app-lock.tsx';
 import { useWallet } from '../wallet/index.ts';
+import { AppSwitcherCover } from './AppSwitcherCover.tsx';
 import { LockScreen } from './LockScreen.tsx';
 
 /** Covers sheets and the PIN prompt too. iOS cannot present a modal while another one is open. */
@@ -29,21 +29,17 @@ function OfflineUnlockMonitor(): null {
   return null;
 }
 
-function useHiddenAppSwitcherPreview(): void {
-  const { appSwitcher } = useDevice();
-  useEffect(() => {
-    void appSwitcher.hidePreview();
-    // Android rejects the call if the activity is already destroyed.
-    return () => void appSwitcher.showPreview().catch(() => undefined);
-  }, [appSwitcher]);
+interface AppLockGateProps {
+  /** On Android, hiding the app switcher's preview also blocks screenshots. */
+  allowsScreenshots: boolean;
+  children: ReactNode;
 }
 
 /** Mounts `children` at the first unlock. A later lock only hides them, so that the user resumes on the same screen. */
-export function AppLockGate({ children }: { children: ReactNode }): ReactNode {
+export function AppLockGate({ allowsScreenshots, children }: AppLockGateProps): ReactNode {
   const { lockStatus } = useAppLock();
   const isLocked = lockStatus === 'locked';
   const [wasUnlocked, setWasUnlocked] = useState(false);
-  useHiddenAppSwitcherPreview();
   if (!isLocked && !wasUnlocked) {
     setWasUnlocked(true);
   }
@@ -56,6 +52,7 @@ export function AppLockGate({ children }: { children: ReactNode }): ReactNode {
       <View aria-hidden={isLocked} collapsable={false} style={{ flex: 1, opacity: isLocked ? 0 : 1 }}>
         {children}
       </View>
+      {!allowsScreenshots && <AppSwitcherCover />}
       {lockStatus === 'unlockedOffline' && <OfflineUnlockMonitor />}
       {isLocked && (
         <Overlay>

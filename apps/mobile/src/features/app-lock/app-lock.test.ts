@@ -41,8 +41,26 @@ describe('a cold start', () => {
       [{ body: { authorization: { biometricToken: 'biometric-token' } } }],
     ]);
   });
+});
 
-  it('hides the wallet from the app switcher', async () => {
+describe('the app switcher', () => {
+  it('shows a cover while the app is inactive', async () => {
+    const { device } = await startApp();
+
+    device.setAppState('inactive');
+
+    expect(await screen.findByTestId('app-switcher-cover')).toBeOnTheScreen();
+  });
+
+  it('does not hide Receive, so that a screenshot is possible', async () => {
+    const { services } = await startApp();
+
+    await pressControl('Receive');
+
+    await waitFor(() => expect(services.appSwitcher.showPreview).toHaveBeenCalled());
+  });
+
+  it('hides Home', async () => {
     const { services } = await startApp();
 
     expect(services.appSwitcher.hidePreview).toHaveBeenCalled();

@@ -69,10 +69,10 @@ it('keeps the search field when nothing matches', async () => {
   const { listRoute } = await openHistory();
   listRoute.mockImplementation(() => buildPage([]));
 
-  await fillField('Search name or note', 'jose');
+  await fillField('Name or note', 'jose');
 
   await screen.findByText('Nothing matches');
-  expect(screen.getByLabelText('Search name or note')).toHaveDisplayValue('jose');
+  expect(screen.getByLabelText('Name or note')).toHaveDisplayValue('jose');
 });
 
 it('opens a detail while offline', async () => {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildErrorResponse, stubRoute } from '../../../test/api-stub.ts';
 import { fillField, pressControl } from '../../../test/app-driver.tsx';
 import { buildUser } from '../../../test/records.ts';
@@ -47,6 +47,22 @@ it('shows today’s usage of a limit', async () => {
   await openSetting('Limits');
 
   expect(await screen.findByText('$250.00 of $10,000.00 used')).toBeOnTheScreen();
+});
+
+describe('signing out', () => {
+  beforeEach(() => void stubRoute('DELETE', '/auth/session', () => ({})));
+
+  it('deletes the shared documents', async () => {
+    const { services } = await openSetting('Sign out');
+
+    await waitFor(() => expect(services.documents.deleteSharedFiles).toHaveBeenCalled());
+  });
+
+  it('unregisters the phone from notifications', async () => {
+    const { services } = await openSetting('Sign out');
+
+    await waitFor(() => expect(services.notifications.unregisterDevice).toHaveBeenCalled());
+  });
 });
 
 it('keeps the dark theme across a restart', async () => {

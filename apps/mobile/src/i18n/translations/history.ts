@@ -7,7 +7,7 @@ export const en = {
   noMatchesDescription: 'No transactions match these filters.',
   clearFilters: 'Clear filters',
   removeFilter: 'Remove filter: {{label}}',
-  search: 'Search name or note',
+  search: 'Name or note',
   statement: {
     open: 'Export statement',
     personal: {
@@ -51,7 +51,7 @@ export const es: typeof en = {
   noMatchesDescription: 'Ninguna transacción coincide con estos filtros.',
   clearFilters: 'Quitar filtros',
   removeFilter: 'Quitar filtro: {{label}}',
-  search: 'Buscar nombre o nota',
+  search: 'Nombre o nota',
   statement: {
     open: 'Exportar estado de cuenta',
     personal: {
