@@ -15,7 +15,7 @@ const STYLESHEET = `
   main { max-width: 560px; margin: 0 auto; padding: 28px 24px; border: 10px solid ${colors.primary}; border-radius: 36px; }
   h1 { margin: 0; color: ${colors.primary}; font-size: 56px; line-height: 1.1; letter-spacing: -1.5px; }
   h2 { margin: 8px 0 0; font-size: 26px; }
-  svg { display: block; margin: 0 auto; }
+  svg { display: block; max-width: 100%; height: auto; margin: 0 auto; }
   p { margin: 0; color: ${colors.textMuted}; }
   strong { display: block; margin-bottom: 8px; font-size: 22px; }
   footer { margin-top: 20px; padding-top: 16px; border-top: 2px solid ${colors.border}; color: ${colors.primary};
