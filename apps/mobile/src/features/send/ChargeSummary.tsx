@@ -50,7 +50,7 @@ export function ChargeSummary({
   return (
     <>
       <AmountSummary
-        icon={!isCompact && !preview.quoteId && <IconCircle icon={Store} tone="primary" size={56} />}
+        icon={!isCompact && <IconCircle icon={Store} tone="primary" size={56} />}
         amount={formatAmount(usdCents, 'USD')}
         description={t('send.toName', { name: charge.businessName })}
       />

@@ -108,7 +108,7 @@ export function TransferSummary(props: TransferSummaryProps): ReactNode {
   return (
     <>
       <AmountSummary
-        icon={!isCompact && !preview.quoteId && <CurrencyIcon currency={currency} size={56} />}
+        icon={!isCompact && <CurrencyIcon currency={currency} size={56} />}
         amount={formatAmount(amount, currency)}
         secondaryAmount={counterAmount === undefined ? dollarValue : formatAmount(counterAmount, 'BTC')}
       />

@@ -28,8 +28,8 @@ export const en = {
   },
   returnedAsBitcoin: 'Failed · returned as bitcoin',
   keptAsBitcoin: 'Kept as bitcoin',
-  convertedReceipt: 'Arrived as {{amount}} and converted with no fee.',
-  convertedPayment: 'Delivered as {{amount}}, with no conversion fee.',
+  convertedReceipt: 'Converted from {{amount}} for free.',
+  convertedPayment: 'Converted to {{amount}} for free.',
   statuses: {
     pending: 'Pending',
     completed: 'Completed',
@@ -95,8 +95,8 @@ export const es: typeof en = {
   },
   returnedAsBitcoin: 'Falló · devuelto en bitcoin',
   keptAsBitcoin: 'Quedó en bitcoin',
-  convertedReceipt: 'Llegó como {{amount}} y se convirtió sin comisión.',
-  convertedPayment: 'Se entregó como {{amount}}, sin comisión de cambio.',
+  convertedReceipt: 'Convertido gratis de {{amount}}.',
+  convertedPayment: 'Convertido gratis a {{amount}}.',
   statuses: {
     pending: 'Pendiente',
     completed: 'Completado',
