@@ -59,7 +59,7 @@ export function ChargeSummary({
         <DetailRow label={t('transactions.fields.fee')} value={formatAmount(preview.feeAmount, currency)} />
         <DetailRow label={t('transactions.fields.total')} value={formatAmount(preview.amount, currency)} />
       </Card>
-      <SectionHeader title={t('wallet.payFrom')} />
+      {!isCompact && <SectionHeader title={t('wallet.payFrom')} />}
       {paymentOptions.map((option) => (
         <BalanceOption
           key={option.currency}
