@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import { confirmPayment, openDestination } from '../support/bitcoin-steps.ts';
 import { createOwner } from '../support/business-data.ts';
 import { test } from '../support/fixtures.ts';
@@ -99,8 +98,8 @@ test('counter poster', async ({ app, backend }) => {
   await app.waitForText(t('receive.waiting'));
   await app.captureScreen('business-poster');
   const [download] = await Promise.all([page.waitForEvent('download'), app.pressControl(t('business.poster.share'))]);
-  const html = await readFile(await download.path(), 'utf8');
-  await page.goto('about:blank');
-  await page.setContent(html);
+  const path = await download.path();
+  await page.route('**/poster.html', (route) => route.fulfill({ path, contentType: 'text/html' }));
+  await page.goto(new URL('/poster.html', page.url()).href);
   await app.captureScreen('business-poster-document');
 });
