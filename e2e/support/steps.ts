@@ -54,7 +54,7 @@ export function failRequests(app, pathPattern, code) {
     route.fulfill({
       response: await route.fetch(),
       status: getErrorStatus(code),
-      json: { code, message: getErrorMessage(code, 'en') },
+      json: { code, message: getErrorMessage(code, route.request().headers()['accept-language'].slice(0, 2)) },
     }),
   );
 }
