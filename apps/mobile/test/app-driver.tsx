@@ -3,6 +3,8 @@ import { App } from '../src/App.tsx';
 
 // Actions on the rendered `<App>`, shared by the phone tests and the acceptance checks.
 
+const TAB_NAMES = ['Home', 'History', 'Business', 'Profile'];
+
 export function storeSession(
   device,
   { token, userId, role = 'user', nextStep = 'home', biometricType, previousTerminalId, recoveryType },
@@ -55,7 +57,8 @@ export function findButton(name) {
 /** Waits until the control with the accessible `name` is enabled, and presses it. */
 export async function pressControl(name, container = screen) {
   await waitFor(() => expect(container.getByLabelText(name)).toBeEnabled());
-  await userEvent.press(container.getByLabelText(name));
+  // A tab ignores a long press, which a slow render between userEvent's press and release would produce.
+  await (TAB_NAMES.includes(name) ? fireEvent : userEvent).press(container.getByLabelText(name));
 }
 
 export async function pressKeys(keys, container = screen) {
