@@ -26,7 +26,10 @@ export interface OutsideInvoice {
 export type SentPayment = Pick<
   PaymentMessage,
   'paymentHash' | 'status' | 'failureReason' | 'paymentPreimage' | 'feeMsat' | 'paymentIndex' | 'creationTimeNs'
->;
+> & {
+  /** Only a held payment records its HTLC, when it is resolved. */
+  htlcs?: { resolveTimeNs: string }[];
+};
 
 export interface Output {
   address: string;

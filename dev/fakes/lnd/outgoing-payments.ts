@@ -17,6 +17,8 @@ export interface OutgoingPaymentControls {
   createInvoice: (options: OutsideInvoiceOptions) => Promise<string>;
   listHeldPayments: () => SentPayment[];
   resolveHeldPayment: (paymentHash: string, outcome: 'succeed' | 'reject') => Promise<void>;
+  /** Deletes the HTLCs of failed payments, as LND does without `keep-failed-payment-attempts`. */
+  deleteFailedAttempts: () => Promise<void>;
 }
 
 type PaymentResult = Pick<SentPayment, 'status' | 'failureReason' | 'paymentPreimage' | 'feeMsat'>;
@@ -61,6 +63,10 @@ function validatePayment(state: NodeState, request: { paymentRequest: string; am
   return paymentHash;
 }
 
+function getTimeNs({ clock }: NodeState): string {
+  return `${clock.getNow().getTime()}000000`;
+}
+
 function registerMethods(registry: RpcRegistry, state: NodeState): void {
   registry.addMethod(LIGHTNING.DecodePayReq, ({ payReq }) => {
     const { paymentHash, payeePublicKey, amountMsat } = decodePaymentRequest(payReq);
@@ -85,7 +91,7 @@ function registerMethods(registry: RpcRegistry, state: NodeState): void {
       ...getResult(state.outsideInvoices.get(paymentHash), Number(request.feeLimitMsat)),
       paymentHash,
       paymentIndex: String(paymentIndex),
-      creationTimeNs: `${state.clock.getNow().getTime()}000000`,
+      creationTimeNs: getTimeNs(state),
     };
     await Promise.all([state.counters.set('paymentIndex', paymentIndex), state.payments.set(paymentHash, payment)]);
     if (payment.status === 'IN_FLIGHT' && request.noInflightUpdates) {
@@ -136,7 +142,15 @@ export function registerOutgoingPayments(registry: RpcRegistry, state: NodeState
       if (payment?.status !== 'IN_FLIGHT' || !invoice) {
         throw new RejectionError(`paymentHash=${paymentHash} has no held payment`);
       }
-      await state.payments.set(paymentHash, { ...payment, ...getResult({ ...invoice, outcome }, invoice.feeMsat) });
+      const result = getResult({ ...invoice, outcome }, invoice.feeMsat);
+      await state.payments.set(paymentHash, { ...payment, ...result, htlcs: [{ resolveTimeNs: getTimeNs(state) }] });
+    },
+
+    async deleteFailedAttempts() {
+      const failedPayments = state.payments.listValues().filter((payment) => payment.status === 'FAILED');
+      for (const payment of failedPayments) {
+        await state.payments.set(payment.paymentHash, { ...payment, htlcs: [] });
+      }
     },
   };
 }

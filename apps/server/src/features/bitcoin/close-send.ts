@@ -16,6 +16,8 @@ interface Closure {
   transactionId: string;
   /** When the node sent the payment. Null if it never did. */
   dispatchedAt: Date | null;
+  /** When the payment ended at the node. Defaults to `closedAt`. */
+  resolvedAt?: Date;
   closedAt: Date;
 }
 
@@ -53,12 +55,12 @@ async function lockDollarSend(dbTransaction: DbTransaction, transactionId: strin
 async function returnRemainder(
   dbTransaction: DbTransaction,
   { walletId, reservedCents, escrowSats, centsPerBtc, createdAt }: DollarSend,
-  { transactionId, dispatchedAt, closedAt }: Closure,
+  { transactionId, dispatchedAt, closedAt, resolvedAt = closedAt }: Closure,
   spent: { usdCents: number; btcSats: number },
 ): Promise<void> {
   const amount = reservedCents - spent.usdCents;
   const returnedSats = Math.min(escrowSats - spent.btcSats, convertRoundingDown(amount, 'USD', centsPerBtc));
-  const isLate = dispatchedAt !== null && closedAt > addMinutes(dispatchedAt, DOLLAR_REFUND_WINDOW_MINUTES);
+  const isLate = dispatchedAt !== null && resolvedAt > addMinutes(dispatchedAt, DOLLAR_REFUND_WINDOW_MINUTES);
   if (!isLate || returnedSats === 0) {
     const reversal = { walletId, direction: 'usdToBtc', inputAmount: -amount, outputAmount: -returnedSats } as const;
     return countConversion(dbTransaction, reversal, createdAt);

@@ -6,6 +6,7 @@ import type { NewReservation } from '../../ledger/reservations.ts';
 import {
   checkConversionCapacity,
   consumePaymentQuote,
+  type ConversionAmounts,
   issuePaymentQuote,
   type PreviewQuote,
   requirePaymentQuote,
@@ -43,21 +44,28 @@ export async function getCurrentPricing(
     : { currency, recipientCurrency, centsPerBtc: await getFreshCentsPerBtc(database, clock.getNow()) };
 }
 
-/** Locks the rate of a payment from dollars that debits up to `totalAmount`. A payment from bitcoin needs no quote. */
+function buildPurchase(walletId: string, pricing: DollarPricing, usdCents: number): ConversionAmounts {
+  return { walletId, direction: 'usdToBtc', inputAmount: usdCents, outputAmount: getAffordableSats(pricing, usdCents) };
+}
+
+/**
+ * Locks the rate of a payment from dollars that debits up to `maxTotalAmount`, if the limits allow `minTotalAmount`.
+ * The two differ when the payer can choose a fee. A payment from bitcoin needs no quote.
+ */
 export async function quotePricing(
   context: Context,
   walletId: string,
   pricing: Pricing,
-  totalAmount: number,
+  minTotalAmount: number,
+  maxTotalAmount: number = minTotalAmount,
 ): Promise<PreviewQuote> {
   if (pricing.currency === 'BTC') {
     return {};
   }
-  const outputAmount = getAffordableSats(pricing, totalAmount);
-  const conversion = { walletId, direction: 'usdToBtc', inputAmount: totalAmount, outputAmount } as const;
   if (pricing.recipientCurrency === 'BTC') {
-    await checkConversionCapacity(context, context.database, conversion);
+    await checkConversionCapacity(context, context.database, buildPurchase(walletId, pricing, minTotalAmount));
   }
+  const conversion = buildPurchase(walletId, pricing, maxTotalAmount);
   return issuePaymentQuote(context, { ...conversion, centsPerBtc: pricing.centsPerBtc });
 }
 

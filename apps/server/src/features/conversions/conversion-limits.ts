@@ -4,6 +4,7 @@ import {
   getStartOfLocalDay,
   getStartOfLocalHour,
 } from '@wallet/domain';
+import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
 import type { Database, DbTransaction } from '../../database/create-database.ts';
 import { ApiError } from '../../http/api-error.ts';
@@ -47,9 +48,29 @@ function assertWithinDailyLimit(usedCents: number, usdCents: number): void {
   }
 }
 
+/** Returns what the pending payments from dollars have added to the net total of the hour of `now`. */
+async function sumPendingPurchaseCents(database: Database, now: Date): Promise<number> {
+  const { usdCents } = await database
+    .selectFrom('reservations')
+    .innerJoin('transactions', 'transactions.id', 'reservations.transactionId')
+    .select(sql<number>`coalesce(sum(reservations.amount), 0)::bigint`.as('usdCents'))
+    .where('reservations.status', '=', 'open')
+    .where('escrowAmount', 'is not', null)
+    .where('reservations.currency', '=', 'USD')
+    .where('createdAt', '>=', getStartOfLocalHour(now))
+    .executeTakeFirstOrThrow();
+  return usdCents;
+}
+
 /** Paid charges can take the net total past the limit. A conversion that reduces it is then still allowed. */
-function assertWithinHourlyLimit({ config }: Context, previousNetCents: number, changeCents: number): void {
-  const netCents = previousNetCents + changeCents;
+async function checkHourlyLimit(
+  { config }: Context,
+  database: Database,
+  { previousNetCents, changeCents, now }: { previousNetCents: number; changeCents: number; now: Date },
+): Promise<void> {
+  // A pending purchase of bitcoin can still be refunded, so it does not offset a sale.
+  const refundableCents = changeCents < 0 ? await sumPendingPurchaseCents(database, now) : 0;
+  const netCents = previousNetCents - refundableCents + changeCents;
   if (netCents * Math.sign(changeCents) > config.hourlyNetConversionLimitCents) {
     throw new ApiError('conversion_capacity_exceeded', `netCents=${netCents} exceeds the system-wide hourly limit`);
   }
@@ -78,12 +99,12 @@ export async function checkConversionCapacity(
   context: Context,
   database: Database,
   conversion: ConversionAmounts,
-  systemTotal: ConversionAmounts = conversion,
+  { systemTotal = conversion, now = context.clock.getNow() }: { systemTotal?: ConversionAmounts; now?: Date } = {},
 ): Promise<void> {
-  const now = context.clock.getNow();
   const usedCents = await getUsedCents(database, getDailyCounter(conversion.walletId, now));
   assertWithinDailyLimit(usedCents, getUsage(conversion).usdCents);
-  assertWithinHourlyLimit(context, await getUsedCents(database, getHourlyCounter(now)), getUsage(systemTotal).netCents);
+  const previousNetCents = await getUsedCents(database, getHourlyCounter(now));
+  await checkHourlyLimit(context, database, { previousNetCents, changeCents: getUsage(systemTotal).netCents, now });
   await checkInventory(database, systemTotal);
 }
 
@@ -113,5 +134,6 @@ export async function consumeConversionLimits(
 ): Promise<void> {
   const { usdCents, netCents } = getUsage(conversion);
   assertWithinDailyLimit(await addUsage(dbTransaction, getDailyCounter(conversion.walletId, now), usdCents), usdCents);
-  assertWithinHourlyLimit(context, await addUsage(dbTransaction, getHourlyCounter(now), netCents), netCents);
+  const previousNetCents = await addUsage(dbTransaction, getHourlyCounter(now), netCents);
+  await checkHourlyLimit(context, dbTransaction, { previousNetCents, changeCents: netCents, now });
 }

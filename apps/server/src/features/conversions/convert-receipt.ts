@@ -15,8 +15,8 @@ export async function convertReceipt(
   dbTransaction: DbTransaction,
   walletId: string,
   amountSats: number,
+  now: Date,
 ): Promise<ReceiptConversion> {
-  const now = context.clock.getNow();
   const centsPerBtc = await findFreshCentsPerBtc(dbTransaction, now);
   if (centsPerBtc === null) {
     return { unconvertedReason: 'receipt_rate_unavailable' };
@@ -29,7 +29,7 @@ export async function convertReceipt(
   const conversion = { walletId, direction: 'btcToUsd', inputAmount: amountSats, outputAmount: usdCents } as const;
   await lockConversionLimits(dbTransaction, walletId, now);
   try {
-    await checkConversionCapacity(context, dbTransaction, conversion);
+    await checkConversionCapacity(context, dbTransaction, conversion, { now });
   } catch (error) {
     if (!(error instanceof ApiError)) {
       throw error;

@@ -1,5 +1,6 @@
 export {
   checkConversionCapacity,
+  type ConversionAmounts,
   countConversion,
   getConversionLimit,
   lockConversionLimits,

@@ -3,7 +3,7 @@ import { expect, it } from 'vitest';
 import { fakeLnd, runWorkerAfter } from '../../../test/bitcoin.ts';
 import { getBalances, payAtQuote } from '../../../test/either-balance.ts';
 import { convertAmount } from '../../../test/requests.ts';
-import { createTestUser, setRate } from '../../../test/test-server.ts';
+import { advanceTime, createTestUser, setRate } from '../../../test/test-server.ts';
 
 const INITIAL_BALANCES = { usdCents: 1_000_000, btcSats: 1_000_000 };
 const TIMEOUT_MS = 300_000;
@@ -31,8 +31,9 @@ const OPERATIONS = {
   failAtOnce: (step) => payOutsideInvoice('fail', step),
   async failLate(step) {
     const { externalRef } = await payOutsideInvoice('hold', step);
+    await advanceTime({ minutes: 6 });
     await fakeLnd.resolveHeldPayment(externalRef, 'reject');
-    await runWorkerAfter({ minutes: 6 });
+    await runWorkerAfter({ seconds: 1 });
   },
   // 100 sats are worth at least one cent at every generated rate.
   convertBalance: ({ payer, currency, amount }) =>

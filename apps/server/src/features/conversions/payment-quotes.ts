@@ -40,11 +40,12 @@ export async function consumePaymentQuote(
   { walletId, amount, feeAmount = 0, escrowAmount, createdAt }: NewReservation,
 ): Promise<void> {
   const { direction, inputAmount } = await consumeQuote(dbTransaction, walletId, quoteId, context.clock.getNow());
-  if (amount > inputAmount) {
-    throw new ApiError('quote_not_found', `quoteId=${quoteId} does not cover amount=${amount}`);
+  const totalAmount = amount + feeAmount;
+  if (totalAmount > inputAmount) {
+    throw new ApiError('quote_not_found', `quoteId=${quoteId} does not cover totalAmount=${totalAmount}`);
   }
   if (escrowAmount) {
-    const conversion = { walletId, direction, inputAmount: amount + feeAmount, outputAmount: escrowAmount };
+    const conversion = { walletId, direction, inputAmount: totalAmount, outputAmount: escrowAmount };
     await consumeConversionLimits(context, dbTransaction, conversion, createdAt);
     await checkInventory(dbTransaction, conversion);
   }

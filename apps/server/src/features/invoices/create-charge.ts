@@ -93,7 +93,7 @@ async function checkOpenConversions(
   const businessTotal = { ...conversion, ...(await sumOpenConversions(dbTransaction, now, { walletId })) };
   const systemTotal = { ...conversion, ...(await sumOpenConversions(dbTransaction, now)) };
   try {
-    await checkConversionCapacity(context, dbTransaction, businessTotal, systemTotal);
+    await checkConversionCapacity(context, dbTransaction, businessTotal, { systemTotal, now });
   } catch (error) {
     // The original error states the business's conversion volume, which a cashier must not see.
     throw error instanceof ApiError ? new ApiError('lightning_charge_limit_exceeded', error.message) : error;

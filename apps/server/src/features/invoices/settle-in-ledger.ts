@@ -35,12 +35,13 @@ async function creditReceipt(
   dbTransaction: DbTransaction,
   invoice: InvoiceRow,
   payment: IncomingPayment,
+  paidAt: Date,
 ): Promise<string> {
-  const receipt = await buildReceiptRow(dbTransaction, invoice, payment, context.clock.getNow());
+  const receipt = await buildReceiptRow(dbTransaction, invoice, payment, paidAt);
   const isConverted = payment.currency === 'BTC' && (await getReceiveCurrency(dbTransaction, invoice)) === 'USD';
   await recordReceipt(dbTransaction, payment, {
     ...receipt,
-    ...(isConverted && (await convertReceipt(context, dbTransaction, invoice.walletId, payment.amount))),
+    ...(isConverted && (await convertReceipt(context, dbTransaction, invoice.walletId, payment.amount, paidAt))),
     counterpartyWalletId: payment.payer?.walletId,
   });
   return receipt.id;
@@ -52,19 +53,20 @@ export async function creditInvoice(
   dbTransaction: DbTransaction,
   invoice: InvoiceRow,
   payment: IncomingPayment,
+  paidAt: Date,
 ): Promise<void> {
   const charge = await findCharge(dbTransaction, invoice.id);
   const excessSats = payment.currency === 'BTC' ? payment.amount - (invoice.amountSats ?? 0) : 0;
   if (!charge || excessSats < 0) {
-    const transactionId = await creditReceipt(context, dbTransaction, invoice, payment);
+    const transactionId = await creditReceipt(context, dbTransaction, invoice, payment, paidAt);
     return updateInvoice(dbTransaction, invoice.id, { status: 'paid', transactionId });
   }
 
-  const paidAt = context.clock.getNow();
   const salePayment = { ...payment, amount: payment.amount - excessSats };
   const transactionId = await recordSale(dbTransaction, { invoice, charge, payment: salePayment, paidAt });
   if (excessSats > 0) {
-    await creditReceipt(context, dbTransaction, { ...invoice, receiveAs: 'BTC' }, { ...payment, amount: excessSats });
+    const excessPayment = { ...payment, amount: excessSats };
+    await creditReceipt(context, dbTransaction, { ...invoice, receiveAs: 'BTC' }, excessPayment, paidAt);
   }
   await updateInvoice(dbTransaction, invoice.id, { status: 'paid', transactionId });
 }
@@ -75,8 +77,10 @@ export function settleInLedger(
   dbTransaction: DbTransaction,
   invoice: InvoiceRow,
   { transactionId, walletId, currency, amount }: ReservedPayment,
+  paidAt: Date,
 ): Promise<void> {
-  return creditInvoice(context, dbTransaction, invoice, { currency, amount, payer: { walletId, transactionId } });
+  const payment = { currency, amount, payer: { walletId, transactionId } };
+  return creditInvoice(context, dbTransaction, invoice, payment, paidAt);
 }
 
 /** Reserves and settles `send` at once, for a locked invoice that needs no cancellation at the node. */
@@ -93,11 +97,12 @@ export async function payInLedger(
   };
   const receiveAs = await getReceiveCurrency(dbTransaction, invoice);
   // Taking the locks of the credit before the reservation keeps their order, which prevents deadlocks.
+  // The credit uses `send.createdAt` too, because a later time could lock the counter of the next hour.
   if (payment.currency === 'BTC' && receiveAs === 'USD') {
     await lockConversionLimits(dbTransaction, invoice.walletId, send.createdAt);
   }
   await lockWallets(dbTransaction, [send, invoice]);
   await reserveFunds(dbTransaction, send);
-  await settleInLedger(context, dbTransaction, { ...invoice, receiveAs }, payment);
+  await settleInLedger(context, dbTransaction, { ...invoice, receiveAs }, payment, send.createdAt);
   return requireTransaction(dbTransaction, send.id);
 }

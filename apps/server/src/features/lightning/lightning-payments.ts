@@ -69,18 +69,19 @@ export async function closePayment(
   return numUpdatedRows > 0n;
 }
 
-/** Refunds `payment`. `wasRouted` means that the node has a record of it, so the recipient could have held it. */
+/** Refunds `payment`. `resolvedAt` is when its last HTLC failed. Omit it if no recipient could have held an HTLC. */
 export function failPayment(
   { database, clock }: Context,
   payment: LightningPayment,
   failureReason: ErrorCode,
-  { wasRouted } = { wasRouted: false },
+  resolvedAt?: Date,
 ): Promise<void> {
   const { transactionId } = payment;
-  const dispatchedAt = wasRouted ? payment.dispatchedAt : null;
+  const dispatchedAt = resolvedAt ? payment.dispatchedAt : null;
   return database.transaction().execute(async (dbTransaction) => {
     if (await closePayment(dbTransaction, payment, 'failed')) {
-      await releaseSend(dbTransaction, { transactionId, failureReason, dispatchedAt, closedAt: clock.getNow() });
+      const closedAt = clock.getNow();
+      await releaseSend(dbTransaction, { transactionId, failureReason, dispatchedAt, resolvedAt, closedAt });
     }
   });
 }

@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createRecipient, fakeLnd, runWorkerAfter } from '../../../test/bitcoin.ts';
 import { getBalances, payAtQuote, prepareTransfer, reduceInventoryTo } from '../../../test/either-balance.ts';
-import { countConcurrentOutcomes } from '../../../test/requests.ts';
+import { convertAmount, countConcurrentOutcomes } from '../../../test/requests.ts';
 import { advanceTime, createTestUser, setRate, testContext } from '../../../test/test-server.ts';
 import { getSendLimit } from '../bitcoin/index.ts';
 import { getConversionLimit } from '../conversions/index.ts';
@@ -94,6 +94,12 @@ it('rejects a transfer without its quote', async () => {
   await expect(user.api.createTransfer(request)).rejects.toMatchObject({ code: 'invalid_request' });
 });
 
+it('rejects a fee limit that its quote does not cover', async () => {
+  const request = { ...(await prepareTransfer(user, await createInvoice())), maxFeeAmount: 6 };
+
+  await expect(user.api.createTransfer(request)).rejects.toMatchObject({ code: 'quote_not_found' });
+});
+
 it('converts nothing if the balance cannot cover the fee limit', async () => {
   const response = payAtQuote(user, await createInvoice({ amountMsat: 200_000_000 }));
 
@@ -127,9 +133,29 @@ describe('a held payment', () => {
   });
 
   async function resolveAfter(duration, outcome) {
+    await advanceTime(duration);
     await fakeLnd.resolveHeldPayment(transaction.externalRef, outcome);
-    await runWorkerAfter(duration);
+    await runWorkerAfter({ seconds: 1 });
   }
+
+  it('returns dollars if it fails within 5 minutes during a longer worker outage', async () => {
+    await advanceTime({ seconds: 1 });
+    await fakeLnd.resolveHeldPayment(transaction.externalRef, 'reject');
+
+    await runWorkerAfter({ minutes: 6 });
+
+    expect(await getBalances(user)).toEqual({ usdCents: 10_000, btcSats: 0 });
+  });
+
+  it('returns its sats if it fails late at a node that deletes failed HTLCs', async () => {
+    await advanceTime({ minutes: 6 });
+    await fakeLnd.resolveHeldPayment(transaction.externalRef, 'reject');
+    await fakeLnd.deleteFailedAttempts();
+
+    await runWorkerAfter({ seconds: 1 });
+
+    expect(await getBalances(user)).toEqual({ usdCents: 8995, btcSats: 20_100 });
+  });
 
   it('returns dollars if it fails at 5 minutes, whatever the price', async () => {
     await setRate(46_000);
@@ -162,6 +188,20 @@ describe('a held payment', () => {
 
     expect(await getBalances(user)).toEqual({ usdCents: 8995, btcSats: 100 });
   });
+});
+
+it('does not offset a sale of bitcoin with a held payment in the hourly net limit', async () => {
+  // A new hour has no net conversions.
+  await advanceTime({ hours: 1 });
+  await setRate(50_000);
+  testContext.config.hourlyNetConversionLimitCents = 2000;
+  const seller = await createTestUser({ btcSats: 60_000 });
+  await convertAmount(seller, 'btcToUsd', 40_000);
+  await payAtQuote(user, await createInvoice({ outcome: 'hold' }));
+
+  const response = convertAmount(seller, 'btcToUsd', 20_000);
+
+  await expect(response).rejects.toMatchObject({ code: 'conversion_capacity_exceeded' });
 });
 
 it('returns dollars at any time for a payment that never reached the node', async () => {

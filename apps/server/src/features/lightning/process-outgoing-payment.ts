@@ -48,7 +48,9 @@ async function trackPayment(context: Context, payment: LightningPayment, canBeIn
   } else if (record.status === 'succeeded') {
     await settlePayment(context, payment, record);
   } else if (record.status === 'failed') {
-    await failPayment(context, payment, FAILURE_REASONS[record.failure], { wasRouted: true });
+    // Without `keep-failed-payment-attempts`, LND deletes failed HTLCs. A payment seen in flight could have been held.
+    const resolvedAt = record.resolvedAt ?? (payment.isAcknowledged ? context.clock.getNow() : undefined);
+    await failPayment(context, payment, FAILURE_REASONS[record.failure], resolvedAt);
   } else if (!payment.isAcknowledged) {
     await context.database
       .updateTable('lightningPayments')

@@ -18,7 +18,7 @@ async function processOwnInvoicePayment(context: Context, { transactionId }: Pay
   await database.transaction().execute(async (dbTransaction) => {
     await lockInvoice(dbTransaction, invoice.id);
     if (await closePayment(dbTransaction, payment, 'succeeded')) {
-      await settleInLedger(context, dbTransaction, invoice, payment);
+      await settleInLedger(context, dbTransaction, invoice, payment, context.clock.getNow());
     }
   });
 }

@@ -28,7 +28,8 @@ async function creditSettlement(
       .execute();
   }
   if (amountSats > 0) {
-    await creditInvoice(context, dbTransaction, invoice, { currency: 'BTC', amount: amountSats, payer: null });
+    const payment = { currency: 'BTC', amount: amountSats, payer: null } as const;
+    await creditInvoice(context, dbTransaction, invoice, payment, context.clock.getNow());
   }
 }
 

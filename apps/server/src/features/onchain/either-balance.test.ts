@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { fakeLnd, mineAndScan, runWorkerAfter } from '../../../test/bitcoin.ts';
 import { createDollarRecipient, getBalances, payAtQuote, prepareTransfer } from '../../../test/either-balance.ts';
-import { buildTransferRequest } from '../../../test/requests.ts';
+import { buildPaymentRequest, buildTransferRequest } from '../../../test/requests.ts';
 import { advanceTime, createTestUser, setRate, testContext, treasuryApi } from '../../../test/test-server.ts';
 import { scanChain } from './scan-chain.ts';
 
@@ -27,6 +27,17 @@ describe('a withdrawal from dollars', () => {
 
     expect(request).toMatchObject({ amount: 1001, maxFeeAmount: 43 });
     expect(await getBalances(user)).toEqual({ usdCents: 8956, btcSats: 0 });
+  });
+
+  it.each(['fast', 'standard', 'slow'])('accepts the %s fee at the quote of the default preview', async (speed) => {
+    const request = { destination: address, currency: 'USD', amount: 1000 };
+    const { quoteId, feeOptions } = await user.api.previewTransfer(request);
+    const { feeAmount } = feeOptions.find((option) => option.speed === speed);
+
+    const { id } = await user.api.createTransfer(buildPaymentRequest({ ...request, quoteId, speed, feeAmount }));
+    await mineAndScan(2);
+
+    expect(await user.api.getTransaction(id)).toMatchObject({ status: 'completed', amount: 1000, feeAmount });
   });
 
   it('empties the balance with Send all', async () => {

@@ -58,7 +58,13 @@ export async function previewOnchainPayment(
   const [fast, standard, slow] = [buildFeeOption('fast'), buildFeeOption('standard'), buildFeeOption('slow')];
   // With Send all, the amount depends on the speed. Review opens if the cheapest one leaves enough.
   assertAboveDust(slow.counterAmount ?? slow.amount, addressType);
-  const quote = await quotePricing(context, walletId, pricing, slow.amount + slow.feeAmount);
+  const quote = await quotePricing(
+    context,
+    walletId,
+    pricing,
+    slow.amount + slow.feeAmount,
+    fast.amount + fast.feeAmount,
+  );
   const { amount, feeAmount, counterAmount } = { fast, standard, slow }[request.speed ?? DEFAULT_SPEED];
   const feeOptions = [fast, standard, slow];
   return { rail: 'onchain', address, isInApp: false, amount, feeAmount, counterAmount, feeOptions, ...quote };

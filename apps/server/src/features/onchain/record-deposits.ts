@@ -100,7 +100,9 @@ async function creditDeposit(
   await completeDeposit(dbTransaction, {
     transactionId,
     clearingAccount: getSystemAccount('node', 'BTC'),
-    conversion: isConverted ? await convertReceipt(context, dbTransaction, walletId, output.amountSats) : undefined,
+    conversion: isConverted
+      ? await convertReceipt(context, dbTransaction, walletId, output.amountSats, now)
+      : undefined,
     completedAt: now,
   });
   if (isReversed) {

@@ -29,7 +29,9 @@ function executeTransfer(
       amount,
       sender: await getParty(dbTransaction, walletId),
       recipient,
-      conversion: isConverted ? await convertReceipt(context, dbTransaction, recipient.walletId, amount) : undefined,
+      conversion: isConverted
+        ? await convertReceipt(context, dbTransaction, recipient.walletId, amount, now)
+        : undefined,
       currency: request.currency,
       note: request.note ?? '',
       // History shows the dollar value that sats had when they moved.

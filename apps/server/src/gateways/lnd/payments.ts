@@ -16,8 +16,14 @@ export type PaymentFailure = 'noRoute' | 'rejectedByRecipient' | 'other';
 export type NodePayment =
   | { status: 'pending' }
   | { status: 'succeeded'; preimage: string; feeMsat: bigint }
-  /** A retry replaces the node's record of a payment hash. `attemptId` distinguishes the records. */
-  | { status: 'failed'; failure: PaymentFailure; attemptId: string };
+  | {
+      status: 'failed';
+      failure: PaymentFailure;
+      /** A retry replaces the node's record of a payment hash. This distinguishes the records. */
+      attemptId: string;
+      /** When the last HTLC failed. Null if the record has no HTLC. */
+      resolvedAt: Date | null;
+    };
 
 interface NewPayment {
   paymentRequest: string;
@@ -48,6 +54,7 @@ const DEADLINE_CODES = [status.DEADLINE_EXCEEDED, status.CANCELLED];
 const ROUTING_TIMEOUT_SECONDS = 60;
 /** About one week: the longest that a route can hold the user's funds. */
 const CLTV_LIMIT_BLOCKS = 1008;
+const NANOSECONDS_PER_MILLISECOND = 1_000_000n;
 
 const FAILURES: Partial<Record<PaymentMessage['failureReason'], PaymentFailure>> = {
   FAILURE_REASON_NO_ROUTE: 'noRoute',
@@ -56,6 +63,11 @@ const FAILURES: Partial<Record<PaymentMessage['failureReason'], PaymentFailure>>
   FAILURE_REASON_INSUFFICIENT_BALANCE: 'noRoute',
   FAILURE_REASON_INCORRECT_PAYMENT_DETAILS: 'rejectedByRecipient',
 };
+
+function getLastResolveTime({ htlcs }: PaymentMessage): Date | null {
+  const resolveTimesMs = htlcs.map(({ resolveTimeNs }) => Number(BigInt(resolveTimeNs) / NANOSECONDS_PER_MILLISECOND));
+  return resolveTimesMs.length > 0 ? new Date(Math.max(...resolveTimesMs)) : null;
+}
 
 function toNodePayment(paymentHash: string, payment: PaymentMessage): NodePayment {
   switch (payment.status) {
@@ -69,6 +81,7 @@ function toNodePayment(paymentHash: string, payment: PaymentMessage): NodePaymen
         status: 'failed',
         failure: FAILURES[payment.failureReason] ?? 'other',
         attemptId: `${payment.paymentIndex}:${payment.creationTimeNs}`,
+        resolvedAt: getLastResolveTime(payment),
       };
     default:
       return { status: 'pending' };
