@@ -10,7 +10,7 @@ module.exports = {
   slug: 'bitcoin-dollar-wallet',
   version: '1.0.0',
   platforms: ['ios', 'android'],
-  scheme: ['bitcoindollarwallet', 'bitcoin', 'lightning'],
+  scheme: ['bitcoindollarwallet', 'bitcoin', 'lightning', 'lnurlp', 'lnurlw'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',

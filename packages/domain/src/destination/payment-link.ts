@@ -10,7 +10,7 @@ export function buildPaymentLink(username: string): string {
 
 /** Reports whether `url`, which opened the app, requests a payment. It may still be malformed. */
 export function isPaymentUri(url: string): boolean {
-  return [PAYMENT_LINK_PREFIX, CHARGE_LINK_PREFIX, 'bitcoin:', 'lightning:'].some((prefix) =>
+  return [PAYMENT_LINK_PREFIX, CHARGE_LINK_PREFIX, 'bitcoin:', 'lightning:', 'lnurlp:', 'lnurlw:'].some((prefix) =>
     url.toLowerCase().startsWith(prefix),
   );
 }

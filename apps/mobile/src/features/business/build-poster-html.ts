@@ -6,6 +6,7 @@ import { LIGHT_THEME } from '../../ui/tokens.ts';
 import { buildWalletUri } from '../receive/index.ts';
 
 const { colors } = LIGHT_THEME;
+const CONTENT_WIDTH = 496;
 
 // Print engines can omit backgrounds, so the design uses only borders. It fits 612 by 792 px, the smallest page they use.
 const STYLESHEET = `
@@ -17,17 +18,19 @@ const STYLESHEET = `
   h2 { margin: 8px 0 0; font-size: 26px; }
   svg { display: block; max-width: 100%; height: auto; margin: 0 auto; }
   p { margin: 0; color: ${colors.textMuted}; }
-  strong { display: block; margin-bottom: 8px; font-size: 22px; }
+  strong { display: block; margin-bottom: 8px; }
   footer { margin-top: 20px; padding-top: 16px; border-top: 2px solid ${colors.border}; color: ${colors.primary};
     font-weight: 700; }`;
 
 /** Builds the one-page poster with the QR code of a business's `wallet`. */
 export async function buildPosterHtml(businessName: string, wallet: Wallet, t: TFunction): Promise<string> {
+  // A character is about 0.62 em wide, and an address that wraps is easy to mistype.
+  const addressFontSize = Math.min(22, Math.floor(CONTENT_WIDTH / (0.62 * wallet.lightningAddress.length)));
   return [
     `<!doctype html><html><head><meta charset="utf-8"><style>${STYLESHEET}</style></head><body><main>`,
     htmlEscape`<h1>${t('business.poster.headline')}</h1><h2>${businessName}</h2>`,
     await renderQrCode(buildWalletUri(wallet), { type: 'svg', width: 340 }),
-    htmlEscape`<strong>${wallet.lightningAddress}</strong><p>${t('business.poster.instruction')}</p>`,
+    htmlEscape`<strong style="font-size: ${addressFontSize}px">${wallet.lightningAddress}</strong><p>${t('business.poster.instruction')}</p>`,
     '<footer>Bitcoin Dollar Wallet</footer></main></body></html>',
   ].join('\n');
 }

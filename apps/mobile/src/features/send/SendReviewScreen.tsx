@@ -30,6 +30,7 @@ export function SendReviewScreen({ route: { params } }: ScreenProps<'SendReview'
   const { initialNote = '', onchainDestination, payRequest } = params;
   const [rail, setRail] = useState<(typeof UNIFIED_CODE_RAILS)[number]>('lightning');
   const [typedNote, setTypedNote] = useState(initialNote);
+  const [invoiceCache] = useState(() => new Map<string, string>());
   const [chosenCurrency, setChosenCurrency] = useState<Currency | null>(null);
   const initialCurrency = useInitialCurrency(params);
 
@@ -48,6 +49,7 @@ export function SendReviewScreen({ route: { params } }: ScreenProps<'SendReview'
     <TransferReview
       key={[destination, currency, initialNote].join()}
       request={{ ...review, destination }}
+      invoiceCache={invoiceCache}
       railSelector={railSelector}
       chosenCurrency={chosenCurrency}
       onChooseCurrency={setChosenCurrency}

@@ -10,7 +10,7 @@ import { ChargeSummary } from './ChargeSummary.tsx';
 import { ConfirmFooter } from './ConfirmFooter.tsx';
 import { getCharge } from './get-charge.ts';
 import { applySpeed } from './onchain-speed.ts';
-import { previewTransfer, type ReviewRequest } from './preview-transfer.ts';
+import { type InvoiceCache, previewTransfer, type ReviewRequest } from './preview-transfer.ts';
 import { isDuplicatePayment, PreviewFailure, PreviewFailureFooter } from './PreviewFailure.tsx';
 import { sendMachine } from './send-machine.ts';
 import { TransferSummary } from './TransferSummary.tsx';
@@ -19,6 +19,7 @@ import { useSubmitTransfer } from './use-submit-transfer.ts';
 interface TransferReviewProps {
   /** Previewed on mount. Only its `speed` can change afterwards. */
   request: ReviewRequest;
+  invoiceCache: InvoiceCache;
   /** Hidden until the preview has responded, and for an invoice that is already paid, to prevent a second payment. */
   railSelector: ReactNode;
   /** Null while the currency of `request` is only a default. */
@@ -35,7 +36,7 @@ export function TransferReview(props: TransferReviewProps): ReactNode {
   const api = useApi();
   const submitTransfer = useSubmitTransfer(request);
   const [state, sendEvent] = useMachine(sendMachine, {
-    input: { previewTransfer: () => previewTransfer(api, request), submitTransfer },
+    input: { previewTransfer: () => previewTransfer(api, request, props.invoiceCache), submitTransfer },
   });
   const { preview, error, transactionId } = state.context;
   const handleSubmitted = useEffectEvent(props.onSubmitted);

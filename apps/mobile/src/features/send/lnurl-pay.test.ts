@@ -37,6 +37,15 @@ it('pays a Lightning address an amount typed in dollars', async () => {
   ]);
 });
 
+it('keeps the service’s invoice when the balance is switched', async () => {
+  const callback = await reviewFixedAmount();
+
+  await pressControl('From: Dollar balance');
+
+  await screen.findByLabelText('From: Bitcoin balance');
+  expect(callback).toHaveBeenCalledTimes(1);
+});
+
 it('sends no credentials to the service', async () => {
   const fetchSpy = jest.spyOn(globalThis, 'fetch');
 

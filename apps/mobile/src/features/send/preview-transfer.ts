@@ -1,4 +1,4 @@
-import type { ApiClient, TransferPreview, TransferPreviewRequest } from '@wallet/api';
+import { type ApiClient, hasErrorCode, type TransferPreview, type TransferPreviewRequest } from '@wallet/api';
 import { convertRoundingDown, toCentsPerBtc } from '@wallet/domain';
 import { fetchPayInvoice } from '../../lnurl/lnurl-client.ts';
 import { LnurlError } from '../../lnurl/lnurl-error.ts';
@@ -12,6 +12,9 @@ export type ReviewRequest = SendReviewParams & TransferPreviewRequest;
 /** `destination` is what the server previewed: for an LNURL, the invoice of its service. */
 export type PreviewedTransfer = TransferPreview & { destination: string };
 
+/** The invoices that an LNURL service has issued for one Review, by amount and comment. Some issue only one. */
+export type InvoiceCache = Map<string, string>;
+
 async function previewDestination(api: ApiClient, request: TransferPreviewRequest): Promise<PreviewedTransfer> {
   return { ...omitUnpayableSpeeds(await api.previewTransfer(request)), destination: request.destination };
 }
@@ -20,10 +23,22 @@ async function previewLnurlPayment(
   api: ApiClient,
   { walletId, currency, amount = 0, fixedSats = 0, sendAll, initialNote }: ReviewRequest,
   payRequest: PayRequest,
+  invoiceCache: InvoiceCache,
 ): Promise<PreviewedTransfer> {
   async function previewInvoice(amountSats: number): Promise<PreviewedTransfer> {
-    const destination = await fetchPayInvoice(payRequest, amountSats, initialNote);
-    return previewDestination(api, { walletId, currency, destination });
+    const key = `${amountSats}:${initialNote}`;
+    const cachedInvoice = invoiceCache.get(key);
+    const destination = cachedInvoice ?? (await fetchPayInvoice(payRequest, amountSats, initialNote));
+    invoiceCache.set(key, destination);
+    try {
+      return await previewDestination(api, { walletId, currency, destination });
+    } catch (error) {
+      if (!cachedInvoice || !hasErrorCode(error, 'invoice_expired')) {
+        throw error;
+      }
+      invoiceCache.delete(key);
+      return previewInvoice(amountSats);
+    }
   }
 
   const preview = await previewInvoice(fixedSats);
@@ -41,9 +56,13 @@ async function previewLnurlPayment(
   return previewInvoice(spendableSats);
 }
 
-export function previewTransfer(api: ApiClient, request: ReviewRequest): Promise<PreviewedTransfer> {
+export function previewTransfer(
+  api: ApiClient,
+  request: ReviewRequest,
+  invoiceCache: InvoiceCache,
+): Promise<PreviewedTransfer> {
   const { walletId, destination, currency, amount, speed, sendAll, payRequest } = request;
   return payRequest
-    ? previewLnurlPayment(api, request, payRequest)
+    ? previewLnurlPayment(api, request, payRequest, invoiceCache)
     : previewDestination(api, { walletId, destination, currency, amount, speed, sendAll });
 }
