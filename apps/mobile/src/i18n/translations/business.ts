@@ -19,7 +19,7 @@ export const en = {
   settlement: 'Keep Lightning sales as',
   settlementDescriptions: {
     USD: 'You get exactly what you charged.',
-    BTC: 'You keep the sats. Their value can change.',
+    BTC: 'You keep the sats, whose value can change. Dollar payments stay in dollars.',
   },
   settings: 'Business settings',
   verified: 'Your business is verified. A new legal name or tax ID has to be verified again.',
@@ -65,7 +65,7 @@ export const es: typeof en = {
   settlement: 'Guardar las ventas por Lightning en',
   settlementDescriptions: {
     USD: 'Recibes exactamente lo que cobraste.',
-    BTC: 'Conservas los sats. Su valor puede cambiar.',
+    BTC: 'Conservas los sats, cuyo valor puede cambiar. Los pagos en dólares quedan en dólares.',
   },
   settings: 'Datos del negocio',
   verified: 'Tu negocio está verificado. Si cambias la razón social o el NIT, habrá que verificarlo de nuevo.',
