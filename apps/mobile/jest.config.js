@@ -49,7 +49,10 @@ function buildProject(displayName, platform, testDirectory) {
 }
 
 module.exports = {
-  testTimeout: 90_000,
+  testTimeout: 120_000,
+  maxWorkers: '100%',
+  // Each file loads its own copy of the app and of Skia, so a worker is restarted before it grows too large.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     buildProject('phone', 'ios', 'apps/mobile/src'),
     buildProject('acceptance-ios', 'ios', 'e2e/acceptance'),

@@ -56,6 +56,8 @@ export function findButton(name) {
 
 /** Waits until the control with the accessible `name` is enabled, and presses it. */
 export async function pressControl(name, container = screen) {
+  // A failed getBy query formats the whole tree, which is too slow to repeat at each poll.
+  await container.findByLabelText(name);
   await waitFor(() => expect(container.getByLabelText(name)).toBeEnabled());
   // A tab ignores a long press, which a slow render between userEvent's press and release would produce.
   await (TAB_NAMES.includes(name) ? fireEvent : userEvent).press(container.getByLabelText(name));
