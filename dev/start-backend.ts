@@ -1,3 +1,4 @@
+import path from 'node:path';
 import cors from '@fastify/cors';
 import { SERVER_TIME_HEADER } from '@wallet/api';
 import { systemClock } from '@wallet/server/clock.ts';
@@ -6,6 +7,7 @@ import { createServer } from '@wallet/server/create-server.ts';
 import { createWorker } from '@wallet/server/create-worker.ts';
 import { migrateDatabase } from '@wallet/server/database/migrate-database.ts';
 import { exitWithError } from '@wallet/server/exit-with-error.ts';
+import { serveConsoleApp } from '@wallet/server/http/console-app.ts';
 import type { Server } from '@wallet/server/http/server.ts';
 import { startInterval } from '@wallet/server/jobs/start-interval.ts';
 import pretty from 'pino-pretty';
@@ -67,6 +69,7 @@ export async function startBackend(lanAddress?: string): Promise<Backend> {
 
   // The API starts last, so /health succeeds only when everything is ready. A phone reaches it over the LAN.
   const server = await createServer(context);
+  await server.register(serveConsoleApp, { directory: path.join(import.meta.dirname, '../apps/admin/dist') });
   await server.register(cors, {
     origin: /^http:\/\/(localhost|127\.0\.0\.1):\d+$/,
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
