@@ -8,6 +8,8 @@ export const DEV_CONFIG: ServerConfig = {
   hashKey: computeHash('development hash key'),
   treasuryApiKey: 'development-treasury-key',
   hourlyNetConversionLimitCents: 100_000_000,
+  requestsPerMinutePerCaller: 1_000_000,
+  requestsPerMinutePerIp: 1_000_000,
   hourlySignInLimitPerIp: 1_000_000,
   hourlyLnurlLimitPerIp: 1_000_000,
   lightningAddressUrl: new URL('http://127.0.0.1:4000'),

@@ -24,6 +24,8 @@ function createContext(environment: Environment): Context {
       hashKey: environment.HASH_KEY,
       treasuryApiKey: environment.TREASURY_API_KEY,
       hourlyNetConversionLimitCents: environment.HOURLY_NET_CONVERSION_LIMIT_CENTS,
+      requestsPerMinutePerCaller: environment.REQUESTS_PER_MINUTE_PER_CALLER,
+      requestsPerMinutePerIp: environment.REQUESTS_PER_MINUTE_PER_IP,
       hourlySignInLimitPerIp: environment.HOURLY_SIGN_IN_LIMIT_PER_IP,
       hourlyLnurlLimitPerIp: environment.HOURLY_LNURL_LIMIT_PER_IP,
       lightningAddressUrl: new URL(`https://${environment.LIGHTNING_ADDRESS_DOMAIN}`),

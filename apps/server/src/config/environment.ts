@@ -33,6 +33,8 @@ const environmentSchema = z
     HASH_KEY: binaryKeySchema,
     TREASURY_API_KEY: keySchema,
     HOURLY_NET_CONVERSION_LIMIT_CENTS: z.coerce.number().int().positive().default(100_000_000),
+    REQUESTS_PER_MINUTE_PER_CALLER: z.coerce.number().int().positive().default(600),
+    REQUESTS_PER_MINUTE_PER_IP: z.coerce.number().int().positive().default(6000),
     HOURLY_SIGN_IN_LIMIT_PER_IP: z.coerce.number().int().positive().default(100),
     HOURLY_LNURL_LIMIT_PER_IP: z.coerce.number().int().positive().default(3600),
     LIGHTNING_ADDRESS_DOMAIN: z.string().regex(z.regexes.domain, 'must be a domain name with no scheme, port or path'),

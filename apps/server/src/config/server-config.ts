@@ -8,6 +8,10 @@ export interface ServerConfig {
   hashKey: Buffer;
   treasuryApiKey: string;
   hourlyNetConversionLimitCents: number;
+  /** The limit for one user, ATM, operator or treasury client, in each process. */
+  requestsPerMinutePerCaller: number;
+  /** The limit for the public routes together, in each process. */
+  requestsPerMinutePerIp: number;
   /** The limit for code requests, and separately for code checks. */
   hourlySignInLimitPerIp: number;
   /** The limit for both public routes of Lightning addresses together. */

@@ -5,6 +5,13 @@ import { ApiError } from './api-error.ts';
 import { getRequestLanguage } from './request-language.ts';
 import type { Server } from './server.ts';
 
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** For the request's log line. An unexpected error is its `cause`. */
+    failure: ApiError | null;
+  }
+}
+
 function toApiError(error: FastifyError | ApiError): ApiError {
   if (error instanceof ApiError) {
     return error;
@@ -19,22 +26,22 @@ function toApiError(error: FastifyError | ApiError): ApiError {
     // The message of a parser error can quote the request body, so only its code is kept.
     return new ApiError(error.statusCode === 413 ? 'request_too_large' : 'invalid_request', error.code);
   }
-  return new ApiError(isDatabaseOutage(error) ? 'service_unavailable' : 'internal_error', error.message);
+  const failure = new ApiError(isDatabaseOutage(error) ? 'service_unavailable' : 'internal_error', error.message);
+  failure.cause = error;
+  return failure;
 }
 
 /** Maps every failure to `{ code, message }` in the request's language. */
 export function registerErrorHandlers(server: Server): void {
+  server.decorateRequest('failure', null);
+
   server.setNotFoundHandler((request) => {
     throw new ApiError('not_found', `no route matches method=${request.method}`);
   });
 
   server.setErrorHandler<FastifyError | ApiError>((error, request, reply) => {
-    const { code, message, details } = toApiError(error);
-    if (code === 'internal_error' || code === 'service_unavailable') {
-      request.log.error({ err: error }, message);
-    } else {
-      request.log.info({ code }, message);
-    }
+    request.failure = toApiError(error);
+    const { code, details } = request.failure;
     if (details?.retryAfterSeconds !== undefined) {
       reply.header('retry-after', details.retryAfterSeconds);
     }

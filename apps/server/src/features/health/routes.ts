@@ -1,15 +1,36 @@
 import { emptyResponseSchema } from '@wallet/api/schemas';
 import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
+import { ApiError } from '../../http/api-error.ts';
 import type { Server } from '../../http/server.ts';
 
-export function registerHealthRoutes(server: Server, { database }: Context): void {
-  server.get('/health', {
+async function assertReady({ database }: Context, shutdownSignal?: AbortSignal): Promise<void> {
+  if (shutdownSignal?.aborted) {
+    throw new ApiError('service_unavailable', 'the process is shutting down');
+  }
+  const { isStandby } = await database
+    .selectNoFrom(sql<boolean>`pg_is_in_recovery()`.as('isStandby'))
+    .executeTakeFirstOrThrow();
+  if (isStandby) {
+    throw new ApiError('service_unavailable', 'the database is a standby');
+  }
+}
+
+export function registerHealthRoutes(server: Server, context: Context, shutdownSignal?: AbortSignal): void {
+  server.get('/health/live', {
     config: { roles: 'public' },
-    schema: { summary: 'Check that the server can reach its database', response: { 200: emptyResponseSchema } },
-    handler: async () => {
-      await sql`select 1`.execute(database);
-      return {};
-    },
+    schema: { summary: 'Check that the process responds', response: { 200: emptyResponseSchema } },
+    handler: () => ({}),
   });
+
+  for (const url of ['/health', '/health/ready']) {
+    server.get(url, {
+      config: { roles: 'public' },
+      schema: { summary: 'Check that the process can take requests', response: { 200: emptyResponseSchema } },
+      handler: async () => {
+        await assertReady(context, shutdownSignal);
+        return {};
+      },
+    });
+  }
 }

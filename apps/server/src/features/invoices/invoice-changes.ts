@@ -10,6 +10,7 @@ const CONNECTION_TIMEOUT_MS = 5000;
 export interface InvoiceListener {
   /** Calls `onChange` when any process commits a change to the invoice. Resolves to the function that unsubscribes. */
   subscribe: (invoiceId: string, onChange: () => void) => Promise<() => void>;
+  /** Calls every present and later subscriber at once, so that no request waits during a shutdown. */
   close: () => Promise<void>;
 }
 
@@ -21,6 +22,13 @@ export async function notifyInvoiceChange(dbTransaction: DbTransaction, invoiceI
 export function createInvoiceListener({ databaseUrl, logger }: Context): InvoiceListener {
   const changes = new EventEmitter().setMaxListeners(0);
   let connection: { client: pg.Client; listening: Promise<unknown> } | null = null;
+  let isClosed = false;
+
+  function notifyAllSubscribers(): void {
+    for (const invoiceId of changes.eventNames()) {
+      changes.emit(invoiceId);
+    }
+  }
 
   function openConnection(): NonNullable<typeof connection> {
     const client = new pg.Client({
@@ -36,12 +44,18 @@ export function createInvoiceListener({ databaseUrl, logger }: Context): Invoice
 
   return {
     async subscribe(invoiceId, onChange) {
-      connection ??= openConnection();
-      await connection.listening;
-      changes.on(invoiceId, onChange);
+      if (isClosed) {
+        onChange();
+      } else {
+        connection ??= openConnection();
+        await connection.listening;
+        changes.on(invoiceId, onChange);
+      }
       return () => changes.off(invoiceId, onChange);
     },
     async close() {
+      isClosed = true;
+      notifyAllSubscribers();
       await connection?.client.end();
     },
   };

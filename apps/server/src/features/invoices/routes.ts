@@ -34,7 +34,7 @@ function dispatchInvoiceRequest(context: Context, session: Session, request: Inv
 
 export function registerInvoiceRoutes(server: Server, context: Context): void {
   const listener = createInvoiceListener(context);
-  server.addHook('onClose', listener.close);
+  server.addHook('preClose', listener.close);
 
   server.get('/bitcoin/status', {
     config: { roles: 'public' },

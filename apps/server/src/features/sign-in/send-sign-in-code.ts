@@ -1,4 +1,5 @@
 import type { Language } from '@wallet/domain';
+import pLimit from 'p-limit';
 import type { Context } from '../../context.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { enforceIpLimit, enforcePhoneLimits } from './rate-limits.ts';
@@ -11,6 +12,9 @@ const MESSAGE_TEMPLATES: Record<Language, (code: string) => string> = {
     `${code} es tu código de Bitcoin Dollar Wallet. Vence en ${CODE_LIFETIME_MINUTES} minutos. No lo compartas.`,
 };
 
+/** Code requests are public, so they get two pooled connections. Waiting for the SMS gateway needs none. */
+const runLimited = pLimit(2);
+
 interface SendSignInCodeInput {
   phone: string;
   ipAddress: string;
@@ -22,10 +26,11 @@ export async function sendSignInCode(
   context: Context,
   { phone, ipAddress, language }: SendSignInCodeInput,
 ): Promise<void> {
-  await enforceIpLimit(context, 'codeRequestByIp', ipAddress);
-  await enforcePhoneLimits(context, phone);
-
-  const code = await createSignInCode(context, phone);
+  const code = await runLimited(async () => {
+    await enforceIpLimit(context, 'codeRequestByIp', ipAddress);
+    await enforcePhoneLimits(context, phone);
+    return createSignInCode(context, phone);
+  });
   try {
     await context.gateways.sms.sendMessage({ phone, text: MESSAGE_TEMPLATES[language](code) });
   } catch (error) {

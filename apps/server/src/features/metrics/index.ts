@@ -1,0 +1,1 @@
+export { registerRequestMetrics } from './request-metrics.ts';
