@@ -15,6 +15,7 @@ export * from './money.ts';
 export * from './note.ts';
 export * from './opening-hours.ts';
 export * from './parse-amount.ts';
+export * from './pause.ts';
 export * from './phone.ts';
 export * from './pin.ts';
 export * from './rate.ts';

@@ -11,9 +11,11 @@ import { DESTINATION_ERRORS } from './destinations.ts';
 import type { ErrorDefinition, ErrorDetails } from './error-definition.ts';
 import { KYC_ERRORS } from './kyc.ts';
 import { LNURL_ERRORS } from './lnurl.ts';
+import { PAUSE_ERRORS } from './pauses.ts';
 import { PAYMENT_ERRORS } from './payments.ts';
 import { TAX_ERRORS } from './taxes.ts';
 import { TRANSFER_ERRORS } from './transfers.ts';
+import { TREASURY_ERRORS } from './treasury.ts';
 import { USER_ERRORS } from './users.ts';
 
 const ERROR_CATALOG = {
@@ -28,9 +30,11 @@ const ERROR_CATALOG = {
   ...DESTINATION_ERRORS,
   ...KYC_ERRORS,
   ...LNURL_ERRORS,
+  ...PAUSE_ERRORS,
   ...PAYMENT_ERRORS,
   ...TAX_ERRORS,
   ...TRANSFER_ERRORS,
+  ...TREASURY_ERRORS,
   ...USER_ERRORS,
 };
 

@@ -1,4 +1,4 @@
-import type { Language } from '@wallet/domain';
+import type { Language, PausableFeature } from '@wallet/domain';
 
 /** Machine-readable values that accompany some error codes. */
 export interface ErrorDetails {
@@ -9,6 +9,10 @@ export interface ErrorDetails {
   remainingCents?: number;
   retryAfterSeconds?: number;
   lockedUntil?: string;
+  /** The paused feature, and the operator's reason in each language. */
+  feature?: PausableFeature;
+  reasonEn?: string;
+  reasonEs?: string;
 }
 
 type MessageTemplate = string | ((details: ErrorDetails) => string);

@@ -11,6 +11,7 @@ export * from './dollar-transfers.ts';
 export * from './invoices.ts';
 export * from './kyc.ts';
 export * from './lightning-addresses.ts';
+export * from './pauses.ts';
 export * from './payments.ts';
 export * from './rates.ts';
 export * from './recovery.ts';

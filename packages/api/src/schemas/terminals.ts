@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { phoneSchema } from './auth.ts';
 import { displayNameSchema } from './businesses.ts';
 import { idSchema } from './common.ts';
+import { pauseSchema } from './pauses.ts';
 
 export const terminalRequestSchema = z.object({ name: displayNameSchema });
 export type TerminalRequest = z.infer<typeof terminalRequestSchema>;
@@ -42,5 +43,6 @@ export const cashierStatusSchema = z.object({
     .describe('The session’s access to its terminal. removed includes reassignment to someone else'),
   currentTerminal: assignedTerminalSchema.nullable().describe('Null if access is unselected or removed'),
   terminals: z.array(assignedTerminalSchema).describe('Every terminal that is assigned to the caller’s phone'),
+  pauses: z.array(pauseSchema).optional().describe('The features that are paused for everyone'),
 });
 export type CashierStatus = z.infer<typeof cashierStatusSchema>;

@@ -1,6 +1,7 @@
 import { CURRENCIES } from '@wallet/domain';
 import { z } from 'zod';
 import { idSchema, timestampSchema } from './common.ts';
+import { pauseSchema } from './pauses.ts';
 
 export const walletSelectorSchema = z.object({
   walletId: idSchema.optional().describe('Defaults to the caller’s personal wallet'),
@@ -22,5 +23,6 @@ export const walletSchema = z.object({
   lightningAddress: z.string().describe('username@domain. It receives once KYC is approved'),
   lnurl: z.string().describe('The same address for a QR code, which this app and outside wallets can pay'),
   lastActivityAt: timestampSchema.nullable().describe('When a transaction was last created or changed'),
+  pauses: z.array(pauseSchema).optional().describe('The features that are paused for everyone'),
 });
 export type Wallet = z.infer<typeof walletSchema>;

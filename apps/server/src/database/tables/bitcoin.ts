@@ -18,7 +18,7 @@ export interface BitcoinTables {
     createdAt: Date;
     expiresAt: Date;
   };
-  roundingEntries: { invoiceId: string; amountMsat: number };
+  roundingEntries: { invoiceId: string | null; transactionId: string | null; amountMsat: number };
   externalSends: { transactionId: string; usedCents: number };
   lightningPayments: {
     transactionId: string;
@@ -28,6 +28,7 @@ export interface BitcoinTables {
     expiresAt: Date;
     status: 'pending' | 'succeeded' | 'failed';
     dispatchedAt: Date | null;
+    nodePublicKey: string | null;
     previousAttemptId: string | null;
     isAcknowledged: Generated<boolean>;
   };

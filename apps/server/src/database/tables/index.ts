@@ -5,6 +5,7 @@ import type { ConversionTables } from './conversions.ts';
 import type { DollarTransferTables } from './dollar-transfers.ts';
 import type { KycTables } from './kyc.ts';
 import type { LedgerTables } from './ledger.ts';
+import type { TreasuryTables } from './treasury.ts';
 import type { UserTables } from './users.ts';
 
 export type Tables = AuthTables &
@@ -14,4 +15,5 @@ export type Tables = AuthTables &
   DollarTransferTables &
   KycTables &
   LedgerTables &
+  TreasuryTables &
   UserTables;

@@ -1,5 +1,6 @@
 import type { AtmClaim, AtmClaimRequest } from '@wallet/api';
 import { sql } from 'kysely';
+import { assertNotPaused } from '../../auth/pauses.ts';
 import type { Context } from '../../context.ts';
 import { isSameDigest } from '../../crypto/secrets.ts';
 import type { DbTransaction } from '../../database/create-database.ts';
@@ -55,6 +56,7 @@ async function evaluateClaim(
     return previousClaim;
   }
   await assertClaimNotVoid(dbTransaction, atmId, claimId);
+  await assertNotPaused(dbTransaction, 'atm');
 
   // Each attempt is counted before it is evaluated, so concurrent guesses cannot pass a limit together.
   const transactionContext = { ...context, database: dbTransaction };

@@ -45,7 +45,7 @@ export async function createCashCode(
 ): Promise<NewCashCode> {
   const { id, atmId, type, usdCents } = request;
   const { userId } = session;
-  const walletId = await authorizePayment(context, session, request);
+  const walletId = await authorizePayment(context, session, request, 'atm');
   const amountError = validateCashAmount(usdCents);
   if (amountError) {
     throw new ApiError(amountError, `usdCents=${usdCents} is not a valid cash amount`, { field: 'usdCents' });

@@ -15,7 +15,7 @@ export async function createBankTransfer(
   request: BankTransferRequest,
 ): Promise<Transaction> {
   const { id, bankAccountId, type, usdCents } = request;
-  const walletId = await authorizePayment(context, session, request);
+  const walletId = await authorizePayment(context, session, request, 'bank');
 
   const operation = { name: 'bankTransfer', callerId: session.userId, request };
   return executePaymentOnce(context, operation, async (dbTransaction) => {

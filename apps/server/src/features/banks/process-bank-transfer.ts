@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { ErrorCode } from '@wallet/api';
+import { findPause } from '../../auth/pauses.ts';
 import type { Context } from '../../context.ts';
 import { decryptData } from '../../crypto/encryption.ts';
 import { type TransferOrder, transferOrderSchema } from '../../gateways/bank/bank-gateway.ts';
@@ -27,6 +28,9 @@ async function processBankTransfer(context: Context, { transactionId, attemptCou
   const { database, gateways, clock, logger } = context;
   const order = await loadOrder(context, transactionId);
   const knownTransfer = attemptCount > 1 ? await gateways.bank.findTransfer(order.id) : null;
+  if (!knownTransfer && (await findPause(database, 'bank'))) {
+    return;
+  }
   const transfer = knownTransfer ?? (await gateways.bank.submitTransfer(order));
 
   if (!isDeepStrictEqual(transferOrderSchema.parse(transfer), order)) {

@@ -5,6 +5,7 @@ import {
   getStartOfLocalHour,
 } from '@wallet/domain';
 import { sql } from 'kysely';
+import { assertNotPaused } from '../../auth/pauses.ts';
 import type { Context } from '../../context.ts';
 import type { Database, DbTransaction } from '../../database/create-database.ts';
 import { ApiError } from '../../http/api-error.ts';
@@ -76,6 +77,11 @@ async function checkHourlyLimit(
   }
 }
 
+/** Returns the dollars that all users have converted to bitcoin in the hour of `now`, minus those converted back. */
+export function getHourlyNetCents(database: Database, now: Date): Promise<number> {
+  return getUsedCents(database, getHourlyCounter(now));
+}
+
 export function getConversionLimit(database: Database, walletId: string, now: Date): Promise<LimitStatus> {
   return getLimitStatus(database, getDailyCounter(walletId, now), DAILY_CONVERSION_LIMIT_CENTS);
 }
@@ -92,8 +98,9 @@ export async function checkInventory(
 }
 
 /**
- * Throws if `conversion` would exceed its wallet's daily limit, or `systemTotal` the hourly net limit or the inventory.
- * `systemTotal` is `conversion` together with any that are promised to other wallets. Changes nothing.
+ * Throws if conversions are paused, if `conversion` would exceed its wallet's daily limit, or if `systemTotal` would
+ * exceed the hourly net limit or the inventory. `systemTotal` is `conversion` together with any that are promised to
+ * other wallets. Changes nothing.
  */
 export async function checkConversionCapacity(
   context: Context,
@@ -101,9 +108,10 @@ export async function checkConversionCapacity(
   conversion: ConversionAmounts,
   { systemTotal = conversion, now = context.clock.getNow() }: { systemTotal?: ConversionAmounts; now?: Date } = {},
 ): Promise<void> {
+  await assertNotPaused(database, 'conversion');
   const usedCents = await getUsedCents(database, getDailyCounter(conversion.walletId, now));
   assertWithinDailyLimit(usedCents, getUsage(conversion).usdCents);
-  const previousNetCents = await getUsedCents(database, getHourlyCounter(now));
+  const previousNetCents = await getHourlyNetCents(database, now);
   await checkHourlyLimit(context, database, { previousNetCents, changeCents: getUsage(systemTotal).netCents, now });
   await checkInventory(database, systemTotal);
 }
@@ -125,13 +133,14 @@ export async function countConversion(
   await addUsage(dbTransaction, getHourlyCounter(now), netCents);
 }
 
-/** Counts `conversion` towards both limits, under row locks. Throws if it exceeds either. */
+/** Counts `conversion` towards both limits, under row locks. Throws if it exceeds either, or during a pause. */
 export async function consumeConversionLimits(
   context: Context,
   dbTransaction: DbTransaction,
   conversion: ConversionAmounts,
   now: Date,
 ): Promise<void> {
+  await assertNotPaused(dbTransaction, 'conversion');
   const { usdCents, netCents } = getUsage(conversion);
   assertWithinDailyLimit(await addUsage(dbTransaction, getDailyCounter(conversion.walletId, now), usdCents), usdCents);
   const previousNetCents = await addUsage(dbTransaction, getHourlyCounter(now), netCents);

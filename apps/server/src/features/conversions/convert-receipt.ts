@@ -1,3 +1,4 @@
+import type { ErrorCode } from '@wallet/api';
 import { convertRoundingDown } from '@wallet/domain';
 import type { Context } from '../../context.ts';
 import type { DbTransaction } from '../../database/create-database.ts';
@@ -5,6 +6,11 @@ import { ApiError } from '../../http/api-error.ts';
 import type { ReceiptConversion } from '../../ledger/transactions.ts';
 import { findFreshCentsPerBtc } from '../rates/index.ts';
 import { checkConversionCapacity, countConversion, lockConversionLimits } from './conversion-limits.ts';
+
+const UNCONVERTED_REASONS: Partial<Record<ErrorCode, ErrorCode>> = {
+  conversion_limit_exceeded: 'receipt_limit_exceeded',
+  feature_paused: 'receipt_conversion_paused',
+};
 
 /**
  * Prices `amountSats` that `walletId` receives as dollars, and counts them towards the conversion limits.
@@ -34,8 +40,7 @@ export async function convertReceipt(
     if (!(error instanceof ApiError)) {
       throw error;
     }
-    const isWalletLimit = error.code === 'conversion_limit_exceeded';
-    return { unconvertedReason: isWalletLimit ? 'receipt_limit_exceeded' : 'receipt_capacity_exceeded' };
+    return { unconvertedReason: UNCONVERTED_REASONS[error.code] ?? 'receipt_capacity_exceeded' };
   }
   await countConversion(dbTransaction, conversion, now);
   return { currency: 'USD', amount: usdCents, counterAmount: amountSats, centsPerBtc };

@@ -49,7 +49,7 @@ export async function createConversion(
   request: ConversionRequest,
 ): Promise<Transaction> {
   const { id, quoteId } = request;
-  const walletId = await authorizePayment(context, session, request);
+  const walletId = await authorizePayment(context, session, request, 'conversion');
   return executePaymentOnce(context, { name: 'conversion', callerId: session.userId, request }, (dbTransaction) =>
     convertAtQuote(context, dbTransaction, { id, walletId, quoteId }),
   );

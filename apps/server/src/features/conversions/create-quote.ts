@@ -1,5 +1,6 @@
 import type { FixedOutputQuoteRequest, Quote, QuoteRequest } from '@wallet/api';
 import { convertRoundingDown, convertRoundingUp, getInputCurrency, getOtherCurrency } from '@wallet/domain';
+import { assertNotPaused } from '../../auth/pauses.ts';
 import type { Session } from '../../auth/sessions.ts';
 import { selectApprovedWallet } from '../../auth/wallet-access.ts';
 import type { Context } from '../../context.ts';
@@ -17,6 +18,8 @@ export async function createQuote(
   const { database, clock } = context;
   const { direction } = request;
   const walletId = await selectApprovedWallet(database, session, request);
+  // Before the rate, so that users get the operator's reason even if the rate is stale too.
+  await assertNotPaused(database, 'conversion');
 
   const centsPerBtc = await getFreshCentsPerBtc(database, clock.getNow());
   const inputCurrency = getInputCurrency(direction);

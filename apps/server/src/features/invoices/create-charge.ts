@@ -3,6 +3,7 @@ import { buildChargeLink, convertRoundingUp } from '@wallet/domain';
 import { addSeconds } from 'date-fns/addSeconds';
 import { sql } from 'kysely';
 import { v7 as generateUuidV7 } from 'uuid';
+import { assertNotPaused } from '../../auth/pauses.ts';
 import type { Session } from '../../auth/sessions.ts';
 import { selectWallet } from '../../auth/wallet-access.ts';
 import type { Context } from '../../context.ts';
@@ -109,6 +110,11 @@ export async function createCharge(context: Context, session: Session, request: 
   const { rail, usdCents, note = '' } = request;
   const seller = await selectSeller(context, session, request);
   const { business, terminal } = seller;
+  const isConverted = rail === 'lightning' && business.settlementCurrency === 'USD';
+  await assertNotPaused(context.database, rail);
+  if (isConverted) {
+    await assertNotPaused(context.database, 'conversion');
+  }
   await enforceRateLimit(context, CHARGE_LIMIT, session.userId);
 
   const id = generateUuidV7();
@@ -138,7 +144,7 @@ export async function createCharge(context: Context, session: Session, request: 
       .returningAll()
       .executeTakeFirstOrThrow();
     await dbTransaction.insertInto('charges').values(charge).execute();
-    if (rail === 'lightning' && charge.settlementCurrency === 'USD') {
+    if (isConverted) {
       await checkOpenConversions(context, dbTransaction, business);
     }
     return toCharge(toInvoice(invoice, null, now), charge);

@@ -2,6 +2,7 @@ import type { Invoice, InvoiceRequest } from '@wallet/api';
 import { MSAT_PER_SAT } from '@wallet/domain';
 import { addSeconds } from 'date-fns/addSeconds';
 import { v7 as generateUuidV7 } from 'uuid';
+import { assertNotPaused } from '../../auth/pauses.ts';
 import type { Session } from '../../auth/sessions.ts';
 import { selectApprovedWallet } from '../../auth/wallet-access.ts';
 import type { Context } from '../../context.ts';
@@ -79,6 +80,7 @@ export function insertInvoice(
 /** Creates a Lightning invoice or a fresh address. */
 export async function createInvoice(context: Context, session: Session, request: InvoiceRequest): Promise<Invoice> {
   const walletId = await selectApprovedWallet(context.database, session, request);
+  await assertNotPaused(context.database, request.rail);
   await context.gateways.lnd.requireSyncedNode();
 
   const now = context.clock.getNow();

@@ -1,5 +1,6 @@
 import type { Transaction } from '@wallet/api';
 import { type Currency, getOtherCurrency } from '@wallet/domain';
+import { assertNotPaused } from '../../auth/pauses.ts';
 import type { Context } from '../../context.ts';
 import type { Database, DbTransaction } from '../../database/create-database.ts';
 import { ApiError } from '../../http/api-error.ts';
@@ -21,8 +22,9 @@ interface ReservedPayment {
   amount: number;
 }
 
-/** Throws if the invoice belongs to the payer, or to a wallet that no longer receives in-app payments. */
+/** Throws if in-app payments are paused, or the invoice belongs to the payer or to a wallet that receives none. */
 export async function assertPayableBy(database: Database, invoice: InvoiceRow, payerWalletId: string): Promise<void> {
+  await assertNotPaused(database, 'internal');
   const recipient = await getParty(database, invoice.walletId);
   if (recipient.walletId === payerWalletId) {
     throw new ApiError('self_transfer', `invoiceId=${invoice.id} belongs to the payer's walletId=${payerWalletId}`);

@@ -6,6 +6,7 @@ import {
   MSAT_PER_SAT,
   parseAddressName,
 } from '@wallet/domain';
+import { assertNotPaused } from '../../auth/pauses.ts';
 import type { Context } from '../../context.ts';
 import { computeHash } from '../../crypto/secrets.ts';
 import { ApiError } from '../../http/api-error.ts';
@@ -31,6 +32,7 @@ interface AddressRequest {
 async function lookUpAddress(context: Context, { name, ipSubject }: AddressRequest): Promise<string> {
   const limit = { name: 'lnurlByIp', maxRequestCount: context.config.hourlyLnurlLimitPerIp, windowSeconds: 3600 };
   await enforceRateLimit(context, limit, ipSubject);
+  await assertNotPaused(context.database, 'lightning');
 
   const username = parseAddressName(name);
   const recipient = username && (await findParty(context.database, { type: 'username', username }));

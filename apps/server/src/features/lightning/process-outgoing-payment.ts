@@ -1,6 +1,7 @@
 import type { ErrorCode } from '@wallet/api';
-import { convertMsatToSatsRoundingUp } from '@wallet/domain';
+import { convertMsatToSatsRoundingUp, MSAT_PER_SAT } from '@wallet/domain';
 import { addSeconds } from 'date-fns/addSeconds';
+import { findPause } from '../../auth/pauses.ts';
 import type { Context } from '../../context.ts';
 import type { NodePayment, PaymentFailure } from '../../gateways/lnd/payments.ts';
 import { LEASE_SECONDS, type PaymentProcessor } from '../../jobs/pending-payments.ts';
@@ -17,10 +18,15 @@ const FAILURE_REASONS: Record<PaymentFailure, ErrorCode> = {
   other: 'bitcoin_payment_failed',
 };
 
+/** Returns what rounding `amountMsat` up to whole sats adds to it. */
+function getRoundingMsat(amountMsat: bigint): number {
+  return Number(BigInt(convertMsatToSatsRoundingUp(amountMsat)) * MSAT_PER_SAT - amountMsat);
+}
+
 function settlePayment(
   { database, clock }: Context,
   payment: LightningPayment,
-  { preimage, feeMsat }: Extract<NodePayment, { status: 'succeeded' }>,
+  { preimage, amountMsat, feeMsat }: Extract<NodePayment, { status: 'succeeded' }>,
 ): Promise<void> {
   const { transactionId, amount: amountSats, dispatchedAt } = payment;
   return database.transaction().execute(async (dbTransaction) => {
@@ -29,17 +35,25 @@ function settlePayment(
       const feeSats = convertMsatToSatsRoundingUp(feeMsat);
       await settleSend(dbTransaction, { transactionId, amountSats, feeSats, dispatchedAt, closedAt });
       await updateRailDetails(dbTransaction, transactionId, { preimage }, closedAt);
+      const roundingMsat = getRoundingMsat(amountMsat) + getRoundingMsat(feeMsat);
+      if (roundingMsat > 0) {
+        await dbTransaction.insertInto('roundingEntries').values({ transactionId, amountMsat: roundingMsat }).execute();
+      }
     }
   });
 }
 
 /** Applies the node's record of a dispatched payment. With no record, the payment fails unless `canBeInTransit`. */
 async function trackPayment(context: Context, payment: LightningPayment, canBeInTransit: boolean): Promise<void> {
-  const { transactionId } = payment;
+  const { transactionId, nodePublicKey } = payment;
+  if (nodePublicKey && nodePublicKey !== (await context.gateways.lnd.getPublicKey())) {
+    context.logger.error({ alert: 'unknownPayment', transactionId, nodePublicKey }, 'another node has this payment');
+    return;
+  }
   const record = await context.gateways.lnd.findPayment(payment.paymentHash);
   if (!record || (record.status === 'failed' && record.attemptId === payment.previousAttemptId)) {
     if (payment.isAcknowledged) {
-      // The node has lost its database or is another node. The payment's HTLCs can still settle.
+      // The node has lost its database. The payment's HTLCs can still settle.
       context.logger.error({ alert: 'unknownPayment', transactionId }, 'the node has no record of a payment in flight');
     } else if (!canBeInTransit) {
       const isExpired = payment.expiresAt <= context.clock.getNow();
@@ -60,12 +74,45 @@ async function trackPayment(context: Context, payment: LightningPayment, canBeIn
   }
 }
 
+/** Commits the time and the node of the only request. Returns null if a concurrent attempt has dispatched or ended it. */
+async function recordDispatch(
+  { database, clock, gateways }: Context,
+  payment: LightningPayment,
+  previousAttemptId: string | null,
+): Promise<(LightningPayment & { dispatchedAt: Date }) | null> {
+  const nodePublicKey = await gateways.lnd.getPublicKey();
+  const dispatch = { dispatchedAt: clock.getNow(), nodePublicKey, previousAttemptId };
+  const { numUpdatedRows } = await database
+    .updateTable('lightningPayments')
+    .set(dispatch)
+    .where('transactionId', '=', payment.transactionId)
+    .where('dispatchedAt', 'is', null)
+    .where('status', '=', 'pending')
+    .executeTakeFirstOrThrow();
+  return numUpdatedRows > 0n ? { ...payment, ...dispatch } : null;
+}
+
+/** A restored database can lack the dispatch of a payment that the node has sent. The next attempt then tracks it. */
+async function recoverDispatch(context: Context, payment: LightningPayment): Promise<void> {
+  const record = await context.gateways.lnd.findPayment(payment.paymentHash);
+  if (record && record.status !== 'failed') {
+    await recordDispatch(context, payment, null);
+  }
+}
+
 /** Sends `payment` to the node at most once. A second request could arrive after the first had failed and been refunded. */
 async function dispatchPayment(context: Context, payment: LightningPayment): Promise<void> {
   const { database, clock, gateways, logger } = context;
   const { transactionId } = payment;
+  const pause = await findPause(database, 'lightning');
+  if (pause?.restorePosition) {
+    return recoverDispatch(context, payment);
+  }
   if (payment.expiresAt <= clock.getNow()) {
     return failPayment(context, payment, 'invoice_expired');
+  }
+  if (pause) {
+    return;
   }
   // Any record that exists now is not this payment's. Unless it has failed, the node's operator is paying the invoice.
   const previousRecord = await gateways.lnd.findPayment(payment.paymentHash);
@@ -73,15 +120,8 @@ async function dispatchPayment(context: Context, payment: LightningPayment): Pro
     return failPayment(context, payment, 'invoice_already_paid');
   }
 
-  const dispatch = { dispatchedAt: clock.getNow(), previousAttemptId: previousRecord?.attemptId ?? null };
-  const { numUpdatedRows } = await database
-    .updateTable('lightningPayments')
-    .set(dispatch)
-    .where('transactionId', '=', transactionId)
-    .where('dispatchedAt', 'is', null)
-    .where('status', '=', 'pending')
-    .executeTakeFirstOrThrow();
-  if (numUpdatedRows === 0n || clock.getNow() >= addSeconds(dispatch.dispatchedAt, LEASE_SECONDS)) {
+  const dispatchedPayment = await recordDispatch(context, payment, previousRecord?.attemptId ?? null);
+  if (!dispatchedPayment || clock.getNow() >= addSeconds(dispatchedPayment.dispatchedAt, LEASE_SECONDS)) {
     return;
   }
 
@@ -93,7 +133,7 @@ async function dispatchPayment(context: Context, payment: LightningPayment): Pro
   if (rejection) {
     logger.warn({ transactionId }, rejection);
   }
-  await trackPayment(context, { ...payment, ...dispatch }, rejection === null);
+  await trackPayment(context, dispatchedPayment, rejection === null);
 }
 
 /** Advances a payment to an outside wallet. Concurrent calls are safe. */

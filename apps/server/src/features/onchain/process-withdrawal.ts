@@ -1,11 +1,12 @@
 import { addHours } from 'date-fns/addHours';
+import { findPause } from '../../auth/pauses.ts';
 import type { Context } from '../../context.ts';
 import type { PaymentAttempt, PaymentProcessor } from '../../jobs/pending-payments.ts';
 import { updateRailDetails } from '../../ledger/transactions.ts';
 import { getMaxSubsidySats } from './fees.ts';
 import { failWithdrawal, selectWithdrawals, transitionWithdrawal, type Withdrawal } from './withdrawals.ts';
 
-/** How long a withdrawal waits for the node, or for confirmed coins, before it is refunded. */
+/** How long a withdrawal waits for the node, for confirmed coins or for the end of a pause, before it is refunded. */
 const SIGNING_TIMEOUT_HOURS = 2;
 /** A withdrawal is overdue this many blocks after its target. */
 const GRACE_BLOCK_COUNT = 3;
@@ -23,8 +24,13 @@ async function signWithdrawal(context: Context, withdrawal: Withdrawal): Promise
   const { database, clock } = context;
   const { lnd } = context.gateways;
   const { transactionId, address, amount, satsPerKw } = withdrawal;
-  if (clock.getNow() >= addHours(withdrawal.createdAt, SIGNING_TIMEOUT_HOURS)) {
+  const pause = await findPause(database, 'onchain');
+  // A restored database can lack the transaction of a withdrawal that was broadcast, so its age proves nothing.
+  if (!pause?.restorePosition && clock.getNow() >= addHours(withdrawal.createdAt, SIGNING_TIMEOUT_HOURS)) {
     return failWithdrawal(context, withdrawal, 'bitcoin_payment_failed');
+  }
+  if (pause) {
+    return;
   }
 
   const { blockHeight } = await lnd.requireSyncedNode();

@@ -16,6 +16,7 @@ import {
   applyRefundRate,
   assertRefundable,
   getRefundAmounts,
+  getRefundRail,
   type RefundAmounts,
   selectRefundDestination,
   selectRefundRate,
@@ -106,7 +107,7 @@ async function refundByLightning(
 export async function createRefund(context: Context, session: Session, request: RefundRequest): Promise<Refund> {
   const { id, saleId, usdCents } = request;
   const sale = await requireOwnSale(context.database, session, saleId);
-  await authorizePayment(context, session, { ...request, walletId: sale.walletId });
+  await authorizePayment(context, session, { ...request, walletId: sale.walletId }, getRefundRail(sale));
 
   const operation = { name: 'refund', callerId: session.userId, request, session, sale };
   const transaction = await replayOnError(context, operation, async () => {

@@ -84,7 +84,7 @@ export async function createTaxPayment(
 ): Promise<TaxPayment> {
   const { id, amountDueCents } = request;
   const business = await requireBusiness(context.database, session);
-  await authorizePayment(context, session, { ...request, walletId: business.walletId });
+  await authorizePayment(context, session, { ...request, walletId: business.walletId }, 'tax');
 
   const operation = { name: 'taxPayment', callerId: session.userId, request };
   await replayOnError(context, operation, async () => {

@@ -1,4 +1,5 @@
 import type { TaxForm, TaxLookupRequest } from '@wallet/api';
+import { assertNotPaused } from '../../auth/pauses.ts';
 import type { Context } from '../../context.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { enforceRateLimit, type RateLimit } from '../../http/rate-limit.ts';
@@ -14,6 +15,7 @@ export async function lookUpTaxForm(
   { formNumber, period }: TaxLookupRequest,
 ): Promise<TaxForm> {
   const { database, config, gateways, logger } = context;
+  await assertNotPaused(database, 'tax');
   await enforceRateLimit(context, LOOKUP_LIMIT, business.id);
 
   const payment = await database

@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { ErrorCode } from '@wallet/api';
+import { findPause } from '../../auth/pauses.ts';
 import type { Context } from '../../context.ts';
 import { type TaxOrder, taxOrderSchema } from '../../gateways/tax/tax-gateway.ts';
 import type { PaymentAttempt, PaymentProcessor } from '../../jobs/pending-payments.ts';
@@ -24,6 +25,9 @@ async function processTaxPayment(context: Context, { transactionId, attemptCount
   const { tax } = context.gateways;
   const order = await loadOrder(context, transactionId);
   const knownPayment = attemptCount > 1 ? await tax.findPayment(order.id) : null;
+  if (!knownPayment && (await findPause(context.database, 'tax'))) {
+    return;
+  }
   const payment = knownPayment ?? (await tax.submitPayment(order));
 
   if (!isDeepStrictEqual(taxOrderSchema.parse(payment), order)) {

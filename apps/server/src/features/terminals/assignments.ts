@@ -1,4 +1,5 @@
 import type { AssignedTerminal, CashierStatus } from '@wallet/api';
+import { listPauses } from '../../auth/pauses.ts';
 import type { Session } from '../../auth/sessions.ts';
 import type { Context } from '../../context.ts';
 import type { Database, DbTransaction } from '../../database/create-database.ts';
@@ -21,11 +22,12 @@ async function listAssignedTerminals(database: Database, session: Session): Prom
 
 export async function getCashierStatus({ database }: Context, session: Session): Promise<CashierStatus> {
   const terminals = await listAssignedTerminals(database, session);
+  const pauses = await listPauses(database);
   const currentTerminal = terminals.find(({ id }) => id === session.terminalId);
   if (currentTerminal?.status === 'active' || currentTerminal?.status === 'suspended') {
-    return { access: currentTerminal.status, currentTerminal, terminals };
+    return { access: currentTerminal.status, currentTerminal, terminals, pauses };
   }
-  return { access: session.terminalId ? 'removed' : 'unselected', currentTerminal: null, terminals };
+  return { access: session.terminalId ? 'removed' : 'unselected', currentTerminal: null, terminals, pauses };
 }
 
 function lockAssignedTerminal(

@@ -1,5 +1,6 @@
 import type { Transaction, TransferRequest } from '@wallet/api';
 import { authorizePayment } from '../../auth/authorize-payment.ts';
+import { assertNotPaused } from '../../auth/pauses.ts';
 import type { Session } from '../../auth/sessions.ts';
 import type { Context } from '../../context.ts';
 import { replayOnError } from '../../ledger/idempotency.ts';
@@ -7,11 +8,13 @@ import type { TransferOperation } from '../bitcoin/index.ts';
 import { findLightningCharge, payCharge, requireDollarCharge } from '../charges/index.ts';
 import { sendLightningPayment } from '../lightning/index.ts';
 import { sendOnchainPayment } from '../onchain/index.ts';
+import { DESTINATION_RAILS } from './destination-rails.ts';
 import { requireDestination } from './require-destination.ts';
 import { sendInternalPayment } from './send-internal-payment.ts';
 
 async function dispatchTransfer(context: Context, operation: TransferOperation): Promise<Transaction> {
   const destination = await requireDestination(context, operation.request.destination);
+  await assertNotPaused(context.database, DESTINATION_RAILS[destination.type]);
   switch (destination.type) {
     case 'internalInvoice':
       return payCharge(context, operation, await requireDollarCharge(context, operation.walletId, destination));
@@ -33,7 +36,7 @@ export async function createTransfer(
   session: Session,
   request: TransferRequest,
 ): Promise<Transaction> {
-  const walletId = await authorizePayment(context, session, request);
+  const walletId = await authorizePayment(context, session, request, null);
   const operation = { name: 'transfer', callerId: session.userId, walletId, request };
   return replayOnError(context, operation, () => dispatchTransfer(context, operation));
 }

@@ -1,5 +1,6 @@
 import type { TransferPreview, TransferPreviewRequest } from '@wallet/api';
 import { getBalance } from '@wallet/domain';
+import { assertNotPaused } from '../../auth/pauses.ts';
 import type { Session } from '../../auth/sessions.ts';
 import { selectApprovedWallet } from '../../auth/wallet-access.ts';
 import type { Context } from '../../context.ts';
@@ -8,6 +9,7 @@ import { getSendAllAmount, requireAmount } from '../../ledger/payment-amount.ts'
 import { findLightningCharge, previewChargePayment, requireDollarCharge } from '../charges/index.ts';
 import { previewLightningPayment } from '../lightning/index.ts';
 import { previewOnchainPayment } from '../onchain/index.ts';
+import { DESTINATION_RAILS } from './destination-rails.ts';
 import { lookUpRecipient } from './look-up-recipient.ts';
 import { requireDestination } from './require-destination.ts';
 
@@ -19,6 +21,7 @@ export async function previewTransfer(
 ): Promise<TransferPreview> {
   const walletId = await selectApprovedWallet(context.database, session, request);
   const destination = await requireDestination(context, request.destination);
+  await assertNotPaused(context.database, DESTINATION_RAILS[destination.type]);
   if (destination.type === 'internalInvoice') {
     return previewChargePayment(context, walletId, request, await requireDollarCharge(context, walletId, destination));
   }

@@ -26,6 +26,8 @@ type Call = <Request, Response>(
 ) => Promise<Response>;
 
 export interface LndConnection {
+  /** Returns the public key of the only node that this connection ever talks to. */
+  getPublicKey: () => Promise<string>;
   callUnary: Call;
   /** Returns the first message of a server stream and cancels the stream. */
   readFirstMessage: Call;
@@ -40,7 +42,7 @@ export interface LndConnection {
 const DEFAULT_TIMEOUT_MS = 5000;
 const MIN_MINOR_VERSION = 21;
 const CHANNEL_OPTIONS = {
-  // A retry or a shared subchannel would use a connection that `assertCompatibleNode` has not checked.
+  // A retry or a shared subchannel would use a connection that `requireCompatibleNode` has not checked.
   'grpc.enable_retries': 0,
   'grpc.use_local_subchannel_pool': 1,
   'grpc.enable_http_proxy': 0,
@@ -73,8 +75,9 @@ function sendUnaryRequest<Request, Response>(
   });
 }
 
-async function assertCompatibleNode(client: Client, expectedNetwork: BitcoinNetwork): Promise<void> {
-  const { chains, version } = await sendUnaryRequest(client, LIGHTNING.GetInfo, {});
+/** Checks the node's network and version, and returns its public key. */
+async function requireCompatibleNode(client: Client, expectedNetwork: BitcoinNetwork): Promise<string> {
+  const { chains, version, identityPubkey } = await sendUnaryRequest(client, LIGHTNING.GetInfo, {});
   const network = chains[0]?.network;
   if (network !== expectedNetwork) {
     throw new ApiError('bitcoin_unavailable', `the node has network=${network}, expected ${expectedNetwork}`);
@@ -86,10 +89,15 @@ async function assertCompatibleNode(client: Client, expectedNetwork: BitcoinNetw
       `the node has version=${version}, expected 0.${MIN_MINOR_VERSION} or later`,
     );
   }
+  return identityPubkey;
 }
 
-/** Connects on first use and again after each disconnection, and checks the node's network and version each time. */
+/**
+ * Connects on first use and again after each disconnection, and checks the node each time. It pins the first node's
+ * public key, so two responses of one connection never come from different nodes.
+ */
 export function createLndConnection(settings: LndSettings): LndConnection {
+  let pinnedPublicKey = '';
   let client: Client | null = null;
   let pendingClient: Promise<Client> | null = null;
 
@@ -97,7 +105,11 @@ export function createLndConnection(settings: LndSettings): LndConnection {
     client?.close();
     client = createClient(settings);
     try {
-      await assertCompatibleNode(client, settings.network);
+      const publicKey = await requireCompatibleNode(client, settings.network);
+      pinnedPublicKey ||= publicKey;
+      if (publicKey !== pinnedPublicKey) {
+        throw new ApiError('bitcoin_unavailable', `the node has publicKey=${publicKey}, expected ${pinnedPublicKey}`);
+      }
       return client;
     } catch (error) {
       client.close();
@@ -139,6 +151,10 @@ export function createLndConnection(settings: LndSettings): LndConnection {
   }
 
   return {
+    async getPublicKey() {
+      await getClient();
+      return pinnedPublicKey;
+    },
     callUnary: async (method, request, timeoutMs) => sendUnaryRequest(await getClient(), method, request, timeoutMs),
     async readFirstMessage(method, request, timeoutMs = DEFAULT_TIMEOUT_MS) {
       for await (const message of readStream(method, request, { deadline: Date.now() + timeoutMs })) {

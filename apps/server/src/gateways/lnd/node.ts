@@ -7,14 +7,14 @@ interface NodeInfo {
   blockHeight: number;
 }
 
-export interface NodeOperations {
+export interface NodeOperations extends Pick<LndConnection, 'getPublicKey'> {
   /** Throws `bitcoin_unavailable` unless the node is reachable and synchronized with the chain. */
   requireSyncedNode: () => Promise<NodeInfo>;
   /** Returns the sats that the node owns, on-chain and in channels. */
   getAssetsSats: () => Promise<number>;
 }
 
-export function createNodeOperations({ callUnary }: LndConnection): NodeOperations {
+export function createNodeOperations({ callUnary, getPublicKey }: LndConnection): NodeOperations {
   let pendingInfo: Promise<NodeInfo> | null = null;
 
   async function fetchNodeInfo(): Promise<NodeInfo> {
@@ -26,6 +26,8 @@ export function createNodeOperations({ callUnary }: LndConnection): NodeOperatio
   }
 
   return {
+    getPublicKey,
+
     requireSyncedNode() {
       // Concurrent callers share one RPC, which bounds the load that the public status route can put on the node.
       pendingInfo ??= fetchNodeInfo().finally(() => (pendingInfo = null));

@@ -15,7 +15,7 @@ export type PaymentFailure = 'noRoute' | 'rejectedByRecipient' | 'other';
 
 export type NodePayment =
   | { status: 'pending' }
-  | { status: 'succeeded'; preimage: string; feeMsat: bigint }
+  | { status: 'succeeded'; preimage: string; amountMsat: bigint; feeMsat: bigint }
   | {
       status: 'failed';
       failure: PaymentFailure;
@@ -75,7 +75,12 @@ function toNodePayment(paymentHash: string, payment: PaymentMessage): NodePaymen
       if (hash('sha256', Buffer.from(payment.paymentPreimage, 'hex')) !== paymentHash) {
         throw new Error(`the node's preimage does not match paymentHash=${paymentHash}`);
       }
-      return { status: 'succeeded', preimage: payment.paymentPreimage, feeMsat: BigInt(payment.feeMsat) };
+      return {
+        status: 'succeeded',
+        preimage: payment.paymentPreimage,
+        amountMsat: BigInt(payment.valueMsat),
+        feeMsat: BigInt(payment.feeMsat),
+      };
     case 'FAILED':
       return {
         status: 'failed',

@@ -1,0 +1,28 @@
+import type { Pause } from '@wallet/api';
+import type { PausableFeature } from '@wallet/domain';
+import type { Database } from '../database/create-database.ts';
+import type { Tables } from '../database/tables/index.ts';
+import { ApiError } from '../http/api-error.ts';
+
+export type PauseRow = Tables['pauses'];
+
+/** Returns every current pause. There is at most one for each feature. */
+export function listPauses(database: Database): Promise<PauseRow[]> {
+  return database.selectFrom('pauses').selectAll().orderBy('feature').execute();
+}
+
+export async function findPause(database: Database, feature: PausableFeature): Promise<PauseRow | undefined> {
+  return (await listPauses(database)).find((pause) => pause.feature === feature);
+}
+
+export function buildPauseError({ feature, reason }: Pause): ApiError {
+  const details = { feature, reasonEn: reason.en, reasonEs: reason.es };
+  return new ApiError('feature_paused', `feature=${feature} is paused`, details);
+}
+
+export async function assertNotPaused(database: Database, feature: PausableFeature): Promise<void> {
+  const pause = await findPause(database, feature);
+  if (pause) {
+    throw buildPauseError(pause);
+  }
+}
