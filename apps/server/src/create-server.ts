@@ -40,6 +40,7 @@ import { registerRequestRateLimit } from './http/request-rate-limit.ts';
 import { registerResponseHeaders } from './http/response-headers.ts';
 import type { Server } from './http/server.ts';
 import { registerUploadLimits } from './http/upload-limits.ts';
+import { registerConsole } from './register-console.ts';
 
 const BODY_LIMIT_BYTES = 64 * 1024;
 const MAX_CONNECTION_COUNT = 10_000;
@@ -121,5 +122,6 @@ export async function createServer(
   await registerOpenApi(server);
   registerHealthRoutes(server, context, shutdownSignal);
   registerRoutes(server, context);
+  await registerConsole(server, context);
   return server;
 }

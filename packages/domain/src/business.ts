@@ -31,3 +31,6 @@ export function parseLegalName(input: string): string | null {
 export function parseDisplayName(input: string): string | null {
   return parseName(input, MAX_DISPLAY_NAME_LENGTH);
 }
+
+export const BUSINESS_REJECTION_REASONS = ['unreadablePhoto', 'detailsMismatch', 'notOwner', 'duplicateTaxId'] as const;
+export type BusinessRejectionReason = (typeof BUSINESS_REJECTION_REASONS)[number];

@@ -1,13 +1,15 @@
+import type { OperatorRole } from '@wallet/api/console';
 import type { FastifyRequest } from 'fastify';
 import type { Context } from '../context.ts';
 import { computeHash, isSameDigest } from '../crypto/secrets.ts';
 import { ApiError } from '../http/api-error.ts';
 import type { Server } from '../http/server.ts';
 import { ATM_CREDENTIAL_PREFIX, authenticateAtm } from './atm-credentials.ts';
+import { OPERATOR_TOKEN_PREFIX, type OperatorSession, requireOperatorSession } from './operator-sessions.ts';
 import { requireSession, type Session, type SessionRole } from './sessions.ts';
 
-type Role = SessionRole | 'treasury' | 'atm';
-type Caller = Session | { role: 'treasury' } | { role: 'atm'; atmId: string };
+type Role = SessionRole | OperatorRole | 'treasury' | 'atm';
+type Caller = Session | OperatorSession | { role: 'treasury' } | { role: 'atm'; atmId: string };
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -29,6 +31,9 @@ async function authenticateCaller(context: Context, request: FastifyRequest): Pr
   }
   if (token.startsWith(ATM_CREDENTIAL_PREFIX)) {
     return { role: 'atm', atmId: await authenticateAtm(context.database, token) };
+  }
+  if (token.startsWith(OPERATOR_TOKEN_PREFIX)) {
+    return requireOperatorSession(context, token, request);
   }
   return requireSession(context, token);
 }
@@ -53,8 +58,16 @@ export function registerAccessControl(server: Server, context: Context): void {
 
 /** Returns the caller's session, in a route whose roles are all session roles. */
 export function getSession({ caller, routeOptions }: FastifyRequest): Session {
-  if (!caller || caller.role === 'treasury' || caller.role === 'atm') {
+  if (!caller || !('userId' in caller)) {
     throw new Error(`route=${routeOptions.url} reads the session but allows a caller without one`);
+  }
+  return caller;
+}
+
+/** Returns the calling operator, in a route whose roles are all operator roles. */
+export function getOperator({ caller, routeOptions }: FastifyRequest): OperatorSession {
+  if (!caller || !('operatorId' in caller)) {
+    throw new Error(`route=${routeOptions.url} reads the operator but allows another caller`);
   }
   return caller;
 }

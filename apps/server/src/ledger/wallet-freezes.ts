@@ -1,9 +1,13 @@
+import type { Insertable } from 'kysely';
 import type { Database, DbTransaction } from '../database/create-database.ts';
 import type { Tables } from '../database/tables/index.ts';
 import { ApiError } from '../http/api-error.ts';
 
 /** Blocks the wallet's payments until this freeze, and every other one, is removed. The wallet still receives. */
-export async function freezeWallet(dbTransaction: DbTransaction, freeze: Tables['walletFreezes']): Promise<void> {
+export async function freezeWallet(
+  dbTransaction: DbTransaction,
+  freeze: Insertable<Tables['walletFreezes']>,
+): Promise<void> {
   await dbTransaction.insertInto('walletFreezes').values(freeze).execute();
 }
 

@@ -1,4 +1,13 @@
-import type { Business, BusinessRequest, BusinessSummary, BusinessUpdate, Page } from '../schemas/index.ts';
+import type {
+  Business,
+  BusinessRequest,
+  BusinessSummary,
+  BusinessUpdate,
+  BusinessVerification,
+  BusinessVerificationRequest,
+  Page,
+} from '../schemas/index.ts';
+import { UPLOAD_TIMEOUT_MS } from './kyc.ts';
 import type { SendRequest } from './send-request.ts';
 
 export interface BusinessesClient {
@@ -7,6 +16,8 @@ export interface BusinessesClient {
   createBusiness: (body: BusinessRequest) => Promise<Business>;
   getBusiness: (id: string) => Promise<Business>;
   updateBusiness: (id: string, body: BusinessUpdate) => Promise<Business>;
+  getBusinessVerification: (id: string) => Promise<BusinessVerification>;
+  requestBusinessVerification: (id: string, body: BusinessVerificationRequest) => Promise<BusinessVerification>;
 }
 
 export function createBusinessesClient(sendRequest: SendRequest): BusinessesClient {
@@ -15,5 +26,8 @@ export function createBusinessesClient(sendRequest: SendRequest): BusinessesClie
     createBusiness: (body) => sendRequest('POST', '/businesses', { body }),
     getBusiness: (id) => sendRequest('GET', `/businesses/${id}`),
     updateBusiness: (id, body) => sendRequest('PATCH', `/businesses/${id}`, { body }),
+    getBusinessVerification: (id) => sendRequest('GET', `/businesses/${id}/verification`),
+    requestBusinessVerification: (id, body) =>
+      sendRequest('POST', `/businesses/${id}/verification`, { body, timeoutMs: UPLOAD_TIMEOUT_MS }),
   };
 }

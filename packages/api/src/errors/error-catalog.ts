@@ -6,11 +6,13 @@ import { BANK_ERRORS } from './banks.ts';
 import { BITCOIN_ERRORS } from './bitcoin.ts';
 import { BUSINESS_ERRORS } from './businesses.ts';
 import { COMMON_ERRORS } from './common.ts';
+import { CONSOLE_ERRORS } from './console.ts';
 import { CONVERSION_ERRORS } from './conversions.ts';
 import { DESTINATION_ERRORS } from './destinations.ts';
 import type { ErrorDefinition, ErrorDetails } from './error-definition.ts';
 import { KYC_ERRORS } from './kyc.ts';
 import { LNURL_ERRORS } from './lnurl.ts';
+import { OPERATOR_ERRORS } from './operators.ts';
 import { PAUSE_ERRORS } from './pauses.ts';
 import { PAYMENT_ERRORS } from './payments.ts';
 import { TAX_ERRORS } from './taxes.ts';
@@ -26,10 +28,12 @@ const ERROR_CATALOG = {
   ...BITCOIN_ERRORS,
   ...BUSINESS_ERRORS,
   ...COMMON_ERRORS,
+  ...CONSOLE_ERRORS,
   ...CONVERSION_ERRORS,
   ...DESTINATION_ERRORS,
   ...KYC_ERRORS,
   ...LNURL_ERRORS,
+  ...OPERATOR_ERRORS,
   ...PAUSE_ERRORS,
   ...PAYMENT_ERRORS,
   ...TAX_ERRORS,

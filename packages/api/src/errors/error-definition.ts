@@ -3,6 +3,7 @@ import type { Language, PausableFeature } from '@wallet/domain';
 /** Machine-readable values that accompany some error codes. */
 export interface ErrorDetails {
   field?: string;
+  lineNumber?: number;
   minimumSats?: number;
   maximumSats?: number;
   remainingAttempts?: number;

@@ -1,6 +1,6 @@
-import { parseDisplayName, parseLegalName, parseTaxId } from '@wallet/domain';
+import { BUSINESS_REJECTION_REASONS, parseDisplayName, parseLegalName, parseTaxId } from '@wallet/domain';
 import { z } from 'zod';
-import { buildParsedStringSchema, idSchema } from './common.ts';
+import { buildParsedStringSchema, failWith, idSchema } from './common.ts';
 import { currencySchema } from './payments.ts';
 
 export const displayNameSchema = buildParsedStringSchema(parseDisplayName, 'invalid_display_name');
@@ -34,3 +34,16 @@ export type BusinessSummary = z.infer<typeof businessSummarySchema>;
 
 export const businessSchema = businessSummarySchema.extend({ taxId: z.string() });
 export type Business = z.infer<typeof businessSchema>;
+
+export const businessVerificationRequestSchema = z.object({
+  documentPhoto: z
+    .string(failWith('invalid_photo'))
+    .describe('The tax ID card, as a JPEG, PNG or WebP image in Base64'),
+});
+export type BusinessVerificationRequest = z.infer<typeof businessVerificationRequestSchema>;
+
+export const businessVerificationSchema = z.object({
+  status: z.enum(['none', 'pending', 'approved', 'rejected']),
+  rejectionReason: z.enum(BUSINESS_REJECTION_REASONS).nullable(),
+});
+export type BusinessVerification = z.infer<typeof businessVerificationSchema>;

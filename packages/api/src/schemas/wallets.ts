@@ -22,6 +22,7 @@ export const walletSchema = z.object({
   receiveAs: walletUpdateSchema.shape.receiveAs,
   lightningAddress: z.string().describe('username@domain. It receives once KYC is approved'),
   lnurl: z.string().describe('The same address for a QR code, which this app and outside wallets can pay'),
+  isFrozen: z.boolean().describe('A frozen wallet receives, but cannot pay, convert or withdraw'),
   lastActivityAt: timestampSchema.nullable().describe('When a transaction was last created or changed'),
   pauses: z.array(pauseSchema).optional().describe('The features that are paused for everyone'),
 });

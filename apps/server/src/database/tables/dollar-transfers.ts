@@ -23,7 +23,15 @@ export interface DollarTransferTables {
     cashAvailable: Generated<boolean>;
     lastHeartbeatAt: Date | null;
   };
-  refusedAtmReports: { atmId: string; claimId: string; usdCents: number; errorCode: ErrorCode; receivedAt: Date };
+  refusedAtmReports: {
+    id: Generated<string>;
+    atmId: string;
+    claimId: string;
+    usdCents: number;
+    errorCode: ErrorCode;
+    receivedAt: Date;
+    closedAt: Date | null;
+  };
   cashCodes: {
     id: string;
     userId: string;

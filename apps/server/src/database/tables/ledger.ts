@@ -49,6 +49,12 @@ export interface LedgerTables {
     leaseExpiresAt: Date;
   };
   receivables: { transactionId: string; walletId: string; currency: Currency; amount: number };
-  walletFreezes: { walletId: string; operationId: string; createdAt: Date };
+  walletFreezes: {
+    walletId: string;
+    operationId: string;
+    operatorId: string | null;
+    reason: string | null;
+    createdAt: Date;
+  };
   limitUsage: { key: string; periodStart: Date; usedCents: number };
 }

@@ -1,6 +1,7 @@
 import type { AtmClaim, AtmReport } from '@wallet/api';
 import { MAX_CASH_CENTS } from '@wallet/domain';
 import { subMinutes } from 'date-fns/subMinutes';
+import type { Selectable } from 'kysely';
 import type { Context } from '../../context.ts';
 import type { Database, DbTransaction } from '../../database/create-database.ts';
 import type { Tables } from '../../database/tables/index.ts';
@@ -85,7 +86,7 @@ export async function reportClaim(
 }
 
 /** Returns the newest refused reports that disagree with the ledger. A failure of a void claim does not. */
-export function listRefusedReports(database: Database): Promise<Tables['refusedAtmReports'][]> {
+export function listRefusedReports(database: Database): Promise<Selectable<Tables['refusedAtmReports']>[]> {
   return database
     .selectFrom('refusedAtmReports')
     .selectAll()

@@ -1,4 +1,5 @@
 import type { Wallet, WalletSelector } from '@wallet/api';
+import { sql } from 'kysely';
 import type { Session } from '../../auth/sessions.ts';
 import { selectWallet } from '../../auth/wallet-access.ts';
 import type { Context } from '../../context.ts';
@@ -21,6 +22,7 @@ export async function getWallet(
         .where('walletId', '=', walletId)
         .as('lastActivityAt'),
     )
+    .select(sql<boolean>`exists (select from wallet_freezes where wallet_id = wallets.id)`.as('isFrozen'))
     .where('id', '=', walletId)
     .executeTakeFirstOrThrow();
   const balances = await getWalletBalances(database, walletId);

@@ -1,0 +1,1 @@
+export { generateTotpSecret, hashPassword } from './credentials.ts';

@@ -1,0 +1,15 @@
+import { CONSOLE_API_PATH } from '@wallet/api/console';
+import type { Context } from './context.ts';
+import { registerAuditRoutes } from './features/audit/index.ts';
+import type { Server } from './http/server.ts';
+
+/** Adds the API of the operator console. The paths in its route files are relative to `CONSOLE_API_PATH`. */
+export async function registerConsole(rootServer: Server, context: Context): Promise<void> {
+  await rootServer.register(
+    (server: Server, _options, done) => {
+      registerAuditRoutes(server, context);
+      done();
+    },
+    { prefix: CONSOLE_API_PATH },
+  );
+}
