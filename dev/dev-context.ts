@@ -3,7 +3,7 @@ import type { ServerConfig } from '@wallet/server/config/server-config.ts';
 import type { Context } from '@wallet/server/context.ts';
 import { createDatabase } from '@wallet/server/database/create-database.ts';
 import type { Logger } from 'pino';
-import { createStateStore, type StateStore } from './database/state-store.ts';
+import { createStateStore, NULL_STATE_STORE, type StateStore } from './database/state-store.ts';
 import { type FakeBank, startFakeBank } from './fakes/bank/start-fake-bank.ts';
 import { type FakeLnd, startFakeLnd } from './fakes/lnd/start-fake-lnd.ts';
 import { type FakeLnurlService, startFakeLnurlService } from './fakes/lnurl/start-fake-lnurl-service.ts';
@@ -39,6 +39,8 @@ interface DevContextOptions {
   logger: Logger;
   /** The address at which a phone reaches this machine. */
   lanAddress?: string;
+  /** With false, the fakes keep their state only in memory. */
+  isPersistent?: boolean;
 }
 
 /** Connects to a migrated database and constructs the fakes. It starts no timer. */
@@ -48,9 +50,10 @@ export async function createDevContext({
   baseClock,
   logger,
   lanAddress,
+  isPersistent = true,
 }: DevContextOptions): Promise<DevContext> {
   const database = createDatabase(databaseUrl, logger);
-  const stateStore = await createStateStore(database);
+  const stateStore = isPersistent ? await createStateStore(database) : NULL_STATE_STORE;
   const clock = await createSimulatedClock(baseClock, stateStore);
   const sms = createFakeSmsGateway(clock, logger);
   const lnd = await startFakeLnd({ clock, database, stateStore, logger });

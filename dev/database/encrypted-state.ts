@@ -19,8 +19,10 @@ export async function loadEncryptedState<Records extends object>(
     : initialRecords;
   const runSerially = pLimit(1);
 
-  function writeState(): Promise<void> {
-    return stateStore.saveState(key, encryptData(encryptionKey, JSON.stringify(records)).toString('base64'));
+  async function writeState(): Promise<void> {
+    if (stateStore.isPersistent) {
+      await stateStore.saveState(key, encryptData(encryptionKey, JSON.stringify(records)).toString('base64'));
+    }
   }
   return { ...records, saveChanges: () => runSerially(writeState) };
 }

@@ -3,9 +3,17 @@ import { sql } from 'kysely';
 
 /** JSON values that let the fakes survive a restart. They live in their own schema, apart from the product's tables. */
 export interface StateStore {
+  isPersistent: boolean;
   loadState: <State>(key: string, initialState: State) => Promise<State>;
   saveState: (key: string, state: unknown) => Promise<void>;
 }
+
+/** Stores nothing, for fakes that live as long as their database. */
+export const NULL_STATE_STORE: StateStore = {
+  isPersistent: false,
+  loadState: (_key, initialState) => Promise.resolve(initialState),
+  saveState: () => Promise.resolve(),
+};
 
 export async function createStateStore(database: Database): Promise<StateStore> {
   await sql`
@@ -14,6 +22,7 @@ export async function createStateStore(database: Database): Promise<StateStore> 
   `.execute(database);
 
   return {
+    isPersistent: true,
     async loadState<State>(key: string, initialState: State) {
       const { rows } = await sql<{ value: State }>`select value from dev.state where key = ${key}`.execute(database);
       return rows[0] ? rows[0].value : initialState;

@@ -11,6 +11,7 @@ import {
 import type { LndSettings } from '@wallet/server/gateways/lnd/connection.ts';
 import type { MethodDefinition } from '@wallet/server/gateways/lnd/protos.ts';
 import { generateTlsCertificate } from '../tls-certificate.ts';
+import { createReliableTransport, type Transport } from '../transport.ts';
 
 /** A request that the fake refuses. gRPC reports `code`, and the simulator responds with `statusCode`. */
 export class RejectionError extends Error {
@@ -45,6 +46,7 @@ export interface GrpcServer extends RpcRegistry {
   setOnline: (isOnline: boolean) => Promise<void>;
   /** Applies `fault` to the next call of `methodName`, such as `SendPaymentV2`. */
   injectFault: (methodName: string, fault: Fault) => void;
+  transport: Transport;
 }
 
 /** Creates a loopback gRPC server that, like LND, requires TLS and a macaroon. It starts offline. */
@@ -52,9 +54,16 @@ export async function createGrpcServer(): Promise<GrpcServer> {
   const { cert, key } = await generateTlsCertificate();
   const macaroon = randomBytes(32);
   const services: Parameters<Server['addService']>[] = [];
-  const faults = new Map<string | undefined, Fault>();
+  const faults = new Map<string, Fault>();
+  const transport = createReliableTransport();
   let server: Server | null = null;
   let port = 0;
+
+  async function requireDelivery(methodName: string, direction: 'request' | 'response'): Promise<void> {
+    if (!(await transport.transmitMessage(methodName, direction))) {
+      throw new RejectionError(`the ${direction} was lost`, status.UNAVAILABLE);
+    }
+  }
 
   async function executeCall<Result>(
     path: string,
@@ -64,11 +73,16 @@ export async function createGrpcServer(): Promise<GrpcServer> {
     if (metadata.get('macaroon')[0] !== macaroon.toString('hex')) {
       throw new RejectionError('verification failed: signature mismatch after caveat verification');
     }
-    const methodName = path.split('/').at(-1);
+    const methodName = path.slice(path.lastIndexOf('/') + 1);
     const fault = faults.get(methodName);
     faults.delete(methodName);
     if (!fault) {
-      return await execute();
+      await requireDelivery(methodName, 'request');
+      try {
+        return await execute();
+      } finally {
+        await requireDelivery(methodName, 'response');
+      }
     }
     if (fault === 'dropResponse') {
       await execute();
@@ -97,6 +111,7 @@ export async function createGrpcServer(): Promise<GrpcServer> {
     getSettings: () => ({ address: `localhost:${port}`, tlsCertificate: cert, macaroon, network: 'regtest' }),
     isOnline: () => server !== null,
     setOnline,
+    transport,
     injectFault: (methodName, fault) => faults.set(methodName, fault),
   };
 }

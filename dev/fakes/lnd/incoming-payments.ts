@@ -2,7 +2,7 @@ import { EventEmitter } from 'node:events';
 import { status } from '@grpc/grpc-js';
 import { type Invoice, INVOICES, LIGHTNING } from '@wallet/server/gateways/lnd/protos.ts';
 import { RejectionError, type RpcRegistry } from './grpc-server.ts';
-import type { IssuedInvoice, NodeState } from './node-state.ts';
+import { addChannelBalance, type IssuedInvoice, type NodeState } from './node-state.ts';
 import { decodePaymentRequest, generatePreimage, NODE_PRIVATE_KEY, signPaymentRequest } from './payment-requests.ts';
 
 interface OutsidePayment {
@@ -25,6 +25,10 @@ function getInvoice(state: NodeState, paymentHash: string): IssuedInvoice {
   }
   const isExpired = invoice.state === 'OPEN' && invoice.expiresAtMs <= state.clock.getNow().getTime();
   return isExpired ? { ...invoice, state: 'CANCELED' } : invoice;
+}
+
+export function getReceivedMsat({ htlcs }: IssuedInvoice): number {
+  return htlcs.filter(({ state }) => state === 'SETTLED').reduce((sum, { amtMsat }) => sum + amtMsat, 0);
 }
 
 function toMessage({ paymentHash, paymentRequest, amountMsat, state, htlcs }: IssuedInvoice): Invoice {
@@ -88,7 +92,10 @@ export function registerIncomingPayments(registry: RpcRegistry, state: NodeState
     async payInvoice(payment) {
       const { paymentHash } = decodePaymentRequest(payment.invoice);
       const invoice = applyPayment(getInvoice(state, paymentHash), payment);
-      await state.issuedInvoices.set(paymentHash, invoice);
+      await Promise.all([
+        state.issuedInvoices.set(paymentHash, invoice),
+        addChannelBalance(state, getReceivedMsat(invoice)),
+      ]);
       if (invoice.state === 'SETTLED') {
         events.emit('update', toMessage(invoice));
       }

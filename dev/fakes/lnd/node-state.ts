@@ -3,6 +3,7 @@ import type { Database } from '@wallet/server/database/create-database.ts';
 import type { PaymentMessage } from '@wallet/server/gateways/lnd/protos.ts';
 import { sql } from 'kysely';
 import limitConcurrency from 'p-limit';
+import type { FakeDependencies } from '../fake-dependencies.ts';
 
 export interface IssuedInvoice {
   paymentHash: string;
@@ -25,7 +26,14 @@ export interface OutsideInvoice {
 
 export type SentPayment = Pick<
   PaymentMessage,
-  'paymentHash' | 'status' | 'failureReason' | 'paymentPreimage' | 'feeMsat' | 'paymentIndex' | 'creationTimeNs'
+  | 'paymentHash'
+  | 'status'
+  | 'valueMsat'
+  | 'failureReason'
+  | 'paymentPreimage'
+  | 'feeMsat'
+  | 'paymentIndex'
+  | 'creationTimeNs'
 > & {
   /** Only a held payment records its HTLC, when it is resolved. */
   htlcs?: { resolveTimeNs: string }[];
@@ -71,8 +79,20 @@ export interface NodeState {
   leases: PersistentMap<{ outpoint: string; lockId: string }>;
 }
 
-/** Loads the fake node from the ledger's own database, so the two stay consistent across restarts and resets. */
-export async function loadNodeState(database: Database, clock: Clock): Promise<NodeState> {
+type LoadMap = <Value>(mapName: string) => Promise<PersistentMap<Value>>;
+
+function createMemoryMap<Value>(): Promise<PersistentMap<Value>> {
+  const values = new Map<string, Value>();
+  return Promise.resolve({
+    get: (key) => values.get(key),
+    listValues: () => [...values.values()],
+    set: (key, value) => Promise.resolve(void values.set(key, value)),
+    delete: (key) => Promise.resolve(void values.delete(key)),
+  });
+}
+
+/** The maps are in the ledger's own database, so the two stay consistent across restarts and resets. */
+async function createMapLoader(database: Database): Promise<LoadMap> {
   await sql`
     create table if not exists dev.lnd_records (map_name text, key text, value jsonb not null, primary key (map_name, key))
   `.execute(database);
@@ -101,7 +121,20 @@ export async function loadNodeState(database: Database, clock: Clock): Promise<N
       },
     };
   }
+  return loadMap;
+}
 
+export function getChannelBalanceMsat({ counters }: NodeState): number {
+  return counters.get('channelBalanceMsat') ?? 0;
+}
+
+/** The balance can become negative, because the fake does not model channel liquidity. */
+export function addChannelBalance(state: NodeState, changeMsat: number): Promise<void> {
+  return state.counters.set('channelBalanceMsat', getChannelBalanceMsat(state) + changeMsat);
+}
+
+export async function loadNodeState({ database, stateStore, clock }: FakeDependencies): Promise<NodeState> {
+  const loadMap: LoadMap = stateStore.isPersistent ? await createMapLoader(database) : createMemoryMap;
   return {
     clock,
     counters: await loadMap('counters'),

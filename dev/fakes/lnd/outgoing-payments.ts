@@ -1,7 +1,7 @@
 import { status } from '@grpc/grpc-js';
 import { LIGHTNING, ROUTER } from '@wallet/server/gateways/lnd/protos.ts';
 import { RejectionError, type RpcRegistry } from './grpc-server.ts';
-import type { NodeState, OutsideInvoice, SentPayment } from './node-state.ts';
+import { addChannelBalance, type NodeState, type OutsideInvoice, type SentPayment } from './node-state.ts';
 import { decodePaymentRequest, generatePreimage, OUTSIDE_PRIVATE_KEY, signPaymentRequest } from './payment-requests.ts';
 
 interface OutsideInvoiceOptions extends Partial<Pick<OutsideInvoice, 'outcome' | 'feeMsat'>> {
@@ -43,8 +43,11 @@ function getResult(invoice: OutsideInvoice | undefined, feeLimitMsat: number): P
   }
 }
 
-/** Runs the checks that LND makes before it stores a payment, and returns the payment hash. */
-function validatePayment(state: NodeState, request: { paymentRequest: string; amt: string }): string {
+/** Runs the checks that LND makes before it stores a payment, and returns its hash and amount. */
+function validatePayment(
+  state: NodeState,
+  request: { paymentRequest: string; amt: string },
+): Pick<SentPayment, 'paymentHash' | 'valueMsat'> {
   const { paymentHash, amountMsat, expiresAt } = decodePaymentRequest(request.paymentRequest);
   if (expiresAt < state.clock.getNow()) {
     throw new RejectionError(`invoice expired. Valid until ${expiresAt.toISOString()}`);
@@ -60,7 +63,17 @@ function validatePayment(state: NodeState, request: { paymentRequest: string; am
     const details = previousStatus === 'SUCCEEDED' ? 'invoice is already paid' : 'payment is in transition';
     throw new RejectionError(details, status.ALREADY_EXISTS);
   }
-  return paymentHash;
+  return { paymentHash, valueMsat: String(amountMsat ?? Number(request.amt) * 1000) };
+}
+
+function getSpentMsat(payment: SentPayment | undefined): number {
+  return !payment || payment.status === 'FAILED' ? 0 : Number(payment.valueMsat) + Number(payment.feeMsat);
+}
+
+/** Replaces the record of the payment's hash, and applies the difference to the channel balance. */
+async function storePayment(state: NodeState, payment: SentPayment): Promise<void> {
+  const changeMsat = getSpentMsat(state.payments.get(payment.paymentHash)) - getSpentMsat(payment);
+  await Promise.all([state.payments.set(payment.paymentHash, payment), addChannelBalance(state, changeMsat)]);
 }
 
 function getTimeNs({ clock }: NodeState): string {
@@ -85,15 +98,16 @@ function registerMethods(registry: RpcRegistry, state: NodeState): void {
   });
 
   registry.addMethod(ROUTER.SendPaymentV2, async (request) => {
-    const paymentHash = validatePayment(state, request);
+    const { paymentHash, valueMsat } = validatePayment(state, request);
     const paymentIndex = (state.counters.get('paymentIndex') ?? 0) + 1;
     const payment = {
       ...getResult(state.outsideInvoices.get(paymentHash), Number(request.feeLimitMsat)),
       paymentHash,
+      valueMsat,
       paymentIndex: String(paymentIndex),
       creationTimeNs: getTimeNs(state),
     };
-    await Promise.all([state.counters.set('paymentIndex', paymentIndex), state.payments.set(paymentHash, payment)]);
+    await Promise.all([state.counters.set('paymentIndex', paymentIndex), storePayment(state, payment)]);
     if (payment.status === 'IN_FLIGHT' && request.noInflightUpdates) {
       // LND sends nothing and resets the stream at the client's deadline. This has the same result with no wait.
       throw new RejectionError('Call cancelled', status.CANCELLED);
@@ -143,7 +157,7 @@ export function registerOutgoingPayments(registry: RpcRegistry, state: NodeState
         throw new RejectionError(`paymentHash=${paymentHash} has no held payment`);
       }
       const result = getResult({ ...invoice, outcome }, invoice.feeMsat);
-      await state.payments.set(paymentHash, { ...payment, ...result, htlcs: [{ resolveTimeNs: getTimeNs(state) }] });
+      await storePayment(state, { ...payment, ...result, htlcs: [{ resolveTimeNs: getTimeNs(state) }] });
     },
 
     async deleteFailedAttempts() {

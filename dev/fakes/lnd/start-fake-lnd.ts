@@ -5,7 +5,7 @@ import { type ChainControls, createChainControls } from './chain.ts';
 import { fundNode } from './coins.ts';
 import { createGrpcServer, type GrpcServer, type RpcRegistry } from './grpc-server.ts';
 import { type IncomingPaymentControls, registerIncomingPayments } from './incoming-payments.ts';
-import { loadNodeState } from './node-state.ts';
+import { addChannelBalance, loadNodeState, type NodeState } from './node-state.ts';
 import { type OutgoingPaymentControls, registerOutgoingPayments } from './outgoing-payments.ts';
 import { registerWalletKitMethods } from './wallet-kit-methods.ts';
 import { DEFAULT_CONDITIONS, type NodeConditions, registerWalletMethods } from './wallet-methods.ts';
@@ -16,11 +16,14 @@ export interface FakeLnd
   /** The production adapter, connected to this fake. */
   gateway: LndGateway;
   conditions: NodeConditions;
+  state: NodeState;
+  /** Adds `changeSats`, which can be negative, with no invoice or payment. */
+  changeChannelBalance: (changeSats: number) => Promise<void>;
   stop: () => Promise<void>;
 }
 
-export async function startFakeLnd({ database, clock }: FakeDependencies): Promise<FakeLnd> {
-  const state = await loadNodeState(database, clock);
+export async function startFakeLnd(dependencies: FakeDependencies): Promise<FakeLnd> {
+  const state = await loadNodeState(dependencies);
   const chain = createChainControls(state);
   if (chain.getBlockHeight() === 0) {
     await fundNode(state, chain);
@@ -43,6 +46,8 @@ export async function startFakeLnd({ database, clock }: FakeDependencies): Promi
     ...outgoingPayments,
     gateway,
     conditions,
+    state,
+    changeChannelBalance: (changeSats) => addChannelBalance(state, changeSats * 1000),
     async stop() {
       gateway.close();
       await server.setOnline(false);

@@ -3,19 +3,21 @@ import { LIGHTNING, WALLET_KIT } from '@wallet/server/gateways/lnd/protos.ts';
 import { getBlockHeight, getConfirmationCount } from './chain.ts';
 import { createOwnAddress, findOwnOutput, listCoins, parseOutputs, selectCoins, sumAmounts } from './coins.ts';
 import type { RpcRegistry } from './grpc-server.ts';
-import type { FakeTransaction, NodeState } from './node-state.ts';
+import { type FakeTransaction, getChannelBalanceMsat, type NodeState } from './node-state.ts';
 import { NODE_PRIVATE_KEY } from './payment-requests.ts';
+
+const keyPair = createECDH('secp256k1');
+keyPair.setPrivateKey(NODE_PRIVATE_KEY, 'hex');
 
 /** What the node reports about itself and the fee market. Tests change these values. */
 export const DEFAULT_CONDITIONS = {
   network: 'regtest',
   version: '0.21.3-beta',
+  publicKey: keyPair.getPublicKey('hex', 'compressed'),
   isSynced: true,
   /** The rate of the slowest target. Faster ones are multiples of it. */
   baseSatsPerKw: 500,
   anchorReserveSats: 10_000,
-  /** Constant: the fake does not model channel liquidity. */
-  channelBalanceSats: 100_000_000_000,
 };
 export type NodeConditions = typeof DEFAULT_CONDITIONS;
 
@@ -71,12 +73,9 @@ function registerTransactionList(registry: RpcRegistry, state: NodeState): void 
 }
 
 export function registerWalletMethods(registry: RpcRegistry, state: NodeState, conditions: NodeConditions): void {
-  const keyPair = createECDH('secp256k1');
-  keyPair.setPrivateKey(NODE_PRIVATE_KEY, 'hex');
-
   registry.addMethod(LIGHTNING.GetInfo, () => ({
     version: conditions.version,
-    identityPubkey: keyPair.getPublicKey('hex', 'compressed'),
+    identityPubkey: conditions.publicKey,
     blockHeight: getBlockHeight(state),
     syncedToChain: conditions.isSynced,
     chains: [{ network: conditions.network }],
@@ -93,7 +92,9 @@ export function registerWalletMethods(registry: RpcRegistry, state: NodeState, c
     };
   });
 
-  registry.addMethod(LIGHTNING.ChannelBalance, () => ({ localBalance: { sat: conditions.channelBalanceSats } }));
+  registry.addMethod(LIGHTNING.ChannelBalance, () => ({
+    localBalance: { sat: Math.floor(getChannelBalanceMsat(state) / 1000) },
+  }));
 
   registry.addMethod(LIGHTNING.NewAddress, async () => ({ address: await createOwnAddress(state) }));
 
