@@ -6,6 +6,8 @@ export const CASH_CODE_LIFETIME_SECONDS = 30 * 60;
 export const CASH_DENOMINATION_CENTS = 2000;
 /** The most that one cash code requests and that one ATM report credits. */
 export const MAX_CASH_CENTS = 1_000_000;
+/** Per user. The balance and the daily limit bound the number of withdrawal codes. */
+export const MAX_ACTIVE_DEPOSIT_CODE_COUNT = 10;
 
 /** `claimed`: an ATM has accepted the code and has not yet reported what it dispensed or counted. */
 export const CASH_CODE_STATUSES = ['active', 'claimed', 'used', 'failed', 'canceled', 'expired'] as const;

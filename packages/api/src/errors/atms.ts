@@ -1,4 +1,4 @@
-import { CASH_DENOMINATION_CENTS, formatAmount, MAX_CASH_CENTS } from '@wallet/domain';
+import { CASH_DENOMINATION_CENTS, formatAmount, MAX_ACTIVE_DEPOSIT_CODE_COUNT, MAX_CASH_CENTS } from '@wallet/domain';
 import type { ErrorDefinitions } from './error-definition.ts';
 
 const DENOMINATION = `$${CASH_DENOMINATION_CENTS / 100}`;
@@ -14,6 +14,11 @@ export const ATM_ERRORS = {
     status: 400,
     en: `One code can be for up to ${MAX_CASH}.`,
     es: `Un código puede ser de hasta ${MAX_CASH}.`,
+  },
+  too_many_cash_codes: {
+    status: 422,
+    en: `You already have ${MAX_ACTIVE_DEPOSIT_CODE_COUNT} active deposit codes. Use or cancel one first.`,
+    es: `Ya tienes ${MAX_ACTIVE_DEPOSIT_CODE_COUNT} códigos de depósito activos. Usa o cancela uno primero.`,
   },
   atm_out_of_service: {
     status: 422,

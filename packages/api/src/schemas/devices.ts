@@ -24,4 +24,5 @@ export type NotificationData =
   | { type: 'terminalInvite'; terminalId: string }
   | { type: 'kycDecision' }
   | { type: 'newSignIn' }
+  | { type: 'phoneChange' }
   | { type: 'recoveryRequest' };

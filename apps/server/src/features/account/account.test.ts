@@ -1,5 +1,6 @@
 import { generatePhone } from '@wallet/dev/sample-data/identity.ts';
 import { describe, expect, it } from 'vitest';
+import { enablePushes, signInWithPin } from '../../../test/accounts.ts';
 import { createCashier, createOwner } from '../../../test/businesses.ts';
 import { convertAmount, signInWithCode, WRONG_PIN } from '../../../test/requests.ts';
 import { createTestUser, publicApi, testContext } from '../../../test/test-server.ts';
@@ -41,6 +42,25 @@ describe('changing the phone number', () => {
     const { phone } = await changePhone(user);
 
     expect(await signInWithCode(phone)).toMatchObject({ userId: user.userId, nextStep: 'unlock' });
+  });
+
+  it('notifies the former number by SMS', async () => {
+    const user = await createTestUser();
+
+    await changePhone(user);
+
+    expect(testContext.fakes.sms.listMessages(user.phone)).toMatchObject([
+      { text: 'Your Bitcoin Dollar Wallet account moved to another number. If this was not you, call +12025550100.' },
+    ]);
+  });
+
+  it('notifies the user’s other device', async () => {
+    const user = await createTestUser();
+    const { receivePushes } = await enablePushes(await signInWithPin(user));
+
+    await changePhone(user);
+
+    expect(await receivePushes()).toMatchObject([{ title: 'Phone number changed', data: { type: 'phoneChange' } }]);
   });
 
   it('frees the former number', async () => {

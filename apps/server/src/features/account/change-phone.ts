@@ -1,10 +1,20 @@
 import type { PhoneChange } from '@wallet/api';
+import type { Language } from '@wallet/domain';
 import type { Session } from '../../auth/sessions.ts';
 import { verifyAuthorization } from '../../auth/verify-authorization.ts';
 import type { Context } from '../../context.ts';
 import { ApiError } from '../../http/api-error.ts';
+import { enqueueNotification } from '../notifications/index.ts';
 import { consumeSignInCode } from '../sign-in/index.ts';
 import { assignPhone, getUser } from '../users/index.ts';
+
+/** The former number may have a new holder, so the text names neither the user nor the new number. */
+const MESSAGE_TEMPLATES: Record<Language, (supportPhone: string) => string> = {
+  en: (supportPhone) =>
+    `Your Bitcoin Dollar Wallet account moved to another number. If this was not you, call ${supportPhone}.`,
+  es: (supportPhone) =>
+    `Tu cuenta de Bitcoin Dollar Wallet ahora usa otro número. Si no fuiste tú, llama al ${supportPhone}.`,
+};
 
 export async function assertNewPhone(context: Context, session: Session, phone: string): Promise<void> {
   if ((await getUser(context, session)).phone === phone) {
@@ -17,10 +27,12 @@ export async function changePhone(
   context: Context,
   session: Session,
   { phone, code, authorization }: PhoneChange,
+  language: Language,
 ): Promise<void> {
   await assertNewPhone(context, session, phone);
   await verifyAuthorization(context, session, authorization);
   await consumeSignInCode(context, phone, code);
+  const { phone: formerPhone } = await getUser(context, session);
 
   await context.database.transaction().execute(async (dbTransaction) => {
     await assignPhone(dbTransaction, session.userId, phone);
@@ -30,5 +42,11 @@ export async function changePhone(
       .where('userId', '=', session.userId)
       .where('lastUnlockedAt', 'is', null)
       .execute();
+    await enqueueNotification(dbTransaction, session.userId, 'phoneChange');
   });
+
+  // The change is committed, so a failure of the gateway must not fail the request.
+  await context.gateways.sms
+    .sendMessage({ phone: formerPhone, text: MESSAGE_TEMPLATES[language](context.config.supportContact.phone) })
+    .catch((error: unknown) => context.logger.error({ err: error }, 'the SMS gateway failed'));
 }

@@ -43,7 +43,7 @@ export function registerAccountRoutes(server: Server, context: Context): void {
     config: { roles: ['user'] },
     schema: { summary: 'Change the phone number', body: phoneChangeSchema, response: { 200: userSchema } },
     handler: async (request) => {
-      await changePhone(context, getSession(request), request.body);
+      await changePhone(context, getSession(request), request.body, getRequestLanguage(request));
       return getUser(context, getSession(request));
     },
   });

@@ -1,5 +1,11 @@
 import type { CashCodeRequest, NewCashCode } from '@wallet/api';
-import { CASH_CODE_LENGTH, CASH_CODE_LIFETIME_SECONDS, validateAtmService, validateCashAmount } from '@wallet/domain';
+import {
+  CASH_CODE_LENGTH,
+  CASH_CODE_LIFETIME_SECONDS,
+  MAX_ACTIVE_DEPOSIT_CODE_COUNT,
+  validateAtmService,
+  validateCashAmount,
+} from '@wallet/domain';
 import { addSeconds } from 'date-fns/addSeconds';
 import { authorizePayment } from '../../auth/authorize-payment.ts';
 import type { Session } from '../../auth/sessions.ts';
@@ -37,6 +43,22 @@ async function insertCashCode(
   }
 }
 
+async function enforceDepositCodeLimit(dbTransaction: DbTransaction, userId: string, now: Date): Promise<void> {
+  // The row lock serializes the user's concurrent requests.
+  await dbTransaction.selectFrom('users').select('id').where('id', '=', userId).forNoKeyUpdate().execute();
+  const { codeCount } = await dbTransaction
+    .selectFrom('cashCodes')
+    .select((builder) => builder.fn.countAll<number>().as('codeCount'))
+    .where('userId', '=', userId)
+    .where('type', '=', 'deposit')
+    .where('status', '=', 'active')
+    .where('expiresAt', '>', now)
+    .executeTakeFirstOrThrow();
+  if (codeCount >= MAX_ACTIVE_DEPOSIT_CODE_COUNT) {
+    throw new ApiError('too_many_cash_codes', `userId=${userId} has codeCount=${codeCount} active deposit codes`);
+  }
+}
+
 /** Creates a code for one deposit or withdrawal at one machine. A withdrawal reserves its amount. */
 export async function createCashCode(
   context: Context,
@@ -58,6 +80,9 @@ export async function createCashCode(
     const serviceError = validateAtmService(atm, type);
     if (serviceError) {
       throw new ApiError(serviceError, `atmId=${atmId} cannot serve type=${type}`);
+    }
+    if (type === 'deposit') {
+      await enforceDepositCodeLimit(dbTransaction, userId, createdAt);
     }
     const details = { rail: 'atm' as const, walletId, counterparty: atm.name, createdAt };
     const pendingTransaction = await startDollarTransfer(dbTransaction, request, details);

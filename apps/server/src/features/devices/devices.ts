@@ -1,5 +1,6 @@
-import type { Device, Page } from '@wallet/api';
+import type { AuthorizationRequest, Device, Page } from '@wallet/api';
 import { selectAccountSessionIds, type Session } from '../../auth/sessions.ts';
+import { verifyAuthorization } from '../../auth/verify-authorization.ts';
 import type { Context } from '../../context.ts';
 import { ApiError } from '../../http/api-error.ts';
 
@@ -23,8 +24,15 @@ export async function listDevices({ database, clock }: Context, session: Session
   return { items, nextCursor: null };
 }
 
-export async function revokeDevice({ database }: Context, { userId }: Session, deviceId: string): Promise<void> {
-  await database
+/** Needs an authorization, so that the holder of a stolen phone cannot end its owner's sessions or recovery. */
+export async function revokeDevice(
+  context: Context,
+  session: Session,
+  { deviceId, authorization }: AuthorizationRequest & { deviceId: string },
+): Promise<void> {
+  const { userId } = session;
+  await verifyAuthorization(context, session, authorization);
+  await context.database
     .deleteFrom('sessions')
     .where('id', '=', deviceId)
     .where('id', 'in', selectAccountSessionIds(userId))

@@ -1,4 +1,5 @@
 import {
+  authorizationRequestSchema,
   buildPageSchema,
   deviceSchema,
   emptyResponseSchema,
@@ -18,11 +19,16 @@ export function registerDeviceRoutes(server: Server, context: Context): void {
     handler: (request) => listDevices(context, getSession(request)),
   });
 
-  server.delete('/devices/:id', {
+  server.post('/devices/:id/revoke', {
     config: { roles: ['user'] },
-    schema: { summary: 'Sign a device out', params: idParamsSchema, response: { 200: emptyResponseSchema } },
+    schema: {
+      summary: 'Sign a device out',
+      params: idParamsSchema,
+      body: authorizationRequestSchema,
+      response: { 200: emptyResponseSchema },
+    },
     handler: async (request) => {
-      await revokeDevice(context, getSession(request), request.params.id);
+      await revokeDevice(context, getSession(request), { ...request.body, deviceId: request.params.id });
       return {};
     },
   });

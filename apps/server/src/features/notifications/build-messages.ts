@@ -52,6 +52,7 @@ async function buildContent(database: Database, notification: Notification): Pro
         data: { type },
       };
     case 'newSignIn':
+    case 'phoneChange':
     case 'recoveryRequest':
       return { ...texts[type], data: { type } };
   }

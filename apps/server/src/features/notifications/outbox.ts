@@ -18,7 +18,7 @@ export type Notification = Selectable<Tables['notifications']> & { token: string
 export async function enqueueNotification(
   database: Database,
   userId: string,
-  type: 'kycDecision' | 'newSignIn' | 'recoveryRequest',
+  type: 'kycDecision' | 'newSignIn' | 'phoneChange' | 'recoveryRequest',
 ): Promise<void> {
   await sql`
     insert into notifications (session_id, type) select session_id, ${type} from push_tokens where user_id = ${userId}

@@ -21,6 +21,10 @@ const ENGLISH_TEXTS = {
     title: 'New sign-in',
     body: 'Your number was used to sign in on another device. If it wasn’t you, remove that device.',
   },
+  phoneChange: {
+    title: 'Phone number changed',
+    body: 'Your account has a new phone number. If it wasn’t you, change your PIN and contact support.',
+  },
   recoveryRequest: {
     title: 'Account recovery requested',
     body: 'Someone asked to recover your account. If it wasn’t you, sign that device out now.',
@@ -47,6 +51,10 @@ const SPANISH_TEXTS: typeof ENGLISH_TEXTS = {
   newSignIn: {
     title: 'Nuevo inicio de sesión',
     body: 'Se inició sesión con tu número en otro dispositivo. Si no fuiste tú, quita ese dispositivo.',
+  },
+  phoneChange: {
+    title: 'Número de teléfono cambiado',
+    body: 'Tu cuenta tiene un número nuevo. Si no fuiste tú, cambia tu PIN y contacta a soporte.',
   },
   recoveryRequest: {
     title: 'Solicitud de recuperación',

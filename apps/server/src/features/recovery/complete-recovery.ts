@@ -5,6 +5,7 @@ import type { DbTransaction } from '../../database/create-database.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { hashNewPin } from '../sign-in/index.ts';
 import { assignPhone, getUser } from '../users/index.ts';
+import { isApprovalExpired } from './recoveries.ts';
 
 const PAYMENT_BLOCK_HOURS = 24;
 
@@ -47,6 +48,7 @@ export async function completeRecovery(context: Context, session: Session, pin: 
       .set({ status: 'completed', sessionId: null })
       .where('sessionId', '=', session.id)
       .where('status', '=', 'approved')
+      .where(isApprovalExpired(now), 'is', false)
       .returning(['type', 'userId'])
       .executeTakeFirst();
     if (!recovery?.userId) {

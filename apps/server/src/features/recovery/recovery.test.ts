@@ -49,9 +49,43 @@ describe.each([
     const session = await requestRecovery(user);
     const { items } = await user.api.listDevices();
 
-    await user.api.revokeDevice(items.find((device) => !device.isCurrent).id);
+    await user.api.revokeDeviceSession(items.find((device) => !device.isCurrent).id, {
+      authorization: { pin: user.pin },
+    });
 
     await expect(session.api.completeRecovery({ pin: NEW_PIN })).rejects.toMatchObject({ status: 401 });
+  });
+
+  describe('72 hours after the approval', () => {
+    async function prepareExpiredApproval() {
+      const user = await createTestUser();
+      const session = await requestRecovery(user);
+      await decideRecovery(testContext, session.recovery.id, APPROVAL);
+      await advanceTime({ hours: 72 });
+      return { ...session, nationalId: user.nationalId };
+    }
+
+    it('refuses the new PIN', async () => {
+      const { api } = await prepareExpiredApproval();
+
+      await expect(api.completeRecovery({ pin: NEW_PIN })).rejects.toMatchObject({ code: 'recovery_not_approved' });
+    });
+
+    it('accepts a new request', async () => {
+      const { api, nationalId } = await prepareExpiredApproval();
+
+      const recovery = await api.submitRecovery({ type, nationalId, idPhoto: PHOTO, selfie: PHOTO });
+
+      expect(recovery).toMatchObject({ status: 'pending' });
+    });
+
+    it('deletes the photos', async () => {
+      const { recovery } = await prepareExpiredApproval();
+
+      await runWorkerAfter({ seconds: 1 });
+
+      await expect(getRecoveryPhoto(testContext, recovery.id, 'selfie')).rejects.toMatchObject({ code: 'not_found' });
+    });
   });
 
   it('lists the case for review', async () => {
