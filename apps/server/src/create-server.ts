@@ -49,7 +49,7 @@ const INACTIVITY_TIMEOUT_MS = 60_000;
 /** For receiving a whole request. It exceeds the duration that an upload may have. */
 const REQUEST_TIMEOUT_MS = 150_000;
 
-interface ServerOptions {
+export interface ServerOptions {
   /** Receives the request metrics. */
   metricsRegistry?: Registry;
   /** Once it is aborted, the readiness check fails while the other routes still work. */

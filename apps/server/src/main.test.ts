@@ -1,30 +1,43 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { request } from 'node:http';
 import { createInterface } from 'node:readline';
 import { createTemporaryDatabase, dropDatabase } from '@wallet/dev/database/manage-databases.ts';
 import { expect, it, onTestFinished } from 'vitest';
 import { buildProductionVariables } from '../test/production-variables.ts';
+import { waitUntil } from '../test/wait-until.ts';
 
-async function startProductionServer() {
+const DEFAULT_VARIABLES = {
+  HOST: '127.0.0.1',
+  PORT: '0',
+  MONITORING_PORT: '0',
+  SHUTDOWN_DELAY_SECONDS: '0',
+  LOG_LEVEL: 'info',
+};
+
+async function startProductionServer(variables) {
   const databaseUrl = await createTemporaryDatabase();
-  const env = {
-    ...process.env,
-    ...buildProductionVariables({ DATABASE_URL: databaseUrl, HOST: '127.0.0.1', PORT: '0', LOG_LEVEL: 'info' }),
-  };
   const subprocess = spawn(process.execPath, [`${import.meta.dirname}/main.ts`], {
-    env,
+    env: {
+      ...process.env,
+      ...buildProductionVariables({ ...DEFAULT_VARIABLES, DATABASE_URL: databaseUrl, ...variables }),
+    },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exit = once(subprocess, 'exit');
   onTestFinished(async () => {
-    subprocess.kill();
+    subprocess.kill('SIGKILL');
     await exit;
     await dropDatabase(databaseUrl);
   });
+  let url;
   for await (const line of createInterface(subprocess.stdout)) {
-    const [, url] = /Server listening at ([^"]+)/.exec(line) ?? [];
-    if (url) {
-      return { subprocess, exit, url };
+    url ??= /Server listening at ([^"]+)/.exec(line)?.[1];
+    const monitoringUrl = /Monitoring listening at ([^"]+)/.exec(line)?.[1];
+    if (monitoringUrl) {
+      // A response shows that startup, which ends with the signal handlers, is complete.
+      await fetch(`${monitoringUrl}/health/live`);
+      return { subprocess, exit, url, monitoringUrl };
     }
   }
 }
@@ -38,10 +51,33 @@ it('serves the API from an empty database', async () => {
 });
 
 it('exits with code 0 on SIGTERM', async () => {
-  const { subprocess, exit, url } = await startProductionServer();
-  await fetch(`${url}/health`);
+  const { subprocess, exit } = await startProductionServer();
 
   subprocess.kill('SIGTERM');
 
   expect(await exit).toEqual([0, null]);
+});
+
+it('opens no API port in the role worker', async () => {
+  expect(await startProductionServer({ PROCESS_ROLE: 'worker' })).toMatchObject({ url: undefined });
+});
+
+it('still serves requests after SIGTERM has made the readiness check fail', async () => {
+  const { subprocess, url } = await startProductionServer({ PROCESS_ROLE: 'api', SHUTDOWN_DELAY_SECONDS: '600' });
+
+  subprocess.kill('SIGTERM');
+  await waitUntil(async () => expect((await fetch(`${url}/health/ready`)).status).toBe(503));
+
+  expect((await fetch(`${url}/support`)).status).toBe(200);
+});
+
+it('exits with code 1 if a request outlasts the shutdown timeout', async () => {
+  const { subprocess, exit, url } = await startProductionServer({ SHUTDOWN_TIMEOUT_SECONDS: '0.1' });
+  const headers = { 'content-type': 'application/json', 'content-length': 20, expect: '100-continue' };
+  const incompleteRequest = request(`${url}/auth/code`, { method: 'POST', headers }).on('error', () => undefined);
+  await once(incompleteRequest, 'continue');
+
+  subprocess.kill('SIGTERM');
+
+  expect(await exit).toEqual([1, null]);
 });

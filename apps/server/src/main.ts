@@ -1,92 +1,64 @@
-import { systemClock } from './clock.ts';
-import { type Environment, parseEnvironment } from './config/environment.ts';
-import type { Context } from './context.ts';
-import { createLogger } from './create-logger.ts';
+import path from 'node:path';
+import { setTimeout as waitFor } from 'node:timers/promises';
+import closeWithGrace from 'close-with-grace';
+import { collectDefaultMetrics, Registry } from 'prom-client';
+import { parseEnvironment } from './config/environment.ts';
+import { createMonitoringServer } from './create-monitoring-server.ts';
 import { createServer } from './create-server.ts';
 import { createWorker } from './create-worker.ts';
 import { assertDatabaseReachable } from './database/assert-database-reachable.ts';
-import { createDatabase } from './database/create-database.ts';
 import { migrateDatabase } from './database/migrate-database.ts';
 import { exitWithError } from './exit-with-error.ts';
-import { createHttpsBankGateway } from './gateways/bank/https-bank-gateway.ts';
-import { createLndGatewayFromEnvironment } from './gateways/lnd/index.ts';
-import { createExpoPushGateway } from './gateways/push/expo-push-gateway.ts';
-import { createSmtpSmsGateway } from './gateways/sms/smtp-sms-gateway.ts';
-import { createHttpsTaxGateway } from './gateways/tax/https-tax-gateway.ts';
+import { serveConsoleApp } from './http/console-app.ts';
+import type { Server } from './http/server.ts';
+import { closeContext, createProductionContext } from './production-context.ts';
 
-function createContext(environment: Environment): Context {
-  const logger = createLogger(environment.LOG_LEVEL);
-  const { TLS_CERT_FILE: cert, TLS_KEY_FILE: key } = environment;
-  return {
-    config: {
-      pinPepper: environment.PIN_PEPPER,
-      encryptionKey: environment.ENCRYPTION_KEY,
-      hashKey: environment.HASH_KEY,
-      treasuryApiKey: environment.TREASURY_API_KEY,
-      hourlyNetConversionLimitCents: environment.HOURLY_NET_CONVERSION_LIMIT_CENTS,
-      requestsPerMinutePerCaller: environment.REQUESTS_PER_MINUTE_PER_CALLER,
-      requestsPerMinutePerIp: environment.REQUESTS_PER_MINUTE_PER_IP,
-      hourlySignInLimitPerIp: environment.HOURLY_SIGN_IN_LIMIT_PER_IP,
-      hourlyLnurlLimitPerIp: environment.HOURLY_LNURL_LIMIT_PER_IP,
-      lightningAddressUrl: new URL(`https://${environment.LIGHTNING_ADDRESS_DOMAIN}`),
-      supportContact: { phone: environment.SUPPORT_PHONE, email: environment.SUPPORT_EMAIL },
-      recordRetentionYears: environment.RECORD_RETENTION_YEARS,
-      trustedProxies: environment.TLS_PROXY_ADDRESSES,
-      tls: cert && key ? { cert, key } : null,
-    },
-    database: createDatabase(environment.DATABASE_URL, logger),
-    databaseUrl: environment.DATABASE_URL,
-    gateways: {
-      bank: createHttpsBankGateway({
-        baseUrl: environment.BANK_API_URL,
-        apiKey: environment.BANK_API_KEY,
-        certificateAuthority: environment.BANK_CA_FILE,
-      }),
-      lnd: createLndGatewayFromEnvironment(environment),
-      push: createExpoPushGateway({ baseUrl: environment.PUSH_API_URL, apiKey: environment.PUSH_ACCESS_TOKEN }),
-      sms: createSmtpSmsGateway({
-        host: environment.SMTP_HOST,
-        port: environment.SMTP_PORT,
-        user: environment.SMTP_USER,
-        password: environment.SMTP_PASSWORD,
-        certificateAuthority: environment.SMTP_CA_FILE,
-        fromAddress: environment.SMS_FROM_ADDRESS,
-        addressTemplate: environment.SMS_ADDRESS_TEMPLATE,
-      }),
-      tax: createHttpsTaxGateway({
-        baseUrl: environment.TAX_API_URL,
-        apiKey: environment.TAX_API_KEY,
-        certificateAuthority: environment.TAX_CA_FILE,
-      }),
-    },
-    clock: systemClock,
-    logger,
-  };
-}
+const CONSOLE_DIRECTORY = path.join(import.meta.dirname, '../../admin/dist');
 
 const result = parseEnvironment(process.env);
 if ('errors' in result) {
   exitWithError(['Invalid configuration; see docs/configuration.md.', ...result.errors].join('\n  '));
 }
 const { environment } = result;
+const context = createProductionContext(environment);
+const shutdownController = new AbortController();
+const serverOptions = { metricsRegistry: new Registry(), shutdownSignal: shutdownController.signal };
+
+async function startApi(): Promise<Server> {
+  const server = await createServer(context, serverOptions);
+  await server.register(serveConsoleApp, { directory: CONSOLE_DIRECTORY });
+  await server.listen({ host: environment.HOST, port: environment.PORT });
+  return server;
+}
+
+async function startMonitoring(port: number): Promise<Server> {
+  collectDefaultMetrics({ register: serverOptions.metricsRegistry });
+  const server = await createMonitoringServer(context, serverOptions);
+  const listenTextResolver = (address: string): string => `Monitoring listening at ${address}`;
+  await server.listen({ host: environment.MONITORING_HOST, port, listenTextResolver });
+  return server;
+}
 
 await assertDatabaseReachable(environment.DATABASE_URL);
-const context = createContext(environment);
 await migrateDatabase(environment.DATABASE_URL, context.logger);
-const worker = await createWorker(context);
-const server = await createServer(context);
-await server.listen({ host: environment.HOST, port: environment.PORT });
+const worker = environment.PROCESS_ROLE === 'api' ? null : await createWorker(context);
+const api = environment.PROCESS_ROLE === 'worker' ? null : await startApi();
+const monitoring =
+  environment.MONITORING_PORT === undefined ? null : await startMonitoring(environment.MONITORING_PORT);
 
-async function stopServer(): Promise<void> {
-  await server.close();
-  await worker.stop();
-  context.gateways.lnd.close();
-  await context.gateways.bank.close();
-  await context.gateways.push.close();
-  await context.gateways.tax.close();
-  await context.database.destroy();
+async function stopApi(): Promise<void> {
+  if (api) {
+    // A load balancer keeps sending requests until it has seen the readiness check fail.
+    await waitFor(environment.SHUTDOWN_DELAY_SECONDS * 1000);
+    await api.close();
+  }
 }
 
-for (const signal of ['SIGINT', 'SIGTERM']) {
-  process.once(signal, () => void stopServer());
-}
+const shutdownTimeoutMs = (environment.SHUTDOWN_DELAY_SECONDS + environment.SHUTDOWN_TIMEOUT_SECONDS) * 1000;
+closeWithGrace({ delay: shutdownTimeoutMs, logger: context.logger }, async ({ signal, err }) => {
+  context.logger[err ? 'fatal' : 'info']({ signal, err }, 'shutting down');
+  shutdownController.abort();
+  await Promise.all([stopApi(), worker?.stop()]);
+  await monitoring?.close();
+  await closeContext(context);
+});

@@ -1,3 +1,4 @@
+import { createSecureContext } from 'node:tls';
 import { parse as parseConnectionString } from 'pg-connection-string';
 import { z } from 'zod';
 import { LND_VARIABLES } from '../gateways/lnd/index.ts';
@@ -10,7 +11,18 @@ function isVerifiedOrLocal(databaseUrl: string): boolean {
   return sslmode === 'verify-full' || host === null || host.startsWith('/') || LOCAL_HOSTS.includes(host);
 }
 
+function isKeyPair(cert: string, key: string): boolean {
+  try {
+    createSecureContext({ cert, key });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
 const httpsUrlSchema = z.string().pipe(z.url({ protocol: /^https$/, error: 'must be an https:// URL' }));
+
+const portSchema = z.coerce.number().int().min(0).max(65_535);
 
 const environmentSchema = z
   .object({
@@ -18,13 +30,23 @@ const environmentSchema = z
       .string()
       .regex(/^postgres(ql)?:\/\//, { error: 'must start with postgresql://', abort: true })
       .refine(isVerifiedOrLocal, 'must have sslmode=verify-full for a database on another host'),
+    PROCESS_ROLE: z.enum(['all', 'api', 'worker']).default('all'),
     HOST: z.string().default('0.0.0.0'),
-    PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
+    PORT: portSchema.default(4000),
+    MONITORING_HOST: z.string().default('127.0.0.1'),
+    MONITORING_PORT: portSchema.optional(),
+    SHUTDOWN_DELAY_SECONDS: z.coerce.number().min(0).max(600).default(5),
+    SHUTDOWN_TIMEOUT_SECONDS: z.coerce.number().positive().max(600).default(20),
+    NODE_TLS_REJECT_UNAUTHORIZED: z
+      .string()
+      .refine((value) => value !== '0', 'must not be 0, which turns certificate checks off')
+      .optional(),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error']).default('info'),
     TLS_CERT_FILE: textFileSchema.optional(),
     TLS_KEY_FILE: textFileSchema.optional(),
     TLS_PROXY_ADDRESSES: z
       .string()
+      .refine((list) => !/\/0\s*(,|$)/.test(list), 'must not contain a /0 range, which trusts every client')
       .transform((list) => list.split(',').map((address) => address.trim()))
       .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must list IP addresses or CIDR ranges')))
       .default([]),
@@ -58,10 +80,25 @@ const environmentSchema = z
     TAX_CA_FILE: textFileSchema.optional(),
     ...LND_VARIABLES,
   })
-  .refine((values) => Boolean(values.TLS_CERT_FILE && values.TLS_KEY_FILE) || values.TLS_PROXY_ADDRESSES.length > 0, {
-    path: ['TLS_CERT_FILE'],
-    error: 'is required together with TLS_KEY_FILE, unless TLS_PROXY_ADDRESSES is set',
+  .refine(({ TLS_CERT_FILE: cert, TLS_KEY_FILE: key }) => !cert || !key || isKeyPair(cert, key), {
+    path: ['TLS_KEY_FILE'],
+    error: 'must be the PEM private key of the certificate in TLS_CERT_FILE',
   });
+
+/** Checks the rules that span variables. The schema would skip them while any other variable is invalid. */
+function listCombinationErrors(variables: NodeJS.ProcessEnv): string[] {
+  const { PROCESS_ROLE, TLS_CERT_FILE, TLS_KEY_FILE, TLS_PROXY_ADDRESSES, TREASURY_API_KEY } = variables;
+  const errors = [];
+  if (PROCESS_ROLE !== 'worker' && !(TLS_CERT_FILE && TLS_KEY_FILE) && !TLS_PROXY_ADDRESSES) {
+    errors.push('TLS_CERT_FILE: is required together with TLS_KEY_FILE, unless TLS_PROXY_ADDRESSES is set');
+  }
+  for (const name of ['PIN_PEPPER', 'ENCRYPTION_KEY', 'HASH_KEY']) {
+    if (TREASURY_API_KEY && TREASURY_API_KEY === variables[name]) {
+      errors.push(`TREASURY_API_KEY: must differ from ${name}, because another system holds it`);
+    }
+  }
+  return errors;
+}
 
 /** The production settings. A `*_FILE` variable is replaced with the file's content. */
 export type Environment = z.infer<typeof environmentSchema>;
@@ -72,8 +109,7 @@ export function parseEnvironment(variables: NodeJS.ProcessEnv): { environment: E
   const result = environmentSchema.safeParse(nonEmptyVariables, {
     error: (issue) => (issue.input === undefined ? 'is required' : undefined),
   });
-  if (result.success) {
-    return { environment: result.data };
-  }
-  return { errors: result.error.issues.map((issue) => `${String(issue.path[0])}: ${issue.message}`) };
+  const schemaErrors = result.error?.issues.map((issue) => `${String(issue.path[0])}: ${issue.message}`) ?? [];
+  const errors = [...schemaErrors, ...listCombinationErrors(variables)];
+  return result.success && errors.length === 0 ? { environment: result.data } : { errors };
 }

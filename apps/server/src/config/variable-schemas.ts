@@ -1,4 +1,4 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import { z } from 'zod';
 
 export const keySchema = z
@@ -9,9 +9,13 @@ export const keySchema = z
 export const binaryKeySchema = keySchema.transform((key) => Buffer.from(key, 'hex'));
 
 /** Replaces a path with the content of its file. */
-export const binaryFileSchema = z
-  .string()
-  .refine(existsSync, 'must be the path of an existing file')
-  .transform((path) => readFileSync(path));
+export const binaryFileSchema = z.string().transform((path, context) => {
+  try {
+    return readFileSync(path);
+  } catch {
+    context.addIssue('must be the path of a readable file');
+    return z.NEVER;
+  }
+});
 
 export const textFileSchema = binaryFileSchema.transform(String);

@@ -1,1 +1,2 @@
 export { registerRequestMetrics } from './request-metrics.ts';
+export { registerMetricsRoutes } from './routes.ts';
