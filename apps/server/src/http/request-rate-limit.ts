@@ -8,13 +8,17 @@ const WINDOW_MS = 60_000;
 
 function getSubject(request: FastifyRequest): string {
   const { caller } = request;
-  if (caller && 'userId' in caller) {
+  if (!caller) {
+    // A connection that its client has reset has no remote address.
+    return request.socket.remoteAddress ? getIpSubject(request.ip) : 'disconnected';
+  }
+  if ('userId' in caller) {
     return caller.userId;
   }
-  if (caller && 'atmId' in caller) {
-    return caller.atmId;
+  if ('operatorId' in caller) {
+    return caller.operatorId;
   }
-  return `${caller?.role ?? 'public'}:${getIpSubject(request.ip)}`;
+  return caller.role === 'atm' ? caller.atmId : caller.role;
 }
 
 /**
@@ -26,8 +30,7 @@ export function registerRequestRateLimit(server: Server, { config, clock }: Cont
   let windowIndex = 0;
 
   server.addHook('preParsing', (request, _reply, _payload, done) => {
-    // A closed socket has no remote address.
-    if (request.routeClass === 'health' || request.socket.destroyed) {
+    if (request.routeClass === 'health') {
       done();
       return;
     }
