@@ -1,5 +1,7 @@
 import { formatPhone } from '@wallet/domain';
+import { DEMO_OPERATORS } from './demo/operators.ts';
 import { DEMO_BUSINESS, DEMO_CASHIERS, DEMO_USERS } from './demo/users.ts';
+import { SAMPLE_PASSWORD } from './sample-data/create-sample-operator.ts';
 import { SAMPLE_PIN } from './sample-data/sample-pin.ts';
 import type { Backend } from './start-backend.ts';
 
@@ -28,6 +30,9 @@ export function printSummary(backend: Backend, clientUrls: Record<string, string
       '',
       `Demo accounts, PIN ${SAMPLE_PIN}. Sign-in codes appear below and in the simulator.`,
       ...listDemoAccounts(),
+      '',
+      `Console operators, password ${SAMPLE_PASSWORD}. The simulator shows their authenticator codes.`,
+      ...DEMO_OPERATORS.map(({ email, fullName }) => `  ${email.padEnd(25)} ${fullName}`),
       '',
       'Press Ctrl-C to stop.',
     ].join('\n'),

@@ -14,6 +14,7 @@ import pretty from 'pino-pretty';
 import { getDatabaseUrl } from './database/database-url.ts';
 import { createDatabaseIfAbsent } from './database/manage-databases.ts';
 import { loadDemoData } from './demo/load-demo-data.ts';
+import { createDemoOperators } from './demo/operators.ts';
 import { DEV_CONFIG } from './dev-config.ts';
 import { createDevContext } from './dev-context.ts';
 import { sendAtmHeartbeats } from './fakes/atm-machines.ts';
@@ -54,6 +55,7 @@ export async function startBackend(lanAddress?: string): Promise<Backend> {
   const config = { ...DEV_CONFIG };
   const context = await createDevContext({ databaseUrl, config, baseClock: systemClock, logger, lanAddress });
   await loadDemoData(context);
+  await createDemoOperators(context);
   await context.fakes.treasuryFeed.publishPrice();
   await sendAtmHeartbeats(context);
   const stopFunctions = [

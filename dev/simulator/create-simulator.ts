@@ -12,6 +12,7 @@ import { registerClockRoutes } from './routes/clock.ts';
 import { registerDeletionRoutes } from './routes/deletions.ts';
 import { registerLnurlRoutes } from './routes/lnurl.ts';
 import { registerMessageRoutes } from './routes/messages.ts';
+import { registerOperatorRoutes } from './routes/operators.ts';
 import { registerPageRoutes } from './routes/page.ts';
 import { registerPushRoutes } from './routes/pushes.ts';
 import { registerRateRoutes } from './routes/rate.ts';
@@ -40,6 +41,7 @@ export function createSimulator(context: DevContext): Server {
   registerDeletionRoutes(simulator, context);
   registerLnurlRoutes(simulator, context);
   registerMessageRoutes(simulator, context);
+  registerOperatorRoutes(simulator, context);
   registerPageRoutes(simulator);
   registerPushRoutes(simulator, context);
   registerRateRoutes(simulator, context);

@@ -1,6 +1,11 @@
 import { CONSOLE_API_PATH } from '@wallet/api/console';
 import type { Context } from './context.ts';
 import { registerAuditRoutes } from './features/audit/index.ts';
+import {
+  registerOperatorManagementRoutes,
+  registerOperatorSessionRoutes,
+  registerOperatorSignInRoutes,
+} from './features/operators/index.ts';
 import type { Server } from './http/server.ts';
 
 /** Adds the API of the operator console. The paths in its route files are relative to `CONSOLE_API_PATH`. */
@@ -8,6 +13,9 @@ export async function registerConsole(rootServer: Server, context: Context): Pro
   await rootServer.register(
     (server: Server, _options, done) => {
       registerAuditRoutes(server, context);
+      registerOperatorManagementRoutes(server, context);
+      registerOperatorSessionRoutes(server, context);
+      registerOperatorSignInRoutes(server, context);
       done();
     },
     { prefix: CONSOLE_API_PATH },

@@ -10,6 +10,7 @@ import { DeletionsPanel } from './panels/DeletionsPanel.tsx';
 import { FundsPanel } from './panels/FundsPanel.tsx';
 import { LnurlPanels } from './panels/LnurlPanels.tsx';
 import { MessagesPanel } from './panels/MessagesPanel.tsx';
+import { OperatorsPanel } from './panels/OperatorsPanel.tsx';
 import { OutsideWalletPanels } from './panels/OutsideWalletPanels.tsx';
 import { PushesPanel } from './panels/PushesPanel.tsx';
 import { RatePanel } from './panels/RatePanel.tsx';
@@ -26,6 +27,7 @@ createRoot(document.body.appendChild(document.createElement('main'))).render(
         </Text>
         <SimpleGrid cols={{ base: 1, md: 2 }}>
           <MessagesPanel />
+          <OperatorsPanel />
           <PushesPanel />
           <ReviewPanels />
           <OutsideWalletPanels />

@@ -5,9 +5,9 @@ type Participant = Pick<OperatorSession, 'operatorId' | 'sponsorId'>;
 
 /**
  * Returns the id of the person who may control an account. An administrator sees the activation token of each account
- * that they invite or reset, so it counts as theirs until an independent administrator confirms its holder.
+ * that they invite or reset, so it counts as theirs until a second administrator confirms its holder.
  */
-export function getPrincipalId({ operatorId, sponsorId }: Participant): string {
+function getPrincipalId({ operatorId, sponsorId }: Participant): string {
   return sponsorId ?? operatorId;
 }
 

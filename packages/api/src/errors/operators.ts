@@ -43,10 +43,15 @@ export const OPERATOR_ERRORS = {
     en: 'Another administrator must make this change to your account.',
     es: 'Otro administrador debe hacer este cambio en tu cuenta.',
   },
+  administrator_not_confirmed: {
+    status: 409,
+    en: 'A second administrator must confirm your account before you can invite, reset or confirm operators.',
+    es: 'Otro administrador debe confirmar tu cuenta para que puedas invitar, restablecer o confirmar operadores.',
+  },
   second_administrator_required: {
     status: 409,
-    en: 'An administrator who is independent of this operator’s sponsor must confirm the account.',
-    es: 'Debe confirmar la cuenta un administrador independiente de quien respalda a este operador.',
+    en: 'You set up this account, so another administrator must confirm it.',
+    es: 'Tú creaste esta cuenta, así que otro administrador debe confirmarla.',
   },
   second_operator_required: {
     status: 409,
