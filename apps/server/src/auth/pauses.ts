@@ -1,5 +1,6 @@
 import type { Pause } from '@wallet/api';
 import type { PausableFeature } from '@wallet/domain';
+import { batchReads } from '../database/batching.ts';
 import type { Database } from '../database/create-database.ts';
 import type { Tables } from '../database/tables/index.ts';
 import { ApiError } from '../http/api-error.ts';
@@ -11,9 +12,10 @@ export function listPauses(database: Database): Promise<PauseRow[]> {
   return database.selectFrom('pauses').selectAll().orderBy('feature').execute();
 }
 
-export async function findPause(database: Database, feature: PausableFeature): Promise<PauseRow | undefined> {
-  return (await listPauses(database)).find((pause) => pause.feature === feature);
-}
+export const findPause = batchReads(async (database, features: readonly PausableFeature[]) => {
+  const pauses = await listPauses(database);
+  return features.map((feature) => pauses.find((pause) => pause.feature === feature));
+});
 
 export function buildPauseError({ feature, reason }: Pause): ApiError {
   const details = { feature, reasonEn: reason.en, reasonEs: reason.es };

@@ -3,6 +3,7 @@ import { addHours } from 'date-fns/addHours';
 import { type RawBuilder, sql } from 'kysely';
 import type { Context } from '../context.ts';
 import { computeHash, computeHmac, generateToken } from '../crypto/secrets.ts';
+import { batchReads } from '../database/batching.ts';
 import type { Database } from '../database/create-database.ts';
 import { ApiError } from '../http/api-error.ts';
 
@@ -51,25 +52,31 @@ export async function createSession(
   return token;
 }
 
-/** Returns the session of `token`. Throws `invalid_session` if it is unknown, revoked or expired. */
-export async function requireSession({ database, clock }: Context, token: string): Promise<Session> {
-  const row = await database
+const findSessionRow = batchReads(async (database, tokenHashes: readonly Buffer[]) => {
+  const rows = await database
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .innerJoin('wallets', 'wallets.ownerId', 'sessions.userId')
-    .select(['sessions.id', 'sessions.userId', 'pinVerifier', 'biometricTokenHash', 'kycStatus', 'pinHash'])
-    .select(['wallets.id as personalWalletId', 'isCashier', 'terminalId', 'paymentsBlockedUntil'])
-    .where('tokenHash', '=', computeHash(token))
-    .where('expiresAt', '>', clock.getNow())
+    .select(['sessions.id', 'sessions.userId', 'tokenHash', 'expiresAt', 'pinVerifier', 'biometricTokenHash'])
+    .select(['wallets.id as personalWalletId', 'isCashier', 'terminalId', 'kycStatus', 'paymentsBlockedUntil'])
+    .select(sql<boolean>`pin_hash is not null`.as('hasPin'))
+    .where(sql<boolean>`token_hash = any(${tokenHashes})`)
     .where('deletionRequestedAt', 'is', null)
-    .executeTakeFirst();
-  if (!row) {
+    .execute();
+  const rowsByHash = new Map(rows.map((row) => [row.tokenHash.toString('hex'), row]));
+  return tokenHashes.map((tokenHash) => rowsByHash.get(tokenHash.toString('hex')));
+});
+
+/** Returns the session of `token`. Throws `invalid_session` if it is unknown, revoked or expired. */
+export async function requireSession({ database, clock }: Context, token: string): Promise<Session> {
+  const row = await findSessionRow(database, computeHash(token));
+  if (!row || row.expiresAt <= clock.getNow()) {
     throw new ApiError('invalid_session', 'the bearer token is unknown, revoked or expired');
   }
-  const { pinHash, isCashier, ...session } = row;
-  const roleBeforePin = pinHash ? 'lockedUser' : 'newUser';
+  const { tokenHash, expiresAt, isCashier, ...session } = row;
+  const roleBeforePin = session.hasPin ? 'lockedUser' : 'newUser';
   const walletRole = session.pinVerifier ? 'user' : roleBeforePin;
-  return { ...session, token, hasPin: pinHash !== null, role: isCashier ? 'cashier' : walletRole };
+  return { ...session, token, role: isCashier ? 'cashier' : walletRole };
 }
 
 /** Enters or leaves the role `cashier`. Others can handle a phone at a counter, so the wallet needs the PIN again. */

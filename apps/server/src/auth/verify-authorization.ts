@@ -1,47 +1,86 @@
 import type { Authorization } from '@wallet/api';
+import { sql } from 'kysely';
 import type { Context } from '../context.ts';
 import { computeHash, isSameDigest } from '../crypto/secrets.ts';
+import { type BatchResults, batchWrites } from '../database/batching.ts';
 import type { DbTransaction } from '../database/create-database.ts';
 import { ApiError } from '../http/api-error.ts';
 import { addFailure, type FailureCounter, getLockoutError } from './lockout.ts';
 import { verifyPinHash } from './pin-hash.ts';
 import { computePinVerifier, type Session } from './sessions.ts';
 
-async function isCorrectPin(context: Context, session: Session, pinHash: string | null, pin: string): Promise<boolean> {
+interface Attempt {
+  session: Session;
+  authorization: Authorization;
+}
+
+/** Sessions that never passed the PIN have their own counter, so a recycled phone number cannot lock out the owner. */
+type FailureCounters = Record<'account' | 'unlock', FailureCounter>;
+
+/** The row locks serialize concurrent attempts, so none is evaluated after the one that starts a lockout. */
+async function lockCounters(dbTransaction: DbTransaction, userIds: string[]): Promise<Map<string, FailureCounters>> {
+  const users = await dbTransaction
+    .selectFrom('users')
+    .select(['id', 'pinFailureCount', 'pinLockedUntil', 'unlockFailureCount', 'unlockLockedUntil'])
+    .where(sql<boolean>`id = any(${userIds})`)
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+  return new Map(
+    users.map((user) => [
+      user.id,
+      {
+        account: { failureCount: user.pinFailureCount, lockedUntil: user.pinLockedUntil },
+        unlock: { failureCount: user.unlockFailureCount, lockedUntil: user.unlockLockedUntil },
+      },
+    ]),
+  );
+}
+
+async function storeCounters(
+  dbTransaction: DbTransaction,
+  userId: string,
+  { account, unlock }: FailureCounters,
+): Promise<void> {
+  await dbTransaction
+    .updateTable('users')
+    .set({
+      pinFailureCount: account.failureCount,
+      pinLockedUntil: account.lockedUntil,
+      unlockFailureCount: unlock.failureCount,
+      unlockLockedUntil: unlock.lockedUntil,
+    })
+    .where('id', '=', userId)
+    .execute();
+}
+
+async function isCorrectPin(
+  { config }: Context,
+  dbTransaction: DbTransaction,
+  session: Session,
+  pin: string,
+): Promise<boolean> {
   if (session.pinVerifier) {
     return isSameDigest(computePinVerifier(session.token, pin), session.pinVerifier);
   }
-  return pinHash !== null && (await verifyPinHash(pinHash, pin, context.config.pinPepper));
+  const { pinHash } = await dbTransaction
+    .selectFrom('users')
+    .select('pinHash')
+    .where('id', '=', session.userId)
+    .executeTakeFirstOrThrow();
+  return pinHash !== null && (await verifyPinHash(pinHash, pin, config.pinPepper));
 }
 
-async function updateCounter(dbTransaction: DbTransaction, session: Session, counter: FailureCounter): Promise<void> {
-  const columns =
-    session.role === 'user'
-      ? { pinFailureCount: counter.failureCount, pinLockedUntil: counter.lockedUntil }
-      : { unlockFailureCount: counter.failureCount, unlockLockedUntil: counter.lockedUntil };
-  await dbTransaction.updateTable('users').set(columns).where('id', '=', session.userId).execute();
-}
-
+/** Returns the error of `attempt`, or null. It updates `counters`, which the user's later attempts in the batch share. */
 async function evaluateAttempt(
   context: Context,
   dbTransaction: DbTransaction,
-  session: Session,
-  authorization: Authorization,
+  { session, authorization }: Attempt,
+  counters: FailureCounters,
 ): Promise<ApiError | null> {
-  // The row lock serializes concurrent attempts, so none is evaluated after the one that starts a lockout.
-  const user = await dbTransaction
-    .selectFrom('users')
-    .select(['pinHash', 'pinFailureCount', 'pinLockedUntil', 'unlockFailureCount', 'unlockLockedUntil'])
-    .where('id', '=', session.userId)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow();
   const now = context.clock.getNow();
-
-  // Sessions that never passed the PIN have their own counter, so a recycled phone number cannot lock out the owner.
-  const accountCounter = { failureCount: user.pinFailureCount, lockedUntil: user.pinLockedUntil };
-  const unlockCounter = { failureCount: user.unlockFailureCount, lockedUntil: user.unlockLockedUntil };
-  const counter = session.role === 'user' ? accountCounter : unlockCounter;
-  const lockoutError = getLockoutError(accountCounter, now) ?? getLockoutError(counter, now);
+  const counterName = session.role === 'user' ? 'account' : 'unlock';
+  const lockoutError = getLockoutError(counters.account, now) ?? getLockoutError(counters[counterName], now);
   if (lockoutError) {
     return lockoutError;
   }
@@ -50,16 +89,36 @@ async function evaluateAttempt(
     const isValidToken = isSameDigest(computeHash(authorization.biometricToken), session.biometricTokenHash);
     return isValidToken ? null : new ApiError('invalid_biometric_token', `token mismatch for sessionId=${session.id}`);
   }
-  if (!(await isCorrectPin(context, session, user.pinHash, authorization.pin))) {
-    const failure = addFailure(counter, now);
-    await updateCounter(dbTransaction, session, failure.counter);
+  if (!(await isCorrectPin(context, dbTransaction, session, authorization.pin))) {
+    const failure = addFailure(counters[counterName], now);
+    counters[counterName] = failure.counter;
+    await storeCounters(dbTransaction, session.userId, counters);
     return failure.error;
   }
-  if (counter.failureCount > 0) {
-    await updateCounter(dbTransaction, session, { failureCount: 0, lockedUntil: null });
+  if (counters[counterName].failureCount > 0) {
+    counters[counterName] = { failureCount: 0, lockedUntil: null };
+    await storeCounters(dbTransaction, session.userId, counters);
   }
   return null;
 }
+
+/** Returns the errors instead of throwing them, because a rollback would discard the failure counts. */
+async function evaluateAttempts(
+  context: Context,
+  dbTransaction: DbTransaction,
+  attempts: readonly Attempt[],
+): Promise<BatchResults<null>> {
+  const userIds = attempts.map(({ session }) => session.userId);
+  const countersByUserId = await lockCounters(dbTransaction, userIds);
+  const results: BatchResults<null> = [];
+  for (const attempt of attempts) {
+    const counters = countersByUserId.get(attempt.session.userId) as FailureCounters;
+    results.push(await evaluateAttempt(context, dbTransaction, attempt, counters));
+  }
+  return results;
+}
+
+const { executeInBatch, executeUnbatched } = batchWrites(evaluateAttempts);
 
 /** Throws unless `authorization` has the user's PIN or the session's biometric token and no lockout applies. */
 export async function verifyAuthorization(
@@ -67,11 +126,7 @@ export async function verifyAuthorization(
   session: Session,
   authorization: Authorization,
 ): Promise<void> {
-  // The error is thrown after the commit, because a rollback would discard the failure count.
-  const error = await context.database
-    .transaction()
-    .execute((dbTransaction) => evaluateAttempt(context, dbTransaction, session, authorization));
-  if (error) {
-    throw error;
-  }
+  // Without a verifier the check runs Argon2id, which would delay the whole batch.
+  const executeAttempt = session.pinVerifier ? executeInBatch : executeUnbatched;
+  await executeAttempt(context, { session, authorization });
 }

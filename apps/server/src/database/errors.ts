@@ -1,6 +1,7 @@
 import pg from 'pg';
 
 const UNIQUE_VIOLATION = '23505';
+const LOCK_NOT_AVAILABLE = '55P03';
 /** The SQLSTATE classes for connection exceptions, insufficient resources and operator intervention. */
 const OUTAGE_SQLSTATE_PATTERN = /^(08|53|57)/;
 const SOCKET_ERROR_CODES = ['ECONNREFUSED', 'ECONNRESET', 'ENOENT', 'ENOTFOUND', 'EPIPE', 'ETIMEDOUT'];
@@ -10,6 +11,10 @@ const DRIVER_MESSAGE_PATTERN =
 
 export function isUniqueViolation(error: unknown, constraintName: string): boolean {
   return error instanceof pg.DatabaseError && error.code === UNIQUE_VIOLATION && error.constraint === constraintName;
+}
+
+export function isLockTimeout(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && error.code === LOCK_NOT_AVAILABLE;
 }
 
 export function isDatabaseOutage({ code = '', message }: NodeJS.ErrnoException): boolean {

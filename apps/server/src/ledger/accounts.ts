@@ -1,4 +1,6 @@
 import { type Balances, CURRENCIES, type Currency } from '@wallet/domain';
+import { sql } from 'kysely';
+import { batchReads } from '../database/batching.ts';
 import type { Database, DbTransaction } from '../database/create-database.ts';
 
 const WALLET_ACCOUNT_KINDS = ['available', 'reserved'] as const;
@@ -38,15 +40,19 @@ export async function createWalletAccounts(dbTransaction: DbTransaction, walletI
   await dbTransaction.insertInto('accounts').values(rows).execute();
 }
 
-async function getBalances(database: Database, getAccount: (currency: Currency) => Account): Promise<Balances> {
-  const rows = await database
-    .selectFrom('accounts')
-    .select(['currency', 'balance'])
-    .where('id', 'in', [getAccount('USD').id, getAccount('BTC').id])
-    .execute();
-  const balances = new Map(rows.map((row) => [row.currency, row.balance]));
-  return { usdCents: balances.get('USD') ?? 0, btcSats: balances.get('BTC') ?? 0 };
-}
+type GetAccount = (currency: Currency) => Account;
+
+const getBalances = batchReads(async (database, accountGetters: readonly GetAccount[]): Promise<Balances[]> => {
+  const accountIds = accountGetters.map((getAccount) => [getAccount('USD').id, getAccount('BTC').id] as const);
+  const { rows } = await sql<{ id: string; balance: number }>`
+    select id, balance from accounts where id = any(${accountIds.flat()})
+  `.execute(database);
+  const balances = new Map(rows.map((row) => [row.id, row.balance]));
+  return accountIds.map(([usdId, btcId]) => ({
+    usdCents: balances.get(usdId) ?? 0,
+    btcSats: balances.get(btcId) ?? 0,
+  }));
+});
 
 /** Returns the available balances, which exclude reservations. */
 export function getWalletBalances(database: Database, walletId: string): Promise<Balances> {

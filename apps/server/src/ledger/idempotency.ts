@@ -1,6 +1,7 @@
 import type { PaymentRequest, Transaction } from '@wallet/api';
 import type { Context } from '../context.ts';
 import { computeHash } from '../crypto/secrets.ts';
+import { type BatchResults, getOnlyResult } from '../database/batching.ts';
 import type { Database, DbTransaction } from '../database/create-database.ts';
 import { isUniqueViolation } from '../database/errors.ts';
 import type { Tables } from '../database/tables/index.ts';
@@ -24,20 +25,72 @@ function computeFingerprint({ name, request }: IdempotentOperation<{ id: string 
 }
 
 /**
- * Inserts `record` and returns null, or returns the existing record with that id.
- * If a concurrent database transaction has inserted the id, this waits for its commit or rollback.
+ * Inserts `records`. Returns, for each, null if it was inserted or else the record that has its id.
+ * If a concurrent database transaction has inserted an id, this waits for its commit or rollback.
  */
-async function claimId(database: Database, record: IdempotencyRecord): Promise<IdempotencyRecord | null> {
-  const insertedRow = await database
+async function claimIds(database: Database, records: IdempotencyRecord[]): Promise<(IdempotencyRecord | null)[]> {
+  const recordsById = new Map(records.map((record) => [record.id, record]));
+  const insertedRows = await database
     .insertInto('idempotencyRecords')
-    .values(record)
+    // The id order prevents deadlocks.
+    .values([...recordsById.values()].sort((first, second) => (first.id < second.id ? -1 : 1)))
     .onConflict((conflict) => conflict.doNothing())
     .returning('id')
-    .executeTakeFirst();
-  if (insertedRow) {
-    return null;
+    .execute();
+
+  const usedIds = new Set(recordsById.keys()).difference(new Set(insertedRows.map((row) => row.id)));
+  if (usedIds.size > 0) {
+    const existingRecords = await database
+      .selectFrom('idempotencyRecords')
+      .selectAll()
+      .where('id', 'in', [...usedIds])
+      .execute();
+    for (const record of existingRecords) {
+      recordsById.set(record.id, record);
+    }
   }
-  return database.selectFrom('idempotencyRecords').selectAll().where('id', '=', record.id).executeTakeFirstOrThrow();
+  return records.map((record) => {
+    const storedRecord = recordsById.get(record.id) as IdempotencyRecord;
+    return storedRecord === record ? null : storedRecord;
+  });
+}
+
+/** Returns the error for `record`, or null if it repeats the request of `existingRecord`. */
+function getConflictError(record: IdempotencyRecord, existingRecord: IdempotencyRecord): ApiError | null {
+  if (!existingRecord.fingerprint) {
+    return new ApiError('transaction_void', `id=${record.id} is void`);
+  }
+  if (existingRecord.callerId !== record.callerId || !record.fingerprint?.equals(existingRecord.fingerprint)) {
+    return new ApiError('idempotency_conflict', `id=${record.id} was used with another caller or other parameters`);
+  }
+  return null;
+}
+
+/**
+ * Consumes the request ids of `operations`, and passes those whose id was unused to `execute`.
+ * Returns, for each operation, its result, null if the same caller has executed the same request, or a conflict error.
+ */
+export async function executeEachOnce<Operation extends IdempotentOperation<{ id: string }>, Result>(
+  { clock }: Context,
+  dbTransaction: DbTransaction,
+  operations: readonly Operation[],
+  execute: (newOperations: Operation[]) => Promise<Result[]>,
+): Promise<BatchResults<Result | null>> {
+  const createdAt = clock.getNow();
+  const records = operations.map((operation) => ({
+    id: operation.request.id,
+    callerId: operation.callerId,
+    fingerprint: computeFingerprint(operation),
+    createdAt,
+  }));
+  const existingRecords = await claimIds(dbTransaction, records);
+
+  const newOperations = operations.filter((_, index) => !existingRecords[index]);
+  const results = newOperations.length > 0 ? await execute(newOperations) : [];
+  return records.map((record, index) => {
+    const existingRecord = existingRecords[index];
+    return existingRecord ? getConflictError(record, existingRecord) : (results.shift() as Result);
+  });
 }
 
 /**
@@ -45,41 +98,26 @@ async function claimId(database: Database, record: IdempotencyRecord): Promise<I
  * Returns null, without running it, if the same caller has already executed the same request.
  */
 export function executeOnce<Result>(
-  { database, clock }: Context,
+  context: Context,
   operation: IdempotentOperation<{ id: string }>,
   execute: (dbTransaction: DbTransaction) => Promise<Result>,
 ): Promise<Result | null> {
-  const { callerId, request } = operation;
-  const fingerprint = computeFingerprint(operation);
-  return database.transaction().execute(async (dbTransaction) => {
-    const existingRecord = await claimId(dbTransaction, {
-      id: request.id,
-      callerId,
-      fingerprint,
-      createdAt: clock.getNow(),
-    });
-    if (!existingRecord) {
-      return execute(dbTransaction);
-    }
-    if (!existingRecord.fingerprint) {
-      throw new ApiError('transaction_void', `id=${request.id} is void`);
-    }
-    if (existingRecord.callerId !== callerId || !existingRecord.fingerprint.equals(fingerprint)) {
-      throw new ApiError('idempotency_conflict', `id=${request.id} was used with another caller or other parameters`);
-    }
-    return null;
+  return context.database.transaction().execute(async (dbTransaction) => {
+    const results = await executeEachOnce(context, dbTransaction, [operation], async () => [
+      await execute(dbTransaction),
+    ]);
+    return getOnlyResult(results);
   });
 }
 
-/** `executeOnce` for a request whose id becomes a transaction id. A repeat returns that transaction's current state. */
-export async function executePaymentOnce(
-  context: Context,
-  operation: IdempotentOperation<PaymentRequest>,
-  execute: (dbTransaction: DbTransaction) => Promise<Transaction>,
+/** Awaits the payment whose request id is `id`. A null result is a repeat, which gets the transaction's current state. */
+export async function getPaymentResult(
+  { database }: Context,
+  id: string,
+  execution: Promise<Transaction | null>,
 ): Promise<Transaction> {
-  const { id } = operation.request;
   try {
-    return (await executeOnce(context, operation, execute)) ?? (await requireTransaction(context.database, id));
+    return (await execution) ?? (await requireTransaction(database, id));
   } catch (error) {
     // The server generates the ids of incoming transactions, which therefore have no idempotency record.
     if (isUniqueViolation(error, 'transactions_pkey')) {
@@ -87,6 +125,15 @@ export async function executePaymentOnce(
     }
     throw error;
   }
+}
+
+/** `executeOnce` for a request whose id becomes a transaction id. */
+export function executePaymentOnce(
+  context: Context,
+  operation: IdempotentOperation<PaymentRequest>,
+  execute: (dbTransaction: DbTransaction) => Promise<Transaction>,
+): Promise<Transaction> {
+  return getPaymentResult(context, operation.request.id, executeOnce(context, operation, execute));
 }
 
 /**
@@ -109,7 +156,7 @@ export async function replayOnError(
 
 /** Voids `id` unless a request has consumed it, and returns the id of the caller who consumed or voided it. */
 export async function voidUnusedId({ database, clock }: Context, id: string, callerId: string): Promise<string> {
-  const existingRecord = await claimId(database, { id, callerId, fingerprint: null, createdAt: clock.getNow() });
+  const [existingRecord] = await claimIds(database, [{ id, callerId, fingerprint: null, createdAt: clock.getNow() }]);
   return existingRecord?.callerId ?? callerId;
 }
 

@@ -28,6 +28,12 @@ export class InsufficientBalanceError extends ApiError {
   }
 }
 
+export function assertBalanceCovers(account: Account, balance: number, change: number): void {
+  if (balance + change < 0) {
+    throw new InsufficientBalanceError(account.id, balance, change);
+  }
+}
+
 /** Builds the two postings that move `amount` from `source` to `target`. */
 export function buildPostings(source: Account, target: Account, amount: number): Posting[] {
   return [
@@ -60,23 +66,24 @@ export async function lockWalletAndTreasury(dbTransaction: DbTransaction, wallet
 
 /**
  * Appends `entries` to the journal and updates the stored balances, in two statements for any number of entries.
- * Throws `InsufficientBalanceError`, before any write, if the entries together would make a balance negative.
+ * Throws `InsufficientBalanceError`, before any write, if the entries, in order, would make a balance negative.
  */
 export async function postEntries(dbTransaction: DbTransaction, entries: JournalEntry[]): Promise<void> {
   const entryIds = entries.map(() => generateUuidV7());
   const postings = entries.flatMap((entry, index) =>
     entry.postings.filter(({ amount }) => amount !== 0).map((posting) => ({ ...posting, entryId: entryIds[index] })),
   );
+  const accountIds = postings.map((posting) => posting.account.id);
+
+  const balances = await lockBalances(dbTransaction, accountIds);
   const changes = new Map<string, number>();
   for (const { account, amount } of postings) {
-    changes.set(account.id, (changes.get(account.id) ?? 0) + amount);
-  }
-
-  for (const [accountId, balance] of await lockBalances(dbTransaction, [...changes.keys()])) {
-    const change = changes.get(accountId) ?? 0;
-    if (balance + change < 0) {
-      throw new InsufficientBalanceError(accountId, balance, change);
+    const balance = balances.get(account.id);
+    const change = (changes.get(account.id) ?? 0) + amount;
+    if (balance !== undefined) {
+      assertBalanceCovers(account, balance, change);
     }
+    changes.set(account.id, change);
   }
 
   await sql`
@@ -92,7 +99,7 @@ export async function postEntries(dbTransaction: DbTransaction, entries: Journal
       insert into postings (entry_id, account_id, currency, amount)
       select * from unnest(
         ${postings.map((posting) => posting.entryId)}::uuid[],
-        ${postings.map((posting) => posting.account.id)}::text[],
+        ${accountIds}::text[],
         ${postings.map((posting) => posting.account.currency)}::text[],
         ${postings.map((posting) => posting.amount)}::bigint[]
       )

@@ -3,8 +3,8 @@ import type { Currency, TransactionType } from '@wallet/domain';
 import { v7 as generateUuidV7 } from 'uuid';
 import type { DbTransaction } from '../database/create-database.ts';
 import { getWalletAccount } from './accounts.ts';
-import { postEntries } from './post-entries.ts';
-import { insertTransaction, type NewTransaction, type ReceiptConversion } from './transactions.ts';
+import { type JournalEntry, postEntries } from './post-entries.ts';
+import { insertTransactions, type NewTransaction, type ReceiptConversion } from './transactions.ts';
 import { buildCreditPostings } from './treasury-postings.ts';
 
 /** A wallet, as the other party's history shows it. */
@@ -14,7 +14,7 @@ export interface Party {
   displayName: string;
 }
 
-interface Transfer {
+export interface Transfer {
   id: string;
   sender: Party;
   recipient: Party;
@@ -48,21 +48,36 @@ function buildHistoryRow(transfer: Transfer, owner: Party, counterparty: Party):
   };
 }
 
-/** Moves money between two wallets, adds a row to each history and returns the sender's. */
+/** Moves money between wallets and adds a row to both histories, for each of `transfers`. Returns the senders' rows. */
+export async function recordTransfers(
+  dbTransaction: DbTransaction,
+  transfers: Transfer[],
+  { senderType, recipientType }: HistoryTypes = { senderType: 'send', recipientType: 'receive' },
+): Promise<Transaction[]> {
+  const rowPairs = transfers.map((transfer): [NewTransaction, NewTransaction] => {
+    const { id, sender, recipient, conversion } = transfer;
+    return [
+      { id, type: senderType, ...buildHistoryRow(transfer, sender, recipient) },
+      { id: generateUuidV7(), type: recipientType, ...buildHistoryRow(transfer, recipient, sender), ...conversion },
+    ];
+  });
+  const transactions = await insertTransactions(dbTransaction, rowPairs);
+
+  // Posting last minimizes the time for which the account rows stay locked.
+  const entries: JournalEntry[] = [];
+  for (const [{ id, walletId, currency, createdAt }, receipt] of rowPairs) {
+    const postings = await buildCreditPostings(dbTransaction, getWalletAccount(walletId, currency), receipt);
+    entries.push({ operationId: id, kind: 'transfer', createdAt, postings });
+  }
+  await postEntries(dbTransaction, entries);
+  return transactions;
+}
+
 export async function recordTransfer(
   dbTransaction: DbTransaction,
   transfer: Transfer,
-  { senderType, recipientType }: HistoryTypes = { senderType: 'send', recipientType: 'receive' },
+  historyTypes?: HistoryTypes,
 ): Promise<Transaction> {
-  const { id, sender, recipient, currency, conversion, createdAt } = transfer;
-  const receipt = { ...buildHistoryRow(transfer, recipient, sender), ...conversion };
-  const transaction = await insertTransaction(
-    dbTransaction,
-    { ...buildHistoryRow(transfer, sender, recipient), id, type: senderType },
-    { ...receipt, id: generateUuidV7(), type: recipientType },
-  );
-  // Posting last minimizes the time for which the account rows stay locked.
-  const postings = await buildCreditPostings(dbTransaction, getWalletAccount(sender.walletId, currency), receipt);
-  await postEntries(dbTransaction, [{ operationId: id, kind: 'transfer', createdAt, postings }]);
-  return transaction;
+  const [transaction] = await recordTransfers(dbTransaction, [transfer], historyTypes);
+  return transaction as Transaction;
 }

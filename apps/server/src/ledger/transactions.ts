@@ -41,18 +41,26 @@ export function toTransaction(row: TransactionRow): Transaction {
   };
 }
 
-/** Inserts the history row `transaction`, and in the same statement those of its counterparties. Returns the first. */
-export async function insertTransaction(
+/** Inserts the history rows of any number of payments in one statement. Returns the first row of each payment. */
+export async function insertTransactions(
   dbTransaction: DbTransaction,
-  transaction: NewTransaction,
-  ...counterpartyTransactions: NewTransaction[]
-): Promise<Transaction> {
-  const row = await dbTransaction
-    .insertInto('transactions')
-    .values([transaction, ...counterpartyTransactions].map((values) => ({ ...values, updatedAt: values.createdAt })))
-    .returningAll()
-    .executeTakeFirstOrThrow();
-  return toTransaction(row);
+  payments: [NewTransaction, ...NewTransaction[]][],
+): Promise<Transaction[]> {
+  const values = payments.flat().map((row) => ({ ...row, updatedAt: row.createdAt }));
+  const firstIds = payments.map(([row]) => row.id);
+  const rows = await dbTransaction
+    .with('inserted', (builder) => builder.insertInto('transactions').values(values).returningAll())
+    .selectFrom('inserted')
+    .selectAll()
+    .where('id', 'in', firstIds)
+    .orderBy('sequenceNumber')
+    .execute();
+  return rows.map(toTransaction);
+}
+
+export async function insertTransaction(dbTransaction: DbTransaction, row: NewTransaction): Promise<Transaction> {
+  const [transaction] = await insertTransactions(dbTransaction, [[row]]);
+  return transaction as Transaction;
 }
 
 export async function findTransaction(database: Database, transactionId: string): Promise<Transaction | null> {

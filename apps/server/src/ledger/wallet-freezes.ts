@@ -1,4 +1,5 @@
 import type { Insertable } from 'kysely';
+import { batchReads } from '../database/batching.ts';
 import type { Database, DbTransaction } from '../database/create-database.ts';
 import type { Tables } from '../database/tables/index.ts';
 import { ApiError } from '../http/api-error.ts';
@@ -19,12 +20,17 @@ export async function removeFreeze(dbTransaction: DbTransaction, walletId: strin
     .execute();
 }
 
-export async function assertWalletNotFrozen(database: Database, walletId: string): Promise<void> {
-  const freeze = await database
+const findFreeze = batchReads(async (database, walletIds: readonly string[]) => {
+  const freezes = await database
     .selectFrom('walletFreezes')
-    .select('operationId')
-    .where('walletId', '=', walletId)
-    .executeTakeFirst();
+    .select(['walletId', 'operationId'])
+    .where('walletId', 'in', walletIds)
+    .execute();
+  return walletIds.map((walletId) => freezes.find((freeze) => freeze.walletId === walletId));
+});
+
+export async function assertWalletNotFrozen(database: Database, walletId: string): Promise<void> {
+  const freeze = await findFreeze(database, walletId);
   if (freeze) {
     throw new ApiError('wallet_frozen', `walletId=${walletId} is frozen by operationId=${freeze.operationId}`);
   }

@@ -35,7 +35,7 @@ async function lookUpAddress(context: Context, { name, ipSubject }: AddressReque
   await assertNotPaused(context.database, 'lightning');
 
   const username = parseAddressName(name);
-  const recipient = username && (await findParty(context.database, { type: 'username', username }));
+  const recipient = username && (await findParty(context.database, { username }));
   if (!recipient) {
     throw new ApiError('recipient_not_found', 'no approved wallet matches parameter=name');
   }

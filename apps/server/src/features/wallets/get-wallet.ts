@@ -1,5 +1,6 @@
 import type { Wallet, WalletSelector } from '@wallet/api';
 import { sql } from 'kysely';
+import { listPauses } from '../../auth/pauses.ts';
 import type { Session } from '../../auth/sessions.ts';
 import { selectWallet } from '../../auth/wallet-access.ts';
 import type { Context } from '../../context.ts';
@@ -25,11 +26,12 @@ export async function getWallet(
     .select(sql<boolean>`exists (select from wallet_freezes where wallet_id = wallets.id)`.as('isFrozen'))
     .where('id', '=', walletId)
     .executeTakeFirstOrThrow();
-  const balances = await getWalletBalances(database, walletId);
+  const [balances, pauses] = await Promise.all([getWalletBalances(database, walletId), listPauses(database)]);
   return {
     ...wallet,
     ...balances,
     ...buildLightningAddress(config, username),
+    pauses,
     lastActivityAt: wallet.lastActivityAt?.toISOString() ?? null,
   };
 }

@@ -1,6 +1,6 @@
 import type { Recipient, Wallet } from '@wallet/api';
-import type { InternalDestination } from '@wallet/domain';
-import type { NotNull, SelectQueryBuilder } from 'kysely';
+import { type NotNull, type SelectQueryBuilder, sql } from 'kysely';
+import { batchReads } from '../../database/batching.ts';
 import type { Database } from '../../database/create-database.ts';
 import type { Tables } from '../../database/tables/index.ts';
 import { ApiError } from '../../http/api-error.ts';
@@ -17,25 +17,42 @@ export function selectParties(database: Database): SelectQueryBuilder<Tables, 'w
     .$narrowType<{ displayName: NotNull }>();
 }
 
-export function getParty(database: Database, walletId: string): Promise<WalletParty> {
-  return selectParties(database)
-    .where('id', '=', walletId)
-    .executeTakeFirstOrThrow(() => new ApiError('recipient_not_found', `walletId=${walletId} accepts no payments`));
+/** Has one of the fields. A username can be a former one. */
+interface PartyKey {
+  walletId?: string;
+  username?: string;
+  phone?: string;
 }
 
-/** Returns the wallet that receives at `destination`, which can be a former username. */
-export function findParty(database: Database, destination: InternalDestination): Promise<WalletParty | undefined> {
-  return selectParties(database)
-    .where((builder) =>
-      destination.type === 'phone'
-        ? builder('ownerId', '=', builder.selectFrom('users').select('users.id').where('phone', '=', destination.phone))
-        : builder(
-            'id',
-            '=',
-            builder.selectFrom('usernames').select('walletId').where('usernames.username', '=', destination.username),
-          ),
-    )
-    .executeTakeFirst();
+async function findParties(database: Database, keys: readonly PartyKey[]): Promise<(WalletParty | undefined)[]> {
+  const walletIds = sql<{ keyIndex: number; matchId: string }>`(
+    select ordinality - 1 as key_index, coalesce(
+      keys.wallet_id,
+      (select wallet_id from usernames where username = keys.username),
+      (select wallets.id from users join wallets on owner_id = users.id where phone = keys.phone)
+    ) as match_id
+    from unnest(
+      ${keys.map((key) => key.walletId)}::uuid[],
+      ${keys.map((key) => key.username)}::text[],
+      ${keys.map((key) => key.phone)}::text[]
+    ) with ordinality as keys (wallet_id, username, phone)
+  )`;
+  const rows = await selectParties(database)
+    .innerJoin(walletIds.as('matches'), 'matches.matchId', 'wallets.id')
+    .select('keyIndex')
+    .execute();
+  const parties = new Map<number, WalletParty>(rows.map((row) => [row.keyIndex, row]));
+  return keys.map((_, index) => parties.get(index));
+}
+
+export const findParty = batchReads(findParties);
+
+export async function getParty(database: Database, walletId: string): Promise<WalletParty> {
+  const party = await findParty(database, { walletId });
+  if (!party) {
+    throw new ApiError('recipient_not_found', `walletId=${walletId} accepts no payments`);
+  }
+  return party;
 }
 
 export function toRecipient(
