@@ -1,0 +1,74 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import { enableCompileCache } from 'node:module';
+import path from 'node:path';
+import type { DevContext } from '../dev-context.ts';
+import type { ParentMessage } from './child-context.ts';
+
+/** The `application_name` of the children's database connections. */
+export const CHILD_APPLICATION_NAME = 'wallet-child-process';
+
+export type ProcessRole = 'server' | 'worker';
+
+interface ProcessOptions {
+  logLevel: string;
+  /** Defaults to standard output. */
+  logFile?: string;
+  /** Stops the child's clock at this time, until `setTime` moves it. By default the child uses the system's clock. */
+  time?: Date;
+}
+
+export interface BackendProcess {
+  pid: number;
+  /** Resolves when the process is ready, and rejects if it exits first. Only a server has a `url`. */
+  ready: Promise<{ url?: string }>;
+  /** Resolves to a description of the exit. */
+  exit: Promise<string>;
+  setTime: (time: Date) => void;
+  /** Sends SIGKILL and waits for the exit. */
+  stop: () => Promise<void>;
+}
+
+/** Starts a server or a worker that uses the production adapters against the database and the fakes of `context`. */
+export function startProcess(
+  { databaseUrl, fakes }: DevContext,
+  role: ProcessRole,
+  { time, ...logSettings }: ProcessOptions,
+): BackendProcess {
+  const subprocess = fork(path.join(import.meta.dirname, `${role}-main.ts`), {
+    env: { ...process.env, PGAPPNAME: CHILD_APPLICATION_NAME, NODE_COMPILE_CACHE: enableCompileCache().directory },
+    execArgv: [],
+    serialization: 'advanced',
+  });
+  const exit = once(subprocess, 'exit').then(([code, signal]) => `a ${role} exited with code=${code} signal=${signal}`);
+  const { promise: ready, resolve, reject } = Promise.withResolvers<{ url?: string }>();
+  subprocess.once('message', resolve);
+  void exit.then((description) => reject(new Error(description)));
+
+  function sendMessage(message: ParentMessage): void {
+    // Sending fails only if the child has exited, which `exit` reports.
+    subprocess.send(message, () => undefined);
+  }
+  sendMessage({
+    nowMs: time?.getTime(),
+    settings: {
+      ...logSettings,
+      databaseUrl,
+      lnd: fakes.lnd.getSettings(),
+      bank: fakes.bank.server.clientConfig,
+      push: fakes.push.server.clientConfig,
+      tax: fakes.tax.server.clientConfig,
+    },
+  });
+
+  return {
+    pid: subprocess.pid as number,
+    ready,
+    exit,
+    setTime: (nextTime) => sendMessage({ nowMs: nextTime.getTime() }),
+    async stop() {
+      subprocess.kill('SIGKILL');
+      await exit;
+    },
+  };
+}
