@@ -58,7 +58,7 @@ export async function createDevContext({
   const sms = createFakeSmsGateway(clock, logger);
   const lnd = await startFakeLnd({ clock, database, stateStore, logger });
   const lnurl = await startFakeLnurlService(lnd, lanAddress);
-  const bank = await startFakeBank({ stateStore });
+  const bank = await startFakeBank({ stateStore, clock });
   const tax = await startFakeTaxAuthority({ stateStore, clock });
   const push = await startFakePushService(clock);
   const gateways = { bank: bank.gateway, lnd: lnd.gateway, push: push.gateway, sms, tax: tax.gateway };

@@ -5,6 +5,7 @@ import { decideKyc, submitKyc } from '@wallet/server/features/kyc/index.ts';
 import { setPin } from '@wallet/server/features/sign-in/index.ts';
 import { findOrCreateUser, getUser } from '@wallet/server/features/users/index.ts';
 import { changeUsername } from '@wallet/server/features/wallets/index.ts';
+import type { DevContext } from '../dev-context.ts';
 import { fundWallet } from './funds.ts';
 import { buildKycRequest, generatePhone } from './identity.ts';
 import { SAMPLE_PIN } from './sample-pin.ts';
@@ -33,7 +34,7 @@ async function generateUnusedPhone(context: Context): Promise<string> {
 }
 
 /** Takes a new user through the sign-up use cases. By default the user is approved, with an unlocked session. */
-export async function createSampleUser(context: Context, options: SampleUserOptions = {}): Promise<SampleUser> {
+export async function createSampleUser(context: DevContext, options: SampleUserOptions = {}): Promise<SampleUser> {
   const { phone = await generateUnusedPhone(context), fullName, kycStatus = 'approved' } = options;
   const now = context.clock.getNow();
   const token = await context.database

@@ -14,6 +14,7 @@ import { registerLnurlRoutes } from './routes/lnurl.ts';
 import { registerMessageRoutes } from './routes/messages.ts';
 import { registerOperatorRoutes } from './routes/operators.ts';
 import { registerPageRoutes } from './routes/page.ts';
+import { registerPauseRoutes } from './routes/pauses.ts';
 import { registerPushRoutes } from './routes/pushes.ts';
 import { registerRateRoutes } from './routes/rate.ts';
 import { registerReviewRoutes } from './routes/reviews.ts';
@@ -43,6 +44,7 @@ export function createSimulator(context: DevContext): Server {
   registerMessageRoutes(simulator, context);
   registerOperatorRoutes(simulator, context);
   registerPageRoutes(simulator);
+  registerPauseRoutes(simulator, context);
   registerPushRoutes(simulator, context);
   registerRateRoutes(simulator, context);
   registerReviewRoutes(simulator, context);

@@ -12,6 +12,8 @@ import { deleteAbandonedKycDrafts } from './features/kyc/index.ts';
 import { LIGHTNING_WORK } from './features/lightning/index.ts';
 import { NOTIFICATION_WORK } from './features/notifications/index.ts';
 import { ONCHAIN_WORK } from './features/onchain/index.ts';
+import { detectRestore, RESTORE_WORK } from './features/pauses/index.ts';
+import { runReconciliation } from './features/reconciliation/index.ts';
 import { deleteAbandonedRecoveries } from './features/recovery/index.ts';
 import { deleteExpiredSignInCodes } from './features/sign-in/index.ts';
 import { TAX_PAYMENT_PROCESSOR } from './features/taxes/index.ts';
@@ -29,6 +31,11 @@ import { repayOverdrafts } from './ledger/repay-overdrafts.ts';
 
 const WORKER_CONCURRENCY = 8;
 const PAYMENT_SCAN_INTERVAL_MS = 1000;
+/** graphile-worker enqueues each occurrence once, however many workers run. */
+const CRONTAB = `
+* * * * * runExpiry ?max=1
+*/5 * * * * runReconciliation ?max=1
+`;
 
 const BACKGROUND_WORK: BackgroundWork[] = [
   {
@@ -50,6 +57,7 @@ const BACKGROUND_WORK: BackgroundWork[] = [
   LIGHTNING_WORK,
   ONCHAIN_WORK,
   NOTIFICATION_WORK,
+  RESTORE_WORK,
 ];
 
 const PAYMENT_PROCESSORS = BACKGROUND_WORK.flatMap((work) => work.paymentProcessors ?? []);
@@ -64,7 +72,7 @@ async function runTasks(context: Context, tasks: typeof EXPIRY_TASKS): Promise<v
   }
 }
 
-/** Does, once and in this process, everything that a running worker would do by now. */
+/** Does, once and in this process, everything that a running worker would do by now, except reconciliation. */
 export async function runDueWork(context: Context): Promise<void> {
   for (const transactionId of await listDuePaymentIds(context)) {
     await runPaymentAttempt(context, PAYMENT_PROCESSORS, transactionId);
@@ -72,8 +80,9 @@ export async function runDueWork(context: Context): Promise<void> {
   await runTasks(context, [...SCANS.map((scan) => scan.runScan), ...EXPIRY_TASKS]);
 }
 
-/** Starts the background worker. Any number of workers can share one database. */
+/** Starts the background worker. Any number can share one database. Start it before the API, because it detects a restore. */
 export async function createWorker(context: Context): Promise<Pick<Runner, 'addJob' | 'events' | 'stop'>> {
+  await detectRestore(context, { isStartup: true });
   const runner = await startJobRunner({
     connectionString: context.databaseUrl,
     concurrency: WORKER_CONCURRENCY,
@@ -81,10 +90,13 @@ export async function createWorker(context: Context): Promise<Pick<Runner, 'addJ
     logger: createWorkerLogger(context.logger),
     taskList: {
       runExpiry: () => runTasks(context, EXPIRY_TASKS),
+      runReconciliation: async () => {
+        await runReconciliation(context);
+      },
       [PAYMENT_TASK_NAME]: (payload) =>
         runPaymentAttempt(context, PAYMENT_PROCESSORS, (payload as PaymentAttempt).transactionId),
     },
-    crontab: '* * * * * runExpiry ?max=1',
+    crontab: CRONTAB,
   });
   const stopFunctions = [
     startInterval(() => enqueueDuePayments(context), PAYMENT_SCAN_INTERVAL_MS, context.logger),

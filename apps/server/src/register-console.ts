@@ -6,6 +6,9 @@ import {
   registerOperatorSessionRoutes,
   registerOperatorSignInRoutes,
 } from './features/operators/index.ts';
+import { registerPauseRoutes } from './features/pauses/index.ts';
+import { registerReconciliationRoutes } from './features/reconciliation/index.ts';
+import { registerTreasuryConsoleRoutes } from './features/treasury/index.ts';
 import type { Server } from './http/server.ts';
 
 /** Adds the API of the operator console. The paths in its route files are relative to `CONSOLE_API_PATH`. */
@@ -16,6 +19,9 @@ export async function registerConsole(rootServer: Server, context: Context): Pro
       registerOperatorManagementRoutes(server, context);
       registerOperatorSessionRoutes(server, context);
       registerOperatorSignInRoutes(server, context);
+      registerPauseRoutes(server, context);
+      registerReconciliationRoutes(server, context);
+      registerTreasuryConsoleRoutes(server, context);
       done();
     },
     { prefix: CONSOLE_API_PATH },

@@ -1,9 +1,10 @@
 import { generateDigits } from '@wallet/server/crypto/secrets.ts';
 import type { HolderQuery, NetworkAccount, NetworkTransfer } from '@wallet/server/gateways/bank/bank-gateway.ts';
 import { type EncryptedState, loadEncryptedState } from '../../database/encrypted-state.ts';
-import type { StateStore } from '../../database/state-store.ts';
+import type { FakeDependencies } from '../fake-dependencies.ts';
 import type { OrderOutcome } from '../order-outcomes.ts';
 import type { RejectionReason } from './outcomes.ts';
+import { type FakeStatement, loadStatement } from './statement.ts';
 
 export interface FakeBankAccount extends HolderQuery {
   balanceCents: number;
@@ -17,10 +18,14 @@ interface BankRecords {
   transfers: NetworkTransfer[];
 }
 
-export type BankState = EncryptedState<BankRecords>;
+export type BankState = EncryptedState<BankRecords> & { statement: FakeStatement };
 
-export function loadBankState(stateStore: StateStore): Promise<BankState> {
-  return loadEncryptedState<BankRecords>(stateStore, 'bank', { accounts: [], transfers: [] });
+export async function loadBankState({
+  stateStore,
+  clock,
+}: Pick<FakeDependencies, 'stateStore' | 'clock'>): Promise<BankState> {
+  const records = await loadEncryptedState<BankRecords>(stateStore, 'bank', { accounts: [], transfers: [] });
+  return { ...records, statement: await loadStatement({ stateStore, clock }) };
 }
 
 export function findAccount(state: BankState, query: NetworkAccount): FakeBankAccount | undefined {
@@ -30,8 +35,8 @@ export function findAccount(state: BankState, query: NetworkAccount): FakeBankAc
   );
 }
 
-/** Applies its account's outcome to a pending `transfer`. */
-export function advanceTransfer(state: BankState, transfer: NetworkTransfer): void {
+/** Applies its account's outcome to a pending `transfer` at once. The promise resolves when the statement is stored. */
+export async function advanceTransfer(state: BankState, transfer: NetworkTransfer): Promise<void> {
   const account = findAccount(state, transfer);
   if (transfer.status !== 'pending' || account?.outcome === 'delay') {
     return;
@@ -44,5 +49,6 @@ export function advanceTransfer(state: BankState, transfer: NetworkTransfer): vo
   } else {
     account.balanceCents += changeCents;
     Object.assign(transfer, { status: 'completed', reference: `TR${generateDigits(10)}` });
+    await state.statement.addEntry({ transferId: transfer.id, usdCents: -changeCents, description: 'Transfer' });
   }
 }

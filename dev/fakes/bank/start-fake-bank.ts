@@ -4,6 +4,7 @@ import { type BankGateway, holderQuerySchema, transferOrderSchema } from '@walle
 import { createHttpsBankGateway } from '@wallet/server/gateways/bank/https-bank-gateway.ts';
 import { ApiError } from '@wallet/server/http/api-error.ts';
 import type { Server } from '@wallet/server/http/server.ts';
+import { z } from 'zod';
 import type { FakeDependencies } from '../fake-dependencies.ts';
 import { applyConnectionOutcome, type FakeHttpsServer, startFakeHttpsServer } from '../start-fake-https-server.ts';
 import { advanceTransfer, type BankState, type FakeBankAccount, findAccount, loadBankState } from './bank-state.ts';
@@ -57,11 +58,16 @@ function registerNetworkRoutes(server: Server, state: BankState): void {
     const transfer = state.transfers.find(({ id }) => id === params.id);
     return reply.status(transfer ? 200 : 404).send(transfer ?? {});
   });
+
+  server.get('/statement-entries', {
+    schema: { querystring: z.object({ afterId: z.string().optional() }) },
+    handler: ({ query }) => state.statement.getPage(query.afterId),
+  });
 }
 
 /** Starts a server that implements the contract in docs/banks.md. */
-export async function startFakeBank({ stateStore }: Pick<FakeDependencies, 'stateStore'>): Promise<FakeBank> {
-  const state = await loadBankState(stateStore);
+export async function startFakeBank(dependencies: Pick<FakeDependencies, 'stateStore' | 'clock'>): Promise<FakeBank> {
+  const state = await loadBankState(dependencies);
   const server = await startFakeHttpsServer((httpsServer) => registerNetworkRoutes(httpsServer, state));
   const gateway = createHttpsBankGateway(server.clientConfig);
 
@@ -81,7 +87,7 @@ export async function startFakeBank({ stateStore }: Pick<FakeDependencies, 'stat
         throw new ApiError('not_found', 'the fake bank has no account with that accountNumber');
       }
       Object.assign(account, behavior);
-      state.transfers.forEach((transfer) => advanceTransfer(state, transfer));
+      await Promise.all(state.transfers.map((transfer) => advanceTransfer(state, transfer)));
       await state.saveChanges();
     },
     async stop() {

@@ -1,4 +1,5 @@
 import { phoneSchema } from '@wallet/api/schemas';
+import { MAX_AMOUNT } from '@wallet/domain';
 import { getHolderDocumentNumber } from '@wallet/server/features/banks/index.ts';
 import type { Server } from '@wallet/server/http/server.ts';
 import { z } from 'zod';
@@ -19,11 +20,17 @@ const accountRequestSchema = z.union([
   behaviorSchema.extend({ holderPhone: phoneSchema }),
 ]);
 
+const statementEntrySchema = z.object({
+  usdCents: z.int().min(-MAX_AMOUNT).max(MAX_AMOUNT),
+  description: z.string().max(200).default('Account maintenance fee'),
+});
+
 export function registerBankRoutes(simulator: Server, context: DevContext): void {
   const { bank } = context.fakes;
 
   simulator.get('/bank', () => ({
     isAvailable: bank.server.isAvailable,
+    balanceCents: bank.state.statement.getBalanceCents(),
     accounts: bank.state.accounts.slice(-MAX_LISTED_ACCOUNT_COUNT).reverse(),
   }));
 
@@ -32,6 +39,14 @@ export function registerBankRoutes(simulator: Server, context: DevContext): void
     handler: ({ body }) => {
       bank.server.isAvailable = body.isAvailable;
       return body;
+    },
+  });
+
+  simulator.post('/bank/statement-entries', {
+    schema: { body: statementEntrySchema },
+    handler: async ({ body }) => {
+      await bank.state.statement.addEntry(body);
+      return {};
     },
   });
 

@@ -2,7 +2,7 @@ import { Group, NativeSelect, Paper, Switch, Text, TextInput } from '@mantine/co
 import { formatAmount } from '@wallet/domain';
 import type { ReactNode } from 'react';
 import { REJECTION_REASONS } from '../../../fakes/bank/outcomes.ts';
-import { ActionForm } from '../ActionForm.tsx';
+import { ActionForm, type FormValues, readAmount } from '../ActionForm.tsx';
 import { OutcomeSelect } from '../OutcomeSelect.tsx';
 import { Panel } from '../Panel.tsx';
 import { sendRequest, useAction, useResource } from '../requests.ts';
@@ -32,8 +32,14 @@ function AccountCard({ bankName, accountNumber, accountType, balanceCents, outco
   );
 }
 
+async function plantDifference({ direction, amount, description }: FormValues): Promise<string> {
+  const usdCents = readAmount(amount, 'USD') * (direction === 'Debit' ? -1 : 1);
+  await sendRequest('POST', '/bank/statement-entries', { usdCents, description });
+  return 'The next reconciliation in the console shows it.';
+}
+
 export function BankPanel(): ReactNode {
-  const bank = useResource<{ isAvailable: boolean; accounts: Account[] }>('/bank');
+  const bank = useResource<{ isAvailable: boolean; balanceCents: number; accounts: Account[] }>('/bank');
   const availabilityChange = useAction((isAvailable: boolean) => sendRequest('PUT', '/bank', { isAvailable }));
   return (
     <Panel title="Bank" description="Open an account for a user, link it in the app, and decide its transfers.">
@@ -42,6 +48,12 @@ export function BankPanel(): ReactNode {
         checked={bank?.isAvailable ?? true}
         onChange={(event) => availabilityChange.mutate(event.currentTarget.checked)}
       />
+      {bank && <Text size="sm">The wallet’s own account holds {formatAmount(bank.balanceCents, 'USD')}.</Text>}
+      <ActionForm label="Plant a difference" onSubmit={plantDifference}>
+        <NativeSelect name="direction" label="Entry" data={['Debit', 'Credit']} />
+        <TextInput name="amount" label="Entry in USD" defaultValue="25.00" w={100} />
+        <TextInput name="description" label="Statement text" defaultValue="Account maintenance fee" w={200} />
+      </ActionForm>
       <ActionForm label="Open account" onSubmit={(values) => sendRequest('POST', '/bank/accounts', values)}>
         <TextInput name="holderPhone" label="Holder’s phone" defaultValue="7000 0001" w={130} />
       </ActionForm>

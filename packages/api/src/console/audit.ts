@@ -38,6 +38,14 @@ export const AUDIT_ACTIONS = [
   'atm.import',
   'atm.issueCredential',
   'atm.revokeCredential',
+  'rate.setPrice',
+  'rate.confirmStep',
+  'treasury.fund',
+  'reconciliation.run',
+  'reconciliation.correct',
+  'feature.pause',
+  'feature.pauseAfterRestore',
+  'feature.resume',
 ] as const;
 export type AuditAction = (typeof AUDIT_ACTIONS)[number];
 

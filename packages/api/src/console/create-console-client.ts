@@ -5,8 +5,11 @@ import { CONSOLE_API_PATH } from './common.ts';
 import { createDeletionsClient, type DeletionsClient } from './deletions.ts';
 import { createOperatorsClient, type OperatorsClient } from './operators.ts';
 import { createOverduePaymentsClient, type OverduePaymentsClient } from './overdue-payments.ts';
+import { createPausesClient, type PausesClient } from './pauses.ts';
+import { createReconciliationClient, type ReconciliationClient } from './reconciliation.ts';
 import { createReviewsClient, type ReviewsClient } from './reviews.ts';
 import { createSessionClient, type SessionClient } from './session.ts';
+import { createTreasuryConsoleClient, type TreasuryConsoleClient } from './treasury.ts';
 import { createUserSupportClient, type UserSupportClient } from './users.ts';
 
 export type ConsoleClient = AtmFleetClient &
@@ -14,8 +17,11 @@ export type ConsoleClient = AtmFleetClient &
   DeletionsClient &
   OperatorsClient &
   OverduePaymentsClient &
+  PausesClient &
+  ReconciliationClient &
   ReviewsClient &
   SessionClient &
+  TreasuryConsoleClient &
   UserSupportClient;
 
 /** `options.baseUrl` is the server's origin. The paths of the feature clients are relative to `CONSOLE_API_PATH`. */
@@ -27,8 +33,11 @@ export function createConsoleClient(options: ClientOptions): ConsoleClient {
     ...createDeletionsClient(sendRequest),
     ...createOperatorsClient(sendRequest),
     ...createOverduePaymentsClient(sendRequest),
+    ...createPausesClient(sendRequest),
+    ...createReconciliationClient(sendRequest),
     ...createReviewsClient(sendRequest),
     ...createSessionClient(sendRequest),
+    ...createTreasuryConsoleClient(sendRequest),
     ...createUserSupportClient(sendRequest),
   };
 }

@@ -4,8 +4,8 @@ import type { ErrorDefinitions } from './error-definition.ts';
 export const TREASURY_ERRORS = {
   rate_input_superseded: {
     status: 409,
-    en: 'A newer price has arrived, so this one wasn’t confirmed. Review the latest price.',
-    es: 'Llegó un precio más reciente, así que este no se confirmó. Revisa el último precio.',
+    en: 'This price is too old, or a different one has arrived, so it wasn’t confirmed. Review the latest price.',
+    es: 'Este precio es muy antiguo o llegó uno distinto, así que no se confirmó. Revisa el último precio.',
   },
   reconciliation_required: {
     status: 409,

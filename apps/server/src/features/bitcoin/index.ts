@@ -10,6 +10,5 @@ export {
   getQuotedPricing,
   quotePricing,
 } from './pricing.ts';
-export { reconcileNodeAssets } from './reconcile-node-assets.ts';
 export { sanitizeDescription } from './sanitize-description.ts';
 export { buildSendRow, type SendRow, type TransferOperation } from './send-row.ts';

@@ -3,6 +3,7 @@ export {
   type ConversionAmounts,
   countConversion,
   getConversionLimit,
+  getHourlyNetCents,
   lockConversionLimits,
 } from './conversion-limits.ts';
 export { convertReceipt } from './convert-receipt.ts';

@@ -7,7 +7,7 @@ import { recordFeeBumps, trackWithdrawals } from './track-withdrawals.ts';
 import { releaseFailedInputs } from './withdrawals.ts';
 
 /** The deepest reorganization that a scan detects. */
-const RESCAN_BLOCK_COUNT = 12;
+export const RESCAN_BLOCK_COUNT = 12;
 
 /** Brings deposits and withdrawals up to date with the chain, however long ago the last scan was. */
 export async function scanChain(context: Context): Promise<void> {

@@ -158,12 +158,12 @@ describe('broadcast', () => {
   });
 
   it('leaves no input leased when signing fails', async () => {
-    const previousSats = await fakeLnd.gateway.getAssetsSats();
+    const { assetsSats: previousSats } = await fakeLnd.gateway.getAssets();
     fakeLnd.injectFault('FinalizePsbt', 'reject');
 
     await sendWithdrawal();
 
-    expect(await fakeLnd.gateway.getAssetsSats()).toBe(previousSats);
+    expect((await fakeLnd.gateway.getAssets()).assetsSats).toBe(previousSats);
   });
 
   it('never refunds a signed withdrawal because of its age', async () => {

@@ -1,3 +1,3 @@
-export { findFreshCentsPerBtc, findRate, getFreshCentsPerBtc, getLatestRate } from './current-rate.ts';
-export { recordRateInput } from './record-rate-input.ts';
+export { findFreshCentsPerBtc, findRate, getFreshCentsPerBtc, getLatestRate, toRateSnapshot } from './current-rate.ts';
+export { confirmRateInput, listRateInputs, recordRateInput } from './rate-inputs.ts';
 export { registerRateRoutes } from './routes.ts';

@@ -1,2 +1,3 @@
+export { registerTreasuryConsoleRoutes } from './console-routes.ts';
 export { recordFunding } from './record-funding.ts';
 export { registerTreasuryRoutes } from './routes.ts';

@@ -8,7 +8,7 @@ export async function setStandingPrice(context: Context, { usdPerBtc }: Standing
   const centsPerBtc = toCentsPerBtc(usdPerBtc);
   const createdAt = context.clock.getNow();
   // A refused price is committed too, because it marks the rate stale.
-  const isApplied = await context.database
+  const { isApplied } = await context.database
     .transaction()
     .execute((dbTransaction) => recordRateInput(dbTransaction, { source: 'standingPrice', centsPerBtc, createdAt }));
   if (!isApplied) {

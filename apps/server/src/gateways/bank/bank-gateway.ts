@@ -28,6 +28,27 @@ export const networkTransferSchema = transferOrderSchema.extend({
 });
 export type NetworkTransfer = z.infer<typeof networkTransferSchema>;
 
+const MAX_STATEMENT_PAGE_SIZE = 1000;
+
+const statementEntrySchema = z.object({
+  id: z.string().min(1).max(100),
+  /** The id of the order, if the entry is one of the wallet's transfers. */
+  transferId: z.guid().toLowerCase().nullish(),
+  /** Positive for a credit to the wallet's account. */
+  usdCents: z.int(),
+  description: z.string(),
+  bookedAt: z.iso.datetime({ offset: true }),
+});
+export type StatementEntry = z.infer<typeof statementEntrySchema>;
+
+export const statementPageSchema = z.object({
+  items: z.array(statementEntrySchema).max(MAX_STATEMENT_PAGE_SIZE),
+  /** The balance after the last of `items`, or the current balance if there are none. */
+  balanceCents: z.int(),
+  hasMore: z.boolean(),
+});
+export type StatementPage = z.infer<typeof statementPageSchema>;
+
 /** The bank-transfer network. A rejected promise is an unknown outcome, never a failed transfer. */
 export interface BankGateway {
   listBanks: () => Promise<Bank[]>;
@@ -37,5 +58,7 @@ export interface BankGateway {
   submitTransfer: (order: TransferOrder) => Promise<NetworkTransfer>;
   /** Returns null if the network has not received `id`. */
   findTransfer: (id: string) => Promise<NetworkTransfer | null>;
+  /** Returns the entries of the wallet's own account that follow `afterId`, or the first ones, in booking order. */
+  listStatementEntries: (afterId: string | null) => Promise<StatementPage>;
   close: () => Promise<void>;
 }

@@ -236,11 +236,11 @@ describe('deposits', () => {
   });
 
   it('counts a deposit among its assets', async () => {
-    const previousSats = await gateway.getAssetsSats();
+    const { assetsSats: previousSats } = await gateway.getAssets();
 
     await receiveDeposit();
 
-    expect(await gateway.getAssetsSats()).toBe(previousSats + 50_000);
+    expect((await gateway.getAssets()).assetsSats).toBe(previousSats + 50_000);
   });
 });
 
@@ -283,11 +283,11 @@ describe('withdrawals', () => {
   });
 
   it('deducts exactly the amount and fee of a broadcast withdrawal from its assets', async () => {
-    const previousSats = await gateway.getAssetsSats();
+    const { assetsSats: previousSats } = await gateway.getAssets();
 
     const { withdrawal } = await publishWithdrawal();
 
-    expect(await gateway.getAssetsSats()).toBe(previousSats - 20_000 - withdrawal.minerFeeSats);
+    expect((await gateway.getAssets()).assetsSats).toBe(previousSats - 20_000 - withdrawal.minerFeeSats);
   });
 
   it('publishes the inputs and the fee that it reported at signing', async () => {

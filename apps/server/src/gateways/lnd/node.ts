@@ -10,8 +10,11 @@ interface NodeInfo {
 export interface NodeOperations extends Pick<LndConnection, 'getPublicKey'> {
   /** Throws `bitcoin_unavailable` unless the node is reachable and synchronized with the chain. */
   requireSyncedNode: () => Promise<NodeInfo>;
-  /** Returns the sats that the node owns, on-chain and in channels. */
-  getAssetsSats: () => Promise<number>;
+  /**
+   * `assetsSats` is what the node owns, on-chain and in channels. It excludes `leasedSats`, the inputs of withdrawals:
+   * once a withdrawal is broadcast, they would be counted as well as its change.
+   */
+  getAssets: () => Promise<{ assetsSats: number; leasedSats: number }>;
 }
 
 export function createNodeOperations({ callUnary, getPublicKey }: LndConnection): NodeOperations {
@@ -34,12 +37,12 @@ export function createNodeOperations({ callUnary, getPublicKey }: LndConnection)
       return pendingInfo;
     },
 
-    async getAssetsSats() {
+    async getAssets() {
       const wallet = await callUnary(LIGHTNING.WalletBalance, {});
       const channels = await callUnary(LIGHTNING.ChannelBalance, {});
-      // Leased outputs are excluded: once a withdrawal is broadcast, they would be counted as well as its change.
       const amounts = [wallet.totalBalance, channels.localBalance?.sat, channels.pendingOpenLocalBalance?.sat];
-      return amounts.reduce((sum, amount) => sum + Number(amount ?? 0), 0);
+      const assetsSats = amounts.reduce((sum, amount) => sum + Number(amount ?? 0), 0);
+      return { assetsSats, leasedSats: Number(wallet.lockedBalance) };
     },
   };
 }
