@@ -1,0 +1,108 @@
+import { setTimeout as waitFor } from 'node:timers/promises';
+import {
+  type ApiClient,
+  ApiResponseError,
+  createApiClient,
+  type ErrorCode,
+  isDefiniteRejection,
+  NetworkError,
+} from '@wallet/api';
+import type { ReplicaIndex } from './cluster.ts';
+import { incrementCount } from './record.ts';
+import type { Simulation } from './simulation.ts';
+
+const FAULT_PERCENT = 16;
+const MAX_RETRY_COUNT = 600;
+const RETRY_INTERVAL_MS = 100;
+
+export interface ApiRequest<Body> {
+  token?: string;
+  send: (api: ApiClient, baseUrl: string) => Promise<Body>;
+}
+
+export type Reply<Body> = { type: 'accepted'; body: Body } | { type: 'refused'; code: ErrorCode } | { type: 'unknown' };
+
+export function isRequestError(error: unknown): error is ApiResponseError | NetworkError {
+  return error instanceof ApiResponseError || error instanceof NetworkError;
+}
+
+/** Sends one request to one of the servers. Rejects as the phone's API client does. */
+export async function callApi<Body>(
+  { cluster, record, random }: Simulation,
+  token: string | undefined,
+  send: ApiRequest<Body>['send'],
+  replicaIndex: ReplicaIndex = random.pickItem([0, 1]),
+): Promise<Body> {
+  const baseUrl = await cluster.getServerUrl(replicaIndex);
+  try {
+    return await send(createApiClient({ baseUrl, token }), baseUrl);
+  } catch (error) {
+    incrementCount(record.errorCounts, error instanceof ApiResponseError ? error.code : 'no response');
+    throw error;
+  }
+}
+
+/** `callApi` that returns a failure instead of rejecting. */
+export async function sendOnce<Body>(
+  simulation: Simulation,
+  { token, send }: ApiRequest<Body>,
+  replicaIndex?: ReplicaIndex,
+): Promise<Reply<Body>> {
+  try {
+    return { type: 'accepted', body: await callApi(simulation, token, send, replicaIndex) };
+  } catch (error) {
+    if (!isRequestError(error)) {
+      throw error;
+    }
+    return isDefiniteRejection(error) ? { type: 'refused', code: error.code } : { type: 'unknown' };
+  }
+}
+
+/** Repeats an idempotent request until the server has evaluated it. */
+export async function sendWithRetries<Body>(simulation: Simulation, request: ApiRequest<Body>): Promise<Reply<Body>> {
+  for (let retryCount = 0; retryCount <= MAX_RETRY_COUNT; retryCount += 1) {
+    const reply = await sendOnce(simulation, request);
+    if (reply.type === 'accepted' || (reply.type === 'refused' && reply.code !== 'rate_limited')) {
+      return reply;
+    }
+    await waitFor(RETRY_INTERVAL_MS, null, { signal: simulation.signal });
+    await simulation.scheduler.waitForOperations(retryCount ** 3);
+  }
+  throw new Error(`a request had no definite response after retryCount=${MAX_RETRY_COUNT}`);
+}
+
+type SendWithFault = <Body>(simulation: Simulation, request: ApiRequest<Body>) => Promise<Reply<Body>>;
+
+const REQUEST_FAULTS: Record<string, SendWithFault> = {
+  async droppedResponse(simulation, request) {
+    await sendOnce(simulation, request);
+    return { type: 'unknown' };
+  },
+  /** The client gives up first, so its next request races this one or overtakes it. */
+  delayedRequest(simulation, request) {
+    simulation.scheduler.scheduleTask(simulation.random.pickItem([0, 0, 30]), () => sendOnce(simulation, request));
+    return Promise.resolve({ type: 'unknown' });
+  },
+  async concurrentDuplicate(simulation, request) {
+    const [first, second] = await Promise.all([sendOnce(simulation, request, 0), sendOnce(simulation, request, 1)]);
+    return first.type === 'refused' || second.type === 'accepted' ? second : first;
+  },
+  /** A refusal leaves the request's id unused, so it is not final while a duplicate is in transit. */
+  async lateDuplicate(simulation, request) {
+    const reply = await sendOnce(simulation, request);
+    simulation.scheduler.scheduleTask(simulation.random.pickItem([0, 10, 500]), () => sendOnce(simulation, request));
+    return reply.type === 'accepted' ? reply : { type: 'unknown' };
+  },
+};
+export const REQUEST_FAULT_NAMES = Object.keys(REQUEST_FAULTS);
+
+/** Sends a request over a network that sometimes loses, delays or duplicates it. */
+export function sendUnreliably<Body>(simulation: Simulation, request: ApiRequest<Body>): Promise<Reply<Body>> {
+  const { random, record } = simulation;
+  if (!random.pickBoolean(FAULT_PERCENT)) {
+    return sendOnce(simulation, request);
+  }
+  const [faultName, sendWithFault] = random.pickItem(Object.entries(REQUEST_FAULTS));
+  incrementCount(record.faultCounts, faultName);
+  return sendWithFault(simulation, request);
+}

@@ -1,0 +1,68 @@
+import type { Currency } from '@wallet/domain';
+import pLimit from 'p-limit';
+import { decodePaymentRequest } from '../../fakes/lnd/payment-requests.ts';
+import { getCentsRoundingUp, getSatsRoundingDown } from '../audit/conversion.ts';
+import type { OperationAudit } from '../audit/operation-audit.ts';
+import { getSpentSats } from '../audit/rail-totals.ts';
+import type { Check } from '../record.ts';
+import type { Operation } from '../simulation.ts';
+import { pickAmount, pickWallet, runCompetitors } from './choices.ts';
+import { previewTransfer, submitTransfer, type Transfer } from './payments.ts';
+
+interface OutsideInvoice {
+  destination: string;
+  /** Returns what the node has spent on the invoice. */
+  getNodeCostSats: () => number;
+}
+
+/** Creates an invoice whose payment succeeds, fails or is held. Its routing fee is below the smallest fee limit. */
+export async function createOutsideInvoice(
+  { context, random }: Operation,
+  amountMsat?: number,
+): Promise<OutsideInvoice> {
+  const { lnd } = context.fakes;
+  const outcome = random.pickItem(['succeed', 'succeed', 'succeed', 'succeed', 'hold', 'hold', 'fail', 'reject']);
+  const destination = await lnd.createInvoice({ amountMsat, outcome, feeMsat: random.pickInteger(0, 9000) });
+  const { paymentHash } = decodePaymentRequest(destination);
+  return { destination, getNodeCostSats: () => getSpentSats(lnd.state.payments.get(paymentHash)) };
+}
+
+/** A payment from dollars costs what the node spent. If it ended late, the rest of its reservation returns as sats. */
+export function expectDollarCost(audit: OperationAudit, transfer: Transfer, spentSats: number): void {
+  const { amount, feeAmount, counterAmount = 0, rateUsdPerBtc = 0 } = transfer.preview;
+  const centsPerBtc = Math.round(rateUsdPerBtc * 100);
+  const costCents = spentSats === 0 ? 0 : Math.max(amount, getCentsRoundingUp(spentSats, centsPerBtc));
+  audit.changeBalance(transfer.payer, 'USD', -costCents);
+
+  if (audit.findRow(transfer)?.returnedSats) {
+    const unspentCents = amount + feeAmount - costCents;
+    const unspentSats = counterAmount + getSatsRoundingDown(feeAmount, centsPerBtc) - spentSats;
+    audit.changeBalance(transfer.payer, 'USD', -unspentCents);
+    audit.changeBalance(transfer.payer, 'BTC', Math.min(unspentSats, getSatsRoundingDown(unspentCents, centsPerBtc)));
+  }
+}
+
+/** Pays an outside invoice. A second payer competes with the first, or retries after it. */
+export async function sendLightning(operation: Operation, currency: Currency): Promise<Check> {
+  const { random } = operation;
+  const amountMsat = random.pickBoolean(70) ? pickAmount(operation, 'BTC') * 1000 + random.pickItem([0, 1]) : undefined;
+  const { destination, getNodeCostSats } = await createOutsideInvoice(operation, amountMsat);
+  const amount = amountMsat ? undefined : pickAmount(operation, currency);
+  const termsList = await runCompetitors(operation, () =>
+    previewTransfer(operation, pickWallet(operation), { destination, currency, amount }),
+  );
+  const transfers = await pLimit(random.pickItem([1, 2])).map(termsList, (terms) => submitTransfer(operation, terms));
+
+  return (audit) => {
+    const paidTransfer = audit.expectCompletion(transfers, getNodeCostSats() > 0);
+    for (const transfer of transfers) {
+      const spentSats = transfer === paidTransfer ? getNodeCostSats() : 0;
+      if (currency === 'USD') {
+        expectDollarCost(audit, transfer, spentSats);
+      } else {
+        audit.changeBalance(transfer.payer, 'BTC', -spentSats);
+      }
+    }
+    return paidTransfer !== undefined;
+  };
+}
