@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { getStartOfLocalDay } from '@wallet/domain';
 import { requireSession } from '@wallet/server/auth/sessions.ts';
+import { runReconciliation } from '@wallet/server/features/reconciliation/index.ts';
 import { add } from 'date-fns/add';
 import { compareAsc } from 'date-fns/compareAsc';
 import { subHours } from 'date-fns/subHours';
@@ -44,7 +45,7 @@ async function createDemoUsers(context: DevContext): Promise<Record<DemoUsername
   return sessions;
 }
 
-/** On the first start, funds the treasury and runs the demo users' histories through the use cases in time order. */
+/** On the first start, funds the treasury, runs the demo users' histories through the use cases, and reconciles. */
 export async function loadDemoData(context: DevContext): Promise<void> {
   if (await context.stateStore.loadState('hasDemoData', false)) {
     return;
@@ -70,4 +71,5 @@ export async function loadDemoData(context: DevContext): Promise<void> {
       payment: { id: randomUUID(), authorization: { pin: SAMPLE_PIN } },
     });
   }
+  await runReconciliation(context);
 }

@@ -1,0 +1,48 @@
+import { expect, it, onTestFinished, vi } from 'vitest';
+import { fakeLnd, runWorkerAfter, sendBitcoin } from '../../../test/bitcoin.ts';
+import { advanceTime, createTestUser, testContext } from '../../../test/test-server.ts';
+import { createLndGateway } from '../../gateways/lnd/index.ts';
+import { processOutgoingPayment } from './process-outgoing-payment.ts';
+
+/** The node pays, and the server never learns it. */
+async function sendWithLostResponse(user) {
+  const { sendPayment } = fakeLnd.gateway;
+  vi.spyOn(fakeLnd.gateway, 'sendPayment').mockImplementationOnce(async (payment) => {
+    await sendPayment(payment);
+    throw new Error('connection reset');
+  });
+  return sendBitcoin(user, await fakeLnd.createInvoice({ amountMsat: 1000 }));
+}
+
+/** Runs one attempt as a new process whose node has another key and no payments. */
+async function processAtAnotherNode(transactionId) {
+  const { publicKey } = fakeLnd.conditions;
+  const gateway = createLndGateway(fakeLnd.getSettings());
+  onTestFinished(gateway.close);
+  const gateways = { ...testContext.gateways, lnd: { ...gateway, findPayment: async () => null } };
+
+  fakeLnd.conditions.publicKey = `02${'ab'.repeat(32)}`;
+  await processOutgoingPayment({ ...testContext, gateways }, { transactionId });
+  fakeLnd.conditions.publicKey = publicKey;
+}
+
+it('does not refund a payment of which another node has no record', async () => {
+  const user = await createTestUser({ btcSats: 10 });
+  const { id } = await sendWithLostResponse(user);
+  await advanceTime({ hours: 1 });
+
+  await processAtAnotherNode(id);
+
+  expect(await user.api.getTransaction(id)).toMatchObject({ status: 'pending' });
+});
+
+it('settles that payment when its node is back', async () => {
+  const user = await createTestUser({ btcSats: 10 });
+  const { id } = await sendWithLostResponse(user);
+  await advanceTime({ hours: 1 });
+  await processAtAnotherNode(id);
+
+  await runWorkerAfter({ minutes: 1 });
+
+  expect(await user.api.getTransaction(id)).toMatchObject({ status: 'completed' });
+});
