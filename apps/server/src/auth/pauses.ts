@@ -7,15 +7,19 @@ import { ApiError } from '../http/api-error.ts';
 
 export type PauseRow = Tables['pauses'];
 
+const readPauses = batchReads(async (database, calls: readonly 'all'[]) => {
+  const pauses = await database.selectFrom('pauses').selectAll().orderBy('feature').execute();
+  return calls.map(() => pauses);
+});
+
 /** Returns every current pause. There is at most one for each feature. */
 export function listPauses(database: Database): Promise<PauseRow[]> {
-  return database.selectFrom('pauses').selectAll().orderBy('feature').execute();
+  return readPauses(database, 'all');
 }
 
-export const findPause = batchReads(async (database, features: readonly PausableFeature[]) => {
-  const pauses = await listPauses(database);
-  return features.map((feature) => pauses.find((pause) => pause.feature === feature));
-});
+export async function findPause(database: Database, feature: PausableFeature): Promise<PauseRow | undefined> {
+  return (await listPauses(database)).find((pause) => pause.feature === feature);
+}
 
 export function buildPauseError({ feature, reason }: Pause): ApiError {
   const details = { feature, reasonEn: reason.en, reasonEs: reason.es };

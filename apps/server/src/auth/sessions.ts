@@ -3,8 +3,9 @@ import { addHours } from 'date-fns/addHours';
 import { type RawBuilder, sql } from 'kysely';
 import type { Context } from '../context.ts';
 import { computeHash, computeHmac, generateToken } from '../crypto/secrets.ts';
-import { batchReads } from '../database/batching.ts';
+import { batchReads, matchRowsToKeys } from '../database/batching.ts';
 import type { Database } from '../database/create-database.ts';
+import { preparedSql } from '../database/prepared-statements.ts';
 import { ApiError } from '../http/api-error.ts';
 
 const SESSION_LIFETIME_HOURS = 30 * 24;
@@ -52,19 +53,20 @@ export async function createSession(
   return token;
 }
 
+type SessionRow = Omit<Session, 'role' | 'token'> & { keyIndex: number; expiresAt: Date; isCashier: boolean };
+
 const findSessionRow = batchReads(async (database, tokenHashes: readonly Buffer[]) => {
-  const rows = await database
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .innerJoin('wallets', 'wallets.ownerId', 'sessions.userId')
-    .select(['sessions.id', 'sessions.userId', 'tokenHash', 'expiresAt', 'pinVerifier', 'biometricTokenHash'])
-    .select(['wallets.id as personalWalletId', 'isCashier', 'terminalId', 'kycStatus', 'paymentsBlockedUntil'])
-    .select(sql<boolean>`pin_hash is not null`.as('hasPin'))
-    .where(sql<boolean>`token_hash = any(${tokenHashes})`)
-    .where('deletionRequestedAt', 'is', null)
-    .execute();
-  const rowsByHash = new Map(rows.map((row) => [row.tokenHash.toString('hex'), row]));
-  return tokenHashes.map((tokenHash) => rowsByHash.get(tokenHash.toString('hex')));
+  const { rows } = await preparedSql<SessionRow>`
+    select ordinality - 1 as key_index, sessions.id, sessions.user_id, expires_at, pin_verifier, biometric_token_hash,
+      is_cashier, terminal_id, kyc_status, payments_blocked_until, pin_hash is not null as has_pin,
+      wallets.id as personal_wallet_id
+    from unnest(${tokenHashes}::bytea[]) with ordinality as keys (token_hash)
+    join sessions using (token_hash)
+    join users on users.id = sessions.user_id
+    join wallets on wallets.owner_id = sessions.user_id
+    where deletion_requested_at is null
+  `.execute(database);
+  return matchRowsToKeys(rows, tokenHashes);
 });
 
 /** Returns the session of `token`. Throws `invalid_session` if it is unknown, revoked or expired. */
@@ -73,7 +75,7 @@ export async function requireSession({ database, clock }: Context, token: string
   if (!row || row.expiresAt <= clock.getNow()) {
     throw new ApiError('invalid_session', 'the bearer token is unknown, revoked or expired');
   }
-  const { tokenHash, expiresAt, isCashier, ...session } = row;
+  const { keyIndex, expiresAt, isCashier, ...session } = row;
   const roleBeforePin = session.hasPin ? 'lockedUser' : 'newUser';
   const walletRole = session.pinVerifier ? 'user' : roleBeforePin;
   return { ...session, token, role: isCashier ? 'cashier' : walletRole };

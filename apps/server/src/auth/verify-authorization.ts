@@ -1,9 +1,9 @@
 import type { Authorization } from '@wallet/api';
-import { sql } from 'kysely';
 import type { Context } from '../context.ts';
 import { computeHash, isSameDigest } from '../crypto/secrets.ts';
 import { type BatchResults, batchWrites } from '../database/batching.ts';
 import type { DbTransaction } from '../database/create-database.ts';
+import { preparedSql } from '../database/prepared-statements.ts';
 import { ApiError } from '../http/api-error.ts';
 import { addFailure, type FailureCounter, getLockoutError } from './lockout.ts';
 import { verifyPinHash } from './pin-hash.ts';
@@ -17,15 +17,22 @@ interface Attempt {
 /** Sessions that never passed the PIN have their own counter, so a recycled phone number cannot lock out the owner. */
 type FailureCounters = Record<'account' | 'unlock', FailureCounter>;
 
+interface CounterRow {
+  id: string;
+  pinFailureCount: number;
+  pinLockedUntil: Date | null;
+  unlockFailureCount: number;
+  unlockLockedUntil: Date | null;
+}
+
 /** The row locks serialize concurrent attempts, so none is evaluated after the one that starts a lockout. */
 async function lockCounters(dbTransaction: DbTransaction, userIds: string[]): Promise<Map<string, FailureCounters>> {
-  const users = await dbTransaction
-    .selectFrom('users')
-    .select(['id', 'pinFailureCount', 'pinLockedUntil', 'unlockFailureCount', 'unlockLockedUntil'])
-    .where(sql<boolean>`id = any(${userIds})`)
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute();
+  const { rows: users } = await preparedSql<CounterRow>`
+    select id, pin_failure_count, pin_locked_until, unlock_failure_count, unlock_locked_until
+    from users where id = any(${userIds})
+    order by id
+    for no key update
+  `.execute(dbTransaction);
   return new Map(
     users.map((user) => [
       user.id,

@@ -7,8 +7,8 @@ import type { Database, DbTransaction } from './create-database.ts';
 import { isDatabaseOutage, isLockTimeout } from './errors.ts';
 
 const MAX_BATCH_SIZE = 64;
-const MAX_CONCURRENT_READ_BATCHES = 2;
-const MAX_CONCURRENT_WRITE_BATCHES = 3;
+const MAX_CONCURRENT_READ_BATCHES = 1;
+const MAX_CONCURRENT_WRITE_BATCHES = 2;
 const LOCK_TIMEOUT_MS = 250;
 /** Each item that waits for a lock occupies a pooled connection. */
 const MAX_CONCURRENT_LOCK_WAITS = 3;
@@ -25,6 +25,15 @@ export function getOnlyResult<Result>([result]: BatchResults<Result>): Result {
     throw result;
   }
   return result as Result;
+}
+
+/** Returns the row of each of `keys`. `keyIndex` is the index of a row's key. */
+export function matchRowsToKeys<Row extends { keyIndex: number }>(
+  rows: Row[],
+  keys: readonly unknown[],
+): (Row | undefined)[] {
+  const rowsByIndex = new Map(rows.map((row) => [row.keyIndex, row]));
+  return keys.map((_, index) => rowsByIndex.get(index));
 }
 
 function createLoader<Item, Result>(

@@ -1,6 +1,7 @@
 import { CamelCasePlugin, Kysely, PostgresDialect, type Transaction } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { enablePreparedStatements } from './prepared-statements.ts';
 import type { Tables } from './tables/index.ts';
 
 export type Database = Kysely<Tables>;
@@ -8,6 +9,8 @@ export type DbTransaction = Transaction<Tables>;
 
 const POOL_SIZE = 16;
 const CONNECTION_TIMEOUT_MS = 10_000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 
 function parseSafeInteger(text: string): number {
   const value = Number(text);
@@ -27,6 +30,13 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
     connectionString: databaseUrl,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // Without probes, a query to a server that lost power would wait forever.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+    // PostgreSQL releases the locks of a process that hangs or loses its network.
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    // On a large table, the planner's estimates would trigger a compilation that takes longer than the query.
+    onConnect: (client) => client.query('set jit = off'),
     types,
   });
   // An error event with no listener terminates the process. The pool emits it for idle connections only.
@@ -35,7 +45,7 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
   pool.on('connect', (client) => client.on('error', logConnectionError));
 
   return new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: enablePreparedStatements(pool) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 }

@@ -4,7 +4,19 @@ const UNIQUE_VIOLATION = '23505';
 const LOCK_NOT_AVAILABLE = '55P03';
 /** The SQLSTATE classes for connection exceptions, insufficient resources and operator intervention. */
 const OUTAGE_SQLSTATE_PATTERN = /^(08|53|57)/;
-const SOCKET_ERROR_CODES = ['ECONNREFUSED', 'ECONNRESET', 'ENOENT', 'ENOTFOUND', 'EPIPE', 'ETIMEDOUT'];
+/** A standby reports this until it is promoted. */
+const READ_ONLY_TRANSACTION = '25006';
+const SOCKET_ERROR_CODES = [
+  'EAI_AGAIN',
+  'ECONNREFUSED',
+  'ECONNRESET',
+  'EHOSTUNREACH',
+  'ENETUNREACH',
+  'ENOENT',
+  'ENOTFOUND',
+  'EPIPE',
+  'ETIMEDOUT',
+];
 /** pg reports these failures with a message and no code. */
 const DRIVER_MESSAGE_PATTERN =
   /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered)/;
@@ -19,6 +31,9 @@ export function isLockTimeout(error: unknown): boolean {
 
 export function isDatabaseOutage({ code = '', message }: NodeJS.ErrnoException): boolean {
   return (
-    OUTAGE_SQLSTATE_PATTERN.test(code) || SOCKET_ERROR_CODES.includes(code) || DRIVER_MESSAGE_PATTERN.test(message)
+    OUTAGE_SQLSTATE_PATTERN.test(code) ||
+    code === READ_ONLY_TRANSACTION ||
+    SOCKET_ERROR_CODES.includes(code) ||
+    DRIVER_MESSAGE_PATTERN.test(message)
   );
 }

@@ -1,7 +1,7 @@
 import { type Balances, CURRENCIES, type Currency } from '@wallet/domain';
-import { sql } from 'kysely';
 import { batchReads } from '../database/batching.ts';
 import type { Database, DbTransaction } from '../database/create-database.ts';
+import { preparedSql } from '../database/prepared-statements.ts';
 
 const WALLET_ACCOUNT_KINDS = ['available', 'reserved'] as const;
 type WalletAccountKind = (typeof WALLET_ACCOUNT_KINDS)[number];
@@ -44,7 +44,7 @@ type GetAccount = (currency: Currency) => Account;
 
 const getBalances = batchReads(async (database, accountGetters: readonly GetAccount[]): Promise<Balances[]> => {
   const accountIds = accountGetters.map((getAccount) => [getAccount('USD').id, getAccount('BTC').id] as const);
-  const { rows } = await sql<{ id: string; balance: number }>`
+  const { rows } = await preparedSql<{ id: string; balance: number }>`
     select id, balance from accounts where id = any(${accountIds.flat()})
   `.execute(database);
   const balances = new Map(rows.map((row) => [row.id, row.balance]));

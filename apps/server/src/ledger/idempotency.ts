@@ -4,11 +4,14 @@ import { computeHash } from '../crypto/secrets.ts';
 import { type BatchResults, getOnlyResult } from '../database/batching.ts';
 import type { Database, DbTransaction } from '../database/create-database.ts';
 import { isUniqueViolation } from '../database/errors.ts';
+import { buildBulkInsert, preparedSql } from '../database/prepared-statements.ts';
 import type { Tables } from '../database/tables/index.ts';
 import { ApiError } from '../http/api-error.ts';
 import { requireTransaction } from './transactions.ts';
 
 type IdempotencyRecord = Tables['idempotencyRecords'];
+
+const COLUMN_TYPES = { id: 'uuid', callerId: 'text', fingerprint: 'bytea', createdAt: 'timestamptz' };
 
 export interface IdempotentOperation<Request extends { id: string }> {
   /** Distinguishes routes whose requests could have equal fields. */
@@ -30,13 +33,11 @@ function computeFingerprint({ name, request }: IdempotentOperation<{ id: string 
  */
 async function claimIds(database: Database, records: IdempotencyRecord[]): Promise<(IdempotencyRecord | null)[]> {
   const recordsById = new Map(records.map((record) => [record.id, record]));
-  const insertedRows = await database
-    .insertInto('idempotencyRecords')
-    // The id order prevents deadlocks.
-    .values([...recordsById.values()].sort((first, second) => (first.id < second.id ? -1 : 1)))
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('id')
-    .execute();
+  // The id order prevents deadlocks.
+  const sortedRecords = [...recordsById.values()].sort((first, second) => (first.id < second.id ? -1 : 1));
+  const { rows: insertedRows } = await preparedSql<{ id: string }>`
+    ${buildBulkInsert('idempotencyRecords', COLUMN_TYPES, sortedRecords)} on conflict do nothing returning id
+  `.execute(database);
 
   const usedIds = new Set(recordsById.keys()).difference(new Set(insertedRows.map((row) => row.id)));
   if (usedIds.size > 0) {

@@ -1,6 +1,6 @@
-import { sql } from 'kysely';
 import { v7 as generateUuidV7 } from 'uuid';
 import type { DbTransaction } from '../database/create-database.ts';
+import { preparedSql } from '../database/prepared-statements.ts';
 import { ApiError } from '../http/api-error.ts';
 import { type Account, listWalletAccountIds, TREASURY_ACCOUNT_IDS } from './accounts.ts';
 
@@ -44,7 +44,7 @@ export function buildPostings(source: Account, target: Account, amount: number):
 
 /** Locks those of `accountIds` that store a balance and returns their balances. The id order prevents deadlocks. */
 export async function lockBalances(dbTransaction: DbTransaction, accountIds: string[]): Promise<Map<string, number>> {
-  const { rows } = await sql<{ id: string; balance: number }>`
+  const { rows } = await preparedSql<{ id: string; balance: number }>`
     select id, balance from accounts
     where id = any(${accountIds}) and balance is not null
     order by id
@@ -86,7 +86,7 @@ export async function postEntries(dbTransaction: DbTransaction, entries: Journal
     changes.set(account.id, change);
   }
 
-  await sql`
+  await preparedSql`
     with new_entries as (
       insert into journal_entries (id, operation_id, kind, created_at)
       select * from unnest(

@@ -3,8 +3,8 @@ import { type Currency, getOtherCurrency } from '@wallet/domain';
 import type { DbTransaction } from '../database/create-database.ts';
 import { ApiError } from '../http/api-error.ts';
 import { getSystemAccount, getWalletAccount } from './accounts.ts';
+import { insertTransaction } from './insert-transactions.ts';
 import { buildPostings, InsufficientBalanceError, postEntries } from './post-entries.ts';
-import { insertTransaction } from './transactions.ts';
 
 interface Conversion {
   id: string;

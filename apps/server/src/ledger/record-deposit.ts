@@ -1,9 +1,10 @@
 import type { ErrorCode, Transaction } from '@wallet/api';
 import type { DbTransaction } from '../database/create-database.ts';
 import { type Account, getWalletAccount } from './accounts.ts';
+import { insertTransaction } from './insert-transactions.ts';
 import { buildPostings, postEntries } from './post-entries.ts';
 import type { Release } from './reservations.ts';
-import { insertTransaction, type NewTransaction, type ReceiptConversion } from './transactions.ts';
+import { type NewTransaction, type ReceiptConversion } from './transactions.ts';
 import { buildCreditPostings } from './treasury-postings.ts';
 
 /** Credits a wallet with money that has arrived through `clearingAccount`, and adds the completed history row. */

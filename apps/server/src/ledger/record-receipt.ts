@@ -1,9 +1,10 @@
 import type { Currency } from '@wallet/domain';
 import type { DbTransaction } from '../database/create-database.ts';
 import { type Account, getSystemAccount, getWalletAccount } from './accounts.ts';
+import { insertTransaction } from './insert-transactions.ts';
 import { buildPostings, lockWallets, postEntries } from './post-entries.ts';
 import { settleReservation } from './reservations.ts';
-import { insertTransaction, type NewTransaction } from './transactions.ts';
+import { type NewTransaction } from './transactions.ts';
 import { buildTreasuryPayout } from './treasury-postings.ts';
 
 export interface IncomingPayment {

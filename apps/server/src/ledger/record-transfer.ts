@@ -3,8 +3,9 @@ import type { Currency, TransactionType } from '@wallet/domain';
 import { v7 as generateUuidV7 } from 'uuid';
 import type { DbTransaction } from '../database/create-database.ts';
 import { getWalletAccount } from './accounts.ts';
+import { insertTransactions } from './insert-transactions.ts';
 import { type JournalEntry, postEntries } from './post-entries.ts';
-import { insertTransactions, type NewTransaction, type ReceiptConversion } from './transactions.ts';
+import { type NewTransaction, type ReceiptConversion, toTransaction } from './transactions.ts';
 import { buildCreditPostings } from './treasury-postings.ts';
 
 /** A wallet, as the other party's history shows it. */
@@ -61,7 +62,7 @@ export async function recordTransfers(
       { id: generateUuidV7(), type: recipientType, ...buildHistoryRow(transfer, recipient, sender), ...conversion },
     ];
   });
-  const transactions = await insertTransactions(dbTransaction, rowPairs);
+  const rows = await insertTransactions(dbTransaction, rowPairs.flat());
 
   // Posting last minimizes the time for which the account rows stay locked.
   const entries: JournalEntry[] = [];
@@ -70,7 +71,7 @@ export async function recordTransfers(
     entries.push({ operationId: id, kind: 'transfer', createdAt, postings });
   }
   await postEntries(dbTransaction, entries);
-  return transactions;
+  return rows.filter((row) => row.type === senderType).map(toTransaction);
 }
 
 export async function recordTransfer(

@@ -4,8 +4,9 @@ import type { DbTransaction } from '../database/create-database.ts';
 import type { Tables } from '../database/tables/index.ts';
 import { type Account, getWalletAccount } from './accounts.ts';
 import { buildEscrowPostings, spendEscrow, type Spending } from './escrow.ts';
+import { insertTransaction } from './insert-transactions.ts';
 import { buildPostings, lockWalletAndTreasury, postEntries } from './post-entries.ts';
-import { insertTransaction, type NewTransaction } from './transactions.ts';
+import { type NewTransaction } from './transactions.ts';
 
 interface Settlement {
   transactionId: string;

@@ -12,7 +12,7 @@ export type ReceiptConversion = Partial<
   Pick<TransactionRow, 'currency' | 'amount' | 'counterAmount' | 'centsPerBtc' | 'unconvertedReason'>
 >;
 
-export function toTransaction(row: TransactionRow): Transaction {
+export function toTransaction(row: Omit<TransactionRow, 'sequenceNumber'>): Transaction {
   return {
     id: row.id,
     walletId: row.walletId,
@@ -39,28 +39,6 @@ export function toTransaction(row: TransactionRow): Transaction {
     createdAt: row.createdAt.toISOString(),
     updatedAt: row.updatedAt.toISOString(),
   };
-}
-
-/** Inserts the history rows of any number of payments in one statement. Returns the first row of each payment. */
-export async function insertTransactions(
-  dbTransaction: DbTransaction,
-  payments: [NewTransaction, ...NewTransaction[]][],
-): Promise<Transaction[]> {
-  const values = payments.flat().map((row) => ({ ...row, updatedAt: row.createdAt }));
-  const firstIds = payments.map(([row]) => row.id);
-  const rows = await dbTransaction
-    .with('inserted', (builder) => builder.insertInto('transactions').values(values).returningAll())
-    .selectFrom('inserted')
-    .selectAll()
-    .where('id', 'in', firstIds)
-    .orderBy('sequenceNumber')
-    .execute();
-  return rows.map(toTransaction);
-}
-
-export async function insertTransaction(dbTransaction: DbTransaction, row: NewTransaction): Promise<Transaction> {
-  const [transaction] = await insertTransactions(dbTransaction, [[row]]);
-  return transaction as Transaction;
 }
 
 export async function findTransaction(database: Database, transactionId: string): Promise<Transaction | null> {

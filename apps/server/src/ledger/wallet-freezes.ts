@@ -1,6 +1,7 @@
 import type { Insertable } from 'kysely';
 import { batchReads } from '../database/batching.ts';
 import type { Database, DbTransaction } from '../database/create-database.ts';
+import { preparedSql } from '../database/prepared-statements.ts';
 import type { Tables } from '../database/tables/index.ts';
 import { ApiError } from '../http/api-error.ts';
 
@@ -21,11 +22,9 @@ export async function removeFreeze(dbTransaction: DbTransaction, walletId: strin
 }
 
 const findFreeze = batchReads(async (database, walletIds: readonly string[]) => {
-  const freezes = await database
-    .selectFrom('walletFreezes')
-    .select(['walletId', 'operationId'])
-    .where('walletId', 'in', walletIds)
-    .execute();
+  const { rows: freezes } = await preparedSql<{ walletId: string; operationId: string }>`
+    select wallet_id, operation_id from wallet_freezes where wallet_id = any(${walletIds})
+  `.execute(database);
   return walletIds.map((walletId) => freezes.find((freeze) => freeze.walletId === walletId));
 });
 

@@ -7,6 +7,6 @@ export {
   requireBusiness,
 } from './businesses.ts';
 export { createBusiness } from './create-business.ts';
-export { requireSeller, selectAssignedTerminals, type Seller } from './require-seller.ts';
+export { requireActiveTerminal, requireSeller, selectAssignedTerminals, type Seller } from './require-seller.ts';
 export { registerBusinessRoutes } from './routes.ts';
 export { findVerifiedTaxId, verifyBusiness } from './verify-business.ts';

@@ -22,12 +22,9 @@ export function selectAssignedTerminals(
     .where('employeePhone', '=', database.selectFrom('users').select('phone').where('users.id', '=', userId));
 }
 
-/** Returns the business for which `session` sells. A cashier's terminal is read on every call and must be active. */
-export async function requireSeller(database: Database, session: Session): Promise<Seller> {
-  const { role, terminalId } = session;
-  if (role !== 'cashier') {
-    return { business: await requireBusiness(database, session), terminal: null };
-  }
+/** Returns the terminal of a cashier's session. It is read on every call and must be active. */
+export async function requireActiveTerminal(database: Database, session: Session): Promise<Tables['terminals']> {
+  const { terminalId } = session;
   if (!terminalId) {
     throw new ApiError('terminal_not_selected', `sessionId=${session.id} has no terminal`);
   }
@@ -36,6 +33,15 @@ export async function requireSeller(database: Database, session: Session): Promi
     const code = terminal?.status === 'suspended' ? 'terminal_suspended' : 'terminal_removed';
     throw new ApiError(code, `terminalId=${terminalId} is not active for userId=${session.userId}`);
   }
+  return terminal;
+}
+
+/** Returns the business for which `session` sells. */
+export async function requireSeller(database: Database, session: Session): Promise<Seller> {
+  if (session.role !== 'cashier') {
+    return { business: await requireBusiness(database, session), terminal: null };
+  }
+  const terminal = await requireActiveTerminal(database, session);
   const business = await database
     .selectFrom('businesses')
     .selectAll()

@@ -38,7 +38,11 @@ export function createInvoiceListener({ databaseUrl, logger }: Context): Invoice
     });
     client.on('notification', ({ payload = '' }) => changes.emit(payload));
     client.on('error', (error) => logger.warn({ err: error }, `the connection for channel=${CHANNEL} failed`));
-    client.once('end', () => (connection = null));
+    client.once('end', () => {
+      connection = null;
+      // Changes from now on would be missed.
+      notifyAllSubscribers();
+    });
     return { client, listening: client.connect().then(() => client.query(`listen ${CHANNEL}`)) };
   }
 

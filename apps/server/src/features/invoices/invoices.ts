@@ -10,6 +10,7 @@ import type { ChargeRow } from '../sales/index.ts';
 import { notifyInvoiceChange } from './invoice-changes.ts';
 
 export type InvoiceRow = Tables['invoices'];
+export type ChargeTerms = Pick<ChargeRow, 'usdCents' | 'terminalId' | 'centsPerBtc'>;
 
 function getStatus(row: InvoiceRow, transaction: Transaction | null, now: Date): Invoice['status'] {
   if (row.status === 'paid') {
@@ -42,7 +43,7 @@ export function toInvoice(row: InvoiceRow, transaction: Transaction | null, now:
   };
 }
 
-export function toCharge(invoice: Invoice, { usdCents, terminalId, centsPerBtc }: ChargeRow): Charge {
+export function toCharge(invoice: Invoice, { usdCents, terminalId, centsPerBtc }: ChargeTerms): Charge {
   return centsPerBtc === null
     ? { ...invoice, usdCents, terminalId, rail: 'internal' }
     : { ...invoice, usdCents, terminalId, rail: 'lightning', rateUsdPerBtc: toUsdPerBtc(centsPerBtc) };

@@ -1,6 +1,6 @@
 import { beforeAll, expect, it } from 'vitest';
 import { buildTransferRequest } from '../../../test/requests.ts';
-import { createTestUser } from '../../../test/test-server.ts';
+import { advanceTime, createTestUser } from '../../../test/test-server.ts';
 
 let user, recipient;
 beforeAll(async () => {
@@ -50,6 +50,21 @@ it('continues a search on the next page', async () => {
   const { nextCursor } = await user.api.listTransactions({ search: 'jose', limit: 1 });
 
   expect(await searchAmounts({ search: 'jose', limit: 1, cursor: nextCursor })).toEqual([1]);
+});
+
+it('orders the matches of different weeks from the newest', async () => {
+  const [sender, shop] = [await createTestUser({ usdCents: 100 }), await createTestUser()];
+  for (const [amount, days] of [
+    [1, 0],
+    [2, 1],
+    [3, 6],
+    [4, 16],
+  ]) {
+    await advanceTime({ days });
+    await sender.api.createTransfer(buildTransferRequest(shop, { amount, note: 'Renta' }));
+  }
+
+  expect(await searchAmounts({ search: 'renta' }, sender)).toEqual([4, 3, 2, 1]);
 });
 
 it('rejects a search above 100 characters', async () => {

@@ -3,7 +3,7 @@ import type { Session } from '../../auth/sessions.ts';
 import { selectWallet } from '../../auth/wallet-access.ts';
 import type { Context } from '../../context.ts';
 import { queryHistory } from '../transactions/index.ts';
-import { selectParties, toRecipient } from '../wallets/index.ts';
+import { findParty, toRecipient } from '../wallets/index.ts';
 
 const SCANNED_PAYMENT_COUNT = 100;
 const MAX_RECIPIENT_COUNT = 10;
@@ -20,13 +20,7 @@ export async function listRecentRecipients(
     0,
     MAX_RECIPIENT_COUNT,
   );
-  if (walletIds.length === 0) {
-    return { items: [], nextCursor: null };
-  }
-
-  const parties = await selectParties(database).where('id', 'in', walletIds).execute();
-  const items = parties
-    .toSorted((first, second) => walletIds.indexOf(first.walletId) - walletIds.indexOf(second.walletId))
-    .map((party) => toRecipient(party, { isFirstPayment: false }));
+  const parties = await Promise.all(walletIds.map((id) => findParty(database, { walletId: id })));
+  const items = parties.flatMap((party) => (party ? toRecipient(party, { isFirstPayment: false }) : []));
   return { items, nextCursor: null };
 }

@@ -1,5 +1,5 @@
 export { createWallet } from './create-wallet.ts';
 export { buildLightningAddress } from './lightning-address.ts';
-export { findParty, getParty, selectParties, toRecipient, type WalletParty } from './parties.ts';
+export { findParty, getParty, toRecipient, type WalletParty } from './parties.ts';
 export { registerWalletRoutes } from './routes.ts';
 export { changeUsername } from './usernames.ts';

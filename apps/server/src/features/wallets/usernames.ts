@@ -39,7 +39,10 @@ export async function changeUsername(context: Context, walletId: string, usernam
   await enforceRateLimit(context, USERNAME_CHANGE_LIMIT, walletId);
   await context.database.transaction().execute(async (dbTransaction) => {
     if (!(await claimUsername(dbTransaction, walletId, username))) {
-      throw new ApiError('username_taken', `username=${username} belongs to another wallet`);
+      throw new ApiError(
+        'username_taken',
+        `the username that walletId=${walletId} requested belongs to another wallet`,
+      );
     }
     await dbTransaction.updateTable('wallets').set({ username }).where('id', '=', walletId).execute();
   });
