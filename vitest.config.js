@@ -1,4 +1,4 @@
-import { defineConfig } from 'vitest/config';
+import { defaultExclude, defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
@@ -11,9 +11,12 @@ export default defineConfig({
         test: {
           name: 'server',
           include: ['apps/server/src/**/*.test.ts', 'dev/**/*.test.ts'],
+          exclude: [...defaultExclude, 'dev/faults/**'],
           globalSetup: 'apps/server/test/global-setup.ts',
         },
       },
+      // The simulation runs alone, because its four processes use half of PostgreSQL's default connection limit.
+      { extends: true, test: { name: 'faults', include: ['dev/faults/**/*.test.ts'], sequence: { groupOrder: 1 } } },
     ],
   },
 });

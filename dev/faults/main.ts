@@ -40,6 +40,7 @@ function printReport(report: SimulationReport): void {
   console.table(report.outcomeCounts);
   printCounts('Faults', report.faultCounts);
   printCounts('Failed requests', report.errorCounts);
+  printCounts('Reconciliations', report.reconciliationCounts);
   report.violations.slice(0, MAX_PRINTED_VIOLATION_COUNT).forEach((violation) => console.error(violation));
   printProgress(report);
 }

@@ -42,10 +42,20 @@ export interface SimulationRecord {
   atmCashCents: number;
   faultCounts: Record<string, number>;
   errorCounts: Record<string, number>;
+  /** By source and status. */
+  reconciliationCounts: Record<string, number>;
 }
 
 export function createRecord(): SimulationRecord {
-  return { operations: [], unrefundedSales: [], prices: new Set(), atmCashCents: 0, faultCounts: {}, errorCounts: {} };
+  return {
+    operations: [],
+    unrefundedSales: [],
+    prices: new Set(),
+    atmCashCents: 0,
+    faultCounts: {},
+    errorCounts: {},
+    reconciliationCounts: {},
+  };
 }
 
 export function incrementCount(counts: Record<string, number>, name: string): void {

@@ -13,7 +13,7 @@ import { forkSimulation, runWorkload, type Workload } from './workload.ts';
 /** A long run is audited after each round, so that it fails early. */
 const MAX_ROUND_OPERATION_COUNT = 10_000;
 /** A shorter run gives every kind the same weight, so that it still repeats the rare ones. */
-const MIN_WEIGHTED_OPERATION_COUNT = 2000;
+const MIN_WEIGHTED_OPERATION_COUNT = 4000;
 const MAX_EXTRA_ROUND_COUNT = 5;
 const EXTRA_ROUND_WEIGHT = 20;
 const BASE_TIMEOUT_MS = 600_000;
@@ -28,7 +28,8 @@ export interface SimulationOptions {
   onRoundEnd?: (report: SimulationReport) => void;
 }
 
-export interface SimulationReport extends AuditResult, Pick<SimulationRecord, 'faultCounts' | 'errorCounts'> {
+export interface SimulationReport
+  extends AuditResult, Pick<SimulationRecord, 'faultCounts' | 'errorCounts' | 'reconciliationCounts'> {
   operationCount: number;
 }
 
@@ -66,9 +67,16 @@ function listCoverageViolations(report: SimulationReport): string[] {
 }
 
 async function runRounds(simulation: Simulation, options: SimulationOptions): Promise<SimulationReport> {
-  const { operations, faultCounts, errorCounts } = simulation.record;
+  const { operations, faultCounts, errorCounts, reconciliationCounts } = simulation.record;
   const openingDifferences = getRailDifferences(simulation, await readLedger(simulation.context.database));
-  const report: SimulationReport = { violations: [], outcomeCounts: {}, operationCount: 0, faultCounts, errorCounts };
+  const report: SimulationReport = {
+    violations: [],
+    outcomeCounts: {},
+    operationCount: 0,
+    faultCounts,
+    errorCounts,
+    reconciliationCounts,
+  };
 
   async function runRound(workload: Workload): Promise<void> {
     if (report.violations.length === 0) {

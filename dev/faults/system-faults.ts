@@ -46,6 +46,13 @@ async function reorganizeChain({ context, random }: Simulation): Promise<void> {
   }
 }
 
+/** The second termination reaches the processes while they recover from the first. */
+async function terminateConnections({ cluster, scheduler }: Simulation, operationCount: number): Promise<void> {
+  await cluster.terminateConnections();
+  await scheduler.waitForOperations(operationCount);
+  await cluster.terminateConnections();
+}
+
 export const SYSTEM_FAULTS: Record<string, InjectFault> = {
   slowNode: buildRailFault('node', 'slow'),
   lossyNode: buildRailFault('node', 'lossy'),
@@ -58,7 +65,7 @@ export const SYSTEM_FAULTS: Record<string, InjectFault> = {
   offlineTaxAuthority: buildRailFault('tax', 'offline'),
   chainCongestion: congestChain,
   chainReorganization: reorganizeChain,
-  terminatedConnections: ({ cluster }) => cluster.terminateConnections(),
+  terminatedConnections: terminateConnections,
   clockJump: (simulation) => jumpClock(simulation, simulation.random.pickItem(JUMP_MINUTES)),
 };
 

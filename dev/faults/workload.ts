@@ -2,12 +2,14 @@ import { isRequestError } from './client.ts';
 import { createClockTicker } from './clock.ts';
 import type { OperationKind } from './operations/index.ts';
 import { createSampler } from './random.ts';
+import { reconcileLedger } from './reconciliation.ts';
 import { incrementCount, type OperationRecord } from './record.ts';
 import type { Simulation } from './simulation.ts';
 import { killProcess, SYSTEM_FAULTS } from './system-faults.ts';
 
-const CLIENT_COUNT = 12;
-const MAX_FAULT_INTERVAL_OPERATION_COUNT = 80;
+const CLIENT_COUNT = 10;
+const MAX_FAULT_INTERVAL_OPERATION_COUNT = 160;
+const RECONCILIATION_INTERVAL_OPERATION_COUNT = 400;
 
 export interface Workload {
   /** A kind is as frequent in the workload as in this list. */
@@ -69,6 +71,9 @@ export async function runWorkload(simulation: Simulation, workload: Workload): P
     while (startedCount < workload.operationCount) {
       signal.throwIfAborted();
       startedCount += 1;
+      if (startedCount % RECONCILIATION_INTERVAL_OPERATION_COUNT === 0) {
+        scheduler.scheduleTask(0, () => reconcileLedger(simulation));
+      }
       await runOperation(simulation, sampleKind());
       scheduler.countOperation();
       await tickClock();

@@ -1,12 +1,14 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
-import { enableCompileCache } from 'node:module';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 import type { DevContext } from '../dev-context.ts';
 import type { ParentMessage } from './child-context.ts';
 
 /** The `application_name` of the children's database connections. */
 export const CHILD_APPLICATION_NAME = 'wallet-child-process';
+/** Node's default location. The cache halves the time of a start. */
+const COMPILE_CACHE_DIRECTORY = path.join(tmpdir(), 'node-compile-cache');
 
 export type ProcessRole = 'server' | 'worker';
 
@@ -36,7 +38,7 @@ export function startProcess(
   { time, ...logSettings }: ProcessOptions,
 ): BackendProcess {
   const subprocess = fork(path.join(import.meta.dirname, `${role}-main.ts`), {
-    env: { ...process.env, PGAPPNAME: CHILD_APPLICATION_NAME, NODE_COMPILE_CACHE: enableCompileCache().directory },
+    env: { ...process.env, PGAPPNAME: CHILD_APPLICATION_NAME, NODE_COMPILE_CACHE: COMPILE_CACHE_DIRECTORY },
     execArgv: [],
     serialization: 'advanced',
   });

@@ -47,7 +47,7 @@ function registerNetworkRoutes(server: Server, state: BankState): void {
     if (!transfer && outcome !== 'dropRequest') {
       transfer = { ...order, status: 'pending' };
       state.transfers.push(transfer);
-      advanceTransfer(state, transfer);
+      await advanceTransfer(state, transfer);
       await state.saveChanges();
     }
     applyConnectionOutcome(reply, outcome);
@@ -55,7 +55,7 @@ function registerNetworkRoutes(server: Server, state: BankState): void {
   });
 
   server.get('/transfers/:id', { schema: { params: idParamsSchema } }, ({ params }, reply) => {
-    const transfer = state.transfers.find(({ id }) => id === params.id);
+    const transfer = state.transfers.findLast(({ id }) => id === params.id);
     return reply.status(transfer ? 200 : 404).send(transfer ?? {});
   });
 
@@ -87,7 +87,8 @@ export async function startFakeBank(dependencies: Pick<FakeDependencies, 'stateS
         throw new ApiError('not_found', 'the fake bank has no account with that accountNumber');
       }
       Object.assign(account, behavior);
-      await Promise.all(state.transfers.map((transfer) => advanceTransfer(state, transfer)));
+      const pendingTransfers = state.transfers.filter(({ status }) => status === 'pending');
+      await Promise.all(pendingTransfers.map((transfer) => advanceTransfer(state, transfer)));
       await state.saveChanges();
     },
     async stop() {

@@ -8,6 +8,11 @@ import { REGTEST } from './raw-transactions.ts';
 export const NODE_PRIVATE_KEY = hash('sha256', 'development node key');
 export const OUTSIDE_PRIVATE_KEY = hash('sha256', 'development outside wallet key');
 
+const MAX_CACHED_INVOICE_COUNT = 1000;
+
+/** Decoding recovers a public key, which takes milliseconds, and one payment decodes its invoice several times. */
+const decodedInvoices = new Map<string, LightningInvoiceDestination>();
+
 interface PaymentRequestFields {
   paymentHash: string;
   /** 0 if the payer chooses the amount. */
@@ -42,9 +47,13 @@ export function signPaymentRequest(fields: PaymentRequestFields, privateKey: str
 }
 
 export function decodePaymentRequest(text: string): LightningInvoiceDestination {
-  const destination = parseDestination(text, { network: 'regtest' });
+  const destination = decodedInvoices.get(text) ?? parseDestination(text, { network: 'regtest' });
   if (destination.type !== 'lightningInvoice') {
     throw new RejectionError('the text is not a regtest BOLT 11 invoice');
   }
+  if (decodedInvoices.size === MAX_CACHED_INVOICE_COUNT) {
+    decodedInvoices.clear();
+  }
+  decodedInvoices.set(text, destination);
   return destination;
 }

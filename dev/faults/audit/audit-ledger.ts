@@ -1,4 +1,5 @@
 import { CURRENCIES, getBalance } from '@wallet/domain';
+import { reconcileLedger } from '../reconciliation.ts';
 import { isAcknowledged, type OperationRecord } from '../record.ts';
 import type { Simulation } from '../simulation.ts';
 import { OPENING_BALANCES } from '../wallets.ts';
@@ -106,5 +107,6 @@ export async function auditLedger(simulation: Simulation, openingDifferences: Ra
     ...state.violations,
     ...ledger.defects,
   ];
-  return { violations, outcomeCounts };
+  // Reconciliation books what the workers have missed, so it must not run before they have passed without it.
+  return { violations: violations.length > 0 ? violations : await reconcileLedger(simulation), outcomeCounts };
 }

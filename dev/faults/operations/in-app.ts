@@ -31,8 +31,10 @@ async function transferBetween(
 }
 
 export function transferInApp(operation: Operation, currency: Currency): Promise<Check> {
-  const payer = pickWallet(operation);
-  return transferBetween(operation, payer, pickOtherWallet(operation, payer), currency);
+  // Frequent automatic conversions would leave the wallets with no sats.
+  const allowsConversion = currency === 'USD' || operation.random.pickBoolean(25);
+  const recipient = pickWallet(operation, (wallet) => allowsConversion || wallet.receiveAs === 'BTC');
+  return transferBetween(operation, pickOtherWallet(operation, recipient), recipient, currency);
 }
 
 /** Moves money between a business and its owner's personal wallet, in either direction. */

@@ -19,11 +19,11 @@ export interface OperationKind {
 }
 
 export const OPERATION_KINDS: OperationKind[] = [
-  { name: 'dollarTransfer', weight: 30, run: (operation) => transferInApp(operation, 'USD') },
-  { name: 'bitcoinTransfer', weight: 14, run: (operation) => transferInApp(operation, 'BTC') },
-  { name: 'businessTransfer', weight: 6, run: transferWithOwner },
-  { name: 'conversionToBitcoin', weight: 6, run: (operation) => convertBalance(operation, 'USD') },
-  { name: 'conversionToDollars', weight: 2, run: (operation) => convertBalance(operation, 'BTC') },
+  { name: 'dollarTransfer', weight: 130, run: (operation) => transferInApp(operation, 'USD') },
+  { name: 'bitcoinTransfer', weight: 50, run: (operation) => transferInApp(operation, 'BTC') },
+  { name: 'businessTransfer', weight: 20, run: transferWithOwner },
+  { name: 'conversionToBitcoin', weight: 8, run: (operation) => convertBalance(operation, 'USD') },
+  { name: 'conversionToDollars', weight: 3, run: (operation) => convertBalance(operation, 'BTC') },
   { name: 'lightningSend', weight: 2, run: (operation) => sendLightning(operation, 'BTC') },
   { name: 'lightningSendFromDollars', weight: 2, run: (operation) => sendLightning(operation, 'USD') },
   { name: 'lightningReceipt', weight: 2, run: (operation) => receiveLightning(operation, 'BTC') },
