@@ -10,6 +10,9 @@ export const CHILD_APPLICATION_NAME = 'wallet-child-process';
 /** Node's default location. The cache halves the time of a start. */
 const COMPILE_CACHE_DIRECTORY = path.join(tmpdir(), 'node-compile-cache');
 
+/** As in `npm start`. By default, V8 lets its heap grow in proportion to the machine's memory. */
+const HEAP_OPTIONS = ['--max-semi-space-size=16', '--max-old-space-size=512'];
+
 export type ProcessRole = 'server' | 'worker';
 
 interface ProcessOptions {
@@ -39,7 +42,7 @@ export function startProcess(
 ): BackendProcess {
   const subprocess = fork(path.join(import.meta.dirname, `${role}-main.ts`), {
     env: { ...process.env, PGAPPNAME: CHILD_APPLICATION_NAME, NODE_COMPILE_CACHE: COMPILE_CACHE_DIRECTORY },
-    execArgv: [],
+    execArgv: HEAP_OPTIONS,
     serialization: 'advanced',
   });
   const exit = once(subprocess, 'exit').then(([code, signal]) => `a ${role} exited with code=${code} signal=${signal}`);
