@@ -1,6 +1,7 @@
+import type { Page } from '@wallet/api';
 import type { Context } from '@wallet/server/context.ts';
-import { decideKyc, listPendingKycCases } from '@wallet/server/features/kyc/index.ts';
-import { decideRecovery, listPendingRecoveryCases } from '@wallet/server/features/recovery/index.ts';
+import { decideKyc, listKycCases } from '@wallet/server/features/kyc/index.ts';
+import { decideRecovery, listRecoveryCases } from '@wallet/server/features/recovery/index.ts';
 import { ApiError } from '@wallet/server/http/api-error.ts';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 
@@ -13,15 +14,15 @@ export interface FakeReviewer {
   reviewDueCases: () => Promise<void>;
 }
 
-function createFakeReviewer<Case extends { submittedAt: Date }>(
+function createFakeReviewer<Case extends { submittedAt: string }>(
   context: Context,
-  listCases: (context: Context) => Promise<Case[]>,
+  listCases: (context: Context) => Promise<Page<Case>>,
   decideCase: (reviewCase: Case) => Promise<void>,
 ): FakeReviewer {
   const reviewer: FakeReviewer = {
     isAutomatic: true,
     async reviewDueCases() {
-      for (const reviewCase of reviewer.isAutomatic ? await listCases(context) : []) {
+      for (const reviewCase of reviewer.isAutomatic ? (await listCases(context)).items : []) {
         if (differenceInSeconds(context.clock.getNow(), reviewCase.submittedAt) >= REVIEW_DELAY_SECONDS) {
           await decideCase(reviewCase);
         }
@@ -43,12 +44,12 @@ async function approveUnlessDuplicate(context: Context, submissionId: string): P
 }
 
 export function createFakeKycReviewer(context: Context): FakeReviewer {
-  return createFakeReviewer(context, listPendingKycCases, ({ id }) => approveUnlessDuplicate(context, id));
+  return createFakeReviewer(context, listKycCases, ({ id }) => approveUnlessDuplicate(context, id));
 }
 
 /** Approves each request that matches an account. */
 export function createFakeRecoveryReviewer(context: Context): FakeReviewer {
-  return createFakeReviewer(context, listPendingRecoveryCases, ({ id, userId }) =>
+  return createFakeReviewer(context, listRecoveryCases, ({ id, userId }) =>
     decideRecovery(context, id, userId ? { status: 'approved' } : { status: 'rejected', reason: 'detailsMismatch' }),
   );
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { idParamsSchema, phoneSchema, taxIdSchema } from '@wallet/api/schemas';
 import { requireSession } from '@wallet/server/auth/sessions.ts';
-import { verifyBusiness } from '@wallet/server/features/businesses/index.ts';
+import { requestVerification, verifyBusiness } from '@wallet/server/features/businesses/index.ts';
 import { reconcileInvoice } from '@wallet/server/features/lightning/index.ts';
 import { createTransfer } from '@wallet/server/features/transfers/index.ts';
 import { ApiError } from '@wallet/server/http/api-error.ts';
@@ -9,6 +9,7 @@ import type { Server } from '@wallet/server/http/server.ts';
 import { z } from 'zod';
 import type { DevContext } from '../../dev-context.ts';
 import { createSampleUser } from '../../sample-data/create-sample-user.ts';
+import { buildKycRequest } from '../../sample-data/identity.ts';
 
 interface OpenCharge {
   id: string;
@@ -51,6 +52,19 @@ export function registerBusinessRoutes(simulator: Server, context: DevContext): 
       }
       await payCharge(context, charge);
       return {};
+    },
+  });
+
+  simulator.post('/business-verifications', {
+    schema: { body: z.object({ phone: phoneSchema }) },
+    handler: async ({ body }) => {
+      const { id } = await context.database
+        .selectFrom('businesses')
+        .innerJoin('users', 'users.id', 'businesses.ownerUserId')
+        .select('businesses.id')
+        .where('phone', '=', body.phone)
+        .executeTakeFirstOrThrow(() => new ApiError('not_found', `phone=${body.phone} has no business`));
+      return requestVerification(context, id, { documentPhoto: buildKycRequest().idPhoto });
     },
   });
 

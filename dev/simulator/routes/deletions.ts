@@ -4,7 +4,7 @@ import type { Server } from '@wallet/server/http/server.ts';
 import type { DevContext } from '../../dev-context.ts';
 
 export function registerDeletionRoutes(simulator: Server, context: DevContext): void {
-  simulator.get('/deletions', async () => ({ items: await listDeletionCases(context) }));
+  simulator.get('/deletions', () => listDeletionCases(context));
 
   simulator.post('/deletions/:id/erasure', {
     schema: { params: idParamsSchema },

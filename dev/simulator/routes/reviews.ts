@@ -1,21 +1,17 @@
+import type { Page } from '@wallet/api';
+import { identityDecisionSchema, photoParamsSchema } from '@wallet/api/console';
 import { idParamsSchema } from '@wallet/api/schemas';
-import { KYC_REJECTION_REASONS } from '@wallet/domain';
-import { decideKyc, getKycPhoto, listPendingKycCases } from '@wallet/server/features/kyc/index.ts';
-import { decideRecovery, getRecoveryPhoto, listPendingRecoveryCases } from '@wallet/server/features/recovery/index.ts';
+import { decideKyc, getKycPhoto, listKycCases } from '@wallet/server/features/kyc/index.ts';
+import { decideRecovery, getRecoveryPhoto, listRecoveryCases } from '@wallet/server/features/recovery/index.ts';
 import type { Server } from '@wallet/server/http/server.ts';
 import { z } from 'zod';
 import type { DevContext } from '../../dev-context.ts';
 import type { FakeReviewer } from '../../fakes/reviewers.ts';
 
-const decisionSchema = z.discriminatedUnion('status', [
-  z.object({ status: z.literal('approved') }),
-  z.object({ status: z.literal('rejected'), reason: z.enum(KYC_REJECTION_REASONS) }),
-]);
-
 interface ReviewQueue {
   path: string;
   reviewer: FakeReviewer;
-  listCases: (context: DevContext) => Promise<object[]>;
+  listCases: (context: DevContext) => Promise<Page<object>>;
   decideCase: typeof decideKyc;
   getPhoto: typeof getKycPhoto;
 }
@@ -23,7 +19,7 @@ interface ReviewQueue {
 function registerQueueRoutes(simulator: Server, context: DevContext, queue: ReviewQueue): void {
   const { path, reviewer, listCases, decideCase, getPhoto } = queue;
 
-  simulator.get(path, async () => ({ isAutomatic: reviewer.isAutomatic, items: await listCases(context) }));
+  simulator.get(path, async () => ({ isAutomatic: reviewer.isAutomatic, ...(await listCases(context)) }));
 
   simulator.put(path, {
     schema: { body: z.object({ isAutomatic: z.boolean() }) },
@@ -34,7 +30,7 @@ function registerQueueRoutes(simulator: Server, context: DevContext, queue: Revi
   });
 
   simulator.post(`${path}/:id/decision`, {
-    schema: { params: idParamsSchema, body: decisionSchema },
+    schema: { params: idParamsSchema, body: identityDecisionSchema },
     handler: async (request) => {
       await decideCase(context, request.params.id, request.body);
       return {};
@@ -42,7 +38,7 @@ function registerQueueRoutes(simulator: Server, context: DevContext, queue: Revi
   });
 
   simulator.get(`${path}/:id/photos/:kind`, {
-    schema: { params: idParamsSchema.extend({ kind: z.enum(['idPhoto', 'selfie']) }) },
+    schema: { params: photoParamsSchema },
     handler: async ({ params }, reply) =>
       reply.type('image/jpeg').send(await getPhoto(context, params.id, params.kind)),
   });
@@ -52,14 +48,14 @@ export function registerReviewRoutes(simulator: Server, context: DevContext): vo
   registerQueueRoutes(simulator, context, {
     path: '/kyc',
     reviewer: context.fakes.kycReviewer,
-    listCases: listPendingKycCases,
+    listCases: listKycCases,
     decideCase: decideKyc,
     getPhoto: getKycPhoto,
   });
   registerQueueRoutes(simulator, context, {
     path: '/recoveries',
     reviewer: context.fakes.recoveryReviewer,
-    listCases: listPendingRecoveryCases,
+    listCases: listRecoveryCases,
     decideCase: decideRecovery,
     getPhoto: getRecoveryPhoto,
   });

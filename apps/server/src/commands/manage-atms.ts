@@ -1,17 +1,11 @@
-import { atmReportSchema, atmSiteSchema, idSchema } from '@wallet/api/schemas';
+import { atmRequestSchema } from '@wallet/api/console';
+import { idSchema } from '@wallet/api/schemas';
 import { z } from 'zod';
-import { issueAtmCredential, revokeAtmCredential } from '../auth/atm-credentials.ts';
 import { systemClock } from '../clock.ts';
-import { createLogger } from '../create-logger.ts';
 import type { Database } from '../database/create-database.ts';
 import { exitWithError } from '../exit-with-error.ts';
-import {
-  createAtm,
-  listAtmFleet,
-  listRefusedReports,
-  listUnreportedClaims,
-  reportClaim,
-} from '../features/atms/index.ts';
+import { addAtm, issueCredential, listAtmFleet, revokeCredential } from '../features/atms/index.ts';
+import { COMMAND_ACTOR } from '../features/audit/index.ts';
 import { openDatabase } from './open-database.ts';
 
 const USAGE = `Commands:
@@ -19,11 +13,10 @@ const USAGE = `Commands:
   create <name> <address> <lat> <lng> <hours>
   issue <atmId>
   revoke <atmId>
-  claims
-  report <atmId> <claimId> <usdCents>`;
+
+Two operators resolve claims without a report, and refused reports, in the console.`;
 
 const atmSelectorSchema = z.object({ atmId: idSchema });
-const reportSchema = atmReportSchema.extend({ atmId: idSchema, claimId: idSchema });
 
 /** `Number` alone would read an empty argument as 0. */
 function parseNumber(text = ''): number {
@@ -31,7 +24,7 @@ function parseNumber(text = ''): number {
 }
 
 async function runCommand(database: Database, [command, ...values]: string[]): Promise<void> {
-  const context = { database, clock: systemClock, logger: createLogger('silent') };
+  const context = { database, clock: systemClock };
   switch (command) {
     case 'list':
       return console.table(await listAtmFleet(database), [
@@ -43,24 +36,16 @@ async function runCommand(database: Database, [command, ...values]: string[]): P
       ]);
     case 'create': {
       const [name, address, lat, lng, hours] = values;
-      const site = atmSiteSchema.parse({ name, address, lat: parseNumber(lat), lng: parseNumber(lng), hours });
-      return console.log(await createAtm(database, site));
+      const site = atmRequestSchema.parse({ name, address, lat: parseNumber(lat), lng: parseNumber(lng), hours });
+      return console.log((await addAtm(context, COMMAND_ACTOR, site)).id);
     }
-    case 'issue':
-      return console.log(await issueAtmCredential(database, atmSelectorSchema.parse({ atmId: values[0] }).atmId));
+    case 'issue': {
+      const { atmId } = atmSelectorSchema.parse({ atmId: values[0] });
+      return console.log(await issueCredential(context, COMMAND_ACTOR, atmId));
+    }
     case 'revoke':
-      await revokeAtmCredential(database, atmSelectorSchema.parse({ atmId: values[0] }).atmId);
+      await revokeCredential(context, COMMAND_ACTOR, atmSelectorSchema.parse({ atmId: values[0] }).atmId);
       return console.log('The credential is revoked.');
-    case 'claims':
-      console.log('Claims without a report:');
-      console.table(await listUnreportedClaims(context));
-      console.log('Refused reports:');
-      return console.table(await listRefusedReports(database));
-    case 'report': {
-      const [atmId, claimId, usdCents] = values;
-      const report = reportSchema.parse({ atmId, claimId, usdCents: parseNumber(usdCents) });
-      return console.log(await reportClaim(context, report));
-    }
     default:
       exitWithError(USAGE);
   }

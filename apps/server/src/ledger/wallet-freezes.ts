@@ -13,12 +13,18 @@ export async function freezeWallet(
   await dbTransaction.insertInto('walletFreezes').values(freeze).execute();
 }
 
-export async function removeFreeze(dbTransaction: DbTransaction, walletId: string, operationId: string): Promise<void> {
-  await dbTransaction
+/** Returns false if the wallet has no such freeze. */
+export async function removeFreeze(
+  dbTransaction: DbTransaction,
+  walletId: string,
+  operationId: string,
+): Promise<boolean> {
+  const { numDeletedRows } = await dbTransaction
     .deleteFrom('walletFreezes')
     .where('walletId', '=', walletId)
     .where('operationId', '=', operationId)
-    .execute();
+    .executeTakeFirstOrThrow();
+  return numDeletedRows > 0n;
 }
 
 const findFreeze = batchReads(async (database, walletIds: readonly string[]) => {

@@ -5,10 +5,9 @@ import { Panel } from '../Panel.tsx';
 import { sendRequest, useResource } from '../requests.ts';
 
 interface DeletionCase {
-  userId: string;
+  id: string;
   fullName: string | null;
   dueAt: string;
-  erasedAt: string | null;
   hasBalance: boolean;
 }
 
@@ -17,18 +16,16 @@ export function DeletionsPanel(): ReactNode {
   return (
     <Panel title="Deletion requests" description="Users who have asked for their data to be deleted.">
       {cases.length === 0 && <Text size="sm">No open requests.</Text>}
-      {cases.map(({ userId, fullName, dueAt, erasedAt, hasBalance }) => (
-        <Paper key={userId} withBorder p="sm">
-          <Text fw={600}>{fullName ?? 'Erased user'}</Text>
+      {cases.map(({ id, fullName, dueAt, hasBalance }) => (
+        <Paper key={id} withBorder p="sm">
+          <Text fw={600}>{fullName}</Text>
           <Text size="sm" c="dimmed">
             {hasBalance ? 'Money has arrived since the request' : `Due on ${new Date(dueAt).toLocaleDateString()}`}
           </Text>
-          {!erasedAt && (
-            <Group mt="sm">
-              <ActionForm label="Erase" onSubmit={() => sendRequest('POST', `/deletions/${userId}/erasure`)} />
-              <ActionForm label="Cancel request" onSubmit={() => sendRequest('DELETE', `/deletions/${userId}`)} />
-            </Group>
-          )}
+          <Group mt="sm">
+            <ActionForm label="Erase" onSubmit={() => sendRequest('POST', `/deletions/${id}/erasure`)} />
+            <ActionForm label="Cancel request" onSubmit={() => sendRequest('DELETE', `/deletions/${id}`)} />
+          </Group>
         </Paper>
       ))}
     </Panel>

@@ -6,12 +6,12 @@ import { ActionForm } from '../ActionForm.tsx';
 import { Panel } from '../Panel.tsx';
 import { sendRequest, useAction, useResource } from '../requests.ts';
 
-type KycCase = Record<'id' | 'phone' | 'fullName' | 'nationalId' | 'birthDate', string>;
+type KycCase = Record<'id' | 'phone' | 'fullName', string>;
 
 interface RecoveryCase extends Pick<Recovery, 'id' | 'type'> {
   phone: string;
   fullName: string | null;
-  kycSubmissionId: string | null;
+  kycCaseId: string | null;
 }
 
 interface CaseCardProps {
@@ -72,21 +72,16 @@ function ReviewPanel<Case>({ title, path, renderCase }: ReviewPanelProps<Case>):
   );
 }
 
-function renderKycCase({ id, phone, fullName, nationalId, birthDate }: KycCase): ReactNode {
+function renderKycCase({ id, phone, fullName }: KycCase): ReactNode {
   return (
-    <CaseCard
-      key={id}
-      path={`/kyc/${id}`}
-      title={fullName}
-      details={[formatPhone(phone), nationalId, `born ${birthDate}`]}
-    >
+    <CaseCard key={id} path={`/kyc/${id}`} title={fullName} details={[formatPhone(phone)]}>
       <Photo src={`/kyc/${id}/photos/idPhoto`} alt="ID card" />
       <Photo src={`/kyc/${id}/photos/selfie`} alt="Selfie" />
     </CaseCard>
   );
 }
 
-function renderRecoveryCase({ id, type, phone, fullName, kycSubmissionId }: RecoveryCase): ReactNode {
+function renderRecoveryCase({ id, type, phone, fullName, kycCaseId }: RecoveryCase): ReactNode {
   const details = [type === 'forgotPin' ? 'Forgot PIN' : 'Lost phone number', formatPhone(phone)];
   return (
     <CaseCard
@@ -95,7 +90,7 @@ function renderRecoveryCase({ id, type, phone, fullName, kycSubmissionId }: Reco
       title={fullName ?? 'No account has this national ID'}
       details={details}
     >
-      {kycSubmissionId && <Photo src={`/kyc/${kycSubmissionId}/photos/selfie`} alt="Selfie at sign-up" />}
+      {kycCaseId && <Photo src={`/kyc/${kycCaseId}/photos/selfie`} alt="Selfie at sign-up" />}
       <Photo src={`/recoveries/${id}/photos/selfie`} alt="New selfie" />
       {type === 'lostPhone' && <Photo src={`/recoveries/${id}/photos/idPhoto`} alt="ID card" />}
     </CaseCard>

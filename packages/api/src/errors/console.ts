@@ -26,6 +26,11 @@ export const CONSOLE_ERRORS = {
     en: 'This case was already decided or withdrawn.',
     es: 'Este caso ya fue resuelto o retirado.',
   },
+  canceled_by_support: {
+    status: 422,
+    en: 'This payment didn’t go through, so our support team canceled it.',
+    es: 'Este pago no se completó, así que nuestro equipo de soporte lo canceló.',
+  },
   payment_not_overdue: {
     status: 409,
     en: 'This payment has ended or isn’t overdue yet.',

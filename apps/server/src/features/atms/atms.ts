@@ -8,9 +8,9 @@ import { ApiError } from '../../http/api-error.ts';
 
 const HEARTBEAT_TIMEOUT_MINUTES = 10;
 
-type AtmRow = Selectable<Tables['atms']>;
+export type AtmRow = Selectable<Tables['atms']>;
 
-function toAtm({ id, name, address, lat, lng, hours, cashAvailable, lastHeartbeatAt }: AtmRow, now: Date): Atm {
+export function toAtm({ id, name, address, lat, lng, hours, cashAvailable, lastHeartbeatAt }: AtmRow, now: Date): Atm {
   const isInService = lastHeartbeatAt !== null && lastHeartbeatAt > subMinutes(now, HEARTBEAT_TIMEOUT_MINUTES);
   return { id, name, address, lat, lng, hours, isInService, cashAvailable: isInService && cashAvailable };
 }

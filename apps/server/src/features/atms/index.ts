@@ -1,7 +1,11 @@
-export { createAtm, listAtmFleet, listAtms, recordHeartbeat } from './atms.ts';
+export { addAtm, issueCredential, loadAtmsByName, lockAtmNames, revokeCredential } from './atm-fleet.ts';
+export { type AtmRow, createAtm, listAtmFleet, listAtms, recordHeartbeat } from './atms.ts';
 export { claimCashCode } from './claim-cash-code.ts';
 export { CASH_CODE_WORK } from './close-cash-code.ts';
+export { registerAtmFleetRoutes } from './console-routes.ts';
+export { correctClaim } from './correct-claim.ts';
 export { createCashCode } from './create-cash-code.ts';
+export { inspectClaim } from './inspect-claim.ts';
 export { registerAtmMachineRoutes } from './machine-routes.ts';
-export { listRefusedReports, listUnreportedClaims, reportClaim } from './report-claim.ts';
+export { REPORT_TIMEOUT_MINUTES, reportClaim } from './report-claim.ts';
 export { registerAtmRoutes } from './routes.ts';

@@ -1,20 +1,22 @@
 import type { AtmClaim, AtmReport } from '@wallet/api';
 import { MAX_CASH_CENTS } from '@wallet/domain';
-import { subMinutes } from 'date-fns/subMinutes';
-import type { Selectable } from 'kysely';
 import type { Context } from '../../context.ts';
-import type { Database, DbTransaction } from '../../database/create-database.ts';
-import type { Tables } from '../../database/tables/index.ts';
+import type { DbTransaction } from '../../database/create-database.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { abandonDollarTransfer, completeDollarTransfer } from '../dollar-transfers/index.ts';
 import { type CashCodeRow, lockClaim, toClaim } from './cash-codes.ts';
 
-const REPORT_TIMEOUT_MINUTES = 10;
-const MAX_LISTED_REPORT_COUNT = 100;
+/** A claim without a report goes to the operators after this time. */
+export const REPORT_TIMEOUT_MINUTES = 10;
 
 type ClaimReport = AtmReport & { atmId: string; claimId: string };
 
-async function recordReport(
+export function getMaxReportCents({ type, usdCents }: CashCodeRow): number {
+  return type === 'withdraw' ? usdCents : MAX_CASH_CENTS;
+}
+
+/** Books what was dispensed or counted for a claimed code, whose row lock the caller holds. */
+export async function recordReport(
   dbTransaction: DbTransaction,
   cashCode: CashCodeRow,
   reportedCents: number,
@@ -49,7 +51,7 @@ async function evaluateReport(
       ? toClaim(claimId, cashCode)
       : new ApiError('atm_report_conflict', `claimId=${claimId} has reportedCents=${cashCode.reportedCents}`);
   }
-  const maxCents = cashCode.type === 'withdraw' ? cashCode.usdCents : MAX_CASH_CENTS;
+  const maxCents = getMaxReportCents(cashCode);
   if (usdCents > maxCents) {
     return new ApiError('atm_report_too_large', `usdCents=${usdCents} exceeds maxCents=${maxCents}`);
   }
@@ -83,31 +85,4 @@ export async function reportClaim(
     throw result;
   }
   return result;
-}
-
-/** Returns the newest refused reports that disagree with the ledger. A failure of a void claim does not. */
-export function listRefusedReports(database: Database): Promise<Selectable<Tables['refusedAtmReports']>[]> {
-  return database
-    .selectFrom('refusedAtmReports')
-    .selectAll()
-    .where((builder) => builder('usdCents', '>', 0).or('errorCode', '<>', 'not_found'))
-    .orderBy('receivedAt', 'desc')
-    .limit(MAX_LISTED_REPORT_COUNT)
-    .execute();
-}
-
-/** Returns the claims whose report is overdue, oldest first. An operator must check each against the machine's journal. */
-export function listUnreportedClaims({
-  database,
-  clock,
-}: Pick<Context, 'database' | 'clock'>): Promise<
-  Pick<CashCodeRow, 'atmId' | 'claimId' | 'type' | 'usdCents' | 'claimedAt'>[]
-> {
-  return database
-    .selectFrom('cashCodes')
-    .select(['atmId', 'claimId', 'type', 'usdCents', 'claimedAt'])
-    .where('status', '=', 'claimed')
-    .where('claimedAt', '<=', subMinutes(clock.getNow(), REPORT_TIMEOUT_MINUTES))
-    .orderBy('claimedAt')
-    .execute();
 }

@@ -15,3 +15,12 @@ export function executeAudited<Result>(
     return result;
   });
 }
+
+/** Records a read of personal data. Await it before the data leaves the server. */
+export function recordRead(
+  { database, clock }: Context,
+  actor: Actor,
+  event: Omit<NewAuditEvent, 'createdAt'>,
+): Promise<void> {
+  return recordAuditEvent(database, actor, { ...event, createdAt: clock.getNow() });
+}

@@ -3,8 +3,9 @@ import type { ErrorCode } from '@wallet/api';
 import { findPause } from '../../auth/pauses.ts';
 import type { Context } from '../../context.ts';
 import { decryptData } from '../../crypto/encryption.ts';
-import { type TransferOrder, transferOrderSchema } from '../../gateways/bank/bank-gateway.ts';
+import { type NetworkTransfer, type TransferOrder, transferOrderSchema } from '../../gateways/bank/bank-gateway.ts';
 import type { PaymentAttempt, PaymentProcessor } from '../../jobs/pending-payments.ts';
+import { isReleaseProposed } from '../../jobs/rail-inspection.ts';
 import { abandonDollarTransfer, completeDollarTransfer } from '../dollar-transfers/index.ts';
 
 const FAILURE_CODES = new Map<unknown, ErrorCode>([
@@ -13,7 +14,7 @@ const FAILURE_CODES = new Map<unknown, ErrorCode>([
   ['limitExceeded', 'bank_limit_exceeded'],
 ]);
 
-async function loadOrder({ database, config }: Context, transactionId: string): Promise<TransferOrder> {
+export async function loadOrder({ database, config }: Context, transactionId: string): Promise<TransferOrder> {
   const { encryptedAccountNumber, ...order } = await database
     .selectFrom('bankTransfers')
     .innerJoin('bankAccounts', 'bankAccounts.id', 'bankTransfers.bankAccountId')
@@ -23,17 +24,21 @@ async function loadOrder({ database, config }: Context, transactionId: string): 
   return { ...order, accountNumber: decryptData(config.encryptionKey, encryptedAccountNumber).toString() };
 }
 
+export function isSameOrder(transfer: NetworkTransfer, order: TransferOrder): boolean {
+  return isDeepStrictEqual(transferOrderSchema.parse(transfer), order);
+}
+
 /** Submits a transfer, or queries one that may have been submitted, and books the result if it is final. */
 async function processBankTransfer(context: Context, { transactionId, attemptCount }: PaymentAttempt): Promise<void> {
   const { database, gateways, clock, logger } = context;
   const order = await loadOrder(context, transactionId);
   const knownTransfer = attemptCount > 1 ? await gateways.bank.findTransfer(order.id) : null;
-  if (!knownTransfer && (await findPause(database, 'bank'))) {
+  if (!knownTransfer && ((await findPause(database, 'bank')) || (await isReleaseProposed(database, transactionId)))) {
     return;
   }
   const transfer = knownTransfer ?? (await gateways.bank.submitTransfer(order));
 
-  if (!isDeepStrictEqual(transferOrderSchema.parse(transfer), order)) {
+  if (!isSameOrder(transfer, order)) {
     logger.error({ transactionId }, 'the bank reported another account or amount; the transfer stays pending');
     return;
   }

@@ -9,6 +9,7 @@ import {
   readTaxId,
   requireBusinessById,
 } from './businesses.ts';
+import { deleteVerification } from './request-verification.ts';
 
 /** Applies the fields of `update` that are present. Another legal name or tax ID needs a new verification. */
 export async function updateBusiness(
@@ -25,6 +26,9 @@ export async function updateBusiness(
     const currentTaxId = readTaxId(config, current);
     const { taxId = currentTaxId, legalName = current.legalName, tradeName, settlementCurrency } = update;
     const isSameTaxpayer = taxId === currentTaxId && legalName === current.legalName;
+    if (!isSameTaxpayer) {
+      await deleteVerification(dbTransaction, id);
+    }
 
     const row = await dbTransaction
       .updateTable('businesses')

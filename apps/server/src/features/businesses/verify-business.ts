@@ -1,7 +1,10 @@
 import type { Context } from '../../context.ts';
+import type { DbTransaction } from '../../database/create-database.ts';
 import { isUniqueViolation } from '../../database/errors.ts';
 import { ApiError } from '../../http/api-error.ts';
+import { COMMAND_ACTOR, recordAuditEvent } from '../audit/index.ts';
 import { computeTaxIdHash, readTaxId } from './businesses.ts';
+import { deleteVerification } from './request-verification.ts';
 
 interface VerificationContext extends Pick<Context, 'database' | 'clock'> {
   config: Pick<Context['config'], 'hashKey'>;
@@ -18,27 +21,42 @@ export async function findVerifiedTaxId({ database, config }: Context, walletId:
   return business ? readTaxId(config, business) : null;
 }
 
-/**
- * Records an operator's finding that the user with `ownerPhone` controls `taxId`, and returns the business's legal name.
- * Matching on `taxId` keeps the owner from substituting another one during the review.
- */
-export async function verifyBusiness(
-  { database, clock, config }: VerificationContext,
-  { ownerPhone, taxId }: { ownerPhone: string; taxId: string },
-): Promise<string> {
+export async function markVerified(dbTransaction: DbTransaction, id: string, verifiedAt: Date): Promise<void> {
   try {
-    const { legalName } = await database
-      .updateTable('businesses')
-      .set({ verifiedAt: clock.getNow() })
-      .where('ownerUserId', '=', database.selectFrom('users').select('id').where('phone', '=', ownerPhone))
-      .where('taxIdHash', '=', computeTaxIdHash(config.hashKey, taxId))
-      .returning('legalName')
-      .executeTakeFirstOrThrow(() => new ApiError('not_found', 'no business has that ownerPhone and taxId'));
-    return legalName;
+    await dbTransaction.updateTable('businesses').set({ verifiedAt }).where('id', '=', id).execute();
   } catch (error) {
     if (isUniqueViolation(error, 'businesses_verified_tax_id')) {
-      throw new ApiError('tax_id_in_use', 'another verified business has that taxId');
+      throw new ApiError('tax_id_in_use', `another verified business has the taxId of businessId=${id}`);
     }
     throw error;
   }
+}
+
+/**
+ * Verifies a business without a request from its owner, and returns its legal name.
+ * Matching on `taxId` keeps the owner from substituting another one during the review.
+ */
+export function verifyBusiness(
+  { database, clock, config }: VerificationContext,
+  { ownerPhone, taxId }: { ownerPhone: string; taxId: string },
+): Promise<string> {
+  return database.transaction().execute(async (dbTransaction) => {
+    const { id, ownerUserId, legalName } = await dbTransaction
+      .selectFrom('businesses')
+      .select(['id', 'ownerUserId', 'legalName'])
+      .where('ownerUserId', '=', dbTransaction.selectFrom('users').select('id').where('phone', '=', ownerPhone))
+      .where('taxIdHash', '=', computeTaxIdHash(config.hashKey, taxId))
+      .forNoKeyUpdate()
+      .executeTakeFirstOrThrow(() => new ApiError('not_found', 'no business has that ownerPhone and taxId'));
+    const createdAt = clock.getNow();
+    await markVerified(dbTransaction, id, createdAt);
+    await deleteVerification(dbTransaction, id);
+    await recordAuditEvent(dbTransaction, COMMAND_ACTOR, {
+      action: 'business.decide',
+      targetId: ownerUserId,
+      details: { status: 'approved' },
+      createdAt,
+    });
+    return legalName;
+  });
 }

@@ -8,12 +8,12 @@ import { createBankCustomer, prepareCashCode, runWorkerAfter } from '../../../te
 import { buildTransferRequest, signInWithCode, WRONG_PIN } from '../../../test/requests.ts';
 import { createTestUser, testContext } from '../../../test/test-server.ts';
 import { verifyLedger } from '../../ledger/verify-ledger.ts';
-import { decideKyc, listPendingKycCases } from '../kyc/index.ts';
+import { decideKyc, listKycCases } from '../kyc/index.ts';
 import { queryHistory } from '../transactions/index.ts';
 import { cancelDeletion, eraseUser, listDeletionCases, returnErasedBalance } from './index.ts';
 
 async function approveIdentity(phone) {
-  const { id } = (await listPendingKycCases(testContext)).find((kycCase) => kycCase.phone === phone);
+  const { id } = (await listKycCases(testContext)).items.find((kycCase) => kycCase.phone === phone);
   await decideKyc(testContext, id, { status: 'approved' });
 }
 
@@ -194,7 +194,8 @@ describe('a later on-chain deposit', () => {
 
     await depositOnchain(invoice);
 
-    expect((await listDeletionCases(testContext)).at(-1)).toMatchObject({ userId: recipient.userId, hasBalance: true });
+    const { items } = await listDeletionCases(testContext, { status: 'erased' });
+    expect(items).toMatchObject([{ id: recipient.userId, hasBalance: true }]);
   });
 });
 
@@ -244,7 +245,7 @@ describe('an erasure', () => {
     const { api } = await signInWithCode(phone);
     await api.submitKyc(buildKycRequest({ nationalId }));
     await api.setPin({ pin: NEW_PIN });
-    await decideKyc(testContext, (await listPendingKycCases(testContext))[0].id, { status: 'approved' });
+    await decideKyc(testContext, (await listKycCases(testContext)).items[0].id, { status: 'approved' });
 
     expect(await api.getUser()).toMatchObject({ phone, kycStatus: 'approved' });
   });

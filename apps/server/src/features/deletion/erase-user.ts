@@ -1,6 +1,8 @@
 import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
 import type { DbTransaction } from '../../database/create-database.ts';
+import { type Actor, COMMAND_ACTOR, executeAudited } from '../audit/index.ts';
+import { deleteVerification } from '../businesses/index.ts';
 import { releasePhone } from '../users/index.ts';
 import { assertWalletsEmpty, listWalletIds } from './deletion-blocker.ts';
 import { lockDeletionRequest } from './review-deletions.ts';
@@ -33,16 +35,28 @@ async function unassignTerminals(dbTransaction: DbTransaction, employeePhone: st
     .execute();
 }
 
+async function unverifyBusiness(dbTransaction: DbTransaction, ownerUserId: string): Promise<void> {
+  const business = await dbTransaction
+    .updateTable('businesses')
+    .set({ verifiedAt: null })
+    .where('ownerUserId', '=', ownerUserId)
+    .returning('id')
+    .executeTakeFirst();
+  if (business) {
+    await deleteVerification(dbTransaction, business.id);
+  }
+}
+
 /** Carries out a deletion request. It frees the phone number, national ID and tax ID, and changes no financial record. */
-export async function eraseUser({ database, clock }: Context, userId: string): Promise<void> {
-  await database.transaction().execute(async (dbTransaction) => {
+export async function eraseUser(context: Context, userId: string, actor: Actor = COMMAND_ACTOR): Promise<void> {
+  await executeAudited(context, actor, { action: 'deletion.erase', targetId: userId }, async (dbTransaction) => {
     const { phone } = await lockDeletionRequest(dbTransaction, userId);
     await assertWalletsEmpty(dbTransaction, await listWalletIds(dbTransaction, userId));
 
     await eraseIdentity(dbTransaction, userId);
     await unassignTerminals(dbTransaction, phone);
     await releasePhone(dbTransaction, userId);
-    await dbTransaction.updateTable('businesses').set({ verifiedAt: null }).where('ownerUserId', '=', userId).execute();
+    await unverifyBusiness(dbTransaction, userId);
     await dbTransaction
       .updateTable('users')
       .set({
@@ -51,7 +65,7 @@ export async function eraseUser({ database, clock }: Context, userId: string): P
         pinHash: null,
         kycStatus: 'none',
         kycRejectionReason: null,
-        erasedAt: clock.getNow(),
+        erasedAt: context.clock.getNow(),
       })
       .where('id', '=', userId)
       .execute();

@@ -1,3 +1,4 @@
+export { registerDeletionCaseRoutes } from './console-routes.ts';
 export { eraseUser } from './erase-user.ts';
 export { purgeExpiredRecords } from './purge-expired-records.ts';
 export { returnErasedBalance } from './return-erased-balance.ts';

@@ -1,12 +1,15 @@
+import type { Page } from '@wallet/api';
+import type { DeletionCase, DeletionQuery } from '@wallet/api/console';
 import { getPartialName } from '@wallet/domain';
 import { type NotNull, sql } from 'kysely';
 import type { Context } from '../../context.ts';
+import { buildCursorCondition } from '../../database/build-cursor-condition.ts';
 import type { DbTransaction } from '../../database/create-database.ts';
 import { ApiError } from '../../http/api-error.ts';
+import { buildPage, DEFAULT_PAGE_SIZE } from '../../http/build-page.ts';
+import { type Actor, COMMAND_ACTOR, executeAudited } from '../audit/index.ts';
 import { getDisplayName } from '../businesses/index.ts';
 import { getErasureDeadline } from './request-deletion.ts';
-
-const MAX_CASE_COUNT = 50;
 
 /** Builds the ids of `getWalletAccount`, because `accounts` has no index on its wallet. */
 const HAS_BALANCE = sql<boolean>`exists (
@@ -14,36 +17,29 @@ const HAS_BALANCE = sql<boolean>`exists (
   where wallets.user_id = users.id and balance > 0
 )`;
 
-interface DeletionCase {
-  userId: string;
-  /** Null after the erasure. */
-  fullName: string | null;
-  requestedAt: Date;
-  dueAt: Date;
-  erasedAt: Date | null;
-  /** Whether money, such as an on-chain deposit, has arrived since the request. */
-  hasBalance: boolean;
-}
-
-/** Returns the oldest open requests, followed by the erased accounts that have since received money. */
-export async function listDeletionCases({ database }: Context): Promise<DeletionCase[]> {
+/** Returns the open requests, or the erased accounts that have since received money, oldest request first. */
+export async function listDeletionCases(
+  { database }: Context,
+  { status = 'open', cursor, limit = DEFAULT_PAGE_SIZE }: DeletionQuery = {},
+): Promise<Page<DeletionCase>> {
   const rows = await database
     .selectFrom('users')
-    .select([
-      'id as userId',
-      'fullName',
-      'deletionRequestedAt as requestedAt',
-      'erasedAt',
-      HAS_BALANCE.as('hasBalance'),
-    ])
+    .select(['id', 'fullName', 'deletionRequestedAt as requestedAt', 'erasedAt', HAS_BALANCE.as('hasBalance')])
     .where('deletionRequestedAt', 'is not', null)
-    .where((builder) => builder.or([builder('erasedAt', 'is', null), HAS_BALANCE]))
-    .orderBy('erasedAt', (order) => order.desc().nullsFirst())
+    .where(status === 'open' ? sql<boolean>`erased_at is null` : sql<boolean>`erased_at is not null and ${HAS_BALANCE}`)
+    .where(buildCursorCondition('users', 'deletionRequestedAt', cursor))
     .orderBy('deletionRequestedAt')
-    .limit(MAX_CASE_COUNT)
+    .orderBy('id')
+    .limit(limit + 1)
     .$narrowType<{ requestedAt: NotNull }>()
     .execute();
-  return rows.map((row) => ({ ...row, dueAt: getErasureDeadline(row.requestedAt) }));
+  const cases = rows.map((row) => ({
+    ...row,
+    requestedAt: row.requestedAt.toISOString(),
+    dueAt: getErasureDeadline(row.requestedAt).toISOString(),
+    erasedAt: row.erasedAt?.toISOString() ?? null,
+  }));
+  return buildPage(cases, limit);
 }
 
 /** Locks the user of an open request. Throws `not_found` if there is none. */
@@ -62,8 +58,14 @@ export function lockDeletionRequest(
 }
 
 /** Withdraws an open request, so that the user can sign in and receive again. Removed terminals stay removed. */
-export async function cancelDeletion({ database }: Context, userId: string): Promise<void> {
-  await database.transaction().execute(async (dbTransaction) => {
+export async function cancelDeletion(
+  context: Context,
+  userId: string,
+  actor: Actor = COMMAND_ACTOR,
+  reason?: string,
+): Promise<void> {
+  const event = { action: 'deletion.cancel', targetId: userId, details: { reason } } as const;
+  await executeAudited(context, actor, event, async (dbTransaction) => {
     const { fullName, kycStatus } = await lockDeletionRequest(dbTransaction, userId);
     await dbTransaction.updateTable('users').set({ deletionRequestedAt: null }).where('id', '=', userId).execute();
 

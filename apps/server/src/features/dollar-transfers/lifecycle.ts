@@ -39,34 +39,39 @@ interface Completion {
   completedAt: Date;
 }
 
-/** Credits a deposit or settles a withdrawal that its rail has confirmed. A repeat changes nothing. */
+/** Credits a deposit or settles a withdrawal that its rail has confirmed. A repeat changes nothing and returns false. */
 export async function completeDollarTransfer(
   dbTransaction: DbTransaction,
   { id, type, usdCents }: DollarTransfer,
   { rail, movedCents, externalRef, completedAt }: Completion,
-): Promise<void> {
+): Promise<boolean> {
   const result = { transactionId: id, clearingAccount: getSystemAccount(rail, 'USD'), amount: movedCents, externalRef };
   if (type === 'deposit') {
-    await completeDeposit(dbTransaction, { ...result, completedAt });
-    return;
+    return completeDeposit(dbTransaction, { ...result, completedAt });
   }
   const isSettled = await settleReservation(dbTransaction, { ...result, feeAmount: 0, settledAt: completedAt });
   if (isSettled && movedCents < usdCents) {
     await restoreWithdrawalLimit(dbTransaction, id, usdCents - movedCents);
   }
+  return isSettled;
 }
 
-/** Ends a transfer that is known to have moved nothing. A repeat changes nothing. */
+/** Ends a transfer that is known to have moved nothing. A repeat changes nothing and returns false. */
 export async function abandonDollarTransfer(
   dbTransaction: DbTransaction,
   { id, type, usdCents }: DollarTransfer,
   { abandonedAt, ...outcome }: Pick<Release, 'status' | 'failureReason'> & { abandonedAt: Date },
-): Promise<void> {
+): Promise<boolean> {
   if (type === 'deposit') {
-    await abandonDeposit(dbTransaction, { ...outcome, transactionId: id, abandonedAt });
-    return;
+    return abandonDeposit(dbTransaction, { ...outcome, transactionId: id, abandonedAt });
   }
-  if (await releaseReservation(dbTransaction, { ...outcome, transactionId: id, releasedAt: abandonedAt })) {
+  const isReleased = await releaseReservation(dbTransaction, {
+    ...outcome,
+    transactionId: id,
+    releasedAt: abandonedAt,
+  });
+  if (isReleased) {
     await restoreWithdrawalLimit(dbTransaction, id, usdCents);
   }
+  return isReleased;
 }

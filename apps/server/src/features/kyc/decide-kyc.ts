@@ -1,11 +1,11 @@
-import { getPartialName, type KycRejectionReason } from '@wallet/domain';
+import type { IdentityDecision } from '@wallet/api/console';
+import { getPartialName } from '@wallet/domain';
 import type { Context } from '../../context.ts';
 import type { DbTransaction } from '../../database/create-database.ts';
 import { isUniqueViolation } from '../../database/errors.ts';
 import { ApiError } from '../../http/api-error.ts';
+import { type Actor, COMMAND_ACTOR, recordAuditEvent } from '../audit/index.ts';
 import { enqueueNotification } from '../notifications/index.ts';
-
-export type KycDecision = { status: 'approved' } | { status: 'rejected'; reason: KycRejectionReason };
 
 interface Identity {
   userId: string;
@@ -47,7 +47,8 @@ async function approveUser(
 export async function decideKyc(
   { database, clock }: Context,
   submissionId: string,
-  decision: KycDecision,
+  decision: IdentityDecision,
+  actor: Actor = COMMAND_ACTOR,
 ): Promise<void> {
   const rejectionReason = decision.status === 'rejected' ? decision.reason : null;
   await database.transaction().execute(async (dbTransaction) => {
@@ -72,5 +73,11 @@ export async function decideKyc(
         .execute();
     }
     await enqueueNotification(dbTransaction, identity.userId, 'kycDecision');
+    await recordAuditEvent(dbTransaction, actor, {
+      action: 'kyc.decide',
+      targetId: identity.userId,
+      details: { ...decision, caseId: submissionId },
+      createdAt: clock.getNow(),
+    });
   });
 }

@@ -3,7 +3,7 @@ import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 import { countConcurrentOutcomes, signInWithCode } from '../../../test/requests.ts';
 import { createTestUser, testContext } from '../../../test/test-server.ts';
-import { decideKyc, getKycPhoto, listPendingKycCases } from './index.ts';
+import { decideKyc, getKycPhoto, listKycCases } from './index.ts';
 
 function createImage(width, height) {
   return sharp({ create: { width, height, channels: 3, background: 'gray' } });
@@ -13,7 +13,7 @@ async function submitCase(overrides) {
   const { api, phone } = await signInWithCode();
   await api.submitKyc(buildKycRequest(overrides));
   await api.setPin({ pin: '802461' });
-  const { id } = (await listPendingKycCases(testContext)).find((kycCase) => kycCase.phone === phone);
+  const { id } = (await listKycCases(testContext)).items.find((kycCase) => kycCase.phone === phone);
   return { api, id };
 }
 

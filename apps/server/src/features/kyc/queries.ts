@@ -1,42 +1,9 @@
 import type { PersonalDetails } from '@wallet/api';
+import type { PhotoKind } from '@wallet/api/console';
 import type { Context } from '../../context.ts';
 import { decryptData } from '../../crypto/encryption.ts';
 import { ApiError } from '../../http/api-error.ts';
-import { type PhotoKind, readPhoto } from './stored-photos.ts';
-
-const MAX_CASE_COUNT = 50;
-
-interface KycCase {
-  id: string;
-  phone: string;
-  fullName: string;
-  nationalId: string;
-  birthDate: string;
-  submittedAt: Date;
-}
-
-/** Returns the oldest submissions that await review. */
-export async function listPendingKycCases({ database, config }: Context): Promise<KycCase[]> {
-  const rows = await database
-    .selectFrom('kycSubmissions')
-    .innerJoin('users', 'users.id', 'kycSubmissions.userId')
-    .select([
-      'kycSubmissions.id',
-      'phone',
-      'kycSubmissions.fullName',
-      'encryptedNationalId',
-      'birthDate',
-      'submittedAt',
-    ])
-    .where('status', '=', 'pending')
-    .orderBy('submittedAt')
-    .limit(MAX_CASE_COUNT)
-    .execute();
-  return rows.map(({ encryptedNationalId, ...row }) => ({
-    ...row,
-    nationalId: decryptData(config.encryptionKey, encryptedNationalId).toString(),
-  }));
-}
+import { readPhoto } from './stored-photos.ts';
 
 /** Returns one photo of a submission as a JPEG. */
 export function getKycPhoto(context: Context, submissionId: string, kind: PhotoKind): Promise<Buffer> {

@@ -4,10 +4,11 @@ import { OWN_INVOICE_PROCESSOR } from './process-own-invoice-payment.ts';
 import { reconcileInvoices, startInvoiceSubscription } from './receive-payments.ts';
 
 export { assertInvoiceOpen, assertInvoiceUnpaid, inspectInvoice, type PayableInvoice } from './inspect-invoice.ts';
+export { inspectLightningPayment } from './inspect-lightning-payment.ts';
 export { findActivePayment } from './lightning-payments.ts';
 export { previewLightningPayment } from './preview-lightning-payment.ts';
 export { processOutgoingPayment } from './process-outgoing-payment.ts';
-export { reconcileInvoice } from './receive-payments.ts';
+export { reconcileInvoice, reconcileInvoices } from './receive-payments.ts';
 export { executeLightningPayment, sendLightningPayment } from './send-lightning-payment.ts';
 
 const RECONCILIATION_INTERVAL_MS = 15_000;

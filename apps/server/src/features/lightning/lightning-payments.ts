@@ -69,19 +69,30 @@ export async function closePayment(
   return numUpdatedRows > 0n;
 }
 
-/** Refunds `payment`. `resolvedAt` is when its last HTLC failed. Omit it if no recipient could have held an HTLC. */
-export function failPayment(
+/**
+ * Refunds `payment`, and returns false if it has changed since it was read.
+ * `resolvedAt` is when its last HTLC failed. Omit it if no recipient could have held an HTLC.
+ */
+export async function recordFailure(
+  dbTransaction: DbTransaction,
+  payment: LightningPayment,
+  failure: { failureReason: ErrorCode; resolvedAt?: Date; closedAt: Date },
+): Promise<boolean> {
+  const wasOpen = await closePayment(dbTransaction, payment, 'failed');
+  if (wasOpen) {
+    const dispatchedAt = failure.resolvedAt ? payment.dispatchedAt : null;
+    await releaseSend(dbTransaction, { ...failure, transactionId: payment.transactionId, dispatchedAt });
+  }
+  return wasOpen;
+}
+
+/** Runs `recordFailure` in its own database transaction. */
+export async function failPayment(
   { database, clock }: Context,
   payment: LightningPayment,
   failureReason: ErrorCode,
   resolvedAt?: Date,
 ): Promise<void> {
-  const { transactionId } = payment;
-  const dispatchedAt = resolvedAt ? payment.dispatchedAt : null;
-  return database.transaction().execute(async (dbTransaction) => {
-    if (await closePayment(dbTransaction, payment, 'failed')) {
-      const closedAt = clock.getNow();
-      await releaseSend(dbTransaction, { transactionId, failureReason, dispatchedAt, resolvedAt, closedAt });
-    }
-  });
+  const failure = { failureReason, resolvedAt, closedAt: clock.getNow() };
+  await database.transaction().execute((dbTransaction) => recordFailure(dbTransaction, payment, failure));
 }

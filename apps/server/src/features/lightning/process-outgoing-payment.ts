@@ -3,14 +3,16 @@ import { convertMsatToSatsRoundingUp, MSAT_PER_SAT } from '@wallet/domain';
 import { addSeconds } from 'date-fns/addSeconds';
 import { findPause } from '../../auth/pauses.ts';
 import type { Context } from '../../context.ts';
+import type { DbTransaction } from '../../database/create-database.ts';
 import type { NodePayment, PaymentFailure } from '../../gateways/lnd/payments.ts';
 import { LEASE_SECONDS, type PaymentProcessor } from '../../jobs/pending-payments.ts';
+import { MAX_TRANSIT_SECONDS } from '../../jobs/rail-inspection.ts';
 import { updateRailDetails } from '../../ledger/transactions.ts';
 import { settleSend } from '../bitcoin/index.ts';
 import { closePayment, failPayment, getLightningPayment, type LightningPayment } from './lightning-payments.ts';
 
-/** A request starts within one lease of `dispatchedAt`. The second lease is the margin for its deadline and clock skew. */
-const MAX_TRANSIT_SECONDS = 2 * LEASE_SECONDS;
+/** `lost`: the node that sent the payment has lost its database or was replaced. The HTLCs can still settle. */
+type DispatchRecord = NodePayment | { status: 'absent' } | { status: 'lost' };
 
 const FAILURE_REASONS: Record<PaymentFailure, ErrorCode> = {
   noRoute: 'lightning_no_route',
@@ -23,48 +25,64 @@ function getRoundingMsat(amountMsat: bigint): number {
   return Number(BigInt(convertMsatToSatsRoundingUp(amountMsat)) * MSAT_PER_SAT - amountMsat);
 }
 
-function settlePayment(
-  { database, clock }: Context,
+/** Settles `payment`. Returns false if it has ended since it was read. */
+export async function recordSuccess(
+  dbTransaction: DbTransaction,
   payment: LightningPayment,
-  { preimage, amountMsat, feeMsat }: Extract<NodePayment, { status: 'succeeded' }>,
-): Promise<void> {
+  { preimage, amountMsat, feeMsat }: { preimage: string; amountMsat: bigint; feeMsat: bigint },
+  closedAt: Date,
+): Promise<boolean> {
   const { transactionId, amount: amountSats, dispatchedAt } = payment;
-  return database.transaction().execute(async (dbTransaction) => {
-    if (await closePayment(dbTransaction, payment, 'succeeded')) {
-      const closedAt = clock.getNow();
-      const feeSats = convertMsatToSatsRoundingUp(feeMsat);
-      await settleSend(dbTransaction, { transactionId, amountSats, feeSats, dispatchedAt, closedAt });
-      await updateRailDetails(dbTransaction, transactionId, { preimage }, closedAt);
-      const roundingMsat = getRoundingMsat(amountMsat) + getRoundingMsat(feeMsat);
-      if (roundingMsat > 0) {
-        await dbTransaction.insertInto('roundingEntries').values({ transactionId, amountMsat: roundingMsat }).execute();
-      }
-    }
-  });
+  if (!(await closePayment(dbTransaction, payment, 'succeeded'))) {
+    return false;
+  }
+  const feeSats = convertMsatToSatsRoundingUp(feeMsat);
+  await settleSend(dbTransaction, { transactionId, amountSats, feeSats, dispatchedAt, closedAt });
+  await updateRailDetails(dbTransaction, transactionId, { preimage }, closedAt);
+  const roundingMsat = getRoundingMsat(amountMsat) + getRoundingMsat(feeMsat);
+  if (roundingMsat > 0) {
+    await dbTransaction.insertInto('roundingEntries').values({ transactionId, amountMsat: roundingMsat }).execute();
+  }
+  return true;
+}
+
+/** Returns the node's record of a dispatched payment. The record of an earlier attempt at the invoice does not count. */
+export async function findDispatchRecord({ gateways }: Context, payment: LightningPayment): Promise<DispatchRecord> {
+  if (payment.nodePublicKey && payment.nodePublicKey !== (await gateways.lnd.getPublicKey())) {
+    return { status: 'lost' };
+  }
+  const record = await gateways.lnd.findPayment(payment.paymentHash);
+  if (!record || (record.status === 'failed' && record.attemptId === payment.previousAttemptId)) {
+    return { status: payment.isAcknowledged ? 'lost' : 'absent' };
+  }
+  return record;
+}
+
+/** Without `keep-failed-payment-attempts`, LND deletes failed HTLCs. A payment seen in flight could have been held. */
+export function getResolveTime(
+  payment: LightningPayment,
+  record: { resolvedAt: Date | null },
+  now: Date,
+): Date | undefined {
+  return record.resolvedAt ?? (payment.isAcknowledged ? now : undefined);
 }
 
 /** Applies the node's record of a dispatched payment. With no record, the payment fails unless `canBeInTransit`. */
 async function trackPayment(context: Context, payment: LightningPayment, canBeInTransit: boolean): Promise<void> {
   const { transactionId, nodePublicKey } = payment;
-  if (nodePublicKey && nodePublicKey !== (await context.gateways.lnd.getPublicKey())) {
-    context.logger.error({ alert: 'unknownPayment', transactionId, nodePublicKey }, 'another node has this payment');
-    return;
-  }
-  const record = await context.gateways.lnd.findPayment(payment.paymentHash);
-  if (!record || (record.status === 'failed' && record.attemptId === payment.previousAttemptId)) {
-    if (payment.isAcknowledged) {
-      // The node has lost its database. The payment's HTLCs can still settle.
-      context.logger.error({ alert: 'unknownPayment', transactionId }, 'the node has no record of a payment in flight');
-    } else if (!canBeInTransit) {
-      const isExpired = payment.expiresAt <= context.clock.getNow();
-      await failPayment(context, payment, isExpired ? 'invoice_expired' : 'bitcoin_payment_failed');
+  const record = await findDispatchRecord(context, payment);
+  const now = context.clock.getNow();
+  if (record.status === 'lost') {
+    const alert = { alert: 'unknownPayment', transactionId, nodePublicKey };
+    context.logger.error(alert, 'the node has no record of a payment in flight');
+  } else if (record.status === 'absent') {
+    if (!canBeInTransit) {
+      await failPayment(context, payment, payment.expiresAt <= now ? 'invoice_expired' : 'bitcoin_payment_failed');
     }
   } else if (record.status === 'succeeded') {
-    await settlePayment(context, payment, record);
+    await context.database.transaction().execute((dbTransaction) => recordSuccess(dbTransaction, payment, record, now));
   } else if (record.status === 'failed') {
-    // Without `keep-failed-payment-attempts`, LND deletes failed HTLCs. A payment seen in flight could have been held.
-    const resolvedAt = record.resolvedAt ?? (payment.isAcknowledged ? context.clock.getNow() : undefined);
-    await failPayment(context, payment, FAILURE_REASONS[record.failure], resolvedAt);
+    await failPayment(context, payment, FAILURE_REASONS[record.failure], getResolveTime(payment, record, now));
   } else if (!payment.isAcknowledged) {
     await context.database
       .updateTable('lightningPayments')

@@ -4,7 +4,7 @@ import { createOwner, inviteEmployee, makeSale } from '../../../test/businesses.
 import { createBankCustomer, getUsdCents, runWorkerAfter } from '../../../test/dollar-transfers.ts';
 import { buildTransferRequest } from '../../../test/requests.ts';
 import { advanceTime, createTestUser, testContext } from '../../../test/test-server.ts';
-import { decideKyc, listPendingKycCases } from '../kyc/index.ts';
+import { decideKyc, listKycCases } from '../kyc/index.ts';
 
 const fakePush = testContext.fakes.push;
 
@@ -85,7 +85,7 @@ it.each([
   { decision: { status: 'rejected', reason: 'unreadablePhoto' }, title: 'We couldn’t verify your identity' },
 ])('announces the KYC decision $decision.status', async ({ decision, title }) => {
   const { receivePushes } = await enablePushes(await createTestUser({ kycStatus: 'pending' }));
-  const [kycCase] = await listPendingKycCases(testContext);
+  const [kycCase] = (await listKycCases(testContext)).items;
 
   await decideKyc(testContext, kycCase.id, decision);
 

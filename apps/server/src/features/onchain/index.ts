@@ -3,6 +3,7 @@ import { WITHDRAWAL_PROCESSOR } from './process-withdrawal.ts';
 import { scanChain } from './scan-chain.ts';
 
 export { hasRequiredConfirmations } from './confirmations.ts';
+export { inspectWithdrawal } from './inspect-withdrawal.ts';
 export { previewOnchainPayment } from './preview-onchain-payment.ts';
 export { RESCAN_BLOCK_COUNT, scanChain } from './scan-chain.ts';
 export { sendOnchainPayment } from './send-onchain-payment.ts';

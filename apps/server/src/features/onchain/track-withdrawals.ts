@@ -25,28 +25,35 @@ async function recordSubsidy(
   }
 }
 
+/** Settles a withdrawal whose transaction has confirmed. Returns false if its status has changed since it was read. */
+export async function settleWithdrawal(
+  dbTransaction: DbTransaction,
+  withdrawal: Withdrawal,
+  closedAt: Date,
+): Promise<boolean> {
+  const { transactionId, amount: amountSats, feeAmount: feeSats, minerFeeSats, signedAt: dispatchedAt } = withdrawal;
+  const wasOpen = await transitionWithdrawal(dbTransaction, withdrawal, { status: 'confirmed' });
+  if (wasOpen) {
+    await settleSend(dbTransaction, { transactionId, amountSats, feeSats, dispatchedAt, closedAt });
+    await recordSubsidy(dbTransaction, transactionId, minerFeeSats - feeSats, closedAt);
+  }
+  return wasOpen;
+}
+
 async function recordConfirmations(
   { database, clock }: Context,
   withdrawal: Withdrawal,
   transaction: ChainTransaction,
 ): Promise<void> {
-  const { transactionId, amount, feeAmount, minerFeeSats } = withdrawal;
+  const { transactionId } = withdrawal;
   const confirmationCount = getReportedConfirmationCount(transaction);
   if (confirmationCount === withdrawal.confirmationCount) {
     return;
   }
   await database.transaction().execute(async (dbTransaction) => {
     const now = clock.getNow();
-    const isDue = withdrawal.status === 'signed' && hasRequiredConfirmations(transaction);
-    if (isDue && (await transitionWithdrawal(dbTransaction, withdrawal, { status: 'confirmed' }))) {
-      await settleSend(dbTransaction, {
-        transactionId,
-        amountSats: amount,
-        feeSats: feeAmount,
-        dispatchedAt: withdrawal.signedAt,
-        closedAt: now,
-      });
-      await recordSubsidy(dbTransaction, transactionId, minerFeeSats - feeAmount, now);
+    if (withdrawal.status === 'signed' && hasRequiredConfirmations(transaction)) {
+      await settleWithdrawal(dbTransaction, withdrawal, now);
     }
     await updateRailDetails(dbTransaction, transactionId, { confirmationCount }, now);
   });

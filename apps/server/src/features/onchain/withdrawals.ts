@@ -51,18 +51,33 @@ export async function assertWithdrawalCapacity(dbTransaction: DbTransaction, wal
   }
 }
 
-/** Refunds a withdrawal that has no stored transaction, or whose transaction can never confirm. */
-export function failWithdrawal(
+/**
+ * Refunds a withdrawal that has no stored transaction, or whose transaction can never confirm.
+ * Returns false if its status has changed since it was read.
+ */
+export async function releaseWithdrawal(
+  dbTransaction: DbTransaction,
+  withdrawal: Withdrawal,
+  failureReason: ErrorCode,
+  closedAt: Date,
+): Promise<boolean> {
+  const { transactionId, signedAt: dispatchedAt } = withdrawal;
+  const wasOpen = await transitionWithdrawal(dbTransaction, withdrawal, { status: 'failed', needsInputRelease: true });
+  if (wasOpen) {
+    await releaseSend(dbTransaction, { transactionId, failureReason, dispatchedAt, closedAt });
+  }
+  return wasOpen;
+}
+
+/** Runs `releaseWithdrawal` in its own database transaction. */
+export async function failWithdrawal(
   { database, clock }: Context,
   withdrawal: Withdrawal,
   failureReason: ErrorCode,
 ): Promise<void> {
-  const { transactionId, signedAt: dispatchedAt } = withdrawal;
-  return database.transaction().execute(async (dbTransaction) => {
-    if (await transitionWithdrawal(dbTransaction, withdrawal, { status: 'failed', needsInputRelease: true })) {
-      await releaseSend(dbTransaction, { transactionId, failureReason, dispatchedAt, closedAt: clock.getNow() });
-    }
-  });
+  await database
+    .transaction()
+    .execute((dbTransaction) => releaseWithdrawal(dbTransaction, withdrawal, failureReason, clock.getNow()));
 }
 
 /** Separate from the refund, which must also work while the node is down. */

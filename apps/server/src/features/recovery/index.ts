@@ -1,3 +1,3 @@
 export { deleteAbandonedRecoveries } from './recoveries.ts';
-export { decideRecovery, getRecoveryPhoto, listPendingRecoveryCases } from './review-recovery.ts';
+export { decideRecovery, getRecoveryCase, getRecoveryPhoto, listRecoveryCases } from './review-recovery.ts';
 export { registerRecoveryRoutes } from './routes.ts';

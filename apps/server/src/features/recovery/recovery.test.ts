@@ -12,7 +12,7 @@ import {
 } from '../../../test/dollar-transfers.ts';
 import { buildTransferRequest, countConcurrentOutcomes, signInWithCode, WRONG_PIN } from '../../../test/requests.ts';
 import { advanceTime, createTestUser, testContext } from '../../../test/test-server.ts';
-import { decideRecovery, getRecoveryPhoto, listPendingRecoveryCases } from './index.ts';
+import { decideRecovery, getRecoveryPhoto, listRecoveryCases } from './index.ts';
 
 const APPROVAL = { status: 'approved' };
 const REJECTION = { status: 'rejected', reason: 'selfieMismatch' };
@@ -93,13 +93,13 @@ describe.each([
 
     const { recovery, phone } = await requestRecovery(user);
 
-    expect(await listPendingRecoveryCases(testContext)).toContainEqual(
+    expect((await listRecoveryCases(testContext)).items).toContainEqual(
       expect.objectContaining({
         id: recovery.id,
         type,
         phone,
         userId: user.userId,
-        kycSubmissionId: expect.any(String),
+        kycCaseId: expect.any(String),
       }),
     );
   });

@@ -1,43 +1,52 @@
-import type { Recovery } from '@wallet/api';
+import type { Page } from '@wallet/api';
+import type { IdentityDecision, PageQuery, PhotoKind, RecoveryCase } from '@wallet/api/console';
+import { type RawBuilder, sql } from 'kysely';
 import type { Context } from '../../context.ts';
+import { buildCursorCondition } from '../../database/build-cursor-condition.ts';
+import type { Database } from '../../database/create-database.ts';
 import { ApiError } from '../../http/api-error.ts';
-import { type KycDecision, type PhotoKind, readPhoto } from '../kyc/index.ts';
+import { buildPage, DEFAULT_PAGE_SIZE } from '../../http/build-page.ts';
+import { type Actor, COMMAND_ACTOR, recordAuditEvent } from '../audit/index.ts';
+import { readPhoto, selectLatestKycCaseId } from '../kyc/index.ts';
 
-const MAX_CASE_COUNT = 50;
-
-interface RecoveryCase extends Pick<Recovery, 'id' | 'type'> {
-  /** The number that the requester signed in with. */
-  phone: string;
-  /** The claimed account. Null if no account has the claimed national ID. */
-  userId: string | null;
-  fullName: string | null;
-  /** The account's latest KYC submission, whose photos the reviewer compares with the request's. */
-  kycSubmissionId: string | null;
-  submittedAt: Date;
-}
-
-/** Returns the oldest requests that await review. */
-export function listPendingRecoveryCases({ database }: Context): Promise<RecoveryCase[]> {
-  return database
+/** A completed or abandoned request has no session, so the join omits it. */
+async function queryRecoveryCases(
+  database: Database,
+  condition: RawBuilder<boolean>,
+  rowCount: number,
+): Promise<RecoveryCase[]> {
+  const rows = await database
     .selectFrom('recoveries')
     .innerJoin('sessions', 'sessions.id', 'recoveries.sessionId')
     .innerJoin('users as requester', 'requester.id', 'sessions.userId')
     .leftJoin('users as account', 'account.id', 'recoveries.userId')
-    .select(['recoveries.id', 'type', 'requester.phone', 'recoveries.userId', 'account.fullName', 'submittedAt'])
-    .select((builder) =>
-      builder
-        .selectFrom('kycSubmissions')
-        .select('kycSubmissions.id')
-        .whereRef('kycSubmissions.userId', '=', 'recoveries.userId')
-        .where('kycSubmissions.status', '<>', 'draft')
-        .orderBy('kycSubmissions.submittedAt', 'desc')
-        .limit(1)
-        .as('kycSubmissionId'),
-    )
-    .where('status', '=', 'pending')
+    .select(['recoveries.id', 'status', 'submittedAt', 'type', 'requester.phone'])
+    .select(['recoveries.userId', 'account.fullName', 'account.phone as accountPhone'])
+    .select(selectLatestKycCaseId('recoveries.userId').as('kycCaseId'))
+    .where(condition)
     .orderBy('submittedAt')
-    .limit(MAX_CASE_COUNT)
+    .orderBy('recoveries.id')
+    .limit(rowCount)
+    .$narrowType<Pick<RecoveryCase, 'status'>>()
     .execute();
+  return rows.map((row) => ({ ...row, submittedAt: row.submittedAt.toISOString() }));
+}
+
+/** Returns the requests that await review, oldest first. */
+export async function listRecoveryCases(
+  { database }: Context,
+  { cursor, limit = DEFAULT_PAGE_SIZE }: PageQuery = {},
+): Promise<Page<RecoveryCase>> {
+  const isAfterCursor = buildCursorCondition('recoveries', 'submittedAt', cursor);
+  return buildPage(await queryRecoveryCases(database, sql`status = 'pending' and ${isAfterCursor}`, limit + 1), limit);
+}
+
+export async function getRecoveryCase({ database }: Context, id: string): Promise<RecoveryCase> {
+  const [recoveryCase] = await queryRecoveryCases(database, sql`recoveries.id = ${id}`, 1);
+  if (!recoveryCase) {
+    throw new ApiError('not_found', `recoveryId=${id} does not exist or has ended`);
+  }
+  return recoveryCase;
 }
 
 /** Returns one photo of a request as a JPEG. Only `lostPhone` has an `idPhoto`. */
@@ -49,13 +58,15 @@ export function getRecoveryPhoto(context: Context, recoveryId: string, kind: Pho
 export async function decideRecovery(
   { database, clock }: Context,
   recoveryId: string,
-  decision: KycDecision,
+  decision: IdentityDecision,
+  actor: Actor = COMMAND_ACTOR,
 ): Promise<void> {
   const rejectionReason = decision.status === 'rejected' ? decision.reason : null;
+  const now = clock.getNow();
   await database.transaction().execute(async (dbTransaction) => {
     const { userId } = await dbTransaction
       .updateTable('recoveries')
-      .set({ status: decision.status, rejectionReason, decidedAt: clock.getNow() })
+      .set({ status: decision.status, rejectionReason, decidedAt: now })
       .where('id', '=', recoveryId)
       .where('status', '=', 'pending')
       .returning('userId')
@@ -65,5 +76,12 @@ export async function decideRecovery(
     if (decision.status === 'approved' && !userId) {
       throw new ApiError('recovery_account_not_found', `recoveryId=${recoveryId} matches no account`);
     }
+    const details = { ...decision, caseId: recoveryId };
+    await recordAuditEvent(dbTransaction, actor, {
+      action: 'recovery.decide',
+      targetId: userId,
+      details,
+      createdAt: now,
+    });
   });
 }

@@ -1,0 +1,1 @@
+export { registerAtmImportRoutes } from './console-routes.ts';

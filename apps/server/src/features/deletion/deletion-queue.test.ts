@@ -1,0 +1,53 @@
+import { buildKycRequest } from '@wallet/dev/sample-data/identity.ts';
+import { fundWallet } from '@wallet/dev/sample-data/funds.ts';
+import { beforeEach, expect, it } from 'vitest';
+import { requestDeletion } from '../../../test/accounts.ts';
+import { createTestOperator } from '../../../test/operators.ts';
+import { countConcurrentOutcomes } from '../../../test/requests.ts';
+import { createTestUser, testContext } from '../../../test/test-server.ts';
+
+let api, user;
+beforeEach(async () => {
+  ({ api } = await createTestOperator('supportOperator'));
+  user = await createTestUser();
+  await requestDeletion(user);
+});
+
+async function findCase(status) {
+  return (await api.listDeletionCases({ status })).items.find(({ id }) => id === user.userId);
+}
+
+async function eraseAndReceiveSats(btcSats) {
+  await api.eraseUser(user.userId);
+  await fundWallet(testContext, user.walletId, { btcSats });
+}
+
+it('lists a request as due in 20 business days', async () => {
+  expect(await findCase()).toMatchObject({
+    requestedAt: '2027-01-05T15:00:00.000Z',
+    dueAt: '2027-02-02T15:00:00.000Z',
+  });
+});
+
+it.each(['eraseUser', 'cancelDeletion'])('%s takes the request off the queue', async (method) => {
+  await api[method](user.userId, { reason: 'The user called' });
+
+  expect([await findCase('open'), await findCase('erased')]).toEqual([undefined, undefined]);
+});
+
+it('keeps a late balance until its owner has a new account', async () => {
+  await eraseAndReceiveSats(5000);
+
+  await expect(api.returnErasedBalance(user.userId)).rejects.toMatchObject({ code: 'erased_user_has_no_account' });
+});
+
+it('returns a late balance once', async () => {
+  await eraseAndReceiveSats(5000);
+  const newUser = await createTestUser({ kycStatus: 'rejected' });
+  await newUser.api.submitKyc(buildKycRequest({ nationalId: user.nationalId }));
+  await api.decideKycCase((await api.getUser(newUser.userId)).kycCaseId, { status: 'approved' });
+
+  await countConcurrentOutcomes(3, () => api.returnErasedBalance(user.userId));
+
+  expect(await newUser.api.getWallet()).toMatchObject({ btcSats: 5000 });
+});

@@ -1,0 +1,236 @@
+import { describe, expect, it } from 'vitest';
+import { getUsdCents, prepareCashCode } from '../../../test/dollar-transfers.ts';
+import { activateOperator, createTestOperator, inviteOperator } from '../../../test/operators.ts';
+import {
+  approveResolution,
+  prepareRefusedReport,
+  prepareStuckCashCode,
+  proposeResolution,
+  REASON,
+  resolvePayment,
+  signInSupport,
+} from '../../../test/overdue-payments.ts';
+import { buildTransferRequest, countConcurrentOutcomes } from '../../../test/requests.ts';
+import { advanceTime, createTestUser } from '../../../test/test-server.ts';
+
+const RELEASE = { action: 'release', ...REASON };
+
+async function findOverduePayment(id) {
+  const { items } = await (await signInSupport()).listOverduePayments({ limit: 100 });
+  return items.find((payment) => payment.id === id);
+}
+
+describe('queue', () => {
+  it('lists a claim after 10 minutes without a report', async () => {
+    const { id, atm, user } = await prepareStuckCashCode();
+
+    expect(await findOverduePayment(id)).toMatchObject({ rail: 'atm', userId: user.userId, claim: { atmId: atm.id } });
+  });
+
+  it('counts the 10 minutes from the claim', async () => {
+    const { cashCode, claimCode } = await prepareCashCode();
+    await advanceTime({ minutes: 20 });
+    await claimCode();
+
+    await advanceTime({ minutes: 9 });
+
+    expect(await findOverduePayment(cashCode.id)).toBeUndefined();
+  });
+
+  it('refuses a proposal for an unclaimed code', async () => {
+    const { cashCode } = await prepareCashCode();
+    await advanceTime({ minutes: 20 });
+
+    await expect(proposeResolution(cashCode.id, 'release')).rejects.toMatchObject({ code: 'payment_not_overdue' });
+  });
+
+  it('shows the amount of a report that was too large', async () => {
+    const { id, sendReport } = await prepareStuckCashCode();
+
+    await Promise.allSettled([sendReport(12_000)]);
+
+    expect((await findOverduePayment(id)).claim.refusedCents).toBe(12_000);
+  });
+
+  it('continues at a cursor whose payment has ended', async () => {
+    const first = await prepareStuckCashCode();
+    const second = await prepareStuckCashCode();
+    await first.sendReport(0);
+
+    const page = await (await signInSupport()).listOverduePayments({ cursor: first.id });
+
+    expect(page).toMatchObject({ items: [{ id: second.id }], nextCursor: null });
+  });
+});
+
+describe('resolution', () => {
+  it.each([
+    { type: 'withdraw', action: 'release', usdCents: undefined, balanceCents: 30_000 },
+    { type: 'withdraw', action: 'settle', usdCents: 6000, balanceCents: 24_000 },
+    { type: 'deposit', action: 'release', usdCents: undefined, balanceCents: 30_000 },
+    { type: 'deposit', action: 'settle', usdCents: 12_000, balanceCents: 42_000 },
+  ])('$action of a $type code leaves $balanceCents cents', async ({ type, action, usdCents, balanceCents }) => {
+    const { id, user } = await prepareStuckCashCode({ type });
+
+    await resolvePayment(id, action, { usdCents });
+
+    expect(await getUsdCents(user)).toBe(balanceCents);
+  });
+
+  it('moves nothing before the approval', async () => {
+    const { id, user } = await prepareStuckCashCode();
+
+    await proposeResolution(id, 'release');
+
+    expect(await getUsdCents(user)).toBe(20_000);
+  });
+
+  it.each([
+    { action: 'settle', evidence: {}, code: 'invalid_settlement_amount' },
+    { action: 'settle', evidence: { usdCents: 10_001 }, code: 'invalid_settlement_amount' },
+    { action: 'release', evidence: { usdCents: 4000 }, code: 'invalid_request' },
+    { action: 'release', evidence: { reason: ' \n' }, code: 'invalid_reason' },
+  ])('refuses to $action with $evidence', async ({ action, evidence, code }) => {
+    const { id } = await prepareStuckCashCode();
+
+    await expect(proposeResolution(id, action, evidence)).rejects.toMatchObject({ code });
+  });
+
+  it('accepts one of concurrent proposals', async () => {
+    const { id } = await prepareStuckCashCode();
+    const api = await signInSupport();
+
+    const outcomes = await countConcurrentOutcomes(3, () => api.proposeResolution(id, RELEASE));
+
+    expect(outcomes).toEqual({ ok: 1, resolution_already_proposed: 2 });
+  });
+
+  it('credits a deposit once under concurrent approvals and reports', async () => {
+    const { id, user, sendReport } = await prepareStuckCashCode({ type: 'deposit' });
+    const proposal = await proposeResolution(id, 'settle', { usdCents: 10_000 });
+    const api = await signInSupport();
+
+    await countConcurrentOutcomes(8, (index) => (index < 6 ? api.approveResolution(proposal.id) : sendReport(10_000)));
+
+    expect(await getUsdCents(user)).toBe(40_000);
+  });
+
+  it('cannot be approved after the machine has reported', async () => {
+    const { id, sendReport } = await prepareStuckCashCode();
+    const proposal = await proposeResolution(id, 'release');
+
+    await sendReport(10_000);
+
+    await expect(approveResolution(proposal)).rejects.toMatchObject({ code: 'payment_not_overdue' });
+  });
+
+  it('cannot be approved after a rejection', async () => {
+    const proposal = await proposeResolution((await prepareStuckCashCode()).id, 'release');
+
+    await (await signInSupport()).rejectResolution(proposal.id, REASON);
+
+    await expect(approveResolution(proposal)).rejects.toMatchObject({ code: 'case_already_decided' });
+  });
+
+  it('cannot be approved while the machine sends no heartbeat', async () => {
+    const proposal = await proposeResolution((await prepareStuckCashCode()).id, 'release');
+
+    await advanceTime({ minutes: 10 });
+
+    await expect(approveResolution(proposal)).rejects.toMatchObject({ status: 503, code: 'rail_unreachable' });
+  });
+
+  it('needs no heartbeat from a machine whose credential is revoked', async () => {
+    const { id, atm } = await prepareStuckCashCode();
+    await advanceTime({ days: 1 });
+
+    await (await createTestOperator('administrator')).api.revokeAtmCredential(atm.id);
+
+    expect(await resolvePayment(id, 'release')).toMatchObject({ status: 'approved' });
+  });
+});
+
+describe('second operator', () => {
+  async function proposeWithSharedSponsor() {
+    const { id } = await prepareStuckCashCode();
+    const administrator = await createTestOperator('administrator');
+    const proposer = await activateOperator(await inviteOperator(administrator));
+    const approver = await activateOperator(await inviteOperator(administrator));
+    return { approver, proposal: await proposer.api.proposeResolution(id, RELEASE) };
+  }
+
+  it('cannot be the proposer', async () => {
+    const { id } = await prepareStuckCashCode();
+    const api = await signInSupport();
+    const proposal = await api.proposeResolution(id, RELEASE);
+
+    await expect(api.approveResolution(proposal.id)).rejects.toMatchObject({ code: 'second_operator_required' });
+  });
+
+  it('cannot be an account for which only the proposer’s administrator vouches', async () => {
+    const { approver, proposal } = await proposeWithSharedSponsor();
+
+    await expect(approver.api.approveResolution(proposal.id)).rejects.toMatchObject({
+      code: 'operators_share_sponsor',
+    });
+  });
+
+  it('can be that account once a second administrator has confirmed it', async () => {
+    const { approver, proposal } = await proposeWithSharedSponsor();
+
+    await (await createTestOperator('administrator')).api.confirmOperator(approver.id);
+
+    expect(await approver.api.approveResolution(proposal.id)).toMatchObject({ status: 'approved' });
+  });
+});
+
+describe('report after a resolution', () => {
+  async function correctReport(report) {
+    return approveResolution(await (await signInSupport()).proposeAtmCorrection(report.id, REASON));
+  }
+
+  it('is queued with both amounts if it differs', async () => {
+    const { report } = await prepareRefusedReport({ bookedCents: 0, reportedCents: 6000 });
+
+    expect(report).toMatchObject({ usdCents: 6000, bookedCents: 0, errorCode: 'atm_report_conflict' });
+  });
+
+  it.each([
+    { type: 'withdraw', bookedCents: 0, reportedCents: 6000, balanceCents: 24_000 },
+    { type: 'withdraw', bookedCents: 10_000, reportedCents: 0, balanceCents: 30_000 },
+    { type: 'deposit', bookedCents: 0, reportedCents: 6000, balanceCents: 36_000 },
+    { type: 'deposit', bookedCents: 10_000, reportedCents: 6000, balanceCents: 36_000 },
+  ])('corrects a $type code from $bookedCents to $reportedCents cents', async ({ balanceCents, ...amounts }) => {
+    const { user, report } = await prepareRefusedReport(amounts);
+
+    await correctReport(report);
+
+    expect(await getUsdCents(user)).toBe(balanceCents);
+  });
+
+  it('leaves a frozen wallet with a debt if the balance cannot cover the correction', async () => {
+    const { user, report } = await prepareRefusedReport({ reportedCents: 6000 });
+    await user.api.createTransfer(buildTransferRequest(await createTestUser(), { amount: 29_000 }));
+
+    await correctReport(report);
+
+    const { wallets } = await (await signInSupport()).getUser(user.userId);
+    expect(wallets).toMatchObject([{ usdCents: 0, owedCents: 5000, freezes: [{ source: 'reversal' }] }]);
+  });
+
+  it('can be corrected only once', async () => {
+    const { report } = await prepareRefusedReport();
+    await correctReport(report);
+
+    await expect(correctReport(report)).rejects.toMatchObject({ code: 'case_already_decided' });
+  });
+
+  it('leaves the queue when it is closed', async () => {
+    const { report } = await prepareRefusedReport();
+    const api = await signInSupport();
+
+    await api.closeRefusedAtmReport(report.id, REASON);
+
+    expect((await api.listRefusedAtmReports()).items).not.toContainEqual(report);
+  });
+});

@@ -1,0 +1,1 @@
+export { registerOverduePaymentRoutes, registerRefusedReportRoutes } from './console-routes.ts';

@@ -1,0 +1,15 @@
+import type { Context } from '../../context.ts';
+import { inspectOrderRecord, type RailInspection } from '../../jobs/rail-inspection.ts';
+import { closeTaxPayment, isSameOrder, loadOrder } from './tax-orders.ts';
+
+export async function inspectTaxPayment(context: Context, transactionId: string): Promise<RailInspection> {
+  const order = await loadOrder(context, transactionId);
+  const payment = await context.gateways.tax.findPayment(order.id);
+  const reference = payment?.status === 'completed' ? payment.reference : undefined;
+  return inspectOrderRecord(payment && { status: payment.status, isSameOrder: isSameOrder(payment, order) }, {
+    settle: (dbTransaction, closedAt) =>
+      closeTaxPayment(dbTransaction, order, { status: 'completed', reference }, closedAt),
+    release: (dbTransaction, closedAt) =>
+      closeTaxPayment(dbTransaction, order, { status: 'failed', failureReason: 'canceled_by_support' }, closedAt),
+  });
+}

@@ -1,0 +1,1 @@
+export { registerUserSupportRoutes } from './console-routes.ts';

@@ -1,0 +1,56 @@
+import type { RailState } from '@wallet/api/console';
+import type { Database, DbTransaction } from '../database/create-database.ts';
+import { LEASE_SECONDS } from './pending-payments.ts';
+
+/** A request starts within one lease of its attempt. The second lease is the margin for its deadline and clock skew. */
+export const MAX_TRANSIT_SECONDS = 2 * LEASE_SECONDS;
+
+/** What the operators supply when the rail cannot. */
+export interface Evidence {
+  usdCents: number | null;
+  preimage: string | null;
+}
+
+/** Ends a payment. Returns false, and changes nothing, if it has ended or advanced since the inspection. */
+export type ClosePayment = (dbTransaction: DbTransaction, closedAt: Date, evidence: Evidence) => Promise<boolean>;
+
+/** What a rail says about a pending payment, with a function for each manual action that this answer permits. */
+export interface RailInspection {
+  state: RailState;
+  settle?: ClosePayment;
+  release?: ClosePayment;
+  /** Throws unless `evidence` suffices for `settle`. */
+  assertEvidence?: (evidence: Evidence) => void;
+  /** Set if the worker resubmits until a release is proposed. The release then waits for `MAX_TRANSIT_SECONDS`. */
+  canBeInTransit?: boolean;
+}
+
+/** A worker must call this just before it submits an order, and must not submit if the result is true. */
+export async function isReleaseProposed(database: Database, transactionId: string): Promise<boolean> {
+  const resolution = await database
+    .selectFrom('manualResolutions')
+    .select('id')
+    .where('transactionId', '=', transactionId)
+    .where('action', '=', 'release')
+    .where('status', '<>', 'rejected')
+    .executeTakeFirst();
+  return resolution !== undefined;
+}
+
+/** Interprets the record that the bank or the tax authority has under the id of an order. */
+export function inspectOrderRecord(
+  record: { status: 'pending' | 'completed' | 'failed'; isSameOrder: boolean } | null,
+  { settle, release }: Record<'settle' | 'release', ClosePayment>,
+): RailInspection {
+  if (!record) {
+    return { state: 'notSent', release, canBeInTransit: true };
+  }
+  switch (record.status) {
+    case 'pending':
+      return { state: 'inProgress' };
+    case 'failed':
+      return { state: 'failed', release };
+    case 'completed':
+      return record.isSameOrder ? { state: 'paid', settle } : { state: 'unknown', settle, release };
+  }
+}

@@ -1,0 +1,40 @@
+import { prepareCashCode } from './dollar-transfers.ts';
+import { createTestOperator } from './operators.ts';
+import { advanceTime } from './test-server.ts';
+
+export const REASON = { reason: 'Checked with the provider' };
+
+/** Returns the client of a new support operator. */
+export async function signInSupport() {
+  return (await createTestOperator('supportOperator')).api;
+}
+
+/** `prepareCashCode`, with the code claimed 10 minutes ago by a machine that is still in service. */
+export async function prepareStuckCashCode(overrides) {
+  const { user, atm, cashCode, claimCode } = await prepareCashCode(overrides);
+  const claim = await claimCode();
+  await advanceTime({ minutes: 10 });
+  await atm.api.sendAtmHeartbeat({ cashAvailable: true });
+  return { user, atm, id: cashCode.id, sendReport: (usdCents) => atm.api.reportClaim(claim.id, { usdCents }) };
+}
+
+export async function proposeResolution(transactionId, action, evidence) {
+  return (await signInSupport()).proposeResolution(transactionId, { action, ...REASON, ...evidence });
+}
+
+export async function approveResolution({ id }) {
+  return (await signInSupport()).approveResolution(id);
+}
+
+export async function resolvePayment(transactionId, action, evidence) {
+  return approveResolution(await proposeResolution(transactionId, action, evidence));
+}
+
+/** Closes a cash code at `bookedCents`, then has its machine report `reportedCents`. */
+export async function prepareRefusedReport({ type = 'withdraw', bookedCents = 0, reportedCents = 6000 } = {}) {
+  const { user, id, sendReport } = await prepareStuckCashCode({ type });
+  await (bookedCents ? resolvePayment(id, 'settle', { usdCents: bookedCents }) : resolvePayment(id, 'release'));
+  await Promise.allSettled([sendReport(reportedCents)]);
+  const { items } = await (await signInSupport()).listRefusedAtmReports();
+  return { user, report: items.find(({ transactionId }) => transactionId === id) };
+}
