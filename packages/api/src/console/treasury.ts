@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { SendRequest } from '../client/send-request.ts';
 import { type Page, timestampSchema } from '../schemas/common.ts';
-import { latestRateSchema } from '../schemas/rates.ts';
+import { latestRateSchema, rateHistorySchema } from '../schemas/rates.ts';
 import {
   fundingRequestSchema,
   type Inventory,
@@ -26,6 +26,7 @@ export type RateInput = z.infer<typeof rateInputSchema>;
 
 export const treasuryOverviewSchema = z.object({
   rate: latestRateSchema.extend({ ageSeconds: z.int() }).nullable().describe('Null before the first price'),
+  history: rateHistorySchema.shape.items,
   refusedInput: rateInputSchema.nullable().describe('The latest input, if it was a large step'),
   inventory: inventorySchema,
   overdraft: inventorySchema.describe('What the treasury owes. Its next funding repays it'),

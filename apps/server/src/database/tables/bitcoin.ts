@@ -58,5 +58,5 @@ export interface BitcoinTables {
     needsInputRelease: Generated<boolean>;
   };
   feeBumps: { txid: string; feeSats: number };
-  chainCursor: { blockHeight: number };
+  chainCursor: { nodePublicKey: string; blockHeight: number };
 }

@@ -1,8 +1,10 @@
 import { expect, it, onTestFinished, vi } from 'vitest';
-import { fakeLnd, runWorkerAfter, sendBitcoin } from '../../../test/bitcoin.ts';
+import { createRecipient, fakeLnd, getSats, mineAndScan, runWorkerAfter, sendBitcoin } from '../../../test/bitcoin.ts';
 import { advanceTime, createTestUser, testContext } from '../../../test/test-server.ts';
 import { createLndGateway } from '../../gateways/lnd/index.ts';
 import { processOutgoingPayment } from './process-outgoing-payment.ts';
+
+const OTHER_PUBLIC_KEY = `02${'ab'.repeat(32)}`;
 
 /** The node pays, and the server never learns it. */
 async function sendWithLostResponse(user) {
@@ -21,7 +23,7 @@ async function processAtAnotherNode(transactionId) {
   onTestFinished(gateway.close);
   const gateways = { ...testContext.gateways, lnd: { ...gateway, findPayment: async () => null } };
 
-  fakeLnd.conditions.publicKey = `02${'ab'.repeat(32)}`;
+  fakeLnd.conditions.publicKey = OTHER_PUBLIC_KEY;
   await processOutgoingPayment({ ...testContext, gateways }, { transactionId });
   fakeLnd.conditions.publicKey = publicKey;
 }
@@ -36,7 +38,20 @@ it('does not refund a payment of which another node has no record', async () => 
   expect(await user.api.getTransaction(id)).toMatchObject({ status: 'pending' });
 });
 
-it('settles that payment when its node is back', async () => {
+it('credits a deposit that confirmed while another node was scanned', async () => {
+  const { recipient, invoice } = await createRecipient({ rail: 'onchain' });
+  await fakeLnd.payAddresses([{ address: invoice.address, amountSats: 700 }]);
+  const otherNode = { publicKey: OTHER_PUBLIC_KEY, blockHeight: fakeLnd.getBlockHeight() + 50 };
+  vi.spyOn(fakeLnd.gateway, 'requireSyncedNode').mockResolvedValueOnce(otherNode);
+  vi.spyOn(fakeLnd.gateway, 'listChainTransactions').mockResolvedValueOnce([]);
+  await mineAndScan(50);
+
+  await mineAndScan(1);
+
+  expect(await getSats(recipient)).toBe(700);
+});
+
+it('settles a payment with a lost response when its node is back', async () => {
   const user = await createTestUser({ btcSats: 10 });
   const { id } = await sendWithLostResponse(user);
   await advanceTime({ hours: 1 });

@@ -2,9 +2,9 @@ import { addHours } from 'date-fns/addHours';
 import { findPause } from '../../auth/pauses.ts';
 import type { Context } from '../../context.ts';
 import type { PaymentAttempt, PaymentProcessor } from '../../jobs/pending-payments.ts';
-import { updateRailDetails } from '../../ledger/transactions.ts';
 import { getMaxSubsidySats } from './fees.ts';
-import { failWithdrawal, selectWithdrawals, transitionWithdrawal, type Withdrawal } from './withdrawals.ts';
+import { recoverWithdrawal } from './recover-withdrawal.ts';
+import { failWithdrawal, recordSignedTransaction, selectWithdrawals, type Withdrawal } from './withdrawals.ts';
 
 /** How long a withdrawal waits for the node, for confirmed coins or for the end of a pause, before it is refunded. */
 const SIGNING_TIMEOUT_HOURS = 2;
@@ -25,8 +25,10 @@ async function signWithdrawal(context: Context, withdrawal: Withdrawal): Promise
   const { lnd } = context.gateways;
   const { transactionId, address, amount, satsPerKw } = withdrawal;
   const pause = await findPause(database, 'onchain');
-  // A restored database can lack the transaction of a withdrawal that was broadcast, so its age proves nothing.
-  if (!pause?.restorePosition && clock.getNow() >= addHours(withdrawal.createdAt, SIGNING_TIMEOUT_HOURS)) {
+  if (pause?.restorePosition) {
+    return recoverWithdrawal(context, withdrawal);
+  }
+  if (clock.getNow() >= addHours(withdrawal.createdAt, SIGNING_TIMEOUT_HOURS)) {
     return failWithdrawal(context, withdrawal, 'bitcoin_payment_failed');
   }
   if (pause) {
@@ -41,13 +43,7 @@ async function signWithdrawal(context: Context, withdrawal: Withdrawal): Promise
     return failWithdrawal(context, withdrawal, 'fee_changed');
   }
 
-  await database.transaction().execute(async (dbTransaction) => {
-    const signedAt = clock.getNow();
-    const changes = { ...signed, status: 'signed', signedAt, signedHeight: blockHeight } as const;
-    if (await transitionWithdrawal(dbTransaction, withdrawal, changes)) {
-      await updateRailDetails(dbTransaction, transactionId, { externalRef: signed.txid }, signedAt);
-    }
-  });
+  await recordSignedTransaction(context, withdrawal, { ...signed, signedHeight: blockHeight });
 }
 
 /** The bump is a child transaction (CPFP), so the stored transaction and its txid stay valid. */

@@ -8,13 +8,20 @@ import { releaseFailedInputs } from './withdrawals.ts';
 
 /** The deepest reorganization that a scan detects. */
 export const RESCAN_BLOCK_COUNT = 12;
+/** The key of the cursor from which the first scan of a node starts. It sorts before every public key. */
+const INITIAL_CURSOR_KEY = '';
 
 /** Brings deposits and withdrawals up to date with the chain, however long ago the last scan was. */
 export async function scanChain(context: Context): Promise<void> {
   const { database, gateways } = context;
-  const cursor = await database.selectFrom('chainCursor').select('blockHeight').executeTakeFirstOrThrow();
+  const { blockHeight, publicKey: nodePublicKey } = await gateways.lnd.requireSyncedNode();
+  const cursor = await database
+    .selectFrom('chainCursor')
+    .select('blockHeight')
+    .where('nodePublicKey', 'in', [nodePublicKey, INITIAL_CURSOR_KEY])
+    .orderBy('nodePublicKey', 'desc')
+    .executeTakeFirstOrThrow();
   const rescanHeight = Math.max(0, cursor.blockHeight - RESCAN_BLOCK_COUNT);
-  const { blockHeight } = await gateways.lnd.requireSyncedNode();
   // This comes first because, after a reorganization, LND can fail to list its transactions.
   await reverseOrphanedDeposits(context, rescanHeight);
 
@@ -35,5 +42,11 @@ export async function scanChain(context: Context): Promise<void> {
   await processEach([recordDeposits, trackWithdrawals, recordFeeBumps, releaseFailedInputs], (runStep) =>
     runStep(context, snapshot),
   );
-  await database.updateTable('chainCursor').set({ blockHeight }).where('blockHeight', '<>', blockHeight).execute();
+  if (blockHeight !== cursor.blockHeight) {
+    await database
+      .insertInto('chainCursor')
+      .values({ nodePublicKey, blockHeight })
+      .onConflict((conflict) => conflict.column('nodePublicKey').doUpdateSet({ blockHeight }))
+      .execute();
+  }
 }

@@ -5,7 +5,7 @@ import type { Database, DbTransaction } from '../../database/create-database.ts'
 import type { Tables } from '../../database/tables/index.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { RAIL_AMOUNT_COLUMNS } from '../../ledger/escrow.ts';
-import type { TransactionRow } from '../../ledger/transactions.ts';
+import { type TransactionRow, updateRailDetails } from '../../ledger/transactions.ts';
 import { releaseSend } from '../bitcoin/index.ts';
 
 /** Each withdrawal occupies a coin of the node until it confirms, so one wallet could otherwise occupy them all. */
@@ -38,6 +38,20 @@ export async function transitionWithdrawal(
     .where('status', '=', status)
     .executeTakeFirstOrThrow();
   return numUpdatedRows > 0n;
+}
+
+/** Stores the transaction of an unsigned withdrawal, unless a concurrent attempt has signed or failed it. */
+export function recordSignedTransaction(
+  { database, clock }: Context,
+  withdrawal: Withdrawal,
+  transaction: Updateable<Tables['onchainWithdrawals']> & { txid: string },
+): Promise<void> {
+  return database.transaction().execute(async (dbTransaction) => {
+    const signedAt = clock.getNow();
+    if (await transitionWithdrawal(dbTransaction, withdrawal, { ...transaction, status: 'signed', signedAt })) {
+      await updateRailDetails(dbTransaction, withdrawal.transactionId, { externalRef: transaction.txid }, signedAt);
+    }
+  });
 }
 
 /** The caller must hold the lock on the wallet's accounts, which serializes its withdrawals. */

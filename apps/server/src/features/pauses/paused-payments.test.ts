@@ -126,6 +126,18 @@ describe('during a pause, the worker settles', () => {
     expect(await getStatus(payment)).toBe('completed');
   });
 
+  it('a withdrawal that the node broadcast after the restored backup was taken', async () => {
+    const { id, counterparty: address, amount: amountSats } = await acceptWithdrawal();
+    const signed = await fakeLnd.gateway.signWithdrawal({ withdrawalId: id, address, amountSats, satsPerKw: 500 });
+    await fakeLnd.gateway.publishTransaction(signed.rawTransaction);
+    await mineAndScan(50);
+    await pauseAfterRestore(testContext);
+
+    await runWorkerAfter({ hours: 8 });
+
+    expect(await requireTransaction(database, id)).toMatchObject({ status: 'completed', txid: signed.txid });
+  });
+
   it('a Lightning payment that the node sent after the restored backup was taken', async () => {
     const payment = await acceptLightningPayment();
     await fakeLnd.gateway.sendPayment({ paymentRequest: payment.invoice, amountSats: null, feeLimitSats: 0 });

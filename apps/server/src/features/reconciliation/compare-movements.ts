@@ -3,7 +3,7 @@ import type { DollarRail } from '@wallet/domain';
 import { sql } from 'kysely';
 import type { Database } from '../../database/create-database.ts';
 import { matchMovements } from './match-movements.ts';
-import { BALANCE_DIFFERENCE_ID, lockSource, MAX_LISTED_DIFFERENCE_COUNT, getNextPosition } from './sources.ts';
+import { BALANCE_DIFFERENCE_ID, getNextPosition, lockSource, MAX_LISTED_DIFFERENCE_COUNT } from './sources.ts';
 
 interface DifferenceRow extends Omit<Difference, 'kind' | 'description' | 'occurredAt'> {
   /** The bank's text, for a statement entry that is not a user's transfer. */

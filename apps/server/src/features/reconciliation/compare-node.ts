@@ -1,6 +1,6 @@
 import type { Comparison, Difference } from '@wallet/api/console';
 import type { Context } from '../../context.ts';
-import { reconcileInvoices } from '../lightning/receive-payments.ts';
+import { reconcileInvoices } from '../lightning/index.ts';
 import { RESCAN_BLOCK_COUNT, scanChain } from '../onchain/index.ts';
 import { describeNodeDifference } from './describe-node-difference.ts';
 import { getExpectedRange, type SatsRange } from './expected-node-balance.ts';
