@@ -1,7 +1,5 @@
-import { type Runner, run as startJobRunner } from 'graphile-worker';
 import { deleteExpiredSessions } from './auth/sessions.ts';
 import type { Context } from './context.ts';
-import { createWorkerLogger } from './database/worker-logger.ts';
 import { CASH_CODE_WORK } from './features/atms/index.ts';
 import { BANK_TRANSFER_PROCESSOR } from './features/banks/index.ts';
 import { CHARGE_WORK } from './features/charges/index.ts';
@@ -19,6 +17,7 @@ import { deleteExpiredSignInCodes } from './features/sign-in/index.ts';
 import { TAX_PAYMENT_PROCESSOR } from './features/taxes/index.ts';
 import { deleteExpiredRateLimits } from './http/rate-limit.ts';
 import type { BackgroundWork } from './jobs/background-work.ts';
+import { type JobRunner, startJobRunner } from './jobs/job-runner.ts';
 import {
   enqueueDuePayments,
   listDuePaymentIds,
@@ -81,13 +80,10 @@ export async function runDueWork(context: Context): Promise<void> {
 }
 
 /** Starts the background worker. Any number can share one database. Start it before the API, because it detects a restore. */
-export async function createWorker(context: Context): Promise<Pick<Runner, 'addJob' | 'events' | 'stop'>> {
+export async function createWorker(context: Context): Promise<JobRunner> {
   await detectRestore(context, { isStartup: true });
-  const runner = await startJobRunner({
-    connectionString: context.databaseUrl,
+  const runner = await startJobRunner(context, {
     concurrency: WORKER_CONCURRENCY,
-    noHandleSignals: true,
-    logger: createWorkerLogger(context.logger),
     taskList: {
       runExpiry: () => runTasks(context, EXPIRY_TASKS),
       runReconciliation: async () => {

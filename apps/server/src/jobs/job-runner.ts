@@ -1,0 +1,48 @@
+import { EventEmitter } from 'node:events';
+import { run, type Runner, type RunnerOptions, type WorkerEvents } from 'graphile-worker';
+import type { Context } from '../context.ts';
+import { createWorkerLogger } from '../database/worker-logger.ts';
+import { startInterval } from './start-interval.ts';
+
+const RESTART_INTERVAL_MS = 1000;
+
+export type JobRunner = Pick<Runner, 'addJob' | 'events' | 'stop'>;
+
+/** Runs graphile-worker, which stops itself if it cannot record a job's result, and restarts it whenever it does. */
+export async function startJobRunner(
+  { databaseUrl, logger }: Context,
+  options: Pick<RunnerOptions, 'concurrency' | 'crontab' | 'taskList'>,
+): Promise<JobRunner> {
+  const events: WorkerEvents = new EventEmitter();
+  const runnerOptions: RunnerOptions = {
+    ...options,
+    connectionString: databaseUrl,
+    events,
+    noHandleSignals: true,
+    logger: createWorkerLogger(logger),
+    // Without batching, a failure to record a result is an unhandled rejection, which terminates the process.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+  };
+  let runner = await run(runnerOptions);
+  let isRunning = true;
+  events.on('stop', () => (isRunning = false));
+
+  async function restartIfStopped(): Promise<void> {
+    if (!isRunning) {
+      runner = await run(runnerOptions);
+      isRunning = true;
+    }
+  }
+  const stopRestarting = startInterval(restartIfStopped, RESTART_INTERVAL_MS, logger);
+
+  return {
+    addJob: (...parameters) => runner.addJob(...parameters),
+    events,
+    async stop() {
+      await stopRestarting();
+      if (isRunning) {
+        await runner.stop();
+      }
+    },
+  };
+}
