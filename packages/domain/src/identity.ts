@@ -14,6 +14,8 @@ export type KycRejectionReason = (typeof KYC_REJECTION_REASONS)[number];
 export const MAX_FULL_NAME_LENGTH = 100;
 export const MAX_PHOTO_MEGABYTES = 5;
 export const MAX_PHOTO_MEGAPIXELS = 25;
+/** For PNG, WebP and progressive JPEG, whose decoders can need every pixel in memory at once. */
+export const MAX_BUFFERED_PHOTO_MEGAPIXELS = 4;
 /** The longest side of a stored identity photo. The phone and the server both scale a larger photo down to it. */
 export const STORED_PHOTO_SIDE_PIXELS = 2000;
 

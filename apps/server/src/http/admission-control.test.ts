@@ -69,7 +69,7 @@ it('completes a payment while more unlocks are blocked than the pool has connect
     server.inject({ method: 'POST', url: '/auth/unlock', headers, body: { pin: user.pin } }),
   );
   onTestFinished(() => Promise.all([blocker.rollback().execute(), unlocks]));
-  await waitForRequestCount('pinHash', 40);
+  await waitForRequestCount('secretHash', 40);
 
   expect(await sendPayment(url)).toMatchObject({ status: 'completed' });
 });

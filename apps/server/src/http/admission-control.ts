@@ -32,7 +32,14 @@ function limitHandlerConcurrency(server: Server): void {
     const runLimited = limiters.get(CLASS_BY_ROUTE.get(`${String(route.method)} ${route.url}`));
     const { handler } = route;
     if (runLimited) {
-      route.handler = (request, reply) => runLimited(() => handler.call(request.server, request, reply));
+      route.handler = (request, reply) =>
+        runLimited(() => {
+          // Skipping the requests whose clients have given up lets a long queue drain.
+          if (request.socket.destroyed) {
+            throw buildOverloadError('the client disconnected while its request was queued');
+          }
+          return handler.call(request.server, request, reply);
+        });
     }
   });
 }

@@ -9,14 +9,14 @@ interface RouteClassLimits {
 
 /**
  * Each class has its own capacity, so an overloaded class leaves the others working. A running handler can hold one
- * pooled database connection, and those of `pinHash` and `upload` also one of the four threads of libuv's pool.
+ * pooled database connection, and one that hashes a secret or decodes a photo also a thread of libuv's pool.
  */
 export const ROUTE_CLASSES = {
   payment: { maxRequestCount: 1024 },
   longPoll: { maxRequestCount: 4096 },
   signInCode: { maxRequestCount: 256 },
   signIn: { maxRequestCount: 256, concurrency: 2 },
-  pinHash: { maxRequestCount: 256, concurrency: 2 },
+  secretHash: { maxRequestCount: 256, concurrency: 2 },
   upload: { maxRequestCount: 32, concurrency: 1 },
   export: { maxRequestCount: 4 },
   health: { maxRequestCount: 256 },
@@ -40,10 +40,16 @@ export const CLASS_BY_ROUTE = new Map<string, RouteClass>([
   ['POST /auth/code', 'signInCode'],
   ['POST /me/phone/code', 'signInCode'],
   ['POST /auth/verify', 'signIn'],
-  ['POST /auth/pin', 'pinHash'],
-  ['PUT /auth/pin', 'pinHash'],
-  ['POST /auth/unlock', 'pinHash'],
-  ['POST /recovery/pin', 'pinHash'],
+  ['POST /auth/pin', 'secretHash'],
+  ['PUT /auth/pin', 'secretHash'],
+  ['POST /auth/unlock', 'secretHash'],
+  ['POST /recovery/pin', 'secretHash'],
+  ['POST /console/api/session', 'secretHash'],
+  ['POST /console/api/activation/complete', 'secretHash'],
+  ['PUT /console/api/password', 'secretHash'],
+  ['POST /businesses/:id/verification', 'upload'],
+  ['POST /console/api/atm-imports', 'upload'],
+  ['POST /console/api/atm-imports/preview', 'upload'],
   ['POST /kyc', 'upload'],
   ['POST /recovery', 'upload'],
   ['GET /statement', 'export'],

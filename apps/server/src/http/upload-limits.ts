@@ -3,7 +3,7 @@ import { buildOverloadError } from './admission-control.ts';
 import type { Server } from './server.ts';
 
 /** The bodies of all uploads in one process. Parsing and decoding need about four times as much memory. */
-export const MAX_BUFFERED_UPLOAD_BYTES = 24 * 1024 * 1024;
+export const MAX_BUFFERED_UPLOAD_BYTES = 16 * 1024 * 1024;
 export const PROGRESS_INTERVAL_MS = 15_000;
 /** Each interval must deliver this share of the body, so an upload lasts at most the app's timeout of two minutes. */
 const MIN_PROGRESS_RATIO = 1 / 8;

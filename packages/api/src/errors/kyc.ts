@@ -1,4 +1,10 @@
-import { COUNTRY, MAX_FULL_NAME_LENGTH, MAX_PHOTO_MEGABYTES, MAX_PHOTO_MEGAPIXELS } from '@wallet/domain';
+import {
+  COUNTRY,
+  MAX_BUFFERED_PHOTO_MEGAPIXELS,
+  MAX_FULL_NAME_LENGTH,
+  MAX_PHOTO_MEGABYTES,
+  MAX_PHOTO_MEGAPIXELS,
+} from '@wallet/domain';
 import type { ErrorDefinitions } from './error-definition.ts';
 
 export const KYC_ERRORS = {
@@ -26,6 +32,11 @@ export const KYC_ERRORS = {
     status: 400,
     en: 'We couldn’t read that photo. Use a JPEG, PNG or WebP image.',
     es: 'No pudimos leer la foto. Usa una imagen JPEG, PNG o WebP.',
+  },
+  photo_too_large_for_format: {
+    status: 413,
+    en: `That type of image can have up to ${MAX_BUFFERED_PHOTO_MEGAPIXELS} megapixels. Use a smaller one, or take a photo.`,
+    es: `Ese tipo de imagen puede tener hasta ${MAX_BUFFERED_PHOTO_MEGAPIXELS} megapíxeles. Usa una más pequeña o toma una foto.`,
   },
   photo_too_large: {
     status: 413,
