@@ -32,7 +32,7 @@ export async function estimateFees(
 ): Promise<Record<OnchainSpeed, FeeEstimate>> {
   // LND cannot encode these outputs, and any miner could spend one.
   if (addressType === 'unknownWitness') {
-    throw new ApiError('unsupported_address_type', `address=${address} has an unassigned witness program`);
+    throw new ApiError('unsupported_address_type', 'field=destination has an unassigned witness program');
   }
   await lnd.requireSyncedNode();
 

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { text as readText } from 'node:stream/consumers';
+import { inspect } from 'node:util';
 import { generateTlsCertificate } from '@wallet/dev/fakes/tls-certificate.ts';
 import { SMTPServer } from 'smtp-server';
 import { expect, it, onTestFinished } from 'vitest';
@@ -64,6 +65,17 @@ it('refuses an untrusted certificate', async () => {
   const gateway = createSmtpSmsGateway({ ...config, certificateAuthority: undefined });
 
   await expect(gateway.sendMessage(MESSAGE)).rejects.toThrow('self-signed certificate');
+});
+
+it('omits the phone number from the error for a refused recipient', async () => {
+  const { config } = await startSmtpServer({
+    onRcptTo: ({ address }, _session, done) => done(new Error(`${address} is unknown`)),
+  });
+
+  const errorText = await createSmtpSmsGateway(config).sendMessage(MESSAGE).catch(inspect);
+
+  expect(errorText).toContain('+[digits]@sms.example.com is unknown');
+  expect(errorText).not.toContain('70123456');
 });
 
 it('fails with a wrong password', async () => {

@@ -16,6 +16,11 @@ interface SmtpSmsConfig {
   addressTemplate: string;
 }
 
+/** A mail server's refusal quotes the recipient and can quote the text, so phone numbers and codes are masked. */
+function throwMaskedError({ message, code }: NodeJS.ErrnoException): never {
+  throw Object.assign(new Error(message.replace(/\d{6,}/g, '[digits]')), { code });
+}
+
 /** Sends SMS messages through a mail-to-SMS gateway. Sends nothing unless TLS succeeds with a valid certificate. */
 export function createSmtpSmsGateway(config: SmtpSmsConfig): SmsGateway {
   const transport = createTransport({
@@ -33,7 +38,7 @@ export function createSmtpSmsGateway(config: SmtpSmsConfig): SmsGateway {
   return {
     async sendMessage({ phone, text }) {
       const to = config.addressTemplate.replace('{digits}', phone.slice(1));
-      await transport.sendMail({ from: config.fromAddress, to, text });
+      await transport.sendMail({ from: config.fromAddress, to, text }).catch(throwMaskedError);
     },
   };
 }
