@@ -3,6 +3,7 @@ import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import ipaddr from 'ipaddr.js';
 import { sql } from 'kysely';
 import type { Context } from '../context.ts';
+import { batchReads } from '../database/batching.ts';
 import { ApiError } from './api-error.ts';
 
 export interface RateLimit {
@@ -37,18 +38,21 @@ export async function enforceRateLimit({ database, clock }: Context, limit: Rate
   }
 }
 
+const findWindow = batchReads(async (database, keys: readonly string[]) => {
+  const rows = await database
+    .selectFrom('rateLimits')
+    .selectAll()
+    .where(sql<boolean>`key = any(${keys})`)
+    .execute();
+  return keys.map((key) => rows.find((row) => row.key === key));
+});
+
 /** Throws `rate_limited` if `subject` has no request left under `limit`. Counts nothing. */
 export async function checkRateLimit({ database, clock }: Context, limit: RateLimit, subject: string): Promise<void> {
   const now = clock.getNow();
-  const exhaustedWindow = await database
-    .selectFrom('rateLimits')
-    .select('expiresAt')
-    .where('key', '=', `${limit.name}:${subject}`)
-    .where('requestCount', '>=', limit.maxRequestCount)
-    .where('expiresAt', '>', now)
-    .executeTakeFirst();
-  if (exhaustedWindow) {
-    throw buildLimitError(limit, exhaustedWindow.expiresAt, now);
+  const window = await findWindow(database, `${limit.name}:${subject}`);
+  if (window && window.requestCount >= limit.maxRequestCount && window.expiresAt > now) {
+    throw buildLimitError(limit, window.expiresAt, now);
   }
 }
 
