@@ -5,6 +5,7 @@ import { advanceTime, testApiUrl, testContext } from '../test/test-server.ts';
 import { createMonitoringServer } from './create-monitoring-server.ts';
 import { createServer } from './create-server.ts';
 import { createDatabase } from './database/create-database.ts';
+import { runReconciliation } from './features/reconciliation/index.ts';
 
 async function startMonitoring(context = testContext) {
   const shutdownController = new AbortController();
@@ -57,6 +58,15 @@ it('reports how long a payment has been pending', async () => {
       'wallet_payment_attempt_delay_seconds 90',
     ]),
   );
+});
+
+it('reports sats that are missing at the node', async () => {
+  const { readLines } = await startMonitoring();
+  await testContext.fakes.lnd.changeChannelBalance(-700);
+
+  await runReconciliation(testContext);
+
+  expect(await readLines()).toContain('wallet_reconciliation_difference{source="node",currency="BTC"} -700');
 });
 
 it('reports a pause', async () => {

@@ -9,6 +9,7 @@ import { createWorker } from './create-worker.ts';
 import { assertDatabaseReachable } from './database/assert-database-reachable.ts';
 import { migrateDatabase } from './database/migrate-database.ts';
 import { exitWithError } from './exit-with-error.ts';
+import { detectRestore } from './features/pauses/index.ts';
 import { serveConsoleApp } from './http/console-app.ts';
 import type { Server } from './http/server.ts';
 import { closeContext, createProductionContext } from './production-context.ts';
@@ -25,6 +26,8 @@ const shutdownController = new AbortController();
 const serverOptions = { metricsRegistry: new Registry(), shutdownSignal: shutdownController.signal };
 
 async function startApi(): Promise<Server> {
+  // The API pays out cash by itself, so it cannot wait for a worker in another process to detect a restore.
+  await detectRestore(context, { isStartup: true });
   const server = await createServer(context, serverOptions);
   await server.register(serveConsoleApp, { directory: CONSOLE_DIRECTORY });
   await server.listen({ host: environment.HOST, port: environment.PORT });

@@ -4,6 +4,7 @@ import { Gauge, Registry } from 'prom-client';
 import type { Context } from '../../context.ts';
 import { listPauses } from '../../auth/pauses.ts';
 import { findRate } from '../rates/index.ts';
+import { findLatestReconciliation } from '../reconciliation/index.ts';
 
 // Every query reads only open or latest rows through an index, so a scrape does not slow as history grows.
 
@@ -56,6 +57,34 @@ async function addRateMetrics(registry: Registry, { database, clock }: Context):
   ]);
 }
 
+async function addReconciliationMetrics(registry: Registry, { database, clock }: Context): Promise<void> {
+  const reconciliation = await findLatestReconciliation(database);
+  addGauge(registry, 'wallet_reconciliation_age_seconds', 'Age of the latest run; infinite before the first', [
+    { value: reconciliation ? differenceInSeconds(clock.getNow(), reconciliation.finishedAt) : Infinity },
+  ]);
+
+  const results = reconciliation?.sources ?? [];
+  const outages = results.map(({ source, status }) => ({
+    labels: { source },
+    value: Number(status === 'unreachable'),
+  }));
+  addGauge(registry, 'wallet_reconciliation_unreachable', '1 if the latest run could not read the source', outages);
+
+  const comparisons = results.filter((result) => result.status !== 'unreachable');
+  const amounts = comparisons.map(({ source, currency, differenceAmount }) => ({
+    labels: { source, currency },
+    value: differenceAmount,
+  }));
+  addGauge(registry, 'wallet_reconciliation_difference', 'The source minus the ledger, in cents or sats', amounts);
+  const counts = comparisons.map(({ source, differenceCount }) => ({ labels: { source }, value: differenceCount }));
+  addGauge(
+    registry,
+    'wallet_reconciliation_unmatched_items',
+    'The number of differences, which can offset each other',
+    counts,
+  );
+}
+
 async function addPauseMetrics(registry: Registry, { database }: Context): Promise<void> {
   const pausedFeatures = (await listPauses(database)).map((pause) => pause.feature);
   const samples = PAUSABLE_FEATURES.map((feature) => ({
@@ -72,6 +101,7 @@ export async function readLedgerMetrics(context: Context): Promise<Registry> {
   try {
     await addPaymentMetrics(registry, context);
     await addRateMetrics(registry, context);
+    await addReconciliationMetrics(registry, context);
     await addPauseMetrics(registry, context);
   } catch (error) {
     context.logger.warn({ err: error }, 'reading the ledger metrics failed');
