@@ -39,7 +39,7 @@ export function startBankOutage() {
 
 export async function createTestAtm(options) {
   const { id, credential } = await installAtm(testContext, options);
-  return { id, api: createTestClient(credential) };
+  return { id, credential, api: createTestClient(credential) };
 }
 
 export function requestCashCode(user, atm, overrides) {
