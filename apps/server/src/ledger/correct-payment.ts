@@ -1,8 +1,9 @@
 import { isIncomingType } from '@wallet/domain';
 import type { DbTransaction } from '../database/create-database.ts';
 import { type Account, getSystemAccount, getWalletAccount } from './accounts.ts';
+import { insertTransaction } from './insert-transactions.ts';
 import { lockBalances, postEntries } from './post-entries.ts';
-import { insertTransaction, type NewTransaction } from './transactions.ts';
+import type { NewTransaction } from './transactions.ts';
 import { freezeWallet } from './wallet-freezes.ts';
 
 /**
