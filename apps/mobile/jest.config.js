@@ -18,19 +18,23 @@ const ES_MODULE_PACKAGES = [
   'until-async',
 ];
 
-function buildProject(displayName, platform, testDirectory) {
+// Each project has its own transform cache, so there is only one for each platform.
+function buildProject(platform, testDirectories) {
   const { watchPlugins: _watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   const babelOptions = {
-    configFile: require.resolve('./babel.config.js'),
-    caller: { name: 'metro', bundler: 'jest', platform },
+    babelrc: false,
+    configFile: require.resolve('./test/babel.config.js'),
+    caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform },
   };
   return {
     ...preset,
-    displayName,
+    displayName: platform,
     rootDir: path.join(__dirname, '../..'),
-    roots: [`<rootDir>/${testDirectory}`],
-    testEnvironment: '@shopify/react-native-skia/jestEnv.js',
+    roots: testDirectories.map((directory) => `<rootDir>/${directory}`),
+    testEnvironment: require.resolve('./test/environment.js'),
     resolver: 'react-native-worklets/jest/resolver.js',
+    // A global lookup is slow inside Jest's sandbox, and React does several for each element.
+    sandboxInjectedGlobals: ['Array', 'Math', 'Object'],
     transform: {
       ...preset.transform,
       '\\.[jt]sx?$': ['babel-jest', babelOptions],
@@ -51,11 +55,5 @@ function buildProject(displayName, platform, testDirectory) {
 module.exports = {
   testTimeout: 120_000,
   maxWorkers: '100%',
-  // Each file loads its own copy of the app and of Skia, so a worker is restarted before it grows too large.
-  workerIdleMemoryLimit: '1GB',
-  projects: [
-    buildProject('phone', 'ios', 'apps/mobile/src'),
-    buildProject('acceptance-ios', 'ios', 'e2e/acceptance'),
-    buildProject('acceptance-android', 'android', 'e2e/acceptance'),
-  ],
+  projects: [buildProject('ios', ['apps/mobile/src', 'e2e/acceptance']), buildProject('android', ['e2e/acceptance'])],
 };
