@@ -5,6 +5,13 @@ const APPLICATION_ID = 'org.example.bitcoindollarwallet';
 const usageText = english.ios;
 const googleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
 
+// Expo CLI sets NODE_ENV to production for a release bundle. The app repeats this check at start, and there also refuses
+// a missing address.
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (process.env.NODE_ENV === 'production' && apiUrl && !/^https:\/\//i.test(apiUrl)) {
+  throw new Error(`EXPO_PUBLIC_API_URL=${apiUrl} must start with https:// in a release build`);
+}
+
 module.exports = {
   name: 'Bitcoin Dollar Wallet',
   slug: 'bitcoin-dollar-wallet',

@@ -120,6 +120,7 @@ it('revokes another device', async () => {
   await openSetting(user, 'Devices, 2');
 
   await pressControl('Sign out device');
+  await enterPin(user.pin);
 
   await screen.findByText('No other device is signed in to your wallet.');
   await expect(otherSession.api.getUser()).rejects.toMatchObject({ status: 401 });

@@ -1,6 +1,7 @@
 import { assignTerminal, createOwner, createSale, generatePhone, TAX_ID } from '../support/business-data.ts';
 import { test } from '../support/fixtures.ts';
-import { openBusinessTab } from '../support/steps.ts';
+import { createSupportApi } from '../support/operator-steps.ts';
+import { openBusinessTab, SAMPLE_PHOTO } from '../support/steps.ts';
 
 test('creation', async ({ app, backend }) => {
   const { t } = app;
@@ -19,8 +20,30 @@ test('creation', async ({ app, backend }) => {
   await app.waitForText(t('terminals.addHint'));
   await app.captureScreen('business-dashboard-empty');
   await app.pressControl(t('business.settings'));
-  await app.waitForText(t('business.unverified'));
+  await app.waitForText(t('verification.none.banner'));
   await app.captureScreen('business-settings');
+});
+
+test('verification', async ({ app, backend }) => {
+  const { t } = app;
+  const owner = await createOwner(backend);
+  await openBusinessTab(app, owner);
+  await app.pressControl(t('business.settings'));
+  await app.pressControl(t('verification.none.banner'));
+  await app.waitForText(t('verification.limitTitle'));
+  await app.captureScreen('business-verification');
+  await app.pressControl(t('verification.none.action'));
+  await app.captureScreen('business-verification-photo');
+  await app.chooseImage(t('identity.upload'), SAMPLE_PHOTO);
+  await app.pressControl(t('identity.submit'));
+  await app.waitForText(t('verification.pending.description'));
+  await app.captureScreen('business-verification-pending');
+
+  const supportApi = await createSupportApi(backend);
+  const { id } = (await supportApi.listBusinessCases()).items.find(({ userId }) => userId === owner.userId);
+  await supportApi.decideBusinessCase(id, { status: 'rejected', reason: 'detailsMismatch' });
+  await app.waitForText(t('verification.rejected.action'));
+  await app.captureScreen('business-verification-rejected');
 });
 
 test('KYC not approved', async ({ app, backend }) => {

@@ -1,3 +1,4 @@
+import { DARK_THEME, LIGHT_THEME } from '@wallet/presentation';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useColorScheme } from 'react-native';
@@ -5,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { type ApiServices, ApiServicesContext } from './api/api-services.ts';
+import { InsecureApiScreen } from './api/InsecureApiScreen.tsx';
 import { QueryProvider } from './api/QueryProvider.tsx';
 import { createServerClock, ServerClockContext } from './api/server-clock.ts';
 import { DeviceContext, type DeviceServices, useDevice } from './device/device-services.ts';
@@ -19,7 +21,6 @@ import { AppLockProvider } from './session/app-lock.tsx';
 import { loadSessionStore, SessionContext, type SessionStore } from './session/session-store.ts';
 import { loadPreferencesStore, PreferencesContext, type PreferencesStore, usePreference } from './state/preferences.ts';
 import { ThemeContext } from './ui/theme.ts';
-import { DARK_THEME, LIGHT_THEME } from './ui/tokens.ts';
 import { useAppFonts } from './ui/use-app-fonts.ts';
 
 /** Renders `children` once the stored state and the fonts are loaded. The splash screen covers the wait. */
@@ -69,7 +70,14 @@ function UiProvider({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-export function App({ services }: { services: DeviceServices & ApiServices }): ReactNode {
+interface AppProps {
+  services: DeviceServices & ApiServices;
+  /** Permits an unencrypted API address. Without it, the app sends no request to such an address. */
+  allowsPlainHttp?: boolean;
+}
+
+export function App({ services, allowsPlainHttp = false }: AppProps): ReactNode {
+  const isApiUrlAllowed = (allowsPlainHttp ? /^https?:\/\//i : /^https:\/\//i).test(services.apiUrl);
   const [serverClock] = useState(() => createServerClock(services.clock));
   return (
     <DeviceContext value={services}>
@@ -77,11 +85,15 @@ export function App({ services }: { services: DeviceServices & ApiServices }): R
         <ServerClockContext value={serverClock}>
           <StoredStateProvider>
             <UiProvider>
-              <QueryProvider>
-                <AppLockProvider>
-                  <RootNavigator />
-                </AppLockProvider>
-              </QueryProvider>
+              {isApiUrlAllowed ? (
+                <QueryProvider>
+                  <AppLockProvider>
+                    <RootNavigator />
+                  </AppLockProvider>
+                </QueryProvider>
+              ) : (
+                <InsecureApiScreen />
+              )}
             </UiProvider>
           </StoredStateProvider>
         </ServerClockContext>

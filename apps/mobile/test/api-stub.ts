@@ -7,9 +7,24 @@ export const STUB_API_URL = 'http://127.0.0.1:59999';
 export const SERVER_TIME = '2024-06-10T15:41:00Z';
 
 const server = setupServer();
+let serverTimeMs;
+const withheldResponses = [];
+
 beforeAll(() => server.listen({ onUnhandledFrame: 'error' }));
-beforeEach(() => server.resetHandlers());
+beforeEach(() => {
+  server.resetHandlers();
+  serverTimeMs = Date.parse(SERVER_TIME);
+});
+afterEach(() => withheldResponses.splice(0).forEach((sendResponse) => sendResponse(dropConnection())));
 afterAll(() => server.close());
+
+export function advanceServerTime(seconds) {
+  serverTimeMs += seconds * 1000;
+}
+
+function buildHeaders() {
+  return { [SERVER_TIME_HEADER]: new Date(serverTimeMs).toISOString() };
+}
 
 /**
  * Stubs one route. `buildResponse` receives `{ body, query, params }` and returns a JSON body or a `Response`.
@@ -24,9 +39,7 @@ export function stubRoute(method, path, buildResponse) {
       // The values of a repeated parameter are joined with commas.
       const query = Object.fromEntries([...searchParams].map(([name]) => [name, searchParams.getAll(name).join()]));
       const result = await handler({ body: text ? JSON.parse(text) : undefined, query, params });
-      return result instanceof Response
-        ? result
-        : HttpResponse.json(result, { headers: { [SERVER_TIME_HEADER]: SERVER_TIME } });
+      return result instanceof Response ? result : HttpResponse.json(result, { headers: buildHeaders() });
     }),
   );
   return handler;
@@ -34,9 +47,14 @@ export function stubRoute(method, path, buildResponse) {
 
 export function buildErrorResponse(code, details) {
   const body = { code, message: getErrorMessage(code, 'en', details), details };
-  return HttpResponse.json(body, { status: getErrorStatus(code), headers: { [SERVER_TIME_HEADER]: SERVER_TIME } });
+  return HttpResponse.json(body, { status: getErrorStatus(code), headers: buildHeaders() });
 }
 
 export function dropConnection() {
   return HttpResponse.error();
+}
+
+/** Leaves a request open until the test ends. */
+export function withholdResponse() {
+  return new Promise((resolve) => withheldResponses.push(resolve));
 }

@@ -3,8 +3,6 @@ import { App } from '../src/App.tsx';
 
 // Actions on the rendered `<App>`, shared by the phone tests and the acceptance checks.
 
-const TAB_NAMES = ['Home', 'History', 'Business', 'Profile'];
-
 export function storeSession(
   device,
   { token, userId, role = 'user', nextStep = 'home', biometricType, previousTerminalId, recoveryType },
@@ -24,11 +22,7 @@ export async function unlockApp(device, pin) {
   } else if (session.biometricType) {
     await waitFor(() => expect(device.services.biometrics.readToken).toHaveBeenCalled());
   } else {
-    const lockScreen = within(await screen.findByTestId('app-lock'));
-    // Nearly every test runs this, and fireEvent omits the press duration that userEvent simulates.
-    for (const digit of pin) {
-      await fireEvent.press(lockScreen.getByLabelText(digit));
-    }
+    await pressKeys(pin, within(await screen.findByTestId('app-lock')));
   }
   await waitFor(() => expect(screen.queryAllByTestId('app-lock').length).toBe(0));
 }
@@ -37,7 +31,7 @@ export async function unlockApp(device, pin) {
 export async function launchApp(device, apiServices, pin) {
   const services = { ...device.services, ...apiServices };
   async function openApp() {
-    await render(<App services={services} />);
+    await render(<App services={services} allowsPlainHttp />);
     if (pin) {
       await unlockApp(device, pin);
     }
@@ -57,10 +51,21 @@ export function findButton(name) {
 /** Waits until the control with the accessible `name` is enabled, and presses it. */
 export async function pressControl(name, container = screen) {
   // A failed getBy query formats the whole tree, which is too slow to repeat at each poll.
-  await container.findByLabelText(name);
-  await waitFor(() => expect(container.getByLabelText(name)).toBeEnabled());
-  // A tab ignores a long press, which a slow render between userEvent's press and release would produce.
-  await (TAB_NAMES.includes(name) ? fireEvent : userEvent).press(container.getByLabelText(name));
+  await waitFor(() => {
+    const control = container.queryByLabelText(name);
+    if (!control) {
+      throw new Error(`no control has name=${name}`);
+    }
+    expect(control).toBeEnabled();
+  });
+  // Like userEvent, this ignores a control that cannot be touched, but it does not wait 130 ms for the release.
+  await fireEvent.press(container.getByLabelText(name));
+}
+
+export async function pressControls(...names) {
+  for (const name of names) {
+    await pressControl(name);
+  }
 }
 
 export async function pressKeys(keys, container = screen) {

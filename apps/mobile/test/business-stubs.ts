@@ -25,6 +25,7 @@ export const TERMINAL = {
   employeeName: 'Sofía',
   status: 'active',
   businessName: 'La Ceiba',
+  settlementCurrency: 'USD',
 };
 
 export function buildCashierStatus(overrides) {
@@ -87,6 +88,7 @@ beforeEach(() => {
   stubRoute('GET', '/wallet', ({ query }) =>
     buildWallet(query.walletId && { id: query.walletId, usdCents: 50_000, btcSats: 900_000 }),
   );
+  stubRoute('GET', '/businesses/:id/verification', () => ({ status: 'none', rejectionReason: null }));
   stubRoute('GET', '/terminals', () => buildPage([TERMINAL]));
   stubRoute('GET', '/cashier/status', () => buildCashierStatus());
   stubRoute('GET', '/sales', () => buildPage([buildSale()]));

@@ -8,6 +8,17 @@ export const BANK_ACCOUNT = {
   accountType: 'savings',
 };
 
+export const CASH_CODE = {
+  id: 'cash-code-id',
+  atmId: 'Plaza Central',
+  type: 'withdraw',
+  usdCents: 6000,
+  reportedCents: null,
+  code: '482917',
+  expiresAt: '2024-06-10T16:11:00Z',
+  status: 'active',
+};
+
 function buildAtm(name, lat, overrides) {
   const defaults = {
     address: 'San Salvador',

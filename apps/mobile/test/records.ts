@@ -30,6 +30,8 @@ export function buildWallet(overrides) {
     lightningAddress: 'ana@wallet.example',
     lnurl: encodeLnurl('https://wallet.example/.well-known/lnurlp/ana'),
     lastActivityAt: null,
+    isFrozen: false,
+    pauses: [],
     ...overrides,
   };
 }

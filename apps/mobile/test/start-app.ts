@@ -11,6 +11,7 @@ beforeEach(() => {
   stubRoute('GET', '/me', () => buildUser());
   stubRoute('GET', '/wallet', () => buildWallet());
   stubRoute('GET', '/transactions', () => buildPage([]));
+  stubRoute('POST', '/transactions/:id/resolve', () => ({ transaction: null }));
   stubRoute('POST', '/auth/app-unlock', () => ({}));
   stubRoute('DELETE', '/auth/biometrics', () => ({}));
   stubRoute('GET', '/devices', () => buildPage([]));

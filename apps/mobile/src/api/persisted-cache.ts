@@ -1,27 +1,12 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { InfiniteData } from '@tanstack/react-query';
 import type { PersistedClient, PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
 import type { KeyValueStorage } from '../state/load-persisted-store.ts';
+import { omitOlderPages } from './paged-query.ts';
 
 /** Change this when the shape of a persisted query's data changes. A cache with another version is fetched again. */
 const CACHE_VERSION = '2';
-const MAX_PERSISTED_PAGE_COUNT = 4;
 
 export type PersistOptions = Omit<PersistQueryClientOptions, 'queryClient'>;
-
-function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
-  return typeof data === 'object' && data !== null && 'pageParams' in data;
-}
-
-function limitPages(data: unknown): unknown {
-  if (!isInfiniteData(data)) {
-    return data;
-  }
-  return {
-    pages: data.pages.slice(0, MAX_PERSISTED_PAGE_COUNT),
-    pageParams: data.pageParams.slice(0, MAX_PERSISTED_PAGE_COUNT),
-  };
-}
 
 /** Stores each query as successful: the failure of its last refetch is irrelevant at the next start. */
 function serializeClient(client: PersistedClient): string {
@@ -42,7 +27,7 @@ export function createPersistOptions(storage: KeyValueStorage): PersistOptions {
       shouldDehydrateQuery: (query) => query.meta?.isPersisted === true && query.state.data !== undefined,
       // A restored mutation would be sent again.
       shouldDehydrateMutation: () => false,
-      serializeData: limitPages,
+      serializeData: omitOlderPages,
     },
   };
 }

@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
+import { evictOlderPages } from './paged-query.ts';
 
 /** Returns `RefreshControl` props that refetch the visible data. Background polls do not show the spinner. */
 export function usePullToRefresh(): { refreshing: boolean; onRefresh: () => void } {
@@ -9,6 +10,7 @@ export function usePullToRefresh(): { refreshing: boolean; onRefresh: () => void
     refreshing,
     onRefresh() {
       setRefreshing(true);
+      evictOlderPages(queryClient);
       void queryClient.refetchQueries({ type: 'active' }).finally(() => setRefreshing(false));
     },
   };

@@ -1,4 +1,5 @@
 import { DefaultTheme, NavigationContainer, type Theme as NavigationTheme } from '@react-navigation/native';
+import type { Theme } from '@wallet/presentation';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { useDevice } from '../device/device-services.ts';
 import { AppLockGate } from '../features/app-lock/index.ts';
@@ -7,7 +8,6 @@ import type { RouteParams } from '../routes/index.ts';
 import { useAppLock } from '../session/app-lock.tsx';
 import { useSession } from '../session/session-store.ts';
 import { useTheme } from '../ui/theme.ts';
-import type { Theme } from '../ui/tokens.ts';
 import { CashierNavigator } from './CashierNavigator.tsx';
 import { OnboardingNavigator } from './OnboardingNavigator.tsx';
 import { RecoveryNavigator } from './RecoveryNavigator.tsx';

@@ -5,8 +5,8 @@ import { ConvertAmountScreen, ConvertQuoteScreen } from '../features/convert/ind
 import { HistoryDatesScreen, HistoryFilterScreen, StatementScreen } from '../features/history/index.ts';
 import { PushRegistration } from '../features/notifications/index.ts';
 import { UnconfirmedPaymentResolver } from '../features/payments/index.ts';
-import { useSupportInfo } from '../features/support/index.ts';
-import { PaymentResultScreen, TransactionDetailScreen } from '../features/transactions/index.ts';
+import { OfflineSupportInfo } from '../features/support/index.ts';
+import { PaymentResult, PaymentResultScreen, TransactionDetailScreen } from '../features/transactions/index.ts';
 import { WalletPoller } from '../features/wallet/index.ts';
 import { PinPromptProvider } from '../session/PinPromptProvider.tsx';
 import { renderAccountScreens } from './account-screens.tsx';
@@ -21,13 +21,12 @@ export function UserNavigator(): ReactNode {
   const { t } = useTranslation();
   const stackOptions = useStackOptions();
   const { defaultOptions, buildFlowOptions } = stackOptions;
-  // Caches the support contacts, so that Get help works offline.
-  useSupportInfo();
   return (
     <PinPromptProvider>
       <WalletPoller />
       <UnconfirmedPaymentResolver />
       <OfflineAtmData />
+      <OfflineSupportInfo />
       <PushRegistration />
       <Stack.Navigator screenOptions={defaultOptions}>
         <Stack.Screen name="Tabs" component={TabNavigator} options={NO_HEADER_OPTIONS} />

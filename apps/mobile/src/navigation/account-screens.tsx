@@ -1,5 +1,8 @@
+import type { Language } from '@wallet/domain';
+import type { Theme } from '@wallet/presentation';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
+import { FrozenWalletScreen, ServiceStatusScreen } from '../features/availability/index.ts';
 import { DevicesScreen } from '../features/devices/index.ts';
 import { IdentityStatusScreen } from '../features/identity/index.ts';
 import { NotificationsScreen } from '../features/notifications/index.ts';
@@ -17,7 +20,7 @@ import {
 import { HelpScreen } from '../features/support/index.ts';
 import { SHEET_OPTIONS, Stack } from './stack.ts';
 
-/** The screens that open from Profile. */
+/** The screens that open from Profile and from Home's banner. */
 export function renderAccountScreens(t: TFunction): ReactNode {
   return (
     <>
@@ -43,6 +46,8 @@ export function renderAccountScreens(t: TFunction): ReactNode {
       <Stack.Screen name="Privacy" component={PrivacyScreen} options={{ title: t('privacy.title') }} />
       <Stack.Screen name="Deletion" component={DeletionScreen} options={{ title: t('deletion.title') }} />
       <Stack.Screen name="Help" component={HelpScreen} />
+      <Stack.Screen name="FrozenWallet" component={FrozenWalletScreen} />
+      <Stack.Screen name="ServiceStatus" component={ServiceStatusScreen} options={{ title: t('pauses.title') }} />
     </>
   );
 }

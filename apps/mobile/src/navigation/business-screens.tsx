@@ -1,11 +1,14 @@
+import type { BusinessVerification, SaleDetail } from '@wallet/api';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import {
   BusinessMenuScreen,
   BusinessSettingsScreen,
+  BusinessVerificationScreen,
   CreateBusinessScreen,
   OwnerChargeScreen,
   OwnerTransferScreen,
+  TaxCardPhotoScreen,
 } from '../features/business/index.ts';
 import { WalletHistoryScreen } from '../features/history/index.ts';
 import { RefundAmountScreen, RefundInvoiceScreen, RefundReviewScreen } from '../features/refunds/index.ts';
@@ -23,6 +26,7 @@ import {
   TerminalNameScreen,
   TerminalsScreen,
 } from '../features/terminals/index.ts';
+import type { SaleReceipt } from '../routes/business.ts';
 import { NO_HEADER_OPTIONS, SHEET_OPTIONS, Stack, type StackOptions } from './stack.ts';
 
 /** The owner's screens. */
@@ -35,6 +39,12 @@ export function renderBusinessScreens(t: TFunction, { buildFlowOptions }: StackO
         component={BusinessSettingsScreen}
         options={{ title: t('business.settings') }}
       />
+      <Stack.Screen
+        name="BusinessVerification"
+        component={BusinessVerificationScreen}
+        options={{ title: t('verification.title') }}
+      />
+      <Stack.Screen name="TaxCardPhoto" component={TaxCardPhotoScreen} options={{ title: t('verification.title') }} />
       <Stack.Screen name="BusinessMenu" component={BusinessMenuScreen} options={SHEET_OPTIONS} />
       <Stack.Screen
         name="OwnerCharge"

@@ -31,6 +31,8 @@ type BusinessWallet = Required<WalletSelector>;
 export type BusinessRoutes = {
   CreateBusiness: undefined;
   BusinessSettings: { businessId: string };
+  BusinessVerification: { businessId: string };
+  TaxCardPhoto: { businessId: string };
   BusinessMenu: { business: BusinessSummary };
   OwnerCharge: { business: BusinessSummary };
   OwnerTransfer: { business: BusinessSummary };

@@ -1,3 +1,5 @@
+import type { WalletSelector } from '@wallet/api';
+
 export type ProfileRoutes = {
   PersonalDetails: undefined;
   ChangeUsername: { username: string };
@@ -11,6 +13,8 @@ export type ProfileRoutes = {
   Theme: undefined;
   Privacy: undefined;
   Help: { transactionId?: string };
+  FrozenWallet: WalletSelector;
+  ServiceStatus: undefined;
   Deletion: undefined;
   DeletionRequested: { dueAt: string };
 };

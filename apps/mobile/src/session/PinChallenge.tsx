@@ -1,10 +1,10 @@
 import { hasErrorCode } from '@wallet/api';
 import { PIN_LOCKOUT_MINUTES } from '@wallet/domain';
+import { formatCountdown } from '@wallet/presentation';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsBefore, useRemainingSeconds } from '../api/countdown.ts';
-import { formatCountdown } from '../i18n/format-date.ts';
 import { useErrorMessages } from '../i18n/use-error-messages.ts';
 import { Button } from '../ui/Button.tsx';
 import type { KeyProps } from '../ui/Keypad.tsx';

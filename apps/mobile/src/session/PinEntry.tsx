@@ -1,8 +1,9 @@
 import { PIN_LENGTH } from '@wallet/domain';
 import Lock from 'lucide-react-native/icons/lock';
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { createStore, type StoreApi, useStore } from 'zustand';
 import { Circle } from '../ui/Circle.tsx';
 import { IconCircle } from '../ui/IconCircle.tsx';
 import { Keypad, type KeypadKey, type KeyProps } from '../ui/Keypad.tsx';
@@ -11,6 +12,37 @@ import { Screen } from '../ui/Screen.tsx';
 import { Text } from '../ui/Text.tsx';
 import { useIsCompact, useTheme } from '../ui/theme.ts';
 import { useAnnouncement } from '../ui/use-announcement.ts';
+
+/** The only part of the screen that a key press renders. */
+function PinProgress({
+  pinStore,
+  errorMessage,
+}: {
+  pinStore: StoreApi<string>;
+  errorMessage: string | null;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const digitCount = useStore(pinStore, (pin) => pin.length);
+  return (
+    <>
+      <Row accessible aria-label={t('pin.progress', { digitCount, total: PIN_LENGTH })} gap={20} style={styles.dots}>
+        {Array.from({ length: PIN_LENGTH }, (_, index) => (
+          <Circle key={index} size={16} color={index < digitCount ? 'primary' : 'border'} />
+        ))}
+      </Row>
+      <Column style={styles.status}>
+        {digitCount === PIN_LENGTH ? (
+          <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />
+        ) : (
+          <Text variant="label" color="danger" align="center">
+            {errorMessage}
+          </Text>
+        )}
+      </Column>
+    </>
+  );
+}
 
 interface PinEntryProps {
   title: string;
@@ -34,28 +66,21 @@ export function PinEntry({
   action,
   children,
 }: PinEntryProps): ReactNode {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
   const isCompact = useIsCompact();
-  // A ref, so that two presses within one render cannot both complete the PIN.
-  const pinRef = useRef('');
-  const [digitCount, setDigitCount] = useState(0);
+  // A store changes at once, so two presses within one render cannot both complete the PIN.
+  const [pinStore] = useState(() => createStore<string>(() => ''));
   useAnnouncement(errorMessage);
 
-  function setPin(pin: string): void {
-    pinRef.current = pin;
-    setDigitCount(pin.length);
-  }
-
   async function handleKey(key: KeypadKey): Promise<void> {
-    if (pinRef.current.length === PIN_LENGTH) {
+    const previousPin = pinStore.getState();
+    if (previousPin.length === PIN_LENGTH) {
       return;
     }
-    const pin = key === 'delete' ? pinRef.current.slice(0, -1) : pinRef.current + key;
-    setPin(pin);
+    const pin = key === 'delete' ? previousPin.slice(0, -1) : previousPin + key;
+    pinStore.setState(pin);
     if (pin.length === PIN_LENGTH) {
       await onComplete(pin);
-      setPin('');
+      pinStore.setState('');
     }
   }
 
@@ -78,20 +103,7 @@ export function PinEntry({
             {description}
           </Text>
         </Column>
-        <Row accessible aria-label={t('pin.progress', { digitCount, total: PIN_LENGTH })} gap={20} style={styles.dots}>
-          {Array.from({ length: PIN_LENGTH }, (_, index) => (
-            <Circle key={index} size={16} color={index < digitCount ? 'primary' : 'border'} />
-          ))}
-        </Row>
-        <Column style={styles.status}>
-          {digitCount === PIN_LENGTH ? (
-            <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />
-          ) : (
-            <Text variant="label" color="danger" align="center">
-              {errorMessage}
-            </Text>
-          )}
-        </Column>
+        <PinProgress pinStore={pinStore} errorMessage={errorMessage} />
       </Column>
     </Screen>
   );

@@ -19,7 +19,7 @@ export function useIsCashier(): boolean {
 
 /** Returns the terminals that are assigned to the user's phone, and the session's access to its current one. */
 export function useCashierStatus(options?: {
-  enabled?: boolean;
+  subscribed?: boolean;
   refetchInterval?: number;
 }): UseQueryResult<CashierStatus> {
   return useQuery({ ...PERSISTED, ...options, queryKey: CASHIER_STATUS_KEY, queryFn: useApi().getCashierStatus });

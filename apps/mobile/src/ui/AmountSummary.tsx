@@ -1,7 +1,7 @@
+import type { ColorName } from '@wallet/presentation';
 import type { ReactNode } from 'react';
 import { Column } from './layout.tsx';
 import { Text } from './Text.tsx';
-import type { ColorName } from './tokens.ts';
 
 interface AmountSummaryProps {
   /** Without one, the summary also drops its padding. */

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from './Icon.tsx';
 import { Row } from './layout.tsx';
@@ -18,7 +18,12 @@ interface BannerProps {
   onPress?: () => void;
 }
 
-export function Banner({ message, icon = CircleAlert, tone = 'warning', onPress }: BannerProps): ReactNode {
+export const Banner = memo(function Banner({
+  message,
+  icon = CircleAlert,
+  tone = 'warning',
+  onPress,
+}: BannerProps): ReactNode {
   const { foreground, background } = TONES[tone];
   useAnnouncement(message);
   const banner = (
@@ -37,7 +42,7 @@ export function Banner({ message, icon = CircleAlert, tone = 'warning', onPress 
   ) : (
     banner
   );
-}
+});
 
 const styles = StyleSheet.create({
   banner: { minHeight: 40, borderRadius: SIZES.fieldRadius, paddingHorizontal: 16, paddingVertical: 8 },

@@ -1,10 +1,11 @@
+import type { ColorName } from '@wallet/presentation';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Icon } from './Icon.tsx';
 import { Text } from './Text.tsx';
 import { useTheme } from './theme.ts';
-import { type ColorName, SIZES, TONES } from './tokens.ts';
+import { SIZES, TONES } from './tokens.ts';
 import { Touchable } from './Touchable.tsx';
 
 interface ButtonColors {

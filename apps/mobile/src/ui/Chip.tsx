@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from './Icon.tsx';
 import { Row } from './layout.tsx';
@@ -17,7 +17,13 @@ interface ChipProps {
   onPress: () => void;
 }
 
-export function Chip({ label, accessibleName = label, icon, tone = 'neutral', onPress }: ChipProps): ReactNode {
+export const Chip = memo(function Chip({
+  label,
+  accessibleName = label,
+  icon,
+  tone = 'neutral',
+  onPress,
+}: ChipProps): ReactNode {
   const { foreground, background } = TONES[tone];
   return (
     <Touchable label={accessibleName} onPress={() => onPress()} style={styles.target}>
@@ -29,7 +35,7 @@ export function Chip({ label, accessibleName = label, icon, tone = 'neutral', on
       </Row>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   target: { minHeight: SIZES.touchTarget, maxWidth: '100%', justifyContent: 'center' },

@@ -1,12 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { getStartOfLocalDay } from '@wallet/domain';
+import { formatDayHeading, formatTime } from '@wallet/presentation';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useServerClock } from '../api/server-clock.ts';
 import { usePullToRefresh } from '../api/use-pull-to-refresh.ts';
-import { formatDayHeading, formatTime } from '../i18n/format-date.ts';
 import { useLanguage } from '../i18n/language.ts';
 import { Button } from './Button.tsx';
 import { SectionLabel } from './SectionLabel.tsx';
@@ -55,14 +55,19 @@ export function DatedList<Item extends { id: string }>({
   const serverClock = useServerClock();
   const entries = useMemo(() => insertDayHeadings(items, getTimestamp), [getTimestamp, items]);
 
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetchingNextPage) {
-      void query.fetchNextPage();
+  async function loadNextPage(): Promise<void> {
+    if (!query.hasNextPage || query.isFetchingNextPage) {
+      return;
     }
+    // Fetching the next page would cancel a refetch in progress, whose new items would then be missing.
+    if (query.isRefetching) {
+      await query.refetch({ cancelRefetch: false });
+    }
+    await query.fetchNextPage({ cancelRefetch: false });
   }
 
   const retryButton = query.isFetchNextPageError ? (
-    <Button variant="link" label={t('common.retry')} onPress={loadNextPage} />
+    <Button variant="link" label={t('common.retry')} onPress={() => void loadNextPage()} />
   ) : null;
   return (
     <FlashList
@@ -84,7 +89,7 @@ export function DatedList<Item extends { id: string }>({
       ListFooterComponent={query.isFetchingNextPage ? <ListSkeleton rowCount={2} /> : retryButton}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      onEndReached={loadNextPage}
+      onEndReached={() => void loadNextPage()}
       onEndReachedThreshold={1}
       style={styles.list}
       contentContainerStyle={styles.content}

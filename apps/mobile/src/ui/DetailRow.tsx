@@ -1,3 +1,4 @@
+import type { ColorName } from '@wallet/presentation';
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import Copy from 'lucide-react-native/icons/copy';
@@ -6,7 +7,6 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from './Icon.tsx';
 import { Row } from './layout.tsx';
 import { Text } from './Text.tsx';
-import type { ColorName } from './tokens.ts';
 import { Touchable } from './Touchable.tsx';
 import { useCopyText } from './use-copy-text.ts';
 

@@ -1,9 +1,10 @@
+import type { Theme } from '@wallet/presentation';
 import { type ReactNode, useState } from 'react';
 import { RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GradientBackground, RingPattern } from './GradientBackground.tsx';
 import { createThemedStyles, useTheme } from './theme.ts';
-import { SIZES, type Theme } from './tokens.ts';
+import { SIZES } from './tokens.ts';
 
 interface GradientHeaderScreenProps {
   gradient: keyof Theme['gradients'];

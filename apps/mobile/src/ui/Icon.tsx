@@ -1,8 +1,8 @@
+import type { ColorName } from '@wallet/presentation';
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTheme } from './theme.ts';
-import type { ColorName } from './tokens.ts';
 
 interface IconProps {
   icon: LucideIcon;
@@ -12,11 +12,16 @@ interface IconProps {
 }
 
 /** A decorative icon. The control or row around it carries the accessible name. */
-export function Icon({ icon: Glyph, size = 20, color = 'text', strokeWidth = 2 }: IconProps): ReactNode {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  size = 20,
+  color = 'text',
+  strokeWidth = 2,
+}: IconProps): ReactNode {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
       <Glyph size={size} color={colors[color]} strokeWidth={strokeWidth} />
     </View>
   );
-}
+});

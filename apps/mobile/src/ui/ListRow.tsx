@@ -1,8 +1,9 @@
+import type { ColorName } from '@wallet/presentation';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Column } from './layout.tsx';
 import { Text } from './Text.tsx';
-import { type ColorName, SIZES } from './tokens.ts';
+import { SIZES } from './tokens.ts';
 import { Touchable } from './Touchable.tsx';
 
 interface ListRowProps {

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Card } from './Card.tsx';
 import { Row } from './layout.tsx';
 import { ProgressBar } from './ProgressBar.tsx';
@@ -16,9 +17,9 @@ export function ProgressCard({ icon, label, value, fraction }: ProgressCardProps
   return (
     <Card variant="outlined">
       <Row wraps justify="space-between" style={{ columnGap: 12 }}>
-        <Row gap={8} style={{ flexShrink: 1 }}>
+        <Row gap={8} style={styles.shrinkable}>
           {icon}
-          <Text variant="label" style={{ flexShrink: 1 }}>
+          <Text variant="label" style={styles.shrinkable}>
             {label}
           </Text>
         </Row>
@@ -30,3 +31,5 @@ export function ProgressCard({ icon, label, value, fraction }: ProgressCardProps
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ shrinkable: { flexShrink: 1 } });

@@ -1,10 +1,11 @@
+import type { ColorName } from '@wallet/presentation';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DimensionValue } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
 import { Column, Row } from './layout.tsx';
 import { useTheme } from './theme.ts';
-import { type ColorName, SIZES } from './tokens.ts';
+import { SIZES } from './tokens.ts';
 
 const PULSE_DURATION_MS = 800;
 

@@ -5,6 +5,7 @@ import { Circle } from './Circle.tsx';
 import { IconCircle } from './IconCircle.tsx';
 import { Column } from './layout.tsx';
 import { Text } from './Text.tsx';
+import { useIsCompact } from './theme.ts';
 import type { Tone } from './tokens.ts';
 import { useAnnouncement } from './use-announcement.ts';
 
@@ -13,19 +14,39 @@ interface StatusViewProps {
   tone?: Tone;
   title: string;
   description: string;
+  /** True if more content follows, for which a short phone needs the icon's space. */
+  hasContentBelow?: boolean;
   /** Usually a button for the next step. */
   children?: ReactNode;
 }
 
 /** Fills a screen that has no content to show: an empty list, a failure or a missing permission. */
-export function StatusView({ icon, tone = 'primary', title, description, children }: StatusViewProps): ReactNode {
+export function StatusView({
+  icon,
+  tone = 'primary',
+  title,
+  description,
+  hasContentBelow = false,
+  children,
+}: StatusViewProps): ReactNode {
+  const hasSmallIcon = useIsCompact() && hasContentBelow;
   useAnnouncement(title);
   return (
-    <Column fillsHeight align="center" justify="center" gap={20} style={styles.container}>
-      <Circle size={128} color="surface">
-        <IconCircle icon={icon} tone={tone} size={88} />
-      </Circle>
-      <Column gap={8} style={styles.texts}>
+    <Column
+      fillsHeight
+      align="center"
+      justify="center"
+      gap={hasSmallIcon ? 8 : 20}
+      style={!hasContentBelow && styles.container}
+    >
+      {hasSmallIcon ? (
+        <IconCircle icon={icon} tone={tone} size={56} />
+      ) : (
+        <Circle size={128} color="surface">
+          <IconCircle icon={icon} tone={tone} size={88} />
+        </Circle>
+      )}
+      <Column gap={8} style={[styles.texts, hasSmallIcon && styles.wideTexts]}>
         <Text variant="subtitle" role="heading" align="center">
           {title}
         </Text>
@@ -41,4 +62,5 @@ export function StatusView({ icon, tone = 'primary', title, description, childre
 const styles = StyleSheet.create({
   container: { paddingTop: 16, paddingBottom: 40 },
   texts: { alignSelf: 'stretch', paddingHorizontal: 16 },
+  wideTexts: { paddingHorizontal: 0 },
 });

@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import type { ColorName } from '@wallet/presentation';
+import { memo, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { useTheme } from './theme.ts';
-import { type ColorName, FONT_FAMILIES, type FontWeight, TEXT_VARIANTS, type TextVariant } from './tokens.ts';
+import { FONT_FAMILIES, type FontWeight, TEXT_VARIANTS, type TextVariant } from './tokens.ts';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -14,7 +15,7 @@ interface TextProps extends NativeTextProps {
   shrinksToFit?: boolean;
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   color = 'text',
   weight,
@@ -39,4 +40,4 @@ export function Text({
       ]}
     />
   );
-}
+});

@@ -1,5 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Icon } from './Icon.tsx';
 import { Row } from './layout.tsx';
 import { Text } from './Text.tsx';
@@ -10,7 +10,10 @@ interface MessageProps {
   message: string | null | undefined;
 }
 
-export function ErrorMessage({ message, isCentered }: MessageProps & { isCentered?: boolean }): ReactNode {
+export const ErrorMessage = memo(function ErrorMessage({
+  message,
+  isCentered,
+}: MessageProps & { isCentered?: boolean }): ReactNode {
   useAnnouncement(message);
   if (!message) {
     return null;
@@ -23,7 +26,7 @@ export function ErrorMessage({ message, isCentered }: MessageProps & { isCentere
       </Text>
     </Row>
   );
-}
+});
 
 /** A muted line above a footer button, such as the reason why the button is disabled. */
 export function FooterNote({ message }: MessageProps): ReactNode {

@@ -1,6 +1,6 @@
+import { DARK_THEME, LIGHT_THEME, type Theme } from '@wallet/presentation';
 import { createContext, use } from 'react';
 import { type StyleSheet, useWindowDimensions } from 'react-native';
-import { DARK_THEME, LIGHT_THEME, type Theme } from './tokens.ts';
 
 const COMPACT_WINDOW_HEIGHT = 700;
 

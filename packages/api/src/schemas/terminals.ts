@@ -1,7 +1,7 @@
 import { TERMINAL_STATUSES } from '@wallet/domain';
 import { z } from 'zod';
 import { phoneSchema } from './auth.ts';
-import { displayNameSchema } from './businesses.ts';
+import { businessSummarySchema, displayNameSchema } from './businesses.ts';
 import { idSchema } from './common.ts';
 import { pauseSchema } from './pauses.ts';
 
@@ -34,7 +34,7 @@ export type Terminal = z.infer<typeof terminalSchema>;
 /** A terminal as its employee sees it. Its status is invited, active or suspended. */
 const assignedTerminalSchema = terminalSchema
   .pick({ id: true, name: true, employeeName: true, status: true })
-  .extend({ businessName: z.string() });
+  .extend({ businessName: z.string(), settlementCurrency: businessSummarySchema.shape.settlementCurrency });
 export type AssignedTerminal = z.infer<typeof assignedTerminalSchema>;
 
 export const cashierStatusSchema = z.object({

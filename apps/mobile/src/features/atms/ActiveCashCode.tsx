@@ -1,10 +1,10 @@
 import type { CashCode } from '@wallet/api';
 import { buildCashCodePayload, CASH_CODE_LIFETIME_SECONDS, formatAmount } from '@wallet/domain';
+import { formatCountdown } from '@wallet/presentation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRemainingSeconds } from '../../api/countdown.ts';
 import { useKeepAwake } from '../../device/use-keep-awake.ts';
-import { formatCountdown } from '../../i18n/format-date.ts';
 import { useUser } from '../../session/use-user.ts';
 import { Card } from '../../ui/Card.tsx';
 import { Column, Row } from '../../ui/layout.tsx';

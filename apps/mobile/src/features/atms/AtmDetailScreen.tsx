@@ -21,6 +21,7 @@ import { Row } from '../../ui/layout.tsx';
 import { FooterNote } from '../../ui/messages.tsx';
 import { useIsCompact } from '../../ui/theme.ts';
 import { SIZES } from '../../ui/tokens.ts';
+import { PauseBanner, usePause } from '../availability/index.ts';
 import { WalletScreen } from '../wallet/index.ts';
 import { AtmMap } from './AtmMap.tsx';
 import { useAtms, usePosition } from './queries.ts';
@@ -33,6 +34,7 @@ export function AtmDetailScreen({ navigation, route: { params } }: ScreenProps<'
   const showsMap = !useIsCompact() && maps.MapView !== null;
   const atm = useAtms().data?.find(({ id }) => id === params.atm.id) ?? params.atm;
   const { availability, availabilityColor, hours, distance } = useAtmDescription(atm, usePosition().data);
+  const isPaused = usePause('atm') !== undefined;
   const primaryType = params.type ?? 'withdraw';
   const serviceError = validateAtmService(atm, primaryType);
   const isClosedUntilExpiry = useTimeValue((now) =>
@@ -49,7 +51,7 @@ export function AtmDetailScreen({ navigation, route: { params } }: ScreenProps<'
             fillsWidth
             variant={type === primaryType || !atm.cashAvailable ? 'primary' : 'secondary'}
             label={t(`atms.actions.${type}`)}
-            isDisabled={isClosedUntilExpiry || validateAtmService(atm, type) !== null}
+            isDisabled={isPaused || isClosedUntilExpiry || validateAtmService(atm, type) !== null}
             onPress={() =>
               navigation.navigate('DollarAmount', { walletId: params.walletId, type, target: { rail: 'atm', atm } })
             }
@@ -60,6 +62,7 @@ export function AtmDetailScreen({ navigation, route: { params } }: ScreenProps<'
   );
   return (
     <WalletScreen footer={footer}>
+      <PauseBanner feature="atm" />
       {showsMap && (
         <View aria-hidden style={styles.map}>
           <AtmMap atms={[atm]} focusPoints={[atm]} />

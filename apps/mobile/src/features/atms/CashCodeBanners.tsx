@@ -1,11 +1,11 @@
 import type { CashCode } from '@wallet/api';
 import { formatAmount } from '@wallet/domain';
+import { formatTime } from '@wallet/presentation';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsBefore } from '../../api/countdown.ts';
-import { formatTime } from '../../i18n/format-date.ts';
 import { useLanguage } from '../../i18n/language.ts';
 import { useAppNavigation } from '../../routes/index.ts';
 import { useMaskAmount } from '../../state/use-mask-amount.ts';

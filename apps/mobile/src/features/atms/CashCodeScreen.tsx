@@ -17,6 +17,7 @@ import { ErrorMessage, FooterNote } from '../../ui/messages.tsx';
 import { ResultButtons } from '../../ui/ResultButtons.tsx';
 import { StatusView } from '../../ui/StatusView.tsx';
 import { SummarySkeleton } from '../../ui/SummarySkeleton.tsx';
+import { PauseBanner } from '../availability/index.ts';
 import { useUnconfirmedTransactions } from '../payments/index.ts';
 import { useIsOffline, useRefreshLedger, WalletScreen } from '../wallet/index.ts';
 import { ActiveCashCode } from './ActiveCashCode.tsx';
@@ -89,6 +90,7 @@ export function CashCodeScreen({ route }: ScreenProps<'CashCode'>): ReactNode {
   if (cashCode?.code && isUnexpired) {
     return (
       <WalletScreen footer={<CancelButton id={cashCodeId} />}>
+        <PauseBanner feature="atm" />
         <ActiveCashCode cashCode={cashCode} code={cashCode.code} />
       </WalletScreen>
     );

@@ -1,19 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { dropConnection, stubRoute } from '../../../test/api-stub.ts';
 import { enterPin, fillField, findButton, pressControl } from '../../../test/app-driver.tsx';
+import { CASH_CODE } from '../../../test/dollar-transfer-stubs.ts';
 import { buildPage, buildTransaction, PIN } from '../../../test/records.ts';
 import { startApp } from '../../../test/start-app.ts';
-
-const CASH_CODE = {
-  id: 'cash-code-id',
-  atmId: 'Plaza Central',
-  type: 'withdraw',
-  usdCents: 6000,
-  reportedCents: null,
-  code: '482917',
-  expiresAt: '2024-06-10T16:11:00Z',
-  status: 'active',
-};
 
 async function openAtms() {
   const app = await startApp();

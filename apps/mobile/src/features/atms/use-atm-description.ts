@@ -1,13 +1,12 @@
 import type { Atm } from '@wallet/api';
 import { getStartOfLocalDay, isWithinOpeningHours, parseOpeningHours } from '@wallet/domain';
+import { type ColorName, formatTime } from '@wallet/presentation';
 import { addMinutes } from 'date-fns/addMinutes';
 import getDistanceMeters from 'haversine-distance';
 import { useTranslation } from 'react-i18next';
 import { useServerClock } from '../../api/server-clock.ts';
 import type { Coordinates } from '../../device/map-services.ts';
-import { formatTime } from '../../i18n/format-date.ts';
 import { useLanguage } from '../../i18n/language.ts';
-import type { ColorName } from '../../ui/tokens.ts';
 
 const AVAILABILITY_COLORS = {
   cashAvailable: 'success',

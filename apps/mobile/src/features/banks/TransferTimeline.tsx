@@ -1,11 +1,11 @@
 import type { DollarTransferType } from '@wallet/domain';
+import { formatRecentTime } from '@wallet/presentation';
 import Check from 'lucide-react-native/icons/check';
 import LoaderCircle from 'lucide-react-native/icons/loader-circle';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServerClock } from '../../api/server-clock.ts';
-import { formatRecentTime } from '../../i18n/format-date.ts';
 import { useLanguage } from '../../i18n/language.ts';
 import { useErrorMessages } from '../../i18n/use-error-messages.ts';
 import { Card } from '../../ui/Card.tsx';

@@ -1,16 +1,14 @@
 import { useQuery } from '@tanstack/react-query';
-import BadgeCheck from 'lucide-react-native/icons/badge-check';
-import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FETCHED_ONCE } from '../../api/query-options.ts';
 import { QueryFallback } from '../../api/QueryFallback.tsx';
 import { useApi } from '../../api/use-api.ts';
 import type { ScreenProps } from '../../routes/index.ts';
-import { Banner } from '../../ui/Banner.tsx';
 import { ListSkeleton } from '../../ui/Skeleton.tsx';
 import { WalletScreen } from '../wallet/index.ts';
 import { BusinessForm } from './BusinessForm.tsx';
+import { VerificationBanner } from './BusinessVerificationScreens.tsx';
 
 export function BusinessSettingsScreen({ navigation, route }: ScreenProps<'BusinessSettings'>): ReactNode {
   const { t } = useTranslation();
@@ -32,11 +30,7 @@ export function BusinessSettingsScreen({ navigation, route }: ScreenProps<'Busin
   }
   return (
     <BusinessForm business={business} onSaved={() => navigation.goBack()}>
-      {business.isVerified ? (
-        <Banner icon={BadgeCheck} tone="success" message={t('business.verified')} />
-      ) : (
-        <Banner icon={Info} tone="primary" message={t('business.unverified')} />
-      )}
+      <VerificationBanner business={business} />
     </BusinessForm>
   );
 }

@@ -53,7 +53,7 @@ export function Dashboard({ business }: { business: BusinessSummary }): ReactNod
   const header = (
     <>
       <BusinessBar business={business} />
-      <HomeBanner />
+      <HomeBanner walletId={walletId} />
       <BalanceTiles walletId={walletId} />
       <Row gap={8}>
         <Button

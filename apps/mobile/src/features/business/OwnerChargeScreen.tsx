@@ -8,11 +8,12 @@ import { ChargeFlow } from '../charge/index.ts';
 /** The owner charges without a terminal. */
 export function OwnerChargeScreen({ navigation, route }: ScreenProps<'OwnerCharge'>): ReactNode {
   const { t } = useTranslation();
-  const { walletId, displayName } = route.params.business;
+  const { walletId, displayName, settlementCurrency } = route.params.business;
   return (
     <ChargeFlow
       walletId={walletId}
       seller={{ businessName: displayName, terminalName: null, cashierName: null }}
+      settlementCurrency={settlementCurrency}
       titleBar={
         <TitleBar
           title={displayName}

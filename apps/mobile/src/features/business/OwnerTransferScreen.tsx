@@ -1,11 +1,24 @@
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../routes/index.ts';
 import { useUser } from '../../session/use-user.ts';
 import { SegmentedControl } from '../../ui/SegmentedControl.tsx';
 import { AmountEntry, useAmountInput } from '../payments/index.ts';
+import { useIsFrozen } from '../wallet/index.ts';
 
 const DIRECTIONS = ['toPersonal', 'toBusiness'] as const;
+type Direction = (typeof DIRECTIONS)[number];
+
+interface DirectionSelectorProps {
+  direction: Direction;
+  onChange: (direction: Direction) => void;
+}
+
+const DirectionSelector = memo(function DirectionSelector({ direction, onChange }: DirectionSelectorProps): ReactNode {
+  const { t } = useTranslation();
+  const options = DIRECTIONS.map((value) => ({ value, label: t(`business.directions.${value}`) }));
+  return <SegmentedControl options={options} selectedValue={direction} onChange={onChange} />;
+});
 
 /** Moves money between the owner's two wallets, as an ordinary in-app payment. */
 export function OwnerTransferScreen({ navigation, route }: ScreenProps<'OwnerTransfer'>): ReactNode {
@@ -13,7 +26,7 @@ export function OwnerTransferScreen({ navigation, route }: ScreenProps<'OwnerTra
   const { business } = route.params;
   const { data: user } = useUser();
   const input = useAmountInput('USD');
-  const [direction, setDirection] = useState<(typeof DIRECTIONS)[number]>('toPersonal');
+  const [direction, setDirection] = useState<Direction>(useIsFrozen(business.walletId) ? 'toBusiness' : 'toPersonal');
   const walletId = direction === 'toPersonal' ? business.walletId : undefined;
   const recipient = direction === 'toPersonal' ? user : business;
 
@@ -29,12 +42,14 @@ export function OwnerTransferScreen({ navigation, route }: ScreenProps<'OwnerTra
   }
 
   return (
-    <AmountEntry walletId={walletId} input={input} maximumLabel={t('business.transferAll')} onSubmit={openReview}>
-      <SegmentedControl
-        options={DIRECTIONS.map((value) => ({ value, label: t(`business.directions.${value}`) }))}
-        selectedValue={direction}
-        onChange={setDirection}
-      />
+    <AmountEntry
+      walletId={walletId}
+      feature="internal"
+      input={input}
+      maximumLabel={t('business.transferAll')}
+      onSubmit={openReview}
+    >
+      <DirectionSelector direction={direction} onChange={setDirection} />
     </AmountEntry>
   );
 }

@@ -1,8 +1,8 @@
 import type { Wallet } from '@wallet/api';
+import { LIGHT_THEME } from '@wallet/presentation';
 import { htmlEscape } from 'escape-goat';
 import type { TFunction } from 'i18next';
 import { toString as renderQrCode } from 'qrcode';
-import { LIGHT_THEME } from '../../ui/tokens.ts';
 import { buildWalletUri } from '../receive/index.ts';
 
 const { colors } = LIGHT_THEME;

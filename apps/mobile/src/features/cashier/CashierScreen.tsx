@@ -102,7 +102,15 @@ export function CashierScreen({ navigation }: ScreenProps<'Cashier'>): ReactNode
       terminalName: terminal.name,
       cashierName: terminal.employeeName,
     };
-    return <ChargeFlow key={terminal.id} terminalId={terminal.id} seller={seller} titleBar={titleBar} />;
+    return (
+      <ChargeFlow
+        key={terminal.id}
+        terminalId={terminal.id}
+        seller={seller}
+        settlementCurrency={terminal.settlementCurrency}
+        titleBar={titleBar}
+      />
+    );
   }
   return (
     <Screen hasHeader={false} footer={status && <OwnWalletFooter />}>

@@ -1,7 +1,7 @@
 import type { ChargeRequest } from '@wallet/api';
-import { CHARGE_RAILS, type ChargeRail, formatAmount, validateNote } from '@wallet/domain';
+import { type Currency, formatAmount, validateNote } from '@wallet/domain';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useErrorMessages } from '../../i18n/use-error-messages.ts';
 import { Banner } from '../../ui/Banner.tsx';
@@ -11,14 +11,14 @@ import { Keypad } from '../../ui/Keypad.tsx';
 import { Column } from '../../ui/layout.tsx';
 import { ErrorMessage } from '../../ui/messages.tsx';
 import { Screen } from '../../ui/Screen.tsx';
-import { SegmentedControl } from '../../ui/SegmentedControl.tsx';
 import { AmountDisplay, NoteField, useAmountInput } from '../payments/index.ts';
-import { useRate } from '../rates/index.ts';
-import { useIsOffline } from '../wallet/index.ts';
+import { RailSelector } from './RailSelector.tsx';
 import { shortenNote } from './shorten-note.ts';
+import { useChargeRestriction } from './use-charge-restrictions.ts';
 
 interface ChargeEntryProps {
   titleBar: ReactNode;
+  settlementCurrency: Currency;
   initialRequest: ChargeRequest;
   /** The rejection of `initialRequest`. */
   error: unknown;
@@ -26,25 +26,22 @@ interface ChargeEntryProps {
   onSubmit: (request: ChargeRequest) => void;
 }
 
-/** Returns the reason to show beside the disabled Charge button, or null. */
-function useChargeRestriction(rail: ChargeRail): string | null {
-  const { t } = useTranslation();
-  const { describeCode } = useErrorMessages();
-  const { isUnavailable } = useRate();
-  if (useIsOffline()) {
-    return t('charge.offline');
-  }
-  return rail === 'lightning' && isUnavailable ? describeCode('lightning_charge_unavailable') : null;
-}
-
-export function ChargeEntry({ titleBar, initialRequest, error, isSubmitting, onSubmit }: ChargeEntryProps): ReactNode {
+export function ChargeEntry({
+  titleBar,
+  settlementCurrency,
+  initialRequest,
+  error,
+  isSubmitting,
+  onSubmit,
+}: ChargeEntryProps): ReactNode {
   const { t } = useTranslation();
   const { describeError } = useErrorMessages();
   const { text, amount: usdCents, pressKey } = useAmountInput('USD', { initialAmount: initialRequest.usdCents });
   const [rail, setRail] = useState(initialRequest.rail);
   const [note, setNote] = useState(initialRequest.note ?? '');
   const [isEditingNote, setIsEditingNote] = useState(false);
-  const restriction = useChargeRestriction(rail);
+  const editNote = useCallback(() => setIsEditingNote(true), []);
+  const restriction = useChargeRestriction(rail, settlementCurrency);
   const isNoteInvalid = validateNote(note) !== null;
   const isUnchanged = usdCents === initialRequest.usdCents && rail === initialRequest.rail;
 
@@ -53,11 +50,7 @@ export function ChargeEntry({ titleBar, initialRequest, error, isSubmitting, onS
     <>
       {!isEditingNote && (
         <>
-          <SegmentedControl
-            options={CHARGE_RAILS.map((value) => ({ value, label: t(`charge.rails.${value}`) }))}
-            selectedValue={rail}
-            onChange={setRail}
-          />
+          <RailSelector rail={rail} settlementCurrency={settlementCurrency} onChange={setRail} />
           <Keypad onKeyPress={pressKey} extraKey="decimalPoint" />
         </>
       )}
@@ -73,7 +66,7 @@ export function ChargeEntry({ titleBar, initialRequest, error, isSubmitting, onS
     <NoteField note={note} onChange={setNote} autoFocus onBlur={() => setIsEditingNote(isNoteInvalid)} />
   ) : (
     <Column align="center">
-      <Chip label={shortenNote(note) || t('send.addNote')} icon={Pencil} onPress={() => setIsEditingNote(true)} />
+      <Chip label={shortenNote(note) || t('send.addNote')} icon={Pencil} onPress={editNote} />
     </Column>
   );
   return (

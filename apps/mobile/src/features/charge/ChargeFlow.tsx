@@ -1,4 +1,5 @@
 import type { WalletSelector } from '@wallet/api';
+import type { Currency } from '@wallet/domain';
 import type { ReactNode } from 'react';
 import { ChargeEntry } from './ChargeEntry.tsx';
 import { ExpiredCharge } from './ExpiredCharge.tsx';
@@ -9,12 +10,13 @@ import { useChargeMachine } from './use-charge-machine.ts';
 interface ChargeFlowProps extends WalletSelector {
   terminalId?: string;
   seller: Seller;
+  settlementCurrency: Currency;
   /** Shown above the keypad. */
   titleBar: ReactNode;
 }
 
 /** Takes one payment after another. A cashier passes `terminalId`, and the owner the business's `walletId`. */
-export function ChargeFlow({ walletId, terminalId, seller, titleBar }: ChargeFlowProps): ReactNode {
+export function ChargeFlow({ walletId, terminalId, seller, settlementCurrency, titleBar }: ChargeFlowProps): ReactNode {
   const [state, sendEvent] = useChargeMachine(walletId, terminalId);
   const { request, charge, error, cancelFailure } = state.context;
 
@@ -26,6 +28,7 @@ export function ChargeFlow({ walletId, terminalId, seller, titleBar }: ChargeFlo
     return (
       <ChargeEntry
         titleBar={titleBar}
+        settlementCurrency={settlementCurrency}
         initialRequest={request}
         error={error}
         isSubmitting={state.matches('creating')}

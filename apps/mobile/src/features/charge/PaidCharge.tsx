@@ -1,12 +1,12 @@
 import type { Charge } from '@wallet/api';
 import { formatAmount } from '@wallet/domain';
+import { formatTime } from '@wallet/presentation';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { formatTime } from '../../i18n/format-date.ts';
 import { useLanguage } from '../../i18n/language.ts';
 import type { SaleReceipt } from '../../routes/business.ts';
 import { useAppNavigation } from '../../routes/index.ts';

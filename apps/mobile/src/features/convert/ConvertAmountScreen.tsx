@@ -1,17 +1,33 @@
 import {
   convertRoundingDown,
   CURRENCIES,
+  type Currency,
   DAILY_CONVERSION_LIMIT_CENTS,
   formatAmount,
   getConversionDirection,
 } from '@wallet/domain';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useErrorMessages } from '../../i18n/use-error-messages.ts';
 import type { ScreenProps } from '../../routes/index.ts';
 import { SegmentedControl } from '../../ui/SegmentedControl.tsx';
 import { AmountEntry, useAmountInput } from '../payments/index.ts';
 import { useRate } from '../rates/index.ts';
+
+interface DirectionSelectorProps {
+  /** The currency that is converted. */
+  currency: Currency;
+  onChange: (currency: Currency) => void;
+}
+
+const DirectionSelector = memo(function DirectionSelector({ currency, onChange }: DirectionSelectorProps): ReactNode {
+  const { t } = useTranslation();
+  const options = CURRENCIES.map((value) => ({
+    value,
+    label: t(`convert.directions.${getConversionDirection(value)}`),
+  }));
+  return <SegmentedControl options={options} selectedValue={currency} onChange={onChange} />;
+});
 
 export function ConvertAmountScreen({ navigation, route }: ScreenProps<'ConvertAmount'>): ReactNode {
   const { t } = useTranslation();
@@ -38,6 +54,7 @@ export function ConvertAmountScreen({ navigation, route }: ScreenProps<'ConvertA
   return (
     <AmountEntry
       walletId={walletId}
+      feature="conversion"
       input={input}
       maximumLabel={t('convert.convertAll')}
       errorMessage={findErrorMessage()}
@@ -47,14 +64,7 @@ export function ConvertAmountScreen({ navigation, route }: ScreenProps<'ConvertA
         })
       }
     >
-      <SegmentedControl
-        options={CURRENCIES.map((value) => ({
-          value,
-          label: t(`convert.directions.${getConversionDirection(value)}`),
-        }))}
-        selectedValue={currency}
-        onChange={(inputCurrency) => input.setAmount(0, inputCurrency)}
-      />
+      <DirectionSelector currency={currency} onChange={input.setCurrency} />
     </AmountEntry>
   );
 }

@@ -15,6 +15,7 @@ import { Banner } from '../../ui/Banner.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { ErrorMessage, FooterNote } from '../../ui/messages.tsx';
 import { StatusView } from '../../ui/StatusView.tsx';
+import { PaymentGate } from '../availability/index.ts';
 import { useSubmitPayment } from '../payments/index.ts';
 import { usePaymentRestriction, WalletScreen } from '../wallet/index.ts';
 import { convertMachine } from './convert-machine.ts';
@@ -125,9 +126,11 @@ export function ConvertQuoteScreen({ route }: ScreenProps<'ConvertQuote'>): Reac
     </>
   );
   return (
-    <WalletScreen footer={footer}>
-      {quote ? <QuoteSummary quote={quote} walletId={request.walletId} /> : <QuoteSkeleton />}
-      {quote && isConfirmable && <QuoteCountdown expiresAt={quote.expiresAt} />}
-    </WalletScreen>
+    <PaymentGate walletId={request.walletId} features={['conversion']}>
+      <WalletScreen footer={footer}>
+        {quote ? <QuoteSummary quote={quote} walletId={request.walletId} /> : <QuoteSkeleton />}
+        {quote && isConfirmable && <QuoteCountdown expiresAt={quote.expiresAt} />}
+      </WalletScreen>
+    </PaymentGate>
   );
 }

@@ -1,14 +1,14 @@
 import { useMutation } from '@tanstack/react-query';
 import type { Device } from '@wallet/api';
+import { formatDateTime } from '@wallet/presentation';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryFallback } from '../../api/QueryFallback.tsx';
 import { useApi } from '../../api/use-api.ts';
-import { useDevice } from '../../device/device-services.ts';
-import { formatDateTime } from '../../i18n/format-date.ts';
 import { useLanguage } from '../../i18n/language.ts';
 import { useErrorMessages } from '../../i18n/use-error-messages.ts';
+import { useRequestAuthorization } from '../../session/pin-prompt.ts';
 import { Banner } from '../../ui/Banner.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { Card } from '../../ui/Card.tsx';
@@ -23,27 +23,23 @@ import { useDevices, useRefreshDevices } from './queries.ts';
 
 function RevokeButton({ id, name }: { id: string; name: string }): ReactNode {
   const { t } = useTranslation();
-  const { alerts } = useDevice();
-  const revocation = useMutation({ mutationFn: useApi().revokeDevice, onSettled: useRefreshDevices() });
-
-  async function confirmRevocation(): Promise<void> {
-    const isConfirmed = await alerts.requestConfirmation({
-      title: t('devices.revokeTitle', { name }),
-      message: t('devices.revokeMessage'),
-      confirmLabel: t('common.signOut'),
-      cancelLabel: t('common.cancel'),
-    });
-    if (isConfirmed) {
-      revocation.mutate(id);
-    }
-  }
+  const api = useApi();
+  const requestAuthorization = useRequestAuthorization();
+  const revocation = useMutation({
+    mutationFn: () =>
+      requestAuthorization({
+        description: t('devices.authorizeRevocation', { name }),
+        sendRequest: (authorization) => api.revokeDeviceSession(id, { authorization }),
+      }),
+    onSettled: useRefreshDevices(),
+  });
   return (
     <>
       <ErrorMessage message={useErrorMessages().describeError(revocation.error)} />
       <Button
         variant="danger"
         label={t('devices.revoke')}
-        onPress={() => void confirmRevocation()}
+        onPress={() => revocation.mutate()}
         isDisabled={useIsOffline()}
         isBusy={revocation.isPending}
       />

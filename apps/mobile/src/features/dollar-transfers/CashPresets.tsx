@@ -1,9 +1,23 @@
 import { CASH_DENOMINATION_CENTS } from '@wallet/domain';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Chip } from '../../ui/Chip.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
 
 const PRESET_CENTS = [1, 2, 3, 5].map((billCount) => billCount * CASH_DENOMINATION_CENTS);
+
+interface PresetProps {
+  usdCents: number;
+  isSelected: boolean;
+  onSelect: (usdCents: number) => void;
+}
+
+const Preset = memo(function Preset({ usdCents, isSelected, onSelect }: PresetProps): ReactNode {
+  return (
+    <Column fillsWidth>
+      <Chip label={`$${usdCents / 100}`} tone={isSelected ? 'solid' : 'neutral'} onPress={() => onSelect(usdCents)} />
+    </Column>
+  );
+});
 
 interface CashPresetsProps {
   selectedCents: number;
@@ -14,13 +28,7 @@ export function CashPresets({ selectedCents, onSelect }: CashPresetsProps): Reac
   return (
     <Row gap={8}>
       {PRESET_CENTS.map((usdCents) => (
-        <Column key={usdCents} fillsWidth>
-          <Chip
-            label={`$${usdCents / 100}`}
-            tone={usdCents === selectedCents ? 'solid' : 'neutral'}
-            onPress={() => onSelect(usdCents)}
-          />
-        </Column>
+        <Preset key={usdCents} usdCents={usdCents} isSelected={usdCents === selectedCents} onSelect={onSelect} />
       ))}
     </Row>
   );

@@ -9,6 +9,7 @@ import { Button } from '../../ui/Button.tsx';
 import { Keypad } from '../../ui/Keypad.tsx';
 import { Column } from '../../ui/layout.tsx';
 import { ErrorMessage, FooterNote } from '../../ui/messages.tsx';
+import { PaymentGate } from '../availability/index.ts';
 import { AmountDisplay, useAmountInput } from '../payments/index.ts';
 import { useRate } from '../rates/index.ts';
 import { usePaymentRestriction, useWallet, WalletScreen } from '../wallet/index.ts';
@@ -56,21 +57,21 @@ export function DollarAmountScreen({ navigation, route: { params } }: ScreenProp
     </>
   );
   return (
-    <WalletScreen footer={footer}>
-      <Column fillsHeight justify="center">
-        <AmountDisplay text={input.text} unit="USD" />
-        <Column justify="center" style={{ minHeight: 40 }}>
-          {check.result === 'invalid' ? (
-            <ErrorMessage message={getErrorMessage(check.errorCode, language, { remainingCents })} isCentered />
-          ) : (
-            <FooterNote message={note} />
-          )}
+    <PaymentGate walletId={walletId} features={[target.rail]}>
+      <WalletScreen footer={footer}>
+        <Column fillsHeight justify="center">
+          <AmountDisplay text={input.text} unit="USD" />
+          <Column justify="center" style={{ minHeight: 40 }}>
+            {check.result === 'invalid' ? (
+              <ErrorMessage message={getErrorMessage(check.errorCode, language, { remainingCents })} isCentered />
+            ) : (
+              <FooterNote message={note} />
+            )}
+          </Column>
+          {target.rail === 'atm' && <CashPresets selectedCents={input.amount} onSelect={input.setAmount} />}
         </Column>
-        {target.rail === 'atm' && (
-          <CashPresets selectedCents={input.amount} onSelect={(usdCents) => input.setAmount(usdCents, 'USD')} />
-        )}
-      </Column>
-      {type === 'withdraw' && <WithdrawalAllowance balanceCents={wallet?.usdCents} remainingCents={remainingCents} />}
-    </WalletScreen>
+        {type === 'withdraw' && <WithdrawalAllowance balanceCents={wallet?.usdCents} remainingCents={remainingCents} />}
+      </WalletScreen>
+    </PaymentGate>
   );
 }

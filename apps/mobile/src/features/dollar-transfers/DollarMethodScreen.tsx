@@ -16,6 +16,7 @@ import { IconCircle } from '../../ui/IconCircle.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { ProgressCard } from '../../ui/ProgressCard.tsx';
 import { SectionLabel } from '../../ui/SectionLabel.tsx';
+import { FreezeGate, PauseBanner, usePause } from '../availability/index.ts';
 import { BankAccountList, BankAccountRow } from '../banks/index.ts';
 import { useRate } from '../rates/index.ts';
 import { useWallet, WalletScreen } from '../wallet/index.ts';
@@ -50,7 +51,11 @@ function DailyLimit({ walletId }: WalletSelector): ReactNode {
 function ConversionOffer(): ReactNode {
   const { t } = useTranslation();
   const { describeCode } = useErrorMessages();
-  return useRate().isUnavailable ? (
+  const { isUnavailable } = useRate();
+  if (usePause('conversion')) {
+    return <PauseBanner feature="conversion" />;
+  }
+  return isUnavailable ? (
     <Banner message={describeCode('rate_unavailable')} />
   ) : (
     <Banner icon={ArrowLeftRight} tone="primary" message={t('dollarTransfers.onlySats')} />
@@ -62,32 +67,46 @@ export function DollarMethodScreen({ navigation, route: { params } }: ScreenProp
   const { t } = useTranslation();
   const { walletId, type } = params;
   const { data: wallet } = useWallet(walletId);
+  const isBankPaused = usePause('bank') !== undefined;
+  const isAtmPaused = usePause('atm') !== undefined;
   useScreenTitle(t(`dollarTransfers.${type}.title`));
   return (
-    <WalletScreen>
-      {type === 'withdraw' && hasOnlySats(wallet) && <ConversionOffer />}
-      <SectionLabel label={t(`dollarTransfers.${type}.bankSection`)} />
-      <BankAccountList
-        walletId={walletId}
-        renderRow={(bankAccount) => (
-          <BankAccountRow
-            bankAccount={bankAccount}
-            trailing={CHEVRON}
-            onPress={() => navigation.navigate('DollarAmount', { ...params, target: { rail: 'bank', bankAccount } })}
+    <FreezeGate walletId={walletId}>
+      <WalletScreen>
+        {type === 'withdraw' && hasOnlySats(wallet) && <ConversionOffer />}
+        <SectionLabel label={t(`dollarTransfers.${type}.bankSection`)} />
+        {isBankPaused ? (
+          <PauseBanner feature="bank" />
+        ) : (
+          <BankAccountList
+            walletId={walletId}
+            renderRow={(bankAccount) => (
+              <BankAccountRow
+                bankAccount={bankAccount}
+                trailing={CHEVRON}
+                onPress={() =>
+                  navigation.navigate('DollarAmount', { ...params, target: { rail: 'bank', bankAccount } })
+                }
+              />
+            )}
           />
         )}
-      />
-      <SectionLabel label={t('dollarTransfers.cashSection')} />
-      <Card variant="outlined" hasRows>
-        <ListRow
-          leading={<IconCircle icon={Banknote} tone="success" />}
-          title={t('dollarTransfers.atAtm')}
-          subtitle={t('dollarTransfers.atAtmDescription')}
-          trailing={CHEVRON}
-          onPress={() => navigation.navigate('Atms', params)}
-        />
-      </Card>
-      {type === 'withdraw' && <DailyLimit walletId={walletId} />}
-    </WalletScreen>
+        <SectionLabel label={t('dollarTransfers.cashSection')} />
+        {isAtmPaused ? (
+          <PauseBanner feature="atm" />
+        ) : (
+          <Card variant="outlined" hasRows>
+            <ListRow
+              leading={<IconCircle icon={Banknote} tone="success" />}
+              title={t('dollarTransfers.atAtm')}
+              subtitle={t('dollarTransfers.atAtmDescription')}
+              trailing={CHEVRON}
+              onPress={() => navigation.navigate('Atms', params)}
+            />
+          </Card>
+        )}
+        {type === 'withdraw' && <DailyLimit walletId={walletId} />}
+      </WalletScreen>
+    </FreezeGate>
   );
 }

@@ -13,6 +13,7 @@ import { DetailRow } from '../../ui/DetailRow.tsx';
 import { ErrorMessage, FooterNote } from '../../ui/messages.tsx';
 import { useIsCompact } from '../../ui/theme.ts';
 import { AtmCard } from '../atms/index.ts';
+import { PaymentGate } from '../availability/index.ts';
 import { BankAccountRow } from '../banks/index.ts';
 import { getBalanceName, usePaymentRestriction, WalletScreen } from '../wallet/index.ts';
 import { useSubmitDollarTransfer } from './use-submit-dollar-transfer.ts';
@@ -42,26 +43,31 @@ export function DollarReviewScreen({ route: { params: draft } }: ScreenProps<'Do
     </>
   );
   return (
-    <WalletScreen footer={footer}>
-      <AmountSummary icon={!isCompact && <CurrencyIcon currency="USD" size={56} />} amount={amount} />
-      {target.rail === 'atm' ? (
-        <AtmCard atm={target.atm} />
-      ) : (
-        <Card variant="outlined" hasRows>
-          <BankAccountRow bankAccount={target.bankAccount} />
-        </Card>
-      )}
-      <Card hasRows>
-        <DetailRow label={t(`dollarTransfers.${type}.balanceLabel`)} value={getBalanceName(draft.walletId, 'USD', t)} />
+    <PaymentGate walletId={draft.walletId} features={[target.rail]}>
+      <WalletScreen footer={footer}>
+        <AmountSummary icon={!isCompact && <CurrencyIcon currency="USD" size={56} />} amount={amount} />
         {target.rail === 'atm' ? (
-          <DetailRow label={t('dollarTransfers.codeLasts')} value={`${CASH_CODE_LIFETIME_SECONDS / 60} min`} />
+          <AtmCard atm={target.atm} />
         ) : (
-          <DetailRow label={t('dollarTransfers.takes')} value={t('banks.usualDuration')} />
+          <Card variant="outlined" hasRows>
+            <BankAccountRow bankAccount={target.bankAccount} />
+          </Card>
         )}
-        <DetailRow label={t('transactions.fields.fee')} value={formatAmount(0, 'USD')} />
-        <Divider />
-        <DetailRow label={t('transactions.fields.total')} value={amount} />
-      </Card>
-    </WalletScreen>
+        <Card hasRows>
+          <DetailRow
+            label={t(`dollarTransfers.${type}.balanceLabel`)}
+            value={getBalanceName(draft.walletId, 'USD', t)}
+          />
+          {target.rail === 'atm' ? (
+            <DetailRow label={t('dollarTransfers.codeLasts')} value={`${CASH_CODE_LIFETIME_SECONDS / 60} min`} />
+          ) : (
+            <DetailRow label={t('dollarTransfers.takes')} value={t('banks.usualDuration')} />
+          )}
+          <DetailRow label={t('transactions.fields.fee')} value={formatAmount(0, 'USD')} />
+          <Divider />
+          <DetailRow label={t('transactions.fields.total')} value={amount} />
+        </Card>
+      </WalletScreen>
+    </PaymentGate>
   );
 }

@@ -1,5 +1,5 @@
 import { formatAmount } from '@wallet/domain';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../ui/Card.tsx';
 import { Column } from '../../ui/layout.tsx';
@@ -25,7 +25,10 @@ interface WithdrawalAllowanceProps {
 }
 
 /** The two bounds of a withdrawal: the dollar balance and the rest of the daily limit. */
-export function WithdrawalAllowance({ balanceCents, remainingCents }: WithdrawalAllowanceProps): ReactNode {
+export const WithdrawalAllowance = memo(function WithdrawalAllowance({
+  balanceCents,
+  remainingCents,
+}: WithdrawalAllowanceProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Card style={{ flexDirection: 'row', gap: 24, paddingVertical: useIsCompact() ? 4 : 12 }}>
@@ -33,4 +36,4 @@ export function WithdrawalAllowance({ balanceCents, remainingCents }: Withdrawal
       <LabeledAmount label={t('dollarTransfers.limitLeft')} cents={remainingCents} />
     </Card>
   );
-}
+});

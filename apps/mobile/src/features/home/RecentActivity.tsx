@@ -1,9 +1,9 @@
+import { formatTimeOrDay } from '@wallet/presentation';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServerClock } from '../../api/server-clock.ts';
-import { formatTimeOrDay } from '../../i18n/format-date.ts';
 import { useLanguage } from '../../i18n/language.ts';
 import { useAppNavigation } from '../../routes/index.ts';
 import { Card } from '../../ui/Card.tsx';

@@ -5,7 +5,7 @@ import Svg, { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
 import { useIsCompact, useTheme } from '../../ui/theme.ts';
 import { SIZES } from '../../ui/tokens.ts';
 
-export type PhotoKind = 'idPhoto' | 'selfie';
+export type PhotoKind = 'idPhoto' | 'selfie' | 'taxCard';
 
 function IdCardDrawing(): ReactNode {
   const { colors } = useTheme();
@@ -52,7 +52,7 @@ export function PhotoFrame({ kind, photo }: { kind: PhotoKind; photo: string | n
         />
       ) : (
         <Svg width="100%" height="100%" viewBox="0 0 350 230">
-          {kind === 'idPhoto' ? <IdCardDrawing /> : <FaceDrawing />}
+          {kind === 'selfie' ? <FaceDrawing /> : <IdCardDrawing />}
         </Svg>
       )}
     </View>

@@ -79,7 +79,7 @@ export function PhotoStep({ kind, renderAction }: PhotoStepProps): ReactNode {
   );
   return (
     <Screen footer={footer}>
-      <StepProgress step={kind} />
+      {kind !== 'taxCard' && <StepProgress step={kind} />}
       <Heading title={t(`identity.${kind}.title`)} description={t(`identity.${kind}.description`)} />
       <PhotoFrame kind={kind} photo={capture.data} />
       <PhotoTips kind={kind} />

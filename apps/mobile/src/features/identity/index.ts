@@ -4,5 +4,6 @@ export { IdentityStatusScreen } from './IdentityStatusScreen.tsx';
 export { IdPhotoScreen, IdPhotoStep } from './IdPhotoScreen.tsx';
 export { KYC_APPEARANCES } from './kyc-appearance.ts';
 export { KycBadge } from './KycBadge.tsx';
-export { SelfieScreen, SelfieStep } from './SelfieScreen.tsx';
+export { LastPhotoStep } from './LastPhotoStep.tsx';
+export { SelfieScreen } from './SelfieScreen.tsx';
 export { StepProgress } from './StepProgress.tsx';

@@ -29,6 +29,7 @@ export function useOpenTappedNotification(): void {
         void refreshCashierStatus();
         return navigation.popTo('Tabs', { screen: 'Home' });
       case 'newSignIn':
+      case 'phoneChange':
       case 'recoveryRequest':
         return navigation.navigate('Devices');
     }

@@ -1,5 +1,5 @@
 import type { WalletSelector } from '@wallet/api';
-import { getBalance, getOtherCurrency } from '@wallet/domain';
+import { getBalance, type PausableFeature } from '@wallet/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useErrorMessages } from '../../i18n/use-error-messages.ts';
@@ -7,14 +7,17 @@ import { Button } from '../../ui/Button.tsx';
 import { Keypad } from '../../ui/Keypad.tsx';
 import { Column } from '../../ui/layout.tsx';
 import { FooterNote } from '../../ui/messages.tsx';
-import { TextButton } from '../../ui/TextButton.tsx';
 import { useIsCompact } from '../../ui/theme.ts';
+import { PaymentGate } from '../availability/index.ts';
 import { usePaymentRestriction, useWallet, WalletScreen } from '../wallet/index.ts';
 import { BalanceSelector } from './BalanceSelector.tsx';
 import { TypedAmount } from './TypedAmount.tsx';
 import type { AmountInput } from './use-amount-input.ts';
 
 interface AmountEntryProps extends WalletSelector {
+  feature: PausableFeature;
+  /** A button for what still works while `feature` is paused. */
+  pausedAction?: ReactNode;
   input: AmountInput;
   /** The label of the button that enters the whole balance. */
   maximumLabel: string;
@@ -32,6 +35,8 @@ interface AmountEntryProps extends WalletSelector {
 /** The screen on which the user types an amount to take from a balance. */
 export function AmountEntry({
   walletId,
+  feature,
+  pausedAction,
   input,
   maximumLabel,
   errorMessage,
@@ -60,21 +65,24 @@ export function AmountEntry({
     </>
   );
   return (
-    <WalletScreen footer={footer}>
-      <Column fillsHeight gap={useIsCompact() ? 0 : 12}>
-        {children}
-        <TypedAmount
-          input={input}
-          errorMessage={amountError}
-          hint={amount === 0 ? (emptyHint ?? t('wallet.enterAmount')) : hint}
-        />
-        <BalanceSelector
-          currency={currency}
-          balance={balance}
-          onSwitch={() => input.setAmount(0, getOtherCurrency(currency))}
-          trailing={<TextButton label={maximumLabel} onPress={() => input.setMaximum(balance ?? 0)} />}
-        />
-      </Column>
-    </WalletScreen>
+    <PaymentGate walletId={walletId} features={[feature]} action={pausedAction}>
+      <WalletScreen footer={footer}>
+        <Column fillsHeight gap={useIsCompact() ? 0 : 12}>
+          {children}
+          <TypedAmount
+            input={input}
+            errorMessage={amountError}
+            hint={amount === 0 ? (emptyHint ?? t('wallet.enterAmount')) : hint}
+          />
+          <BalanceSelector
+            currency={currency}
+            balance={balance}
+            maximumLabel={maximumLabel}
+            onSelectCurrency={input.setCurrency}
+            onSelectMaximum={input.setMaximum}
+          />
+        </Column>
+      </WalletScreen>
+    </PaymentGate>
   );
 }

@@ -1,6 +1,6 @@
-import { type Currency, formatAmount } from '@wallet/domain';
+import { type Currency, formatAmount, getOtherCurrency } from '@wallet/domain';
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../ui/Card.tsx';
@@ -8,6 +8,7 @@ import { CurrencyIcon } from '../../ui/CurrencyIcon.tsx';
 import { Icon } from '../../ui/Icon.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/Text.tsx';
+import { TextButton } from '../../ui/TextButton.tsx';
 import { useIsCompact } from '../../ui/theme.ts';
 import { SIZES } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
@@ -16,12 +17,19 @@ interface BalanceSelectorProps {
   currency: Currency;
   /** Undefined while it loads. */
   balance: number | undefined;
-  onSwitch: () => void;
-  trailing: ReactNode;
+  maximumLabel: string;
+  onSelectCurrency: (currency: Currency) => void;
+  onSelectMaximum: (balance: number) => void;
 }
 
 /** Shows the balance that an amount is taken from, and switches to the other one when pressed. */
-export function BalanceSelector({ currency, balance, onSwitch, trailing }: BalanceSelectorProps): ReactNode {
+export const BalanceSelector = memo(function BalanceSelector({
+  currency,
+  balance,
+  maximumLabel,
+  onSelectCurrency,
+  onSelectMaximum,
+}: BalanceSelectorProps): ReactNode {
   const { t } = useTranslation();
   const isCompact = useIsCompact();
   const name = t(`wallet.currencies.${currency}`);
@@ -32,7 +40,7 @@ export function BalanceSelector({ currency, balance, onSwitch, trailing }: Balan
     <Card style={[styles.card, !isCompact && styles.regularCard]}>
       <Touchable
         label={`${name}, ${availability}, ${t('wallet.switchBalance')}`}
-        onPress={onSwitch}
+        onPress={() => onSelectCurrency(getOtherCurrency(currency))}
         style={styles.balance}
       >
         <CurrencyIcon currency={currency} size={isCompact ? 28 : 36} />
@@ -48,10 +56,10 @@ export function BalanceSelector({ currency, balance, onSwitch, trailing }: Balan
           </Text>
         </Column>
       </Touchable>
-      {trailing}
+      <TextButton label={maximumLabel} onPress={() => onSelectMaximum(balance ?? 0)} />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { paddingVertical: 0, flexDirection: 'row', alignItems: 'center', columnGap: 8 },

@@ -1,6 +1,6 @@
 import { getNoteLength, MAX_NOTE_LENGTH, validateNote } from '@wallet/domain';
 import Pencil from 'lucide-react-native/icons/pencil';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useErrorMessages } from '../../i18n/use-error-messages.ts';
 import { Icon } from '../../ui/Icon.tsx';
@@ -16,7 +16,7 @@ interface NoteFieldProps extends Pick<TextFieldProps, 'autoFocus' | 'onBlur'> {
 }
 
 /** The optional note of a payment. It has no `maxLength`, which would cut pasted text without notice. */
-export function NoteField({ label, note, onChange, ...fieldProps }: NoteFieldProps): ReactNode {
+export const NoteField = memo(function NoteField({ label, note, onChange, ...fieldProps }: NoteFieldProps): ReactNode {
   const { t } = useTranslation();
   const { describeCode } = useErrorMessages();
   const errorCode = validateNote(note);
@@ -39,4 +39,4 @@ export function NoteField({ label, note, onChange, ...fieldProps }: NoteFieldPro
       }
     />
   );
-}
+});

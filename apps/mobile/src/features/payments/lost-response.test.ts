@@ -76,6 +76,18 @@ it('sends nothing if the id cannot be stored', async () => {
   expect(transferRoute).not.toHaveBeenCalled();
 });
 
+it('shows a rejected payment as completed if a repeat of its request was executed', async () => {
+  stubRoute('POST', '/transfers', () => buildErrorResponse('insufficient_balance'));
+  stubRoute('POST', '/transactions/:id/resolve', ({ params }) => ({ transaction: buildTransaction(params) }));
+  stubRoute('GET', '/transactions/:id', ({ params }) => buildTransaction(params));
+  await startApp();
+  await confirmTransfer('@carlos', '4');
+
+  await enterPin(PIN);
+
+  expect(await screen.findByLabelText('Status: Completed')).toBeOnTheScreen();
+});
+
 describe('after the server refuses the session', () => {
   async function loseSession() {
     const app = await sendWithLostResponse();

@@ -1,5 +1,5 @@
 import { convertRoundingDown, type Currency, formatAmount, formatEquivalent, getOtherCurrency } from '@wallet/domain';
-import { useCallback, useState } from 'react';
+import { useMemo, useState } from 'react';
 import type { KeypadKey } from '../../ui/Keypad.tsx';
 import { useRate } from '../rates/index.ts';
 import { applyKey, readAmount, toAmountText } from './amount-text.ts';
@@ -25,7 +25,9 @@ export interface AmountInput extends Omit<InputState, 'exactAmount'> {
   secondaryAmount: string | null;
   pressKey: (key: KeypadKey) => void;
   switchUnit: () => void;
-  setAmount: (amount: number, currency: Currency) => void;
+  /** Selects a balance and clears the amount. */
+  setCurrency: (currency: Currency) => void;
+  setAmount: (amount: number) => void;
   /** Enters the whole `balance`. */
   setMaximum: (balance: number) => void;
 }
@@ -60,6 +62,23 @@ function getDollarAmountInSats({ unit, text }: InputState, centsPerBtc: number |
   return unit === 'BTC' ? typedAmount : convertRoundingDown(typedAmount, unit, centsPerBtc);
 }
 
+function createActions(
+  setState: (update: (state: InputState) => InputState) => void,
+): Pick<AmountInput, 'pressKey' | 'setCurrency' | 'setAmount' | 'setMaximum'> {
+  return {
+    pressKey: (key) =>
+      setState((state) => ({
+        ...state,
+        text: applyKey(state.text, key, state.unit),
+        exactAmount: null,
+        isMaximum: false,
+      })),
+    setCurrency: (currency) => setState(() => buildState(0, currency)),
+    setAmount: (amount) => setState(({ currency }) => buildState(amount, currency)),
+    setMaximum: (balance) => setState(({ currency }) => ({ ...buildState(balance, currency), isMaximum: true })),
+  };
+}
+
 /** The state of an amount that is typed on the keypad, in dollars or in sats. */
 export function useAmountInput(
   initialCurrency: Currency,
@@ -71,14 +90,8 @@ export function useAmountInput(
   const amount = getAmount(state, centsPerBtc, convertAmount);
   const equivalent = centsPerBtc ? formatEquivalent(amount, currency, centsPerBtc) : null;
 
-  const pressKey = useCallback((key: KeypadKey) => {
-    setState((current) => ({
-      ...current,
-      text: applyKey(current.text, key, current.unit),
-      exactAmount: null,
-      isMaximum: false,
-    }));
-  }, []);
+  // These never change, so that a key press does not render the controls that receive them.
+  const actions = useMemo(() => createActions(setState), []);
 
   function switchUnit(): void {
     if (unit !== currency || !centsPerBtc) {
@@ -98,9 +111,7 @@ export function useAmountInput(
     amountSats: currency === 'BTC' ? amount : getDollarAmountInSats(state, centsPerBtc),
     isMaximum,
     secondaryAmount: unit === currency ? equivalent : formatAmount(amount, currency),
-    pressKey,
     switchUnit,
-    setAmount: (nextAmount, nextCurrency) => setState(buildState(nextAmount, nextCurrency)),
-    setMaximum: (balance) => setState({ ...buildState(balance, currency), isMaximum: true }),
+    ...actions,
   };
 }

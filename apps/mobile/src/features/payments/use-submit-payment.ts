@@ -1,5 +1,6 @@
 import { isDefiniteRejection, type PaymentRequest, type Transaction, type WalletSelector } from '@wallet/api';
 import { useServerClock } from '../../api/server-clock.ts';
+import { useApi } from '../../api/use-api.ts';
 import { useDevice } from '../../device/device-services.ts';
 import { useRequestAuthorization } from '../../session/pin-prompt.ts';
 import { useRefreshLedger } from '../wallet/index.ts';
@@ -47,6 +48,7 @@ function buildUnconfirmedTransaction(
  * money moved. A request with an unknown outcome is never sent again: `UnconfirmedPaymentResolver` resolves its id.
  */
 export function useSubmitPayment(): (payment: Payment) => Promise<string | null> {
+  const api = useApi();
   const { haptics, random } = useDevice();
   const serverClock = useServerClock();
   const requestAuthorization = useRequestAuthorization();
@@ -77,6 +79,16 @@ export function useSubmitPayment(): (payment: Payment) => Promise<string | null>
     return id;
   }
 
+  /** Voids a rejected `id`. Returns true if a copy of the request, repeated by the network stack, was executed first. */
+  async function resolveRejectedId(id: string): Promise<boolean> {
+    const transaction = (await api.resolveTransaction(id).catch(() => null))?.transaction;
+    if (transaction) {
+      cacheTransaction(transaction);
+      refreshLedger();
+    }
+    return Boolean(transaction);
+  }
+
   return async (payment) => {
     const { description, walletId } = payment;
     const id = random.generateUuid();
@@ -86,6 +98,9 @@ export function useSubmitPayment(): (payment: Payment) => Promise<string | null>
         sendRequest: (authorization) => sendOnce(payment, { id, walletId, authorization }),
       });
     } catch (error) {
+      if (isDefiniteRejection(error) && (await resolveRejectedId(id))) {
+        return id;
+      }
       haptics.playFeedback('failure');
       throw error;
     }

@@ -1,8 +1,8 @@
 import { getLocalDate, getStartOfLocalDate, getStartOfLocalMonth, type Language, toLocalTime } from '@wallet/domain';
+import { formatDate, formatShortDate } from '@wallet/presentation';
 import { addHours } from 'date-fns/addHours';
 import { subHours } from 'date-fns/subHours';
 import type { TFunction } from 'i18next';
-import { formatDate, formatShortDate } from '../../i18n/format-date.ts';
 import type { DateRange, Period } from '../../routes/periods.ts';
 
 function buildDateRange(from: Date, to: Date): DateRange {

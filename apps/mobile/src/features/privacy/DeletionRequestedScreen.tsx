@@ -1,7 +1,7 @@
+import { formatDate } from '@wallet/presentation';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatDate } from '../../i18n/format-date.ts';
 import { useLanguage } from '../../i18n/language.ts';
 import type { ScreenProps } from '../../routes/index.ts';
 import { useSessionStore } from '../../session/session-store.ts';

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { formatPhone, getStartOfLocalDate } from '@wallet/domain';
+import { formatDate } from '@wallet/presentation';
 import AtSign from 'lucide-react-native/icons/at-sign';
 import IdCard from 'lucide-react-native/icons/id-card';
 import Phone from 'lucide-react-native/icons/phone';
@@ -7,7 +8,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryFallback } from '../../api/QueryFallback.tsx';
 import { useApi } from '../../api/use-api.ts';
-import { formatDate } from '../../i18n/format-date.ts';
 import { useLanguage } from '../../i18n/language.ts';
 import type { ScreenProps } from '../../routes/index.ts';
 import { USER_QUERY_KEY, useUser } from '../../session/use-user.ts';

@@ -1,10 +1,10 @@
 import type { RateSnapshot } from '@wallet/api';
 import { formatAmount, toCentsPerBtc } from '@wallet/domain';
+import { formatRecentTime } from '@wallet/presentation';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useServerClock } from '../../api/server-clock.ts';
-import { formatRecentTime } from '../../i18n/format-date.ts';
 import { useLanguage } from '../../i18n/language.ts';
 import { Card } from '../../ui/Card.tsx';
 import { Column, Row } from '../../ui/layout.tsx';

@@ -1,8 +1,7 @@
 import type { Language } from '@wallet/domain';
+import { formatDateTime, LIGHT_THEME } from '@wallet/presentation';
 import { htmlEscape } from 'escape-goat';
 import type { TFunction } from 'i18next';
-import { formatDateTime } from '../../i18n/format-date.ts';
-import { LIGHT_THEME } from '../../ui/tokens.ts';
 import type { Receipt, ReceiptField } from './receipt.ts';
 
 const { colors } = LIGHT_THEME;

@@ -1,4 +1,4 @@
-import type { ColorName } from '../../ui/tokens.ts';
+import type { ColorName } from '@wallet/presentation';
 
 export interface ReceiptField {
   label: string;

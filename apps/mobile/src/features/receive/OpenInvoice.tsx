@@ -1,11 +1,11 @@
 import type { Invoice } from '@wallet/api';
 import { formatAmount } from '@wallet/domain';
+import { formatCountdown } from '@wallet/presentation';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useRemainingSeconds } from '../../api/countdown.ts';
-import { formatCountdown } from '../../i18n/format-date.ts';
 import { useAppNavigation } from '../../routes/index.ts';
 import { Icon } from '../../ui/Icon.tsx';
 import { Row } from '../../ui/layout.tsx';

@@ -6,6 +6,7 @@ import type { ScreenProps } from '../../routes/index.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Keypad } from '../../ui/Keypad.tsx';
 import { FooterNote } from '../../ui/messages.tsx';
+import { PauseGate } from '../availability/index.ts';
 import { NoteField, TypedAmount, useAmountInput } from '../payments/index.ts';
 import { useIsOffline, WalletScreen } from '../wallet/index.ts';
 
@@ -33,9 +34,11 @@ export function ReceiveAmountScreen({ navigation, route: { params } }: ScreenPro
     </>
   );
   return (
-    <WalletScreen footer={footer}>
-      <TypedAmount input={input} hint={amountSats === null ? t('receive.amountHint') : null} />
-      <NoteField label={t('receive.note')} note={note} onChange={setNote} />
-    </WalletScreen>
+    <PauseGate features={['lightning']}>
+      <WalletScreen footer={footer}>
+        <TypedAmount input={input} hint={amountSats === null ? t('receive.amountHint') : null} />
+        <NoteField label={t('receive.note')} note={note} onChange={setNote} />
+      </WalletScreen>
+    </PauseGate>
   );
 }

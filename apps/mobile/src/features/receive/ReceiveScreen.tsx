@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ScreenProps } from '../../routes/index.ts';
 import { SegmentedControl } from '../../ui/SegmentedControl.tsx';
 import { SIZES } from '../../ui/tokens.ts';
+import { PauseGate } from '../availability/index.ts';
 import { InAppTab } from './InAppTab.tsx';
 import { LightningTab } from './LightningTab.tsx';
 import { OnchainTab } from './OnchainTab.tsx';
@@ -18,6 +19,11 @@ export function ReceiveScreen({ route }: ScreenProps<'Receive'>): ReactNode {
   // The invoices belong to the screen, so that switching tabs keeps a code that was already shared.
   const onchainInvoice = useInvoice({ rail: 'onchain', receiveAs }, { isEnabled: rail === 'onchain' });
   const lightningInvoice = useInvoice({ rail: 'lightning', ...route.params }, { isEnabled: rail === 'lightning' });
+  const hasCode = {
+    internal: true,
+    onchain: Boolean(onchainInvoice.invoice),
+    lightning: Boolean(lightningInvoice.invoice),
+  };
 
   return (
     <>
@@ -28,9 +34,12 @@ export function ReceiveScreen({ route }: ScreenProps<'Receive'>): ReactNode {
           onChange={setRail}
         />
       </View>
-      {rail === 'internal' && <InAppTab />}
-      {rail === 'onchain' && <OnchainTab {...onchainInvoice} />}
-      {rail === 'lightning' && <LightningTab {...lightningInvoice} />}
+      {/* A pause stops only new invoices. The tabs are the alternatives, so it needs no button. */}
+      <PauseGate features={hasCode[rail] ? [] : [rail]} action={false}>
+        {rail === 'internal' && <InAppTab />}
+        {rail === 'onchain' && <OnchainTab {...onchainInvoice} />}
+        {rail === 'lightning' && <LightningTab {...lightningInvoice} />}
+      </PauseGate>
     </>
   );
 }

@@ -13,6 +13,7 @@ import { IconCircle } from '../../ui/IconCircle.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { FooterNote } from '../../ui/messages.tsx';
 import { useIsCompact } from '../../ui/theme.ts';
+import { PauseGate } from '../availability/index.ts';
 import { useDollarValue } from '../payments/index.ts';
 import { getBalanceName, useIsOffline, useWallet, WalletScreen } from '../wallet/index.ts';
 
@@ -46,25 +47,27 @@ export function RedeemForm({ params, isSubmitting, onSubmit }: RedeemFormProps):
     </>
   );
   return (
-    <WalletScreen footer={footer}>
-      <AmountSummary
-        icon={!isCompact && <CurrencyIcon currency="BTC" size={56} />}
-        amount={formatAmount(amountSats, 'BTC')}
-        secondaryAmount={useDollarValue(amountSats, 'BTC')}
-      />
-      <Card hasRows>
-        <ListRow
-          leading={<IconCircle icon={Zap} tone="warning" />}
-          title={t('receive.fromName', { name })}
-          subtitle={description && `“${description}”`}
+    <PauseGate features={['lightning']}>
+      <WalletScreen footer={footer}>
+        <AmountSummary
+          icon={!isCompact && <CurrencyIcon currency="BTC" size={56} />}
+          amount={formatAmount(amountSats, 'BTC')}
+          secondaryAmount={useDollarValue(amountSats, 'BTC')}
         />
-      </Card>
-      <Card variant="outlined" hasRows>
-        {wallet && (
-          <DetailRow label={t('transactions.fields.to')} value={getBalanceName(walletId, wallet.receiveAs, t)} />
-        )}
-        <DetailRow label={t('transactions.fields.fee')} value={formatAmount(0, wallet?.receiveAs ?? 'BTC')} />
-      </Card>
-    </WalletScreen>
+        <Card hasRows>
+          <ListRow
+            leading={<IconCircle icon={Zap} tone="warning" />}
+            title={t('receive.fromName', { name })}
+            subtitle={description && `“${description}”`}
+          />
+        </Card>
+        <Card variant="outlined" hasRows>
+          {wallet && (
+            <DetailRow label={t('transactions.fields.to')} value={getBalanceName(walletId, wallet.receiveAs, t)} />
+          )}
+          <DetailRow label={t('transactions.fields.fee')} value={formatAmount(0, wallet?.receiveAs ?? 'BTC')} />
+        </Card>
+      </WalletScreen>
+    </PauseGate>
   );
 }

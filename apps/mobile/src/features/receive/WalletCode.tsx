@@ -8,6 +8,7 @@ import { Card } from '../../ui/Card.tsx';
 import { DetailRow } from '../../ui/DetailRow.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { useCopyText } from '../../ui/use-copy-text.ts';
+import { PauseSummary } from '../availability/index.ts';
 import { CodeLayout, SHORT_CODE_QR_SIZE } from './CodeLayout.tsx';
 import { InAppPaymentStatus } from './InAppPaymentStatus.tsx';
 import { ReceiveAsRow } from './ReceiveAsRow.tsx';
@@ -35,6 +36,7 @@ export function WalletCode({ wallet, name }: { wallet: Wallet; name: string }): 
       qrLabel={t('receive.qrCode', { name })}
       maxQrSize={SHORT_CODE_QR_SIZE}
     >
+      <PauseSummary features={['internal', 'lightning']} />
       <InAppPaymentStatus walletId={walletId} />
       <Card hasRows>
         <DetailRow

@@ -3,6 +3,7 @@ import type { Invoice, InvoiceRequest } from '@wallet/api';
 import { useEffect, useId } from 'react';
 import { getPollDelayMs, LONG_POLL_TIMEOUT_SECONDS } from '../../api/long-poll.ts';
 import { useApi } from '../../api/use-api.ts';
+import { usePause } from '../availability/index.ts';
 import { useRefreshLedger } from '../wallet/index.ts';
 
 export interface TrackedInvoice {
@@ -42,10 +43,11 @@ export function useInvoice(request: InvoiceRequest, { isEnabled }: { isEnabled: 
   const api = useApi();
   const queryClient = useQueryClient();
   const queryKey = ['createdInvoice', useId(), request];
+  const isPaused = usePause(request.rail) !== undefined;
   const creation = useQuery({
     queryKey,
     queryFn: () => api.createInvoice(request),
-    enabled: isEnabled,
+    enabled: isEnabled && !isPaused,
     staleTime: Infinity,
     gcTime: 0,
   });

@@ -3,7 +3,7 @@ import { hasErrorCode } from '@wallet/api';
 import type { ReactNode } from 'react';
 import { useApi } from '../../api/use-api.ts';
 import type { ScreenProps } from '../../routes/index.ts';
-import { IdPhotoStep, SelfieStep } from '../identity/index.ts';
+import { IdPhotoStep, LastPhotoStep } from '../identity/index.ts';
 import { RECOVERY_QUERY_KEY } from './queries.ts';
 
 export function RecoveryIdPhotoScreen({ navigation, route }: ScreenProps<'RecoveryIdPhoto'>): ReactNode {
@@ -30,5 +30,5 @@ export function RecoverySelfieScreen({ navigation, route }: ScreenProps<'Recover
     await queryClient.resetQueries({ queryKey: RECOVERY_QUERY_KEY });
     navigation.popToTop();
   }
-  return <SelfieStep onSubmit={submitRecovery} />;
+  return <LastPhotoStep kind="selfie" onSubmit={submitRecovery} />;
 }

@@ -1,6 +1,6 @@
 import { getErrorMessage } from '@wallet/api';
 import { formatAmount } from '@wallet/domain';
-import type { ReactNode } from 'react';
+import { type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../i18n/language.ts';
 import type { ScreenProps } from '../../routes/index.ts';
@@ -9,6 +9,7 @@ import { Chip } from '../../ui/Chip.tsx';
 import { Keypad } from '../../ui/Keypad.tsx';
 import { Column } from '../../ui/layout.tsx';
 import { ErrorMessage, FooterNote } from '../../ui/messages.tsx';
+import { PaymentGate } from '../availability/index.ts';
 import { AmountDisplay, useAmountInput } from '../payments/index.ts';
 import { usePaymentRestriction, WalletScreen } from '../wallet/index.ts';
 
@@ -19,6 +20,7 @@ export function RefundAmountScreen({ navigation, route }: ScreenProps<'RefundAmo
   const { refundableCents } = sale;
   const restriction = usePaymentRestriction();
   const { text, amount: usdCents, pressKey, setAmount } = useAmountInput('USD');
+  const enterRefundableAmount = useCallback(() => setAmount(refundableCents), [refundableCents, setAmount]);
   const needsInvoice = sale.refundRail === 'lightning';
   const isAboveSale = usdCents > refundableCents;
 
@@ -34,23 +36,25 @@ export function RefundAmountScreen({ navigation, route }: ScreenProps<'RefundAmo
     </>
   );
   return (
-    <WalletScreen footer={footer}>
-      <Column fillsHeight align="center" justify="center" gap={4}>
-        <AmountDisplay text={text} unit="USD" />
-        <Chip
-          tone="primary"
-          label={t('refunds.refundAll', { amount: formatAmount(refundableCents, 'USD') })}
-          onPress={() => setAmount(refundableCents, 'USD')}
-        />
-        {isAboveSale ? (
-          <ErrorMessage
-            message={getErrorMessage('refund_exceeds_sale', language, { remainingCents: refundableCents })}
-            isCentered
+    <PaymentGate walletId={sale.transaction.walletId} features={[sale.refundRail]}>
+      <WalletScreen footer={footer}>
+        <Column fillsHeight align="center" justify="center" gap={4}>
+          <AmountDisplay text={text} unit="USD" />
+          <Chip
+            tone="primary"
+            label={t('refunds.refundAll', { amount: formatAmount(refundableCents, 'USD') })}
+            onPress={enterRefundableAmount}
           />
-        ) : (
-          <FooterNote message={t(`refunds.hints.${sale.refundRail}`)} />
-        )}
-      </Column>
-    </WalletScreen>
+          {isAboveSale ? (
+            <ErrorMessage
+              message={getErrorMessage('refund_exceeds_sale', language, { remainingCents: refundableCents })}
+              isCentered
+            />
+          ) : (
+            <FooterNote message={t(`refunds.hints.${sale.refundRail}`)} />
+          )}
+        </Column>
+      </WalletScreen>
+    </PaymentGate>
   );
 }

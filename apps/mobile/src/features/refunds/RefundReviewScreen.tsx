@@ -18,6 +18,7 @@ import { DetailRow } from '../../ui/DetailRow.tsx';
 import { IconCircle } from '../../ui/IconCircle.tsx';
 import { SummarySkeleton } from '../../ui/SummarySkeleton.tsx';
 import { useIsCompact } from '../../ui/theme.ts';
+import { PaymentGate } from '../availability/index.ts';
 import { QuotedPaymentFooter } from '../convert/index.ts';
 import { useSubmitPayment } from '../payments/index.ts';
 import { PreviewFailure, PreviewFailureFooter } from '../send/index.ts';
@@ -142,11 +143,16 @@ export function RefundReviewScreen({ route: { params } }: ScreenProps<'RefundRev
     />
   );
   return (
-    <WalletScreen footer={footer}>
-      {preview.usdCents !== usdCents && (
-        <Banner message={t('refunds.amountDiffers', { amount: formatAmount(usdCents, 'USD') })} />
-      )}
-      <RefundSummary sale={sale} preview={preview} />
-    </WalletScreen>
+    <PaymentGate
+      walletId={sale.transaction.walletId}
+      features={preview.quote ? [preview.rail, 'conversion'] : [preview.rail]}
+    >
+      <WalletScreen footer={footer}>
+        {preview.usdCents !== usdCents && (
+          <Banner message={t('refunds.amountDiffers', { amount: formatAmount(usdCents, 'USD') })} />
+        )}
+        <RefundSummary sale={sale} preview={preview} />
+      </WalletScreen>
+    </PaymentGate>
   );
 }

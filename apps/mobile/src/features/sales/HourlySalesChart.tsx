@@ -1,6 +1,6 @@
+import { formatHour } from '@wallet/presentation';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { formatHour } from '../../i18n/format-date.ts';
 import { useLanguage } from '../../i18n/language.ts';
 import { Column, Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/Text.tsx';

@@ -1,11 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
+import { formatTimeOrDay } from '@wallet/presentation';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryFallback } from '../../api/QueryFallback.tsx';
 import { useServerClock } from '../../api/server-clock.ts';
 import { useApi } from '../../api/use-api.ts';
-import { formatTimeOrDay } from '../../i18n/format-date.ts';
 import { useLanguage } from '../../i18n/language.ts';
 import type { ScreenProps } from '../../routes/index.ts';
 import { useBusiness } from '../../session/use-business.ts';

@@ -1,7 +1,7 @@
 import type { Sale, SalesTotals } from '@wallet/api';
 import { formatAmount, type Language } from '@wallet/domain';
+import { formatDateTime } from '@wallet/presentation';
 import type { TFunction } from 'i18next';
-import { formatDateTime } from '../../i18n/format-date.ts';
 import type { SaleReceipt } from '../../routes/business.ts';
 import type { Receipt } from '../transactions/index.ts';
 

@@ -1,8 +1,8 @@
-import { useInfiniteQuery, type UseInfiniteQueryResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { type UseInfiniteQueryResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { Sale, SalesFilter, SalesSummary } from '@wallet/api';
 import { getLocalDate, getStartOfLocalDay } from '@wallet/domain';
-import { useMemo } from 'react';
 import { useTimeValue } from '../../api/countdown.ts';
+import { usePagedQuery } from '../../api/paged-query.ts';
 import { PERSISTED, POLL_INTERVAL_MS } from '../../api/query-options.ts';
 import { useApi } from '../../api/use-api.ts';
 import { buildLedgerKey } from '../wallet/index.ts';
@@ -20,14 +20,11 @@ export function useStartOfToday(): Date {
 
 export function useSales(filter: SalesFilter): SaleList {
   const api = useApi();
-  const query = useInfiniteQuery({
+  const { items: sales, query } = usePagedQuery({
     queryKey: buildLedgerKey('sales', filter),
-    queryFn: ({ pageParam }) => api.listSales({ ...filter, cursor: pageParam ?? undefined }),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
+    fetchPage: (cursor) => api.listSales({ ...filter, cursor }),
   });
-  const pages = query.data?.pages;
-  return { sales: useMemo(() => pages?.flatMap((page) => page.items), [pages]), query };
+  return { sales, query };
 }
 
 export function useSalesSummary(filter: SalesFilter): UseQueryResult<SalesSummary> {

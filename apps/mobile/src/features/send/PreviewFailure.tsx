@@ -8,6 +8,7 @@ import { useAppNavigation } from '../../routes/index.ts';
 import { Button } from '../../ui/Button.tsx';
 import { FooterNote } from '../../ui/messages.tsx';
 import { StatusView } from '../../ui/StatusView.tsx';
+import { PausedView } from '../availability/index.ts';
 import { BitcoinOutageView } from '../payments/index.ts';
 
 const CONVERSION_ERROR_CODES = [
@@ -15,6 +16,11 @@ const CONVERSION_ERROR_CODES = [
   'conversion_limit_exceeded',
   'conversion_capacity_exceeded',
 ] as const;
+
+function isConversionFailure(error: unknown): boolean {
+  const isPaused = hasErrorCode(error, 'feature_paused') && error.details.feature === 'conversion';
+  return isPaused || hasErrorCode(error, ...CONVERSION_ERROR_CODES);
+}
 
 /** Returns true if the same request would be rejected again. */
 function isPermanentFailure(error: unknown): boolean {
@@ -31,6 +37,10 @@ export function PreviewFailure({ error }: { error: unknown }): ReactNode {
   const description = useErrorMessage(error) ?? '';
   if (hasErrorCode(error, 'bitcoin_unavailable')) {
     return <BitcoinOutageView />;
+  }
+  if (hasErrorCode(error, 'feature_paused') && error.details.feature) {
+    const { feature, reasonEn = '', reasonEs = '' } = error.details;
+    return <PausedView pause={{ feature, reason: { en: reasonEn, es: reasonEs } }} />;
   }
   if (isDuplicatePayment(error)) {
     return <StatusView icon={CircleCheck} title={t('send.nothingToPay')} description={description} />;
@@ -52,7 +62,7 @@ export function PreviewFailureFooter({ error, onRetry, onPayWithBitcoin }: Previ
   return (
     <>
       <FooterNote message={t(mayBePaid ? 'send.checkHistory' : 'send.noMoneyMoved')} />
-      {onPayWithBitcoin && hasErrorCode(error, ...CONVERSION_ERROR_CODES) && (
+      {onPayWithBitcoin && isConversionFailure(error) && (
         <Button variant="secondary" label={t('send.payWithBitcoin')} onPress={onPayWithBitcoin} />
       )}
       {isPermanentFailure(error) ? (

@@ -19,5 +19,13 @@ export function SendAmountScreen({ navigation, route }: ScreenProps<'SendAmount'
       amount: input.amount,
     });
   }
-  return <AmountEntry walletId={walletId} input={input} maximumLabel={t('send.sendAll')} onSubmit={openReview} />;
+  return (
+    <AmountEntry
+      walletId={walletId}
+      feature="internal"
+      input={input}
+      maximumLabel={t('send.sendAll')}
+      onSubmit={openReview}
+    />
+  );
 }

@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../routes/index.ts';
 import { useScreenTitle } from '../../routes/use-screen-title.ts';
+import { Button } from '../../ui/Button.tsx';
+import { useDescribePause, usePause } from '../availability/index.ts';
 import {
   AmountEntry,
   BitcoinOutageView,
@@ -10,9 +12,8 @@ import {
   describeRangeError,
   useAmountInput,
 } from '../payments/index.ts';
-import { useRate } from '../rates/index.ts';
 import { useWallet, WalletScreen } from '../wallet/index.ts';
-import { useBitcoinStatus } from './queries.ts';
+import { useBitcoinStatus, useConversionRate } from './queries.ts';
 import { selectBalance } from './select-balance.ts';
 
 /** Asks for the amount of an invoice, address or LNURL that states none. */
@@ -21,7 +22,10 @@ export function SendBitcoinAmountScreen({ navigation, route }: ScreenProps<'Send
   const { review, rail, minimumSats } = route.params;
   const { walletId, payRequest } = review;
   const bitcoinStatus = useBitcoinStatus();
-  const { centsPerBtc } = useRate();
+  const describePause = useDescribePause();
+  const conversionPause = usePause('conversion');
+  const isOnchainPaused = usePause('onchain') !== undefined;
+  const centsPerBtc = useConversionRate();
   const { data: wallet } = useWallet(walletId);
   const initialSats = route.params.initialSats ?? 0;
   const requiredSats = Math.max(minimumSats, initialSats);
@@ -49,13 +53,35 @@ export function SendBitcoinAmountScreen({ navigation, route }: ScreenProps<'Send
   }
 
   const range = payRequest ?? { minimumSats, maximumSats: MAX_AMOUNT };
-  const errorMessage = amountSats === null ? t('send.needsRate') : describeRangeError(amountSats, range, t);
+
+  function findErrorMessage(): string | null {
+    if (currency === 'USD' && conversionPause) {
+      return `${describePause(conversionPause)} ${t('pauses.payFromBitcoin')}`;
+    }
+    if (amount === 0) {
+      return null;
+    }
+    return amountSats === null ? t('send.needsRate') : describeRangeError(amountSats, range, t);
+  }
+
+  const { onchainDestination, ...sharedReview } = review;
+  const onchainButton =
+    onchainDestination && !isOnchainPaused ? (
+      <Button
+        label={t('pauses.payOnchain')}
+        onPress={() =>
+          navigation.setParams({ rail: 'onchain', review: { ...sharedReview, destination: onchainDestination } })
+        }
+      />
+    ) : undefined;
   return (
     <AmountEntry
       walletId={walletId}
+      feature={rail}
+      pausedAction={onchainButton}
       input={input}
       maximumLabel={t('send.sendAll')}
-      errorMessage={amount > 0 ? errorMessage : null}
+      errorMessage={findErrorMessage()}
       emptyHint={payRequest && describeRange(payRequest, t)}
       hint={isMaximum ? t('send.sendAllHint') : null}
       onSubmit={openReview}

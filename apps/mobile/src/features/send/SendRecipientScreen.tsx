@@ -12,6 +12,7 @@ import { FooterNote } from '../../ui/messages.tsx';
 import { SegmentedControl } from '../../ui/SegmentedControl.tsx';
 import { TextButton } from '../../ui/TextButton.tsx';
 import { TextField } from '../../ui/TextField.tsx';
+import { FreezeGate, PauseSummary } from '../availability/index.ts';
 import { usePaymentRestriction, useWallet, WalletScreen } from '../wallet/index.ts';
 import { ContactList } from './ContactList.tsx';
 import { RecentRecipients } from './RecentRecipients.tsx';
@@ -69,36 +70,39 @@ export function SendRecipientScreen({ navigation, route }: ScreenProps<'SendReci
     </>
   );
   return (
-    <WalletScreen isScrollable={false} footer={footer}>
-      <SegmentedControl options={useCurrencyOptions(walletId)} selectedValue={currency} onChange={setCurrency} />
-      <TextField
-        label={t('send.destination')}
-        placeholder={t('send.destinationPlaceholder')}
-        value={text}
-        onChangeText={(nextText) => {
-          setText(nextText);
-          clearError();
-        }}
-        onSubmitEditing={() => submitText(text)}
-        errorMessage={errorMessage}
-        autoCapitalize="none"
-        autoCorrect={false}
-        inputMode="email"
-        returnKeyType="go"
-        leading={<Icon icon={Search} color="textMuted" />}
-        trailing={<TextButton label={t('send.paste')} onPress={() => void clipboard.readText().then(submitText)} />}
-      />
-      <ContactList
-        searchText={text}
-        onSelect={(phone) => submitText(formatPhone(phone))}
-        header={
-          <RecentRecipients
-            walletId={walletId}
-            searchText={text}
-            onSelect={(recipient) => navigation.navigate('SendAmount', { walletId, currency, recipient })}
-          />
-        }
-      />
-    </WalletScreen>
+    <FreezeGate walletId={walletId}>
+      <WalletScreen isScrollable={false} footer={footer}>
+        <PauseSummary features={['internal', 'lightning', 'onchain']} />
+        <SegmentedControl options={useCurrencyOptions(walletId)} selectedValue={currency} onChange={setCurrency} />
+        <TextField
+          label={t('send.destination')}
+          placeholder={t('send.destinationPlaceholder')}
+          value={text}
+          onChangeText={(nextText) => {
+            setText(nextText);
+            clearError();
+          }}
+          onSubmitEditing={() => submitText(text)}
+          errorMessage={errorMessage}
+          autoCapitalize="none"
+          autoCorrect={false}
+          inputMode="email"
+          returnKeyType="go"
+          leading={<Icon icon={Search} color="textMuted" />}
+          trailing={<TextButton label={t('send.paste')} onPress={() => void clipboard.readText().then(submitText)} />}
+        />
+        <ContactList
+          searchText={text}
+          onSelect={(phone) => submitText(formatPhone(phone))}
+          header={
+            <RecentRecipients
+              walletId={walletId}
+              searchText={text}
+              onSelect={(recipient) => navigation.navigate('SendAmount', { walletId, currency, recipient })}
+            />
+          }
+        />
+      </WalletScreen>
+    </FreezeGate>
   );
 }

@@ -5,8 +5,8 @@ import type { ScreenProps } from '../../routes/index.ts';
 import type { SendReviewParams } from '../../routes/send.ts';
 import { useReplaceFlow } from '../../routes/use-replace-flow.ts';
 import { SegmentedControl } from '../../ui/SegmentedControl.tsx';
-import { useRate } from '../rates/index.ts';
 import { useWallet } from '../wallet/index.ts';
+import { useConversionRate } from './queries.ts';
 import { selectBalance } from './select-balance.ts';
 import { TransferReview } from './TransferReview.tsx';
 
@@ -15,7 +15,7 @@ const UNIFIED_CODE_RAILS = ['lightning', 'onchain'] as const;
 /** Selects the balance once, so that a change of the wallet or the rate cannot switch it during Review. */
 function useInitialCurrency({ walletId, currency = 'BTC', amount, fixedSats }: SendReviewParams): Currency {
   const { data: wallet } = useWallet(walletId);
-  const { centsPerBtc } = useRate();
+  const centsPerBtc = useConversionRate();
   const [initialCurrency] = useState(
     amount === undefined && fixedSats !== undefined
       ? selectBalance({ wallet, centsPerBtc, requiredSats: fixedSats, preferredCurrency: currency })

@@ -4,6 +4,7 @@ import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { useApi } from '../../api/use-api.ts';
 import { Column } from '../../ui/layout.tsx';
 import { SummarySkeleton } from '../../ui/SummarySkeleton.tsx';
+import { PaymentGate } from '../availability/index.ts';
 import { NoteField } from '../payments/index.ts';
 import { WalletScreen } from '../wallet/index.ts';
 import { ChargeSummary } from './ChargeSummary.tsx';
@@ -70,25 +71,27 @@ export function TransferReview(props: TransferReviewProps): ReactNode {
     onConfirm: (): void => sendEvent({ type: 'confirm', transfer }),
   };
   return (
-    <WalletScreen footer={<ConfirmFooter {...footerProps} {...confirmProps} />}>
-      {/* Another balance or rail starts a new Review, which must not happen while this payment is in flight. */}
-      <Column gap={12} aria-hidden={isSubmitting} style={{ pointerEvents: isSubmitting ? 'none' : 'auto' }}>
-        {charge ? (
-          <ChargeSummary
-            request={request}
-            preview={preview}
-            charge={charge}
-            chosenCurrency={chosenCurrency}
-            onChooseCurrency={onChooseCurrency}
-          />
-        ) : (
-          <>
-            {railSelector}
-            <TransferSummary request={request} preview={transfer.preview} onSwitchBalance={onSwitchBalance} />
-            {!payRequest && <NoteField note={note} onChange={onChangeNote} />}
-          </>
-        )}
-      </Column>
-    </WalletScreen>
+    <PaymentGate walletId={request.walletId} features={preview.quoteId ? [preview.rail, 'conversion'] : [preview.rail]}>
+      <WalletScreen footer={<ConfirmFooter {...footerProps} {...confirmProps} />}>
+        {/* Another balance or rail starts a new Review, which must not happen while this payment is in flight. */}
+        <Column gap={12} aria-hidden={isSubmitting} style={{ pointerEvents: isSubmitting ? 'none' : 'auto' }}>
+          {charge ? (
+            <ChargeSummary
+              request={request}
+              preview={preview}
+              charge={charge}
+              chosenCurrency={chosenCurrency}
+              onChooseCurrency={onChooseCurrency}
+            />
+          ) : (
+            <>
+              {railSelector}
+              <TransferSummary request={request} preview={transfer.preview} onSwitchBalance={onSwitchBalance} />
+              {!payRequest && <NoteField note={note} onChange={onChangeNote} />}
+            </>
+          )}
+        </Column>
+      </WalletScreen>
+    </PaymentGate>
   );
 }

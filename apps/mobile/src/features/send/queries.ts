@@ -5,6 +5,8 @@ import { PERSISTED, POLL_INTERVAL_MS } from '../../api/query-options.ts';
 import { useApi } from '../../api/use-api.ts';
 import { type AddressBookEntry, useDevice } from '../../device/device-services.ts';
 import { usePermission } from '../../device/use-permission.ts';
+import { usePause } from '../availability/index.ts';
+import { useRate } from '../rates/index.ts';
 import { buildLedgerKey } from '../wallet/index.ts';
 
 interface Contact {
@@ -23,6 +25,12 @@ export function useBitcoinStatus(): BitcoinStatus | undefined {
     ...buildBitcoinStatusQuery(useApi()),
     refetchInterval: ({ state }) => (state.data?.isAvailable ? false : POLL_INTERVAL_MS),
   }).data;
+}
+
+/** Returns the cents per BTC at which dollars can pay for bitcoin, or null if the rate is stale or conversions are paused. */
+export function useConversionRate(): number | null {
+  const { centsPerBtc } = useRate();
+  return usePause('conversion') ? null : centsPerBtc;
 }
 
 export function useRecentRecipients(walletId?: string): UseQueryResult<Recipient[]> {

@@ -1,13 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
 import { isDefiniteRejection, type SignInCodeRequest } from '@wallet/api';
 import { formatPhone, SIGN_IN_CODE_LENGTH } from '@wallet/domain';
+import { formatCountdown } from '@wallet/presentation';
 import { addSeconds } from 'date-fns/addSeconds';
 import Check from 'lucide-react-native/icons/check';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRemainingSeconds } from '../../api/countdown.ts';
 import { useDevice } from '../../device/device-services.ts';
-import { formatCountdown } from '../../i18n/format-date.ts';
 import { Banner } from '../../ui/Banner.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { Heading } from '../../ui/Heading.tsx';

@@ -20,6 +20,7 @@ import { ErrorMessage } from '../../ui/messages.tsx';
 import { SectionHeader } from '../../ui/SectionHeader.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { useIsCompact } from '../../ui/theme.ts';
+import { PauseBanner, PaymentGate } from '../availability/index.ts';
 import { QuotedPaymentFooter } from '../convert/index.ts';
 import { BalanceOption } from '../payments/index.ts';
 import { useRate } from '../rates/index.ts';
@@ -129,21 +130,24 @@ export function TaxBill({ walletId, form, payment }: TaxBillProps): ReactNode {
       />
     );
   return (
-    <WalletScreen footer={footer}>
-      <TaxFormSummary
-        form={form}
-        previousCents={hasAmountChanged ? payment.variables?.form.amountDueCents : undefined}
-      />
-      <SectionHeader title={t('wallet.payFrom')} />
-      {CURRENCIES.map((option) => (
-        <BalanceOption
-          key={option}
-          currency={option}
-          description={descriptions[option]}
-          isSelected={option === currency}
-          onPress={() => selectCurrency(option)}
+    <PaymentGate walletId={walletId} features={quote ? ['tax', 'conversion'] : ['tax']}>
+      <WalletScreen footer={footer}>
+        <TaxFormSummary
+          form={form}
+          previousCents={hasAmountChanged ? payment.variables?.form.amountDueCents : undefined}
         />
-      ))}
-    </WalletScreen>
+        <SectionHeader title={t('wallet.payFrom')} />
+        {currency === 'USD' && <PauseBanner feature="conversion" />}
+        {CURRENCIES.map((option) => (
+          <BalanceOption
+            key={option}
+            currency={option}
+            description={descriptions[option]}
+            isSelected={option === currency}
+            onPress={() => selectCurrency(option)}
+          />
+        ))}
+      </WalletScreen>
+    </PaymentGate>
   );
 }

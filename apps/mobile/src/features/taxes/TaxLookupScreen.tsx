@@ -13,6 +13,7 @@ import { FormField } from '../../ui/FormField.tsx';
 import { Heading } from '../../ui/Heading.tsx';
 import { Column } from '../../ui/layout.tsx';
 import { FooterNote } from '../../ui/messages.tsx';
+import { PaymentGate } from '../availability/index.ts';
 import { usePaymentRestriction, WalletScreen } from '../wallet/index.ts';
 
 const lookupSchema = object({
@@ -33,6 +34,11 @@ export function TaxLookupScreen({ navigation, route }: ScreenProps<'TaxLookup'>)
     resolver: yupResolver(lookupSchema),
   });
   const submitForm = handleSubmit((form) => navigation.navigate('TaxReview', { ...route.params, ...form }));
+  const pastPaymentsProps = {
+    icon: ReceiptText,
+    label: t('taxes.pastPayments'),
+    onPress: (): void => navigation.navigate('TaxPayments'),
+  };
   const footer = (
     <>
       <FooterNote message={restriction} />
@@ -40,36 +46,33 @@ export function TaxLookupScreen({ navigation, route }: ScreenProps<'TaxLookup'>)
     </>
   );
   return (
-    <WalletScreen footer={footer}>
-      <Heading title={t('taxes.lookupTitle')} description={t('taxes.lookupDescription')} />
-      <Column gap={16}>
-        <FormField
-          control={control}
-          name="formNumber"
-          label={t('taxes.formNumber')}
-          autoCapitalize="characters"
-          autoComplete="off"
-          autoCorrect={false}
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => setFocus('period')}
-        />
-        <FormField
-          control={control}
-          name="period"
-          label={t('taxes.period')}
-          placeholder={t('taxes.periodPlaceholder')}
-          formatText={insertPeriodSlash}
-          inputMode="numeric"
-          returnKeyType="done"
-        />
-      </Column>
-      <Button
-        variant="link"
-        icon={ReceiptText}
-        label={t('taxes.pastPayments')}
-        onPress={() => navigation.navigate('TaxPayments')}
-      />
-    </WalletScreen>
+    <PaymentGate walletId={route.params.walletId} features={['tax']} action={<Button {...pastPaymentsProps} />}>
+      <WalletScreen footer={footer}>
+        <Heading title={t('taxes.lookupTitle')} description={t('taxes.lookupDescription')} />
+        <Column gap={16}>
+          <FormField
+            control={control}
+            name="formNumber"
+            label={t('taxes.formNumber')}
+            autoCapitalize="characters"
+            autoComplete="off"
+            autoCorrect={false}
+            returnKeyType="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => setFocus('period')}
+          />
+          <FormField
+            control={control}
+            name="period"
+            label={t('taxes.period')}
+            placeholder={t('taxes.periodPlaceholder')}
+            formatText={insertPeriodSlash}
+            inputMode="numeric"
+            returnKeyType="done"
+          />
+        </Column>
+        <Button variant="link" {...pastPaymentsProps} />
+      </WalletScreen>
+    </PaymentGate>
   );
 }

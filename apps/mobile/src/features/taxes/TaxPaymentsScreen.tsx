@@ -1,10 +1,10 @@
 import type { TaxPayment } from '@wallet/api';
 import { formatAmount } from '@wallet/domain';
+import { formatMonth } from '@wallet/presentation';
 import Landmark from 'lucide-react-native/icons/landmark';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryFallback } from '../../api/QueryFallback.tsx';
-import { formatMonth } from '../../i18n/format-date.ts';
 import { useLanguage } from '../../i18n/language.ts';
 import { useAppNavigation } from '../../routes/index.ts';
 import { DatedList } from '../../ui/DatedList.tsx';

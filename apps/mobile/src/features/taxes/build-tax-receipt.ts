@@ -1,7 +1,7 @@
 import type { TaxForm, TaxPayment } from '@wallet/api';
 import { formatAmount, type Language } from '@wallet/domain';
+import { formatDateTime, formatMonth } from '@wallet/presentation';
 import type { TFunction } from 'i18next';
-import { formatDateTime, formatMonth } from '../../i18n/format-date.ts';
 import { formatRate, type Receipt } from '../transactions/index.ts';
 
 export function buildFormFields(form: TaxForm, t: TFunction, language: Language): Receipt['fields'] {

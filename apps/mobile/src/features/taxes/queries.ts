@@ -1,21 +1,19 @@
-import { useInfiniteQuery, type UseInfiniteQueryResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { type UseInfiniteQueryResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { TaxPayment } from '@wallet/api';
-import { useMemo } from 'react';
+import { usePagedQuery } from '../../api/paged-query.ts';
 import { PERSISTED, POLL_INTERVAL_MS } from '../../api/query-options.ts';
 import { useApi } from '../../api/use-api.ts';
 import { buildLedgerKey } from '../wallet/index.ts';
 
 export function useTaxPayments(): { taxPayments: TaxPayment[] | undefined; query: UseInfiniteQueryResult } {
   const api = useApi();
-  const query = useInfiniteQuery({
+  const { items: taxPayments, query } = usePagedQuery<TaxPayment>({
     ...PERSISTED,
     queryKey: buildLedgerKey('taxPayments'),
-    queryFn: ({ pageParam }) => api.listTaxPayments({ cursor: pageParam ?? undefined }),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
+    fetchPage: (cursor) => api.listTaxPayments({ cursor }),
+    isPending: ({ status }) => status === 'pending',
   });
-  const pages = query.data?.pages;
-  return { taxPayments: useMemo(() => pages?.flatMap((page) => page.items), [pages]), query };
+  return { taxPayments, query };
 }
 
 /** Polls a tax payment while it is pending. Until its first response, and offline, the cached list supplies it. */

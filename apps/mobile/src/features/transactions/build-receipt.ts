@@ -1,6 +1,6 @@
 import { formatAmount, isIncomingType, type Language } from '@wallet/domain';
+import { formatDateTime } from '@wallet/presentation';
 import type { TFunction } from 'i18next';
-import { formatDateTime } from '../../i18n/format-date.ts';
 import type { DisplayedTransaction } from '../payments/index.ts';
 import type { Receipt, ReceiptField } from '../receipts/index.ts';
 import {

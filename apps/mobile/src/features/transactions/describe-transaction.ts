@@ -6,8 +6,8 @@ import {
   isIncomingType,
   toCentsPerBtc,
 } from '@wallet/domain';
+import type { ColorName } from '@wallet/presentation';
 import type { TFunction } from 'i18next';
-import type { ColorName } from '../../ui/tokens.ts';
 import type { DisplayedTransaction } from '../payments/index.ts';
 
 export const STATUS_COLORS: Record<DisplayedTransaction['status'], ColorName> = {

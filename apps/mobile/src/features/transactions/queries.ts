@@ -1,6 +1,7 @@
-import { type InfiniteData, useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
-import type { Page, Transaction, TransactionQuery } from '@wallet/api';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { Transaction, TransactionQuery } from '@wallet/api';
 import { useMemo } from 'react';
+import { usePagedQuery } from '../../api/paged-query.ts';
 import { PERSISTED } from '../../api/query-options.ts';
 import { useApi } from '../../api/use-api.ts';
 import { type DisplayedTransaction, useUnconfirmedTransactions } from '../payments/index.ts';
@@ -9,7 +10,7 @@ import { buildLedgerKey } from '../wallet/index.ts';
 interface TransactionList {
   /** Undefined until the first page has loaded. */
   transactions: DisplayedTransaction[] | undefined;
-  query: UseInfiniteQueryResult<InfiniteData<Page<Transaction>>>;
+  query: UseInfiniteQueryResult;
 }
 
 /** Returns a wallet's history, newest first. Without filters it is cached offline and includes unconfirmed payments. */
@@ -17,18 +18,15 @@ export function useTransactions({ walletId, ...filters }: TransactionQuery = {})
   const api = useApi();
   const unconfirmedTransactions = useUnconfirmedTransactions();
   const isFiltered = Object.values(filters).some(Boolean);
-  const query = useInfiniteQuery({
+  const { items: serverTransactions, query } = usePagedQuery<Transaction>({
     ...(!isFiltered && PERSISTED),
     queryKey: buildLedgerKey('transactions', { walletId, ...filters }),
-    queryFn: ({ pageParam }) => api.listTransactions({ walletId, ...filters, cursor: pageParam ?? undefined }),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
+    fetchPage: (cursor) => api.listTransactions({ walletId, ...filters, cursor }),
+    isPending: ({ status }) => status === 'pending',
   });
 
-  const pages = query.data?.pages;
   const transactions = useMemo(() => {
-    const serverTransactions = pages?.flatMap((page) => page.items);
-    if (isFiltered || !serverTransactions) {
+    if (isFiltered || !serverTransactions || unconfirmedTransactions.length === 0) {
       return serverTransactions;
     }
     const localTransactions = unconfirmedTransactions.filter(
@@ -37,7 +35,7 @@ export function useTransactions({ walletId, ...filters }: TransactionQuery = {})
     return [...localTransactions, ...serverTransactions].sort(
       (first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt),
     );
-  }, [isFiltered, pages, unconfirmedTransactions, walletId]);
+  }, [isFiltered, serverTransactions, unconfirmedTransactions, walletId]);
 
   return { transactions, query };
 }

@@ -1,8 +1,8 @@
+import { formatRecentTime } from '@wallet/presentation';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServerClock } from '../../api/server-clock.ts';
-import { formatRecentTime } from '../../i18n/format-date.ts';
 import { useLanguage } from '../../i18n/language.ts';
 import { Banner } from '../../ui/Banner.tsx';
 import { useIsOffline, usePolledQuery } from './queries.ts';

@@ -1,6 +1,6 @@
 export { getBalanceName } from './get-balance-name.ts';
 export { OfflineBanner } from './OfflineBanner.tsx';
-export { buildLedgerKey, useIsOffline, useRefreshLedger, useWallet } from './queries.ts';
+export { buildLedgerKey, useIsFrozen, useIsOffline, usePolledQuery, useRefreshLedger, useWallet } from './queries.ts';
 export { useAccountRestriction, usePaymentRestriction } from './restrictions.ts';
 export { SettingsForm } from './SettingsForm.tsx';
 export { WalletPoller } from './WalletPoller.tsx';

@@ -1,5 +1,5 @@
 import { type QueryKey, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import type { Wallet } from '@wallet/api';
+import type { CashierStatus, Wallet } from '@wallet/api';
 import { useCallback } from 'react';
 import { PERSISTED } from '../../api/query-options.ts';
 import { useApi } from '../../api/use-api.ts';
@@ -15,7 +15,7 @@ export function buildLedgerKey(...parts: unknown[]): QueryKey {
 
 export function useWallet(
   walletId?: string,
-  options?: { enabled?: boolean; refetchInterval?: number },
+  options?: { subscribed?: boolean; refetchInterval?: number },
 ): UseQueryResult<Wallet> {
   const api = useApi();
   return useQuery({
@@ -24,6 +24,10 @@ export function useWallet(
     queryKey: [WALLET_KEY, { walletId }],
     queryFn: () => api.getWallet({ walletId }),
   });
+}
+
+export function useIsFrozen(walletId: string | undefined): boolean {
+  return useWallet(walletId).data?.isFrozen === true;
 }
 
 /** Returns a function that refetches the balances and everything under `buildLedgerKey`. */
@@ -36,10 +40,11 @@ export function useRefreshLedger(): () => void {
 }
 
 /** Returns the query that the session polls at all times: the wallet, or for a cashier the terminal's status. */
-export function usePolledQuery(): UseQueryResult {
+export function usePolledQuery(): UseQueryResult<Wallet | CashierStatus> {
   const isCashier = useIsCashier();
-  const walletQuery = useWallet(undefined, { enabled: !isCashier });
-  const statusQuery = useCashierStatus({ enabled: isCashier });
+  // A subscribed query whose result is never read renders its caller at each fetch.
+  const walletQuery = useWallet(undefined, { subscribed: !isCashier });
+  const statusQuery = useCashierStatus({ subscribed: isCashier });
   return isCashier ? statusQuery : walletQuery;
 }
 

@@ -1,6 +1,6 @@
+import { formatDateTime, formatTime } from '@wallet/presentation';
 import { useTranslation } from 'react-i18next';
 import { useIsBefore } from '../../api/countdown.ts';
-import { formatDateTime, formatTime } from '../../i18n/format-date.ts';
 import { useLanguage } from '../../i18n/language.ts';
 import { useErrorMessages } from '../../i18n/use-error-messages.ts';
 import { useUser } from '../../session/use-user.ts';

@@ -12,6 +12,11 @@ export const en = {
   discardMessage: 'What you typed won’t be saved.',
   discardTitle: 'Discard changes?',
   done: 'Done',
+  insecureApi: {
+    title: 'This version can’t connect securely',
+    description: 'It has sent nothing, and your money is safe. Install the wallet again from your phone’s app store.',
+    cause: 'It was built without an HTTPS server address.',
+  },
   keepEditing: 'Keep editing',
   loadFailed: 'We couldn’t load this',
   loading: 'Loading',
@@ -43,6 +48,11 @@ export const es: typeof en = {
   discardMessage: 'Lo que escribiste no se guardará.',
   discardTitle: '¿Descartar los cambios?',
   done: 'Listo',
+  insecureApi: {
+    title: 'Esta versión no tiene conexión segura',
+    description: 'No ha enviado nada y tu dinero está seguro. Instala la billetera de nuevo desde la tienda de apps.',
+    cause: 'Se creó sin una dirección de servidor HTTPS.',
+  },
   keepEditing: 'Seguir editando',
   loadFailed: 'No pudimos cargar esto',
   loading: 'Cargando',

@@ -6,8 +6,7 @@ export const en = {
   signedInAt: 'Signed in {{time}}',
   codeOnly: 'It hasn’t entered your PIN, so it can’t see your money. If it isn’t yours, sign it out.',
   revoke: 'Sign out device',
-  revokeTitle: 'Sign out {{name}}?',
-  revokeMessage: 'It will need a new code and your PIN to get back in.',
+  authorizeRevocation: 'To sign out {{name}}',
   note: 'Don’t recognize a device? Sign it out and change your PIN.',
   noOthers: 'No other device is signed in to your wallet.',
 };
@@ -20,8 +19,7 @@ export const es: typeof en = {
   signedInAt: 'Entró el {{time}}',
   codeOnly: 'No ha ingresado tu PIN, así que no ve tu dinero. Si no es tuyo, cierra su sesión.',
   revoke: 'Cerrar su sesión',
-  revokeTitle: '¿Cerrar la sesión en {{name}}?',
-  revokeMessage: 'Necesitará un código nuevo y tu PIN para volver a entrar.',
+  authorizeRevocation: 'Para cerrar la sesión en {{name}}',
   note: '¿No reconoces un dispositivo? Cierra su sesión y cambia tu PIN.',
   noOthers: 'Ningún otro dispositivo tiene una sesión en tu billetera.',
 };

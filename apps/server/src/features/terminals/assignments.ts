@@ -11,12 +11,12 @@ import { changeTerminal, type TerminalRow } from './terminals.ts';
 async function listAssignedTerminals(database: Database, session: Session): Promise<AssignedTerminal[]> {
   const rows = await selectAssignedTerminals(database, session)
     .innerJoin('businesses', 'businesses.id', 'terminals.businessId')
-    .select(['legalName', 'tradeName'])
+    .select(['legalName', 'tradeName', 'settlementCurrency'])
     .orderBy('terminals.id')
     .execute();
   return rows.map((row) => {
-    const { id, name, employeeName, status } = row;
-    return { id, name, employeeName, status, businessName: getDisplayName(row) };
+    const { id, name, employeeName, status, settlementCurrency } = row;
+    return { id, name, employeeName, status, businessName: getDisplayName(row), settlementCurrency };
   });
 }
 
