@@ -1,7 +1,7 @@
-import { buildKycRequest } from '@wallet/dev/sample-data/identity.ts';
 import { fundWallet } from '@wallet/dev/sample-data/funds.ts';
 import { beforeEach, expect, it } from 'vitest';
 import { requestDeletion } from '../../../test/accounts.ts';
+import { prepareLateBalance } from '../../../test/console-actions.ts';
 import { createTestOperator } from '../../../test/operators.ts';
 import { countConcurrentOutcomes } from '../../../test/requests.ts';
 import { createTestUser, testContext } from '../../../test/test-server.ts';
@@ -15,11 +15,6 @@ beforeEach(async () => {
 
 async function findCase(status) {
   return (await api.listDeletionCases({ status })).items.find(({ id }) => id === user.userId);
-}
-
-async function eraseAndReceiveSats(btcSats) {
-  await api.eraseUser(user.userId);
-  await fundWallet(testContext, user.walletId, { btcSats });
 }
 
 it('lists a request as due in 20 business days', async () => {
@@ -36,18 +31,16 @@ it.each(['eraseUser', 'cancelDeletion'])('%s takes the request off the queue', a
 });
 
 it('keeps a late balance until its owner has a new account', async () => {
-  await eraseAndReceiveSats(5000);
+  await api.eraseUser(user.userId);
+  await fundWallet(testContext, user.walletId, { btcSats: 5000 });
 
   await expect(api.returnErasedBalance(user.userId)).rejects.toMatchObject({ code: 'erased_user_has_no_account' });
 });
 
 it('returns a late balance once', async () => {
-  await eraseAndReceiveSats(5000);
-  const newUser = await createTestUser({ kycStatus: 'rejected' });
-  await newUser.api.submitKyc(buildKycRequest({ nationalId: user.nationalId }));
-  await api.decideKycCase((await api.getUser(newUser.userId)).kycCaseId, { status: 'approved' });
+  const { userId, newUser } = await prepareLateBalance();
 
-  await countConcurrentOutcomes(3, () => api.returnErasedBalance(user.userId));
+  await countConcurrentOutcomes(3, () => api.returnErasedBalance(userId));
 
   expect(await newUser.api.getWallet()).toMatchObject({ btcSats: 5000 });
 });

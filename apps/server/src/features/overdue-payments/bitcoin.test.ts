@@ -1,7 +1,8 @@
-import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { fakeLnd, getSats, mineAndScan, runWorkerAfter, sendBitcoin } from '../../../test/bitcoin.ts';
 import { approveResolution, proposeResolution, resolvePayment } from '../../../test/overdue-payments.ts';
-import { advanceTime, createTestUser } from '../../../test/test-server.ts';
+import { advanceTime, createTestUser, testContext } from '../../../test/test-server.ts';
+import { pauseAfterRestore } from '../pauses/index.ts';
 
 let user;
 beforeEach(async () => {
@@ -141,6 +142,15 @@ describe('on-chain withdrawal', () => {
     await mineAndScan(2);
 
     expect([await getSats(user), fakeLnd.getReceivedSats(address)]).toEqual([100_000, 0]);
+  });
+
+  it('that appears unsigned cannot be released after a restore', async () => {
+    const { id } = await prepareUnsignedWithdrawal();
+    onTestFinished(() => testContext.database.deleteFrom('pauses').execute());
+
+    await pauseAfterRestore(testContext);
+
+    await expect(proposeResolution(id, 'release')).rejects.toMatchObject({ code: 'rail_can_still_pay' });
   });
 
   it('cannot be released if it is signed after the proposal', async () => {

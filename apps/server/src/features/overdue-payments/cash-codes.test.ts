@@ -10,6 +10,7 @@ import {
   resolvePayment,
   signInSupport,
 } from '../../../test/overdue-payments.ts';
+import { reconcileSource } from '../../../test/reconciliation.ts';
 import { buildTransferRequest, countConcurrentOutcomes } from '../../../test/requests.ts';
 import { advanceTime, createTestUser } from '../../../test/test-server.ts';
 
@@ -216,6 +217,15 @@ describe('report after a resolution', () => {
 
     const { wallets } = await (await signInSupport()).getUser(user.userId);
     expect(wallets).toMatchObject([{ usdCents: 0, owedCents: 5000, freezes: [{ source: 'reversal' }] }]);
+  });
+
+  it('leaves no difference in the reconciliation once it is corrected', async () => {
+    const { report } = await prepareRefusedReport({ bookedCents: 10_000, reportedCents: 4000 });
+
+    await correctReport(report);
+
+    const { differences } = await reconcileSource('atm');
+    expect(differences.filter(({ atmId }) => atmId === report.atmId)).toEqual([]);
   });
 
   it('can be corrected only once', async () => {
