@@ -1,6 +1,5 @@
 import type { Transaction } from '@wallet/api';
-import type { Currency } from '@wallet/domain';
-import type { OperationAudit } from './audit/operation-audit.ts';
+import type { OperationAudit, Receipt } from './audit/operation-audit.ts';
 import type { Wallet } from './wallets.ts';
 
 /** A request with a client-generated id, and what the server has told the client about it. */
@@ -8,7 +7,7 @@ export interface Payment {
   id: string;
   outcome: 'acknowledged' | 'refused' | 'voided' | 'unknown';
   /** The transaction in the acknowledgment. */
-  transaction?: Pick<Transaction, 'status' | 'currency' | 'amount'>;
+  transaction?: Pick<Transaction, 'status' | 'amount'>;
 }
 
 /** States the effects that an operation must have had after recovery. Returns whether the operation succeeded. */
@@ -23,19 +22,24 @@ export interface OperationRecord {
   check?: Check;
 }
 
-export interface Sale {
+interface Sale {
   id: string;
   note: string;
   business: Wallet;
   usdCents: number;
-  /** Absent if an outside wallet paid. */
-  payer?: { wallet: Wallet; currency: Currency; amount: number };
+}
+
+interface InAppSale extends Sale {
+  payer: Wallet;
+  /** What the business has received. Refunds are in the same currency. */
+  proceeds: Receipt;
 }
 
 /** What the simulated clients did and were told. The server never sees it. */
 export interface SimulationRecord {
   operations: OperationRecord[];
-  unrefundedSales: Sale[];
+  unrefundedInAppSales: InAppSale[];
+  outsideSales: Sale[];
   /** Every price that the treasury has sent, in cents per BTC. */
   prices: Set<number>;
   /** The cash that the machines have counted, less the cash that they have dispensed. */
@@ -49,7 +53,8 @@ export interface SimulationRecord {
 export function createRecord(): SimulationRecord {
   return {
     operations: [],
-    unrefundedSales: [],
+    unrefundedInAppSales: [],
+    outsideSales: [],
     prices: new Set(),
     atmCashCents: 0,
     faultCounts: {},

@@ -2,7 +2,7 @@ import type { Charge } from '@wallet/api';
 import type { ChargeRail, Currency } from '@wallet/domain';
 import type { Receipt } from '../audit/operation-audit.ts';
 import { callApi, sendUnreliably } from '../client.ts';
-import type { Check, Sale } from '../record.ts';
+import type { Check } from '../record.ts';
 import type { Operation } from '../simulation.ts';
 import type { Wallet } from '../wallets.ts';
 import { pickAmount, pickBusiness } from './choices.ts';
@@ -23,15 +23,6 @@ function scheduleCancellation(operation: Operation, business: Wallet, { id }: Ch
   }
 }
 
-function recordSale(
-  { record, note }: Operation,
-  business: Wallet,
-  { id, usdCents }: Charge,
-  payer?: Sale['payer'],
-): void {
-  record.unrefundedSales.push({ id, note, business, usdCents, payer });
-}
-
 function buildSaleReceipt(business: Wallet, { amountSats, usdCents }: Charge, paidCurrency: Currency): Receipt {
   return amountSats !== null && paidCurrency === 'BTC' && business.settlementCurrency === 'BTC'
     ? { currency: 'BTC', amount: amountSats }
@@ -44,11 +35,10 @@ export async function payChargeInApp(operation: Operation, rail: ChargeRail): Pr
   const termsList = await previewInAppPayers(operation, business, charge.paymentRequest);
   scheduleCancellation(operation, business, charge);
   const transfers = await Promise.all(termsList.map((terms) => submitTransfer(operation, terms)));
-  for (const { payer, transaction } of transfers) {
+  for (const { payer, request, transaction } of transfers) {
     if (transaction?.status === 'completed') {
-      // A payer of sats buys the dollars of a dollar charge, so its refund is in dollars.
-      const paid = rail === 'internal' ? ({ currency: 'USD', amount: charge.usdCents } as const) : transaction;
-      recordSale(operation, business, charge, { ...paid, wallet: payer });
+      const proceeds = buildSaleReceipt(business, charge, request.currency);
+      operation.record.unrefundedInAppSales.push({ ...charge, business, payer, proceeds });
     }
   }
 
@@ -69,7 +59,7 @@ export async function payChargeFromOutside(operation: Operation): Promise<Check>
   const amountMsat = (Number(charge.amountSats) + excessSats) * 1000;
   const isPaid = (await payFromOutside(operation, charge.paymentRequest, amountMsat)) > 0;
   if (isPaid) {
-    recordSale(operation, business, charge);
+    operation.record.outsideSales.push({ ...charge, business });
   }
 
   return (audit) => {

@@ -23,9 +23,9 @@ export interface TransferTerms {
 
 export type Transfer = Payment & TransferTerms;
 
-function acknowledgePayment(payment: Payment, { status, currency, amount }: Transaction): void {
+function acknowledgePayment(payment: Payment, { status, amount }: Transaction): void {
   payment.outcome = 'acknowledged';
-  payment.transaction = { status, currency, amount };
+  payment.transaction = { status, amount };
 }
 
 async function resolvePayment(operation: Operation, token: string, payment: Payment): Promise<void> {
