@@ -10,7 +10,8 @@ export const CHILD_APPLICATION_NAME = 'wallet-child-process';
 /** Node's default location. The cache halves the time of a start. */
 const COMPILE_CACHE_DIRECTORY = path.join(tmpdir(), 'node-compile-cache');
 
-/** As in `npm start`. By default, V8 lets its heap grow in proportion to the machine's memory. */
+// As in `npm start`. By default, V8 sizes its heap by the machine's memory and glibc keeps large freed blocks.
+const ALLOCATOR_VARIABLES = { MALLOC_MMAP_THRESHOLD_: '131072' };
 const HEAP_OPTIONS = ['--max-semi-space-size=16', '--max-old-space-size=512'];
 
 export type ProcessRole = 'server' | 'worker';
@@ -41,7 +42,12 @@ export function startProcess(
   { time, ...logSettings }: ProcessOptions,
 ): BackendProcess {
   const subprocess = fork(path.join(import.meta.dirname, `${role}-main.ts`), {
-    env: { ...process.env, PGAPPNAME: CHILD_APPLICATION_NAME, NODE_COMPILE_CACHE: COMPILE_CACHE_DIRECTORY },
+    env: {
+      ...process.env,
+      ...ALLOCATOR_VARIABLES,
+      PGAPPNAME: CHILD_APPLICATION_NAME,
+      NODE_COMPILE_CACHE: COMPILE_CACHE_DIRECTORY,
+    },
     execArgv: HEAP_OPTIONS,
     serialization: 'advanced',
   });
