@@ -1,7 +1,8 @@
 import type { Authorization } from '@wallet/api';
 import type { Context } from '../context.ts';
 import { computeHash, isSameDigest } from '../crypto/secrets.ts';
-import { type BatchResults, batchWrites } from '../database/batching.ts';
+import { batchWrites } from '../database/batch-writes.ts';
+import type { BatchResults } from '../database/batching.ts';
 import type { DbTransaction } from '../database/create-database.ts';
 import { preparedSql } from '../database/prepared-statements.ts';
 import { ApiError } from '../http/api-error.ts';

@@ -1,17 +1,10 @@
 import { setImmediate } from 'node:timers/promises';
 import DataLoader from 'dataloader';
-import { sql } from 'kysely';
 import pLimit from 'p-limit';
-import type { Context } from '../context.ts';
-import type { Database, DbTransaction } from './create-database.ts';
-import { isDatabaseOutage, isLockTimeout } from './errors.ts';
+import type { Database } from './create-database.ts';
 
 const MAX_BATCH_SIZE = 64;
 const MAX_CONCURRENT_READ_BATCHES = 1;
-const MAX_CONCURRENT_WRITE_BATCHES = 2;
-const LOCK_TIMEOUT_MS = 250;
-/** Each item that waits for a lock occupies a pooled connection. */
-const MAX_CONCURRENT_LOCK_WAITS = 3;
 
 /** One element per item, in the order of the items. An `Error` rejects only its own item. */
 export type BatchResults<Result> = (Result | Error)[];
@@ -56,7 +49,7 @@ function createLoader<Item, Result>(
 }
 
 /** Only calls with the same `scope` share a batch. */
-function batchCalls<Scope extends object, Item, Result>(
+export function batchCalls<Scope extends object, Item, Result>(
   processBatch: ProcessBatch<Scope, Item, Result>,
   concurrency: number,
 ): ProcessItem<Scope, Item, Result> {
@@ -73,64 +66,4 @@ export function batchReads<Key, Result>(
   readBatch: ProcessBatch<Database, Key, Result>,
 ): ProcessItem<Database, Key, Result> {
   return batchCalls(readBatch, MAX_CONCURRENT_READ_BATCHES);
-}
-
-/**
- * Returns two functions of one item that resolve after the commit. Concurrent calls of `executeInBatch` share a call of
- * `writeBatch` and its database transaction; if that fails, each item is retried in its own.
- */
-export function batchWrites<Item, Result>(
-  writeBatch: (context: Context, dbTransaction: DbTransaction, items: readonly Item[]) => Promise<BatchResults<Result>>,
-): Record<'executeInBatch' | 'executeUnbatched', ProcessItem<Context, Item, Result>> {
-  function commitBatch(
-    context: Context,
-    items: readonly Item[],
-    lockTimeoutMs?: number,
-  ): Promise<BatchResults<Result>> {
-    return context.database.transaction().execute(async (dbTransaction) => {
-      if (lockTimeoutMs) {
-        await sql`set local lock_timeout = ${sql.lit(lockTimeoutMs)}`.execute(dbTransaction);
-      }
-      return writeBatch(context, dbTransaction, items);
-    });
-  }
-
-  async function commitItem(context: Context, item: Item, lockTimeoutMs?: number): Promise<Result> {
-    return getOnlyResult(await commitBatch(context, [item], lockTimeoutMs));
-  }
-
-  const limitLockWaits = pLimit(MAX_CONCURRENT_LOCK_WAITS);
-  /** The first attempt has the timeout too, so that only the items that need a held lock join the queue. */
-  async function retryItem(context: Context, item: Item): Promise<Result> {
-    try {
-      return await commitItem(context, item, LOCK_TIMEOUT_MS);
-    } catch (error) {
-      if (!isLockTimeout(error)) {
-        throw error;
-      }
-      return limitLockWaits(() => commitItem(context, item));
-    }
-  }
-
-  // A batch resolves to one function per item. A retry runs inside that function, where it delays no later batch.
-  const addToBatch = batchCalls<Context, Item, () => Result | Promise<Result>>(async (context, items) => {
-    try {
-      const results = await commitBatch(context, items, LOCK_TIMEOUT_MS);
-      return results.map((result) => (result instanceof Error ? result : () => result));
-    } catch (error) {
-      if (isDatabaseOutage(error as Error)) {
-        throw error;
-      }
-      context.logger.info({ err: error }, `retrying a batch of itemCount=${items.length} item by item`);
-      return items.map((item) => () => retryItem(context, item));
-    }
-  }, MAX_CONCURRENT_WRITE_BATCHES);
-
-  return {
-    async executeInBatch(context, item) {
-      const getResult = await addToBatch(context, item);
-      return getResult();
-    },
-    executeUnbatched: commitItem,
-  };
 }

@@ -1,7 +1,15 @@
-import { CamelCasePlugin, Kysely, PostgresDialect, type Transaction } from 'kysely';
+import {
+  CamelCasePlugin,
+  Kysely,
+  PostgresDialect,
+  type PostgresPool,
+  type PostgresPoolClient,
+  type Transaction,
+} from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
-import { enablePreparedStatements } from './prepared-statements.ts';
+import { isQueryTimeout } from './errors.ts';
+import { getStatementName } from './prepared-statements.ts';
 import type { Tables } from './tables/index.ts';
 
 export type Database = Kysely<Tables>;
@@ -20,7 +28,35 @@ function parseSafeInteger(text: string): number {
   return value;
 }
 
-export function createDatabase(databaseUrl: string, logger: Logger): Database {
+async function runQuery(client: pg.PoolClient, text: string, values: unknown[]): Promise<pg.QueryResult> {
+  try {
+    return await client.query({ name: getStatementName(text), text, values });
+  } catch (error) {
+    if (isQueryTimeout(error)) {
+      // pg keeps the connection, and would queue every later query behind the unanswered one.
+      await client.end();
+    }
+    throw error;
+  }
+}
+
+/** Makes Kysely send its queries through `runQuery`. */
+function adaptPool(pool: pg.Pool): PostgresPool {
+  return {
+    options: pool.options,
+    end: () => pool.end(),
+    async connect() {
+      const client = await pool.connect();
+      return {
+        query: (text: string, values: unknown[]) => runQuery(client, text, values),
+        release: (shouldDestroy?: boolean) => client.release(shouldDestroy),
+      } as unknown as PostgresPoolClient;
+    },
+  };
+}
+
+/** Without `queryTimeoutMs`, a query that is sent to a server after it has lost power waits for many minutes. */
+export function createDatabase(databaseUrl: string, logger: Logger, queryTimeoutMs?: number): Database {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, parseSafeInteger);
   // The default parser would shift a date by the process's time zone.
@@ -30,7 +66,7 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
     connectionString: databaseUrl,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    // Without probes, a query to a server that lost power would wait forever.
+    query_timeout: queryTimeoutMs,
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     // PostgreSQL releases the locks of a process that hangs or loses its network.
@@ -45,7 +81,7 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
   pool.on('connect', (client) => client.on('error', logConnectionError));
 
   return new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool: enablePreparedStatements(pool) }),
+    dialect: new PostgresDialect({ pool: adaptPool(pool) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 }

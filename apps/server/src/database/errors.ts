@@ -19,7 +19,7 @@ const SOCKET_ERROR_CODES = [
 ];
 /** pg reports these failures with a message and no code. */
 const DRIVER_MESSAGE_PATTERN =
-  /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered)/;
+  /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered|Client was closed|Query read timeout)/;
 
 export function isUniqueViolation(error: unknown, constraintName: string): boolean {
   return error instanceof pg.DatabaseError && error.code === UNIQUE_VIOLATION && error.constraint === constraintName;
@@ -29,10 +29,14 @@ export function isLockTimeout(error: unknown): boolean {
   return error instanceof pg.DatabaseError && error.code === LOCK_NOT_AVAILABLE;
 }
 
+export function isQueryTimeout(error: unknown): boolean {
+  return error instanceof Error && error.message === 'Query read timeout';
+}
+
 export function isDatabaseOutage({ code = '', message }: NodeJS.ErrnoException): boolean {
   return (
     OUTAGE_SQLSTATE_PATTERN.test(code) ||
-    code === READ_ONLY_TRANSACTION ||
+    [READ_ONLY_TRANSACTION, LOCK_NOT_AVAILABLE].includes(code) ||
     SOCKET_ERROR_CODES.includes(code) ||
     DRIVER_MESSAGE_PATTERN.test(message)
   );

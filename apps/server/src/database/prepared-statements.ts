@@ -1,5 +1,4 @@
-import { type PostgresPool, type PostgresPoolClient, type RawBuilder, sql } from 'kysely';
-import type pg from 'pg';
+import { type RawBuilder, sql } from 'kysely';
 
 /** Kysely passes only a statement's text and parameters to the driver, so the text carries this marker. */
 const PREPARED_MARKER = '/* prepared */';
@@ -14,26 +13,12 @@ export function preparedSql<Row>(fragments: TemplateStringsArray, ...parameters:
   return sql`${sql.raw(PREPARED_MARKER)}${sql(fragments, ...parameters)}`;
 }
 
-function getStatementName(text: string): string | undefined {
+/** Returns a name only for the statements of `preparedSql`. pg prepares those that have one. */
+export function getStatementName(text: string): string | undefined {
   if (text.startsWith(PREPARED_MARKER) && !statementNames.has(text)) {
     statementNames.set(text, `statement_${statementNames.size}`);
   }
   return statementNames.get(text);
-}
-
-/** Adapts `pool` so that the statements of `preparedSql` have a name, which makes pg prepare them. */
-export function enablePreparedStatements(pool: pg.Pool): PostgresPool {
-  return {
-    options: pool.options,
-    end: () => pool.end(),
-    async connect() {
-      const client = await pool.connect();
-      return {
-        query: (text: string, values: unknown[]) => client.query({ name: getStatementName(text), text, values }),
-        release: (shouldDestroy?: boolean) => client.release(shouldDestroy),
-      } as unknown as PostgresPoolClient;
-    },
-  };
 }
 
 /**

@@ -1,7 +1,8 @@
 import type { PaymentRequest, Transaction } from '@wallet/api';
+import { sql } from 'kysely';
 import type { Context } from '../context.ts';
 import { computeHash } from '../crypto/secrets.ts';
-import { type BatchResults, getOnlyResult } from '../database/batching.ts';
+import { batchReads, type BatchResults, getOnlyResult } from '../database/batching.ts';
 import type { Database, DbTransaction } from '../database/create-database.ts';
 import { isUniqueViolation } from '../database/errors.ts';
 import { buildBulkInsert, preparedSql } from '../database/prepared-statements.ts';
@@ -154,6 +155,15 @@ export async function replayOnError(
     });
   }
 }
+
+/** Throws if a transaction has the id. Call it inside `replayOnError`, which gives a repeat its result. */
+export const assertTransactionIdUnused = batchReads<string, null>(async (database, ids) => {
+  const { rows } = await sql<{ id: string }>`select id from transactions where id = any(${ids})`.execute(database);
+  const usedIds = new Set(rows.map((row) => row.id));
+  return ids.map((id) =>
+    usedIds.has(id) ? new ApiError('idempotency_conflict', `id=${id} belongs to a transaction`) : null,
+  );
+});
 
 /** Voids `id` unless a request has consumed it, and returns the id of the caller who consumed or voided it. */
 export async function voidUnusedId({ database, clock }: Context, id: string, callerId: string): Promise<string> {

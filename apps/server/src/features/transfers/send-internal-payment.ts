@@ -1,12 +1,12 @@
 import type { Transaction } from '@wallet/api';
 import { getBalance, type InternalDestination } from '@wallet/domain';
 import type { Context } from '../../context.ts';
-import { batchWrites } from '../../database/batching.ts';
+import { batchWrites } from '../../database/batch-writes.ts';
 import type { DbTransaction } from '../../database/create-database.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { checkRateLimit, enforceRateLimit } from '../../http/rate-limit.ts';
 import { getWalletAccount, getWalletBalances } from '../../ledger/accounts.ts';
-import { executeEachOnce, getPaymentResult } from '../../ledger/idempotency.ts';
+import { assertTransactionIdUnused, executeEachOnce, getPaymentResult } from '../../ledger/idempotency.ts';
 import { requireAmount } from '../../ledger/payment-amount.ts';
 import { assertBalanceCovers } from '../../ledger/post-entries.ts';
 import { recordTransfers, type Transfer } from '../../ledger/record-transfer.ts';
@@ -71,12 +71,13 @@ async function executeTransfer(
 ): Promise<Transaction> {
   const { walletId, request } = operation;
   const amount = requireAmount(request.amount);
+  // The batch checks the id and the balance again, but a failure there rolls back all its payments.
   const [sender, recipient, balances] = await Promise.all([
     getParty(context.database, walletId),
     getRecipient(context.database, walletId, destination),
     getWalletBalances(context.database, walletId),
+    assertTransactionIdUnused(context.database, request.id),
   ]);
-  // `postEntries` checks the balance under its lock, but a failure there rolls back the whole batch.
   assertBalanceCovers(getWalletAccount(walletId, request.currency), getBalance(balances, request.currency), -amount);
 
   const payment = { ...operation, sender, recipient, amount };
