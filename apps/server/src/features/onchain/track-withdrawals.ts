@@ -84,10 +84,8 @@ export async function recordFeeBumps({ database, clock }: Context, snapshot: Cha
       transaction.outputs.every((output) => output.isOwnAddress),
   );
   for (const { txid, feeSats, inputs } of sweeps) {
-    const parent = await selectWithdrawals(database)
-      .where('changeOutpoint', 'in', inputs)
-      .where('bumpedAt', 'is not', null)
-      .executeTakeFirst();
+    // The parent can lack `bumpedAt`, if the node's response to the bump was lost or the worker died.
+    const parent = await selectWithdrawals(database).where('changeOutpoint', 'in', inputs).executeTakeFirst();
     if (!parent) {
       continue;
     }

@@ -166,6 +166,17 @@ describe('broadcast', () => {
     expect((await fakeLnd.gateway.getAssets()).assetsSats).toBe(previousSats);
   });
 
+  it('posts the fee of a bump whose response was lost', async () => {
+    const { id } = await sendWithdrawal();
+    await fakeLnd.mineBlocks(9, { isEmpty: true });
+    fakeLnd.injectFault('BumpFee', 'dropResponse');
+    await runWorkerAfter({ minutes: 2 });
+
+    await mineAndScan(2);
+
+    expect(await sumPostings('fees:BTC', id)).toBe(-3384);
+  });
+
   it('never refunds a signed withdrawal because of its age', async () => {
     const { id } = await sendWithdrawal();
     fakeLnd.injectFault('PublishTransaction', 'reject');
