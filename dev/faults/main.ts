@@ -11,7 +11,7 @@ const MAX_PRINTED_VIOLATION_COUNT = 40;
 const integerSchema = z.string().regex(/^\d+$/, 'Expected only digits').transform(Number);
 const argumentsSchema = z.object({
   seed: integerSchema.pipe(z.int32()).default(() => randomInt(1_000_000)),
-  operations: integerSchema.pipe(z.int().min(100).max(1_000_000)).default(100_000),
+  operations: integerSchema.pipe(z.int().min(500).max(1_000_000)).default(100_000),
   kills: integerSchema.pipe(z.int().max(10_000)).optional(),
 });
 

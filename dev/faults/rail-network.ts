@@ -4,7 +4,14 @@ import type { DevContext } from '../dev-context.ts';
 import type { Random } from './random.ts';
 
 /** The calls that move money or make an invoice unpayable. */
-const ORDER_CALL_NAMES = ['SendPaymentV2', 'CancelInvoice', 'PublishTransaction', 'POST /transfers', 'POST /payments'];
+const ORDER_CALL_NAMES = [
+  'SendPaymentV2',
+  'CancelInvoice',
+  'PublishTransaction',
+  'BumpFee',
+  'POST /transfers',
+  'POST /payments',
+];
 const SHORT_DELAYS_MS = [0, 0, 20, 200];
 /** Longer than the adapters' timeouts for an order. */
 const LONG_DELAY_MS = 8000;

@@ -16,6 +16,14 @@ const MAX_ROUND_OPERATION_COUNT = 10_000;
 const MIN_WEIGHTED_OPERATION_COUNT = 4000;
 const MAX_EXTRA_ROUND_COUNT = 5;
 const EXTRA_ROUND_WEIGHT = 20;
+/** The faults that depend on chance. The system faults are scheduled, so they always occur. */
+const REQUIRED_FAULT_NAMES = [
+  ...REQUEST_FAULT_NAMES,
+  'resolvedAsExecuted',
+  'resolvedAsVoid',
+  'lateAtmReport',
+  'repeatedAtmReport',
+];
 const BASE_TIMEOUT_MS = 600_000;
 const TIMEOUT_MS_PER_OPERATION = 100;
 const TIMEOUT_MS_PER_KILL = 20_000;
@@ -62,7 +70,7 @@ function planExtraRound(unsuccessfulKinds: OperationKind[]): Workload {
 function listCoverageViolations(report: SimulationReport): string[] {
   return [
     ...listUnsuccessfulKinds(report).map(({ name }) => `no operation of kind=${name} succeeded`),
-    ...REQUEST_FAULT_NAMES.filter((name) => !report.faultCounts[name]).map((name) => `fault=${name} never occurred`),
+    ...REQUIRED_FAULT_NAMES.filter((name) => !report.faultCounts[name]).map((name) => `fault=${name} never occurred`),
   ];
 }
 

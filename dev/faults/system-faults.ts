@@ -8,6 +8,8 @@ import type { Simulation } from './simulation.ts';
 
 /** They pass a lease, the lifetime of an invoice, that of a cash code, the signing timeout and a day. */
 const JUMP_MINUTES = [3, 20, 40, 180, 1440];
+/** Enough to make a fast withdrawal overdue, so that its fee is bumped. */
+const CONGESTED_BLOCK_COUNT = 5;
 const MAX_KILL_DELAY_OPERATION_COUNT = 40;
 
 /** Starts a fault and ends it after `operationCount` operations. */
@@ -28,7 +30,7 @@ function congestChain({ context, chain, scheduler, faultQueues }: Simulation, op
   return faultQueues.chain(async () => {
     chain.isCongested = true;
     conditions.baseSatsPerKw = 2 * DEFAULT_CONDITIONS.baseSatsPerKw;
-    await context.fakes.lnd.mineBlocks(4, { isEmpty: true });
+    await context.fakes.lnd.mineBlocks(CONGESTED_BLOCK_COUNT, { isEmpty: true });
     await scheduler.waitForOperations(2 * operationCount);
     chain.isCongested = false;
     conditions.baseSatsPerKw = DEFAULT_CONDITIONS.baseSatsPerKw;
