@@ -5,11 +5,11 @@ export const CONSOLE_API_PATH = '/console/api';
 export const MAX_REASON_LENGTH = 500;
 const MAX_PAGE_SIZE = 100;
 
-/** Returns `text` as one line with single spaces, without invisible characters or any that PostgreSQL rejects. */
+/** Returns `text` as one line with single spaces, and with no invisible character but the joiner of emoji. */
 export function normalizeLine(text: string): string {
   return text
     .normalize('NFC')
-    .replace(/[\p{Cf}\p{Cs}]/gu, '')
+    .replace(/(?!\u200D)[\p{Cf}\p{Cs}]/gu, '')
     .replace(/[\p{Cc}\s]+/gu, ' ')
     .trim();
 }

@@ -78,6 +78,9 @@ export function readAtmFile(bytes: Buffer): AtmTable {
     throw new ApiError('csv_too_large', `byteCount=${bytes.length} exceeds ${MAX_ATM_FILE_BYTES}`);
   }
   const records = parseRecords(decodeText(bytes));
+  if (records.length > MAX_RECORD_COUNT) {
+    throw new ApiError('csv_too_large', `the file has more than ${MAX_RECORD_COUNT} records`);
+  }
   if (!records.some(hasText)) {
     throw new ApiError('csv_empty', 'the file is blank');
   }
@@ -93,8 +96,8 @@ export function readAtmFile(bytes: Buffer): AtmTable {
   if (rows.length === 0) {
     throw new ApiError('csv_empty', 'the file has only a header');
   }
-  if (rows.length > MAX_ATM_FILE_ROW_COUNT || records.length > MAX_RECORD_COUNT) {
-    throw new ApiError('csv_too_large', `rowCount=${rows.length} or recordCount=${records.length} exceeds its limit`);
+  if (rows.length > MAX_ATM_FILE_ROW_COUNT) {
+    throw new ApiError('csv_too_large', `rowCount=${rows.length} exceeds ${MAX_ATM_FILE_ROW_COUNT}`);
   }
   return {
     headers: selectCells(columns, header),

@@ -1,5 +1,5 @@
-import { type RailState, type RailStatus, RESOLUTION_ACTIONS, type ResolutionRequest } from '@wallet/api/console';
 import type { ErrorCode } from '@wallet/api';
+import { type RailState, type RailStatus, RESOLUTION_ACTIONS, type ResolutionRequest } from '@wallet/api/console';
 import { addSeconds } from 'date-fns/addSeconds';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import type { OperatorSession } from '../../auth/operator-sessions.ts';
