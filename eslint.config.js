@@ -43,6 +43,7 @@ const IMPORT_ZONES = [
   })),
   ...buildLayerZones('apps/server/src', ['main.ts', 'create-server.ts', 'create-worker.ts', 'commands']),
   ...buildLayerZones('apps/mobile/src', ['App.tsx', 'navigation']),
+  ...buildLayerZones('apps/admin/src', ['main.tsx', 'App.tsx', 'navigation']),
 ];
 
 export default defineConfig(

@@ -6,6 +6,7 @@ export default defineConfig({
     hookTimeout: 60_000,
     projects: [
       { extends: true, test: { name: 'packages', include: ['packages/*/src/**/*.test.ts'] } },
+      { extends: true, test: { name: 'console', include: ['apps/admin/src/**/*.test.ts'] } },
       {
         extends: true,
         test: {

@@ -4,6 +4,7 @@ import { printSummary } from './print-summary.ts';
 import { startBackend } from './start-backend.ts';
 import { startMetro } from './start-metro.ts';
 import { waitForStopSignal } from './wait-for-stop-signal.ts';
+import { watchConsole } from './watch-console.ts';
 
 function findLanAddress(): string {
   const addresses = Object.values(networkInterfaces()).flatMap((assignments) => assignments ?? []);
@@ -14,6 +15,7 @@ const stopSignal = waitForStopSignal();
 const lanAddress = process.env.REACT_NATIVE_PACKAGER_HOSTNAME ?? findLanAddress();
 const backend = await startBackend(lanAddress);
 
+const stopConsoleWatcher = watchConsole();
 const phoneMetro = await startMetro({
   projectDirectory: 'apps/mobile',
   preferredPort: 8081,
@@ -33,7 +35,7 @@ const phoneUrl = `exp://${lanAddress}:${phoneMetro.port}`;
 console.log(
   `\nScan with a phone that has Expo Go:\n\n${await QRCode.toString(phoneUrl, { type: 'terminal', small: true })}`,
 );
-printSummary(backend, { Phone: phoneUrl, Preview: `http://localhost:${previewMetro.port}` });
+printSummary(backend, { Phone: phoneUrl, Preview: `http://localhost:${previewMetro.port}`, Console: `${backend.apiUrl}/console/` });
 
 await Promise.race([stopSignal, phoneMetro.exit, previewMetro.exit]);
-await Promise.all([phoneMetro.stop(), previewMetro.stop(), backend.stop()]);
+await Promise.all([phoneMetro.stop(), previewMetro.stop(), stopConsoleWatcher(), backend.stop()]);

@@ -1,3 +1,4 @@
+import path from 'node:path';
 import fastifyStatic from '@fastify/static';
 import { test as baseTest, expect } from '@playwright/test';
 import { DEMO_USERS } from '@wallet/dev/demo/users.ts';
@@ -7,7 +8,9 @@ import { selectLanguage } from '@wallet/domain';
 import Fastify from 'fastify';
 import { createAppDriver } from './create-app-driver.ts';
 import { createBackendDriver } from './create-backend-driver.ts';
-import { PREVIEW_EXPORT_DIRECTORY } from './export-preview.ts';
+
+export const PREVIEW_DIRECTORY = path.join(import.meta.dirname, '../../dev/preview');
+const PREVIEW_EXPORT_DIRECTORY = path.join(PREVIEW_DIRECTORY, 'dist');
 
 async function provideBackend({}, use) {
   const backend = await startBackendProcess();

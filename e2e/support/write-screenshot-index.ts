@@ -15,7 +15,7 @@ export default function writeScreenshotIndex() {
         `<h2>${name}</h2><p>${variants.map((file) => `<img loading="lazy" alt="${file}" srcset="${file} 2x">`).join('')}</p>`,
     );
   const style =
-    'body { font-family: sans-serif; background: #dadde6 } p { display: flex; align-items: start; gap: 24px } img { border-radius: 32px }';
+    'body { font-family: sans-serif; background: #dadde6 } p { display: flex; align-items: start; gap: 24px } img { min-width: 0; border-radius: 32px } img[alt^=console] { border-radius: 8px }';
   writeFileSync(
     path.join(SCREENSHOT_DIRECTORY, 'index.html'),
     `<!doctype html><title>Screenshots</title><style>${style}</style>${sections.join('\n')}`,

@@ -1,0 +1,2 @@
+export { AtmImportPage } from './AtmImportPage.tsx';
+export { AtmsPage } from './AtmsPage.tsx';

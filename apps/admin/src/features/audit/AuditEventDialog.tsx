@@ -1,0 +1,72 @@
+import { Button, Stack, Text } from '@mantine/core';
+import type { AuditEvent } from '@wallet/api/console';
+import { PAUSABLE_FEATURES } from '@wallet/domain';
+import { ListFilter } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MissingValue } from '../../ui/cells.tsx';
+import { Identifier } from '../../ui/copying.tsx';
+import { Dialog, DialogActions } from '../../ui/Dialog.tsx';
+import { Fact, FactList } from '../../ui/FactList.tsx';
+import { Inset } from '../../ui/Panel.tsx';
+import { DateTime } from '../../ui/time.tsx';
+import { useOperators } from '../operators/index.ts';
+
+/** Names an operator or a service. Users stay ids, because an administrator has no access to their identities. */
+export function EventTarget({ targetId }: Pick<AuditEvent, 'targetId'>): ReactNode {
+  const { t } = useTranslation('pauses');
+  const operator = useOperators().data?.find(({ id }) => id === targetId);
+  const feature = PAUSABLE_FEATURES.find((name) => name === targetId);
+  if (feature) {
+    return t(`services.${feature}.name`);
+  }
+  return operator?.fullName ?? (targetId ? <Identifier value={targetId} /> : <MissingValue />);
+}
+
+interface AuditEventDialogProps {
+  event: AuditEvent;
+  onFilter: (targetId: string) => void;
+  onClose: () => void;
+}
+
+export function AuditEventDialog({ event, onFilter, onClose }: AuditEventDialogProps): ReactNode {
+  const { t } = useTranslation(['audit', 'common']);
+  const { targetId } = event;
+  const details = Object.entries(event.details).filter(([, value]) => value !== null);
+  return (
+    <Dialog title={t(`actions.${event.action}`)} onClose={onClose}>
+      <Stack>
+        <FactList>
+          <Fact label={t('common:operator')}>{event.operatorName}</Fact>
+          <Fact label={t('common:email')}>{event.operatorEmail}</Fact>
+          <Fact label={t('ipAddress')}>{event.ipAddress}</Fact>
+          <Fact label={t('common:date')}>
+            <DateTime value={event.createdAt} />
+          </Fact>
+          <Fact label={t('target')}>{targetId && <Identifier value={targetId} />}</Fact>
+        </FactList>
+        {details.length > 0 && (
+          <Inset>
+            <Text fw={600} mb="sm">
+              {t('recordedValues')}
+            </Text>
+            <FactList>
+              {details.map(([name, value]) => (
+                <Fact key={name} label={name}>
+                  {String(value)}
+                </Fact>
+              ))}
+            </FactList>
+          </Inset>
+        )}
+        {targetId && (
+          <DialogActions>
+            <Button variant="default" leftSection={<ListFilter size={16} />} onClick={() => onFilter(targetId)}>
+              {t('filterByTarget')}
+            </Button>
+          </DialogActions>
+        )}
+      </Stack>
+    </Dialog>
+  );
+}

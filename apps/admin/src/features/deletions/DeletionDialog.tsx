@@ -1,0 +1,27 @@
+import type { DeletionCase } from '@wallet/api/console';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApi } from '../../api/use-api.ts';
+import { ConfirmDialog, ReasonDialog } from '../../forms/dialogs.tsx';
+
+export interface DeletionAction {
+  type: 'erasure' | 'cancellation' | 'balanceReturn';
+  deletionCase: DeletionCase;
+}
+
+export function DeletionDialog({ type, deletionCase, onClose }: DeletionAction & { onClose: () => void }): ReactNode {
+  const { t } = useTranslation(['deletions', 'common']);
+  const api = useApi();
+  const { id, fullName } = deletionCase;
+  const texts = t(type, { returnObjects: true, name: fullName ?? t('common:unnamedUser') });
+  switch (type) {
+    case 'erasure':
+      return <ConfirmDialog texts={texts} isDestructive sendRequest={() => api.eraseUser(id)} onClose={onClose} />;
+    case 'cancellation':
+      return (
+        <ReasonDialog texts={texts} sendRequest={(request) => api.cancelDeletion(id, request)} onClose={onClose} />
+      );
+    case 'balanceReturn':
+      return <ConfirmDialog texts={texts} sendRequest={() => api.returnErasedBalance(id)} onClose={onClose} />;
+  }
+}

@@ -1,0 +1,2 @@
+export { DeletionsPage } from './DeletionsPage.tsx';
+export { OPEN_DELETIONS } from './queues.ts';

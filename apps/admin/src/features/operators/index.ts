@@ -1,0 +1,2 @@
+export { OperatorsPage } from './OperatorsPage.tsx';
+export { useOperators } from './use-operators.ts';

@@ -1,0 +1,94 @@
+import { Button, Paper, SimpleGrid, Stack, Text } from '@mantine/core';
+import { type OverduePayment, type RailStatus, RESOLUTION_ACTIONS, type ResolutionAction } from '@wallet/api/console';
+import { formatAmount, isIncomingType } from '@wallet/domain';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../ui/Notice.tsx';
+import { Panel } from '../../ui/Panel.tsx';
+import { ApprovalSteps, type ProposalDecision, ProposalDecisionDialog } from './ApprovalSteps.tsx';
+import { ProposalDialog } from './ProposalDialog.tsx';
+
+interface ResolutionPanelProps {
+  payment: OverduePayment;
+  /** Undefined until the rail has answered. */
+  railStatus: RailStatus | undefined;
+}
+
+function useEffectText({ transaction }: OverduePayment): (action: ResolutionAction) => string {
+  const { t } = useTranslation('overduePayments');
+  return (action) => t(`actions.${action}.${isIncomingType(transaction.type) ? 'incomingEffect' : 'outgoingEffect'}`);
+}
+
+function ActionChoices({
+  payment,
+  railStatus,
+  onChoose,
+}: ResolutionPanelProps & { onChoose: (action: ResolutionAction) => void }): ReactNode {
+  const { t } = useTranslation('overduePayments');
+  const getEffectText = useEffectText(payment);
+  return (
+    <SimpleGrid cols={{ base: 1, xs: 2 }}>
+      {RESOLUTION_ACTIONS.map((action) => {
+        const isAllowed = railStatus?.allowedActions.includes(action);
+        return (
+          <Paper key={action} withBorder radius={12} p="md">
+            <Stack gap={4} h="100%" align="start">
+              <Text size="md" fw={600}>
+                {t(`actions.${action}.title`)}
+              </Text>
+              <Text c="dimmed" flex={1} mb="sm">
+                {getEffectText(action)}
+              </Text>
+              <Button variant="light" disabled={!isAllowed} onClick={() => onChoose(action)}>
+                {t(`actions.${action}.propose`)}
+              </Button>
+              {!isAllowed && (
+                <Text size="xs" c="dimmed" mt={4}>
+                  {t(railStatus ? 'actionNotAllowed' : 'awaitingRail')}
+                </Text>
+              )}
+            </Stack>
+          </Paper>
+        );
+      })}
+    </SimpleGrid>
+  );
+}
+
+export function ResolutionPanel({ payment, railStatus }: ResolutionPanelProps): ReactNode {
+  const { t } = useTranslation('overduePayments');
+  const getEffectText = useEffectText(payment);
+  const [proposedAction, setProposedAction] = useState<ResolutionAction | null>(null);
+  const [decision, setDecision] = useState<ProposalDecision | null>(null);
+  const { transaction, resolution } = payment;
+  const hasEndedByItself = transaction.status !== 'pending' && resolution?.status !== 'approved';
+
+  return (
+    <Panel title={t('resolution')}>
+      {hasEndedByItself && <Notice tone="success">{t('endedByItself')}</Notice>}
+      {!hasEndedByItself && !resolution && (
+        <ActionChoices payment={payment} railStatus={railStatus} onChoose={setProposedAction} />
+      )}
+      {!hasEndedByItself && resolution && (
+        <ApprovalSteps
+          resolution={resolution}
+          summary={t(`actions.${resolution.action}.summary`, {
+            amount: formatAmount(resolution.usdCents ?? transaction.amount, transaction.currency),
+          })}
+          effect={getEffectText(resolution.action)}
+          onDecide={setDecision}
+        />
+      )}
+      {proposedAction && (
+        <ProposalDialog
+          payment={payment}
+          action={proposedAction}
+          effect={getEffectText(proposedAction)}
+          needsPreimage={proposedAction === 'settle' && payment.rail === 'lightning' && railStatus?.state === 'unknown'}
+          onClose={() => setProposedAction(null)}
+        />
+      )}
+      {decision && <ProposalDecisionDialog {...decision} onClose={() => setDecision(null)} />}
+    </Panel>
+  );
+}

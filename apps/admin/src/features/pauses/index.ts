@@ -1,0 +1,1 @@
+export { PausesPage } from './PausesPage.tsx';

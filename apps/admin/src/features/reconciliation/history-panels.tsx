@@ -1,0 +1,93 @@
+import type { Correction, ReconciliationSource, ReconciliationSummary } from '@wallet/api/console';
+import { BookCheck } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SHORT_PAGE_SIZE, usePagedQuery } from '../../api/paging.ts';
+import { PATHS } from '../../routes/paths.ts';
+import { Amount } from '../../ui/Amount.tsx';
+import { TextCell } from '../../ui/cells.tsx';
+import type { Column } from '../../ui/DataTable.tsx';
+import { QueryTable } from '../../ui/paged-tables.tsx';
+import { Panel } from '../../ui/Panel.tsx';
+import { StatusView } from '../../ui/StatusView.tsx';
+import { DateTime } from '../../ui/time.tsx';
+import { ResultBadge, SourceOutcome } from './source-results.tsx';
+
+const SOURCES: ReconciliationSource[] = ['node', 'bank', 'atm'];
+
+export function RunsPanel(): ReactNode {
+  const { t } = useTranslation(['reconciliation', 'common']);
+  const query = usePagedQuery({
+    queryKey: ['reconciliations'],
+    fetchPage: (api, pageQuery) => api.listReconciliations({ ...pageQuery, limit: SHORT_PAGE_SIZE }),
+    isPolled: true,
+  });
+  const sourceColumns = SOURCES.map((source): Column<ReconciliationSummary> => ({
+    header: t(`sources.${source}`),
+    align: 'right',
+    renderCell({ sources }) {
+      const result = sources.find((candidate) => candidate.source === source);
+      return result && <SourceOutcome result={result} />;
+    },
+  }));
+  const columns: Column<ReconciliationSummary>[] = [
+    {
+      header: t('common:date'),
+      width: '32%',
+      renderCell: ({ finishedAt, operatorName }) => (
+        <TextCell title={<DateTime value={finishedAt} />} caption={operatorName ?? t('scheduledRun')} />
+      ),
+    },
+    { header: t('result'), renderCell: ({ status }) => <ResultBadge status={status} /> },
+    ...sourceColumns,
+  ];
+  return (
+    <Panel title={t('runs')} isFlush>
+      <QueryTable
+        label={t('runs')}
+        query={query}
+        columns={columns}
+        getRowPath={({ id }) => `${PATHS.reconciliation}/${id}`}
+        emptyView={null}
+      />
+    </Panel>
+  );
+}
+
+export function CorrectionsPanel(): ReactNode {
+  const { t } = useTranslation(['reconciliation', 'common']);
+  const query = usePagedQuery({
+    queryKey: ['corrections'],
+    fetchPage: (api, pageQuery) => api.listCorrections({ ...pageQuery, limit: SHORT_PAGE_SIZE }),
+    isPolled: true,
+  });
+  const columns: Column<Correction>[] = [
+    {
+      header: t('common:date'),
+      width: '32%',
+      renderCell: ({ createdAt, operatorName }) => (
+        <TextCell title={<DateTime value={createdAt} />} caption={operatorName} />
+      ),
+    },
+    {
+      header: t('common:reason'),
+      renderCell: ({ reason, source }) => <TextCell title={reason} caption={t(`sources.${source}`)} />,
+    },
+    {
+      header: t('common:amount'),
+      width: 200,
+      align: 'right',
+      renderCell: ({ amount, currency }) => <Amount value={amount} currency={currency} positiveSign="+" fw={600} />,
+    },
+  ];
+  return (
+    <Panel title={t('corrections.title')} isFlush>
+      <QueryTable
+        label={t('corrections.title')}
+        query={query}
+        columns={columns}
+        emptyView={<StatusView icon={BookCheck} tone="neutral" {...t('corrections.empty', { returnObjects: true })} />}
+      />
+    </Panel>
+  );
+}

@@ -1,0 +1,2 @@
+export { TransactionAmount, TransactionStatusBadge, TransactionSummary } from './cells.tsx';
+export { TransactionFacts } from './TransactionFacts.tsx';

@@ -1,0 +1,2 @@
+export { UserPage } from './UserPage.tsx';
+export { UserSearchPage } from './UserSearchPage.tsx';

@@ -1,0 +1,16 @@
+export * as atmImport from './atm-import.ts';
+export * as atmReports from './atm-reports.ts';
+export * as atms from './atms.ts';
+export * as audit from './audit.ts';
+export * as common from './common.ts';
+export * as deletions from './deletions.ts';
+export * as navigation from './navigation.ts';
+export * as operators from './operators.ts';
+export * as overduePayments from './overdue-payments.ts';
+export * as pauses from './pauses.ts';
+export * as reconciliation from './reconciliation.ts';
+export * as reviews from './reviews.ts';
+export * as signIn from './sign-in.ts';
+export * as transactions from './transactions.ts';
+export * as treasury from './treasury.ts';
+export * as users from './users.ts';

@@ -1,0 +1,63 @@
+export const en = {
+  title: 'Sign in',
+  description: 'For authorized staff. Your actions are recorded.',
+  tagline: 'Review identities, help users and account for every cent and every sat.',
+  password: 'Password',
+  currentPassword: 'Current password',
+  newPassword: 'New password',
+  newPasswordHint: 'At least {{minLength}} characters. A few unrelated words work well.',
+  repetition: 'Repeat the new password',
+  mismatch: 'The two passwords are different.',
+  showCharacters: 'Show characters',
+  totpCode: 'Authenticator code',
+  totpCodeHint: 'The 6 digits that your authenticator app shows now.',
+  expired: { title: 'Your session has ended', description: 'Sign in again to continue where you left off.' },
+  signOutUnconfirmed:
+    'You’re signed out here, but the server didn’t confirm it. The session ends within {{minuteCount}} minutes.',
+  activation: {
+    title: 'Activate your account',
+    qrCode: 'QR code for your authenticator app',
+    scan: 'Scan this code with an authenticator app on your phone.',
+    typeKey: 'Can’t scan it? Enter this key:',
+    submit: 'Activate account',
+    openSignIn: 'Go to sign-in',
+  },
+  passwordChange: {
+    title: 'Change password',
+    description: 'Your sessions in other browsers will end.',
+    submit: 'Change password',
+    success: 'Password changed',
+  },
+};
+
+export const es: typeof en = {
+  title: 'Iniciar sesión',
+  description: 'Solo personal autorizado. Tus acciones se registran.',
+  tagline: 'Revisa identidades, ayuda a los usuarios y da cuenta de cada centavo y cada sat.',
+  password: 'Contraseña',
+  currentPassword: 'Contraseña actual',
+  newPassword: 'Contraseña nueva',
+  newPasswordHint: 'Al menos {{minLength}} caracteres. Sirven varias palabras sin relación.',
+  repetition: 'Repite la contraseña nueva',
+  mismatch: 'Las dos contraseñas son distintas.',
+  showCharacters: 'Mostrar caracteres',
+  totpCode: 'Código de autenticación',
+  totpCodeHint: 'Los 6 dígitos que muestra ahora tu app de autenticación.',
+  expired: { title: 'Tu sesión terminó', description: 'Inicia sesión de nuevo para seguir donde estabas.' },
+  signOutUnconfirmed:
+    'Cerraste la sesión aquí, pero el servidor no lo confirmó. Terminará en {{minuteCount}} minutos como máximo.',
+  activation: {
+    title: 'Activa tu cuenta',
+    qrCode: 'Código QR para tu app de autenticación',
+    scan: 'Escanea este código con una app de autenticación en tu teléfono.',
+    typeKey: '¿No puedes? Escribe esta clave:',
+    submit: 'Activar cuenta',
+    openSignIn: 'Ir a iniciar sesión',
+  },
+  passwordChange: {
+    title: 'Cambiar contraseña',
+    description: 'Se cerrarán tus sesiones en otros navegadores.',
+    submit: 'Cambiar contraseña',
+    success: 'Contraseña cambiada',
+  },
+};

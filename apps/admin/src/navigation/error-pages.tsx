@@ -1,0 +1,44 @@
+import { Button, Center } from '@mantine/core';
+import type { OperatorRole } from '@wallet/api/console';
+import { Compass, LockKeyhole, type LucideIcon, TriangleAlert } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Link } from 'react-router';
+import { usePageTitle } from '../ui/Page.tsx';
+import { StatusView } from '../ui/StatusView.tsx';
+
+interface ErrorPageProps {
+  icon: LucideIcon;
+  texts: { title: string; description: string };
+}
+
+function ErrorPage({ icon, texts }: ErrorPageProps): ReactNode {
+  const { t } = useTranslation('navigation');
+  usePageTitle(texts.title);
+  const homeButton = (
+    <Button component={Link} to="/">
+      {t('openHome')}
+    </Button>
+  );
+  return (
+    <Center mih="80dvh">
+      <StatusView icon={icon} {...texts} action={homeButton} />
+    </Center>
+  );
+}
+
+export function NotFoundPage(): ReactNode {
+  const { t } = useTranslation('navigation');
+  return <ErrorPage icon={Compass} texts={t('notFound', { returnObjects: true })} />;
+}
+
+export function ForbiddenPage({ requiredRole }: { requiredRole: OperatorRole }): ReactNode {
+  const { t } = useTranslation(['navigation', 'common']);
+  const role = t(`common:roles.${requiredRole}`);
+  return <ErrorPage icon={LockKeyhole} texts={t('forbidden', { returnObjects: true, role })} />;
+}
+
+export function CrashPage(): ReactNode {
+  const { t } = useTranslation('navigation');
+  return <ErrorPage icon={TriangleAlert} texts={t('crash', { returnObjects: true })} />;
+}

@@ -1,0 +1,42 @@
+import { EmptyState, ThemeIcon } from '@mantine/core';
+import type { LucideIcon } from 'lucide-react';
+import type { ReactNode } from 'react';
+import type { Tone } from './theme.ts';
+
+interface IconCircleProps {
+  icon: LucideIcon;
+  tone?: Tone;
+  size?: number;
+}
+
+export function IconCircle({ icon: Icon, tone = 'primary', size = 36 }: IconCircleProps): ReactNode {
+  return (
+    <ThemeIcon variant="light" color={tone} size={size} radius="xl">
+      <Icon size={Math.round(size * 0.46)} />
+    </ThemeIcon>
+  );
+}
+
+interface StatusViewProps {
+  icon: LucideIcon;
+  tone?: Tone;
+  title: string;
+  description: string;
+  action?: ReactNode;
+}
+
+/** Fills a panel that has no content to show, and says what to do next. */
+export function StatusView({ icon, tone, title, description, action }: StatusViewProps): ReactNode {
+  return (
+    <EmptyState
+      role={tone === 'danger' ? 'alert' : 'status'}
+      icon={<IconCircle icon={icon} tone={tone} size={56} />}
+      title={title}
+      description={description}
+      px="lg"
+      py={64}
+    >
+      {action && <EmptyState.Actions mt="xs">{action}</EmptyState.Actions>}
+    </EmptyState>
+  );
+}

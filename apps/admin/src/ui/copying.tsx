@@ -1,0 +1,64 @@
+import { Button, Code, Group, Stack, Text } from '@mantine/core';
+import { useClipboard } from '@mantine/hooks';
+import { Check, Copy } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Dialog, DialogActions } from './Dialog.tsx';
+import { IconButton } from './IconButton.tsx';
+import { Notice } from './Notice.tsx';
+
+const MAX_UNABBREVIATED_LENGTH = 18;
+
+/** Shows both ends of a long identifier, with a button that copies all of it. */
+export function Identifier({ value }: { value: string }): ReactNode {
+  const { t } = useTranslation();
+  const { copied, copy } = useClipboard();
+  return (
+    <Group component="span" display="inline-flex" gap={2} my={-2} wrap="nowrap">
+      <Text span ff="monospace" size="xs" title={value}>
+        {value.length > MAX_UNABBREVIATED_LENGTH ? `${value.slice(0, 8)}…${value.slice(-4)}` : value}
+      </Text>
+      <IconButton
+        icon={copied ? Check : Copy}
+        label={t(copied ? 'copied' : 'copy')}
+        size={24}
+        onClick={() => copy(value)}
+      />
+    </Group>
+  );
+}
+
+interface SecretDialogProps {
+  title: string;
+  description: string;
+  secret: string;
+  onClose: () => void;
+}
+
+/** Shows a value that the server returns only once. Only its buttons close it. */
+export function SecretDialog({ title, description, secret, onClose }: SecretDialogProps): ReactNode {
+  const { t } = useTranslation();
+  const { copied, copy } = useClipboard();
+  return (
+    <Dialog title={title} description={description} isDismissible={false} onClose={onClose}>
+      <Stack>
+        <Code p="md" fz="sm" bdrs="md" style={{ overflowWrap: 'anywhere', userSelect: 'all' }}>
+          {secret}
+        </Code>
+        <Notice tone="warning">{t('shownOnce')}</Notice>
+        <DialogActions>
+          <Button variant="default" onClick={onClose}>
+            {t('done')}
+          </Button>
+          <Button
+            data-autofocus
+            leftSection={copied ? <Check size={16} /> : <Copy size={16} />}
+            onClick={() => copy(secret)}
+          >
+            {t(copied ? 'copied' : 'copy')}
+          </Button>
+        </DialogActions>
+      </Stack>
+    </Dialog>
+  );
+}

@@ -1,0 +1,39 @@
+body {
+  background: var(--color-page);
+  font-size: var(--mantine-font-size-sm);
+  letter-spacing: -0.006em;
+  overflow-wrap: break-word;
+}
+
+h1 {
+  letter-spacing: -0.02em;
+  overflow-wrap: anywhere;
+}
+
+p:not([data-truncate]) {
+  text-wrap-style: pretty;
+}
+
+.lucide {
+  flex: none;
+}
+
+:is(.mantine-Radio-radio, .mantine-Checkbox-input):not(:checked) {
+  border-color: var(--color-textMuted);
+}
+
+.mantine-Radio-description {
+  margin-top: 1px;
+  font-size: var(--mantine-font-size-xs);
+}
+
+.mantine-InputWrapper-label {
+  margin-bottom: 6px;
+}
+
+.mantine-InputWrapper-description,
+.mantine-InputWrapper-error {
+  margin-top: 6px;
+  font-size: var(--mantine-font-size-xs);
+  line-height: 1.4;
+}

@@ -1,0 +1,17 @@
+import { expect } from '@playwright/test';
+import { selectLanguage } from '@wallet/domain';
+import { test as baseTest } from '../../support/fixtures.ts';
+import { createConsoleDriver } from './create-console-driver.ts';
+
+export const test = baseTest.extend({
+  /** Drives the console. An uncaught error or a violation of the content security policy fails the test. */
+  app: async ({ page, backend, locale }, use) => {
+    await backend.callSimulator('PUT', '/kyc', { isAutomatic: false });
+    await backend.callSimulator('PUT', '/recoveries', { isAutomatic: false });
+    const errors = [];
+    page.on('pageerror', (error) => errors.push(error));
+    page.on('console', (message) => message.text().includes('Content Security Policy') && errors.push(message.text()));
+    await use(createConsoleDriver(page, backend, selectLanguage([locale])));
+    expect(errors).toEqual([]);
+  },
+});
