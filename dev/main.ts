@@ -1,5 +1,6 @@
 import { networkInterfaces } from 'node:os';
 import QRCode from 'qrcode';
+import { createConsoleCases } from './demo/console-cases.ts';
 import { printSummary } from './print-summary.ts';
 import { startBackend } from './start-backend.ts';
 import { startMetro } from './start-metro.ts';
@@ -13,7 +14,7 @@ function findLanAddress(): string {
 
 const stopSignal = waitForStopSignal();
 const lanAddress = process.env.REACT_NATIVE_PACKAGER_HOSTNAME ?? findLanAddress();
-const backend = await startBackend(lanAddress);
+const backend = await startBackend({ lanAddress, loadExtraData: createConsoleCases });
 
 const stopConsoleWatcher = watchConsole();
 const phoneMetro = await startMetro({
@@ -35,7 +36,11 @@ const phoneUrl = `exp://${lanAddress}:${phoneMetro.port}`;
 console.log(
   `\nScan with a phone that has Expo Go:\n\n${await QRCode.toString(phoneUrl, { type: 'terminal', small: true })}`,
 );
-printSummary(backend, { Phone: phoneUrl, Preview: `http://localhost:${previewMetro.port}`, Console: `${backend.apiUrl}/console/` });
+printSummary(backend, {
+  Phone: phoneUrl,
+  Preview: `http://localhost:${previewMetro.port}`,
+  Console: `${backend.apiUrl}/console/`,
+});
 
 await Promise.race([stopSignal, phoneMetro.exit, previewMetro.exit]);
 await Promise.all([phoneMetro.stop(), previewMetro.stop(), stopConsoleWatcher(), backend.stop()]);

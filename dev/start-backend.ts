@@ -16,7 +16,7 @@ import { createDatabaseIfAbsent } from './database/manage-databases.ts';
 import { loadDemoData } from './demo/load-demo-data.ts';
 import { createDemoOperators } from './demo/operators.ts';
 import { DEV_CONFIG } from './dev-config.ts';
-import { createDevContext } from './dev-context.ts';
+import { createDevContext, type DevContext } from './dev-context.ts';
 import { sendAtmHeartbeats } from './fakes/atm-machines.ts';
 import { createSimulator } from './simulator/create-simulator.ts';
 
@@ -24,6 +24,13 @@ const DEFAULT_PORTS = { PORT: 4000, SIMULATOR_PORT: 4001 };
 const PRICE_INTERVAL_MS = 30_000;
 const REVIEW_INTERVAL_MS = 1000;
 const HEARTBEAT_INTERVAL_MS = 60_000;
+
+interface BackendOptions {
+  /** LNURLs contain it. */
+  lanAddress?: string;
+  /** Runs after the demo data has loaded. */
+  loadExtraData?: (context: DevContext) => Promise<void>;
+}
 
 export interface Backend {
   apiUrl: string;
@@ -45,8 +52,8 @@ async function startListening(server: Server, host: string, portVariable: keyof 
   }
 }
 
-/** Prepares the database, then starts the fakes, the worker, the simulator and the API. LNURLs contain `lanAddress`. */
-export async function startBackend(lanAddress?: string): Promise<Backend> {
+/** Prepares the database, then starts the fakes, the worker, the simulator and the API. */
+export async function startBackend({ lanAddress, loadExtraData }: BackendOptions = {}): Promise<Backend> {
   const databaseUrl = getDatabaseUrl();
   const logger = createLogger(process.env.LOG_LEVEL ?? 'warn', pretty({ ignore: 'pid,hostname', sync: true }));
   await createDatabaseIfAbsent(databaseUrl);
@@ -58,6 +65,7 @@ export async function startBackend(lanAddress?: string): Promise<Backend> {
   await createDemoOperators(context);
   await context.fakes.treasuryFeed.publishPrice();
   await sendAtmHeartbeats(context);
+  await loadExtraData?.(context);
   const stopFunctions = [
     startInterval(context.fakes.treasuryFeed.publishPrice, PRICE_INTERVAL_MS, logger),
     startInterval(context.fakes.kycReviewer.reviewDueCases, REVIEW_INTERVAL_MS, logger),

@@ -6,11 +6,12 @@ import { ApiError } from '@wallet/server/http/api-error.ts';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 
 const REVIEW_DELAY_SECONDS = 5;
+const MAX_CASE_AGE_SECONDS = 60 * 60;
 
 /** Stands in for the operator who reviews one kind of case. */
 export interface FakeReviewer {
   isAutomatic: boolean;
-  /** If `isAutomatic`, decides each case that has waited a few seconds. */
+  /** If `isAutomatic`, decides each case that has waited a few seconds. It leaves the console's backdated samples. */
   reviewDueCases: () => Promise<void>;
 }
 
@@ -23,7 +24,8 @@ function createFakeReviewer<Case extends { submittedAt: string }>(
     isAutomatic: true,
     async reviewDueCases() {
       for (const reviewCase of reviewer.isAutomatic ? (await listCases(context)).items : []) {
-        if (differenceInSeconds(context.clock.getNow(), reviewCase.submittedAt) >= REVIEW_DELAY_SECONDS) {
+        const ageSeconds = differenceInSeconds(context.clock.getNow(), reviewCase.submittedAt);
+        if (ageSeconds >= REVIEW_DELAY_SECONDS && ageSeconds < MAX_CASE_AGE_SECONDS) {
           await decideCase(reviewCase);
         }
       }

@@ -1,3 +1,4 @@
+import type { KycRequest } from '@wallet/api';
 import type { Balances } from '@wallet/domain';
 import { createSession, requireSession } from '@wallet/server/auth/sessions.ts';
 import type { Context } from '@wallet/server/context.ts';
@@ -15,6 +16,7 @@ export interface SampleUserOptions extends Partial<Balances> {
   fullName?: string;
   username?: string;
   kycStatus?: 'pending' | 'approved' | 'rejected';
+  identity?: KycRequest;
 }
 
 export interface SampleUser {
@@ -45,7 +47,7 @@ export async function createSampleUser(context: DevContext, options: SampleUserO
   const session = await requireSession(context, token);
   const { userId, personalWalletId: walletId } = session;
 
-  const kycRequest = buildKycRequest(fullName ? { fullName } : {});
+  const kycRequest = options.identity ?? buildKycRequest(fullName ? { fullName } : {});
   const submissionId = await submitKyc(context, session, kycRequest);
   await setPin(context, session, SAMPLE_PIN);
   if (kycStatus === 'approved') {

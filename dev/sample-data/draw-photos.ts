@@ -46,7 +46,11 @@ export function drawSelfie(fullName: string, wallColor = '#CFDCE3'): Promise<str
   return encodePhoto(600, 800, `<rect width="600" height="800" fill="${wallColor}"/>${drawPerson(fullName)}`);
 }
 
-export function drawIdCard({ fullName, nationalId, dob }: Pick<KycRequest, 'fullName' | 'nationalId' | 'dob'>): Promise<string> {
+export function drawIdCard({
+  fullName,
+  nationalId,
+  dob,
+}: Pick<KycRequest, 'fullName' | 'nationalId' | 'dob'>): Promise<string> {
   const portrait = `<g transform="translate(125 300) scale(0.4)"><rect width="600" height="800" fill="white"/>${drawPerson(fullName)}</g>`;
   const fields = { Nombre: fullName, Número: nationalId, Nacimiento: dob.split('-').reverse().join('/') };
   return encodePhoto(1200, 900, drawCard('DOCUMENTO DE IDENTIDAD', fields, portrait));
