@@ -12,20 +12,25 @@ async function queryTaxPayments(
   { userId }: Session,
   { id, cursor }: TaxPaymentQuery & { id?: string },
 ): Promise<TaxPayment[]> {
+  const businessId = database.selectFrom('businesses').select('id').where('ownerUserId', '=', userId);
   let query = database
     .selectFrom('taxPayments')
     .innerJoin('transactions', 'transactions.id', 'taxPayments.id')
     .selectAll('transactions')
     .select(['businessId', 'formNumber', 'period', 'taxpayerName', 'amountDueCents', 'convertedSats'])
     .select('taxPayments.status as paymentStatus')
-    .where('businessId', '=', database.selectFrom('businesses').select('id').where('ownerUserId', '=', userId))
+    .where('businessId', '=', businessId)
     .orderBy('taxPayments.sequenceNumber', 'desc')
     .limit(DEFAULT_PAGE_SIZE + 1);
   if (id) {
     query = query.where('taxPayments.id', '=', id);
   }
   if (cursor) {
-    const cursorPosition = database.selectFrom('taxPayments').select('sequenceNumber').where('id', '=', cursor);
+    const cursorPosition = database
+      .selectFrom('taxPayments')
+      .select('sequenceNumber')
+      .where('id', '=', cursor)
+      .where('businessId', '=', businessId);
     query = query.where('taxPayments.sequenceNumber', '<', cursorPosition);
   }
   return (await query.execute()).map((row) => ({
