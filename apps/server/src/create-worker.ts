@@ -10,7 +10,7 @@ import { deleteAbandonedKycDrafts } from './features/kyc/index.ts';
 import { LIGHTNING_WORK } from './features/lightning/index.ts';
 import { NOTIFICATION_WORK } from './features/notifications/index.ts';
 import { ONCHAIN_WORK } from './features/onchain/index.ts';
-import { detectRestore, RESTORE_WORK } from './features/pauses/index.ts';
+import { detectRestore } from './features/pauses/index.ts';
 import { runReconciliation } from './features/reconciliation/index.ts';
 import { deleteAbandonedRecoveries } from './features/recovery/index.ts';
 import { deleteExpiredSignInCodes } from './features/sign-in/index.ts';
@@ -56,7 +56,6 @@ const BACKGROUND_WORK: BackgroundWork[] = [
   LIGHTNING_WORK,
   ONCHAIN_WORK,
   NOTIFICATION_WORK,
-  RESTORE_WORK,
 ];
 
 const PAYMENT_PROCESSORS = BACKGROUND_WORK.flatMap((work) => work.paymentProcessors ?? []);
@@ -73,10 +72,17 @@ async function runTasks(context: Context, tasks: typeof EXPIRY_TASKS): Promise<v
 
 /** Does, once and in this process, everything that a running worker would do by now, except reconciliation. */
 export async function runDueWork(context: Context): Promise<void> {
+  await detectRestore(context, { isStartup: false });
   for (const transactionId of await listDuePaymentIds(context)) {
     await runPaymentAttempt(context, PAYMENT_PROCESSORS, transactionId);
   }
   await runTasks(context, [...SCANS.map((scan) => scan.runScan), ...EXPIRY_TASKS]);
+}
+
+/** A worker outlives a database outage, and every lease and expiry in a backup is overdue, so the check comes first. */
+async function runAfterRestoreCheck(context: Context, runTask: (context: Context) => Promise<void>): Promise<void> {
+  await detectRestore(context, { isStartup: false });
+  await runTask(context);
 }
 
 /** Starts the background worker. Any number can share one database. Start it before the API, because it detects a restore. */
@@ -90,13 +96,17 @@ export async function createWorker(context: Context): Promise<JobRunner> {
         await runReconciliation(context);
       },
       [PAYMENT_TASK_NAME]: (payload) =>
-        runPaymentAttempt(context, PAYMENT_PROCESSORS, (payload as PaymentAttempt).transactionId),
+        runAfterRestoreCheck(context, () =>
+          runPaymentAttempt(context, PAYMENT_PROCESSORS, (payload as PaymentAttempt).transactionId),
+        ),
     },
     crontab: CRONTAB,
   });
   const stopFunctions = [
     startInterval(() => enqueueDuePayments(context), PAYMENT_SCAN_INTERVAL_MS, context.logger),
-    ...SCANS.map(({ runScan, intervalMs }) => startInterval(() => runScan(context), intervalMs, context.logger)),
+    ...SCANS.map(({ runScan, intervalMs }) =>
+      startInterval(() => runAfterRestoreCheck(context, runScan), intervalMs, context.logger),
+    ),
     ...SUBSCRIPTIONS.map((startSubscription) => startSubscription(context)),
   ];
 

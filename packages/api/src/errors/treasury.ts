@@ -22,6 +22,11 @@ export const TREASURY_ERRORS = {
     en: 'This difference has changed or was already corrected. Nothing was booked. Run the reconciliation again.',
     es: 'Esta diferencia cambió o ya se corrigió. No se registró nada. Ejecuta la conciliación de nuevo.',
   },
+  difference_needs_support: {
+    status: 409,
+    en: 'This difference belongs to a user’s payment, so support must resolve it. Nothing was booked.',
+    es: 'Esta diferencia pertenece al pago de un usuario, así que debe resolverla soporte. No se registró nada.',
+  },
   correction_amount_mismatch: {
     status: 422,
     en: 'A correction must equal its difference. For a refused ATM report, it can also be smaller.',

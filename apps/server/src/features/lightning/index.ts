@@ -7,7 +7,7 @@ export { assertInvoiceOpen, assertInvoiceUnpaid, inspectInvoice, type PayableInv
 export { inspectLightningPayment } from './inspect-lightning-payment.ts';
 export { findActivePayment } from './lightning-payments.ts';
 export { previewLightningPayment } from './preview-lightning-payment.ts';
-export { processOutgoingPayment } from './process-outgoing-payment.ts';
+export { processOutgoingPayment, recoverDispatches } from './process-outgoing-payment.ts';
 export { reconcileInvoice, reconcileInvoices } from './receive-payments.ts';
 export { executeLightningPayment, sendLightningPayment } from './send-lightning-payment.ts';
 

@@ -118,6 +118,20 @@ async function recoverDispatch(context: Context, payment: LightningPayment): Pro
   }
 }
 
+/** Runs `recoverDispatch` for every pending payment that has no dispatch. */
+export async function recoverDispatches(context: Context): Promise<void> {
+  const { database } = context;
+  const payments = await database
+    .selectFrom('lightningPayments')
+    .select('transactionId')
+    .where('status', '=', 'pending')
+    .where('dispatchedAt', 'is', null)
+    .execute();
+  for (const { transactionId } of payments) {
+    await recoverDispatch(context, await getLightningPayment(database, transactionId));
+  }
+}
+
 /** Sends `payment` to the node at most once. A second request could arrive after the first had failed and been refunded. */
 async function dispatchPayment(context: Context, payment: LightningPayment): Promise<void> {
   const { database, clock, gateways, logger } = context;

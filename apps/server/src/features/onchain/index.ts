@@ -5,6 +5,7 @@ import { scanChain } from './scan-chain.ts';
 export { hasRequiredConfirmations } from './confirmations.ts';
 export { inspectWithdrawal } from './inspect-withdrawal.ts';
 export { previewOnchainPayment } from './preview-onchain-payment.ts';
+export { recoverWithdrawals } from './recover-withdrawal.ts';
 export { RESCAN_BLOCK_COUNT, scanChain } from './scan-chain.ts';
 export { sendOnchainPayment } from './send-onchain-payment.ts';
 

@@ -37,12 +37,23 @@ export async function recoverWithdrawal(context: Context, withdrawal: Withdrawal
   const { blockHeight } = await lnd.requireSyncedNode();
   const blockCount =
     differenceInHours(context.clock.getNow(), withdrawal.createdAt) * MAX_BLOCKS_PER_HOUR + MARGIN_BLOCK_COUNT;
-  const transactions = await lnd.listChainTransactions(Math.max(0, blockHeight - blockCount));
+  const startHeight = Math.max(0, blockHeight - blockCount);
+  const transactions = await lnd.listChainTransactions(startHeight);
   const payout = await findUnrecordedPayout(context.database, transactions, withdrawal);
   if (payout) {
     const { txid, inputs, feeSats: minerFeeSats } = payout;
-    await recordSignedTransaction(context, withdrawal, { txid, inputs, minerFeeSats });
+    await recordSignedTransaction(context, withdrawal, { txid, inputs, minerFeeSats, signedHeight: startHeight });
     // The transaction can be older than the blocks that `scanChain` reads.
     await trackWithdrawals(context, createChainSnapshot([payout]));
+  }
+}
+
+/** Runs `recoverWithdrawal` for every unsigned withdrawal. */
+export async function recoverWithdrawals(context: Context): Promise<void> {
+  const withdrawals = await selectWithdrawals(context.database)
+    .where('onchainWithdrawals.status', '=', 'unsigned')
+    .execute();
+  for (const withdrawal of withdrawals) {
+    await recoverWithdrawal(context, withdrawal);
   }
 }

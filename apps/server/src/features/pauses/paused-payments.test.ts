@@ -7,6 +7,7 @@ import { pauseFeature, resumeFeature } from '../../../test/pauses.ts';
 import { buildPaymentRequest } from '../../../test/requests.ts';
 import { createTestUser, testContext } from '../../../test/test-server.ts';
 import { requireTransaction } from '../../ledger/transactions.ts';
+import { runReconciliation } from '../reconciliation/index.ts';
 import { pauseAfterRestore } from './index.ts';
 
 const { database, fakes } = testContext;
@@ -101,6 +102,54 @@ describe.each([
     await runWorkerAfter({ hours: 2 });
 
     expect(await getStatus(payment)).toBe('pending');
+  });
+});
+
+describe('after a restore', () => {
+  async function reconcileAndResume(feature) {
+    const { id } = await runReconciliation(testContext);
+    await resumeFeature(feature, { acknowledgement: { reconciliationId: id, reason: 'Sent after the backup' } });
+  }
+
+  it('does not refund a sent Lightning payment if the resume precedes the worker', async () => {
+    const payment = await acceptLightningPayment();
+    await fakeLnd.gateway.sendPayment({ paymentRequest: payment.invoice, amountSats: null, feeLimitSats: 0 });
+    await pauseAfterRestore(testContext);
+
+    await reconcileAndResume('lightning');
+    await runWorkerAfter({ minutes: 1 });
+
+    expect(await getStatus(payment)).toBe('completed');
+  });
+
+  it('does not pay a broadcast withdrawal again if the resume precedes the worker', async () => {
+    const { id, counterparty: address, amount: amountSats } = await acceptWithdrawal();
+    const signed = await fakeLnd.gateway.signWithdrawal({ withdrawalId: id, address, amountSats, satsPerKw: 500 });
+    await fakeLnd.gateway.publishTransaction(signed.rawTransaction);
+    await pauseAfterRestore(testContext);
+
+    await reconcileAndResume('onchain');
+    await runWorkerAndConfirm();
+
+    expect(fakeLnd.getReceivedSats(address)).toBe(1000);
+  });
+
+  it('pauses before it processes an overdue withdrawal', async () => {
+    const withdrawal = await acceptWithdrawal();
+    await database.updateTable('databaseIdentity').set({ objectIds: 'another database' }).execute();
+
+    await runWorkerAfter({ hours: 2 });
+
+    expect(await getStatus(withdrawal)).toBe('pending');
+  });
+
+  it('keeps a cash code reserved that a machine may have served', async () => {
+    const { cashCode } = await prepareCashCode();
+    await pauseAfterRestore(testContext);
+
+    await runWorkerAfter({ days: 1 });
+
+    expect(await getStatus(cashCode)).toBe('pending');
   });
 });
 

@@ -1,7 +1,7 @@
 import type { PausableFeature } from '@wallet/domain';
 import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
-import type { BackgroundWork } from '../../jobs/background-work.ts';
+import type { DbTransaction } from '../../database/create-database.ts';
 import { COMMAND_ACTOR, executeAudited } from '../audit/index.ts';
 import { getNextPosition } from '../reconciliation/index.ts';
 
@@ -10,13 +10,21 @@ const RESTORE_REASON = {
   en: 'We’re checking our records after maintenance. Try again later.',
   es: 'Estamos revisando nuestros registros tras un mantenimiento. Inténtalo más tarde.',
 };
-const DETECTION_INTERVAL_MS = 5000;
 
 /** Loading a dump creates the tables anew, so these change. A physical copy keeps them. */
 const OBJECT_IDS = sql<string>`
   (select oid from pg_database where datname = current_database()) || ':' || 'database_identity'::regclass::oid`;
 /** Changes with a point-in-time recovery, and with the promotion of a standby. */
 const TIMELINE = sql<string>`left(pg_walfile_name(pg_current_wal_lsn()), 8)`;
+
+/** A machine can have served these codes after the backup. As claims, they wait for operators instead of expiring. */
+async function claimActiveCashCodes(dbTransaction: DbTransaction, claimedAt: Date): Promise<void> {
+  await dbTransaction
+    .updateTable('cashCodes')
+    .set({ status: 'claimed', encryptedCode: null, claimId: sql`gen_random_uuid()`, claimedAt })
+    .where('status', '=', 'active')
+    .execute();
+}
 
 /** Pauses the outgoing rails until a reconciliation, because a restored ledger can lack payments that have left. */
 export function pauseAfterRestore(context: Pick<Context, 'database' | 'clock'>): Promise<void> {
@@ -29,6 +37,7 @@ export function pauseAfterRestore(context: Pick<Context, 'database' | 'clock'>):
       .values(OUTGOING_RAILS.map((feature) => ({ ...pause, feature })))
       .onConflict((conflict) => conflict.column('feature').doUpdateSet({ restorePosition }))
       .execute();
+    await claimActiveCashCodes(dbTransaction, pause.pausedAt);
     await dbTransaction.updateTable('databaseIdentity').set({ objectIds: OBJECT_IDS, timeline: TIMELINE }).execute();
   });
 }
@@ -58,11 +67,3 @@ export async function detectRestore(context: Context, { isStartup }: { isStartup
     logger.error({ alert: 'databaseRestored' }, 'the outgoing rails are paused until a reconciliation');
   }
 }
-
-function detectRestoreWhileRunning(context: Context): Promise<void> {
-  return detectRestore(context, { isStartup: false });
-}
-
-export const RESTORE_WORK: BackgroundWork = {
-  scans: [{ intervalMs: DETECTION_INTERVAL_MS, runScan: detectRestoreWhileRunning }],
-};

@@ -1,9 +1,12 @@
 import type { ReconciliationSource, ResumeRequest } from '@wallet/api/console';
 import type { PausableFeature } from '@wallet/domain';
+import { findPause } from '../../auth/pauses.ts';
 import type { Context } from '../../context.ts';
 import type { Database } from '../../database/create-database.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { type Actor, recordAuditEvent } from '../audit/index.ts';
+import { recoverDispatches } from '../lightning/index.ts';
+import { recoverWithdrawals } from '../onchain/index.ts';
 import { findLatestReconciliation } from '../reconciliation/index.ts';
 
 const RAIL_SOURCES: Partial<Record<PausableFeature, ReconciliationSource>> = {
@@ -11,6 +14,12 @@ const RAIL_SOURCES: Partial<Record<PausableFeature, ReconciliationSource>> = {
   onchain: 'node',
   bank: 'bank',
   atm: 'atm',
+};
+
+/** These rails do not deduplicate by id, and the worker looks for payments sent after the backup only during the pause. */
+const PAYMENT_RECOVERIES: Partial<Record<PausableFeature, (context: Context) => Promise<void>>> = {
+  lightning: recoverDispatches,
+  onchain: recoverWithdrawals,
 };
 
 /** An acknowledgement covers differences and other unreachable sources, but never the rail's own source being unreachable. */
@@ -32,13 +41,17 @@ async function assertReconciled(
 }
 
 /** Ends the pause of `feature`. A repeat changes nothing. */
-export function resumeFeature(
-  { database, clock }: Context,
+export async function resumeFeature(
+  context: Context,
   actor: Actor,
   feature: PausableFeature,
   request: ResumeRequest,
 ): Promise<void> {
-  return database.transaction().execute(async (dbTransaction) => {
+  const { database, clock } = context;
+  if ((await findPause(database, feature))?.restorePosition) {
+    await PAYMENT_RECOVERIES[feature]?.(context);
+  }
+  await database.transaction().execute(async (dbTransaction) => {
     const pause = await dbTransaction
       .deleteFrom('pauses')
       .where('feature', '=', feature)

@@ -9,7 +9,10 @@ import {
 } from '../../../test/reconciliation.ts';
 import { testContext } from '../../../test/test-server.ts';
 
-afterEach(correctAllDifferences);
+afterEach(async () => {
+  await testContext.database.updateTable('refusedAtmReports').set({ closedAt: testContext.clock.getNow() }).execute();
+  await correctAllDifferences();
+});
 
 function sendRefusedReport(atm, claimId, usdCents) {
   return expect(atm.api.reportClaim(claimId, { usdCents })).rejects.toThrow();
@@ -41,9 +44,19 @@ it('shows a second report with another amount, with its machine and transaction'
   ]);
 });
 
+it('refuses a correction of a report that belongs to a user’s cash code', async () => {
+  const { atm, redeemCode } = await prepareCashCode({ type: 'deposit' });
+  await sendRefusedReport(atm, (await redeemCode(0)).id, 10_000);
+  const [difference] = (await reconcileSource('atm')).differences;
+
+  const response = (await createTreasuryApi()).bookCorrection(buildCorrection('atm', difference));
+
+  await expect(response).rejects.toMatchObject({ code: 'difference_needs_support' });
+});
+
 it('shows a report that has no posting', async () => {
-  const { atm, cashCode, claimCode } = await prepareCashCode();
-  await claimCode();
+  const { atm, cashCode, redeemCode } = await prepareCashCode();
+  await redeemCode(0);
 
   await testContext.database
     .updateTable('cashCodes')

@@ -127,6 +127,9 @@ describe('shows', () => {
     const { id } = await (await createBankCustomer({ outcome: 'delay' })).requestTransfer('withdraw', 2000);
 
     await addStatementEntry(-20_000, { transferId: id });
+    onTestFinished(() =>
+      fakes.bank.state.statement.addEntry({ transferId: id, usdCents: 20_000, description: 'Return' }),
+    );
 
     expect((await reconcileSource('bank')).differences).toMatchObject([{ transactionId: id, amount: -20_000 }]);
   });
@@ -140,6 +143,13 @@ describe('shows', () => {
       differenceAmount: 0,
       differenceCount: 2,
     });
+  });
+
+  it('a debit and a credit of the same amount that the ledger lacks', async () => {
+    await addStatementEntry(500);
+    await addStatementEntry(-500);
+
+    expect(await reconcileSource('bank')).toMatchObject({ differenceCount: 2 });
   });
 
   it('a balance that the statement entries do not explain', async () => {

@@ -8,6 +8,7 @@ import { ApiError } from '../../http/api-error.ts';
 import { getSystemAccount } from '../../ledger/accounts.ts';
 import { executeOnce } from '../../ledger/idempotency.ts';
 import { recordCorrection } from '../../ledger/record-correction.ts';
+import { findTransaction } from '../../ledger/transactions.ts';
 import { recordAuditEvent } from '../audit/index.ts';
 import { findLatestReconciliation } from './reconciliations.ts';
 import { lockSource, SOURCE_CURRENCIES } from './sources.ts';
@@ -36,6 +37,14 @@ async function requireDifference(
   return difference;
 }
 
+/** Throws if support can still book the difference to a user, which a correction would prevent or duplicate. */
+async function assertNotUserPayment(dbTransaction: DbTransaction, { kind, transactionId }: Difference): Promise<void> {
+  const transaction = transactionId === null ? null : await findTransaction(dbTransaction, transactionId);
+  if (transaction && (kind === 'refusedReport' || transaction.status === 'pending')) {
+    throw new ApiError('difference_needs_support', `transactionId=${transactionId} is pending or has an open report`);
+  }
+}
+
 /** A count of the machine's cash can show that only part of a refused report was true, or that it was a deposit. */
 function assertCorrectionAmount(difference: Difference, amount: number): void {
   const isValid =
@@ -48,7 +57,7 @@ function assertCorrectionAmount(difference: Difference, amount: number): void {
 }
 
 /** Closes a refused report, and records `amount` as what its machine moved. */
-async function acceptRefusedReport(
+async function closeUnclaimedReport(
   dbTransaction: DbTransaction,
   { differenceId, amount }: CorrectionRequest,
   now: Date,
@@ -99,13 +108,14 @@ export async function bookCorrection(
   await executeOnce(context, { name: 'correction', callerId: operatorId, request }, async (dbTransaction) => {
     await lockSource(dbTransaction, source);
     const difference = await requireDifference(dbTransaction, request);
+    await assertNotUserPayment(dbTransaction, difference);
     assertCorrectionAmount(difference, amount);
 
     const createdAt = context.clock.getNow();
     const clearingAccount = getSystemAccount(source, SOURCE_CURRENCIES[source]);
     await recordCorrection(dbTransaction, { id, clearingAccount, amount, createdAt });
     if (difference.kind === 'refusedReport') {
-      await acceptRefusedReport(dbTransaction, request, createdAt);
+      await closeUnclaimedReport(dbTransaction, request, createdAt);
     }
     if (source !== 'node') {
       await assignPosting(dbTransaction, source, request);

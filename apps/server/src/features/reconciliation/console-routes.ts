@@ -54,6 +54,8 @@ export function registerReconciliationRoutes(server: Server, context: Context): 
     config,
     schema: { summary: 'Clear an explained difference, and reconcile again', body: correctionRequestSchema, response },
     handler: async (request) => {
+      // A funding that was recorded since the latest run can have cleared the difference.
+      await runReconciliation(context, getOperator(request));
       await bookCorrection(context, getOperator(request), request.body);
       return runReconciliation(context, getOperator(request));
     },

@@ -67,6 +67,14 @@ it('refuses a correction with no difference', async () => {
   });
 });
 
+it('refuses a correction of a difference that a funding has since cleared', async () => {
+  const correction = await prepareCorrection('node', 1000);
+
+  await treasuryApi.recordFunding({ id: randomUUID(), type: 'deposit', currency: 'BTC', amount: 1000 });
+
+  await expect(api.bookCorrection(correction)).rejects.toMatchObject({ code: 'difference_changed' });
+});
+
 it('audits a correction', async () => {
   const correction = await prepareCorrection('bank', -2500);
 

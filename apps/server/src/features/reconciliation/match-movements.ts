@@ -11,15 +11,23 @@ const MATCHING_RULES = [
   // The bank does not know the id of a funding or trade, so those pair with statement entries by amount, oldest first.
   sql`
     select unnest(array_agg(reference)) from (
-      select reference, difference, row_number() over (partition by difference order by occurred_at) as pair_index
+      select reference, amount, row_number() over (partition by amount, is_ledger order by occurred_at) as pair_index
       from totals where not is_transfer
     ) as candidates
-    group by abs(difference), pair_index having count(*) = 2`,
+    group by amount, pair_index having count(*) = 2`,
+
+  // A mistaken funding and its reversal never reach the bank.
+  sql`
+    select unnest(array_agg(reference)) from (
+      select reference, amount, row_number() over (partition by amount order by occurred_at) as pair_index
+      from totals where is_ledger and not is_transfer
+    ) as candidates
+    group by abs(amount), pair_index having count(*) = 2`,
 
   // One funding can arrive in several parts, or several as one.
   sql`
-    select reference from totals
-    where not is_transfer and (select sum(difference) from totals where not is_transfer) = 0`,
+    select unnest(array_agg(reference)) from totals where not is_transfer
+    group by sign(amount) having sum(difference) = 0`,
 ];
 
 async function deleteMatches(
@@ -30,7 +38,8 @@ async function deleteMatches(
   await sql`
     with totals as (
       select reference, sum(source_cents - ledger_cents) as difference, min(occurred_at) as occurred_at,
-        bool_or(transaction_id is not null) as is_transfer
+        bool_or(transaction_id is not null) as is_transfer, bool_and(source_cents = 0) as is_ledger,
+        case when bool_and(source_cents = 0) then sum(ledger_cents) else sum(source_cents - ledger_cents) end as amount
       from unmatched_movements where source = ${source} group by reference
     ), matches as (
       delete from unmatched_movements where source = ${source} and reference in (${rule}) returning ledger_cents

@@ -6,7 +6,7 @@ import { lockSource } from './sources.ts';
 export interface OpenPayment {
   id: string;
   txid: string | null;
-  /** For a send, this includes the miner fee or, until that is known, the fee limit. */
+  /** For a send, this includes the miner fee or, until that is known, the fee limit. It is 0 until the send starts. */
   amountSats: number;
 }
 
@@ -56,14 +56,15 @@ async function listOpenSends(database: Database, processorName: 'lightning' | 'o
     .selectFrom('pendingPayments')
     .innerJoin('transactions', 'transactions.id', 'pendingPayments.transactionId')
     .leftJoin('onchainWithdrawals', 'onchainWithdrawals.transactionId', 'transactions.id')
-    .select(['id', 'txid', 'minerFeeSats', ...RAIL_AMOUNT_COLUMNS])
+    .leftJoin('lightningPayments', 'lightningPayments.transactionId', 'transactions.id')
+    .select(['id', 'txid', 'dispatchedAt', 'minerFeeSats', ...RAIL_AMOUNT_COLUMNS])
     .where('processorName', '=', processorName)
     .where('transactions.status', '=', 'pending')
     .execute();
-  return sends.map(({ id, txid, amount, minerFeeSats, feeAmount }) => ({
+  return sends.map(({ id, txid, dispatchedAt, amount, minerFeeSats, feeAmount }) => ({
     id,
     txid,
-    amountSats: amount + (minerFeeSats || feeAmount),
+    amountSats: txid || dispatchedAt ? amount + (minerFeeSats || feeAmount) : 0,
   }));
 }
 
