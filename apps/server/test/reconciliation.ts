@@ -7,7 +7,7 @@ export async function createTreasuryApi() {
   return (await createTestOperator('treasuryOperator')).api;
 }
 
-export function getSourceResult(reconciliation, source) {
+function getSourceResult(reconciliation, source) {
   return reconciliation.sources.find((result) => result.source === source);
 }
 

@@ -21,7 +21,7 @@ export async function findPause(database: Database, feature: PausableFeature): P
   return (await listPauses(database)).find((pause) => pause.feature === feature);
 }
 
-export function buildPauseError({ feature, reason }: Pause): ApiError {
+function buildPauseError({ feature, reason }: Pause): ApiError {
   const details = { feature, reasonEn: reason.en, reasonEs: reason.es };
   return new ApiError('feature_paused', `feature=${feature} is paused`, details);
 }
