@@ -7,6 +7,7 @@ import { createTestAtm } from './dollar-transfers.ts';
 import { activateOperator, createTestOperator, inviteOperator, signInOperator } from './operators.ts';
 import {
   prepareRefusedReport,
+  prepareRejectedCorrection,
   prepareStuckCashCode,
   proposeResolution,
   REASON,
@@ -149,7 +150,7 @@ export const CONSOLE_ACTIONS = {
   'POST /refused-atm-reports/:id/resolutions': defineAction(prepareRefusedReport, (api, { report }) =>
     api.proposeAtmCorrection(report.id, REASON),
   ),
-  'POST /refused-atm-reports/:id/close': defineAction(prepareRefusedReport, (api, { report }) =>
+  'POST /refused-atm-reports/:id/close': defineAction(prepareRejectedCorrection, (api, { report }) =>
     api.closeRefusedAtmReport(report.id, REASON),
   ),
 

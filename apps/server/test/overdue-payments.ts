@@ -38,3 +38,12 @@ export async function prepareRefusedReport({ type = 'withdraw', bookedCents = 0,
   const { items } = await (await signInSupport()).listRefusedAtmReports();
   return { user, report: items.find(({ transactionId }) => transactionId === id) };
 }
+
+/** `prepareRefusedReport`, with a correction that one operator proposed and another rejected. */
+export async function prepareRejectedCorrection() {
+  const { report } = await prepareRefusedReport();
+  const { id } = await (await signInSupport()).proposeAtmCorrection(report.id, REASON);
+  const rejecterApi = await signInSupport();
+  await rejecterApi.rejectResolution(id, REASON);
+  return { report, rejecterApi };
+}

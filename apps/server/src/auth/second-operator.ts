@@ -20,3 +20,10 @@ export function assertSecondOperator(proposer: Participant, approver: Participan
     throw new ApiError('operators_share_sponsor', `both accounts have principalId=${getPrincipalId(approver)}`);
   }
 }
+
+/** An unconfirmed administrator could be its sponsor under another name, so it cannot grant or remove access. */
+export function assertConfirmed({ operatorId, sponsorId }: OperatorSession): void {
+  if (sponsorId) {
+    throw new ApiError('administrator_not_confirmed', `operatorId=${operatorId} has sponsorId=${sponsorId}`);
+  }
+}

@@ -39,7 +39,7 @@ export async function isReleaseProposed(database: Database, transactionId: strin
 
 /** Interprets the record that the bank or the tax authority has under the id of an order. */
 export function inspectOrderRecord(
-  record: { status: 'pending' | 'completed' | 'failed'; isSameOrder: boolean } | null,
+  record: { status: 'pending' | 'completed' | 'failed'; hasSameDestination: boolean } | null,
   { settle, release }: Record<'settle' | 'release', ClosePayment>,
 ): RailInspection {
   if (!record) {
@@ -51,6 +51,6 @@ export function inspectOrderRecord(
     case 'failed':
       return { state: 'failed', release };
     case 'completed':
-      return record.isSameOrder ? { state: 'paid', settle } : { state: 'unknown', settle, release };
+      return record.hasSameDestination ? { state: 'paid', settle } : { state: 'unknown', settle, release };
   }
 }

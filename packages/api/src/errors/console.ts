@@ -52,6 +52,11 @@ export const CONSOLE_ERRORS = {
     es: (details) =>
       `La última solicitud aún podría llegar a la red. Aprueba de nuevo en ${formatRetryDelay(details)}.`,
   },
+  atm_report_needs_review: {
+    status: 409,
+    en: 'This report affects a user’s money. Propose the correction; you can close it once another operator rejects that.',
+    es: 'Este reporte afecta el dinero de un usuario. Propón la corrección; podrás cerrarlo si otro operador la rechaza.',
+  },
   atm_report_not_correctable: {
     status: 409,
     en: 'Only a finished cash code with a different amount can be corrected.',

@@ -45,8 +45,8 @@ export const OPERATOR_ERRORS = {
   },
   administrator_not_confirmed: {
     status: 409,
-    en: 'A second administrator must confirm your account before you can invite, reset or confirm operators.',
-    es: 'Otro administrador debe confirmar tu cuenta para que puedas invitar, restablecer o confirmar operadores.',
+    en: 'A second administrator must confirm your account before you can manage operators or issue credentials.',
+    es: 'Otro administrador debe confirmar tu cuenta para que puedas gestionar operadores o emitir credenciales.',
   },
   second_administrator_required: {
     status: 409,

@@ -1,6 +1,7 @@
 import { atmCredentialSchema, atmRequestSchema, fleetAtmSchema, pageQuerySchema } from '@wallet/api/console';
 import { buildPageSchema, emptyResponseSchema, idParamsSchema } from '@wallet/api/schemas';
 import { getOperator } from '../../auth/access-control.ts';
+import { assertConfirmed } from '../../auth/second-operator.ts';
 import type { Context } from '../../context.ts';
 import type { Server } from '../../http/server.ts';
 import { addAtm, issueCredential, listFleetAtms, revokeCredential, updateAtm } from './atm-fleet.ts';
@@ -36,9 +37,11 @@ export function registerAtmFleetRoutes(server: Server, context: Context): void {
   server.post('/atms/:id/credential', {
     config: { roles: ['administrator'] },
     schema: { summary: 'Issue an ATM’s credential', params: idParamsSchema, response: { 200: atmCredentialSchema } },
-    handler: async (request) => ({
-      credential: await issueCredential(context, getOperator(request), request.params.id),
-    }),
+    handler: async (request) => {
+      const administrator = getOperator(request);
+      assertConfirmed(administrator);
+      return { credential: await issueCredential(context, administrator, request.params.id) };
+    },
   });
 
   server.delete('/atms/:id/credential', {

@@ -26,6 +26,7 @@ export async function findDeletionBlocker(
       when exists (select from accounts where id = any(${listAccountIds(walletIds)}) and balance > 0)
         then 'deletion_has_balance'
       when exists (select from transactions where wallet_id = any(${walletIds}) and status = 'pending')
+        or exists (select from receivables where wallet_id = any(${walletIds}))
         or exists (select from wallet_freezes where wallet_id = any(${walletIds}))
         or exists (
           select from invoices join lightning_payments using (payment_hash)

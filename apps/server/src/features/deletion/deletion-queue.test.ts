@@ -44,3 +44,11 @@ it('returns a late balance once', async () => {
 
   expect(await newUser.api.getWallet()).toMatchObject({ btcSats: 5000 });
 });
+
+it('keeps a late balance while its wallet is frozen', async () => {
+  const { userId } = await prepareLateBalance();
+
+  await api.freezeWallet((await api.getUser(userId)).wallets[0].id, { reason: 'Suspicious deposit' });
+
+  await expect(api.returnErasedBalance(userId)).rejects.toMatchObject({ code: 'wallet_frozen' });
+});

@@ -3,7 +3,9 @@ import { CURRENCIES, getBalance } from '@wallet/domain';
 import type { Context } from '../../context.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { getWalletBalances } from '../../ledger/accounts.ts';
+import { lockWallets } from '../../ledger/post-entries.ts';
 import { recordTransfer } from '../../ledger/record-transfer.ts';
+import { assertWalletNotFrozen } from '../../ledger/wallet-freezes.ts';
 import { type Actor, COMMAND_ACTOR, executeAudited } from '../audit/index.ts';
 import { getParty } from '../wallets/index.ts';
 
@@ -45,7 +47,9 @@ export async function returnErasedBalance(
         .select(['id as walletId', 'username'])
         .where('userId', '=', erasedUserId)
         .execute();
+      await lockWallets(dbTransaction, [recipient, ...erasedWallets]);
       for (const wallet of erasedWallets) {
+        await assertWalletNotFrozen(dbTransaction, wallet.walletId);
         const sender = { ...wallet, displayName: recipient.displayName };
         const balances = await getWalletBalances(dbTransaction, wallet.walletId);
         for (const currency of CURRENCIES.filter((candidate) => getBalance(balances, candidate) > 0)) {

@@ -1,3 +1,3 @@
 export { abandonDollarTransfer, completeDollarTransfer, startDollarTransfer } from './lifecycle.ts';
 export { registerWithdrawalLimitRoutes } from './routes.ts';
-export { moveWithdrawalToToday } from './withdrawal-limit.ts';
+export { moveWithdrawalToToday, restoreWithdrawalLimit } from './withdrawal-limit.ts';

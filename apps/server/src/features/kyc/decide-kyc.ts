@@ -52,6 +52,13 @@ export async function decideKyc(
 ): Promise<void> {
   const rejectionReason = decision.status === 'rejected' ? decision.reason : null;
   await database.transaction().execute(async (dbTransaction) => {
+    // An erasure locks the user before the submission, so the same order prevents a deadlock.
+    await dbTransaction
+      .selectFrom('users')
+      .select('id')
+      .where('id', '=', dbTransaction.selectFrom('kycSubmissions').select('userId').where('id', '=', submissionId))
+      .forUpdate()
+      .execute();
     const identity = await dbTransaction
       .updateTable('kycSubmissions')
       .set({ status: decision.status, rejectionReason, decidedAt: clock.getNow() })

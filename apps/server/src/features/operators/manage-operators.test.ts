@@ -153,12 +153,15 @@ describe('confirmation', () => {
     await expect(response).rejects.toMatchObject({ code: 'second_administrator_required' });
   });
 
-  it.each(['confirmOperator', 'resetOperator'])('of an invited administrator must precede %s', async (method) => {
-    const { administrator, operator } = await createManagedOperator();
-    const { api } = await activateOperator(await inviteOperator(administrator, 'administrator'));
+  it.each(['confirmOperator', 'resetOperator', 'deactivateOperator', 'issueAtmCredential'])(
+    'of an invited administrator must precede %s',
+    async (method) => {
+      const { administrator, operator } = await createManagedOperator();
+      const { api } = await activateOperator(await inviteOperator(administrator, 'administrator'));
 
-    await expect(api[method](operator.id)).rejects.toMatchObject({ code: 'administrator_not_confirmed' });
-  });
+      await expect(api[method](operator.id)).rejects.toMatchObject({ code: 'administrator_not_confirmed' });
+    },
+  );
 
   it('of an invited administrator must precede an invitation', async () => {
     const { operator } = await createManagedOperator('administrator');

@@ -1,5 +1,6 @@
 import type { AuditAction, Invitation, Operator, RoleChange } from '@wallet/api/console';
 import { type OperatorSession, revokeOperatorSessions } from '../../auth/operator-sessions.ts';
+import { assertConfirmed } from '../../auth/second-operator.ts';
 import type { Context } from '../../context.ts';
 import type { DbTransaction } from '../../database/create-database.ts';
 import { ApiError } from '../../http/api-error.ts';
@@ -17,6 +18,7 @@ function changeOperator<Result>(
   event: { action: AuditAction; targetId: string; details?: RoleChange },
   applyChange: (dbTransaction: DbTransaction, target: OperatorRow) => Promise<Result>,
 ): Promise<Result> {
+  assertConfirmed(administrator);
   const { operatorId } = administrator;
   const { targetId } = event;
   return executeAudited(context, administrator, event, async (dbTransaction) => {
@@ -39,13 +41,6 @@ function changeOperator<Result>(
     }
     return applyChange(dbTransaction, target);
   });
-}
-
-/** An unconfirmed administrator could be its sponsor under another name, so it cannot vouch for any account. */
-export function assertConfirmed({ operatorId, sponsorId }: OperatorSession): void {
-  if (sponsorId) {
-    throw new ApiError('administrator_not_confirmed', `operatorId=${operatorId} has sponsorId=${sponsorId}`);
-  }
 }
 
 export function changeOperatorRole(
@@ -77,7 +72,6 @@ export function deactivateOperator(context: Context, administrator: OperatorSess
 }
 
 export function resetOperator(context: Context, administrator: OperatorSession, id: string): Promise<Invitation> {
-  assertConfirmed(administrator);
   return changeOperator(context, administrator, { action: 'operator.reset', targetId: id }, (dbTransaction) =>
     issueInvitation(dbTransaction, id, administrator.operatorId, context.clock.getNow()),
   );
@@ -85,7 +79,6 @@ export function resetOperator(context: Context, administrator: OperatorSession, 
 
 /** Records that an administrator other than the sponsor has checked who holds the account. */
 export function confirmOperator(context: Context, administrator: OperatorSession, id: string): Promise<Operator> {
-  assertConfirmed(administrator);
   const event = { action: 'operator.confirm', targetId: id } as const;
   return changeOperator(context, administrator, event, async (dbTransaction, { status, sponsorId }) => {
     if (status !== 'active') {

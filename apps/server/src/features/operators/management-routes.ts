@@ -7,16 +7,11 @@ import {
 } from '@wallet/api/console';
 import { buildPageSchema, idParamsSchema } from '@wallet/api/schemas';
 import { getOperator } from '../../auth/access-control.ts';
+import { assertConfirmed } from '../../auth/second-operator.ts';
 import type { Context } from '../../context.ts';
 import type { Server } from '../../http/server.ts';
 import { inviteOperator } from './invitations.ts';
-import {
-  assertConfirmed,
-  changeOperatorRole,
-  confirmOperator,
-  deactivateOperator,
-  resetOperator,
-} from './manage-operators.ts';
+import { changeOperatorRole, confirmOperator, deactivateOperator, resetOperator } from './manage-operators.ts';
 import { listOperators } from './operators.ts';
 
 export function registerOperatorManagementRoutes(server: Server, context: Context): void {

@@ -3,7 +3,7 @@ import type { OperatorSession } from '../../auth/operator-sessions.ts';
 import type { Context } from '../../context.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { enforceRateLimit, type RateLimit } from '../../http/rate-limit.ts';
-import { executeAudited } from '../audit/index.ts';
+import { executeAudited, recordAuditEvent } from '../audit/index.ts';
 import { hashPassword, verifyPassword } from './credentials.ts';
 import { loadOperator } from './operators.ts';
 
@@ -14,10 +14,13 @@ export async function describeSession({ database, clock }: Context, session: Ope
   return { operator, expiresAt: session.expiresAt.toISOString() };
 }
 
-export async function signOut(context: Context, session: OperatorSession): Promise<void> {
-  await executeAudited(context, session, { action: 'session.signOut', targetId: session.operatorId }, (dbTransaction) =>
-    dbTransaction.deleteFrom('operatorSessions').where('id', '=', session.sessionId).execute(),
-  );
+export async function signOut({ database, clock }: Context, session: OperatorSession): Promise<void> {
+  const event = { action: 'session.signOut', targetId: session.operatorId, createdAt: clock.getNow() } as const;
+  await database.transaction().execute(async (dbTransaction) => {
+    // The event locks the operator before the session, in the same order as a deactivation.
+    await recordAuditEvent(dbTransaction, session, event);
+    await dbTransaction.deleteFrom('operatorSessions').where('id', '=', session.sessionId).execute();
+  });
 }
 
 /** Replaces the operator's password and revokes the operator's other sessions. */

@@ -101,6 +101,18 @@ describe('lockout', () => {
     expect(await signInOperator(operator)).toHaveProperty('token');
   });
 
+  it('consumes a correct code that is sent during it', async () => {
+    const operator = await createTestOperator('supportOperator');
+    await sendWrongCodes(operator, 5);
+    await advanceTime({ minutes: 14, seconds: 30 });
+    const totpCode = getTotpCode(operator);
+    await Promise.allSettled([signInOperator(operator, { totpCode })]);
+
+    await advanceTime({ seconds: 30 });
+
+    await expect(signInOperator(operator, { totpCode })).rejects.toMatchObject(WRONG_CREDENTIALS);
+  });
+
   it('lasts twice as long the second time', async () => {
     const operator = await createTestOperator('supportOperator');
     await sendWrongCodes(operator, 5);

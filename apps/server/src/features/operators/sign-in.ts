@@ -81,8 +81,14 @@ async function evaluateCode(
 
   if (operator.lockedUntil && operator.lockedUntil > now) {
     // Reporting the lockout after a wrong code would confirm a guessed password.
+    if (totpStep === null) {
+      return { cause: 'locked' };
+    }
+    // Guesses are not counted now, so a hit must not work after the lockout.
+    const lastTotpStep = Math.max(totpStep, operator.lastTotpStep);
+    await dbTransaction.updateTable('operators').set({ lastTotpStep }).where('id', '=', id).execute();
     const retryAfterSeconds = differenceInSeconds(operator.lockedUntil, now, { roundingMethod: 'ceil' });
-    return totpStep === null ? { cause: 'locked' } : { cause: 'locked', retryAfterSeconds };
+    return { cause: 'locked', retryAfterSeconds };
   }
   if (totpStep === null) {
     await countWrongCode(dbTransaction, operator, now);

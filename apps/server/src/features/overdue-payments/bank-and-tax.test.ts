@@ -123,6 +123,23 @@ describe('bank transfer', () => {
     expect(await customer.api.getTransaction(id)).toMatchObject({ status });
     expect(await getUsdCents(customer)).toBe(balanceCents);
   });
+
+  it.each([
+    { type: 'withdraw', usdCents: 9000, balanceCents: 21_000 },
+    { type: 'withdraw', usdCents: 11_000, balanceCents: 20_000 },
+    { type: 'deposit', usdCents: 2000, balanceCents: 32_000 },
+  ])(
+    'of type $type that the bank completed for $usdCents cents leaves $balanceCents',
+    async ({ type, usdCents, balanceCents }) => {
+      const { customer, id } = await prepareOverdueTransfer('dropResponse', type);
+      const transfer = await testContext.gateways.bank.findTransfer(id);
+      vi.spyOn(testContext.gateways.bank, 'findTransfer').mockResolvedValue({ ...transfer, usdCents });
+
+      await resolvePayment(id, 'settle');
+
+      expect(await getUsdCents(customer)).toBe(balanceCents);
+    },
+  );
 });
 
 describe('tax payment', () => {

@@ -4,6 +4,7 @@ import { activateOperator, createTestOperator, inviteOperator } from '../../../t
 import {
   approveResolution,
   prepareRefusedReport,
+  prepareRejectedCorrection,
   prepareStuckCashCode,
   proposeResolution,
   REASON,
@@ -235,8 +236,43 @@ describe('report after a resolution', () => {
     await expect(correctReport(report)).rejects.toMatchObject({ code: 'case_already_decided' });
   });
 
-  it('leaves the queue when it is closed', async () => {
-    const { report } = await prepareRefusedReport();
+  it('counts a corrected withdrawal against the daily limit', async () => {
+    const { user, report } = await prepareRefusedReport({ reportedCents: 6000 });
+
+    await correctReport(report);
+
+    expect(await user.api.getWithdrawalLimit()).toMatchObject({ remainingCents: 94_000 });
+  });
+
+  it.each([
+    { receivedCents: 8000, usdCents: 3000, owedCents: 0 },
+    { receivedCents: 2000, usdCents: 0, owedCents: 3000 },
+  ])(
+    'has its debt collected from $receivedCents cents at the unfreeze',
+    async ({ receivedCents, ...expectedWallet }) => {
+      const { user, report } = await prepareRefusedReport({ reportedCents: 6000 });
+      const payee = await createTestUser();
+      await user.api.createTransfer(buildTransferRequest(payee, { amount: 29_000 }));
+      await correctReport(report);
+      await payee.api.createTransfer(buildTransferRequest(user, { amount: receivedCents }));
+      const api = await signInSupport();
+
+      await api.removeFreeze(user.walletId, (await api.getUser(user.userId)).wallets[0].freezes[0].id, REASON);
+
+      expect((await api.getUser(user.userId)).wallets).toMatchObject([expectedWallet]);
+    },
+  );
+
+  it('cannot be closed by the operator who rejected its correction', async () => {
+    const { report, rejecterApi } = await prepareRejectedCorrection();
+
+    await expect(rejecterApi.closeRefusedAtmReport(report.id, REASON)).rejects.toMatchObject({
+      code: 'atm_report_needs_review',
+    });
+  });
+
+  it('leaves the queue when a second operator closes it', async () => {
+    const { report } = await prepareRejectedCorrection();
     const api = await signInSupport();
 
     await api.closeRefusedAtmReport(report.id, REASON);

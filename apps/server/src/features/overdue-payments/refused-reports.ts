@@ -2,6 +2,7 @@ import type { Page } from '@wallet/api';
 import type { PageQuery, RefusedAtmReport } from '@wallet/api/console';
 import { type RawBuilder, sql } from 'kysely';
 import type { OperatorSession } from '../../auth/operator-sessions.ts';
+import { assertSecondOperator } from '../../auth/second-operator.ts';
 import type { Context } from '../../context.ts';
 import { buildCursorCondition } from '../../database/build-cursor-condition.ts';
 import type { Database, DbTransaction } from '../../database/create-database.ts';
@@ -73,15 +74,36 @@ async function markClosed(dbTransaction: DbTransaction, id: string, closedAt: Da
     .executeTakeFirstOrThrow(() => buildClosedError(id));
 }
 
+/** Closing a report that contradicts a cash code decides a user's money, so another operator must have rejected it. */
+async function assertCorrectionRejected(database: Database, operator: OperatorSession, id: string): Promise<void> {
+  const rejecter = await database
+    .selectFrom('manualResolutions')
+    .innerJoin('operators', 'operators.id', 'deciderId')
+    .select(['operators.id as operatorId', 'sponsorId'])
+    .where('refusedReportId', '=', id)
+    .where('manualResolutions.status', '=', 'rejected')
+    .where('deciderId', '<>', operator.operatorId)
+    .executeTakeFirstOrThrow(
+      () => new ApiError('atm_report_needs_review', `no other operator rejected refusedReportId=${id}`),
+    );
+  assertSecondOperator(rejecter, operator);
+}
+
 export async function closeRefusedReport(
   context: Context,
   operator: OperatorSession,
   id: string,
   reason: string,
 ): Promise<void> {
-  const { atmId, claimId, usdCents, bookedCents, resolution } = await requireOpenReport(context.database, id);
+  const { atmId, claimId, transactionId, usdCents, bookedCents, resolution } = await requireOpenReport(
+    context.database,
+    id,
+  );
   if (resolution) {
     throw new ApiError('resolution_already_proposed', `refusedReportId=${id} has an open proposal`);
+  }
+  if (transactionId && bookedCents !== usdCents) {
+    await assertCorrectionRejected(context.database, operator, id);
   }
   const event = {
     action: 'atmReport.close',

@@ -3,6 +3,7 @@ import { selectAccountSessionIds } from '../../auth/sessions.ts';
 import type { Context } from '../../context.ts';
 import { isUniqueViolation } from '../../database/errors.ts';
 import { ApiError } from '../../http/api-error.ts';
+import { collectReceivable } from '../../ledger/collect-receivable.ts';
 import { freezeWallet, removeFreeze } from '../../ledger/wallet-freezes.ts';
 import { type Actor, executeAudited } from '../audit/index.ts';
 import { getUserSummary, getWalletUserId } from './user-summary.ts';
@@ -32,7 +33,7 @@ export async function addOperatorFreeze(
   }
 }
 
-/** Removes one freeze, whether an operator or a reversal caused it. What the wallet owes stays a receivable. */
+/** Removes one freeze, whether an operator or a reversal caused it. The debt of that reversal is collected first. */
 export async function unfreezeWallet(
   context: Context,
   actor: Actor,
@@ -45,6 +46,7 @@ export async function unfreezeWallet(
     details,
   } as const;
   await executeAudited(context, actor, event, async (dbTransaction) => {
+    await collectReceivable(dbTransaction, { transactionId: freezeId, walletId }, context.clock.getNow());
     if (!(await removeFreeze(dbTransaction, walletId, freezeId))) {
       throw new ApiError('not_found', `walletId=${walletId} has no freezeId=${freezeId}`);
     }
