@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { crc32 } from 'node:zlib';
 import { generatePhone } from '@wallet/dev/sample-data/identity.ts';
 import { SAMPLE_PIN } from '@wallet/dev/sample-data/sample-pin.ts';
 import * as fc from 'fast-check';
-import { afterEach, expect, it } from 'vitest';
+import { afterEach, beforeAll, describe, expect, it } from 'vitest';
 import { TOKEN_FACTORIES } from '../../test/credentials.ts';
 import { listRoutes } from '../../test/protected-routes.ts';
 import { listRequestFields, replaceField } from '../../test/request-fields.ts';
@@ -70,31 +71,36 @@ const routes = (await listRoutes())
   .map((route) => ({ ...route, fields: listRequestFields(route) }))
   .filter(({ fields }) => fields.length > 0);
 
-afterEach(() => testContext.database.deleteFrom('pauses').execute());
+// A pause or a rate limit would refuse later values before they reach the code under test.
+afterEach(async () => {
+  await testContext.database.deleteFrom('pauses').execute();
+  await testContext.database.deleteFrom('rateLimits').execute();
+});
 
-it.each(routes.map((route) => [route.name, route]))('%s has no server error for any field value', async (_, route) => {
-  const token = await createToken(route.config);
-  const paths = fc.constantFrom(...route.fields.map(({ path }) => path));
-  const examples = route.fields.flatMap(({ path, jsonSchema }) => {
-    const values = jsonSchema.enum
-      ? []
-      : (BOUNDARY_VALUES[jsonSchema.format] ?? BOUNDARY_VALUES[jsonSchema.type] ?? []);
-    return values.map((value) => [path, value]);
+function listBoundaryValues({ enum: options, format, type }) {
+  return options ? [] : (BOUNDARY_VALUES[format] ?? BOUNDARY_VALUES[type] ?? []);
+}
+
+describe.each(routes.map((route) => [route.name, route]))('%s', (name, route) => {
+  let token;
+  beforeAll(async () => {
+    token = await createToken(route.config);
   });
 
-  const property = fc.asyncProperty(paths, hostileValues, async (path, value) => {
-    // A rate limit would refuse the later values before they reach the code under test.
-    await testContext.database.deleteFrom('rateLimits').execute();
-    const request = replaceField({ token, ...(await buildBaseRequest(route)) }, path, value);
+  it.each(route.fields)('has no server error for any value of $path', ({ path, jsonSchema }) => {
+    const property = fc.asyncProperty(hostileValues, async (value) => {
+      const request = replaceField({ token, ...(await buildBaseRequest(route)) }, path, value);
 
-    const { status, code } = await sendToRoute(route.name, request);
+      const { status, code } = await sendToRoute(name, request);
 
-    expect(status, code).toBeLessThan(500);
-    expect(['invalid_session', 'pin_required', 'account_locked'], 'the caller lost access').not.toContain(code);
+      expect(status, code).toBeLessThan(500);
+      expect(['invalid_session', 'pin_required', 'account_locked'], 'the caller lost access').not.toContain(code);
+    });
+
+    const examples = listBoundaryValues(jsonSchema).map((value) => [value]);
+    const numRuns = examples.length + RANDOM_RUNS_PER_FIELD;
+    return fc.assert(property, { seed: crc32(name + path), examples, numRuns, endOnFailure: true });
   });
-
-  const numRuns = examples.length + RANDOM_RUNS_PER_FIELD * route.fields.length;
-  await fc.assert(property, { seed: 1, examples, numRuns, endOnFailure: true });
 });
 
 it.each([
