@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { fundWallet } from '@wallet/dev/sample-data/funds.ts';
 import { signInWithPin } from './accounts.ts';
 import { createCashier, createOwner, inviteEmployee, makeSale, requestCharge } from './businesses.ts';
 import { createTestAtm, linkBankAccount, openBankAccount, requestCashCode } from './dollar-transfers.ts';
-import { fundWallet } from '@wallet/dev/sample-data/funds.ts';
 import { buildPaymentRequest, buildTransferRequest } from './requests.ts';
 import { testContext } from './test-server.ts';
 

@@ -1,8 +1,8 @@
 import { PAUSABLE_FEATURES, RAILS } from '@wallet/domain';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { Gauge, Registry } from 'prom-client';
-import type { Context } from '../../context.ts';
 import { listPauses } from '../../auth/pauses.ts';
+import type { Context } from '../../context.ts';
 import { findRate } from '../rates/index.ts';
 import { findLatestReconciliation } from '../reconciliation/index.ts';
 
