@@ -20,7 +20,7 @@ const RESOURCES_BY_ROLE = {
     'resolutions',
     'refused-atm-reports',
   ],
-  treasuryOperator: ['treasury', 'reconciliations', 'corrections', 'pauses'],
+  treasuryOperator: ['treasury', 'reconciliations', 'corrections', 'partial-invoices', 'pauses'],
   administrator: ['operators', 'atms', 'atm-imports', 'audit-events'],
 };
 

@@ -10,6 +10,7 @@ import {
   registerOperatorSignInRoutes,
 } from './features/operators/index.ts';
 import { registerOverduePaymentRoutes, registerRefusedReportRoutes } from './features/overdue-payments/index.ts';
+import { registerPartialInvoiceRoutes } from './features/partial-invoices/index.ts';
 import { registerPauseRoutes } from './features/pauses/index.ts';
 import { registerReconciliationRoutes } from './features/reconciliation/index.ts';
 import { registerReviewRoutes } from './features/reviews/index.ts';
@@ -29,6 +30,7 @@ export async function registerConsole(rootServer: Server, context: Context): Pro
       registerOperatorSessionRoutes(server, context);
       registerOperatorSignInRoutes(server, context);
       registerOverduePaymentRoutes(server, context);
+      registerPartialInvoiceRoutes(server, context);
       registerPauseRoutes(server, context);
       registerReconciliationRoutes(server, context);
       registerRefusedReportRoutes(server, context);

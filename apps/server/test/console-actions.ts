@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { fundWallet } from '@wallet/dev/sample-data/funds.ts';
 import { buildKycRequest } from '@wallet/dev/sample-data/identity.ts';
+import { reconcileInvoice } from '../src/features/lightning/index.ts';
 import { PHOTO, requestDeletion, requestPinReset } from './accounts.ts';
 import { createOwner } from './businesses.ts';
 import { createTestAtm } from './dollar-transfers.ts';
@@ -82,6 +83,15 @@ export async function prepareLateBalance() {
   return { userId, newUser };
 }
 
+/** Creates an invoice for 1,000 sats that the node cancels after it has kept 600. */
+export async function preparePartialInvoice() {
+  const recipient = await createTestUser();
+  const invoice = await recipient.api.createInvoice({ rail: 'lightning', amountSats: 1000 });
+  const paymentHash = await testContext.fakes.lnd.payInvoice({ invoice: invoice.paymentRequest, lostMsat: 400_000 });
+  await reconcileInvoice(testContext, paymentHash);
+  return { recipient, invoice };
+}
+
 async function createProposal() {
   return proposeResolution((await prepareStuckCashCode()).id, 'release');
 }
@@ -160,6 +170,9 @@ export const CONSOLE_ACTIONS = {
   ),
   'POST /treasury/fundings': defineAction(null, (api) =>
     api.recordFundingEntry({ ...REASON, id: randomUUID(), type: 'deposit', currency: 'USD', amount: 100 }),
+  ),
+  'POST /partial-invoices/:id/credit': defineAction(preparePartialInvoice, (api, { invoice }) =>
+    api.creditPartialInvoice(invoice.id),
   ),
   'POST /reconciliations': defineAction(null, (api) => api.runReconciliation()),
   'POST /corrections': defineAction(createBankDifference, (api, difference) =>

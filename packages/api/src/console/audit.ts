@@ -41,6 +41,7 @@ export const AUDIT_ACTIONS = [
   'rate.setPrice',
   'rate.confirmStep',
   'treasury.fund',
+  'invoice.credit',
   'reconciliation.run',
   'reconciliation.correct',
   'feature.pause',

@@ -5,6 +5,7 @@ import { CONSOLE_API_PATH } from './common.ts';
 import { createDeletionsClient, type DeletionsClient } from './deletions.ts';
 import { createOperatorsClient, type OperatorsClient } from './operators.ts';
 import { createOverduePaymentsClient, type OverduePaymentsClient } from './overdue-payments.ts';
+import { createPartialInvoicesClient, type PartialInvoicesClient } from './partial-invoices.ts';
 import { createPausesClient, type PausesClient } from './pauses.ts';
 import { createReconciliationClient, type ReconciliationClient } from './reconciliation.ts';
 import { createReviewsClient, type ReviewsClient } from './reviews.ts';
@@ -17,6 +18,7 @@ export type ConsoleClient = AtmFleetClient &
   DeletionsClient &
   OperatorsClient &
   OverduePaymentsClient &
+  PartialInvoicesClient &
   PausesClient &
   ReconciliationClient &
   ReviewsClient &
@@ -33,6 +35,7 @@ export function createConsoleClient(options: ClientOptions): ConsoleClient {
     ...createDeletionsClient(sendRequest),
     ...createOperatorsClient(sendRequest),
     ...createOverduePaymentsClient(sendRequest),
+    ...createPartialInvoicesClient(sendRequest),
     ...createPausesClient(sendRequest),
     ...createReconciliationClient(sendRequest),
     ...createReviewsClient(sendRequest),

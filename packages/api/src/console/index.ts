@@ -5,6 +5,7 @@ export * from './create-console-client.ts';
 export * from './deletions.ts';
 export * from './operators.ts';
 export * from './overdue-payments.ts';
+export * from './partial-invoices.ts';
 export * from './pauses.ts';
 export * from './reconciliation.ts';
 export * from './reviews.ts';

@@ -7,5 +7,6 @@ export { correctClaim } from './correct-claim.ts';
 export { createCashCode } from './create-cash-code.ts';
 export { inspectClaim } from './inspect-claim.ts';
 export { registerAtmMachineRoutes } from './machine-routes.ts';
+export { IS_REPORT_OPEN, markReportClosed } from './refused-reports.ts';
 export { REPORT_TIMEOUT_MINUTES, reportClaim } from './report-claim.ts';
 export { registerAtmRoutes } from './routes.ts';

@@ -8,7 +8,7 @@ export { inspectLightningPayment } from './inspect-lightning-payment.ts';
 export { findActivePayment } from './lightning-payments.ts';
 export { previewLightningPayment } from './preview-lightning-payment.ts';
 export { processOutgoingPayment, recoverDispatches } from './process-outgoing-payment.ts';
-export { reconcileInvoice, reconcileInvoices } from './receive-payments.ts';
+export { creditSettlement, reconcileInvoice, reconcileInvoices } from './receive-payments.ts';
 export { executeLightningPayment, sendLightningPayment } from './send-lightning-payment.ts';
 
 const RECONCILIATION_INTERVAL_MS = 15_000;

@@ -11,7 +11,7 @@ import { findActivePayment } from './lightning-payments.ts';
 const RESUBSCRIBE_INTERVAL_MS = 2000;
 
 /** Credits what arrived, whatever the invoice's amount and status. A fraction of a sat goes to the rounding account. */
-async function creditSettlement(
+export async function creditSettlement(
   context: Context,
   dbTransaction: DbTransaction,
   invoice: InvoiceRow,

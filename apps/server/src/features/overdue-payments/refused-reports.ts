@@ -8,12 +8,9 @@ import { buildCursorCondition } from '../../database/build-cursor-condition.ts';
 import type { Database, DbTransaction } from '../../database/create-database.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { buildPage, DEFAULT_PAGE_SIZE } from '../../http/build-page.ts';
-import { correctClaim } from '../atms/index.ts';
+import { correctClaim, IS_REPORT_OPEN, markReportClosed } from '../atms/index.ts';
 import { executeAudited } from '../audit/index.ts';
 import { listResolutions, type Resolution, storeProposal } from './resolutions.ts';
-
-/** A failure report of a void claim agrees with the ledger, so it needs no operator. */
-const IS_OPEN = sql<boolean>`closed_at is null and (refused_atm_reports.usd_cents > 0 or error_code <> 'not_found')`;
 
 function buildClosedError(id: string): ApiError {
   return new ApiError('case_already_decided', `refusedReportId=${id} is not open`);
@@ -32,7 +29,7 @@ async function queryOpenReports(
     )
     .selectAll('refusedAtmReports')
     .select(['name as atmName', 'cashCodes.id as transactionId', 'userId', 'reportedCents as bookedCents'])
-    .where(IS_OPEN)
+    .where(IS_REPORT_OPEN)
     .where(condition)
     .orderBy('receivedAt')
     .orderBy('refusedAtmReports.id')
@@ -65,13 +62,9 @@ async function requireOpenReport(database: Database, id: string): Promise<Refuse
 }
 
 async function markClosed(dbTransaction: DbTransaction, id: string, closedAt: Date): Promise<void> {
-  await dbTransaction
-    .updateTable('refusedAtmReports')
-    .set({ closedAt })
-    .where('id', '=', id)
-    .where(IS_OPEN)
-    .returning('id')
-    .executeTakeFirstOrThrow(() => buildClosedError(id));
+  if (!(await markReportClosed(dbTransaction, id, closedAt))) {
+    throw buildClosedError(id);
+  }
 }
 
 /** Closing a report that contradicts a cash code decides a user's money, so another operator must have rejected it. */

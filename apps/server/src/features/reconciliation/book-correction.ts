@@ -9,6 +9,7 @@ import { getSystemAccount } from '../../ledger/accounts.ts';
 import { executeOnce } from '../../ledger/idempotency.ts';
 import { recordCorrection } from '../../ledger/record-correction.ts';
 import { findTransaction } from '../../ledger/transactions.ts';
+import { markReportClosed } from '../atms/index.ts';
 import { recordAuditEvent } from '../audit/index.ts';
 import { findLatestReconciliation } from './reconciliations.ts';
 import { lockSource, SOURCE_CURRENCIES } from './sources.ts';
@@ -62,13 +63,9 @@ async function closeUnclaimedReport(
   { differenceId, amount }: CorrectionRequest,
   now: Date,
 ): Promise<void> {
-  await dbTransaction
-    .updateTable('refusedAtmReports')
-    .set({ closedAt: now })
-    .where('id', '=', differenceId)
-    .where('closedAt', 'is', null)
-    .returning('id')
-    .executeTakeFirstOrThrow(() => new ApiError('difference_changed', `reportId=${differenceId} is closed`));
+  if (!(await markReportClosed(dbTransaction, differenceId, now))) {
+    throw new ApiError('difference_changed', `reportId=${differenceId} is closed`);
+  }
   await dbTransaction
     .insertInto('unmatchedMovements')
     .values({ source: 'atm', reference: differenceId, sourceCents: amount, occurredAt: now })

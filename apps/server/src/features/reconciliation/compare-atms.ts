@@ -2,6 +2,7 @@ import type { Comparison, Difference } from '@wallet/api/console';
 import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
 import type { Database } from '../../database/create-database.ts';
+import { IS_REPORT_OPEN } from '../atms/index.ts';
 import { compareMovements, markSeenMovements } from './compare-movements.ts';
 import { MAX_LISTED_DIFFERENCE_COUNT } from './sources.ts';
 
@@ -17,14 +18,15 @@ interface RefusedReport extends Pick<
 /** Lists the refused reports that no operator has closed. A report of an unknown claim counts as dispensed cash. */
 async function listReportDifferences(database: Database): Promise<Difference[]> {
   const { rows } = await sql<RefusedReport>`
-    select reports.id, cash_codes.id as transaction_id, atm_id, atms.name as atm_name, claim_id, error_code, received_at,
-      direction * coalesce(reported_cents, 0) as ledger_amount, direction * reports.usd_cents as source_amount
-    from refused_atm_reports as reports
+    select refused_atm_reports.id, cash_codes.id as transaction_id, atm_id, atms.name as atm_name,
+      claim_id, error_code, received_at, direction * coalesce(reported_cents, 0) as ledger_amount,
+      direction * refused_atm_reports.usd_cents as source_amount
+    from refused_atm_reports
     join atms on atms.id = atm_id
     left join cash_codes using (atm_id, claim_id)
     cross join lateral (select case cash_codes.type when 'deposit' then 1 else -1 end as direction) as sign
-    where reports.closed_at is null and (reports.usd_cents > 0 or error_code <> 'not_found')
-    order by received_at, reports.id
+    where ${IS_REPORT_OPEN}
+    order by received_at, refused_atm_reports.id
   `.execute(database);
   return rows.map(({ claimId, errorCode, receivedAt, ...report }) => ({
     ...report,

@@ -1,5 +1,6 @@
 import type { Page } from '@wallet/api';
 import type { Correction, PageQuery } from '@wallet/api/console';
+import { buildCursorCondition } from '../../database/build-cursor-condition.ts';
 import type { Database } from '../../database/create-database.ts';
 import { buildPage, DEFAULT_PAGE_SIZE } from '../../http/build-page.ts';
 import { SOURCE_CURRENCIES } from './sources.ts';
@@ -8,19 +9,12 @@ export async function listCorrections(
   database: Database,
   { cursor, limit = DEFAULT_PAGE_SIZE }: PageQuery,
 ): Promise<Page<Correction>> {
-  let query = database
+  const rows = await database
     .selectFrom('corrections')
     .innerJoin('operators', 'operators.id', 'corrections.operatorId')
     .selectAll('corrections')
-    .select('fullName as operatorName');
-  if (cursor) {
-    query = query.where(
-      'position',
-      '<',
-      database.selectFrom('corrections').select('position').where('id', '=', cursor),
-    );
-  }
-  const rows = await query
+    .select('fullName as operatorName')
+    .where(buildCursorCondition('corrections', 'position', cursor, 'desc'))
     .orderBy('position', 'desc')
     .limit(limit + 1)
     .execute();

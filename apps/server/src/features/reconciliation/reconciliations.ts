@@ -1,5 +1,6 @@
 import type { Page } from '@wallet/api';
 import type { PageQuery, Reconciliation, SourceResult } from '@wallet/api/console';
+import { buildCursorCondition } from '../../database/build-cursor-condition.ts';
 import type { Database } from '../../database/create-database.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { buildPage, DEFAULT_PAGE_SIZE } from '../../http/build-page.ts';
@@ -22,13 +23,10 @@ async function queryReconciliations(
   let query = database
     .selectFrom('reconciliations')
     .leftJoin('operators', 'operators.id', 'reconciliations.operatorId')
-    .select(['reconciliations.id', 'position', 'sources', 'startedAt', 'finishedAt', 'fullName as operatorName']);
+    .select(['reconciliations.id', 'position', 'sources', 'startedAt', 'finishedAt', 'fullName as operatorName'])
+    .where(buildCursorCondition('reconciliations', 'position', cursor, 'desc'));
   if (id) {
     query = query.where('reconciliations.id', '=', id);
-  }
-  if (cursor) {
-    const cursorPosition = database.selectFrom('reconciliations').select('position').where('id', '=', cursor);
-    query = query.where('position', '<', cursorPosition);
   }
   const rows = await query.orderBy('position', 'desc').limit(limit).execute();
   return rows.map((row) => ({

@@ -1,5 +1,6 @@
 import type { Page } from '@wallet/api';
 import type { FundingEntry, PageQuery } from '@wallet/api/console';
+import { buildCursorCondition } from '../../database/build-cursor-condition.ts';
 import type { Database } from '../../database/create-database.ts';
 import { buildPage, DEFAULT_PAGE_SIZE } from '../../http/build-page.ts';
 
@@ -7,16 +8,12 @@ export async function listFundings(
   database: Database,
   { cursor, limit = DEFAULT_PAGE_SIZE }: PageQuery,
 ): Promise<Page<FundingEntry>> {
-  let query = database
+  const rows = await database
     .selectFrom('treasuryFundings')
     .leftJoin('operators', 'operators.id', 'treasuryFundings.operatorId')
     .selectAll('treasuryFundings')
-    .select('fullName as operatorName');
-  if (cursor) {
-    const cursorPosition = database.selectFrom('treasuryFundings').select('sequenceNumber').where('id', '=', cursor);
-    query = query.where('sequenceNumber', '<', cursorPosition);
-  }
-  const rows = await query
+    .select('fullName as operatorName')
+    .where(buildCursorCondition('treasuryFundings', 'sequenceNumber', cursor, 'desc'))
     .orderBy('sequenceNumber', 'desc')
     .limit(limit + 1)
     .execute();

@@ -1,0 +1,1 @@
+export { registerPartialInvoiceRoutes } from './console-routes.ts';
