@@ -35,6 +35,7 @@ export async function createScreenCapturer(page, language) {
 
   await applyDisplay(STANDARD_DISPLAY);
   return async (name) => {
+    await page.bringToFront();
     for (const [directory, display] of Object.entries(DISPLAYS[language])) {
       await applyDisplay(display);
       await page.screenshot({

@@ -14,9 +14,15 @@ export async function createAppDriver(page, { previewUrl, apiUrl, language }) {
     return page.getByRole(role, { name, exact: true }).last();
   }
 
+  async function pressControl(name, role) {
+    // A click waits for two frames, and a background tab draws one each second.
+    await page.bringToFront();
+    await findControl(name, role).click();
+  }
+
   async function pressKeys(keys) {
     for (const key of keys) {
-      await findControl(key === '.' ? t('common.decimalPoint') : key).click();
+      await pressControl(key === '.' ? t('common.decimalPoint') : key);
     }
   }
 
@@ -26,7 +32,7 @@ export async function createAppDriver(page, { previewUrl, apiUrl, language }) {
     findControl,
     pressKeys,
     captureScreen: await createScreenCapturer(page, language),
-    pressControl: (name, role) => findControl(name, role).click(),
+    pressControl,
     fillField: (name, text) => findControl(name, 'textbox').fill(text),
     waitForText: (text) => expect(page.getByText(text).filter({ visible: true }).last()).toBeVisible(),
     waitForError: () => expect(page.getByRole('alert').last()).toBeVisible(),
@@ -55,7 +61,7 @@ export async function createAppDriver(page, { previewUrl, apiUrl, language }) {
     },
     /** Presses the control `name` and answers its file dialog with the PNG in `buffer`. */
     async chooseImage(name, buffer) {
-      const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), findControl(name).click()]);
+      const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), pressControl(name)]);
       await fileChooser.setFiles({ name: 'image.png', mimeType: 'image/png', buffer });
     },
   };

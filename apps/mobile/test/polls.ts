@@ -25,11 +25,16 @@ export function triggerPolls() {
   [...pollCallbacks.values()].forEach((callback) => callback());
 }
 
+/** `waitFor`, without the wait between the app's polls. */
+export function pollUntil(expectation) {
+  return waitFor(() => {
+    triggerPolls();
+    return expectation();
+  });
+}
+
 /** Polls until the app has processed a new response of `route`, which it has once it sends the next request. */
 export async function completePoll(route) {
   const expectedCallCount = route.mock.calls.length + 2;
-  await waitFor(() => {
-    triggerPolls();
-    expect(route.mock.calls.length).toBeGreaterThanOrEqual(expectedCallCount);
-  });
+  await pollUntil(() => expect(route.mock.calls.length).toBeGreaterThanOrEqual(expectedCallCount));
 }

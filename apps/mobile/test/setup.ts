@@ -1,5 +1,7 @@
 import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
+// This import installs a `requestAnimationFrame`, so it must precede the one below.
+import 'react-native-worklets';
 import { installQueryTimers } from './polls.ts';
 
 jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
@@ -21,6 +23,16 @@ Response.prototype.json = async function parseJson() {
 setUpTests();
 configure({ asyncUtilTimeout: 40_000 });
 installQueryTimers();
+
+// The default frame takes 1 ms. The price chart starts an endless animation, even just after it has unmounted, which would
+// keep the worker busy and alive.
+const FRAME_DURATION_MS = 16;
+let hasFinished = false;
+globalThis.requestAnimationFrame = (callback) =>
+  setTimeout(() => hasFinished || callback(performance.now()), FRAME_DURATION_MS);
+afterAll(() => {
+  hasFinished = true;
+});
 
 // Responses and timers update the whole app at any time, as on a phone, so the tests wait for results instead of using act.
 beforeEach(() => {

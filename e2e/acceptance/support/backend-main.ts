@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { startBackendProcess } from '@wallet/dev/start-backend-process.ts';
 
-// Jest cannot load the server's ES modules, so each test file forks this script and receives the addresses over IPC.
+// Jest cannot load the server's ES modules, so each worker forks this script and receives the addresses over IPC.
 const { apiUrl, simulatorUrl, stop } = await startBackendProcess();
 process.send({ apiUrl, simulatorUrl });
 await once(process, 'disconnect');

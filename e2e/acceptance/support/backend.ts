@@ -5,20 +5,22 @@ import { launchApp, storeSession } from '@wallet/mobile/test/app-driver.tsx';
 import { createFakeDevice } from '@wallet/mobile/test/fake-device.ts';
 import { createBackendDriver } from '../../support/create-backend-driver.ts';
 
-/** The driver of this test file's own server, whose rate is fixed at 50,000 USD/BTC. */
+/** The driver of this Jest worker's own server, whose rate is fixed at 50,000 USD/BTC. */
 export const backend = {};
-let subprocess;
+
+/** Returns the addresses of a new server, which stops when this process exits. */
+async function startBackend() {
+  const subprocess = fork(require.resolve('./backend-main.ts'), { execArgv: [] });
+  const [urls] = await once(subprocess, 'message');
+  subprocess.unref();
+  subprocess.channel.unref();
+  return urls;
+}
 
 beforeAll(async () => {
-  subprocess = fork(require.resolve('./backend-main.ts'), { execArgv: [] });
-  const [urls] = await once(subprocess, 'message');
-  Object.assign(backend, createBackendDriver(urls));
+  globalThis.workerState.backendUrls ??= await startBackend();
+  Object.assign(backend, createBackendDriver(globalThis.workerState.backendUrls));
   await backend.callSimulator('PUT', '/rate', { usdPerBtc: 50_000 });
-});
-
-afterAll(async () => {
-  subprocess.disconnect();
-  await once(subprocess, 'exit');
 });
 
 /** Starts the real app against the real server, signed in as `user` if one is given. */

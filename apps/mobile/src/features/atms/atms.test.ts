@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { dropConnection, stubRoute } from '../../../test/api-stub.ts';
 import { enterPin, fillField, findButton, pressControl } from '../../../test/app-driver.tsx';
 import { CASH_CODE } from '../../../test/dollar-transfer-stubs.ts';
+import { pollUntil } from '../../../test/polls.ts';
 import { buildPage, buildTransaction, PIN } from '../../../test/records.ts';
 import { startApp } from '../../../test/start-app.ts';
 
@@ -149,7 +150,7 @@ describe('an active code', () => {
 
     await enterPin(PIN);
 
-    expect(await screen.findByText('482 917')).toBeOnTheScreen();
+    await pollUntil(() => expect(screen.queryByText('482 917')).toBeOnTheScreen());
     expect(createCashCode).toHaveBeenCalledTimes(1);
   });
 });

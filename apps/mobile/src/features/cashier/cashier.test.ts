@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { buildErrorResponse, dropConnection, stubRoute } from '../../../test/api-stub.ts';
 import { findButton, pressControl } from '../../../test/app-driver.tsx';
 import { buildCashierStatus, startCashierApp, TERMINAL } from '../../../test/business-stubs.ts';
+import { pollUntil } from '../../../test/polls.ts';
 import { startApp } from '../../../test/start-app.ts';
 
 const CASHIER_SESSION = { userId: 'user-id', role: 'cashier', nextStep: 'unlock' };
@@ -61,7 +62,7 @@ it('enters cashier mode after the response to Open terminal is lost', async () =
 
   await pressControl(/^Open terminal/);
 
-  expect(await findButton('Charge')).toBeOnTheScreen();
+  await pollUntil(() => expect(screen.queryByRole('button', { name: 'Charge' })).toBeOnTheScreen());
 });
 
 it('requires the PIN for the cashier’s own wallet', async () => {

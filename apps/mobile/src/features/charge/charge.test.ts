@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { buildErrorResponse, dropConnection, stubRoute } from '../../../test/api-stub.ts';
 import { fillField, findButton, pressControl, pressKeys } from '../../../test/app-driver.tsx';
 import { buildCharge, CHARGE_LINK, openBusinessTab, startCashierApp } from '../../../test/business-stubs.ts';
+import { triggerPolls } from '../../../test/polls.ts';
 
 async function showCharge() {
   await pressKeys('7.25');
@@ -152,6 +153,7 @@ it('shows a payment that settles after the expiry', async () => {
   await screen.findByText('This charge expired');
 
   setChargeStatus('paid');
+  triggerPolls();
 
   expect(await screen.findByText('Paid')).toBeOnTheScreen();
 });

@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { buildErrorResponse, dropConnection, SERVER_TIME, stubRoute } from '../../../test/api-stub.ts';
 import { findBalance, findButton, pressControl } from '../../../test/app-driver.tsx';
 import { createFakeRateSource } from '../../../test/fake-rate-source.ts';
+import { triggerPolls } from '../../../test/polls.ts';
 import { buildPage, buildTransaction, buildUser } from '../../../test/records.ts';
 import { startApp } from '../../../test/start-app.ts';
 
@@ -79,6 +80,7 @@ describe('the cache', () => {
     stubRoute('GET', '/wallet', dropConnection);
 
     await restartApp();
+    triggerPolls();
 
     expect(await screen.findByText(/^Offline, last updated/)).toBeOnTheScreen();
   });

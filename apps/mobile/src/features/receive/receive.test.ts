@@ -3,6 +3,7 @@ import { buildErrorResponse, dropConnection, SERVER_TIME, stubRoute } from '../.
 import { fillField, findButton, pressControl, pressKeys } from '../../../test/app-driver.tsx';
 import { ADDRESS, buildBitcoinTransaction, buildInvoice } from '../../../test/bitcoin-records.ts';
 import { createFakeRateSource } from '../../../test/fake-rate-source.ts';
+import { triggerPolls } from '../../../test/polls.ts';
 import { buildWallet } from '../../../test/records.ts';
 import { startApp } from '../../../test/start-app.ts';
 
@@ -182,6 +183,7 @@ describe('the Lightning tab', () => {
     await screen.findByText('This invoice expired');
 
     updateInvoice(PAID_FIELDS);
+    triggerPolls();
 
     expect(await screen.findByText('Paid to your Bitcoin balance')).toBeOnTheScreen();
   });
