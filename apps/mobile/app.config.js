@@ -5,14 +5,7 @@ const APPLICATION_ID = 'org.example.bitcoindollarwallet';
 const usageText = english.ios;
 const googleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
 
-// Expo CLI sets NODE_ENV to production for a release bundle. The app repeats this check at start, and there also refuses
-// a missing address.
-const apiUrl = process.env.EXPO_PUBLIC_API_URL;
-if (process.env.NODE_ENV === 'production' && apiUrl && !/^https:\/\//i.test(apiUrl)) {
-  throw new Error(`EXPO_PUBLIC_API_URL=${apiUrl} must start with https:// in a release build`);
-}
-
-module.exports = {
+const config = {
   name: 'Bitcoin Dollar Wallet',
   slug: 'bitcoin-dollar-wallet',
   version: '1.0.0',
@@ -59,4 +52,14 @@ module.exports = {
     ['expo-splash-screen', { image: './assets/coins.png', imageWidth: 260, backgroundColor: BRAND_COLOR }],
     ['react-native-maps', { androidGoogleMapsApiKey: googleMapsApiKey }],
   ],
+};
+
+// Expo CLI sets NODE_ENV to production for a release bundle, but only after it has loaded this file, so the check is in
+// the function. The app repeats it at start, and there also refuses a missing address.
+module.exports = function getAppConfig() {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+  if (process.env.NODE_ENV === 'production' && apiUrl && !/^https:\/\//i.test(apiUrl)) {
+    throw new Error(`EXPO_PUBLIC_API_URL=${apiUrl} must start with https:// in a release build`);
+  }
+  return config;
 };

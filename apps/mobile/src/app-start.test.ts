@@ -1,4 +1,5 @@
 import { spawnSync } from 'node:child_process';
+import path from 'node:path';
 import { render, screen, waitFor } from '@testing-library/react-native';
 import { createElement } from 'react';
 import { dropConnection, STUB_API_URL, stubRoute, withholdResponse } from '../test/api-stub.ts';
@@ -26,7 +27,7 @@ describe('with a cache', () => {
     services.storage.setItem.mockResolvedValue();
 
     Object.assign(rateSource, { getLatestRate: jest.fn(withholdResponse), getRateHistory: jest.fn(withholdResponse) });
-    const routes = HOME_PATHS.map((path) => stubRoute('GET', path, withholdResponse));
+    const routes = HOME_PATHS.map((homePath) => stubRoute('GET', homePath, withholdResponse));
     await restartApp();
     return [...routes, ...Object.values(rateSource)];
   }
@@ -79,21 +80,27 @@ describe('a release build', () => {
 });
 
 describe('the Expo configuration', () => {
-  function loadAppConfig(env) {
-    return spawnSync(process.execPath, [require.resolve('../app.config.js')], { env, encoding: 'utf8' });
+  function runNode(nodeArguments, environment) {
+    return spawnSync(process.execPath, nodeArguments, {
+      cwd: path.join(__dirname, '..'),
+      env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...environment },
+      encoding: 'utf8',
+    });
   }
 
-  it('fails a release build with a plain HTTP address', () => {
-    const { stderr } = loadAppConfig({ NODE_ENV: 'production', EXPO_PUBLIC_API_URL: 'http://wallet.example' });
+  it('fails an export with a plain HTTP address', () => {
+    const { stderr } = runNode([require.resolve('expo/bin/cli'), 'export', '--output-dir', 'dist/refused'], {
+      EXPO_PUBLIC_API_URL: 'http://wallet.example',
+    });
 
-    expect(stderr).toContain('Error: EXPO_PUBLIC_API_URL=http://wallet.example must start with https://');
+    expect(stderr).toContain('EXPO_PUBLIC_API_URL=http://wallet.example must start with https://');
   });
 
   it.each([
     { NODE_ENV: 'production', EXPO_PUBLIC_API_URL: 'https://wallet.example' },
     { NODE_ENV: 'production' },
-    { NODE_ENV: 'development', EXPO_PUBLIC_API_URL: 'http://192.168.1.20:3000' },
-  ])('accepts %j', (env) => {
-    expect(loadAppConfig(env).status).toBe(0);
+    { NODE_ENV: 'development', EXPO_PUBLIC_API_URL: 'http://192.168.1.20:4000' },
+  ])('accepts %j', (environment) => {
+    expect(runNode(['--eval', 'require("./app.config.js")()'], environment).status).toBe(0);
   });
 });
