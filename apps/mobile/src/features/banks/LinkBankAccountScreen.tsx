@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useMutation } from '@tanstack/react-query';
 import { BANK_ACCOUNT_TYPES, parseAccountNumber } from '@wallet/domain';
 import type { ReactNode } from 'react';
@@ -11,7 +10,7 @@ import { useErrorMessages } from '../../i18n/use-error-messages.ts';
 import type { ScreenProps } from '../../routes/index.ts';
 import { useRequestAuthorization } from '../../session/pin-prompt.ts';
 import { Button } from '../../ui/Button.tsx';
-import { buildParsedField } from '../../ui/form-schemas.ts';
+import { buildParsedField, buildResolver } from '../../ui/form-schemas.ts';
 import { FormField } from '../../ui/FormField.tsx';
 import { Heading } from '../../ui/Heading.tsx';
 import { ErrorMessage, FooterNote } from '../../ui/messages.tsx';
@@ -37,7 +36,7 @@ export function LinkBankAccountScreen({ navigation, route: { params } }: ScreenP
   const restriction = usePaymentRestriction();
   const { control, handleSubmit } = useForm<AccountForm>({
     defaultValues: { accountNumber: '', accountType: 'savings' },
-    resolver: yupResolver(accountSchema),
+    resolver: buildResolver(accountSchema),
   });
   const { field: typeField } = useController({ control, name: 'accountType' });
   const linking = useMutation({

@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
 import type { Business } from '@wallet/api';
 import { CURRENCIES, parseDisplayName, parseLegalName, parseTaxId } from '@wallet/domain';
@@ -8,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { type InferType, object, string } from 'yup';
 import { useApi } from '../../api/use-api.ts';
 import { BUSINESS_QUERY_KEY } from '../../session/use-business.ts';
-import { buildParsedField } from '../../ui/form-schemas.ts';
+import { buildParsedField, buildResolver } from '../../ui/form-schemas.ts';
 import { FormField } from '../../ui/FormField.tsx';
 import { Column } from '../../ui/layout.tsx';
 import { SectionLabel } from '../../ui/SectionLabel.tsx';
@@ -77,7 +76,7 @@ export function BusinessForm({ business, onSaved, children }: BusinessFormProps)
       taxId: business?.taxId ?? '',
       settlementCurrency: business?.settlementCurrency ?? 'USD',
     },
-    resolver: yupResolver(businessFormSchema),
+    resolver: buildResolver(businessFormSchema),
   });
   const nameProps = {
     control,

@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +5,7 @@ import { useServerClock } from '../../api/server-clock.ts';
 import type { ScreenProps } from '../../routes/index.ts';
 import { Button } from '../../ui/Button.tsx';
 import { insertDateSlashes } from '../../ui/date-text.ts';
+import { buildResolver } from '../../ui/form-schemas.ts';
 import { FormField } from '../../ui/FormField.tsx';
 import { Heading } from '../../ui/Heading.tsx';
 import { Column } from '../../ui/layout.tsx';
@@ -17,7 +17,7 @@ export function IdentityDetailsScreen({ navigation }: ScreenProps<'IdentityDetai
   const { t } = useTranslation();
   const { control, handleSubmit, setFocus } = useForm<IdentityForm>({
     defaultValues: { fullName: '', nationalId: '', dob: '' },
-    resolver: yupResolver(buildIdentitySchema(useServerClock().getNow())),
+    resolver: buildResolver(buildIdentitySchema(useServerClock().getNow())),
     mode: 'onTouched',
   });
   const submitForm = handleSubmit((details) => navigation.navigate('IdPhoto', details));

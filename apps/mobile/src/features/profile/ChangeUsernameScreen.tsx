@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useMutation } from '@tanstack/react-query';
 import { parseUsername } from '@wallet/domain';
 import type { ReactNode } from 'react';
@@ -7,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { useApi } from '../../api/use-api.ts';
 import type { ScreenProps } from '../../routes/index.ts';
-import { buildParsedField } from '../../ui/form-schemas.ts';
+import { buildParsedField, buildResolver } from '../../ui/form-schemas.ts';
 import { FormField } from '../../ui/FormField.tsx';
 import { Heading } from '../../ui/Heading.tsx';
 import { Text } from '../../ui/Text.tsx';
@@ -20,7 +19,7 @@ export function ChangeUsernameScreen({ navigation, route }: ScreenProps<'ChangeU
   const { t } = useTranslation();
   const { control, handleSubmit, formState } = useForm({
     defaultValues: route.params,
-    resolver: yupResolver(formSchema),
+    resolver: buildResolver(formSchema),
   });
   const saving = useMutation({ mutationFn: useApi().changeUsername, onSuccess: useCacheChangedUser() });
   const submitForm = handleSubmit((form) => saving.mutate(form));

@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { parseNationalId } from '@wallet/domain';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -6,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import type { ScreenProps } from '../../routes/index.ts';
 import { Button } from '../../ui/Button.tsx';
-import { buildParsedField } from '../../ui/form-schemas.ts';
+import { buildParsedField, buildResolver } from '../../ui/form-schemas.ts';
 import { FormField } from '../../ui/FormField.tsx';
 import { Heading } from '../../ui/Heading.tsx';
 import { Screen } from '../../ui/Screen.tsx';
@@ -16,7 +15,7 @@ const formSchema = object({ nationalId: buildParsedField(parseNationalId, 'inval
 
 export function RecoveryNationalIdScreen({ navigation }: ScreenProps<'RecoveryNationalId'>): ReactNode {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useForm({ defaultValues: { nationalId: '' }, resolver: yupResolver(formSchema) });
+  const { control, handleSubmit } = useForm({ defaultValues: { nationalId: '' }, resolver: buildResolver(formSchema) });
   const submitForm = handleSubmit((form) => navigation.navigate('RecoveryIdPhoto', form));
   return (
     <Screen footer={<Button label={t('common.continue')} onPress={() => void submitForm()} />}>

@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useMutation } from '@tanstack/react-query';
 import type { SignInCodeRequest } from '@wallet/api';
 import { COUNTRY, parsePhone } from '@wallet/domain';
@@ -7,7 +6,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { Button } from '../../ui/Button.tsx';
-import { buildParsedField } from '../../ui/form-schemas.ts';
+import { buildParsedField, buildResolver } from '../../ui/form-schemas.ts';
 import { FormField } from '../../ui/FormField.tsx';
 import { Heading } from '../../ui/Heading.tsx';
 import { ErrorMessage } from '../../ui/messages.tsx';
@@ -37,7 +36,7 @@ export function PhoneForm({
   const { t } = useTranslation();
   const { control, handleSubmit } = useForm<SignInCodeRequest>({
     defaultValues: { phone: '' },
-    resolver: yupResolver(phoneFormSchema),
+    resolver: buildResolver(phoneFormSchema),
   });
   const hasCountryCode = useWatch({ control, name: 'phone' }).includes('+');
   const codeRequest = useMutation({ mutationFn: requestCode });

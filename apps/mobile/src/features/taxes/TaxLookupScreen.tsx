@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import type { TaxLookupRequest } from '@wallet/api';
 import { parseTaxFormNumber, parseTaxPeriod } from '@wallet/domain';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
@@ -8,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import type { ScreenProps } from '../../routes/index.ts';
 import { Button } from '../../ui/Button.tsx';
-import { buildParsedField } from '../../ui/form-schemas.ts';
+import { buildParsedField, buildResolver } from '../../ui/form-schemas.ts';
 import { FormField } from '../../ui/FormField.tsx';
 import { Heading } from '../../ui/Heading.tsx';
 import { Column } from '../../ui/layout.tsx';
@@ -31,7 +30,7 @@ export function TaxLookupScreen({ navigation, route }: ScreenProps<'TaxLookup'>)
   const restriction = usePaymentRestriction();
   const { control, handleSubmit, setFocus } = useForm<TaxLookupRequest>({
     defaultValues: { formNumber: '', period: '' },
-    resolver: yupResolver(lookupSchema),
+    resolver: buildResolver(lookupSchema),
   });
   const submitForm = handleSubmit((form) => navigation.navigate('TaxReview', { ...route.params, ...form }));
   const pastPaymentsProps = {

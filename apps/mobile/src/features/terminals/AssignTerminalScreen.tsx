@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { formatPhone, parseDisplayName, parsePhone } from '@wallet/domain';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -8,7 +7,7 @@ import { useApi } from '../../api/use-api.ts';
 import type { ScreenProps } from '../../routes/index.ts';
 import { useScreenTitle } from '../../routes/use-screen-title.ts';
 import { Banner } from '../../ui/Banner.tsx';
-import { buildParsedField } from '../../ui/form-schemas.ts';
+import { buildParsedField, buildResolver } from '../../ui/form-schemas.ts';
 import { FormField } from '../../ui/FormField.tsx';
 import { Heading } from '../../ui/Heading.tsx';
 import { SettingsForm } from '../wallet/index.ts';
@@ -27,7 +26,7 @@ export function AssignTerminalScreen({ navigation, route }: ScreenProps<'AssignT
   const { id, name, employeeName, employeePhone } = route.params.terminal;
   const { control, handleSubmit, formState, setFocus } = useForm<EmployeeForm>({
     defaultValues: { employeeName: '', employeePhone: '' },
-    resolver: yupResolver(employeeSchema),
+    resolver: buildResolver(employeeSchema),
   });
   const saving = useTerminalMutation((form: EmployeeForm) => api.updateTerminal(id, form));
   useScreenTitle(name);

@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import type { TerminalRequest } from '@wallet/api';
 import { parseDisplayName } from '@wallet/domain';
 import type { ReactNode } from 'react';
@@ -7,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { useApi } from '../../api/use-api.ts';
 import type { ScreenProps } from '../../routes/index.ts';
-import { buildParsedField } from '../../ui/form-schemas.ts';
+import { buildParsedField, buildResolver } from '../../ui/form-schemas.ts';
 import { FormField } from '../../ui/FormField.tsx';
 import { Heading } from '../../ui/Heading.tsx';
 import { SettingsForm } from '../wallet/index.ts';
@@ -22,7 +21,7 @@ export function TerminalNameScreen({ navigation, route }: ScreenProps<'TerminalN
   const { terminal } = route.params;
   const { control, handleSubmit, formState } = useForm<TerminalRequest>({
     defaultValues: { name: terminal?.name ?? '' },
-    resolver: yupResolver(nameSchema),
+    resolver: buildResolver(nameSchema),
   });
   const saving = useTerminalMutation((form: TerminalRequest) =>
     terminal ? api.updateTerminal(terminal.id, form) : api.createTerminal(form),
