@@ -93,7 +93,7 @@ test('paused Lightning and conversions', async ({ app, backend }) => {
   await app.pressControl(t('common.back'));
   await app.captureScreen('paused-send-recipient');
   await submitDestination(app, OUTSIDE_ADDRESS);
-  await app.waitForText(t('pauses.payFromBitcoin'));
+  await app.waitForText(t('send.payWithBitcoin'));
   await app.captureScreen('paused-send-from-dollars');
 });
 
@@ -102,6 +102,8 @@ test('paused Lightning for a cashier', async ({ app, backend }) => {
   const cashier = await createCashier(backend, await createOwner(backend));
   await pauseFeatures(backend, 'lightning');
   await app.openApp(cashier);
+  await app.waitForText('Mostrador');
+  await app.captureScreen('paused-charge-dollars');
   await app.pressControl(t('pauses.pausedOption', { name: 'Lightning' }), 'radio');
   await app.captureScreen('paused-charge');
 });

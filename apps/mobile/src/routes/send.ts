@@ -23,6 +23,8 @@ export type SendRoutes = {
     review: SendReviewParams;
     rail: 'lightning' | 'onchain';
     minimumSats: number;
+    /** Replaces `minimumSats` if the user switches a unified code to on-chain. */
+    onchainMinimumSats?: number;
     initialSats?: number | null;
   };
   SendReview: SendReviewParams;

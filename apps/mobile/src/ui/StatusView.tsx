@@ -37,7 +37,7 @@ export function StatusView({
       align="center"
       justify="center"
       gap={hasSmallIcon ? 8 : 20}
-      style={!hasContentBelow && styles.container}
+      style={hasContentBelow ? styles.aboveContent : styles.container}
     >
       {hasSmallIcon ? (
         <IconCircle icon={icon} tone={tone} size={56} />
@@ -61,6 +61,7 @@ export function StatusView({
 
 const styles = StyleSheet.create({
   container: { paddingTop: 16, paddingBottom: 40 },
+  aboveContent: { paddingVertical: 4 },
   texts: { alignSelf: 'stretch', paddingHorizontal: 16 },
   wideTexts: { paddingHorizontal: 0 },
 });

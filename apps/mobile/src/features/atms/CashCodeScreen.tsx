@@ -22,6 +22,7 @@ import { useUnconfirmedTransactions } from '../payments/index.ts';
 import { useIsOffline, useRefreshLedger, WalletScreen } from '../wallet/index.ts';
 import { ActiveCashCode } from './ActiveCashCode.tsx';
 import { useCacheCashCode, useCashCode } from './cash-code-queries.ts';
+import { CashCodeFreezeBanner } from './CashCodeFreezeBanner.tsx';
 import { CashCodeOutcome } from './CashCodeOutcome.tsx';
 
 function CancelButton({ id }: Pick<CashCode, 'id'>): ReactNode {
@@ -91,6 +92,7 @@ export function CashCodeScreen({ route }: ScreenProps<'CashCode'>): ReactNode {
     return (
       <WalletScreen footer={<CancelButton id={cashCodeId} />}>
         <PauseBanner feature="atm" />
+        {cashCode.type === 'withdraw' && <CashCodeFreezeBanner cashCodeId={cashCodeId} />}
         <ActiveCashCode cashCode={cashCode} code={cashCode.code} />
       </WalletScreen>
     );

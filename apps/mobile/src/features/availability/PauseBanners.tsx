@@ -6,13 +6,14 @@ import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../i18n/language.ts';
 import { useAppNavigation } from '../../routes/index.ts';
 import { Banner } from '../../ui/Banner.tsx';
-import { useDescribePause, usePause, usePauses } from './pauses.ts';
+import { usePause, usePauses } from './pauses.ts';
 
 /** Shows the operator's reason while `feature` is paused. */
 export function PauseBanner({ feature }: { feature: PausableFeature }): ReactNode {
-  const describePause = useDescribePause();
+  const language = useLanguage();
   const pause = usePause(feature);
-  return pause && <Banner icon={CirclePause} message={describePause(pause)} />;
+  const headline = getErrorMessage('feature_paused', language, { feature });
+  return pause && <Banner icon={CirclePause} message={`${headline} ${pause.reason[language]}`} />;
 }
 
 /** One line for the pauses among `features`, which opens their reasons. */

@@ -22,19 +22,27 @@ const ALTERNATIVES: Record<PausableFeature, PausableFeature[]> = {
   conversion: ['internal'],
 };
 
-/** Explains a pause with the operator's reason, and lists what the user can do instead. */
-export function PausedView({ pause: { feature, reason } }: { pause: Pause }): ReactNode {
+/** Names what is paused and gives the operator's reason. */
+export function PauseReason({ pause, hasContentBelow }: { pause: Pause; hasContentBelow?: boolean }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <StatusView
+      icon={PauseIcon}
+      tone="warning"
+      title={t(`pauses.titles.${pause.feature}`)}
+      description={pause.reason[useLanguage()]}
+      hasContentBelow={hasContentBelow}
+    />
+  );
+}
+
+/** Explains a pause, and lists what the user can do instead. */
+export function PausedView({ pause }: { pause: Pause }): ReactNode {
   const { t } = useTranslation();
   return (
     <>
-      <StatusView
-        icon={PauseIcon}
-        tone="warning"
-        title={t(`pauses.titles.${feature}`)}
-        description={reason[useLanguage()]}
-        hasContentBelow
-      />
-      <AvailableFeatures label={t('pauses.alternatives')} features={ALTERNATIVES[feature]} />
+      <PauseReason pause={pause} hasContentBelow />
+      <AvailableFeatures label={t('pauses.alternatives')} features={ALTERNATIVES[pause.feature]} />
     </>
   );
 }

@@ -1,6 +1,5 @@
-import { getErrorMessage, type Pause } from '@wallet/api';
+import type { Pause } from '@wallet/api';
 import type { PausableFeature } from '@wallet/domain';
-import { useLanguage } from '../../i18n/language.ts';
 import { usePolledQuery } from '../wallet/index.ts';
 
 /** Returns the operators' pauses among `features`, in that order. They arrive with the session's poll. */
@@ -11,11 +10,4 @@ export function usePauses(features: readonly PausableFeature[]): Pause[] {
 
 export function usePause(feature: PausableFeature): Pause | undefined {
   return usePauses([feature])[0];
-}
-
-/** Returns a function that says what is paused and gives the operator's reason. */
-export function useDescribePause(): (pause: Pause) => string {
-  const language = useLanguage();
-  return ({ feature, reason }) =>
-    getErrorMessage('feature_paused', language, { feature, reasonEn: reason.en, reasonEs: reason.es });
 }

@@ -87,6 +87,7 @@ export function BusinessVerificationScreen({ navigation, route }: ScreenProps<'B
   }
 
   const { status, rejectionReason } = query.data;
+  const showsBenefits = status === 'none' || status === 'approved';
   const footer =
     status === 'none' || status === 'rejected' ? (
       <Button
@@ -104,9 +105,9 @@ export function BusinessVerificationScreen({ navigation, route }: ScreenProps<'B
         description={t(
           rejectionReason ? `verification.rejectionReasons.${rejectionReason}` : `verification.${status}.description`,
         )}
-        hasContentBelow
+        hasContentBelow={showsBenefits}
       />
-      {(status === 'none' || status === 'approved') && <VerificationBenefits />}
+      {showsBenefits && <VerificationBenefits />}
     </WalletScreen>
   );
 }

@@ -2,7 +2,9 @@ import { memo, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../routes/index.ts';
 import { useUser } from '../../session/use-user.ts';
+import { Column } from '../../ui/layout.tsx';
 import { SegmentedControl } from '../../ui/SegmentedControl.tsx';
+import { SIZES } from '../../ui/tokens.ts';
 import { AmountEntry, useAmountInput } from '../payments/index.ts';
 import { useIsFrozen } from '../wallet/index.ts';
 
@@ -28,6 +30,7 @@ export function OwnerTransferScreen({ navigation, route }: ScreenProps<'OwnerTra
   const input = useAmountInput('USD');
   const [direction, setDirection] = useState<Direction>(useIsFrozen(business.walletId) ? 'toBusiness' : 'toPersonal');
   const walletId = direction === 'toPersonal' ? business.walletId : undefined;
+  const isSourceFrozen = useIsFrozen(walletId);
   const recipient = direction === 'toPersonal' ? user : business;
 
   function openReview(): void {
@@ -41,15 +44,22 @@ export function OwnerTransferScreen({ navigation, route }: ScreenProps<'OwnerTra
     }
   }
 
+  const directionSelector = <DirectionSelector direction={direction} onChange={setDirection} />;
   return (
-    <AmountEntry
-      walletId={walletId}
-      feature="internal"
-      input={input}
-      maximumLabel={t('business.transferAll')}
-      onSubmit={openReview}
-    >
-      <DirectionSelector direction={direction} onChange={setDirection} />
-    </AmountEntry>
+    <>
+      {/* A freeze replaces the whole entry, and the other direction may still work. */}
+      {isSourceFrozen && (
+        <Column style={{ paddingHorizontal: SIZES.screenPadding, paddingTop: 4 }}>{directionSelector}</Column>
+      )}
+      <AmountEntry
+        walletId={walletId}
+        features={['internal']}
+        input={input}
+        maximumLabel={t('business.transferAll')}
+        onSubmit={openReview}
+      >
+        {directionSelector}
+      </AmountEntry>
+    </>
   );
 }

@@ -1,5 +1,5 @@
 import type { ChargeRequest } from '@wallet/api';
-import { type Currency, formatAmount, validateNote } from '@wallet/domain';
+import { CHARGE_RAILS, type ChargeRail, type Currency, formatAmount, validateNote } from '@wallet/domain';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,9 +12,12 @@ import { Column } from '../../ui/layout.tsx';
 import { ErrorMessage } from '../../ui/messages.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { AmountDisplay, NoteField, useAmountInput } from '../payments/index.ts';
+import { useRate } from '../rates/index.ts';
+import { useIsOffline } from '../wallet/index.ts';
+import { PausedCharge } from './PausedCharge.tsx';
 import { RailSelector } from './RailSelector.tsx';
 import { shortenNote } from './shorten-note.ts';
-import { useChargeRestriction } from './use-charge-restrictions.ts';
+import { useRailPauses } from './use-rail-pauses.ts';
 
 interface ChargeEntryProps {
   titleBar: ReactNode;
@@ -24,6 +27,17 @@ interface ChargeEntryProps {
   error: unknown;
   isSubmitting: boolean;
   onSubmit: (request: ChargeRequest) => void;
+}
+
+/** Returns the reason to show beside the disabled Charge button, or null. */
+function useChargeRestriction(rail: ChargeRail): string | null {
+  const { t } = useTranslation();
+  const { describeCode } = useErrorMessages();
+  const { isUnavailable } = useRate();
+  if (useIsOffline()) {
+    return t('charge.offline');
+  }
+  return rail === 'lightning' && isUnavailable ? describeCode('lightning_charge_unavailable') : null;
 }
 
 export function ChargeEntry({
@@ -41,9 +55,16 @@ export function ChargeEntry({
   const [note, setNote] = useState(initialRequest.note ?? '');
   const [isEditingNote, setIsEditingNote] = useState(false);
   const editNote = useCallback(() => setIsEditingNote(true), []);
-  const restriction = useChargeRestriction(rail, settlementCurrency);
+  const restriction = useChargeRestriction(rail);
+  const pauses = useRailPauses(settlementCurrency);
   const isNoteInvalid = validateNote(note) !== null;
   const isUnchanged = usdCents === initialRequest.usdCents && rail === initialRequest.rail;
+
+  const pause = pauses[rail];
+  if (pause) {
+    const availableRail = CHARGE_RAILS.find((value) => !pauses[value]);
+    return <PausedCharge titleBar={titleBar} pause={pause} availableRail={availableRail} onSelectRail={setRail} />;
+  }
 
   // The system keyboard takes the keypad's space while the note is edited.
   const footer = (

@@ -2,7 +2,7 @@ import { CHARGE_RAILS, type ChargeRail, type Currency } from '@wallet/domain';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SegmentedControl } from '../../ui/SegmentedControl.tsx';
-import { useRailPauses } from './use-charge-restrictions.ts';
+import { useRailPauses } from './use-rail-pauses.ts';
 
 interface RailSelectorProps {
   rail: ChargeRail;

@@ -54,7 +54,7 @@ export function ConvertAmountScreen({ navigation, route }: ScreenProps<'ConvertA
   return (
     <AmountEntry
       walletId={walletId}
-      feature="conversion"
+      features={['conversion']}
       input={input}
       maximumLabel={t('convert.convertAll')}
       errorMessage={findErrorMessage()}

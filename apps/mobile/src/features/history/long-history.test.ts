@@ -10,22 +10,22 @@ const ROW_COUNT = 10_000;
 const PAGE_SIZE = 500;
 
 // Jest has no layout. These are the sizes that FlashList's own Jest setup gives its window and its rows.
-const WINDOW_HEIGHT = 900;
-const ROW_HEIGHT = 100;
+const mockWindowHeight = 900;
+const mockRowHeight = 100;
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-  measureParentSize: () => ({ x: 0, y: 0, width: 400, height: 900 }),
-  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
-  measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 100 }),
+  measureParentSize: () => ({ x: 0, y: 0, width: 400, height: mockWindowHeight }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: mockWindowHeight }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: mockRowHeight }),
 }));
 
 function scrollToRow(rowIndex) {
   const [list] = screen.container.queryAll(({ props }) => props.keyboardDismissMode === 'on-drag');
   return fireEvent.scroll(list, {
     nativeEvent: {
-      contentOffset: { x: 0, y: rowIndex * ROW_HEIGHT },
-      contentSize: { width: 400, height: ROW_COUNT * ROW_HEIGHT },
-      layoutMeasurement: { width: 400, height: WINDOW_HEIGHT },
+      contentOffset: { x: 0, y: rowIndex * mockRowHeight },
+      contentSize: { width: 400, height: ROW_COUNT * mockRowHeight },
+      layoutMeasurement: { width: 400, height: mockWindowHeight },
     },
   });
 }

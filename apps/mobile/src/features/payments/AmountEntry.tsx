@@ -15,8 +15,9 @@ import { TypedAmount } from './TypedAmount.tsx';
 import type { AmountInput } from './use-amount-input.ts';
 
 interface AmountEntryProps extends WalletSelector {
-  feature: PausableFeature;
-  /** A button for what still works while `feature` is paused. */
+  /** What the payment needs. */
+  features: PausableFeature[];
+  /** A button for what still works while one of `features` is paused. */
   pausedAction?: ReactNode;
   input: AmountInput;
   /** The label of the button that enters the whole balance. */
@@ -35,7 +36,7 @@ interface AmountEntryProps extends WalletSelector {
 /** The screen on which the user types an amount to take from a balance. */
 export function AmountEntry({
   walletId,
-  feature,
+  features,
   pausedAction,
   input,
   maximumLabel,
@@ -65,7 +66,7 @@ export function AmountEntry({
     </>
   );
   return (
-    <PaymentGate walletId={walletId} features={[feature]} action={pausedAction}>
+    <PaymentGate walletId={walletId} features={features} action={pausedAction}>
       <WalletScreen footer={footer}>
         <Column fillsHeight gap={useIsCompact() ? 0 : 12}>
           {children}

@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { HttpResponse } from 'msw/http';
 import { buildErrorResponse, dropConnection, stubRoute } from '../../../test/api-stub.ts';
 import { confirmTransfer, enterPin, storeSession } from '../../../test/app-driver.tsx';
+import { pollUntil } from '../../../test/polls.ts';
 import { buildTransaction, buildWallet, PIN } from '../../../test/records.ts';
 import { startApp } from '../../../test/start-app.ts';
 
@@ -88,11 +89,17 @@ it('shows a rejected payment as completed if a repeat of its request was execute
   expect(await screen.findByLabelText('Status: Completed')).toBeOnTheScreen();
 });
 
+it('shows a rejected payment as pending until its id is voided', async () => {
+  await sendWithLostResponse(() => buildErrorResponse('insufficient_balance'));
+
+  expect(screen.getByLabelText('Status: Pending')).toBeOnTheScreen();
+});
+
 describe('after the server refuses the session', () => {
   async function loseSession() {
     const app = await sendWithLostResponse();
     const walletRoute = stubRoute('GET', '/wallet', () => buildErrorResponse('invalid_session'));
-    await screen.findByText('Continue with phone number');
+    await pollUntil(() => expect(screen.queryByText('Continue with phone number')).toBeOnTheScreen());
     walletRoute.mockImplementation(() => buildWallet());
     return app;
   }

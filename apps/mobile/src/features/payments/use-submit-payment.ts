@@ -19,8 +19,8 @@ interface Payment extends WalletSelector {
 }
 
 function buildUnconfirmedTransaction(
-  { id, walletId }: PaymentRequest,
-  expected: ExpectedTransaction,
+  id: string,
+  { walletId, expectedTransaction }: Payment,
   now: Date,
 ): UnconfirmedTransaction {
   return {
@@ -38,7 +38,7 @@ function buildUnconfirmedTransaction(
     failureReason: null,
     createdAt: now.toISOString(),
     updatedAt: now.toISOString(),
-    ...expected,
+    ...expectedTransaction,
   };
 }
 
@@ -61,9 +61,7 @@ export function useSubmitPayment(): (payment: Payment) => Promise<string | null>
     let isSent = false;
     unconfirmedPayments.inFlightIds.add(id);
     try {
-      await unconfirmedPayments.addPayment(
-        buildUnconfirmedTransaction(request, payment.expectedTransaction, serverClock.getNow()),
-      );
+      await unconfirmedPayments.addPayment(buildUnconfirmedTransaction(id, payment, serverClock.getNow()));
       isSent = true;
       cacheTransaction(await payment.sendRequest(request));
       await unconfirmedPayments.removePayment(id);
@@ -79,14 +77,22 @@ export function useSubmitPayment(): (payment: Payment) => Promise<string | null>
     return id;
   }
 
-  /** Voids a rejected `id`. Returns true if a copy of the request, repeated by the network stack, was executed first. */
-  async function resolveRejectedId(id: string): Promise<boolean> {
-    const transaction = (await api.resolveTransaction(id).catch(() => null))?.transaction;
-    if (transaction) {
-      cacheTransaction(transaction);
-      refreshLedger();
+  /**
+   * Voids the `id` of a rejected request, because the network stack can have sent a second copy. Returns false if that
+   * copy was executed, or if its outcome is still unknown.
+   */
+  async function voidRejectedId(id: string, payment: Payment): Promise<boolean> {
+    try {
+      const { transaction } = await api.resolveTransaction(id);
+      if (transaction) {
+        cacheTransaction(transaction);
+        refreshLedger();
+      }
+      return transaction === null;
+    } catch {
+      await unconfirmedPayments.addPayment(buildUnconfirmedTransaction(id, payment, serverClock.getNow()));
+      return false;
     }
-    return Boolean(transaction);
   }
 
   return async (payment) => {
@@ -98,7 +104,7 @@ export function useSubmitPayment(): (payment: Payment) => Promise<string | null>
         sendRequest: (authorization) => sendOnce(payment, { id, walletId, authorization }),
       });
     } catch (error) {
-      if (isDefiniteRejection(error) && (await resolveRejectedId(id))) {
+      if (isDefiniteRejection(error) && !(await voidRejectedId(id, payment))) {
         return id;
       }
       haptics.playFeedback('failure');

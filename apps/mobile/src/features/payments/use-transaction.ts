@@ -18,11 +18,14 @@ function getPollIntervalMs(transaction: Transaction | undefined, pollCount: numb
   return isFrequent ? LIGHTNING_POLL_INTERVAL_MS : POLL_INTERVAL_MS;
 }
 
-/** Returns a function that stores a transaction for `useTransaction`, so that its screen opens with data. */
-export function useCacheTransaction(): (transaction: Transaction) => void {
+/** Returns a function that stores a transaction for `useTransaction`, so that its screen opens with data. A stale one is refetched. */
+export function useCacheTransaction(): (transaction: Transaction, options?: { isStale: boolean }) => void {
   const queryClient = useQueryClient();
   return useCallback(
-    (transaction) => void queryClient.setQueryData(buildLedgerKey('transaction', transaction.id), transaction),
+    (transaction, options) =>
+      void queryClient.setQueryData(buildLedgerKey('transaction', transaction.id), transaction, {
+        updatedAt: options?.isStale ? 0 : undefined,
+      }),
     [queryClient],
   );
 }

@@ -22,7 +22,7 @@ export function SendAmountScreen({ navigation, route }: ScreenProps<'SendAmount'
   return (
     <AmountEntry
       walletId={walletId}
-      feature="internal"
+      features={['internal']}
       input={input}
       maximumLabel={t('send.sendAll')}
       onSubmit={openReview}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../routes/index.ts';
 import { useScreenTitle } from '../../routes/use-screen-title.ts';
 import { Button } from '../../ui/Button.tsx';
-import { useDescribePause, usePause } from '../availability/index.ts';
+import { usePause } from '../availability/index.ts';
 import {
   AmountEntry,
   BitcoinOutageView,
@@ -16,15 +16,36 @@ import { useWallet, WalletScreen } from '../wallet/index.ts';
 import { useBitcoinStatus, useConversionRate } from './queries.ts';
 import { selectBalance } from './select-balance.ts';
 
+/** Returns the button that avoids a pause: the bitcoin balance, or the address of a unified code. Undefined if neither does. */
+function usePausedAction(
+  { navigation, route }: ScreenProps<'SendBitcoinAmount'>,
+  onPayWithBitcoin: () => void,
+): ReactNode {
+  const { t } = useTranslation();
+  const { onchainDestination: destination, ...review } = route.params.review;
+  const minimumSats = route.params.onchainMinimumSats;
+  const isRailPaused = usePause(route.params.rail) !== undefined;
+  const isOnchainPaused = usePause('onchain') !== undefined;
+  if (!isRailPaused) {
+    return <Button label={t('send.payWithBitcoin')} onPress={onPayWithBitcoin} />;
+  }
+  if (!destination || isOnchainPaused) {
+    return undefined;
+  }
+  return (
+    <Button
+      label={t('pauses.payOnchain')}
+      onPress={() => navigation.setParams({ rail: 'onchain', minimumSats, review: { ...review, destination } })}
+    />
+  );
+}
+
 /** Asks for the amount of an invoice, address or LNURL that states none. */
 export function SendBitcoinAmountScreen({ navigation, route }: ScreenProps<'SendBitcoinAmount'>): ReactNode {
   const { t } = useTranslation();
   const { review, rail, minimumSats } = route.params;
   const { walletId, payRequest } = review;
   const bitcoinStatus = useBitcoinStatus();
-  const describePause = useDescribePause();
-  const conversionPause = usePause('conversion');
-  const isOnchainPaused = usePause('onchain') !== undefined;
   const centsPerBtc = useConversionRate();
   const { data: wallet } = useWallet(walletId);
   const initialSats = route.params.initialSats ?? 0;
@@ -36,6 +57,7 @@ export function SendBitcoinAmountScreen({ navigation, route }: ScreenProps<'Send
     convertAmount: convertRoundingUp,
   });
   const { amount, amountSats, currency, isMaximum } = input;
+  const pausedAction = usePausedAction({ navigation, route }, () => input.setCurrency('BTC'));
   useScreenTitle(payRequest?.name ?? t(`send.destinationTitles.${rail}`));
 
   if (bitcoinStatus?.isAvailable === false) {
@@ -53,35 +75,15 @@ export function SendBitcoinAmountScreen({ navigation, route }: ScreenProps<'Send
   }
 
   const range = payRequest ?? { minimumSats, maximumSats: MAX_AMOUNT };
-
-  function findErrorMessage(): string | null {
-    if (currency === 'USD' && conversionPause) {
-      return `${describePause(conversionPause)} ${t('pauses.payFromBitcoin')}`;
-    }
-    if (amount === 0) {
-      return null;
-    }
-    return amountSats === null ? t('send.needsRate') : describeRangeError(amountSats, range, t);
-  }
-
-  const { onchainDestination, ...sharedReview } = review;
-  const onchainButton =
-    onchainDestination && !isOnchainPaused ? (
-      <Button
-        label={t('pauses.payOnchain')}
-        onPress={() =>
-          navigation.setParams({ rail: 'onchain', review: { ...sharedReview, destination: onchainDestination } })
-        }
-      />
-    ) : undefined;
+  const errorMessage = amountSats === null ? t('send.needsRate') : describeRangeError(amountSats, range, t);
   return (
     <AmountEntry
       walletId={walletId}
-      feature={rail}
-      pausedAction={onchainButton}
+      features={currency === 'USD' ? [rail, 'conversion'] : [rail]}
+      pausedAction={pausedAction}
       input={input}
       maximumLabel={t('send.sendAll')}
-      errorMessage={findErrorMessage()}
+      errorMessage={amount > 0 ? errorMessage : null}
       emptyHint={payRequest && describeRange(payRequest, t)}
       hint={isMaximum ? t('send.sendAllHint') : null}
       onSubmit={openReview}

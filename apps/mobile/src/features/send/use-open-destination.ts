@@ -42,8 +42,12 @@ export function useOpenDestination({
       const minimumSats = getDustLimitSats(destination.addressType);
       navigation.navigate('SendBitcoinAmount', { review, rail: 'onchain', minimumSats });
     } else {
-      const initialSats = destination.onchainAlternative && getFixedAmountSats(destination.onchainAlternative);
-      navigation.navigate('SendBitcoinAmount', { review, rail: 'lightning', minimumSats: 1, initialSats });
+      const { onchainAlternative } = destination;
+      const onchainParams = onchainAlternative && {
+        initialSats: getFixedAmountSats(onchainAlternative),
+        onchainMinimumSats: getDustLimitSats(onchainAlternative.addressType),
+      };
+      navigation.navigate('SendBitcoinAmount', { review, rail: 'lightning', minimumSats: 1, ...onchainParams });
     }
   }
 

@@ -20,7 +20,7 @@ import { ErrorMessage } from '../../ui/messages.tsx';
 import { SectionHeader } from '../../ui/SectionHeader.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { useIsCompact } from '../../ui/theme.ts';
-import { PauseBanner, PaymentGate } from '../availability/index.ts';
+import { PauseBanner, PaymentGate, usePause } from '../availability/index.ts';
 import { QuotedPaymentFooter } from '../convert/index.ts';
 import { BalanceOption } from '../payments/index.ts';
 import { useRate } from '../rates/index.ts';
@@ -91,6 +91,7 @@ export function TaxBill({ walletId, form, payment }: TaxBillProps): ReactNode {
   const { data: quote } = quoting;
   const cost = currency === 'USD' ? amountDueCents : quote?.inputAmount;
   const isUnaffordable = wallet && cost !== undefined && cost > getBalance(wallet, currency);
+  const pauseMessage = usePause('conversion') && quote ? t('pauses.titles.conversion') : null;
   const hasAmountChanged = hasErrorCode(payment.error, 'tax_amount_changed');
   const descriptions = {
     USD: wallet ? t('wallet.available', { amount: formatAmount(wallet.usdCents, 'USD') }) : t('common.loading'),
@@ -122,7 +123,7 @@ export function TaxBill({ walletId, form, payment }: TaxBillProps): ReactNode {
       <QuotedPaymentFooter
         label={t('taxes.pay', { amount: formatAmount(cost, currency) })}
         quote={quote}
-        validationMessage={isUnaffordable ? describeCode('insufficient_balance') : null}
+        validationMessage={isUnaffordable ? describeCode('insufficient_balance') : pauseMessage}
         error={hasAmountChanged ? null : payment.error}
         isBusy={payment.isPending || quoting.isFetching}
         onRefresh={refreshQuote}
@@ -130,14 +131,14 @@ export function TaxBill({ walletId, form, payment }: TaxBillProps): ReactNode {
       />
     );
   return (
-    <PaymentGate walletId={walletId} features={quote ? ['tax', 'conversion'] : ['tax']}>
+    <PaymentGate walletId={walletId} features={['tax']}>
       <WalletScreen footer={footer}>
         <TaxFormSummary
           form={form}
           previousCents={hasAmountChanged ? payment.variables?.form.amountDueCents : undefined}
         />
         <SectionHeader title={t('wallet.payFrom')} />
-        {currency === 'USD' && <PauseBanner feature="conversion" />}
+        {!quoting.isError && <PauseBanner feature="conversion" />}
         {CURRENCIES.map((option) => (
           <BalanceOption
             key={option}

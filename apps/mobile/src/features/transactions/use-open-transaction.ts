@@ -11,7 +11,7 @@ export function useOpenTransaction(): (transaction: DisplayedTransaction) => voi
   const cacheTransaction = useCacheTransaction();
   return (transaction) => {
     if (!('isUnconfirmed' in transaction)) {
-      cacheTransaction(transaction);
+      cacheTransaction(transaction, { isStale: true });
     }
     const { id, type, rail, status } = transaction;
     if (type === 'tax' && status !== 'void') {

@@ -14,7 +14,7 @@ export const en = {
     receivingDescription: 'Your terminals work as usual.',
   },
   safeTitle: 'Your money is safe',
-  safeDescription: 'It stays in the wallet.',
+  safeDescription: 'The balance stays in the wallet.',
   contactSupport: 'Contact support',
 };
 
@@ -34,6 +34,6 @@ export const es: typeof en = {
     receivingDescription: 'Tus terminales siguen activas.',
   },
   safeTitle: 'Tu dinero está seguro',
-  safeDescription: 'Se queda en la billetera.',
+  safeDescription: 'El saldo sigue en la billetera.',
   contactSupport: 'Contactar a soporte',
 };

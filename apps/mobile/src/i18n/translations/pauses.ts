@@ -34,13 +34,13 @@ export const en = {
   alternatives: 'What still works',
   safetyNote: 'Your money is safe. This screen updates as soon as the service is back.',
   payOnchain: 'Pay on-chain instead',
-  payFromBitcoin: 'You can still pay from your bitcoin balance.',
-  chargeInstead: { internal: 'You can still charge in dollars.', lightning: 'You can still charge by Lightning.' },
+  chargeInstead: { internal: 'Charge in dollars', lightning: 'Charge by Lightning' },
+  noChargeRail: 'The keypad returns as soon as you can charge again.',
 };
 
 export const es: typeof en = {
   title: 'Estado del servicio',
-  several: 'Algunos servicios están en pausa.',
+  several: 'Hay servicios en pausa.',
   paused: 'En pausa',
   available: 'Disponibles',
   pausedOption: '{{name}} · en pausa',
@@ -65,15 +65,15 @@ export const es: typeof en = {
   descriptions: {
     internal: 'Gratis, con quien tenga la app',
     lightning: 'Al instante, con otras billeteras',
-    onchain: 'Con cualquier dirección bitcoin',
+    onchain: 'Con cualquier dirección',
     bank: 'Con una cuenta vinculada',
     atm: 'Deposita o retira con un código',
     tax: 'Desde la billetera de un negocio',
     conversion: 'Entre dólares y bitcoin',
   },
   alternatives: 'Lo que sigue funcionando',
-  safetyNote: 'Tu dinero está seguro. Esta pantalla se actualiza en cuanto vuelva el servicio.',
+  safetyNote: 'Tu dinero está seguro. Esta pantalla se actualiza sola.',
   payOnchain: 'Pagar en cadena',
-  payFromBitcoin: 'Aún puedes pagar con tu saldo en bitcoin.',
-  chargeInstead: { internal: 'Aún puedes cobrar en dólares.', lightning: 'Aún puedes cobrar por Lightning.' },
+  chargeInstead: { internal: 'Cobrar en dólares', lightning: 'Cobrar por Lightning' },
+  noChargeRail: 'El teclado vuelve en cuanto puedas cobrar de nuevo.',
 };
