@@ -36,7 +36,7 @@ import { registerAdmissionControl } from './http/admission-control.ts';
 import { registerErrorHandlers } from './http/error-handlers.ts';
 import { registerOpenApi } from './http/openapi.ts';
 import { QuietLogController, registerRequestLog } from './http/request-log.ts';
-import { registerRequestRateLimit } from './http/request-rate-limit.ts';
+import { registerDenialCounts, registerRequestRateLimit } from './http/request-rate-limit.ts';
 import { registerResponseHeaders } from './http/response-headers.ts';
 import type { Server } from './http/server.ts';
 import { registerUploadLimits } from './http/upload-limits.ts';
@@ -112,7 +112,8 @@ export async function createServer(
 
   // Hooks of one kind run in the order of these calls.
   registerAccessControl(server, context);
-  const requestCounts = registerAdmissionControl(server);
+  const isThrottled = registerDenialCounts(server, context);
+  const requestCounts = registerAdmissionControl(server, isThrottled);
   registerRequestRateLimit(server, context);
   registerUploadLimits(server);
   registerResponseHeaders(server, context.clock);

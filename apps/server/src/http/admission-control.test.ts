@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { connect } from 'node:net';
 import { createApiClient } from '@wallet/api';
 import { generatePhone } from '@wallet/dev/sample-data/identity.ts';
+import { sql } from 'kysely';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { startExtraServer } from '../../test/extra-server.ts';
 import { listRoutes } from '../../test/protected-routes.ts';
@@ -72,6 +73,30 @@ it('completes a payment while more unlocks are blocked than the pool has connect
   await waitForRequestCount('secretHash', 40);
 
   expect(await sendPayment(url)).toMatchObject({ status: 'completed' });
+});
+
+describe('with an address that has reached its limit of invalid tokens', () => {
+  async function startInvalidRequests() {
+    testContext.config.requestsPerMinutePerIp = 1;
+    const { server, url, waitForRequestCount } = await startExtraServer();
+    const headers = { authorization: 'Bearer atm.unknown' };
+    const sendRequest = () => server.inject({ method: 'POST', url: '/transfers', headers, remoteAddress: '127.0.0.2' });
+    await sendRequest();
+    const blocker = await testContext.database.startTransaction().execute();
+    await sql`lock table atms`.execute(blocker);
+    const responses = countConcurrentOutcomes(8, sendRequest);
+    onTestFinished(() => Promise.all([blocker.rollback().execute(), responses]));
+    await waitForRequestCount('throttledAuthentication', 8);
+    return { url, sendRequest };
+  }
+
+  it('refuses a ninth concurrent request from it', async () => {
+    expect((await (await startInvalidRequests()).sendRequest()).statusCode).toBe(503);
+  });
+
+  it('completes a payment from another address', async () => {
+    expect(await sendPayment((await startInvalidRequests()).url)).toMatchObject({ status: 'completed' });
+  });
 });
 
 it('accepts a sign-up while 256 clients withhold their bodies', async () => {

@@ -1,5 +1,5 @@
 import { Readable } from 'node:stream';
-import type { FastifyReply, FastifyRequest, HookHandlerDoneFunction } from 'fastify';
+import type { FastifyRequest } from 'fastify';
 import pLimit, { type LimitFunction } from 'p-limit';
 import { ApiError } from './api-error.ts';
 import { CLASS_BY_ROUTE, getRouteClass, ROUTE_CLASSES, type RouteClass } from './route-classes.ts';
@@ -10,7 +10,8 @@ const RETRY_AFTER_SECONDS = 1;
 declare module 'fastify' {
   interface FastifyRequest {
     routeClass: RouteClass;
-    hasSlot: boolean;
+    /** The class in which the request now holds a slot. */
+    slotClass: RouteClass | null;
   }
 }
 
@@ -59,39 +60,52 @@ function watchStream({ socket }: FastifyRequest, stream: Readable, onEnd: () => 
  * A request holds a slot while it is authenticated and while its handler runs, even if its client has disconnected.
  * It holds none while its body arrives, so slow clients cannot fill a class.
  */
-export function registerAdmissionControl(server: Server): RequestCounts {
+export function registerAdmissionControl(
+  server: Server,
+  isThrottled: (request: FastifyRequest) => boolean,
+): RequestCounts {
   const requestCounts = Object.fromEntries(Object.keys(ROUTE_CLASSES).map((name) => [name, 0])) as RequestCounts;
 
-  function acquireSlot(request: FastifyRequest, _reply: FastifyReply, done: HookHandlerDoneFunction): void {
-    const { routeClass } = request;
+  function findOverloadError(routeClass: RouteClass): ApiError | undefined {
     const { maxRequestCount } = ROUTE_CLASSES[routeClass];
-    if (requestCounts[routeClass] >= maxRequestCount) {
-      done(buildOverloadError(`routeClass=${routeClass} reached maxRequestCount=${maxRequestCount}`));
-      return;
+    return requestCounts[routeClass] >= maxRequestCount
+      ? buildOverloadError(`routeClass=${routeClass} reached maxRequestCount=${maxRequestCount}`)
+      : undefined;
+  }
+
+  /** Returns an error, and acquires nothing, if `slotClass` is full. */
+  function acquireSlot(request: FastifyRequest, slotClass: RouteClass): ApiError | undefined {
+    const error = findOverloadError(slotClass);
+    if (!error) {
+      requestCounts[slotClass] += 1;
+      request.slotClass = slotClass;
     }
-    requestCounts[routeClass] += 1;
-    request.hasSlot = true;
-    done();
+    return error;
   }
 
   function releaseSlot(request: FastifyRequest): void {
-    if (request.hasSlot) {
-      requestCounts[request.routeClass] -= 1;
-      request.hasSlot = false;
+    if (request.slotClass) {
+      requestCounts[request.slotClass] -= 1;
+      request.slotClass = null;
     }
   }
 
   server.decorateRequest('routeClass', 'other');
-  server.decorateRequest('hasSlot', false);
-  server.addHook('onRequest', (request, reply, done) => {
+  server.decorateRequest('slotClass', null);
+  server.addHook('onRequest', (request, _reply, done) => {
     request.routeClass = getRouteClass(request);
-    acquireSlot(request, reply, done);
+    const error = findOverloadError(request.routeClass);
+    if (error || request.routeOptions.config.roles === 'public') {
+      done(error);
+      return;
+    }
+    done(acquireSlot(request, isThrottled(request) ? 'throttledAuthentication' : 'authentication'));
   });
   server.addHook('preParsing', (request, _reply, _payload, done) => {
     releaseSlot(request);
     done();
   });
-  server.addHook('preHandler', acquireSlot);
+  server.addHook('preHandler', (request, _reply, done) => done(acquireSlot(request, request.routeClass)));
   server.addHook('onSend', (request, _reply, payload, done) => {
     if (payload instanceof Readable && !request.socket.destroyed) {
       watchStream(request, payload, () => releaseSlot(request));

@@ -1,6 +1,6 @@
 import { beforeEach, expect, it } from 'vitest';
 import { signInWithPin } from '../../test/accounts.ts';
-import { countConcurrentOutcomes } from '../../test/requests.ts';
+import { countConcurrentOutcomes, signInWithCode } from '../../test/requests.ts';
 import { advanceTime, createTestUser, publicApi, testApiUrl, testContext } from '../../test/test-server.ts';
 
 beforeEach(async () => {
@@ -20,8 +20,19 @@ it('refuses a caller’s request above the limit with the time to wait', async (
   await expect(user.api.getWallet()).rejects.toMatchObject({ status: 429, details: { retryAfterSeconds: 60 } });
 });
 
-it('counts all of a user’s sessions together', async () => {
-  await expect(signInWithPin(await createLimitedUser())).rejects.toMatchObject({ code: 'rate_limited' });
+it('counts a user’s unlocked sessions together', async () => {
+  const { api } = await signInWithPin(await createLimitedUser());
+
+  await expect(api.getWallet()).rejects.toMatchObject({ code: 'rate_limited' });
+});
+
+it('serves the owner while a session without the PIN is above the limit', async () => {
+  const user = await createTestUser();
+  const { api } = await signInWithCode(user.phone);
+
+  await countConcurrentOutcomes(5, () => api.getSessionStatus());
+
+  expect(await user.api.getWallet()).toMatchObject({ usdCents: 0 });
 });
 
 it('serves another user at the same address', async () => {

@@ -19,8 +19,12 @@ export const ROUTE_CLASSES = {
   secretHash: { maxRequestCount: 256, concurrency: 2 },
   upload: { maxRequestCount: 32, concurrency: 1 },
   export: { maxRequestCount: 4 },
-  health: { maxRequestCount: 256 },
+  health: { maxRequestCount: Infinity },
   other: { maxRequestCount: 1024 },
+  // A request is in one of these until its token is checked. Many users can share an address, so one that sends too
+  // many invalid tokens is throttled instead of blocked.
+  authentication: { maxRequestCount: 8192 },
+  throttledAuthentication: { maxRequestCount: 8 },
 } satisfies Record<string, RouteClassLimits>;
 
 export type RouteClass = keyof typeof ROUTE_CLASSES;

@@ -6,14 +6,46 @@ import { signInWithCode } from '../../test/requests.ts';
 import { waitUntil } from '../../test/wait-until.ts';
 import { MAX_BUFFERED_UPLOAD_BYTES, PROGRESS_INTERVAL_MS } from './upload-limits.ts';
 
-/** Starts two uploads that together reserve the whole buffer and send nothing. */
-async function fillUploadBuffer() {
+const UPLOAD_BYTES = MAX_BUFFERED_UPLOAD_BYTES / 2;
+
+/** Starts two uploads that together declare the size of the buffer, and send nothing. */
+async function startUploads() {
   const extra = await startExtraServer();
   const { token } = await signInWithCode();
-  const uploads = [1, 2].map(() => extra.sendHeaders('/kyc', { token, bodyBytes: MAX_BUFFERED_UPLOAD_BYTES / 2 }));
+  const sockets = [];
+  extra.server.server.on('connection', (socket) => sockets.push(socket));
+  const uploads = [1, 2].map(() => extra.sendHeaders('/kyc', { token, bodyBytes: UPLOAD_BYTES }));
   await extra.waitForAdmissions(2);
-  return { ...extra, token, uploads };
+
+  async function fillBuffer() {
+    uploads.forEach(({ clientRequest }) => clientRequest.write(Buffer.alloc(UPLOAD_BYTES - 1, ' ')));
+    await waitUntil(() => expect(sockets.filter((socket) => socket.bytesRead > UPLOAD_BYTES)).toHaveLength(2));
+  }
+  return { ...extra, token, uploads, fillBuffer };
 }
+
+async function fillUploadBuffer() {
+  const scenario = await startUploads();
+  await scenario.fillBuffer();
+  return scenario;
+}
+
+it('accepts an upload while others have only declared their length', async () => {
+  const { url, token } = await startUploads();
+
+  expect(await createApiClient({ baseUrl: url, token }).submitKyc(buildKycRequest())).toEqual({});
+});
+
+it('refuses an admitted upload whose bytes no longer fit', async () => {
+  const { sendHeaders, token, waitForAdmissions, fillBuffer } = await startUploads();
+  const { clientRequest, response } = sendHeaders('/kyc', { token, bodyBytes: 1000 });
+  await waitForAdmissions(3);
+  await fillBuffer();
+
+  clientRequest.end(' '.repeat(1000));
+
+  expect((await response).statusCode).toBe(503);
+});
 
 it('refuses an upload above 15 MiB before its body arrives', async () => {
   const { sendHeaders } = await startExtraServer();
@@ -43,7 +75,7 @@ it('frees the buffer of an upload whose client disconnects', async () => {
 it('disconnects an upload that makes no progress', async () => {
   vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
   onTestFinished(() => vi.useRealTimers());
-  const { uploads } = await fillUploadBuffer();
+  const { uploads } = await startUploads();
 
   vi.advanceTimersByTime(PROGRESS_INTERVAL_MS);
 

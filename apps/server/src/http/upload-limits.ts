@@ -1,5 +1,7 @@
+import { Transform } from 'node:stream';
 import type { FastifyRequest } from 'fastify';
 import { buildOverloadError } from './admission-control.ts';
+import type { ApiError } from './api-error.ts';
 import type { Server } from './server.ts';
 
 /** The bodies of all uploads in one process. Parsing and decoding need about four times as much memory. */
@@ -7,11 +9,8 @@ export const MAX_BUFFERED_UPLOAD_BYTES = 16 * 1024 * 1024;
 export const PROGRESS_INTERVAL_MS = 15_000;
 /** Each interval must deliver this share of the body, so an upload lasts at most the app's timeout of two minutes. */
 const MIN_PROGRESS_RATIO = 1 / 8;
-
-/** Returns the most bytes that the body can have. Fastify refuses a larger Content-Length before it reads the body. */
-function getMaxBodyBytes({ headers, routeOptions }: FastifyRequest): number {
-  return Math.min(Number(headers['content-length'] ?? Infinity), routeOptions.bodyLimit);
-}
+/** Assumed for a chunked body, which declares no length. */
+const TYPICAL_BODY_BYTES = 1024 * 1024;
 
 function disconnectIfSlow({ raw, socket }: FastifyRequest, bodyBytes: number): void {
   let previousBytesRead = socket.bytesRead;
@@ -26,28 +25,54 @@ function disconnectIfSlow({ raw, socket }: FastifyRequest, bodyBytes: number): v
 
 /** Bounds the memory and the duration of uploads. Call it after the access control and the admission control. */
 export function registerUploadLimits(server: Server): void {
-  const reservedBytesByRequest = new Map<FastifyRequest, number>();
+  const receivedBytesByRequest = new Map<FastifyRequest, number>();
 
-  server.addHook('preParsing', (request, _reply, _payload, done) => {
+  function findBufferError(addedBytes: number): ApiError | undefined {
+    const totalBytes = receivedBytesByRequest.values().reduce((sum, byteCount) => sum + byteCount, addedBytes);
+    return totalBytes > MAX_BUFFERED_UPLOAD_BYTES
+      ? buildOverloadError(`totalBytes=${totalBytes} exceeds the upload buffer`)
+      : undefined;
+  }
+
+  /** Only bytes that have arrived count, so declaring a length occupies nothing. */
+  function createByteCounter(request: FastifyRequest): Transform {
+    receivedBytesByRequest.set(request, 0);
+    return new Transform({
+      transform(chunk: Buffer, _encoding, done) {
+        const error = findBufferError(chunk.length);
+        const receivedBytes = receivedBytesByRequest.get(request);
+        if (receivedBytes !== undefined) {
+          receivedBytesByRequest.set(request, receivedBytes + chunk.length);
+        }
+        done(error, chunk);
+      },
+      // Fastify answers this stream's error while it reads the body. It has no listener after an earlier refusal.
+    }).on('error', () => receivedBytesByRequest.delete(request));
+  }
+
+  server.addHook('preParsing', (request, _reply, payload, done) => {
     if (request.routeClass !== 'upload' || request.raw.destroyed) {
       done();
       return;
     }
-    const bodyBytes = getMaxBodyBytes(request);
-    const totalBytes = reservedBytesByRequest.values().reduce((sum, byteCount) => sum + byteCount, bodyBytes);
-    if (totalBytes > MAX_BUFFERED_UPLOAD_BYTES) {
-      done(buildOverloadError(`totalBytes=${totalBytes} exceeds the upload buffer`));
+    // Fastify refuses a length above `bodyLimit` with 413 after this hook.
+    const bodyBytes = Math.min(
+      Number(request.headers['content-length'] ?? TYPICAL_BODY_BYTES),
+      request.routeOptions.bodyLimit,
+    );
+    const error = findBufferError(bodyBytes);
+    if (error) {
+      done(error);
       return;
     }
-    reservedBytesByRequest.set(request, bodyBytes);
     disconnectIfSlow(request, bodyBytes);
-    // An interrupted upload may get no response. A complete one keeps its reservation until the handler has ended.
-    request.raw.once('close', () => request.raw.readableEnded || reservedBytesByRequest.delete(request));
-    done();
+    // An interrupted upload gets no response. A complete one is counted until its handler has ended.
+    request.raw.once('close', () => request.raw.readableEnded || receivedBytesByRequest.delete(request));
+    done(null, payload.pipe(createByteCounter(request)));
   });
 
   server.addHook('onSend', (request, _reply, _payload, done) => {
-    reservedBytesByRequest.delete(request);
+    receivedBytesByRequest.delete(request);
     done();
   });
 }
