@@ -9,6 +9,9 @@ import { createExpoPushGateway } from './gateways/push/expo-push-gateway.ts';
 import { createSmtpSmsGateway } from './gateways/sms/smtp-sms-gateway.ts';
 import { createHttpsTaxGateway } from './gateways/tax/https-tax-gateway.ts';
 
+/** TCP keepalive does not detect a query that is written after the database's host has died. */
+const QUERY_TIMEOUT_MS = 30_000;
+
 /** Constructs the real adapters. It opens no connection. */
 export function createProductionContext(environment: Environment): Context {
   const logger = createLogger(environment.LOG_LEVEL);
@@ -30,7 +33,7 @@ export function createProductionContext(environment: Environment): Context {
       trustedProxies: environment.TLS_PROXY_ADDRESSES,
       tls: cert && key ? { cert, key } : null,
     },
-    database: createDatabase(environment.DATABASE_URL, logger),
+    database: createDatabase(environment.DATABASE_URL, logger, QUERY_TIMEOUT_MS),
     databaseUrl: environment.DATABASE_URL,
     gateways: {
       bank: createHttpsBankGateway({

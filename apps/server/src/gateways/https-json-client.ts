@@ -29,6 +29,30 @@ export const notFoundSchema = z.unknown().transform(() => null);
 
 const REQUEST_TIMEOUT_MS = 7000;
 const MAX_RESPONSE_BYTES = 1024 * 1024;
+const MAX_CONSECUTIVE_TIMEOUTS = 5;
+const SUSPENSION_MS = 30_000;
+
+/** Returns a wrapper that fails at once while a service hangs, so that its requests do not occupy every job slot. */
+function createCircuitBreaker(): <Result>(sendRequest: () => Promise<Result>) => Promise<Result> {
+  let timeoutCount = 0;
+  let suspendedUntilMs = 0;
+  return async (sendRequest) => {
+    if (performance.now() < suspendedUntilMs) {
+      throw new Error(`requests are suspended after timeoutCount=${timeoutCount}`);
+    }
+    try {
+      const result = await sendRequest();
+      timeoutCount = 0;
+      return result;
+    } catch (error) {
+      timeoutCount = (error as Error).name === 'TimeoutError' ? timeoutCount + 1 : 0;
+      if (timeoutCount >= MAX_CONSECUTIVE_TIMEOUTS) {
+        suspendedUntilMs = performance.now() + SUSPENSION_MS;
+      }
+      throw error;
+    }
+  };
+}
 
 export function createHttpsJsonClient({ baseUrl, apiKey, certificateAuthority }: HttpsClientConfig): HttpsJsonClient {
   const dispatcher = new Agent({ connect: { ca: certificateAuthority }, maxResponseSize: MAX_RESPONSE_BYTES });
@@ -52,5 +76,9 @@ export function createHttpsJsonClient({ baseUrl, apiKey, certificateAuthority }:
     return result.data;
   }
 
-  return { sendRequest, close: () => dispatcher.close() };
+  const runUnlessSuspended = createCircuitBreaker();
+  return {
+    sendRequest: (jsonRequest) => runUnlessSuspended(() => sendRequest(jsonRequest)),
+    close: () => dispatcher.close(),
+  };
 }

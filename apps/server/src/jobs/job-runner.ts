@@ -1,10 +1,19 @@
 import { EventEmitter } from 'node:events';
 import { run, type Runner, type RunnerOptions, type WorkerEvents } from 'graphile-worker';
+import pg from 'pg';
 import type { Context } from '../context.ts';
 import { createWorkerLogger } from '../database/worker-logger.ts';
 import { startInterval } from './start-interval.ts';
 
 const RESTART_INTERVAL_MS = 1000;
+/** With these, a connection to a host that died silently fails and is replaced within about a minute. */
+const POOL_OPTIONS: pg.PoolConfig = {
+  connectionTimeoutMillis: 10_000,
+  query_timeout: 30_000,
+  maxLifetimeSeconds: 60,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
+};
 
 export type JobRunner = Pick<Runner, 'addJob' | 'events' | 'stop'>;
 
@@ -13,10 +22,14 @@ export async function startJobRunner(
   { databaseUrl, logger }: Context,
   options: Pick<RunnerOptions, 'concurrency' | 'crontab' | 'taskList'>,
 ): Promise<JobRunner> {
+  const pgPool = new pg.Pool({ ...POOL_OPTIONS, connectionString: databaseUrl });
+  const logFailure = (err: Error): void => logger.warn({ err }, 'a connection of the job runner failed');
+  pgPool.on('error', logFailure).on('connect', (client) => client.on('error', logFailure));
+
   const events: WorkerEvents = new EventEmitter();
   const runnerOptions: RunnerOptions = {
     ...options,
-    connectionString: databaseUrl,
+    pgPool,
     events,
     noHandleSignals: true,
     logger: createWorkerLogger(logger),
@@ -43,6 +56,7 @@ export async function startJobRunner(
       if (isRunning) {
         await runner.stop();
       }
+      await pgPool.end();
     },
   };
 }
