@@ -4,6 +4,7 @@ import { createApiClient } from '@wallet/api';
 import { createConsoleClient } from '@wallet/api/console';
 import { fundWallet } from '@wallet/dev/sample-data/funds.ts';
 import { buildKycRequest } from '@wallet/dev/sample-data/identity.ts';
+import { sql } from 'kysely';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { createTestAtm } from '../test/dollar-transfers.ts';
 import { createTestOperator, getTotpCode, inviteOperator } from '../test/operators.ts';
@@ -11,6 +12,7 @@ import { buildPaymentRequest, buildTransferRequest } from '../test/requests.ts';
 import { advanceTime, createTestUser, testContext } from '../test/test-server.ts';
 import { createLogger } from './create-logger.ts';
 import { createServer } from './create-server.ts';
+import { runDueWork } from './create-worker.ts';
 import { decideKyc } from './features/kyc/index.ts';
 
 const PHONE = '+50371824936';
@@ -31,6 +33,7 @@ const secrets = {
   cashCode: undefined,
   atmCredential: undefined,
   activationToken: undefined,
+  unusedActivationToken: undefined,
   totpSecret: undefined,
   operatorToken: undefined,
 };
@@ -78,6 +81,21 @@ async function moveMoney(api) {
   await createApiClient({ baseUrl, token: secrets.treasuryKey }).getInventory();
 }
 
+async function runWorkerThroughBankOutage() {
+  for (const isAvailable of [false, true]) {
+    testContext.fakes.bank.server.isAvailable = isAvailable;
+    await runDueWork({ ...testContext, logger });
+    await advanceTime({ seconds: 5 });
+  }
+}
+
+/** PostgreSQL's error quotes the user's whole row. */
+async function causeConstraintViolation(api) {
+  await sql`alter table users add constraint failure check (false) not valid`.execute(testContext.database);
+  await expect(api.changePin({ currentPin: secrets.pin, newPin: secrets.newPin })).rejects.toThrow();
+  await sql`alter table users drop constraint failure`.execute(testContext.database);
+}
+
 async function sendRefusedRequests(api) {
   await expect(api.unlockSession({ pin: secrets.wrongPin })).rejects.toThrow();
   await expect(api.unlockSession({ pin: `${secrets.pin} ` })).rejects.toThrow();
@@ -88,7 +106,9 @@ async function sendRefusedRequests(api) {
 
 async function activateAndSignInOperator() {
   const consoleApi = createConsoleClient({ baseUrl });
-  const { activationToken } = await inviteOperator(await createTestOperator('administrator'));
+  const administrator = await createTestOperator('administrator');
+  secrets.unusedActivationToken = (await inviteOperator(administrator)).activationToken;
+  const { activationToken } = await inviteOperator(administrator);
   const { email, totpSecret } = await consoleApi.startActivation({ activationToken });
   const password = secrets.operatorPassword;
   await consoleApi.completeActivation({ activationToken, password, totpSecret, totpCode: getTotpCode({ totpSecret }) });
@@ -100,6 +120,8 @@ async function activateAndSignInOperator() {
 beforeAll(async () => {
   const api = await signUp();
   await moveMoney(api);
+  await runWorkerThroughBankOutage();
+  await causeConstraintViolation(api);
   await sendRefusedRequests(api);
   await api.changePin({ currentPin: secrets.pin, newPin: secrets.newPin });
   await activateAndSignInOperator();
@@ -110,8 +132,10 @@ beforeAll(async () => {
 
 it.each([
   { outputName: 'log', expected: '"code":"wrong_pin"' },
+  { outputName: 'log', expected: 'violates check constraint' },
+  { outputName: 'log', expected: 'a payment attempt ended with an unknown outcome' },
   { outputName: 'dump', expected: 'Ximena Portillo' },
-])('records the scenario in the $outputName', ({ outputName, expected }) => {
+])('records $expected in the $outputName', ({ outputName, expected }) => {
   expect(outputs[outputName]).toContain(expected);
 });
 
