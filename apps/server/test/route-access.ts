@@ -171,6 +171,8 @@ export const ROUTE_ACCESS = [
       'POST /console/api/reconciliations',
       'GET /console/api/reconciliations/:id',
       'GET /console/api/corrections',
+      'GET /console/api/partial-invoices',
+      'POST /console/api/partial-invoices/:id/credit',
       'POST /console/api/corrections',
     ],
   },
