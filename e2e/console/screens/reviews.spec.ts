@@ -1,5 +1,6 @@
 import { drawIdCard, drawSelfie, drawTaxCard } from '@wallet/dev/sample-data/draw-photos.ts';
 import { generatePhone, TAX_ID } from '../../support/business-data.ts';
+import { captureQueryStates } from '../support/capture-query-states.ts';
 import { createApplicant, createApprovedUser } from '../support/console-data.ts';
 import { test } from '../support/fixtures.ts';
 
@@ -14,7 +15,15 @@ test('identity reviews', async ({ app, page, backend }) => {
   await app.waitForText(applicant.fullName);
   await app.captureScreen('identity-queue');
 
-  await app.pressLink(t('reviews:startReviewing'));
+  await captureQueryStates(app, {
+    name: 'identity-case-photo',
+    apiPath: `/kyc-cases/${applicant.caseId}/photos/selfie`,
+    async openPage() {
+      await app.pressLink(t('reviews:startReviewing'));
+      await page.getByRole('img', { name: t('reviews:photos.idPhoto') }).waitFor();
+    },
+  });
+  await app.pressButton(t('common:retry'));
   await page.getByRole('img', { name: t('reviews:photos.selfie') }).waitFor();
   await app.captureScreen('identity-case');
   await app.pressButton(t('reviews:decisions.approved.submit'));
@@ -26,6 +35,7 @@ test('identity reviews', async ({ app, page, backend }) => {
   await app.pressLink(t('reviews:nextCase'));
   await app.waitForText(holder.fullName);
   await app.pressButton(t('reviews:photos.zoomIn'), page.getByRole('region', { name: t('reviews:photos.idPhoto') }));
+  await app.pressButton(t('reviews:photos.rotate'), page.getByRole('region', { name: t('reviews:photos.selfie') }));
   await app.captureScreen('identity-case-duplicate-zoomed');
   await app.pressButton(t('reviews:decisions.rejected.submit'));
   await page.getByLabel(t('reviews:rejectionReasons.duplicateId')).check();

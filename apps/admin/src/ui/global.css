@@ -22,11 +22,6 @@ p:not([data-truncate]) {
   border-color: var(--color-textMuted);
 }
 
-.mantine-Radio-description {
-  margin-top: 1px;
-  font-size: var(--mantine-font-size-xs);
-}
-
 .mantine-InputWrapper-label {
   margin-bottom: 6px;
 }
@@ -36,4 +31,8 @@ p:not([data-truncate]) {
   margin-top: 6px;
   font-size: var(--mantine-font-size-xs);
   line-height: 1.4;
+}
+
+.mantine-Radio-description {
+  margin-top: 1px;
 }

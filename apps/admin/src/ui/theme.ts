@@ -120,6 +120,7 @@ export const THEME = createTheme({
     Anchor: { defaultProps: { size: 'sm', fw: 500 } },
     Button: { defaultProps: { radius: 'xl', fw: 600 } },
     Checkbox: { defaultProps: { iconColor: 'var(--color-onPrimary)', radius: 'sm' } },
+    Code: { defaultProps: { bg: 'var(--color-neutralTint)' } },
     Divider: { defaultProps: { color: 'var(--color-border)' } },
     InputWrapper: { defaultProps: { inputWrapperOrder: ['label', 'input', 'error', 'description'] } },
     Menu: { defaultProps: { shadow: 'md', position: 'bottom-end' } },

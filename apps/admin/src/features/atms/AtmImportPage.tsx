@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { getErrorMessage } from '@wallet/api';
+import { getErrorMessage, hasErrorCode } from '@wallet/api';
 import { MAX_ATM_FILE_BYTES } from '@wallet/api/console';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -34,6 +34,16 @@ export function AtmImportPage(): ReactNode {
   });
   const isTooLarge = file !== null && file.size > MAX_ATM_FILE_BYTES;
 
+  function describeFileError(error: Error | null): string {
+    if (hasErrorCode(error, 'csv_missing_column')) {
+      // The server gives the column's English name, but the page lists the columns in the operator's language.
+      const columns: Record<string, { header: string }> = t('columns', { returnObjects: true });
+      const { field = '' } = error.details;
+      return getErrorMessage(error.code, language, { field: columns[field]?.header ?? field });
+    }
+    return isTooLarge ? getErrorMessage('csv_too_large', language) : describeError(error);
+  }
+
   function chooseFile(chosenFile: File): void {
     setFile(chosenFile);
     preview.reset();
@@ -47,7 +57,7 @@ export function AtmImportPage(): ReactNode {
       <FilePicker fileName={file?.name} onChoose={chooseFile} />
       {(isTooLarge || preview.isError) && (
         <Notice tone="danger" title={t('unreadableFile')}>
-          {isTooLarge ? getErrorMessage('csv_too_large', language) : describeError(preview.error)}
+          {describeFileError(preview.error)}
         </Notice>
       )}
       {preview.isPending && <PanelSkeleton lineCount={6} />}

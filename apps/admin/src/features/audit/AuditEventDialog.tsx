@@ -1,4 +1,4 @@
-import { Button, Stack, Text } from '@mantine/core';
+import { Button, Stack } from '@mantine/core';
 import type { AuditEvent } from '@wallet/api/console';
 import { PAUSABLE_FEATURES } from '@wallet/domain';
 import { ListFilter } from 'lucide-react';
@@ -8,9 +8,9 @@ import { MissingValue } from '../../ui/cells.tsx';
 import { Identifier } from '../../ui/copying.tsx';
 import { Dialog, DialogActions } from '../../ui/Dialog.tsx';
 import { Fact, FactList } from '../../ui/FactList.tsx';
-import { Inset } from '../../ui/Panel.tsx';
 import { DateTime } from '../../ui/time.tsx';
 import { useOperators } from '../operators/index.ts';
+import { RecordedValues } from './RecordedValues.tsx';
 
 /** Names an operator or a service. Users stay ids, because an administrator has no access to their identities. */
 export function EventTarget({ targetId }: Pick<AuditEvent, 'targetId'>): ReactNode {
@@ -32,7 +32,6 @@ interface AuditEventDialogProps {
 export function AuditEventDialog({ event, onFilter, onClose }: AuditEventDialogProps): ReactNode {
   const { t } = useTranslation(['audit', 'common']);
   const { targetId } = event;
-  const details = Object.entries(event.details).filter(([, value]) => value !== null);
   return (
     <Dialog title={t(`actions.${event.action}`)} onClose={onClose}>
       <Stack>
@@ -45,20 +44,7 @@ export function AuditEventDialog({ event, onFilter, onClose }: AuditEventDialogP
           </Fact>
           <Fact label={t('target')}>{targetId && <Identifier value={targetId} />}</Fact>
         </FactList>
-        {details.length > 0 && (
-          <Inset>
-            <Text fw={600} mb="sm">
-              {t('recordedValues')}
-            </Text>
-            <FactList>
-              {details.map(([name, value]) => (
-                <Fact key={name} label={name}>
-                  {String(value)}
-                </Fact>
-              ))}
-            </FactList>
-          </Inset>
-        )}
+        <RecordedValues details={event.details} />
         {targetId && (
           <DialogActions>
             <Button variant="default" leftSection={<ListFilter size={16} />} onClick={() => onFilter(targetId)}>

@@ -41,7 +41,12 @@ export function SignInPage(): ReactNode {
           size="md"
           {...form.getInputProps('email')}
         />
-        <PasswordField label={t('password')} size="md" {...form.getInputProps('password')} />
+        <PasswordField
+          label={t('password')}
+          autoFocus={expiredSession !== null}
+          size="md"
+          {...form.getInputProps('password')}
+        />
         <TotpField size="md" {...form.getInputProps('totpCode')} />
       </Form>
     </AccessLayout>
