@@ -1,3 +1,4 @@
+import { getErrorMessage } from '@wallet/api';
 import { createOperator } from '../support/console-data.ts';
 import { test } from '../support/fixtures.ts';
 
@@ -65,7 +66,7 @@ test('ATM import', async ({ app }) => {
   await app.captureScreen('atm-import');
   for (const [name, content, expectedText] of [
     ['error', 'Nombre;Horario\nApopa;06:00-20:00', t('atmImport:unreadableFile')],
-    ['empty', VALID_FILE.split('\n')[0], t('atmImport:empty.title')],
+    ['empty', VALID_FILE.split('\n')[0], getErrorMessage('csv_empty', app.language)],
     [
       'invalid-rows',
       `${VALID_FILE}Berlín;;norte;-88,53;06:00-20:00\nJuayúa;Plaza;13,84;-89,74;de día`,

@@ -17,6 +17,7 @@ export function createConsoleDriver(page, backend, language) {
 
   const driver = {
     page,
+    language,
     t,
     dialog,
     openPage: (pagePath) => page.goto(`${backend.apiUrl}/console${pagePath}`),

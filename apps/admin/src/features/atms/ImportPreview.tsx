@@ -1,6 +1,5 @@
 import { Button, Text } from '@mantine/core';
 import { atmFileSchema, type AtmImportRow } from '@wallet/api/console';
-import { FileSpreadsheet } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNavigate } from 'react-router';
@@ -14,7 +13,6 @@ import { showSuccess } from '../../ui/notifications.tsx';
 import { PaginatedTable } from '../../ui/paged-tables.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { StatusBadge } from '../../ui/StatusBadge.tsx';
-import { StatusView } from '../../ui/StatusView.tsx';
 import { OpeningHours } from './OpeningHours.tsx';
 
 const ACTION_TONES = { invalid: 'danger', create: 'success', update: 'primary', unchanged: 'neutral' } as const;
@@ -92,13 +90,6 @@ function ImportSummary({ fileBase64, rows }: ImportPreviewProps): ReactNode {
 
 export function ImportPreview({ fileBase64, rows }: ImportPreviewProps): ReactNode {
   const { t } = useTranslation(['atmImport', 'common']);
-  if (rows.length === 0) {
-    return (
-      <Panel isFlush>
-        <StatusView icon={FileSpreadsheet} tone="neutral" {...t('empty', { returnObjects: true })} />
-      </Panel>
-    );
-  }
   const columns: Column<AtmImportRow>[] = [
     { header: t('row'), width: 76, renderCell: ({ rowNumber }) => <Text c="dimmed">{rowNumber}</Text> },
     {

@@ -28,7 +28,6 @@ export const en = {
   invalidRows_other: '{{count}} rows have errors',
   invalidRowsAdvice: 'Correct the file, save it and choose it again.',
   nothingToImport: 'Every row matches an existing ATM, so there’s nothing to import.',
-  empty: { title: 'This file has no ATMs', description: 'Add one row for each machine below the column names.' },
   ready: 'Ready to import',
   summary: 'New: {{create}} · Updated: {{update}} · Unchanged: {{unchanged}}',
   submit_one: 'Import {{count}} ATM',
@@ -74,10 +73,6 @@ export const es: typeof en = {
   invalidRows_other: '{{count}} filas tienen errores',
   invalidRowsAdvice: 'Corrige el archivo, guárdalo y elígelo de nuevo.',
   nothingToImport: 'Todas las filas coinciden con cajeros existentes, así que no hay nada que importar.',
-  empty: {
-    title: 'Este archivo no tiene cajeros',
-    description: 'Agrega una fila por cajero debajo de los nombres de columna.',
-  },
   ready: 'Listo para importar',
   summary: 'Nuevos: {{create}} · Actualizados: {{update}} · Sin cambios: {{unchanged}}',
   submit_one: 'Importar {{count}} cajero',
