@@ -90,7 +90,14 @@ const REQUEST_FAULTS: Record<string, SendWithFault> = {
   /** A refusal leaves the request's id unused, so it is not final while a duplicate is in transit. */
   async lateDuplicate(simulation, request) {
     const reply = await sendOnce(simulation, request);
-    simulation.scheduler.scheduleTask(simulation.random.pickItem([0, 10, 500]), () => sendOnce(simulation, request));
+    simulation.scheduler.scheduleTask(simulation.random.pickItem([0, 10, 500]), async () => {
+      const laterReply = await sendOnce(simulation, request);
+      if (reply.type === 'accepted' && laterReply.type === 'refused' && laterReply.code !== 'rate_limited') {
+        simulation.record.violations.push(
+          `the repeat of an accepted request got code=${laterReply.code} instead of ${JSON.stringify(reply.body)}`,
+        );
+      }
+    });
     return reply.type === 'accepted' ? reply : { type: 'unknown' };
   },
 };

@@ -20,12 +20,15 @@ interface Replica extends BackendProcess {
 
 /** Two server processes and two worker processes. An exit that the cluster did not cause aborts the simulation. */
 export class Cluster {
+  /** All processes append to it. */
+  readonly logFile: string;
   readonly #replicas = new Map<`${ProcessRole}${ReplicaIndex}`, Replica>();
   readonly #events = new EventEmitter().setMaxListeners(0);
   readonly #context: DevContext;
   readonly #abortController: AbortController;
 
-  constructor(context: DevContext, abortController: AbortController) {
+  constructor(context: DevContext, logFile: string, abortController: AbortController) {
+    this.logFile = logFile;
     this.#context = context;
     this.#abortController = abortController;
     for (const role of ['server', 'worker'] as const) {
@@ -88,7 +91,11 @@ export class Cluster {
     if (this.#abortController.signal.aborted) {
       return;
     }
-    const options = { logLevel: process.env.LOG_LEVEL ?? 'silent', time: this.#context.clock.getNow() };
+    const options = {
+      logLevel: process.env.LOG_LEVEL ?? 'error',
+      logFile: this.logFile,
+      time: this.#context.clock.getNow(),
+    };
     const replica: Replica = { ...startProcess(this.#context, role, options), isReady: false };
     this.#replicas.set(`${role}${replicaIndex}`, replica);
 

@@ -7,7 +7,8 @@ export async function reconcileLedger({ context, record }: Simulation): Promise<
   const logger = context.logger.child({}, { level: process.env.LOG_LEVEL ?? 'silent' });
   const { sources } = await runReconciliation({ ...context, logger });
   sources.forEach(({ source, status }) => incrementCount(record.reconciliationCounts, `${source} ${status}`));
-  return sources
-    .filter(({ status }) => status !== 'matched')
-    .map((result) => `reconciliation has result=${JSON.stringify(result)}`);
+  const describeResult = (result: object): string => `reconciliation has result=${JSON.stringify(result)}`;
+  // A source can be unreachable during a fault, but a difference would alert an operator.
+  record.violations.push(...sources.filter(({ status }) => status === 'different').map(describeResult));
+  return sources.filter(({ status }) => status !== 'matched').map(describeResult);
 }

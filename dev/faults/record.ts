@@ -44,6 +44,8 @@ export interface SimulationRecord {
   prices: Set<number>;
   /** The cash that the machines have counted, less the cash that they have dispensed. */
   atmCashCents: number;
+  /** Those that a response shows by itself. */
+  violations: string[];
   faultCounts: Record<string, number>;
   errorCounts: Record<string, number>;
   /** By source and status. */
@@ -57,6 +59,7 @@ export function createRecord(): SimulationRecord {
     outsideSales: [],
     prices: new Set(),
     atmCashCents: 0,
+    violations: [],
     faultCounts: {},
     errorCounts: {},
     reconciliationCounts: {},

@@ -53,6 +53,7 @@ function planRounds({ operationCount, killCount }: SimulationOptions): Workload[
     kinds,
     operationCount: Math.floor((operationCount + index) / roundCount),
     killCount: Math.floor((killCount + index) / roundCount),
+    hasReconciliations: index % 2 === 1,
   }));
 }
 
@@ -64,7 +65,7 @@ function listUnsuccessfulKinds({ outcomeCounts }: AuditResult): OperationKind[] 
 function planExtraRound(unsuccessfulKinds: OperationKind[]): Workload {
   const extraKinds = unsuccessfulKinds.flatMap((kind) => repeatKind(kind, EXTRA_ROUND_WEIGHT));
   const kinds = [...OPERATION_KINDS, ...extraKinds];
-  return { kinds, operationCount: 2 * kinds.length, killCount: 0 };
+  return { kinds, operationCount: 2 * kinds.length, killCount: 0, hasReconciliations: false };
 }
 
 function listCoverageViolations(report: SimulationReport): string[] {
@@ -72,6 +73,13 @@ function listCoverageViolations(report: SimulationReport): string[] {
     ...listUnsuccessfulKinds(report).map(({ name }) => `no operation of kind=${name} succeeded`),
     ...REQUIRED_FAULT_NAMES.filter((name) => !report.faultCounts[name]).map((name) => `fault=${name} never occurred`),
   ];
+}
+
+/** A long round must not pass on the successes of earlier rounds. */
+function checkRoundProgress(before: AuditResult, after: AuditResult): string[] {
+  return OPERATION_KINDS.filter(
+    ({ name }) => after.outcomeCounts[name]?.succeeded === (before.outcomeCounts[name]?.succeeded ?? 0),
+  ).map(({ name }) => `no operation of kind=${name} succeeded in this round`);
 }
 
 async function runRounds(simulation: Simulation, options: SimulationOptions): Promise<SimulationReport> {
@@ -91,6 +99,9 @@ async function runRounds(simulation: Simulation, options: SimulationOptions): Pr
       await sendFeeds(forkSimulation(simulation));
       await runWorkload(forkSimulation(simulation), workload);
       const result = await recoverAndAudit(forkSimulation(simulation), openingDifferences);
+      if (workload.operationCount >= MIN_WEIGHTED_OPERATION_COUNT) {
+        result.violations.push(...checkRoundProgress(report, result));
+      }
       Object.assign(report, result, { operationCount: operations.length });
       options.onRoundEnd?.(report);
     }

@@ -1,3 +1,6 @@
+import { mkdtemp, readFile, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import { createLogger } from '@wallet/server/create-logger.ts';
 import { migrateDatabase } from '@wallet/server/database/migrate-database.ts';
 import pLimit, { type LimitFunction } from 'p-limit';
@@ -52,7 +55,13 @@ export async function startSimulation(
   const random = createRandom(seed);
   const network = createRailNetwork(context.fakes, random.forkGenerator());
   const scheduler = createScheduler((error) => abortController.abort(error));
-  const cluster = new Cluster(context, abortController);
+  const logDirectory = await mkdtemp(path.join(tmpdir(), 'wallet-faults-'));
+  resources.defer(() => rm(logDirectory, { recursive: true }));
+  const logFile = path.join(logDirectory, 'processes.log');
+  if (process.env.LOG_LEVEL) {
+    resources.defer(async () => console.log(await readFile(logFile, 'utf8')));
+  }
+  const cluster = new Cluster(context, logFile, abortController);
   resources.defer(async () => {
     abortController.abort();
     await cluster.stop();

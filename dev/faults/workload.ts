@@ -16,6 +16,8 @@ export interface Workload {
   kinds: OperationKind[];
   operationCount: number;
   killCount: number;
+  /** Reconciliation books what the workers have missed, so only a workload without it tests them alone. */
+  hasReconciliations: boolean;
 }
 
 export function forkSimulation(simulation: Simulation): Simulation {
@@ -71,7 +73,7 @@ export async function runWorkload(simulation: Simulation, workload: Workload): P
     while (startedCount < workload.operationCount) {
       signal.throwIfAborted();
       startedCount += 1;
-      if (startedCount % RECONCILIATION_INTERVAL_OPERATION_COUNT === 0) {
+      if (workload.hasReconciliations && startedCount % RECONCILIATION_INTERVAL_OPERATION_COUNT === 0) {
         scheduler.scheduleTask(0, () => reconcileLedger(simulation));
       }
       await runOperation(simulation, sampleKind());

@@ -1,5 +1,8 @@
 import { createServer } from '@wallet/server/create-server.ts';
+import { detectRestore } from '@wallet/server/features/pauses/index.ts';
 import { createChildContext } from './child-context.ts';
 
-const server = await createServer(await createChildContext());
+const context = await createChildContext();
+await detectRestore(context, { isStartup: true });
+const server = await createServer(context);
 process.send?.({ url: await server.listen({ host: '127.0.0.1', port: 0 }) });

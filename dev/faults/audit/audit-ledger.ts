@@ -4,6 +4,7 @@ import { isAcknowledged, type OperationRecord } from '../record.ts';
 import type { Simulation } from '../simulation.ts';
 import { OPENING_BALANCES } from '../wallets.ts';
 import { type LedgerSnapshot, readLedger } from './ledger-snapshot.ts';
+import { checkLog } from './logs.ts';
 import { type AuditState, OperationAudit } from './operation-audit.ts';
 import { getRailDifferences, type RailTotals } from './rail-totals.ts';
 
@@ -22,10 +23,9 @@ function createAuditState({ context: { fakes }, record }: Simulation, ledger: Le
     ledger,
     prices: record.prices,
     chainOutputsByAddress: Map.groupBy(chainOutputs, (output) => output.address),
-    orderStatusesById: new Map([
-      ...fakes.bank.state.transfers.map(({ id, status }) => [id, status] as const),
-      ...fakes.tax.state.payments.map(({ order, result }) => [order.id, result.status] as const),
-    ]),
+    bankTransfersById: new Map(fakes.bank.state.transfers.map((transfer) => [transfer.id, transfer])),
+    taxStatusesById: new Map(fakes.tax.state.payments.map(({ order, result }) => [order.id, result.status])),
+    refundedCentsBySaleId: new Map(),
     balanceChangesByAccountId: new Map(),
     violations: [],
   };
@@ -106,6 +106,8 @@ export async function auditLedger(simulation: Simulation, openingDifferences: Ra
     ...checkWallets(simulation, state),
     ...state.violations,
     ...ledger.defects,
+    ...simulation.record.violations,
+    ...(await checkLog(simulation.cluster.logFile)),
   ];
   // Reconciliation books what the workers have missed, so it must not run before they have passed without it.
   return { violations: violations.length > 0 ? violations : await reconcileLedger(simulation), outcomeCounts };

@@ -6,6 +6,10 @@ export function getSatsRoundingDown(usdCents: number, centsPerBtc: number): numb
   return Number((BigInt(usdCents) * SATS_PER_BTC) / BigInt(centsPerBtc));
 }
 
+export function getSatsRoundingUp(usdCents: number, centsPerBtc: number): number {
+  return Number((BigInt(usdCents) * SATS_PER_BTC + BigInt(centsPerBtc) - 1n) / BigInt(centsPerBtc));
+}
+
 export function getCentsRoundingDown(btcSats: number, centsPerBtc: number): number {
   return Number((BigInt(btcSats) * BigInt(centsPerBtc)) / SATS_PER_BTC);
 }

@@ -1,4 +1,5 @@
 import type { Currency } from '@wallet/domain';
+import type { NetworkTransfer } from '@wallet/server/gateways/bank/bank-gateway.ts';
 import type { Output } from '../../fakes/lnd/node-state.ts';
 import { isAcknowledged, type OperationRecord, type Payment } from '../record.ts';
 import type { Wallet } from '../wallets.ts';
@@ -10,8 +11,9 @@ export interface AuditState {
   ledger: LedgerSnapshot;
   prices: Set<number>;
   chainOutputsByAddress: Map<string, Output[]>;
-  /** The statuses at the fake bank and the fake tax authority. */
-  orderStatusesById: Map<string, string>;
+  bankTransfersById: Map<string, NetworkTransfer>;
+  taxStatusesById: Map<string, string>;
+  refundedCentsBySaleId: Map<string, number>;
   balanceChangesByAccountId: Map<string, number>;
   violations: string[];
 }

@@ -32,7 +32,11 @@ async function submitBankTransfer(
   );
 
   return (audit) => {
-    const bankStatus = audit.state.orderStatusesById.get(payment.id);
+    const transfer = audit.state.bankTransfersById.get(payment.id);
+    if (transfer && transfer.accountNumber !== wallet.bankAccount.accountNumber) {
+      audit.addViolation(`id=${payment.id} was submitted for another account`);
+    }
+    const bankStatus = transfer?.status;
     if (audit.expectCompletion([payment], bankStatus === 'completed')) {
       audit.changeBalance(wallet, 'USD', type === 'deposit' ? usdCents : -usdCents);
     }

@@ -1,6 +1,7 @@
 import type { Charge } from '@wallet/api';
 import type { ChargeRail, Currency } from '@wallet/domain';
 import type { Receipt } from '../audit/operation-audit.ts';
+import { verifyAmount, verifyExchange } from '../audit/terms.ts';
 import { callApi, sendUnreliably } from '../client.ts';
 import type { Check } from '../record.ts';
 import type { Operation } from '../simulation.ts';
@@ -9,9 +10,20 @@ import { pickAmount, pickBusiness } from './choices.ts';
 import { expectSinglePayer, payFromOutside, previewInAppPayers, waitForRace } from './invoice-payers.ts';
 import { submitTransfer } from './payments.ts';
 
-function createCharge(operation: Operation, business: Wallet, rail: ChargeRail): Promise<Charge> {
+async function createCharge(operation: Operation, business: Wallet, rail: ChargeRail): Promise<Charge> {
   const request = { rail, usdCents: pickAmount(operation, 'USD'), note: operation.note };
-  return callApi(operation, business.owner.token, (api) => api.createCharge(request));
+  const charge = await callApi(operation, business.owner.token, (api) => api.createCharge(request));
+  const { usdCents, amountSats, rateUsdPerBtc } = charge;
+  verifyAmount(operation, usdCents, request.usdCents);
+  if (amountSats && rateUsdPerBtc) {
+    verifyExchange(operation, {
+      inputCurrency: 'BTC',
+      inputAmount: amountSats,
+      outputAmount: usdCents,
+      usdPerBtc: rateUsdPerBtc,
+    });
+  }
+  return charge;
 }
 
 /** Sometimes lets the seller cancel the charge while it is being paid. */

@@ -1,4 +1,5 @@
 import type { Currency } from '@wallet/domain';
+import { verifyAmount, verifyQuote } from '../audit/terms.ts';
 import { callApi } from '../client.ts';
 import { type Check, isAcknowledged } from '../record.ts';
 import type { Operation } from '../simulation.ts';
@@ -53,6 +54,8 @@ export async function convertBalance(operation: Operation, inputCurrency: Curren
   const quote = await callApi(operation, wallet.owner.token, (api) =>
     api.createQuote({ walletId: wallet.id, direction, inputAmount }),
   );
+  verifyAmount(operation, quote.inputAmount, inputAmount);
+  verifyQuote(operation, quote);
   const payments = await runCompetitors(operation, () =>
     submitPayment(operation, wallet, (api, fields) => api.createConversion({ ...fields, quoteId: quote.id })),
   );

@@ -13,6 +13,8 @@ interface OutsideInvoice {
   destination: string;
   /** Returns what the node has spent on the invoice. */
   getNodeCostSats: () => number;
+  /** The routing fee of a successful payment, rounded up. */
+  feeSats: number;
 }
 
 /** Creates an invoice whose payment succeeds, fails or is held. Its routing fee is below the smallest fee limit. */
@@ -22,9 +24,14 @@ export async function createOutsideInvoice(
 ): Promise<OutsideInvoice> {
   const { lnd } = context.fakes;
   const outcome = random.pickItem(['succeed', 'succeed', 'succeed', 'succeed', 'hold', 'hold', 'fail', 'reject']);
-  const destination = await lnd.createInvoice({ amountMsat, outcome, feeMsat: random.pickInteger(0, 9000) });
+  const feeMsat = random.pickInteger(0, 9000);
+  const destination = await lnd.createInvoice({ amountMsat, outcome, feeMsat });
   const { paymentHash } = decodePaymentRequest(destination);
-  return { destination, getNodeCostSats: () => getSpentSats(lnd.state.payments.get(paymentHash)) };
+  return {
+    destination,
+    feeSats: Math.ceil(feeMsat / 1000),
+    getNodeCostSats: () => getSpentSats(lnd.state.payments.get(paymentHash)),
+  };
 }
 
 /** A payment from dollars costs what the node spent. If it ended late, the rest of its reservation returns as sats. */
@@ -46,7 +53,7 @@ export function expectDollarCost(audit: OperationAudit, transfer: Transfer, spen
 export async function sendLightning(operation: Operation, currency: Currency): Promise<Check> {
   const { random } = operation;
   const amountMsat = random.pickBoolean(70) ? pickAmount(operation, 'BTC') * 1000 + random.pickItem([0, 1]) : undefined;
-  const { destination, getNodeCostSats } = await createOutsideInvoice(operation, amountMsat);
+  const { destination, feeSats, getNodeCostSats } = await createOutsideInvoice(operation, amountMsat);
   const amount = amountMsat ? undefined : pickAmount(operation, currency);
   const termsList = await runCompetitors(operation, () =>
     previewTransfer(operation, pickWallet(operation), { destination, currency, amount }),
@@ -55,6 +62,10 @@ export async function sendLightning(operation: Operation, currency: Currency): P
 
   return (audit) => {
     const paidTransfer = audit.expectCompletion(transfers, getNodeCostSats() > 0);
+    const expectedSats = paidTransfer && (paidTransfer.preview.counterAmount ?? paidTransfer.preview.amount) + feeSats;
+    if (expectedSats && getNodeCostSats() !== expectedSats) {
+      audit.addViolation(`the node has spent costSats=${getNodeCostSats()}, expected ${expectedSats}`);
+    }
     for (const transfer of transfers) {
       const spentSats = transfer === paidTransfer ? getNodeCostSats() : 0;
       if (currency === 'USD') {

@@ -9,6 +9,7 @@ import type {
 } from '@wallet/api';
 import type { Currency } from '@wallet/domain';
 import type { OperationAudit, Receipt } from '../audit/operation-audit.ts';
+import { verifyAmount, verifyExchange } from '../audit/terms.ts';
 import { callApi, sendUnreliably, sendWithRetries } from '../client.ts';
 import { incrementCount, type Payment } from '../record.ts';
 import type { Operation } from '../simulation.ts';
@@ -71,6 +72,16 @@ export async function previewTransfer(
   const preview = await callApi(operation, payer.owner.token, (api) =>
     api.previewTransfer({ ...request, walletId: payer.id }),
   );
+  const { amount, counterAmount, rateUsdPerBtc } = preview;
+  verifyAmount(operation, amount, request.amount);
+  if (counterAmount && rateUsdPerBtc) {
+    verifyExchange(operation, {
+      inputCurrency: request.currency,
+      inputAmount: amount,
+      outputAmount: counterAmount,
+      usdPerBtc: rateUsdPerBtc,
+    });
+  }
   return { payer, request, preview };
 }
 

@@ -1,5 +1,6 @@
 import type { RefundRequest } from '@wallet/api';
 import { sumValues } from '../audit/rail-totals.ts';
+import { verifyQuote } from '../audit/terms.ts';
 import { callApi } from '../client.ts';
 import { type Check, isAcknowledged, type Payment } from '../record.ts';
 import type { Operation } from '../simulation.ts';
@@ -58,18 +59,29 @@ export async function refundByLightning(operation: Operation): Promise<Check | u
   }
   const sale = operation.random.pickItem(recentSales);
   const { business } = sale;
-  const { destination, getNodeCostSats } = await createOutsideInvoice(operation);
+  const { destination, feeSats, getNodeCostSats } = await createOutsideInvoice(operation);
   const request = { destination, usdCents: operation.random.pickInteger(10, Math.floor(sale.usdCents / 2)) };
   const { feeAmount, quote } = await callApi(operation, business.owner.token, (api) =>
     api.previewRefund({ ...request, saleId: sale.id }),
   );
+  if (quote) {
+    verifyQuote(operation, quote);
+  }
   const payment = await submitRefund(operation, sale, { ...request, maxFeeAmount: feeAmount, quoteId: quote?.id });
 
   return (audit) => {
     if (quote && isAcknowledged(payment)) {
       expectConversion(audit, business, quote);
     }
-    audit.changeBalance(business, 'BTC', -getNodeCostSats());
-    return audit.expectCompletion([payment], getNodeCostSats() > 0) !== undefined;
+    if (!audit.expectCompletion([payment], getNodeCostSats() > 0)) {
+      return false;
+    }
+    audit.changeBalance(business, 'BTC', -((payment.transaction?.amount ?? 0) + feeSats));
+    const refundedCents = (audit.state.refundedCentsBySaleId.get(sale.id) ?? 0) + request.usdCents;
+    audit.state.refundedCentsBySaleId.set(sale.id, refundedCents);
+    if (refundedCents > sale.usdCents) {
+      audit.addViolation(`saleId=${sale.id} has refundedCents=${refundedCents} above usdCents=${sale.usdCents}`);
+    }
+    return true;
   };
 }

@@ -1,4 +1,5 @@
 import type { Currency } from '@wallet/domain';
+import { verifyAmount, verifyQuote } from '../audit/terms.ts';
 import { callApi } from '../client.ts';
 import { type Check, isAcknowledged } from '../record.ts';
 import type { Operation } from '../simulation.ts';
@@ -26,6 +27,10 @@ export async function payTax(operation: Operation, currency: Currency): Promise<
     currency === 'BTC'
       ? await callApi(operation, business.owner.token, (api) => api.createFixedOutputQuote(quoteRequest))
       : null;
+  if (quote) {
+    verifyAmount(operation, quote.outputAmount, amountDueCents);
+    verifyQuote(operation, quote);
+  }
   const request = { formNumber, period, amountDueCents, currency, quoteId: quote?.id };
   const payments = await runCompetitors(operation, () =>
     submitPayment(operation, business, async (api, { id, authorization }) => {
@@ -40,7 +45,7 @@ export async function payTax(operation: Operation, currency: Currency): Promise<
       expectConversion(audit, business, quote);
     }
     const completedPayments = payments.filter((payment) =>
-      audit.expectCompletion([payment], audit.state.orderStatusesById.get(payment.id) === 'completed'),
+      audit.expectCompletion([payment], audit.state.taxStatusesById.get(payment.id) === 'completed'),
     );
     audit.changeBalance(business, 'USD', -amountDueCents * completedPayments.length);
     return completedPayments.length > 0;
