@@ -36,17 +36,31 @@ export async function startJobRunner(
     // Without batching, a failure to record a result is an unhandled rejection, which terminates the process.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   };
-  let runner = await run(runnerOptions);
+  let firstPollStatus: 'pending' | 'succeeded' | 'failed' = 'pending';
+  events.on('worker:getJob:empty', () => (firstPollStatus = 'succeeded'));
+  events.on('job:start', () => (firstPollStatus = 'succeeded'));
+  events.on('worker:getJob:error', () => {
+    if (firstPollStatus === 'pending') {
+      firstPollStatus = 'failed';
+    }
+  });
+  let runner = await run({ ...runnerOptions });
   let isRunning = true;
   events.on('stop', () => (isRunning = false));
 
-  async function restartIfStopped(): Promise<void> {
+  async function restartIfFailed(): Promise<void> {
+    // The first poll registers the task names. If it fails, as on a standby, that error is cached for every later poll.
+    if (isRunning && firstPollStatus === 'failed') {
+      await runner.stop();
+    }
     if (!isRunning) {
-      runner = await run(runnerOptions);
+      firstPollStatus = 'pending';
+      // The copy keeps the new runner from sharing the caches that are keyed by the options object.
+      runner = await run({ ...runnerOptions });
       isRunning = true;
     }
   }
-  const stopRestarting = startInterval(restartIfStopped, RESTART_INTERVAL_MS, logger);
+  const stopRestarting = startInterval(restartIfFailed, RESTART_INTERVAL_MS, logger);
 
   return {
     addJob: (...parameters) => runner.addJob(...parameters),
