@@ -25,6 +25,11 @@ export const ATM_ERRORS = {
     en: 'This ATM is out of service. Choose another one.',
     es: 'Este cajero está fuera de servicio. Elige otro.',
   },
+  atms_paused: {
+    status: 422,
+    en: 'ATMs are paused, and no money moved. The app shows the reason.',
+    es: 'Los cajeros están en pausa y no se movió dinero. La app muestra el motivo.',
+  },
   atm_out_of_cash: {
     status: 422,
     en: 'This ATM is out of cash. It only takes deposits.',

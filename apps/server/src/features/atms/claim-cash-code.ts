@@ -1,6 +1,6 @@
 import type { AtmClaim, AtmClaimRequest } from '@wallet/api';
 import { sql } from 'kysely';
-import { assertNotPaused } from '../../auth/pauses.ts';
+import { findPause } from '../../auth/pauses.ts';
 import type { Context } from '../../context.ts';
 import { isSameDigest } from '../../crypto/secrets.ts';
 import type { DbTransaction } from '../../database/create-database.ts';
@@ -56,7 +56,10 @@ async function evaluateClaim(
     return previousClaim;
   }
   await assertClaimNotVoid(dbTransaction, atmId, claimId);
-  await assertNotPaused(dbTransaction, 'atm');
+  if (await findPause(dbTransaction, 'atm')) {
+    // A machine repeats a claim after a 5xx, such as `feature_paused`, and could then dispense with nobody present.
+    throw new ApiError('atms_paused', 'feature=atm is paused');
+  }
 
   // Each attempt is counted before it is evaluated, so concurrent guesses cannot pass a limit together.
   const transactionContext = { ...context, database: dbTransaction };

@@ -75,7 +75,7 @@ it('refuses a machine’s claim of an earlier cash code', async () => {
 
   await pauseFeature('atm');
 
-  await expect(claimCode()).rejects.toMatchObject({ code: 'feature_paused' });
+  await expect(claimCode()).rejects.toMatchObject({ status: 422, code: 'atms_paused' });
 });
 
 it('gives the payer of a Lightning address the reason', async () => {
