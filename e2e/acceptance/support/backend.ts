@@ -10,10 +10,16 @@ export const backend = {};
 
 /** Returns the addresses of a new server, which stops when this process exits. */
 async function startBackend() {
-  const subprocess = fork(require.resolve('./backend-main.ts'), { execArgv: [] });
+  const subprocess = fork(require.resolve('./backend-main.ts'), {
+    execArgv: [],
+    stdio: ['ignore', 'ignore', 'pipe', 'ipc'],
+  });
+  // With inherited streams, Jest would wait for the server's shutdown and report an open handle.
+  subprocess.stderr.pipe(process.stderr);
   const [urls] = await once(subprocess, 'message');
   subprocess.unref();
   subprocess.channel.unref();
+  subprocess.stderr.unref();
   return urls;
 }
 
