@@ -4,7 +4,7 @@ import { test } from '../support/fixtures.ts';
 
 const NAVIGATION_LINKS = {
   supportOperator: [/Identity/, /Recovery/, /Businesses/, /Users/, /Deletions/, /Overdue/, /ATM reports/],
-  treasuryOperator: ['Treasury', 'Reconciliation', 'Services'],
+  treasuryOperator: ['Treasury', /Reconciliation/, 'Services'],
   administrator: ['Operators', 'ATMs', 'Audit log'],
 };
 

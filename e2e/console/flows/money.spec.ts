@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { createOperator, createStuckCashCode } from '../support/console-data.ts';
+import { claimCashCode, createOperator, createStuckCashCode } from '../support/console-data.ts';
 import { test } from '../support/fixtures.ts';
 
 test('two operators settle a stuck cash code for what the ATM dispensed', async ({ app, page, backend }) => {
@@ -44,6 +44,31 @@ test('a funding entry that is retried after a lost response is booked once', asy
   await app.submitDialog();
 
   await expect(app.getRow('Wire 9082')).toHaveText([/\+\$1,234\.50/]);
+});
+
+test('a funding entry that is edited after a lost response is reported as recorded', async ({ app, page }) => {
+  await app.openPageWithRole('treasuryOperator');
+  await app.pressButton('Record funding');
+  await app.fillField('Amount', '700');
+  await app.fillField('Reason', 'Wire 311');
+  await page.route('**/treasury/fundings', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await app.pressButton('Record entry');
+  await app.waitForText('may have been recorded');
+
+  await app.fillField('Amount', '750');
+  await app.pressButton('Record entry');
+
+  await expect(app.dialog.getByRole('alert')).toContainText('Your first attempt was recorded');
+});
+
+test('the correction of a withdrawal that dispensed less says that the user gains', async ({ app, page, backend }) => {
+  const { reportCash } = await claimCashCode(backend, { atmName: 'Izalco' });
+  await reportCash(10_000);
+  await expect(reportCash(6000)).rejects.toThrow();
+
+  await app.openPageWithRole('supportOperator', '/atm-reports');
+
+  await expect(page.getByRole('region', { name: 'Izalco' })).toContainText('gives the user $40.00');
 });
 
 test('users see the message of a paused service until it is resumed', async ({ app, backend }) => {

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { test } from '../support/fixtures.ts';
 
 async function runReconciliation({ page, t, pressButton, getButton }) {
@@ -33,6 +34,24 @@ test('reconciliation', async ({ app, page, backend }) => {
   await app.captureScreen('reconciliation-correction');
   await app.submitDialog();
   await app.captureScreen('reconciliation-corrected');
+});
+
+test('partly paid invoices', async ({ app, page }) => {
+  const invoice = {
+    id: randomUUID(),
+    username: 'ana',
+    amountSats: 50_000,
+    receivedSats: 20_000,
+    createdAt: new Date(),
+  };
+  await page.route('**/partial-invoices?*', async (route) =>
+    route.fulfill({ response: await route.fetch(), json: { items: [invoice], nextCursor: null } }),
+  );
+  await app.openPageWithRole('treasuryOperator', '/reconciliation');
+  await app.waitForText('@ana');
+  await app.captureScreen('reconciliation-partial-invoices');
+  await app.pressButton(app.t('reconciliation:invoiceCredit.submit'));
+  await app.captureScreen('reconciliation-partial-invoice-credit');
 });
 
 test('services', async ({ app, backend }) => {

@@ -1,8 +1,16 @@
 import { type FormErrors, schemaResolver, useForm, type UseFormReturnType } from '@mantine/form';
 import { useMutation } from '@tanstack/react-query';
-import { ApiResponseError, type ErrorCode, getErrorMessage, isErrorCode } from '@wallet/api';
+import {
+  ApiResponseError,
+  type ErrorCode,
+  getErrorMessage,
+  hasErrorCode,
+  isDefiniteRejection,
+  isErrorCode,
+} from '@wallet/api';
 import type { Language } from '@wallet/domain';
 import type { SubmitEventHandler } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { useLanguage } from '../i18n/language.ts';
 import { useDescribeError } from '../i18n/use-describe-error.ts';
@@ -16,6 +24,8 @@ interface RequestFormOptions<Values, Request, Result> {
   sendRequest: (request: Request) => Promise<Result>;
   onSuccess: (result: Result) => void;
   onError?: (error: Error) => void;
+  /** Set if the request carries an id that the form keeps, so that an unchanged retry is booked once. */
+  isIdempotent?: boolean;
   /** The field beside which each of the server's errors appears. Any other error becomes `errorMessage`. */
   errorFields?: Partial<Record<ErrorCode, keyof Values & string>>;
 }
@@ -42,6 +52,7 @@ export function useRequestForm<Values extends FormValues, Request, Result>(
   options: RequestFormOptions<Values, Request, Result>,
 ): { form: UseFormReturnType<Values>; submission: Submission } {
   const { initialValues, schema, sendRequest, onSuccess, onError, errorFields = {} } = options;
+  const { t } = useTranslation();
   const language = useLanguage();
   const describeError = useDescribeError();
   const mutation = useMutation({ mutationFn: (request: Request) => sendRequest(request) });
@@ -52,6 +63,13 @@ export function useRequestForm<Values extends FormValues, Request, Result>(
 
   function findErrorField(error: unknown): string | undefined {
     return error instanceof ApiResponseError ? errorFields[error.code] : undefined;
+  }
+
+  function describeFailure(error: Error): string {
+    if (hasErrorCode(error, 'idempotency_conflict')) {
+      return t('alreadyRecorded');
+    }
+    return options.isIdempotent && !isDefiniteRejection(error) ? t('unknownOutcome') : describeError(error);
   }
 
   function showFieldErrors(errors: FormErrors): void {
@@ -77,7 +95,7 @@ export function useRequestForm<Values extends FormValues, Request, Result>(
       handleSubmit: form.onSubmit(submitValues, showFieldErrors),
       isSubmitting: form.submitting,
       isDirty: form.isDirty(),
-      errorMessage: mutation.error && !findErrorField(mutation.error) ? describeError(mutation.error) : null,
+      errorMessage: mutation.error && !findErrorField(mutation.error) ? describeFailure(mutation.error) : null,
     },
   };
 }

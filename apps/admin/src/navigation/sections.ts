@@ -18,6 +18,7 @@ import {
 import type { PagedSource } from '../api/paging.ts';
 import { OPEN_DELETIONS } from '../features/deletions/index.ts';
 import { OVERDUE_PAYMENTS, REFUSED_ATM_REPORTS } from '../features/overdue-payments/index.ts';
+import { OPEN_DIFFERENCES } from '../features/reconciliation/index.ts';
 import { BUSINESS_QUEUE, KYC_QUEUE, RECOVERY_QUEUE } from '../features/reviews/index.ts';
 import { PATHS } from '../routes/paths.ts';
 
@@ -63,7 +64,7 @@ export const SECTIONS: Record<OperatorRole, [Section, ...Section[]]> = {
       name: 'money',
       items: [
         { page: 'treasury', icon: Vault },
-        { page: 'reconciliation', icon: Scale },
+        { page: 'reconciliation', icon: Scale, queue: OPEN_DIFFERENCES },
         { page: 'pauses', icon: CirclePause },
       ],
     },

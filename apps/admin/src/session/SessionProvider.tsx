@@ -48,3 +48,8 @@ export function useOperator(): Operator {
   }
   return session.operator;
 }
+
+/** An expired session's page stays in the document, hidden. A secret or a photo must not stay with it. */
+export function useHasSession(): boolean {
+  return Boolean(useSessionStore().session?.token);
+}

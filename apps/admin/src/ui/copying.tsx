@@ -3,6 +3,7 @@ import { useClipboard } from '@mantine/hooks';
 import { Check, Copy } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useHasSession } from '../session/SessionProvider.tsx';
 import { Dialog, DialogActions } from './Dialog.tsx';
 import { IconButton } from './IconButton.tsx';
 import { Notice } from './Notice.tsx';
@@ -39,11 +40,12 @@ interface SecretDialogProps {
 export function SecretDialog({ title, description, secret, onClose }: SecretDialogProps): ReactNode {
   const { t } = useTranslation();
   const { copied, copy } = useClipboard();
+  const hasSession = useHasSession();
   return (
     <Dialog title={title} description={description} isDismissible={false} onClose={onClose}>
       <Stack>
         <Code p="md" fz="sm" bdrs="md" style={{ overflowWrap: 'anywhere', userSelect: 'all' }}>
-          {secret}
+          {hasSession && secret}
         </Code>
         <Notice tone="warning">{t('shownOnce')}</Notice>
         <DialogActions>

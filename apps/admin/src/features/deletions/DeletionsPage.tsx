@@ -51,7 +51,12 @@ function CaseActions({ deletionCase, onSelect }: CaseActionsProps): ReactNode {
   const type = getNextAction(deletionCase);
   return (
     <Group gap={6} justify="flex-end" wrap="nowrap">
-      <Button variant="default" size="xs" onClick={() => onSelect({ type, deletionCase })}>
+      <Button
+        variant="default"
+        size="xs"
+        aria-description={deletionCase.fullName ?? undefined}
+        onClick={() => onSelect({ type, deletionCase })}
+      >
         {t(`${type}.submit`)}
       </Button>
       {type === 'erasure' && (

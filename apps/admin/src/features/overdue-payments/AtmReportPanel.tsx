@@ -1,17 +1,20 @@
-import { Button, Divider, Group } from '@mantine/core';
+import { Button, Divider } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
 import type { RefusedAtmReport } from '@wallet/api/console';
 import { formatAmount } from '@wallet/domain';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/use-api.ts';
 import { ReasonDialog } from '../../forms/dialogs.tsx';
+import { PATHS } from '../../routes/paths.ts';
 import { Amount } from '../../ui/Amount.tsx';
 import { Identifier } from '../../ui/copying.tsx';
 import { Fact, FactRow } from '../../ui/FactList.tsx';
+import { LinkButton } from '../../ui/LinkButton.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { UserLink } from '../../ui/TextLink.tsx';
 import { RelativeTime } from '../../ui/time.tsx';
-import { ApprovalSteps, type ProposalDecision, ProposalDecisionDialog } from './ApprovalSteps.tsx';
+import { AtmCorrection } from './AtmCorrection.tsx';
 import { ProgressBadge } from './ProgressBadge.tsx';
 
 function ReportFacts({
@@ -45,43 +48,43 @@ function ReportFacts({
 export function AtmReportPanel({ report }: { report: RefusedAtmReport }): ReactNode {
   const { t } = useTranslation('atmReports');
   const api = useApi();
-  const [action, setAction] = useState<'correction' | 'closure' | null>(null);
-  const [decision, setDecision] = useState<ProposalDecision | null>(null);
-  const { id, usdCents, bookedCents, resolution } = report;
-  const amounts = { reported: formatAmount(usdCents, 'USD'), booked: formatAmount(bookedCents ?? 0, 'USD') };
-  const sendAction = action === 'correction' ? api.proposeAtmCorrection : api.closeRefusedAtmReport;
+  const [isClosing, closureDialog] = useDisclosure();
+  const { id, atmName, usdCents, bookedCents, transactionId, resolution } = report;
+
+  function renderActions(): ReactNode {
+    const closeButton = (
+      <Button variant="default" onClick={closureDialog.open}>
+        {t('closure.submit')}
+      </Button>
+    );
+    if (transactionId === null || bookedCents === usdCents) {
+      return closeButton;
+    }
+    if (bookedCents === null) {
+      return <LinkButton path={`${PATHS.overduePayments}/${transactionId}`} label={t('openPayment')} />;
+    }
+    return (
+      <AtmCorrection
+        report={report}
+        transactionId={transactionId}
+        bookedCents={bookedCents}
+        closeButton={closeButton}
+      />
+    );
+  }
 
   return (
-    <Panel title={report.atmName} actions={<ProgressBadge resolution={resolution} />}>
+    <Panel title={atmName} actions={resolution && <ProgressBadge resolution={resolution} />}>
       <ReportFacts {...report} />
       <Divider my="lg" />
-      {resolution ? (
-        <ApprovalSteps
-          resolution={resolution}
-          summary={t('correctionSummary', amounts)}
-          effect={t('correctionEffect')}
-          onDecide={setDecision}
-        />
-      ) : (
-        <Group gap="xs">
-          {bookedCents !== null && bookedCents !== usdCents && (
-            <Button variant="light" onClick={() => setAction('correction')}>
-              {t('correction.title')}
-            </Button>
-          )}
-          <Button variant="default" onClick={() => setAction('closure')}>
-            {t('closure.submit')}
-          </Button>
-        </Group>
-      )}
-      {action && (
+      {renderActions()}
+      {isClosing && (
         <ReasonDialog
-          texts={t(action, { returnObjects: true, ...amounts })}
-          sendRequest={(request) => sendAction(id, request)}
-          onClose={() => setAction(null)}
+          texts={t('closure', { returnObjects: true, atmName })}
+          sendRequest={(request) => api.closeRefusedAtmReport(id, request)}
+          onClose={closureDialog.close}
         />
       )}
-      {decision && <ProposalDecisionDialog {...decision} onClose={() => setDecision(null)} />}
     </Panel>
   );
 }

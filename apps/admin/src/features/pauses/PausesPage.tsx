@@ -51,6 +51,7 @@ function ServiceActions({
       <Button
         size="xs"
         w={116}
+        aria-description={t(`services.${service.id}.name`)}
         variant={service.pause ? 'filled' : 'default'}
         leftSection={service.pause ? <Play size={14} /> : <Pause size={14} />}
         onClick={() => onSelect({ type, service })}

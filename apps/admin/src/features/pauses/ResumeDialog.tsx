@@ -1,11 +1,10 @@
 import { hasErrorCode } from '@wallet/api';
-import type { Reconciliation } from '@wallet/api/console';
+import type { Reconciliation, ResumeRequest } from '@wallet/api/console';
 import type { PausableFeature } from '@wallet/domain';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { useApi } from '../../api/use-api.ts';
-import { closeWithSuccess, ReasonDialog, RequestDialog } from '../../forms/dialogs.tsx';
+import { ConfirmDialog, ReasonDialog } from '../../forms/dialogs.tsx';
 import { Inset } from '../../ui/Panel.tsx';
 import { fetchLatestReconciliation, SourceFacts } from '../reconciliation/index.ts';
 
@@ -16,39 +15,26 @@ export function ResumeDialog({ feature, onClose }: { feature: PausableFeature; o
   const [blockingRun, setBlockingRun] = useState<Reconciliation | null>(null);
   const texts = t('resume', { returnObjects: true, name: t(`services.${feature}.name`) });
 
-  /** Returns the reconciliation that prevents the resumption, or null if the feature has resumed. */
-  async function resumeFeature(): Promise<Reconciliation | null> {
+  /** A refusal loads the latest run, also in the second step, since only that run can be acknowledged. */
+  async function resumeFeature(request?: ResumeRequest): Promise<void> {
     try {
-      await api.resumeFeature(feature);
-      return null;
+      await api.resumeFeature(feature, request);
     } catch (error) {
-      const reconciliation =
-        hasErrorCode(error, 'difference_not_acknowledged') && (await fetchLatestReconciliation(api));
-      if (!reconciliation) {
-        throw error;
+      if (hasErrorCode(error, 'difference_not_acknowledged')) {
+        setBlockingRun(await fetchLatestReconciliation(api));
       }
-      return reconciliation;
+      throw error;
     }
   }
 
   if (!blockingRun) {
-    const closeDialog = closeWithSuccess(texts.success, onClose);
-    return (
-      <RequestDialog
-        texts={texts}
-        sendRequest={resumeFeature}
-        onSuccess={(reconciliation) => (reconciliation ? setBlockingRun(reconciliation) : closeDialog())}
-        onClose={onClose}
-      />
-    );
+    return <ConfirmDialog texts={texts} sendRequest={() => resumeFeature()} onClose={onClose} />;
   }
   return (
     <ReasonDialog
       texts={{ ...texts, ...t('acknowledgement', { returnObjects: true }) }}
       isDestructive
-      sendRequest={({ reason }) =>
-        api.resumeFeature(feature, { acknowledgement: { reconciliationId: blockingRun.id, reason } })
-      }
+      sendRequest={({ reason }) => resumeFeature({ acknowledgement: { reconciliationId: blockingRun.id, reason } })}
       onClose={onClose}
     >
       <Inset>

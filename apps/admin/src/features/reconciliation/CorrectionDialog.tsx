@@ -1,13 +1,15 @@
-import { Text } from '@mantine/core';
+import { Code, Group, Radio, Text } from '@mantine/core';
 import { correctionRequestSchema } from '@wallet/api/console';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 import { useApi } from '../../api/use-api.ts';
 import { closeWithSuccess, FormDialog } from '../../forms/dialogs.tsx';
 import { AmountField, buildAmountSchema, ReasonField } from '../../forms/fields.tsx';
 import { useRequestForm } from '../../forms/use-request-form.ts';
 import { Amount } from '../../ui/Amount.tsx';
 import { Identifier } from '../../ui/copying.tsx';
+import { Dialog } from '../../ui/Dialog.tsx';
 import { Fact, FactList } from '../../ui/FactList.tsx';
 import { Inset } from '../../ui/Panel.tsx';
 import type { SourceDifference } from './DifferencesPanel.tsx';
@@ -18,7 +20,11 @@ function DifferenceDetails({ source, currency, difference }: Omit<SourceDifferen
     <Inset>
       <Text fw={600}>{t(`kinds.${difference.kind}`)}</Text>
       <Text c="dimmed" mb="md">
-        {difference.description}
+        {difference.kind === 'statementEntry' ? (
+          difference.description
+        ) : (
+          <Code lang="en">{difference.description}</Code>
+        )}
       </Text>
       <FactList>
         <Fact label={t('source')}>{difference.atmName ?? t(`sources.${source}`)}</Fact>
@@ -44,30 +50,50 @@ export function CorrectionDialog({
   const { t } = useTranslation('reconciliation');
   const api = useApi();
   const isAmountEditable = difference.kind === 'refusedReport';
-  const texts = {
-    ...t('correction', { returnObjects: true }),
-    description: t(difference.amount < 0 ? 'lossDescription' : 'gainDescription'),
-  };
+  const texts = t('correction', { returnObjects: true });
   const { form, submission } = useRequestForm({
-    // The form keeps its first id, so a retry after a lost response books the correction once.
-    initialValues: { id: crypto.randomUUID(), size: isAmountEditable ? '' : undefined, reason: '' },
+    isIdempotent: true,
+    initialValues: {
+      id: crypto.randomUUID(),
+      outcome: difference.amount < 0 ? 'loss' : 'gain',
+      size: isAmountEditable ? '' : undefined,
+      reason: '',
+    },
     schema: correctionRequestSchema
       .pick({ id: true, reason: true })
-      .extend({ size: buildAmountSchema(currency).optional() }),
-    sendRequest: ({ size = Math.abs(difference.amount), ...request }) =>
+      .extend({ outcome: z.enum(['loss', 'gain']), size: buildAmountSchema(currency).optional() }),
+    sendRequest: ({ outcome, size = Math.abs(difference.amount), ...request }) =>
       api.bookCorrection({
         ...request,
         source,
         differenceId: difference.id,
-        amount: Math.sign(difference.amount) * size,
+        amount: outcome === 'loss' ? -size : size,
       }),
     errorFields: { correction_amount_mismatch: isAmountEditable ? 'size' : undefined },
     onSuccess: closeWithSuccess(texts.success, onClose),
   });
 
+  const details = <DifferenceDetails source={source} currency={currency} difference={difference} />;
+
+  if (difference.kind === 'refusedReport' && difference.transactionId) {
+    return (
+      <Dialog {...t('supportDifference', { returnObjects: true })} onClose={onClose}>
+        {details}
+      </Dialog>
+    );
+  }
+  const description = t(form.values.outcome === 'loss' ? 'lossDescription' : 'gainDescription');
   return (
-    <FormDialog texts={texts} submission={submission} onClose={onClose}>
-      <DifferenceDetails source={source} currency={currency} difference={difference} />
+    <FormDialog texts={{ ...texts, description }} submission={submission} onClose={onClose}>
+      {details}
+      {isAmountEditable && (
+        <Radio.Group label={t('cashDirection.label')} {...form.getInputProps('outcome')}>
+          <Group mt={2}>
+            <Radio value="loss" label={t('cashDirection.loss')} />
+            <Radio value="gain" label={t('cashDirection.gain')} />
+          </Group>
+        </Radio.Group>
+      )}
       {isAmountEditable && (
         <AmountField
           currency={currency}

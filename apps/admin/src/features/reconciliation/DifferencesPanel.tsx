@@ -81,7 +81,12 @@ export function DifferencesPanel({ sources, onCorrect }: DifferencesPanelProps):
       width: 124,
       align: 'right',
       renderCell: (row) => (
-        <Button variant="default" size="xs" onClick={() => onCorrect(row)}>
+        <Button
+          variant="default"
+          size="xs"
+          aria-description={t(`kinds.${row.difference.kind}`)}
+          onClick={() => onCorrect(row)}
+        >
           {t('review')}
         </Button>
       ),

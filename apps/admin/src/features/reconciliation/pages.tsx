@@ -6,6 +6,7 @@ import { RotateCw, Scale } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { POLLED } from '../../api/query-options.ts';
+import { useServerTime } from '../../api/server-clock.ts';
 import { useApi } from '../../api/use-api.ts';
 import { useLanguage } from '../../i18n/language.ts';
 import { useDescribeError } from '../../i18n/use-describe-error.ts';
@@ -23,8 +24,11 @@ import { CorrectionDialog } from './CorrectionDialog.tsx';
 import { DifferencesPanel, type SourceDifference } from './DifferencesPanel.tsx';
 import { fetchLatestReconciliation } from './fetch-latest-reconciliation.ts';
 import { CorrectionsPanel, RunsPanel } from './history-panels.tsx';
+import { PartialInvoicesPanel } from './PartialInvoicesPanel.tsx';
 import { SourcePanel, STATUS_TONES } from './source-results.tsx';
 
+/** Three scheduled runs. */
+const MAX_RUN_AGE_MS = 15 * 60_000;
 const SOURCE_GRID_PROPS = { cols: { base: 1, lg: 3 }, spacing: 'lg' };
 
 interface ReportProps {
@@ -46,6 +50,18 @@ function Report({ reconciliation: { status, operatorName, finishedAt, sources },
       </SimpleGrid>
       <DifferencesPanel sources={sources} onCorrect={onCorrect} />
     </>
+  );
+}
+
+function OutdatedNotice({ finishedAt }: Reconciliation): ReactNode {
+  const { t } = useTranslation('reconciliation');
+  const isOutdated = useServerTime().getTime() - Date.parse(finishedAt) > MAX_RUN_AGE_MS;
+  return (
+    isOutdated && (
+      <Notice tone="warning" title={t('outdated.title')}>
+        {t('outdated.description')}
+      </Notice>
+    )
   );
 }
 
@@ -85,7 +101,9 @@ export function ReconciliationPage(): ReactNode {
         {(reconciliation) =>
           reconciliation ? (
             <>
+              <OutdatedNotice {...reconciliation} />
               <Report reconciliation={reconciliation} onCorrect={setCorrectedDifference} />
+              <PartialInvoicesPanel />
               <RunsPanel />
               <CorrectionsPanel />
             </>

@@ -20,10 +20,11 @@ export function ResultBadge({ status }: { status: SourceSummary['status'] }): Re
 /** The result of one source in a few characters. */
 export function SourceOutcome({ result }: { result: SourceSummary }): ReactNode {
   const { t } = useTranslation('reconciliation');
-  return result.status === 'different' ? (
+  // Differences can offset each other.
+  return result.status === 'different' && result.differenceAmount !== 0 ? (
     <Amount value={result.differenceAmount} currency={result.currency} positiveSign="+" c="danger" fw={600} />
   ) : (
-    <Text span c={result.status === 'matched' ? 'dimmed' : 'warning'}>
+    <Text span c={result.status === 'matched' ? 'dimmed' : STATUS_TONES[result.status]}>
       {t(`statuses.${result.status}`)}
     </Text>
   );

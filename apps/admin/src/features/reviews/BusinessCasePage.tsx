@@ -52,6 +52,7 @@ export function BusinessCasePage(): ReactNode {
       rejectionReasons={BUSINESS_REJECTION_REASONS}
       fetchCase={api.getBusinessCase}
       decideCase={api.decideBusinessCase}
+      canApprove={({ hasDuplicateTaxId }) => !hasDuplicateTaxId}
       getTitle={({ legalName }) => legalName}
     >
       {(businessCase) => <BusinessEvidence {...businessCase} />}

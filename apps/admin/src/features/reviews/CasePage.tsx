@@ -12,7 +12,7 @@ import { Notice } from '../../ui/Notice.tsx';
 import { Page } from '../../ui/Page.tsx';
 import { DetailQueryView } from '../../ui/QueryView.tsx';
 import { StatusBadge } from '../../ui/StatusBadge.tsx';
-import { type Decision, DecisionDialog, type RejectionReason } from './DecisionDialog.tsx';
+import { type Conflict, type Decision, DecisionDialog, type RejectionReason } from './DecisionDialog.tsx';
 import { EvidenceSkeleton } from './Evidence.tsx';
 import { findNextCase, type ReviewCase, type ReviewQueue } from './queues.ts';
 
@@ -24,15 +24,19 @@ interface CasePageProps<Case, Reason> {
   fetchCase: (id: string) => Promise<Case>;
   decideCase: (id: string, decision: Decision<Reason>) => Promise<void>;
   getTitle: (reviewCase: Case) => string;
+  /** False if the server would refuse an approval. The evidence says why. */
+  canApprove: (reviewCase: Case) => boolean;
   /** Renders the evidence. */
   children: (reviewCase: Case) => ReactNode;
 }
 
 function DecisionButtons({
   skipPath,
+  isApprovable,
   onChoose,
 }: {
   skipPath?: string;
+  isApprovable: boolean;
   onChoose: (status: 'approved' | 'rejected') => void;
 }): ReactNode {
   const { t } = useTranslation('reviews');
@@ -46,7 +50,7 @@ function DecisionButtons({
       <Button variant="default" leftSection={<X size={16} />} onClick={() => onChoose('rejected')}>
         {t('decisions.rejected.submit')}
       </Button>
-      <Button leftSection={<Check size={16} />} onClick={() => onChoose('approved')}>
+      <Button leftSection={<Check size={16} />} disabled={!isApprovable} onClick={() => onChoose('approved')}>
         {t('decisions.approved.submit')}
       </Button>
     </>
@@ -57,18 +61,24 @@ function DecisionButtons({
 export function CasePage<Case extends ReviewCase, Reason extends RejectionReason>(
   props: CasePageProps<Case, Reason>,
 ): ReactNode {
-  const { queue, rejectionReasons, fetchCase, decideCase, getTitle, children } = props;
+  const { queue, rejectionReasons, fetchCase, decideCase, getTitle, canApprove, children } = props;
   const { t } = useTranslation('reviews');
   const id = useRecordId();
   const caseQuery = useQuery({ queryKey: ['case', queue.name, id], queryFn: () => fetchCase(id), ...FETCHED_ONCE });
   const { data: pendingCases = [] } = usePagedQuery(queue);
-  const [step, setStep] = useState<'reviewing' | 'approved' | 'rejected' | 'decided' | 'conflict'>('reviewing');
+  const [step, setStep] = useState<'reviewing' | 'approved' | 'rejected' | 'decided' | Conflict>('reviewing');
   const parent = { title: t(`${queue.name}.title`), path: queue.path };
+  const hasConflict = step === 'conflict' || step === 'uncertainConflict';
+
+  function showConflict(conflict: Conflict): void {
+    setStep(conflict);
+    void caseQuery.refetch();
+  }
 
   function renderCase(reviewCase: Case): ReactNode {
     const nextCase = findNextCase(pendingCases, reviewCase);
     const nextPath = nextCase && `${queue.path}/${nextCase.id}`;
-    const status = step === 'conflict' ? 'closed' : reviewCase.status;
+    const status = hasConflict && reviewCase.status === 'pending' ? 'closed' : reviewCase.status;
     const nextButton = nextPath && <LinkButton path={nextPath} label={t('nextCase')} isPrimary />;
     return (
       <Page
@@ -76,11 +86,17 @@ export function CasePage<Case extends ReviewCase, Reason extends RejectionReason
         description={status === 'pending' && t(`${queue.name}.instructions`)}
         parent={parent}
         badges={<StatusBadge tone={STATUS_TONES[status]}>{t(`statuses.${status}`)}</StatusBadge>}
-        actions={status === 'pending' ? <DecisionButtons skipPath={nextPath} onChoose={setStep} /> : nextButton}
+        actions={
+          status === 'pending' ? (
+            <DecisionButtons skipPath={nextPath} isApprovable={canApprove(reviewCase)} onChoose={setStep} />
+          ) : (
+            nextButton
+          )
+        }
       >
-        {step === 'conflict' && (
-          <Notice tone="primary" title={t('conflict.title')}>
-            {t('conflict.description')}
+        {hasConflict && (
+          <Notice tone="primary" title={t(`${step}.title`)}>
+            {t(`${step}.description`)}
           </Notice>
         )}
         {children(reviewCase)}
@@ -92,7 +108,7 @@ export function CasePage<Case extends ReviewCase, Reason extends RejectionReason
             rejectionReasons={rejectionReasons}
             sendDecision={(decision) => decideCase(id, decision)}
             onDecided={() => setStep('decided')}
-            onConflict={() => setStep('conflict')}
+            onConflict={showConflict}
             onClose={() => setStep('reviewing')}
           />
         )}

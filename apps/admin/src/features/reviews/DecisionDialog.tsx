@@ -1,7 +1,7 @@
 import { Radio, Stack } from '@mantine/core';
-import { type ErrorCode, hasErrorCode } from '@wallet/api';
+import { type ErrorCode, hasErrorCode, isDefiniteRejection } from '@wallet/api';
 import type { BusinessRejectionReason, KycRejectionReason } from '@wallet/domain';
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { closeWithSuccess, FormDialog } from '../../forms/dialogs.tsx';
@@ -16,6 +16,8 @@ const CONFLICT_CODES: ErrorCode[] = [
   'not_found',
 ];
 
+/** A conflict is uncertain after a lost response, because the earlier decision can be the operator's own. */
+export type Conflict = 'conflict' | 'uncertainConflict';
 export type RejectionReason = KycRejectionReason | BusinessRejectionReason;
 export type Decision<Reason> = { note?: string } & ({ status: 'approved' } | { status: 'rejected'; reason: Reason });
 
@@ -27,13 +29,14 @@ interface DecisionDialogProps<Reason> {
   sendDecision: (decision: Decision<Reason>) => Promise<void>;
   onDecided: () => void;
   /** Another operator decided the case first, or the user withdrew it. */
-  onConflict: () => void;
+  onConflict: (conflict: Conflict) => void;
   onClose: () => void;
 }
 
 export function DecisionDialog<Reason extends RejectionReason>(props: DecisionDialogProps<Reason>): ReactNode {
   const { status, queueName, caseTitle, rejectionReasons, sendDecision, onDecided, onConflict, onClose } = props;
   const { t } = useTranslation('reviews');
+  const hasLostResponse = useRef(false);
   const texts = {
     ...t(`decisions.${status}`, { returnObjects: true, name: caseTitle }),
     description: t(status === 'approved' ? `${queueName}.approvalEffect` : 'rejectionEffect'),
@@ -50,7 +53,12 @@ export function DecisionDialog<Reason extends RejectionReason>(props: DecisionDi
     ]),
     sendRequest: sendDecision,
     onSuccess: closeWithSuccess(texts.success, onDecided),
-    onError: (error) => hasErrorCode(error, ...CONFLICT_CODES) && onConflict(),
+    onError(error) {
+      hasLostResponse.current ||= !isDefiniteRejection(error);
+      if (hasErrorCode(error, ...CONFLICT_CODES)) {
+        onConflict(hasLostResponse.current ? 'uncertainConflict' : 'conflict');
+      }
+    },
   });
 
   return (

@@ -66,6 +66,7 @@ export function KycCasePage(): ReactNode {
       rejectionReasons={KYC_REJECTION_REASONS}
       fetchCase={api.getKycCase}
       decideCase={api.decideKycCase}
+      canApprove={({ duplicates }) => duplicates.every(({ status }) => status !== 'approved')}
       getTitle={({ fullName }) => fullName}
     >
       {(kycCase) => <KycEvidence {...kycCase} />}

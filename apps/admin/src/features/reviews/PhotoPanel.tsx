@@ -5,6 +5,7 @@ import { RotateCw, ZoomIn, ZoomOut } from 'lucide-react';
 import { type MouseEvent, type ReactNode, useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FETCHED_ONCE } from '../../api/query-options.ts';
+import { useHasSession } from '../../session/SessionProvider.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { QueryView } from '../../ui/QueryView.tsx';
@@ -32,6 +33,7 @@ interface PhotoViewportProps {
 
 function PhotoViewport({ title, photo, zoom, quarterTurnCount, onZoom }: PhotoViewportProps): ReactNode {
   const viewportRef = useRef<HTMLDivElement>(null);
+  const hasSession = useHasSession();
   const isZoomed = zoom.scale > 1;
 
   useLayoutEffect(() => {
@@ -58,7 +60,7 @@ function PhotoViewport({ title, photo, zoom, quarterTurnCount, onZoom }: PhotoVi
       <div className={classes.canvas} style={{ width: `${zoom.scale * 100}%`, height: `${zoom.scale * 100}%` }}>
         <img
           className={classes.image}
-          src={photo.dataUrl}
+          src={hasSession ? photo.dataUrl : undefined}
           alt={title}
           draggable={false}
           data-sideways={quarterTurnCount % 2 === 1}

@@ -63,6 +63,7 @@ export function RecoveryCasePage(): ReactNode {
       rejectionReasons={REJECTION_REASONS}
       fetchCase={api.getRecoveryCase}
       decideCase={api.decideRecoveryCase}
+      canApprove={({ userId }) => userId !== null}
       getTitle={({ fullName }) => fullName ?? t('recovery.unknownAccount')}
     >
       {(recoveryCase) => <RecoveryEvidence {...recoveryCase} />}

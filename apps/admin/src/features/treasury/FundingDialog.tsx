@@ -18,7 +18,7 @@ export function FundingDialog({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation(['treasury', 'common']);
   const texts = t('funding', { returnObjects: true });
   const { form, submission } = useRequestForm({
-    // The form keeps its first id, so a retry after a lost response books the entry once.
+    isIdempotent: true,
     initialValues: { id: crypto.randomUUID(), type: 'deposit', currency: 'USD', amount: '', reason: '' },
     schema: fundingSchema,
     sendRequest: useApi().recordFundingEntry,

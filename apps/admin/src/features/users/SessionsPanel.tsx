@@ -31,13 +31,11 @@ export function SessionsPanel({ user }: { user: UserDetails }): ReactNode {
             }
           />
         ))}
-        {user.sessions.length === 0 ? (
-          <Text c="dimmed">{t('sessions.empty')}</Text>
-        ) : (
-          <Button variant="default" leftSection={<LogOut size={15} />} onClick={revokeDialog.open}>
-            {t('revocation.submit')}
-          </Button>
-        )}
+        {user.sessions.length === 0 && <Text c="dimmed">{t('sessions.empty')}</Text>}
+        {/* Also without a session, because it cancels a recovery from another number. */}
+        <Button variant="default" leftSection={<LogOut size={15} />} onClick={revokeDialog.open}>
+          {t('revocation.submit')}
+        </Button>
       </Stack>
       {isRevoking && (
         <ReasonDialog

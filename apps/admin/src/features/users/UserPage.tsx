@@ -62,6 +62,7 @@ function UserContent({ user, parent }: { user: UserDetails; parent: ParentPage }
       onChange={setWalletId}
     />
   );
+  const unfrozenWallet = user.isFrozen && user.wallets.find(({ freezes }) => freezes.length === 0);
   const aside = (
     <>
       <ProfilePanel user={user} />
@@ -80,6 +81,11 @@ function UserContent({ user, parent }: { user: UserDetails; parent: ParentPage }
       {user.paymentsBlockedUntil && new Date(user.paymentsBlockedUntil) > now && (
         <Notice tone="primary" title={t('recoveryBlock.title')}>
           {t('recoveryBlock.description')} <DateTime value={user.paymentsBlockedUntil} />
+        </Notice>
+      )}
+      {unfrozenWallet && (
+        <Notice tone="danger" title={t(`partialFreeze.${unfrozenWallet.ownerType}`)}>
+          {t('partialFreeze.advice')}
         </Notice>
       )}
       <PanelColumns aside={aside}>

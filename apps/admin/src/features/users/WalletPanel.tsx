@@ -68,7 +68,9 @@ export function WalletPanel({ wallet }: { wallet: UserWallet }): ReactNode {
           texts={t('unfreeze', textOptions)}
           sendRequest={(request) => api.removeFreeze(wallet.id, removedFreeze.id, request)}
           onClose={() => setRemovedFreeze(null)}
-        />
+        >
+          {removedFreeze.source === 'reversal' && <Notice tone="warning">{t('debtCollection')}</Notice>}
+        </ReasonDialog>
       )}
     </Panel>
   );

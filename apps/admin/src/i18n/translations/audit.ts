@@ -57,7 +57,7 @@ export const en = {
     business: { view: 'Opened a business case', decide: 'Decided a business case' },
     user: {
       search: 'Searched for a user',
-      view: 'Opened an account',
+      view: 'Viewed an account',
       viewHistory: 'Viewed a history',
       revokeSessions: 'Revoked a user’s sessions',
     },
@@ -77,6 +77,7 @@ export const en = {
       revokeCredential: 'Revoked an ATM credential',
     },
     rate: { setPrice: 'Set the standing price', confirmStep: 'Confirmed a price step' },
+    invoice: { credit: 'Credited a partial payment' },
     treasury: { fund: 'Recorded funding' },
     reconciliation: { run: 'Ran a reconciliation', correct: 'Booked a correction' },
     feature: {
@@ -147,7 +148,7 @@ export const es: typeof en = {
     business: { view: 'Abrió un caso de negocio', decide: 'Resolvió un caso de negocio' },
     user: {
       search: 'Buscó a un usuario',
-      view: 'Abrió una cuenta',
+      view: 'Consultó una cuenta',
       viewHistory: 'Vio un historial',
       revokeSessions: 'Revocó las sesiones de un usuario',
     },
@@ -171,6 +172,7 @@ export const es: typeof en = {
       revokeCredential: 'Revocó una credencial de cajero',
     },
     rate: { setPrice: 'Fijó el precio', confirmStep: 'Confirmó un salto de precio' },
+    invoice: { credit: 'Abonó un pago parcial' },
     treasury: { fund: 'Registró un fondeo' },
     reconciliation: { run: 'Ejecutó una conciliación', correct: 'Registró un ajuste' },
     feature: {

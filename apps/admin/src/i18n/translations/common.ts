@@ -57,6 +57,8 @@ export const en = {
     tax: 'Tax authority',
     conversion: 'Treasury',
   },
+  unknownOutcome: 'The server didn’t answer, so this may have been recorded. Try again without changing it.',
+  alreadyRecorded: 'Your first attempt was recorded, without your later changes. Don’t enter it again.',
 };
 
 export const es: typeof en = {
@@ -118,4 +120,6 @@ export const es: typeof en = {
     tax: 'Autoridad tributaria',
     conversion: 'Tesorería',
   },
+  unknownOutcome: 'El servidor no respondió, así que puede haberse registrado. Reintenta sin cambiar nada.',
+  alreadyRecorded: 'Tu primer intento sí se registró, sin los cambios posteriores. No lo ingreses de nuevo.',
 };

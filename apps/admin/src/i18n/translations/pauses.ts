@@ -1,6 +1,6 @@
 export const en = {
   title: 'Services',
-  description: 'Pausing a service stops new payments and shows users your message. Payments in progress still finish.',
+  description: 'Pausing a service stops new payments and shows users your message. Payments already sent still finish.',
   service: 'Service',
   message: 'Message to users',
   running: 'Running',
@@ -10,7 +10,7 @@ export const en = {
     onchain: { name: 'On-chain payments', scope: 'Bitcoin sends and new addresses' },
     lightning: { name: 'Lightning payments', scope: 'Sends, new invoices and charges' },
     bank: { name: 'Bank transfers', scope: 'Deposits and withdrawals' },
-    atm: { name: 'ATM service', scope: 'New cash codes' },
+    atm: { name: 'ATM service', scope: 'New and unused cash codes' },
     tax: { name: 'Tax payments', scope: 'Lookups and payments by businesses' },
     conversion: { name: 'Conversions', scope: 'Between dollars and bitcoin' },
   },
@@ -52,7 +52,7 @@ export const en = {
 export const es: typeof en = {
   title: 'Servicios',
   description:
-    'Una pausa detiene los pagos nuevos y muestra tu mensaje a los usuarios. Los pagos en curso sí terminan.',
+    'Una pausa detiene los pagos nuevos y muestra tu mensaje a los usuarios. Los pagos ya enviados sí terminan.',
   service: 'Servicio',
   message: 'Mensaje a los usuarios',
   running: 'Activo',
@@ -62,7 +62,7 @@ export const es: typeof en = {
     onchain: { name: 'Pagos en cadena', scope: 'Envíos de bitcoin y direcciones nuevas' },
     lightning: { name: 'Pagos por Lightning', scope: 'Envíos, facturas nuevas y cobros' },
     bank: { name: 'Transferencias bancarias', scope: 'Depósitos y retiros' },
-    atm: { name: 'Servicio de cajeros', scope: 'Códigos de efectivo nuevos' },
+    atm: { name: 'Servicio de cajeros', scope: 'Códigos de efectivo nuevos y sin usar' },
     tax: { name: 'Pagos de impuestos', scope: 'Consultas y pagos de los negocios' },
     conversion: { name: 'Conversiones', scope: 'Entre dólares y bitcoin' },
   },

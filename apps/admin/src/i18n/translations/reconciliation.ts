@@ -44,6 +44,22 @@ export const en = {
     title: 'Corrections',
     empty: { title: 'No corrections', description: 'Differences that you book as a gain or a loss appear here.' },
   },
+  outdated: {
+    title: 'This result is out of date',
+    description: 'Scheduled runs have stopped. Run one now, and have the worker checked.',
+  },
+  cashDirection: { label: 'What the count showed', loss: 'Cash left the machine', gain: 'Cash entered it' },
+  supportDifference: {
+    title: 'Support resolves this difference',
+    description: 'It belongs to a user’s cash code, so it’s in their queue of ATM reports.',
+  },
+  partialInvoices: { title: 'Partly paid Lightning invoices', requested: 'Invoice', received: 'Kept by the node' },
+  invoiceCredit: {
+    title: 'Credit {{amount}} to @{{username}}?',
+    description: 'The node kept this part of a payment although the invoice was canceled.',
+    submit: 'Credit to the wallet',
+    success: 'Wallet credited',
+  },
 };
 
 export const es: typeof en = {
@@ -95,5 +111,25 @@ export const es: typeof en = {
       title: 'No hay ajustes',
       description: 'Aquí aparecen las diferencias que registres como ganancia o pérdida.',
     },
+  },
+  outdated: {
+    title: 'Este resultado está desactualizado',
+    description: 'Las ejecuciones programadas se detuvieron. Concilia ahora y pide que revisen el servidor.',
+  },
+  cashDirection: { label: 'Qué mostró el arqueo', loss: 'Salió efectivo del cajero', gain: 'Entró efectivo' },
+  supportDifference: {
+    title: 'Soporte resuelve esta diferencia',
+    description: 'Es del código de efectivo de un usuario y está en su lista de reportes de cajeros.',
+  },
+  partialInvoices: {
+    title: 'Facturas Lightning pagadas en parte',
+    requested: 'Factura',
+    received: 'Retenido por el nodo',
+  },
+  invoiceCredit: {
+    title: '¿Abonar {{amount}} a @{{username}}?',
+    description: 'El nodo retuvo esta parte de un pago aunque la factura se canceló.',
+    submit: 'Abonar a la billetera',
+    success: 'Billetera abonada',
   },
 };

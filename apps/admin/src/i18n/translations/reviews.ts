@@ -75,6 +75,10 @@ export const en = {
     duplicateTaxId: 'Another business uses this tax ID',
   },
   note: 'Internal note (optional)',
+  uncertainConflict: {
+    title: 'Already decided',
+    description: 'Your earlier attempt may have gone through. The status above is the result.',
+  },
 };
 
 export const es: typeof en = {
@@ -155,4 +159,8 @@ export const es: typeof en = {
     duplicateTaxId: 'Otro negocio usa este NIT',
   },
   note: 'Nota interna (opcional)',
+  uncertainConflict: {
+    title: 'Ya está resuelto',
+    description: 'Puede que tu intento anterior sí se registrara. El estado de arriba es el resultado.',
+  },
 };

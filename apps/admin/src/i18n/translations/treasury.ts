@@ -31,7 +31,7 @@ export const en = {
   price: {
     title: 'Set standing price',
     description:
-      'Users convert at this price until the next one arrives. A step of more than {{percent}}% waits for confirmation.',
+      'Users convert at this price for up to 5 minutes; without a newer one, conversions then stop. A step of more than {{percent}}% waits for confirmation.',
     submit: 'Set price',
     success: 'Price set',
   },
@@ -97,7 +97,7 @@ export const es: typeof en = {
   price: {
     title: 'Fijar precio',
     description:
-      'Se convierte a este precio hasta que llegue el siguiente. Un salto de más de {{percent}}% espera confirmación.',
+      'Se convierte a este precio por un máximo de 5 minutos; si no llega otro, las conversiones se detienen. Un salto de más de {{percent}}% espera confirmación.',
     submit: 'Aplicar precio',
     success: 'Precio fijado',
   },

@@ -59,10 +59,17 @@ export const en = {
   },
   revocation: {
     title: 'Sign @{{username}} out everywhere?',
-    description: 'Each device will need a new code and the PIN to sign in again.',
+    description:
+      'Each device will need a new code and the PIN to sign in again. It also ends any recovery in progress.',
     submit: 'Revoke sessions',
     success: 'Sessions revoked',
   },
+  partialFreeze: {
+    user: 'The personal wallet isn’t frozen',
+    business: 'The business wallet isn’t frozen',
+    advice: 'Money can still leave it. Select it above to freeze it too.',
+  },
+  debtCollection: 'What the wallet owes is taken from its balance first.',
 };
 
 export const es: typeof en = {
@@ -131,8 +138,15 @@ export const es: typeof en = {
   },
   revocation: {
     title: '¿Cerrar todas las sesiones de @{{username}}?',
-    description: 'Cada dispositivo necesitará un código nuevo y el PIN para volver a entrar.',
+    description:
+      'Cada dispositivo necesitará un código nuevo y el PIN para volver a entrar. También cancela cualquier recuperación en curso.',
     submit: 'Revocar sesiones',
     success: 'Sesiones revocadas',
   },
+  partialFreeze: {
+    user: 'La billetera personal no está congelada',
+    business: 'La billetera del negocio no está congelada',
+    advice: 'Aún puede salir dinero de ella. Selecciónala arriba para congelarla también.',
+  },
+  debtCollection: 'Primero se descuenta del saldo lo que debe la billetera.',
 };
