@@ -4,6 +4,7 @@ export * from './business.ts';
 export * from './calendar.ts';
 export * from './cash-code.ts';
 export * from './conversion.ts';
+export * from './coordinate.ts';
 export * from './country.ts';
 export * from './destination/index.ts';
 export * from './dollar-transfer.ts';

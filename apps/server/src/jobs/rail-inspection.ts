@@ -19,6 +19,8 @@ export interface RailInspection {
   state: RailState;
   settle?: ClosePayment;
   release?: ClosePayment;
+  /** What `settle` books, if the rail can have moved another amount than was ordered. */
+  movedCents?: number;
   /** Throws unless `evidence` suffices for `settle`. */
   assertEvidence?: (evidence: Evidence) => void;
   /** Set if the worker resubmits until a release is proposed. The release then waits for `MAX_TRANSIT_SECONDS`. */

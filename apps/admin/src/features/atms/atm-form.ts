@@ -1,6 +1,6 @@
 import type { AtmSite } from '@wallet/api';
 import { atmRequestSchema } from '@wallet/api/console';
-import { normalizeInput, parseOpeningHours } from '@wallet/domain';
+import { parseCoordinate, parseOpeningHours } from '@wallet/domain';
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
@@ -19,12 +19,6 @@ export function getInitialValues(site: AtmSite | undefined): AtmFormValues {
     .split('-');
   const { name = '', address = '', lat = '', lng = '' } = site ?? {};
   return { name, address, lat: String(lat), lng: String(lng), opensAt, closesAt, isOpenAllDay };
-}
-
-/** Accepts a decimal point or comma. Returns NaN for any other text. */
-function parseCoordinate(input: string): number {
-  const text = normalizeInput(input).replace(',', '.').replace(/°$/, '');
-  return /^[+-]?\d+(\.\d+)?$/.test(text) ? Number(text) : NaN;
 }
 
 /** Applies the API's rules to the form's values, with a translated message for each field that breaks one. */

@@ -62,8 +62,6 @@ export function ResolutionPanel({ payment, railStatus }: ResolutionPanelProps): 
   const [decision, setDecision] = useState<ProposalDecision | null>(null);
   const { transaction, resolution } = payment;
   const hasEndedByItself = transaction.status !== 'pending' && resolution?.status !== 'approved';
-  // The server books what the bank moved, which can differ from the order's amount.
-  const isBankSettlement = payment.rail === 'bank' && resolution?.action === 'settle';
 
   return (
     <Panel title={t('resolution')}>
@@ -74,7 +72,7 @@ export function ResolutionPanel({ payment, railStatus }: ResolutionPanelProps): 
       {!hasEndedByItself && resolution && (
         <ApprovalSteps
           resolution={resolution}
-          summary={t(isBankSettlement ? 'bankSettlementSummary' : `actions.${resolution.action}.summary`, {
+          summary={t(`actions.${resolution.action}.summary`, {
             amount: formatAmount(resolution.usdCents ?? transaction.amount, transaction.currency),
           })}
           effect={getEffectText(resolution.action)}

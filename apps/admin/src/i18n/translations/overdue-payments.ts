@@ -91,7 +91,6 @@ export const en = {
     submit: 'Withdraw proposal',
     success: 'Proposal withdrawn',
   },
-  bankSettlementSummary: 'Settle for whatever the bank moved (the order was for {{amount}})',
 };
 
 export const es: typeof en = {
@@ -190,5 +189,4 @@ export const es: typeof en = {
     submit: 'Retirar propuesta',
     success: 'Propuesta retirada',
   },
-  bankSettlementSummary: 'Liquidar por lo que haya movido el banco (la orden era de {{amount}})',
 };

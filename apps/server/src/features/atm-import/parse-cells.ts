@@ -1,15 +1,9 @@
-import { normalizeForSearch, normalizeInput } from '@wallet/domain';
+import { normalizeForSearch } from '@wallet/domain';
 
 // Each function returns null for text that it cannot read. `atmRequestSchema` then checks the ranges.
 
 const TRUE_WORDS = ['true', 'verdadero', 'yes', 'si', '1'];
 const FALSE_WORDS = ['false', 'falso', 'no', '0'];
-
-/** A coordinate is below 1,000, so a comma can only be its decimal separator. */
-export function parseCoordinate(cell: string): number | null {
-  const text = normalizeInput(cell).replace(/°$/, '');
-  return /^[-+]?\d{1,3}([.,]\d+)?$/.test(text) ? Number(text.replace(',', '.')) : null;
-}
 
 export function parseBoolean(cell: string): boolean | null {
   const word = normalizeForSearch(cell);

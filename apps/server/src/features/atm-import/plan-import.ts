@@ -1,9 +1,9 @@
 import { type AtmImportRow, atmRequestSchema } from '@wallet/api/console';
-import { normalizeForSearch } from '@wallet/domain';
+import { normalizeForSearch, parseCoordinate } from '@wallet/domain';
 import { z } from 'zod';
 import type { AtmRow } from '../atms/index.ts';
 import { COLUMNS } from './columns.ts';
-import { parseBoolean, parseCoordinate, parseHours } from './parse-cells.ts';
+import { parseBoolean, parseHours } from './parse-cells.ts';
 import type { AtmTable, FileRow } from './read-atm-file.ts';
 import type { ImportTexts } from './texts.ts';
 

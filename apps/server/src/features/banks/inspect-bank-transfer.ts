@@ -12,9 +12,10 @@ export async function inspectBankTransfer(context: Context, transactionId: strin
   const movedCents = order.type === 'withdraw' ? Math.min(reportedCents, order.usdCents) : reportedCents;
   const completion = { rail: 'bank', movedCents, externalRef: transfer?.reference ?? undefined } as const;
   const failure = { status: 'failed', failureReason: 'canceled_by_support' } as const;
-  return inspectOrderRecord(transfer && { status: transfer.status, hasSameDestination }, {
+  const inspection = inspectOrderRecord(transfer && { status: transfer.status, hasSameDestination }, {
     settle: (dbTransaction, completedAt) =>
       completeDollarTransfer(dbTransaction, order, { ...completion, completedAt }),
     release: (dbTransaction, abandonedAt) => abandonDollarTransfer(dbTransaction, order, { ...failure, abandonedAt }),
   });
+  return { ...inspection, movedCents };
 }

@@ -97,6 +97,27 @@ describe('bank transfer', () => {
     expect(await customer.api.getTransaction(id)).toMatchObject({ status: 'completed' });
   });
 
+  async function reportOtherAmountOnce(id, usdCents) {
+    const transfer = await testContext.gateways.bank.findTransfer(id);
+    vi.spyOn(testContext.gateways.bank, 'findTransfer').mockResolvedValueOnce({ ...transfer, usdCents });
+  }
+
+  it('has a settlement proposal with the amount that the bank moved', async () => {
+    const { id } = await prepareOverdueTransfer('dropResponse');
+    await reportOtherAmountOnce(id, 9000);
+
+    expect(await proposeResolution(id, 'settle')).toMatchObject({ usdCents: 9000 });
+  });
+
+  it('cannot be settled for another amount than was proposed', async () => {
+    const { id } = await prepareOverdueTransfer('dropResponse');
+    const proposal = await proposeResolution(id, 'settle');
+
+    await reportOtherAmountOnce(id, 9000);
+
+    await expect(approveResolution(proposal)).rejects.toMatchObject({ code: 'rail_result_differs' });
+  });
+
   it('is credited once if the worker books it between the inspection and the approval', async () => {
     const { customer, id } = await prepareOverdueTransfer('dropResponse', 'deposit');
     const proposal = await proposeResolution(id, 'settle');

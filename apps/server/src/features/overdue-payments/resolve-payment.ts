@@ -36,6 +36,10 @@ function requireAction(inspection: RailInspection, proposal: Evidence & Pick<Res
   }
   if (action === 'settle') {
     inspection.assertEvidence?.(proposal);
+    const { movedCents } = inspection;
+    if (movedCents !== undefined && movedCents !== proposal.usdCents) {
+      throw new ApiError('rail_result_differs', `movedCents=${movedCents} is not usdCents=${proposal.usdCents}`);
+    }
   }
   return closePayment;
 }
@@ -56,8 +60,10 @@ export async function proposeResolution(
   if (usdCents && (payment.rail !== 'atm' || action !== 'settle')) {
     throw new ApiError('invalid_request', 'only the settlement of a cash code has an amount', { field: 'usdCents' });
   }
-  const proposal = { transactionId, action, reason, usdCents: usdCents ?? null, preimage: preimage ?? null };
-  requireAction(await inspectRail(context, payment), proposal);
+  const inspection = await inspectRail(context, payment);
+  const settledCents = action === 'settle' ? (usdCents ?? inspection.movedCents) : undefined;
+  const proposal = { transactionId, action, reason, usdCents: settledCents ?? null, preimage: preimage ?? null };
+  requireAction(inspection, proposal);
   return storeProposal(context, proposer, proposal);
 }
 
