@@ -80,7 +80,7 @@ export default defineConfig(
   },
   {
     // Expo and Jest load these configuration files as CommonJS.
-    files: ['apps/mobile/*.js', 'dev/preview/*.js'],
+    files: ['apps/mobile/{,test/}*.js', 'dev/preview/*.js'],
     languageOptions: { sourceType: 'commonjs', globals: { __dirname: 'readonly' } },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },

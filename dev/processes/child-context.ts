@@ -8,6 +8,7 @@ import type { LndSettings } from '@wallet/server/gateways/lnd/connection.ts';
 import { createLndGateway } from '@wallet/server/gateways/lnd/index.ts';
 import { createExpoPushGateway } from '@wallet/server/gateways/push/expo-push-gateway.ts';
 import { createHttpsTaxGateway } from '@wallet/server/gateways/tax/https-tax-gateway.ts';
+import { QUERY_TIMEOUT_MS } from '@wallet/server/production-context.ts';
 import { destination } from 'pino';
 import { DEV_CONFIG } from '../dev-config.ts';
 import { createFakeSmsGateway } from '../fakes/sms-gateway.ts';
@@ -45,7 +46,7 @@ export async function createChildContext(): Promise<Context> {
   const logger = createLogger(settings.logLevel, destination(settings.logFile));
   return {
     config: DEV_CONFIG,
-    database: createDatabase(settings.databaseUrl, logger),
+    database: createDatabase(settings.databaseUrl, logger, QUERY_TIMEOUT_MS),
     databaseUrl: settings.databaseUrl,
     gateways: {
       bank: createHttpsBankGateway(settings.bank),

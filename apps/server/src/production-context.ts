@@ -10,7 +10,7 @@ import { createSmtpSmsGateway } from './gateways/sms/smtp-sms-gateway.ts';
 import { createHttpsTaxGateway } from './gateways/tax/https-tax-gateway.ts';
 
 /** TCP keepalive does not detect a query that is written after the database's host has died. */
-const QUERY_TIMEOUT_MS = 30_000;
+export const QUERY_TIMEOUT_MS = 30_000;
 
 /** Constructs the real adapters. It opens no connection. */
 export function createProductionContext(environment: Environment): Context {

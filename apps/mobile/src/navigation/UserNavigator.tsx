@@ -6,7 +6,7 @@ import { HistoryDatesScreen, HistoryFilterScreen, StatementScreen } from '../fea
 import { PushRegistration } from '../features/notifications/index.ts';
 import { UnconfirmedPaymentResolver } from '../features/payments/index.ts';
 import { OfflineSupportInfo } from '../features/support/index.ts';
-import { PaymentResult, PaymentResultScreen, TransactionDetailScreen } from '../features/transactions/index.ts';
+import { PaymentResultScreen, TransactionDetailScreen } from '../features/transactions/index.ts';
 import { WalletPoller } from '../features/wallet/index.ts';
 import { PinPromptProvider } from '../session/PinPromptProvider.tsx';
 import { renderAccountScreens } from './account-screens.tsx';

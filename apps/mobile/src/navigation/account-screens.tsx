@@ -1,5 +1,3 @@
-import type { Language } from '@wallet/domain';
-import type { Theme } from '@wallet/presentation';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { FrozenWalletScreen, ServiceStatusScreen } from '../features/availability/index.ts';

@@ -1,4 +1,3 @@
-import type { BusinessVerification, SaleDetail } from '@wallet/api';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import {
@@ -26,7 +25,6 @@ import {
   TerminalNameScreen,
   TerminalsScreen,
 } from '../features/terminals/index.ts';
-import type { SaleReceipt } from '../routes/business.ts';
 import { NO_HEADER_OPTIONS, SHEET_OPTIONS, Stack, type StackOptions } from './stack.ts';
 
 /** The owner's screens. */

@@ -19,6 +19,8 @@ const POOL_SIZE = 16;
 const CONNECTION_TIMEOUT_MS = 10_000;
 const KEEP_ALIVE_DELAY_MS = 10_000;
 const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
+/** On a large table, the planner would compile a query or start workers for it, which takes longer than the query. */
+const PLANNER_SETTINGS = 'set jit = off; set max_parallel_workers_per_gather = 0';
 
 function parseSafeInteger(text: string): number {
   const value = Number(text);
@@ -71,8 +73,8 @@ export function createDatabase(databaseUrl: string, logger: Logger, queryTimeout
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     // PostgreSQL releases the locks of a process that hangs or loses its network.
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
-    // On a large table, the planner's estimates would trigger a compilation that takes longer than the query.
-    onConnect: (client) => client.query('set jit = off'),
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- pg awaits it, although its type says void.
+    onConnect: (client) => client.query(PLANNER_SETTINGS),
     types,
   });
   // An error event with no listener terminates the process. The pool emits it for idle connections only.

@@ -1,6 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FETCHED_ONCE } from '../../api/query-options.ts';
 import { QueryFallback } from '../../api/QueryFallback.tsx';
 import { useApi } from '../../api/use-api.ts';
@@ -11,7 +10,6 @@ import { BusinessForm } from './BusinessForm.tsx';
 import { VerificationBanner } from './BusinessVerificationScreens.tsx';
 
 export function BusinessSettingsScreen({ navigation, route }: ScreenProps<'BusinessSettings'>): ReactNode {
-  const { t } = useTranslation();
   const api = useApi();
   const { businessId } = route.params;
   // The tax ID can be a national ID, so this record is never persisted.
