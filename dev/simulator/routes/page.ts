@@ -6,7 +6,8 @@ const PAGE_DIRECTORY = path.join(import.meta.dirname, '../page');
 
 async function buildPage(): Promise<void> {
   const { build } = await import('vite');
-  await build({ root: PAGE_DIRECTORY, configFile: false, logLevel: 'error' });
+  // Parallel test backends share the output directory, so emptying it would delete files that another one serves.
+  await build({ root: PAGE_DIRECTORY, configFile: false, logLevel: 'error', build: { emptyOutDir: false } });
 }
 
 /** Serves the simulator's web page. It is built at the first visit, which keeps start-up fast. */
