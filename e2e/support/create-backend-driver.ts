@@ -3,7 +3,7 @@ import { createApiClient } from '@wallet/api';
 import { sendSimulatorRequest } from '@wallet/dev/simulator/send-simulator-request.ts';
 
 /** Arranges data through the simulator and the API of a running backend. */
-export function createBackendDriver({ apiUrl, simulatorUrl }) {
+export function createBackendDriver({ apiUrl, simulatorUrl, databaseUrl }) {
   function callSimulator(method, path, body) {
     return sendSimulatorRequest(simulatorUrl, method, path, body);
   }
@@ -11,6 +11,7 @@ export function createBackendDriver({ apiUrl, simulatorUrl }) {
   return {
     apiUrl,
     simulatorUrl,
+    databaseUrl,
     callSimulator,
     async createUser(options = {}) {
       const user = await callSimulator('POST', '/users', options);

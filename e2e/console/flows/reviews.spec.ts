@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { drawSelfie, drawTaxCard } from '@wallet/dev/sample-data/draw-photos.ts';
 import { createApplicant, createApprovedUser, createOperator } from '../support/console-data.ts';
 import { test } from '../support/fixtures.ts';
 
@@ -60,4 +61,31 @@ test('a review records one view of each photo', async ({ app, page, backend }) =
 
   const { items } = await administrator.api.listAuditEvents({ action: 'photo.view', targetId: userId });
   expect(items).toHaveLength(2);
+});
+
+test('an approval takes a recovery from pending to approved', async ({ app, backend }) => {
+  const { phone } = await backend.createUser({ fullName: 'Teresa Alfaro' });
+  const session = await backend.signIn(phone);
+  await session.api.submitRecovery({ type: 'forgotPin', selfie: await drawSelfie('Teresa Alfaro') });
+  await app.openPageWithRole('supportOperator', '/reviews/recovery');
+
+  await app.pressLink('Teresa Alfaro');
+  await app.pressButton('Approve');
+  await app.submitDialog();
+
+  expect(await session.api.getRecovery()).toMatchObject({ recovery: { status: 'approved' } });
+});
+
+test('an approval verifies a business', async ({ app, backend }) => {
+  const owner = await backend.createUser();
+  const business = { legalName: 'Vivero Las Brisas', taxId: owner.nationalId };
+  const { id } = await owner.api.createBusiness(business);
+  await owner.api.requestBusinessVerification(id, { documentPhoto: await drawTaxCard(business) });
+  await app.openPageWithRole('supportOperator', '/reviews/business');
+
+  await app.pressLink('Vivero Las Brisas');
+  await app.pressButton('Approve');
+  await app.submitDialog();
+
+  expect(await owner.api.getBusiness(id)).toMatchObject({ isVerified: true });
 });

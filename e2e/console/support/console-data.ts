@@ -37,8 +37,8 @@ export async function createApplicant(backend, fullName, nationalId = generateNa
 }
 
 /** Unlike `backend.createUser`, gives the user photos that are worth displaying. */
-export async function createApprovedUser(backend, fullName) {
-  const user = await createApplicant(backend, fullName);
+export async function createApprovedUser(backend, fullName, nationalId) {
+  const user = await createApplicant(backend, fullName, nationalId);
   await backend.callSimulator('POST', `/kyc/${user.caseId}/decision`, { status: 'approved' });
   return user;
 }
