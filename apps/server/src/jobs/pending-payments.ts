@@ -23,10 +23,10 @@ export interface PaymentProcessor {
   processPayment: (context: Context, attempt: PaymentAttempt) => Promise<void>;
 }
 
-async function enqueuePayments(database: Database, transactionIds: string[]): Promise<void> {
+async function enqueuePayment(database: Database, transactionId: string): Promise<void> {
+  const payload = JSON.stringify({ transactionId });
   await sql`
-    select graphile_worker.add_job(${PAYMENT_TASK_NAME}, json_build_object('transactionId', id), job_key => id, max_attempts => 1)
-    from unnest(${transactionIds}::text[]) as id
+    select graphile_worker.add_job(${PAYMENT_TASK_NAME}, ${payload}::json, job_key => ${transactionId}, max_attempts => 1)
   `.execute(database);
 }
 
@@ -51,7 +51,7 @@ export async function addPendingPayment(
   now: Date,
 ): Promise<void> {
   await insertPendingPayment(dbTransaction, processor, transactionId, now);
-  await enqueuePayments(dbTransaction, [transactionId]);
+  await enqueuePayment(dbTransaction, transactionId);
 }
 
 /** Returns the payments whose backoff has ended, or whose worker died and left its lease to expire. */
@@ -68,7 +68,14 @@ export async function listDuePaymentIds({ database, clock }: Context): Promise<s
 
 /** graphile-worker keeps a killed worker's jobs locked for four hours, so retries come from the leases instead. */
 export async function enqueueDuePayments(context: Context): Promise<void> {
-  await enqueuePayments(context.database, await listDuePaymentIds(context));
+  const { rows } = await sql<{ id: string }>`
+    select id from unnest(${await listDuePaymentIds(context)}::text[]) as due (id)
+    where not exists (select from graphile_worker.jobs where key = due.id and attempts = 0)
+  `.execute(context.database);
+  // A statement that locked several jobs could deadlock with the runner, which deletes several in another order.
+  for (const { id } of rows) {
+    await enqueuePayment(context.database, id);
+  }
 }
 
 async function finishAttempt(

@@ -29,7 +29,10 @@ it('posts a fraction of a sat to the rounding account', async () => {
 
   await reconcileInvoices(testContext);
 
-  const entries = await testContext.database.selectFrom('roundingEntries').selectAll().execute();
+  const entries = await testContext.database
+    .selectFrom('roundingEntries')
+    .select(['invoiceId', 'amountMsat'])
+    .execute();
   expect(entries).toContainEqual({ invoiceId: invoice.id, amountMsat: 345 });
 });
 
