@@ -69,8 +69,9 @@ export async function listDuePaymentIds({ database, clock }: Context): Promise<s
 /** graphile-worker keeps a killed worker's jobs locked for four hours, so retries come from the leases instead. */
 export async function enqueueDuePayments(context: Context): Promise<void> {
   const { rows } = await sql<{ id: string }>`
-    select id from unnest(${await listDuePaymentIds(context)}::text[]) as due (id)
+    select id from unnest(${await listDuePaymentIds(context)}::text[]) with ordinality as due (id)
     where not exists (select from graphile_worker.jobs where key = due.id and attempts = 0)
+    order by ordinality
   `.execute(context.database);
   // A statement that locked several jobs could deadlock with the runner, which deletes several in another order.
   for (const { id } of rows) {
