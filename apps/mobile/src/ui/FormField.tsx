@@ -9,6 +9,8 @@ interface FormFieldProps<Values extends FieldValues> extends TextFieldProps {
   name: Path<Values>;
   /** Rewrites the text at each change, for example to insert separators. */
   formatText?: (text: string) => string;
+  /** Turns the return key into Next, which calls this function and keeps the keyboard open. */
+  onNext?: () => void;
 }
 
 /** A `TextField` that is bound to a form. The form's yup schema gives an API error code as each message. */
@@ -16,6 +18,7 @@ export function FormField<Values extends FieldValues>({
   control,
   name,
   formatText = String,
+  onNext,
   ...props
 }: FormFieldProps<Values>): ReactNode {
   const { describeCode } = useErrorMessages();
@@ -23,6 +26,7 @@ export function FormField<Values extends FieldValues>({
   const errorCode = fieldState.error?.message;
   return (
     <TextField
+      {...(onNext && { returnKeyType: 'next', submitBehavior: 'submit', onSubmitEditing: onNext })}
       {...props}
       ref={field.ref}
       value={field.value}
