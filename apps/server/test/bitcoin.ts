@@ -1,10 +1,9 @@
 import { DEFAULT_CONDITIONS } from '@wallet/dev/fakes/lnd/wallet-methods.ts';
 import { parseDestination } from '@wallet/domain';
 import { afterEach, vi } from 'vitest';
-import { runDueWork } from '../src/create-worker.ts';
 import { scanChain } from '../src/features/onchain/index.ts';
 import { buildPaymentRequest } from './requests.ts';
-import { advanceTime, createTestUser, testContext } from './test-server.ts';
+import { createTestUser, testContext } from './test-server.ts';
 
 export const fakeLnd = testContext.fakes.lnd;
 
@@ -38,11 +37,6 @@ export function parseRegtestDestination(text) {
 export async function createRecipient(invoiceRequest) {
   const recipient = await createTestUser();
   return { recipient, invoice: await recipient.api.createInvoice(invoiceRequest) };
-}
-
-export async function runWorkerAfter(duration) {
-  await advanceTime(duration);
-  await runDueWork(testContext);
 }
 
 export async function mineAndScan(blockCount, options) {

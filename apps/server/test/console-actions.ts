@@ -7,12 +7,12 @@ import { createOwner } from './businesses.ts';
 import { createTestAtm } from './dollar-transfers.ts';
 import { activateOperator, createTestOperator, inviteOperator, signInOperator } from './operators.ts';
 import {
+  createSupportApi,
+  prepareOverdueCashCode,
   prepareRefusedReport,
   prepareRejectedCorrection,
-  prepareStuckCashCode,
   proposeResolution,
   REASON,
-  signInSupport,
 } from './overdue-payments.ts';
 import { PAUSE_REASON, pauseFeature } from './pauses.ts';
 import { addStatementEntry, buildCorrection, createTreasuryApi, reconcileSource } from './reconciliation.ts';
@@ -41,7 +41,7 @@ async function createInvitation() {
 }
 
 async function getKycCaseId({ userId }) {
-  return (await (await signInSupport()).getUser(userId)).kycCaseId;
+  return (await (await createSupportApi()).getUser(userId)).kycCaseId;
 }
 
 async function createKycCase() {
@@ -55,12 +55,12 @@ async function createRecoveryCase() {
 async function createBusinessCase() {
   const { api, business, userId } = await createOwner();
   await api.requestBusinessVerification(business.id, { documentPhoto: PHOTO });
-  return (await (await signInSupport()).listBusinessCases()).items.find((item) => item.userId === userId);
+  return (await (await createSupportApi()).listBusinessCases()).items.find((item) => item.userId === userId);
 }
 
 async function createFrozenWallet() {
   const { userId, walletId } = await createTestUser();
-  const api = await signInSupport();
+  const api = await createSupportApi();
   await api.freezeWallet(walletId, REASON);
   return (await api.getUser(userId)).wallets[0];
 }
@@ -74,7 +74,7 @@ async function createDeletionCase() {
 /** Erases a user, credits 5,000 sats to the erased wallet and approves a new account with the same national ID. */
 export async function prepareLateBalance() {
   const { userId, walletId, nationalId } = await createDeletionCase();
-  const api = await signInSupport();
+  const api = await createSupportApi();
   await api.eraseUser(userId);
   await fundWallet(testContext, walletId, { btcSats: 5000 });
   const newUser = await createTestUser({ kycStatus: 'rejected' });
@@ -93,7 +93,7 @@ export async function preparePartialInvoice() {
 }
 
 async function createProposal() {
-  return proposeResolution((await prepareStuckCashCode()).id, 'release');
+  return proposeResolution((await prepareOverdueCashCode()).id, 'release');
 }
 
 async function createLargeStep() {
@@ -152,7 +152,7 @@ export const CONSOLE_ACTIONS = {
     api.returnErasedBalance(userId),
   ),
 
-  'POST /overdue-payments/:id/resolutions': defineAction(prepareStuckCashCode, (api, { id }) =>
+  'POST /overdue-payments/:id/resolutions': defineAction(prepareOverdueCashCode, (api, { id }) =>
     api.proposeResolution(id, { ...REASON, action: 'release' }),
   ),
   'POST /resolutions/:id/approve': defineAction(createProposal, (api, { id }) => api.approveResolution(id)),

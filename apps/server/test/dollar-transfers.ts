@@ -1,10 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { installAtm } from '@wallet/dev/fakes/atm-machines.ts';
-import { sql } from 'kysely';
-import { onTestFinished } from 'vitest';
-import { runDueWork } from '../src/create-worker.ts';
+import { startOutage } from './outages.ts';
 import { buildPaymentRequest } from './requests.ts';
-import { advanceTime, createTestClient, createTestUser, testContext } from './test-server.ts';
+import { createTestClient, createTestUser, testContext } from './test-server.ts';
 
 export function openBankAccount(user, options) {
   return testContext.fakes.bank.openAccount({ holderDocumentNumber: user.nationalId, ...options });
@@ -29,12 +27,8 @@ export async function createBankCustomer({ usdCents = 30_000, ...accountOptions 
   };
 }
 
-/** Makes the bank network unavailable until the returned function is called or the test ends. */
 export function startBankOutage() {
-  const endOutage = () => void (testContext.fakes.bank.server.isAvailable = true);
-  testContext.fakes.bank.server.isAvailable = false;
-  onTestFinished(endOutage);
-  return endOutage;
+  return startOutage(testContext.fakes.bank);
 }
 
 export async function createTestAtm(options) {
@@ -65,15 +59,4 @@ export async function prepareCashCode(overrides) {
 
 export async function getUsdCents(user) {
   return (await user.api.getWallet()).usdCents;
-}
-
-export async function runWorkerAfter(duration) {
-  await advanceTime(duration);
-  await runDueWork(testContext);
-}
-
-/** Returns the row with `id` as text, with its binary columns decoded. */
-export async function dumpRow(tableName, id) {
-  const { rows } = await sql`select * from ${sql.table(tableName)} where id = ${id}`.execute(testContext.database);
-  return Object.values(rows[0]).join();
 }

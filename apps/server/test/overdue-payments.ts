@@ -5,12 +5,12 @@ import { advanceTime } from './test-server.ts';
 export const REASON = { reason: 'Checked with the provider' };
 
 /** Returns the client of a new support operator. */
-export async function signInSupport() {
+export async function createSupportApi() {
   return (await createTestOperator('supportOperator')).api;
 }
 
 /** `prepareCashCode`, with the code claimed 10 minutes ago by a machine that is still in service. */
-export async function prepareStuckCashCode(overrides) {
+export async function prepareOverdueCashCode(overrides) {
   const { user, atm, cashCode, claimCode } = await prepareCashCode(overrides);
   const claim = await claimCode();
   await advanceTime({ minutes: 10 });
@@ -19,11 +19,11 @@ export async function prepareStuckCashCode(overrides) {
 }
 
 export async function proposeResolution(transactionId, action, evidence) {
-  return (await signInSupport()).proposeResolution(transactionId, { action, ...REASON, ...evidence });
+  return (await createSupportApi()).proposeResolution(transactionId, { action, ...REASON, ...evidence });
 }
 
 export async function approveResolution({ id }) {
-  return (await signInSupport()).approveResolution(id);
+  return (await createSupportApi()).approveResolution(id);
 }
 
 export async function resolvePayment(transactionId, action, evidence) {
@@ -32,18 +32,18 @@ export async function resolvePayment(transactionId, action, evidence) {
 
 /** Closes a cash code at `bookedCents`, then has its machine report `reportedCents`. */
 export async function prepareRefusedReport({ type = 'withdraw', bookedCents = 0, reportedCents = 6000 } = {}) {
-  const { user, id, sendReport } = await prepareStuckCashCode({ type });
+  const { user, id, sendReport } = await prepareOverdueCashCode({ type });
   await (bookedCents ? resolvePayment(id, 'settle', { usdCents: bookedCents }) : resolvePayment(id, 'release'));
   await Promise.allSettled([sendReport(reportedCents)]);
-  const { items } = await (await signInSupport()).listRefusedAtmReports();
+  const { items } = await (await createSupportApi()).listRefusedAtmReports();
   return { user, report: items.find(({ transactionId }) => transactionId === id) };
 }
 
 /** `prepareRefusedReport`, with a correction that one operator proposed and another rejected. */
 export async function prepareRejectedCorrection() {
   const { report } = await prepareRefusedReport();
-  const { id } = await (await signInSupport()).proposeAtmCorrection(report.id, REASON);
-  const rejecterApi = await signInSupport();
+  const { id } = await (await createSupportApi()).proposeAtmCorrection(report.id, REASON);
+  const rejecterApi = await createSupportApi();
   await rejecterApi.rejectResolution(id, REASON);
   return { report, rejecterApi };
 }

@@ -1,14 +1,9 @@
 import { describe, expect, it } from 'vitest';
-import {
-  createTestAtm,
-  dumpRow,
-  getUsdCents,
-  prepareCashCode,
-  requestCashCode,
-  runWorkerAfter,
-} from '../../../test/dollar-transfers.ts';
+import { createTestAtm, getUsdCents, prepareCashCode, requestCashCode } from '../../../test/dollar-transfers.ts';
+import { dumpRow } from '../../../test/dump-row.ts';
 import { countConcurrentOutcomes, WRONG_PIN } from '../../../test/requests.ts';
 import { advanceTime, createTestUser, testContext } from '../../../test/test-server.ts';
+import { runWorkerAfter } from '../../../test/worker.ts';
 
 describe('a new code', () => {
   it('has 6 digits that last 30 minutes', async () => {

@@ -1,15 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { generatePhone } from '@wallet/dev/sample-data/identity.ts';
 import { describe, expect, it } from 'vitest';
-import {
-  createTestAtm,
-  getUsdCents,
-  prepareCashCode,
-  requestCashCode,
-  runWorkerAfter,
-} from '../../../test/dollar-transfers.ts';
+import { createTestAtm, getUsdCents, prepareCashCode, requestCashCode } from '../../../test/dollar-transfers.ts';
 import { countConcurrentOutcomes } from '../../../test/requests.ts';
 import { advanceTime, createTestUser, testContext } from '../../../test/test-server.ts';
+import { runWorkerAfter } from '../../../test/worker.ts';
 import { freezeWallet } from '../../ledger/wallet-freezes.ts';
 import { CASH_CODE_WORK, claimCashCode } from './index.ts';
 

@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
-import { createTestAtm, getUsdCents, prepareCashCode, runWorkerAfter } from '../../../test/dollar-transfers.ts';
+import { createTestAtm, getUsdCents, prepareCashCode } from '../../../test/dollar-transfers.ts';
 import { countConcurrentOutcomes } from '../../../test/requests.ts';
+import { runWorkerAfter } from '../../../test/worker.ts';
 
 it.each([
   { type: 'withdraw', usdCents: 10_000, balanceCents: 20_000, transactionType: 'atmOut' },

@@ -1,11 +1,11 @@
 import { expect, it } from 'vitest';
 import {
   createBankCustomer,
-  dumpRow,
   linkBankAccount,
   openBankAccount,
   startBankOutage,
 } from '../../../test/dollar-transfers.ts';
+import { dumpRow } from '../../../test/dump-row.ts';
 import { countConcurrentOutcomes, WRONG_PIN } from '../../../test/requests.ts';
 import { createTestUser } from '../../../test/test-server.ts';
 

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { createBankCustomer, getUsdCents, runWorkerAfter, startBankOutage } from '../../../test/dollar-transfers.ts';
+import { createBankCustomer, getUsdCents, startBankOutage } from '../../../test/dollar-transfers.ts';
 import { countConcurrentOutcomes, WRONG_PIN } from '../../../test/requests.ts';
 import { testContext } from '../../../test/test-server.ts';
+import { runWorkerAfter } from '../../../test/worker.ts';
 
 const { bank } = testContext.fakes;
 

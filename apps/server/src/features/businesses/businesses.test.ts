@@ -1,7 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { fakeLnd, sendBitcoin } from '../../../test/bitcoin.ts';
 import { BUSINESS_REQUEST, createOwner } from '../../../test/businesses.ts';
-import { dumpRow, linkBankAccount, openBankAccount } from '../../../test/dollar-transfers.ts';
+import { linkBankAccount, openBankAccount } from '../../../test/dollar-transfers.ts';
+import { dumpRow } from '../../../test/dump-row.ts';
 import { buildPaymentRequest, buildTransferRequest, countConcurrentOutcomes } from '../../../test/requests.ts';
 import { createTestUser, testContext } from '../../../test/test-server.ts';
 import { verifyBusiness } from './index.ts';

@@ -1,7 +1,8 @@
 import { beforeEach, expect, it } from 'vitest';
-import { fakeLnd, runWorkerAfter } from '../../../test/bitcoin.ts';
+import { fakeLnd } from '../../../test/bitcoin.ts';
 import { createCashier, createOwner, payFromOutside, payInApp, requestCharge } from '../../../test/businesses.ts';
 import { createTestUser } from '../../../test/test-server.ts';
+import { runWorkerAfter } from '../../../test/worker.ts';
 
 let owner, cashier, charge;
 beforeEach(async () => {

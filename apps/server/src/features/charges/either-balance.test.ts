@@ -1,9 +1,10 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { fakeLnd, runWorkerAfter } from '../../../test/bitcoin.ts';
+import { fakeLnd } from '../../../test/bitcoin.ts';
 import { createOwner, makeSale, payInApp, requestCharge } from '../../../test/businesses.ts';
 import { payAtQuote, prepareTransfer, reduceInventoryTo } from '../../../test/either-balance.ts';
 import { buildPaymentRequest, convertAmount, countConcurrentOutcomes } from '../../../test/requests.ts';
 import { advanceTime, createTestUser, setRate, testContext } from '../../../test/test-server.ts';
+import { runWorkerAfter } from '../../../test/worker.ts';
 
 let owner, customer;
 beforeEach(async () => {

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { parseRegtestDestination, runWorkerAfter } from '../../../test/bitcoin.ts';
+import { parseRegtestDestination } from '../../../test/bitcoin.ts';
 import { createOwner, makeSale, payFromOutside, payInApp, requestCharge } from '../../../test/businesses.ts';
 import { reduceInventoryTo } from '../../../test/either-balance.ts';
 import { countConcurrentOutcomes } from '../../../test/requests.ts';
 import { advanceTime, createTestUser, setRate, treasuryApi } from '../../../test/test-server.ts';
+import { runWorkerAfter } from '../../../test/worker.ts';
 
 let owner;
 beforeEach(async () => {

@@ -1,9 +1,10 @@
 import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { fakeLnd, runWorkerAfter } from '../../../test/bitcoin.ts';
+import { fakeLnd } from '../../../test/bitcoin.ts';
 import { getBalances, payAtQuote } from '../../../test/either-balance.ts';
 import { convertAmount } from '../../../test/requests.ts';
 import { advanceTime, createTestUser, setRate } from '../../../test/test-server.ts';
+import { runWorkerAfter } from '../../../test/worker.ts';
 
 const INITIAL_BALANCES = { usdCents: 1_000_000, btcSats: 1_000_000 };
 const TIMEOUT_MS = 300_000;

@@ -1,14 +1,9 @@
 import { getStartOfLocalDay } from '@wallet/domain';
 import { expect, it } from 'vitest';
-import {
-  createBankCustomer,
-  createTestAtm,
-  prepareCashCode,
-  requestCashCode,
-  runWorkerAfter,
-} from '../../../test/dollar-transfers.ts';
+import { createBankCustomer, createTestAtm, prepareCashCode, requestCashCode } from '../../../test/dollar-transfers.ts';
 import { countConcurrentOutcomes } from '../../../test/requests.ts';
 import { advanceTime, testContext } from '../../../test/test-server.ts';
+import { runWorkerAfter } from '../../../test/worker.ts';
 
 async function getRemainingCents(user) {
   return (await user.api.getWithdrawalLimit()).remainingCents;

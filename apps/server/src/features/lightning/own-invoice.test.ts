@@ -6,11 +6,11 @@ import {
   getSats,
   parseRegtestDestination,
   previewBitcoin,
-  runWorkerAfter,
   sendBitcoin,
 } from '../../../test/bitcoin.ts';
 import { countConcurrentOutcomes } from '../../../test/requests.ts';
 import { advanceTime, createTestUser, testContext } from '../../../test/test-server.ts';
+import { runWorkerAfter } from '../../../test/worker.ts';
 import { reconcileInvoice } from './index.ts';
 
 let payer, recipient, invoice, paymentHash;

@@ -1,8 +1,9 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { createRecipient, fakeLnd, runWorkerAfter } from '../../../test/bitcoin.ts';
+import { createRecipient, fakeLnd } from '../../../test/bitcoin.ts';
 import { getBalances, payAtQuote, prepareTransfer, reduceInventoryTo } from '../../../test/either-balance.ts';
 import { convertAmount, countConcurrentOutcomes } from '../../../test/requests.ts';
 import { advanceTime, createTestUser, setRate, testContext } from '../../../test/test-server.ts';
+import { runWorkerAfter } from '../../../test/worker.ts';
 import { getSendLimit } from '../bitcoin/index.ts';
 import { getConversionLimit } from '../conversions/index.ts';
 

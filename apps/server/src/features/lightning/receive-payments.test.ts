@@ -1,8 +1,9 @@
 import { expect, it, onTestFinished, vi } from 'vitest';
-import { createRecipient, fakeLnd, getSats, runWorkerAfter } from '../../../test/bitcoin.ts';
+import { createRecipient, fakeLnd, getSats } from '../../../test/bitcoin.ts';
 import { countConcurrentOutcomes } from '../../../test/requests.ts';
 import { advanceTime, testContext } from '../../../test/test-server.ts';
 import { waitUntil } from '../../../test/wait-until.ts';
+import { runWorkerAfter } from '../../../test/worker.ts';
 import { reconcileInvoices, startInvoiceSubscription } from './receive-payments.ts';
 
 async function receivePayment(amountSats, payment) {

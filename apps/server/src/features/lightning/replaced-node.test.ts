@@ -1,6 +1,7 @@
 import { expect, it, onTestFinished, vi } from 'vitest';
-import { createRecipient, fakeLnd, getSats, mineAndScan, runWorkerAfter, sendBitcoin } from '../../../test/bitcoin.ts';
+import { createRecipient, fakeLnd, getSats, mineAndScan, sendBitcoin } from '../../../test/bitcoin.ts';
 import { advanceTime, createTestUser, testContext } from '../../../test/test-server.ts';
+import { runWorkerAfter } from '../../../test/worker.ts';
 import { createLndGateway } from '../../gateways/lnd/index.ts';
 import { processOutgoingPayment } from './process-outgoing-payment.ts';
 

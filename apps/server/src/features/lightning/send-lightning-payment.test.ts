@@ -6,11 +6,11 @@ import {
   getSats,
   parseRegtestDestination,
   previewBitcoin,
-  runWorkerAfter,
   sendBitcoin,
 } from '../../../test/bitcoin.ts';
 import { countConcurrentOutcomes } from '../../../test/requests.ts';
 import { advanceTime, createTestUser } from '../../../test/test-server.ts';
+import { runWorkerAfter } from '../../../test/worker.ts';
 
 let user;
 beforeEach(async () => {

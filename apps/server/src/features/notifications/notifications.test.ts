@@ -1,9 +1,10 @@
 import { expect, it, onTestFinished } from 'vitest';
 import { enablePushes, requestLostPhone, signInWithPin } from '../../../test/accounts.ts';
 import { createOwner, inviteEmployee, makeSale } from '../../../test/businesses.ts';
-import { createBankCustomer, getUsdCents, runWorkerAfter } from '../../../test/dollar-transfers.ts';
+import { createBankCustomer, getUsdCents } from '../../../test/dollar-transfers.ts';
 import { buildTransferRequest } from '../../../test/requests.ts';
 import { advanceTime, createTestUser, testContext } from '../../../test/test-server.ts';
+import { runWorkerAfter } from '../../../test/worker.ts';
 import { decideKyc, listKycCases } from '../kyc/index.ts';
 
 const fakePush = testContext.fakes.push;

@@ -1,15 +1,8 @@
 import { beforeEach, describe, expect, it, vi } from 'vitest';
-import {
-  createRecipient,
-  fakeLnd,
-  getSats,
-  mineAndScan,
-  runWorkerAfter,
-  sendBitcoin,
-  sumPostings,
-} from '../../../test/bitcoin.ts';
+import { createRecipient, fakeLnd, getSats, mineAndScan, sendBitcoin, sumPostings } from '../../../test/bitcoin.ts';
 import { countConcurrentOutcomes } from '../../../test/requests.ts';
 import { createTestUser, testContext } from '../../../test/test-server.ts';
+import { runWorkerAfter } from '../../../test/worker.ts';
 import { scanChain } from './scan-chain.ts';
 
 let recipient, invoice, output;

@@ -1,8 +1,9 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { fakeLnd, mineAndScan, runWorkerAfter } from '../../../test/bitcoin.ts';
+import { fakeLnd, mineAndScan } from '../../../test/bitcoin.ts';
 import { createDollarRecipient, getBalances, payAtQuote, prepareTransfer } from '../../../test/either-balance.ts';
 import { buildPaymentRequest, buildTransferRequest } from '../../../test/requests.ts';
 import { advanceTime, createTestUser, setRate, testContext, treasuryApi } from '../../../test/test-server.ts';
+import { runWorkerAfter } from '../../../test/worker.ts';
 import { scanChain } from './scan-chain.ts';
 
 describe('a withdrawal from dollars', () => {

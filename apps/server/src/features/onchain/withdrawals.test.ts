@@ -5,12 +5,12 @@ import {
   getSats,
   mineAndScan,
   previewBitcoin,
-  runWorkerAfter,
   sendBitcoin,
   sumPostings,
 } from '../../../test/bitcoin.ts';
 import { countConcurrentOutcomes } from '../../../test/requests.ts';
 import { createTestUser, testContext } from '../../../test/test-server.ts';
+import { runWorkerAfter } from '../../../test/worker.ts';
 import { WITHDRAWAL_PROCESSOR } from './process-withdrawal.ts';
 
 let user, address;

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { dumpRow } from '../../../test/dollar-transfers.ts';
+import { dumpRow } from '../../../test/dump-row.ts';
 import {
   createTestConsoleClient,
   createTestOperator,

@@ -1,15 +1,16 @@
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { createOwner } from '../../../test/businesses.ts';
-import { createBankCustomer, getUsdCents, runWorkerAfter, startBankOutage } from '../../../test/dollar-transfers.ts';
+import { createBankCustomer, getUsdCents, startBankOutage } from '../../../test/dollar-transfers.ts';
 import {
   approveResolution,
+  createSupportApi,
   proposeResolution,
   REASON,
   resolvePayment,
-  signInSupport,
 } from '../../../test/overdue-payments.ts';
 import { buildPaymentRequest } from '../../../test/requests.ts';
 import { advanceTime, testContext } from '../../../test/test-server.ts';
+import { runWorkerAfter } from '../../../test/worker.ts';
 
 afterEach(() => vi.restoreAllMocks());
 
@@ -30,7 +31,7 @@ describe('bank transfer', () => {
   ])('has the rail state $state after $outcome', async ({ outcome, ...expectedStatus }) => {
     const { id } = await prepareOverdueTransfer(outcome);
 
-    expect(await (await signInSupport()).getRailStatus(id)).toEqual(expectedStatus);
+    expect(await (await createSupportApi()).getRailStatus(id)).toEqual(expectedStatus);
   });
 
   it.each([
@@ -91,7 +92,7 @@ describe('bank transfer', () => {
     const proposal = await proposeResolution(id, 'release');
     customer.account.outcome = 'complete';
 
-    await (await signInSupport()).rejectResolution(proposal.id, REASON);
+    await (await createSupportApi()).rejectResolution(proposal.id, REASON);
     await runWorkerAfter({ minutes: 1 });
 
     expect(await customer.api.getTransaction(id)).toMatchObject({ status: 'completed' });

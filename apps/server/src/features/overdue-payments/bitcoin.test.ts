@@ -1,7 +1,8 @@
 import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
-import { fakeLnd, getSats, mineAndScan, runWorkerAfter, sendBitcoin } from '../../../test/bitcoin.ts';
+import { fakeLnd, getSats, mineAndScan, sendBitcoin } from '../../../test/bitcoin.ts';
 import { approveResolution, proposeResolution, resolvePayment } from '../../../test/overdue-payments.ts';
 import { advanceTime, createTestUser, testContext } from '../../../test/test-server.ts';
+import { runWorkerAfter } from '../../../test/worker.ts';
 import { pauseAfterRestore } from '../pauses/index.ts';
 
 let user;

@@ -3,13 +3,13 @@ import { getUsdCents, prepareCashCode } from '../../../test/dollar-transfers.ts'
 import { activateOperator, createTestOperator, inviteOperator } from '../../../test/operators.ts';
 import {
   approveResolution,
+  createSupportApi,
+  prepareOverdueCashCode,
   prepareRefusedReport,
   prepareRejectedCorrection,
-  prepareStuckCashCode,
   proposeResolution,
   REASON,
   resolvePayment,
-  signInSupport,
 } from '../../../test/overdue-payments.ts';
 import { reconcileSource } from '../../../test/reconciliation.ts';
 import { buildTransferRequest, countConcurrentOutcomes } from '../../../test/requests.ts';
@@ -18,13 +18,13 @@ import { advanceTime, createTestUser } from '../../../test/test-server.ts';
 const RELEASE = { action: 'release', ...REASON };
 
 async function findOverduePayment(id) {
-  const { items } = await (await signInSupport()).listOverduePayments({ limit: 100 });
+  const { items } = await (await createSupportApi()).listOverduePayments({ limit: 100 });
   return items.find((payment) => payment.id === id);
 }
 
 describe('queue', () => {
   it('lists a claim after 10 minutes without a report', async () => {
-    const { id, atm, user } = await prepareStuckCashCode();
+    const { id, atm, user } = await prepareOverdueCashCode();
 
     expect(await findOverduePayment(id)).toMatchObject({ rail: 'atm', userId: user.userId, claim: { atmId: atm.id } });
   });
@@ -47,7 +47,7 @@ describe('queue', () => {
   });
 
   it('shows the amount of a report that was too large', async () => {
-    const { id, sendReport } = await prepareStuckCashCode();
+    const { id, sendReport } = await prepareOverdueCashCode();
 
     await Promise.allSettled([sendReport(12_000)]);
 
@@ -55,11 +55,11 @@ describe('queue', () => {
   });
 
   it('continues at a cursor whose payment has ended', async () => {
-    const first = await prepareStuckCashCode();
-    const second = await prepareStuckCashCode();
+    const first = await prepareOverdueCashCode();
+    const second = await prepareOverdueCashCode();
     await first.sendReport(0);
 
-    const page = await (await signInSupport()).listOverduePayments({ cursor: first.id });
+    const page = await (await createSupportApi()).listOverduePayments({ cursor: first.id });
 
     expect(page).toMatchObject({ items: [{ id: second.id }], nextCursor: null });
   });
@@ -72,7 +72,7 @@ describe('resolution', () => {
     { type: 'deposit', action: 'release', usdCents: undefined, balanceCents: 30_000 },
     { type: 'deposit', action: 'settle', usdCents: 12_000, balanceCents: 42_000 },
   ])('$action of a $type code leaves $balanceCents cents', async ({ type, action, usdCents, balanceCents }) => {
-    const { id, user } = await prepareStuckCashCode({ type });
+    const { id, user } = await prepareOverdueCashCode({ type });
 
     await resolvePayment(id, action, { usdCents });
 
@@ -80,7 +80,7 @@ describe('resolution', () => {
   });
 
   it('moves nothing before the approval', async () => {
-    const { id, user } = await prepareStuckCashCode();
+    const { id, user } = await prepareOverdueCashCode();
 
     await proposeResolution(id, 'release');
 
@@ -93,14 +93,14 @@ describe('resolution', () => {
     { action: 'release', evidence: { usdCents: 4000 }, code: 'invalid_request' },
     { action: 'release', evidence: { reason: ' \n' }, code: 'invalid_reason' },
   ])('refuses to $action with $evidence', async ({ action, evidence, code }) => {
-    const { id } = await prepareStuckCashCode();
+    const { id } = await prepareOverdueCashCode();
 
     await expect(proposeResolution(id, action, evidence)).rejects.toMatchObject({ code });
   });
 
   it('accepts one of concurrent proposals', async () => {
-    const { id } = await prepareStuckCashCode();
-    const api = await signInSupport();
+    const { id } = await prepareOverdueCashCode();
+    const api = await createSupportApi();
 
     const outcomes = await countConcurrentOutcomes(3, () => api.proposeResolution(id, RELEASE));
 
@@ -108,9 +108,9 @@ describe('resolution', () => {
   });
 
   it('credits a deposit once under concurrent approvals and reports', async () => {
-    const { id, user, sendReport } = await prepareStuckCashCode({ type: 'deposit' });
+    const { id, user, sendReport } = await prepareOverdueCashCode({ type: 'deposit' });
     const proposal = await proposeResolution(id, 'settle', { usdCents: 10_000 });
-    const api = await signInSupport();
+    const api = await createSupportApi();
 
     await countConcurrentOutcomes(8, (index) => (index < 6 ? api.approveResolution(proposal.id) : sendReport(10_000)));
 
@@ -118,7 +118,7 @@ describe('resolution', () => {
   });
 
   it('cannot be approved after the machine has reported', async () => {
-    const { id, sendReport } = await prepareStuckCashCode();
+    const { id, sendReport } = await prepareOverdueCashCode();
     const proposal = await proposeResolution(id, 'release');
 
     await sendReport(10_000);
@@ -127,15 +127,15 @@ describe('resolution', () => {
   });
 
   it('cannot be approved after a rejection', async () => {
-    const proposal = await proposeResolution((await prepareStuckCashCode()).id, 'release');
+    const proposal = await proposeResolution((await prepareOverdueCashCode()).id, 'release');
 
-    await (await signInSupport()).rejectResolution(proposal.id, REASON);
+    await (await createSupportApi()).rejectResolution(proposal.id, REASON);
 
     await expect(approveResolution(proposal)).rejects.toMatchObject({ code: 'case_already_decided' });
   });
 
   it('cannot be approved while the machine sends no heartbeat', async () => {
-    const proposal = await proposeResolution((await prepareStuckCashCode()).id, 'release');
+    const proposal = await proposeResolution((await prepareOverdueCashCode()).id, 'release');
 
     await advanceTime({ minutes: 10 });
 
@@ -143,7 +143,7 @@ describe('resolution', () => {
   });
 
   it('needs no heartbeat from a machine whose credential is revoked', async () => {
-    const { id, atm } = await prepareStuckCashCode();
+    const { id, atm } = await prepareOverdueCashCode();
     await advanceTime({ days: 1 });
 
     await (await createTestOperator('administrator')).api.revokeAtmCredential(atm.id);
@@ -154,7 +154,7 @@ describe('resolution', () => {
 
 describe('second operator', () => {
   async function proposeWithSharedSponsor() {
-    const { id } = await prepareStuckCashCode();
+    const { id } = await prepareOverdueCashCode();
     const administrator = await createTestOperator('administrator');
     const proposer = await activateOperator(await inviteOperator(administrator));
     const approver = await activateOperator(await inviteOperator(administrator));
@@ -162,8 +162,8 @@ describe('second operator', () => {
   }
 
   it('cannot be the proposer', async () => {
-    const { id } = await prepareStuckCashCode();
-    const api = await signInSupport();
+    const { id } = await prepareOverdueCashCode();
+    const api = await createSupportApi();
     const proposal = await api.proposeResolution(id, RELEASE);
 
     await expect(api.approveResolution(proposal.id)).rejects.toMatchObject({ code: 'second_operator_required' });
@@ -188,7 +188,7 @@ describe('second operator', () => {
 
 describe('report after a resolution', () => {
   async function correctReport(report) {
-    return approveResolution(await (await signInSupport()).proposeAtmCorrection(report.id, REASON));
+    return approveResolution(await (await createSupportApi()).proposeAtmCorrection(report.id, REASON));
   }
 
   it('is queued with both amounts if it differs', async () => {
@@ -216,7 +216,7 @@ describe('report after a resolution', () => {
 
     await correctReport(report);
 
-    const { wallets } = await (await signInSupport()).getUser(user.userId);
+    const { wallets } = await (await createSupportApi()).getUser(user.userId);
     expect(wallets).toMatchObject([{ usdCents: 0, owedCents: 5000, freezes: [{ source: 'reversal' }] }]);
   });
 
@@ -255,7 +255,7 @@ describe('report after a resolution', () => {
       await user.api.createTransfer(buildTransferRequest(payee, { amount: 29_000 }));
       await correctReport(report);
       await payee.api.createTransfer(buildTransferRequest(user, { amount: receivedCents }));
-      const api = await signInSupport();
+      const api = await createSupportApi();
 
       await api.removeFreeze(user.walletId, (await api.getUser(user.userId)).wallets[0].freezes[0].id, REASON);
 
@@ -273,7 +273,7 @@ describe('report after a resolution', () => {
 
   it('leaves the queue when a second operator closes it', async () => {
     const { report } = await prepareRejectedCorrection();
-    const api = await signInSupport();
+    const api = await createSupportApi();
 
     await api.closeRefusedAtmReport(report.id, REASON);
 

@@ -1,11 +1,12 @@
 import { describe, expect, it, vi } from 'vitest';
-import { createRecipient, fakeLnd, getSats, mineAndScan, runWorkerAfter, sendBitcoin } from '../../../test/bitcoin.ts';
+import { createRecipient, fakeLnd, getSats, mineAndScan, sendBitcoin } from '../../../test/bitcoin.ts';
 import { createOwner, payFromOutside, requestCharge } from '../../../test/businesses.ts';
 import { createBankCustomer, getUsdCents, prepareCashCode } from '../../../test/dollar-transfers.ts';
 import { createDollarRecipient } from '../../../test/either-balance.ts';
 import { pauseFeature, resumeFeature } from '../../../test/pauses.ts';
 import { buildPaymentRequest } from '../../../test/requests.ts';
 import { createTestUser, testContext } from '../../../test/test-server.ts';
+import { runWorkerAfter } from '../../../test/worker.ts';
 import { requireTransaction } from '../../ledger/transactions.ts';
 import { runReconciliation } from '../reconciliation/index.ts';
 import { pauseAfterRestore } from './index.ts';

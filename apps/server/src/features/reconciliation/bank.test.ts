@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
-import { createBankCustomer, runWorkerAfter, startBankOutage } from '../../../test/dollar-transfers.ts';
+import { createBankCustomer, startBankOutage } from '../../../test/dollar-transfers.ts';
 import { addStatementEntry, correctAllDifferences, reconcileSource } from '../../../test/reconciliation.ts';
 import { createTestUser, testContext, treasuryApi } from '../../../test/test-server.ts';
+import { runWorkerAfter } from '../../../test/worker.ts';
 import { runPaymentAttempt } from '../../jobs/pending-payments.ts';
 import { getSystemAccount } from '../../ledger/accounts.ts';
 import { recordDeposit } from '../../ledger/record-deposit.ts';

@@ -1,7 +1,8 @@
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
-import { createRecipient, fakeLnd, mineAndScan, runWorkerAfter, sendBitcoin } from '../../../test/bitcoin.ts';
+import { createRecipient, fakeLnd, mineAndScan, sendBitcoin } from '../../../test/bitcoin.ts';
 import { correctAllDifferences, reconcileSource } from '../../../test/reconciliation.ts';
 import { createTestUser, testContext } from '../../../test/test-server.ts';
+import { runWorkerAfter } from '../../../test/worker.ts';
 import { scanChain } from '../onchain/index.ts';
 import { runReconciliation } from './index.ts';
 

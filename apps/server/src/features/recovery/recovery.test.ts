@@ -3,15 +3,10 @@ import { addHours } from 'date-fns/addHours';
 import { describe, expect, it } from 'vitest';
 import { NEW_PIN, PHOTO, requestLostPhone, requestPinReset, signInWithPin } from '../../../test/accounts.ts';
 import { createOwner } from '../../../test/businesses.ts';
-import {
-  createTestAtm,
-  getUsdCents,
-  prepareCashCode,
-  requestCashCode,
-  runWorkerAfter,
-} from '../../../test/dollar-transfers.ts';
+import { createTestAtm, getUsdCents, prepareCashCode, requestCashCode } from '../../../test/dollar-transfers.ts';
 import { buildTransferRequest, countConcurrentOutcomes, signInWithCode, WRONG_PIN } from '../../../test/requests.ts';
 import { advanceTime, createTestUser, testContext } from '../../../test/test-server.ts';
+import { runWorkerAfter } from '../../../test/worker.ts';
 import { decideRecovery, getRecoveryPhoto, listRecoveryCases } from './index.ts';
 
 const APPROVAL = { status: 'approved' };

@@ -1,8 +1,8 @@
 import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createOwner } from '../../../test/businesses.ts';
-import { runWorkerAfter } from '../../../test/dollar-transfers.ts';
 import { buildPaymentRequest, countConcurrentOutcomes, WRONG_PIN } from '../../../test/requests.ts';
 import { advanceTime, setRate, testContext } from '../../../test/test-server.ts';
+import { runWorkerAfter } from '../../../test/worker.ts';
 
 const authority = testContext.fakes.tax;
 
