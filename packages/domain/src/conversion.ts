@@ -4,6 +4,8 @@ import { type Currency, getOtherCurrency, SATS_PER_BTC } from './money.ts';
 export const CONVERSION_DIRECTIONS = ['usdToBtc', 'btcToUsd'] as const;
 export type ConversionDirection = (typeof CONVERSION_DIRECTIONS)[number];
 
+/** The most that one wallet converts in one local calendar day, both directions together. */
+export const DAILY_CONVERSION_LIMIT_CENTS = 1_000_000;
 export const QUOTE_LIFETIME_SECONDS = 30;
 /** How long after its dispatch a payment from dollars still returns dollars. Afterwards its conversion is final. */
 export const DOLLAR_REFUND_WINDOW_MINUTES = 5;

@@ -1,4 +1,4 @@
-import { parseBirthDate, parseFullName, parseNationalId, validateBirthDate } from '@wallet/domain';
+import { parseDayMonthYear, parseFullName, parseNationalId, validateBirthDate } from '@wallet/domain';
 import { object, type ObjectSchema } from 'yup';
 import { buildParsedField } from '../../ui/form-schemas.ts';
 
@@ -8,7 +8,7 @@ export function buildIdentitySchema(now: Date): ObjectSchema<IdentityForm> {
   return object({
     fullName: buildParsedField(parseFullName, 'invalid_full_name'),
     nationalId: buildParsedField(parseNationalId, 'invalid_national_id'),
-    dob: buildParsedField(parseBirthDate, 'invalid_birth_date').test((birthDate, context) => {
+    dob: buildParsedField(parseDayMonthYear, 'invalid_birth_date').test((birthDate, context) => {
       const errorCode = validateBirthDate(birthDate, now);
       return errorCode === null || context.createError({ message: errorCode });
     }),

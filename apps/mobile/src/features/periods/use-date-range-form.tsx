@@ -1,5 +1,5 @@
 import type { ErrorCode } from '@wallet/api';
-import { parseBirthDate as parseDate } from '@wallet/domain';
+import { parseDayMonthYear } from '@wallet/domain';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useErrorMessages } from '../../i18n/use-error-messages.ts';
@@ -33,8 +33,8 @@ export function useDateRangeForm(initialRange: DateRange, validateRange = valida
   const { describeCode } = useErrorMessages();
   const [texts, setTexts] = useState(toFieldTexts(initialRange));
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
-  const fromDate = parseDate(texts.fromDate);
-  const toDate = parseDate(texts.toDate);
+  const fromDate = parseDayMonthYear(texts.fromDate);
+  const toDate = parseDayMonthYear(texts.toDate);
   const range = fromDate && toDate ? { fromDate, toDate } : null;
 
   function changeTexts(changes: Partial<DateRange>): void {
