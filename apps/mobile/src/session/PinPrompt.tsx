@@ -1,22 +1,14 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { type ErrorCode, hasErrorCode } from '@wallet/api';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal } from 'react-native';
 import { useDevice } from '../device/device-services.ts';
 import { FullScreenPrompt } from '../ui/FullScreenPrompt.tsx';
-import type { AuthorizationRequest } from './pin-prompt.ts';
+import { type AuthorizationRequest, isAuthorizationError } from './pin-prompt.ts';
 import { PinChallenge } from './PinChallenge.tsx';
 import { useAuthorizationAttempts } from './use-authorization-attempts.ts';
 import { USER_QUERY_KEY } from './use-user.ts';
-
-const AUTHORIZATION_ERROR_CODES: ErrorCode[] = [
-  'wrong_pin',
-  'invalid_biometric_token',
-  'account_locked',
-  'pin_reset_required',
-];
 
 export interface PinPromptProps extends AuthorizationRequest<void> {
   onCancel: () => void;
@@ -30,7 +22,7 @@ export function PinPrompt({ onCancel, onError, ...request }: PinPromptProps): Re
   const { haptics } = useDevice();
   const queryClient = useQueryClient();
   const { attempt, isUsingBiometrics, challengeProps } = useAuthorizationAttempts(request, (error) => {
-    if (!hasErrorCode(error, ...AUTHORIZATION_ERROR_CODES)) {
+    if (!isAuthorizationError(error)) {
       onError(error);
       return;
     }

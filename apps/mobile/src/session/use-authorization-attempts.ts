@@ -40,6 +40,9 @@ export function useAuthorizationAttempts(
   }
 
   async function submitBiometricToken(): Promise<void> {
+    if (attempt.isPending) {
+      return;
+    }
     setIsUsingBiometrics(true);
     const biometricToken = await biometrics.readToken(description).catch(() => undefined);
     if (biometricToken) {

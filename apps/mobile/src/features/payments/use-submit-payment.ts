@@ -2,7 +2,7 @@ import { isDefiniteRejection, type PaymentRequest, type Transaction, type Wallet
 import { useServerClock } from '../../api/server-clock.ts';
 import { useApi } from '../../api/use-api.ts';
 import { useDevice } from '../../device/device-services.ts';
-import { useRequestAuthorization } from '../../session/pin-prompt.ts';
+import { isAuthorizationError, useRequestAuthorization } from '../../session/pin-prompt.ts';
 import { useRefreshLedger } from '../wallet/index.ts';
 import { type UnconfirmedTransaction, useUnconfirmedPayments } from './unconfirmed-payments.ts';
 import { useCacheTransaction } from './use-transaction.ts';
@@ -95,18 +95,28 @@ export function useSubmitPayment(): (payment: Payment) => Promise<string | null>
     }
   }
 
+  /** Runs inside the PIN prompt, which keeps the user on the screen until the outcome is known. */
+  async function sendPayment(payment: Payment, request: PaymentRequest): Promise<string> {
+    try {
+      return await sendOnce(payment, request);
+    } catch (error) {
+      // After a wrong PIN the same id is sent again, so it must stay valid.
+      if (isDefiniteRejection(error) && !isAuthorizationError(error) && !(await voidRejectedId(request.id, payment))) {
+        return request.id;
+      }
+      throw error;
+    }
+  }
+
   return async (payment) => {
     const { description, walletId } = payment;
     const id = random.generateUuid();
     try {
       return await requestAuthorization({
         description,
-        sendRequest: (authorization) => sendOnce(payment, { id, walletId, authorization }),
+        sendRequest: (authorization) => sendPayment(payment, { id, walletId, authorization }),
       });
     } catch (error) {
-      if (isDefiniteRejection(error) && !(await voidRejectedId(id, payment))) {
-        return id;
-      }
       haptics.playFeedback('failure');
       throw error;
     }
