@@ -11,12 +11,14 @@ body.desktop iframe {
   border-radius: 32px;
 }
 
-/* A native header insets its buttons, and a native field has no focus outline. */
-[data-testid='header-button'] {
-  margin: 0 16px !important;
+/* A native header insets its buttons. The selector finds the header's row by the inline styles of its title. */
+div:has(> div[style*='max-width'][style*='margin-left: 16px'] > h1) {
+  padding: 0 16px !important;
 }
 
-input {
+/* A native field has no focus outline. */
+input,
+textarea {
   outline: none;
 }
 
@@ -25,19 +27,15 @@ input {
 }
 
 /* The browser's stack shows a sheet as a full page. These rules draw it over the dimmed previous screen. */
-div[aria-hidden='true']:has(+ div [data-testid='sheet']) {
+div[aria-hidden='true']:has(+ div [role='dialog']) {
   display: flex !important;
 }
 
-div[aria-hidden='true'] + div:has([data-testid='sheet']) {
+div[aria-hidden='true'] + div:has([role='dialog']) {
   background: rgb(11 16 32 / 45%) !important;
 }
 
-div[aria-hidden='true'] + div div:has([data-testid='sheet']) {
+div[aria-hidden='true'] + div div:has([role='dialog']) {
   justify-content: flex-end;
   background: none !important;
-}
-
-[data-testid='sheet'] {
-  border-radius: 28px 28px 0 0;
 }

@@ -34,6 +34,12 @@ export async function createAppDriver(page, { previewUrl, apiUrl, language }) {
     captureScreen: await createScreenCapturer(page, language),
     pressControl,
     fillField: (name, text) => findControl(name, 'textbox').fill(text),
+    /** Opens the `DateField` with `label`, and selects `date`, which has the form `YYYY-MM-DD`. */
+    async pickDate(label, date) {
+      await pressControl(new RegExp(`^${RegExp.escape(label)}, `));
+      await page.getByLabel('Date picker').fill(date);
+      await page.keyboard.press('Enter');
+    },
     waitForText: (text) => expect(page.getByText(text).filter({ visible: true }).last()).toBeVisible(),
     waitForError: () => expect(page.getByRole('alert').last()).toBeVisible(),
     /** Sets the response to confirmations, permission prompts and Face ID. */

@@ -48,8 +48,16 @@ export function findButton(name) {
   return screen.findByRole('button', { name });
 }
 
-/** Waits until the control with the accessible `name` is enabled, and presses it. */
-export async function pressControl(name, container = screen) {
+const PRESS_INTERVAL_MS = 1000;
+let touchTimeMs = 0;
+
+/** Like userEvent, this ignores a control that cannot be touched, but it does not wait 130 ms for the release. */
+function tapElement(element, delayMs) {
+  touchTimeMs += delayMs;
+  return fireEvent.press(element, { nativeEvent: { timestamp: touchTimeMs } });
+}
+
+async function findEnabledControl(name, container) {
   // A failed getBy query formats the whole tree, which is too slow to repeat at each poll.
   await waitFor(() => {
     const control = container.queryByLabelText(name);
@@ -58,8 +66,19 @@ export async function pressControl(name, container = screen) {
     }
     expect(control).toBeEnabled();
   });
-  // Like userEvent, this ignores a control that cannot be touched, but it does not wait 130 ms for the release.
-  await fireEvent.press(container.getByLabelText(name));
+  return container.getByLabelText(name);
+}
+
+/** Waits until the control with the accessible `name` is enabled, and presses it. */
+export async function pressControl(name, container = screen) {
+  await tapElement(await findEnabledControl(name, container), PRESS_INTERVAL_MS);
+}
+
+/** Presses the control `name` twice, with touches that are 100 ms apart. */
+export async function doubleTapControl(name) {
+  const control = await findEnabledControl(name, screen);
+  await tapElement(control, PRESS_INTERVAL_MS);
+  await tapElement(control, 100);
 }
 
 export async function pressControls(...names) {
@@ -76,6 +95,12 @@ export async function pressKeys(keys, container = screen) {
 
 export async function fillField(label, text) {
   await userEvent.paste(await screen.findByLabelText(label), text);
+}
+
+/** Opens the `DateField` with `label`, and selects `date`, which has the form `YYYY-MM-DD`. */
+export async function pickDate(label, date) {
+  await pressControl(new RegExp(`^${label}, `));
+  await fireEvent.changeText(screen.getByLabelText('Date picker'), date);
 }
 
 export async function enterPin(pin) {

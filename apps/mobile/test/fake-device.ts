@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
 import { createFakeCamera } from './fake-camera.ts';
+import { FakeDatePicker } from './fake-date-picker.tsx';
 import { createFakePermission } from './fake-permission.ts';
 
 function createFakeStorage() {
@@ -64,6 +65,7 @@ export function createFakeDevice({
     clipboard: { readText: async () => state.clipboardText, writeText: async (text) => (state.clipboardText = text) },
     clock: { getNow: () => new Date(getTimeMs() + state.clockOffsetMs) },
     contacts: { ...createFakePermission(), listEntries: jest.fn(async () => []) },
+    datePicker: { DatePicker: FakeDatePicker },
     deviceName: 'Pixel 8',
     documents: {
       sharePdf: jest.fn(async () => {}),

@@ -3,6 +3,7 @@ import { lifecycle } from '@wallet/mobile/src/device/expo/lifecycle.ts';
 import { biometrics } from './biometrics.ts';
 import { camera } from './camera.tsx';
 import { contacts } from './contacts.ts';
+import { datePicker } from './date-picker.tsx';
 import { documents } from './documents.ts';
 import { pickPhoto } from './images.ts';
 import { location, maps } from './maps.tsx';
@@ -29,6 +30,7 @@ export function createBrowserServices(): DeviceServices {
     clipboard: navigator.clipboard,
     clock: { getNow: () => new Date() },
     contacts,
+    datePicker,
     deviceName: 'Browser preview',
     documents,
     haptics: { playFeedback: () => undefined },

@@ -2,6 +2,7 @@ import type { AppStateStatus } from 'react-native';
 import { createRequiredContext } from '../state/create-required-context.ts';
 import type { KeyValueStorage } from '../state/load-persisted-store.ts';
 import type { CameraService } from './camera-service.ts';
+import type { DatePickerService } from './date-picker-service.ts';
 import type { DocumentsService } from './documents-service.ts';
 import type { LocationService, MapsService } from './map-services.ts';
 import type { NotificationsService } from './notifications-service.ts';
@@ -60,6 +61,7 @@ export interface DeviceServices {
   clipboard: { readText: () => Promise<string>; writeText: (text: string) => Promise<unknown> };
   clock: Clock;
   contacts: ContactsService;
+  datePicker: DatePickerService;
   deviceName: string | undefined;
   documents: DocumentsService;
   haptics: { playFeedback: (feedback: HapticFeedback) => void };

@@ -4,7 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import type { RouteParams } from '../routes/index.ts';
 import { buildHeaderButton } from '../ui/header-options.tsx';
-import { FONT_FAMILIES } from '../ui/tokens.ts';
+import { FONT_FAMILIES, SIZES } from '../ui/tokens.ts';
 
 export const Stack = createNativeStackNavigator<RouteParams>();
 
@@ -15,7 +15,7 @@ export const SHEET_OPTIONS: NativeStackNavigationOptions = {
   presentation: 'formSheet',
   sheetAllowedDetents: 'fitToContents',
   sheetGrabberVisible: true,
-  sheetCornerRadius: 28,
+  sheetCornerRadius: SIZES.sheetRadius,
 };
 
 type BuildOptions = (props: { navigation: { goBack: () => void } }) => NativeStackNavigationOptions;

@@ -8,6 +8,7 @@ import { Circle } from '../ui/Circle.tsx';
 import { IconCircle } from '../ui/IconCircle.tsx';
 import { Keypad, type KeypadKey, type KeyProps } from '../ui/Keypad.tsx';
 import { Column, Row } from '../ui/layout.tsx';
+import { ShakeView } from '../ui/motion.tsx';
 import { Screen } from '../ui/Screen.tsx';
 import { Text } from '../ui/Text.tsx';
 import { useIsCompact, useTheme } from '../ui/theme.ts';
@@ -69,6 +70,7 @@ export function PinEntry({
   const isCompact = useIsCompact();
   // A store changes at once, so two presses within one render cannot both complete the PIN.
   const [pinStore] = useState(() => createStore<string>(() => ''));
+  const [attemptCount, setAttemptCount] = useState(0);
   useAnnouncement(errorMessage);
 
   async function handleKey(key: KeypadKey): Promise<void> {
@@ -81,6 +83,7 @@ export function PinEntry({
     if (pin.length === PIN_LENGTH) {
       await onComplete(pin);
       pinStore.setState('');
+      setAttemptCount((count) => count + 1);
     }
   }
 
@@ -103,7 +106,9 @@ export function PinEntry({
             {description}
           </Text>
         </Column>
-        <PinProgress pinStore={pinStore} errorMessage={errorMessage} />
+        <ShakeView failure={errorMessage && attemptCount} style={[styles.progress, { gap: isCompact ? 12 : 24 }]}>
+          <PinProgress pinStore={pinStore} errorMessage={errorMessage} />
+        </ShakeView>
       </Column>
     </Screen>
   );
@@ -111,6 +116,7 @@ export function PinEntry({
 
 const styles = StyleSheet.create({
   texts: { alignSelf: 'stretch' },
+  progress: { alignSelf: 'stretch', alignItems: 'center' },
   dots: { paddingTop: 12 },
   status: { alignSelf: 'stretch', minHeight: 40 },
 });

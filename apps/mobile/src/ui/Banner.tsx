@@ -5,6 +5,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from './Icon.tsx';
 import { Row } from './layout.tsx';
+import { FadeInView } from './motion.tsx';
 import { Text } from './Text.tsx';
 import { useTheme } from './theme.ts';
 import { SIZES, type Tone, TONES } from './tokens.ts';
@@ -35,12 +36,16 @@ export const Banner = memo(function Banner({
       {onPress && <Icon icon={ChevronRight} size={18} color={foreground} />}
     </Row>
   );
-  return onPress ? (
-    <Touchable label={message} onPress={() => onPress()} hitSlop={4}>
-      {banner}
-    </Touchable>
-  ) : (
-    banner
+  return (
+    <FadeInView>
+      {onPress ? (
+        <Touchable label={message} onPress={onPress} hitSlop={4}>
+          {banner}
+        </Touchable>
+      ) : (
+        banner
+      )}
+    </FadeInView>
   );
 });
 

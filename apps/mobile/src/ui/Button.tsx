@@ -2,11 +2,15 @@ import type { ColorName } from '@wallet/presentation';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { Icon } from './Icon.tsx';
 import { Text } from './Text.tsx';
 import { useTheme } from './theme.ts';
-import { SIZES, TONES } from './tokens.ts';
+import { PRESS_DURATION_MS, SIZES, TONES } from './tokens.ts';
 import { Touchable } from './Touchable.tsx';
+
+const AnimatedTouchable = Animated.createAnimatedComponent(Touchable);
+const PRESSED_SCALE = 0.97;
 
 interface ButtonColors {
   foreground: ColorName;
@@ -14,17 +18,15 @@ interface ButtonColors {
 }
 
 const DISABLED: ButtonColors = { foreground: 'textMuted', background: 'surface' };
+const DISABLED_LINK: ButtonColors = { ...DISABLED, background: 'transparent' };
 const DISABLED_ON_GRADIENT: ButtonColors = { foreground: 'onGradientMuted', background: 'gradientSurface' };
 
 const VARIANT_COLORS = {
   primary: { enabled: TONES.solid, disabled: DISABLED },
   secondary: { enabled: TONES.neutral, disabled: DISABLED },
   danger: { enabled: { foreground: 'danger', background: 'surface' }, disabled: DISABLED },
-  link: {
-    enabled: { foreground: 'primary', background: 'transparent' },
-    disabled: { ...DISABLED, background: 'transparent' },
-  },
-  dangerLink: { enabled: { foreground: 'danger', background: 'transparent' }, disabled: DISABLED },
+  link: { enabled: { foreground: 'primary', background: 'transparent' }, disabled: DISABLED_LINK },
+  dangerLink: { enabled: { foreground: 'danger', background: 'transparent' }, disabled: DISABLED_LINK },
   secondaryOnGradient: { enabled: TONES.onGradient, disabled: DISABLED_ON_GRADIENT },
   onPaidGradient: { enabled: { foreground: 'darkGreen', background: 'white' }, disabled: DISABLED_ON_GRADIENT },
   onGradient: { enabled: { foreground: 'navy', background: 'white' }, disabled: DISABLED_ON_GRADIENT },
@@ -54,19 +56,24 @@ export function Button({
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
   const { foreground, background } = VARIANT_COLORS[variant][isDisabled ? 'disabled' : 'enabled'];
+  const scale = useSharedValue(1);
+  const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   return (
-    <Touchable
+    <AnimatedTouchable
       label={label}
-      onPress={() => onPress()}
+      onPress={onPress}
+      onPressIn={() => scale.set(withTiming(PRESSED_SCALE, { duration: PRESS_DURATION_MS }))}
+      onPressOut={() => scale.set(withTiming(1, { duration: PRESS_DURATION_MS }))}
       disabled={isDisabled || isBusy}
       aria-busy={isBusy}
-      style={[styles.button, { backgroundColor: colors[background] }, fillsWidth && styles.inRow]}
+      style={[styles.button, { backgroundColor: colors[background] }, fillsWidth && styles.inRow, scaleStyle]}
+      pressedStyle={styles.pressed}
     >
       {isBusy ? <ActivityIndicator color={colors[foreground]} /> : icon && <Icon icon={icon} color={foreground} />}
       <Text weight="semibold" color={foreground} shrinksToFit style={styles.label}>
         {label}
       </Text>
-    </Touchable>
+    </AnimatedTouchable>
   );
 }
 
@@ -80,6 +87,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 8,
   },
+  pressed: { opacity: 0.8 },
   inRow: { flex: 1, paddingHorizontal: 12 },
   label: { flexShrink: 1 },
 });

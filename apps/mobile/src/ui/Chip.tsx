@@ -26,7 +26,7 @@ export const Chip = memo(function Chip({
 }: ChipProps): ReactNode {
   const { foreground, background } = TONES[tone];
   return (
-    <Touchable label={accessibleName} onPress={() => onPress()} style={styles.target}>
+    <Touchable label={accessibleName} onPress={onPress} style={styles.target}>
       <Row gap={4} justify="center" style={[styles.chip, { backgroundColor: useTheme().colors[background] }]}>
         <Text variant="label" color={foreground} shrinksToFit style={styles.label}>
           {label}

@@ -7,12 +7,11 @@ import { Touchable } from './Touchable.tsx';
 export interface IconButtonProps extends IconCircleProps {
   label: string;
   onPress: () => void;
-  testID?: string;
 }
 
-export function IconButton({ label, onPress, testID, ...circleProps }: IconButtonProps): ReactNode {
+export function IconButton({ label, onPress, ...circleProps }: IconButtonProps): ReactNode {
   return (
-    <Touchable label={label} onPress={() => onPress()} testID={testID} style={styles.target}>
+    <Touchable label={label} onPress={onPress} style={styles.target}>
       <IconCircle {...circleProps} />
     </Touchable>
   );

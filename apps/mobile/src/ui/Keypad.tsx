@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDevice } from '../device/device-services.ts';
 import { Icon } from './Icon.tsx';
 import { Text } from './Text.tsx';
-import { useIsCompact } from './theme.ts';
+import { useIsCompact, useTheme } from './theme.ts';
 import { SIZES } from './tokens.ts';
 import { Touchable } from './Touchable.tsx';
 
@@ -24,6 +24,7 @@ export interface KeyProps {
 
 function Key({ label, symbol = label, icon, onPress }: KeyProps): ReactNode {
   const { haptics } = useDevice();
+  const { colors } = useTheme();
   const height = useIsCompact() ? SIZES.touchTarget : SIZES.rowHeight;
   return (
     <Touchable
@@ -32,7 +33,9 @@ function Key({ label, symbol = label, icon, onPress }: KeyProps): ReactNode {
         haptics.playFeedback('key');
         onPress();
       }}
+      isRepeatable
       style={[styles.key, { height }]}
+      pressedStyle={{ backgroundColor: colors.border }}
     >
       {icon ? (
         <Icon icon={icon} size={26} />
@@ -69,5 +72,5 @@ export const Keypad = memo(function Keypad({ onKeyPress, extraKey }: KeypadProps
 
 const styles = StyleSheet.create({
   keypad: { flexDirection: 'row', flexWrap: 'wrap' },
-  key: { width: '33.3%', alignItems: 'center', justifyContent: 'center' },
+  key: { width: '33.3%', alignItems: 'center', justifyContent: 'center', borderRadius: SIZES.fieldRadius },
 });

@@ -42,11 +42,7 @@ export function ListRow({
     </>
   );
   return onPress ? (
-    <Touchable
-      label={[title, subtitle, trailingLabel].filter(Boolean).join(', ')}
-      onPress={() => onPress()}
-      style={styles.row}
-    >
+    <Touchable label={[title, subtitle, trailingLabel].filter(Boolean).join(', ')} onPress={onPress} style={styles.row}>
       {content}
     </Touchable>
   ) : (

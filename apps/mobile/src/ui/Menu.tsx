@@ -46,7 +46,7 @@ export function MenuLink({ onPress, ...labelProps }: MenuLabelProps & { onPress:
   return (
     <Touchable
       label={[labelProps.label, labelProps.value].filter(Boolean).join(', ')}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={styles.row}
     >
       <MenuLabel {...labelProps} />
@@ -82,13 +82,7 @@ export function MenuOption({
   ...labelProps
 }: MenuLabelProps & { isSelected: boolean; onPress: () => void }): ReactNode {
   return (
-    <Touchable
-      role="radio"
-      aria-checked={isSelected}
-      label={labelProps.label}
-      onPress={() => onPress()}
-      style={styles.row}
-    >
+    <Touchable role="radio" aria-checked={isSelected} label={labelProps.label} onPress={onPress} style={styles.row}>
       <MenuLabel {...labelProps} />
       <Icon icon={isSelected ? CircleCheck : CircleOutline} size={24} color={isSelected ? 'primary' : 'textMuted'} />
     </Touchable>

@@ -7,8 +7,9 @@ import { MOTION_DURATION_MS } from './tokens.ts';
 /** A decorative bar filled to `fraction`, from 0 to 1. The text beside it states the same progress. */
 export function ProgressBar({ fraction }: { fraction: number }): ReactNode {
   const styles = useStyles();
+  const widthPercent = 100 * Math.min(Math.max(fraction, 0), 1);
   const widthStyle = useAnimatedStyle(() => ({
-    width: withTiming(`${Math.min(fraction, 1) * 100}%` as const, { duration: MOTION_DURATION_MS }),
+    width: withTiming(`${widthPercent}%` as const, { duration: MOTION_DURATION_MS }),
   }));
   return (
     <View aria-hidden style={styles.track}>

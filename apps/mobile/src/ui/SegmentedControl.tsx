@@ -1,12 +1,24 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { useDevice } from '../device/device-services.ts';
 import { Text } from './Text.tsx';
 import { createThemedStyles } from './theme.ts';
-import { SIZES } from './tokens.ts';
+import { MOTION_DURATION_MS, SIZES } from './tokens.ts';
 import { Touchable } from './Touchable.tsx';
+
+/** The raised pill that slides behind the selected segment. */
+function SelectionIndicator({ index, segmentCount }: { index: number; segmentCount: number }): ReactNode {
+  const widthPercent = 100 / segmentCount;
+  const positionStyle = useAnimatedStyle(() => ({
+    left: withTiming(`${index * widthPercent}%` as const, { duration: MOTION_DURATION_MS }),
+  }));
+  return <Animated.View style={[useStyles().indicator, { width: `${widthPercent}%` }, positionStyle]} />;
+}
 
 interface SegmentedControlProps<Value extends string> {
   options: { value: Value; label: string }[];
+  /** No segment is selected if no option has this value. */
   selectedValue: Value;
   onChange: (value: Value) => void;
 }
@@ -17,32 +29,47 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
+  const { haptics } = useDevice();
+  const selectedIndex = options.findIndex(({ value }) => value === selectedValue);
+
+  function selectValue(value: Value): void {
+    haptics.playFeedback('key');
+    onChange(value);
+  }
+
   return (
-    <View role="radiogroup" style={styles.track}>
-      {options.map(({ value, label }) => {
-        const isSelected = value === selectedValue;
-        return (
+    <View style={styles.track}>
+      <View role="radiogroup" style={styles.segments}>
+        {selectedIndex >= 0 && <SelectionIndicator index={selectedIndex} segmentCount={options.length} />}
+        {options.map(({ value, label }, index) => (
           <Touchable
             key={value}
             role="radio"
-            aria-checked={isSelected}
+            aria-checked={index === selectedIndex}
             label={label}
-            onPress={() => onChange(value)}
-            hitSlop={4}
-            style={[styles.segment, isSelected && styles.selected]}
+            onPress={() => selectValue(value)}
+            style={styles.segment}
           >
-            <Text variant="segment" color={isSelected ? 'text' : 'textMuted'} align="center" shrinksToFit>
+            <Text variant="segment" color={index === selectedIndex ? 'text' : 'textMuted'} align="center" shrinksToFit>
               {label}
             </Text>
           </Touchable>
-        );
-      })}
+        ))}
+      </View>
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  track: { flexDirection: 'row', padding: 4, borderRadius: SIZES.pillRadius, backgroundColor: colors.surface },
-  segment: { flex: 1, minHeight: 40, paddingHorizontal: 8, justifyContent: 'center', borderRadius: SIZES.pillRadius },
-  selected: { backgroundColor: colors.raisedSurface, boxShadow: '0 1px 4px rgba(11, 16, 32, 0.16)' },
+  track: { paddingHorizontal: 4, borderRadius: SIZES.pillRadius, backgroundColor: colors.surface },
+  segments: { flexDirection: 'row' },
+  segment: { flex: 1, minHeight: SIZES.touchTarget, paddingHorizontal: 8, justifyContent: 'center' },
+  indicator: {
+    position: 'absolute',
+    top: 4,
+    bottom: 4,
+    borderRadius: SIZES.pillRadius,
+    backgroundColor: colors.raisedSurface,
+    boxShadow: '0 1px 4px rgba(11, 16, 32, 0.16)',
+  },
 }));

@@ -1,9 +1,13 @@
 import type { ReactNode } from 'react';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column, Row } from './layout.tsx';
 import { Text } from './Text.tsx';
 import { createThemedStyles } from './theme.ts';
 import { SIZES } from './tokens.ts';
+
+/** The strip of the previous screen that stays visible, so that a tap there can dismiss the sheet. */
+const MIN_TOP_MARGIN = 24;
 
 interface SheetProps {
   title: string;
@@ -12,11 +16,19 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** The content of a screen that is presented as a native sheet, which takes its height from this content. */
+/** The content of a screen that is presented as a native sheet. It sets the sheet's height, and scrolls if it must. */
 export function Sheet({ title, subtitle, badge, children }: SheetProps): ReactNode {
-  const paddingBottom = Math.max(useSafeAreaInsets().bottom, SIZES.screenPadding);
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const maxHeight = useWindowDimensions().height - insets.top - MIN_TOP_MARGIN;
   return (
-    <Column testID="sheet" gap={16} style={[useStyles().sheet, { paddingBottom }]}>
+    <ScrollView
+      role="dialog"
+      nestedScrollEnabled
+      alwaysBounceVertical={false}
+      style={[styles.sheet, { maxHeight }]}
+      contentContainerStyle={[styles.content, { paddingBottom: Math.max(insets.bottom, SIZES.screenPadding) }]}
+    >
       <Column>
         <Row gap={12}>
           <Text variant="subtitle" role="heading" numberOfLines={2} style={{ flex: 1 }}>
@@ -31,19 +43,20 @@ export function Sheet({ title, subtitle, badge, children }: SheetProps): ReactNo
         )}
       </Column>
       {children}
-    </Column>
+    </ScrollView>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   sheet: {
-    paddingHorizontal: SIZES.screenPadding,
-    paddingTop: 32,
+    flexGrow: 0,
+    flexShrink: 0,
     backgroundColor: colors.background,
     // In the dark theme, only this edge separates the sheet from the dimmed screen.
     borderTopWidth: 1,
     borderColor: colors.raisedSurface,
-    borderTopLeftRadius: 28,
-    borderTopRightRadius: 28,
+    borderTopLeftRadius: SIZES.sheetRadius,
+    borderTopRightRadius: SIZES.sheetRadius,
   },
+  content: { paddingHorizontal: SIZES.screenPadding, paddingTop: 32, gap: 16 },
 }));

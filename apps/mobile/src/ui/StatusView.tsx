@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Circle } from './Circle.tsx';
 import { IconCircle } from './IconCircle.tsx';
 import { Column } from './layout.tsx';
+import { FadeInView } from './motion.tsx';
 import { Text } from './Text.tsx';
 import { useIsCompact } from './theme.ts';
 import type { Tone } from './tokens.ts';
@@ -29,21 +30,18 @@ export function StatusView({
   hasContentBelow = false,
   children,
 }: StatusViewProps): ReactNode {
-  const hasSmallIcon = useIsCompact() && hasContentBelow;
+  const isCompact = useIsCompact();
+  const hasSmallIcon = isCompact && hasContentBelow;
   useAnnouncement(title);
   return (
-    <Column
-      fillsHeight
-      align="center"
-      justify="center"
-      gap={hasSmallIcon ? 8 : 20}
-      style={hasContentBelow ? styles.aboveContent : styles.container}
+    <FadeInView
+      style={[styles.container, { gap: hasSmallIcon ? 8 : 20 }, (isCompact || hasContentBelow) && styles.dense]}
     >
       {hasSmallIcon ? (
         <IconCircle icon={icon} tone={tone} size={56} />
       ) : (
-        <Circle size={128} color="surface">
-          <IconCircle icon={icon} tone={tone} size={88} />
+        <Circle size={isCompact ? 96 : 128} color="surface">
+          <IconCircle icon={icon} tone={tone} size={isCompact ? 68 : 88} />
         </Circle>
       )}
       <Column gap={8} style={[styles.texts, hasSmallIcon && styles.wideTexts]}>
@@ -55,13 +53,13 @@ export function StatusView({
         </Text>
       </Column>
       {children}
-    </Column>
+    </FadeInView>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { paddingTop: 16, paddingBottom: 40 },
-  aboveContent: { paddingVertical: 4 },
+  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingTop: 16, paddingBottom: 40 },
+  dense: { paddingTop: 4, paddingBottom: 4 },
   texts: { alignSelf: 'stretch', paddingHorizontal: 16 },
   wideTexts: { paddingHorizontal: 0 },
 });

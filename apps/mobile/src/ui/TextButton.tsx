@@ -7,7 +7,7 @@ import { Touchable } from './Touchable.tsx';
 /** A short action inside a row, such as "See all" or "Paste". */
 export function TextButton({ label, onPress }: { label: string; onPress: () => void }): ReactNode {
   return (
-    <Touchable label={label} onPress={() => onPress()} style={styles.target}>
+    <Touchable label={label} onPress={onPress} style={styles.target}>
       <Text variant="label" color="primary">
         {label}
       </Text>

@@ -1,10 +1,10 @@
 import { type ReactNode, type Ref, useState } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
-import { Column, Row } from './layout.tsx';
+import { TextInput, type TextInputProps, View } from 'react-native';
+import { FieldLabel, useFieldStyle } from './field.tsx';
+import { Column } from './layout.tsx';
 import { ErrorMessage } from './messages.tsx';
-import { Text } from './Text.tsx';
 import { createThemedStyles, useTheme } from './theme.ts';
-import { FONT_FAMILIES, SIZES, TEXT_VARIANTS } from './tokens.ts';
+import { FONT_FAMILIES, TEXT_VARIANTS } from './tokens.ts';
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
@@ -22,20 +22,18 @@ export function TextField({
   errorMessage,
   leading,
   trailing,
+  onFocus,
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactNode {
   const { colors, isDark } = useTheme();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
+  const fieldStyle = useFieldStyle({ isFocused, isInvalid: Boolean(errorMessage) });
   return (
     <Column gap={8}>
-      {!hidesLabel && (
-        <Text variant="caption" weight="semibold" color="textMuted">
-          {label}
-        </Text>
-      )}
-      <Row gap={12} style={[styles.field, isFocused && styles.focused, Boolean(errorMessage) && styles.invalid]}>
+      {!hidesLabel && <FieldLabel label={label} />}
+      <View style={fieldStyle}>
         {leading}
         <TextInput
           aria-label={label}
@@ -44,7 +42,10 @@ export function TextField({
           keyboardAppearance={isDark ? 'dark' : 'light'}
           maxFontSizeMultiplier={TEXT_VARIANTS.body.maxScale}
           {...inputProps}
-          onFocus={() => setIsFocused(true)}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
           onBlur={(event) => {
             setIsFocused(false);
             onBlur?.(event);
@@ -52,22 +53,13 @@ export function TextField({
           style={styles.input}
         />
         {trailing}
-      </Row>
+      </View>
       <ErrorMessage message={errorMessage} />
     </Column>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  field: {
-    borderRadius: SIZES.fieldRadius,
-    borderWidth: 2,
-    borderColor: colors.surface,
-    backgroundColor: colors.surface,
-    paddingHorizontal: 14,
-  },
-  focused: { borderColor: colors.primary },
-  invalid: { borderColor: colors.danger },
   input: {
     flex: 1,
     minWidth: 0,

@@ -3,7 +3,7 @@ import { IconButton, type IconButtonProps } from './IconButton.tsx';
 
 /** Builds the options that put a round icon button on one side of the native stack header. */
 export function buildHeaderButton(side: 'left' | 'right', props: IconButtonProps): NativeStackNavigationOptions {
-  const element = <IconButton {...props} testID="header-button" />;
+  const element = <IconButton {...props} />;
   // iOS prefers the item form, in which the button can opt out of the glass capsule that iOS 26 draws around it.
   const items: NativeStackHeaderItem[] = [{ type: 'custom', element, hidesSharedBackground: true }];
   return side === 'left'

@@ -1,7 +1,8 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Icon } from './Icon.tsx';
-import { Row } from './layout.tsx';
+import { FadeInView } from './motion.tsx';
 import { Text } from './Text.tsx';
 import { useAnnouncement } from './use-announcement.ts';
 
@@ -19,12 +20,12 @@ export const ErrorMessage = memo(function ErrorMessage({
     return null;
   }
   return (
-    <Row gap={8} justify={isCentered ? 'center' : 'flex-start'} style={{ alignSelf: 'stretch' }}>
+    <FadeInView style={[styles.error, isCentered && styles.centered]}>
       <Icon icon={CircleAlert} size={18} color="danger" />
       <Text role="alert" variant="label" weight="medium" color="danger" style={{ flexShrink: 1 }}>
         {message}
       </Text>
-    </Row>
+    </FadeInView>
   );
 });
 
@@ -39,3 +40,8 @@ export function FooterNote({ message }: MessageProps): ReactNode {
     </Text>
   );
 }
+
+const styles = StyleSheet.create({
+  error: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', gap: 8 },
+  centered: { justifyContent: 'center' },
+});

@@ -44,6 +44,7 @@ export const SIZES = {
   screenPadding: 20,
   cardRadius: 20,
   fieldRadius: 16,
+  sheetRadius: 28,
   pillRadius: 999,
   buttonHeight: 54,
   rowHeight: 64,
@@ -52,3 +53,4 @@ export const SIZES = {
 };
 
 export const MOTION_DURATION_MS = 200;
+export const PRESS_DURATION_MS = 140;

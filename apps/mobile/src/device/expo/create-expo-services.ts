@@ -13,6 +13,7 @@ import { appSwitcher } from './app-switcher.ts';
 import { biometrics } from './biometrics.ts';
 import { camera } from './camera.tsx';
 import { contacts } from './contacts.ts';
+import { datePicker } from './date-picker.tsx';
 import { documents } from './documents.ts';
 import { playFeedback } from './haptics.ts';
 import { lifecycle } from './lifecycle.ts';
@@ -38,6 +39,7 @@ export function createExpoServices(): DeviceServices {
     clipboard: { readText: () => Clipboard.getStringAsync(), writeText: (text) => Clipboard.setStringAsync(text) },
     clock: { getNow: () => new Date() },
     contacts,
+    datePicker,
     deviceName: Constants.deviceName,
     documents,
     haptics: { playFeedback },
