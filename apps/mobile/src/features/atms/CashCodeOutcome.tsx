@@ -16,7 +16,7 @@ import { useHapticFeedback } from '../../ui/use-haptic-feedback.ts';
 /** `overdue`: the countdown has ended, and only the server knows whether the code was used in time. */
 type Outcome = Exclude<CashCodeStatus, 'active'> | 'overdue' | 'adjusted';
 
-const OUTCOME_SIGNALS: Record<Outcome, { icon: LucideIcon; tone: Tone; feedback?: HapticFeedback }> = {
+const OUTCOME_APPEARANCES: Record<Outcome, { icon: LucideIcon; tone: Tone; feedback?: HapticFeedback }> = {
   claimed: { icon: Hourglass, tone: 'warning' },
   used: { icon: Check, tone: 'success', feedback: 'success' },
   adjusted: { icon: Check, tone: 'warning', feedback: 'success' },
@@ -37,7 +37,7 @@ function getOutcome({ status, usdCents, reportedCents }: CashCode): Outcome {
 export function CashCodeOutcome({ cashCode }: { cashCode: CashCode }): ReactNode {
   const { t } = useTranslation();
   const outcome = getOutcome(cashCode);
-  const { feedback, ...appearance } = OUTCOME_SIGNALS[outcome];
+  const { feedback, ...appearance } = OUTCOME_APPEARANCES[outcome];
   useHapticFeedback(feedback);
 
   const reportedCents = cashCode.reportedCents ?? 0;

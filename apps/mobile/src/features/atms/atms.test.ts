@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { dropConnection, stubRoute } from '../../../test/api-stub.ts';
-import { enterPin, fillField, findButton, pressControl } from '../../../test/app-driver.tsx';
+import { enterPin, fillField, findButton, pressControl, pressControls } from '../../../test/app-driver.tsx';
 import { CASH_CODE } from '../../../test/dollar-transfer-stubs.ts';
 import { pollUntil } from '../../../test/polls.ts';
 import { buildPage, buildTransaction, PIN } from '../../../test/records.ts';
@@ -17,6 +17,7 @@ async function openAtms() {
 async function startWithCashCode() {
   stubRoute('GET', '/cashcodes', () => buildPage([CASH_CODE]));
   stubRoute('GET', '/cashcodes/:id', () => CASH_CODE);
+  stubRoute('GET', '/transactions/:id', () => buildTransaction({ type: 'atmOut', rail: 'atm', status: 'pending' }));
   const app = await startApp();
   await waitFor(() => expect(app.services.secureStorage.values.get('cashCodes')).toContain(CASH_CODE.code));
   await waitFor(() => expect(app.device.dumpStorage()).toMatch(/(?=.*Plaza Central)(?=.*\+50370000001)/s));
@@ -137,6 +138,17 @@ describe('an active code', () => {
     expect(await screen.findByText('The $60.00 is back in your balance.')).toBeOnTheScreen();
   });
 
+  it('offers a new code at the same ATM after it expires', async () => {
+    await startWithCashCode();
+    stubRoute('GET', '/cashcodes/:id', () => ({ ...CASH_CODE, status: 'expired', code: null }));
+    stubRoute('GET', '/transactions/:id', () => buildTransaction({ type: 'atmOut', rail: 'atm', status: 'expired' }));
+    await openCashCode();
+
+    await pressControl('New code');
+
+    expect(await findButton('Withdraw here')).toBeEnabled();
+  });
+
   it('appears without a second request when the response that created it is lost', async () => {
     const createCashCode = stubRoute('POST', '/cashcodes', dropConnection);
     stubRoute('POST', '/transactions/:id/resolve', ({ params }) => ({
@@ -144,9 +156,7 @@ describe('an active code', () => {
     }));
     stubRoute('GET', '/cashcodes/:id', ({ params }) => ({ ...CASH_CODE, id: params.id }));
     await openAtms();
-    for (const name of [/^Plaza Central/, 'Withdraw here', '$60', 'Review', 'Get cash code']) {
-      await pressControl(name);
-    }
+    await pressControls(/^Plaza Central/, 'Withdraw here', '$60', 'Review', 'Get cash code');
 
     await enterPin(PIN);
 

@@ -12,7 +12,7 @@ function isOpen({ status }: CashCode): boolean {
   return OPEN_CASH_CODE_STATUSES.includes(status);
 }
 
-/** Returns the active and claimed codes. The stored ones stand in until the server responds. */
+/** Returns the active and claimed codes. Until the server responds, these are the stored ones. */
 export function useOpenCashCodes(): CashCode[] | undefined {
   const api = useApi();
   const storedCodes = useStoredCashCodes();

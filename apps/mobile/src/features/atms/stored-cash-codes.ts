@@ -8,7 +8,7 @@ import type { KeyValueStorage } from '../../state/load-persisted-store.ts';
 // Cash codes are secrets, so their offline copy is in the secure store and not in the query cache.
 
 const STORAGE_KEY = 'cashCodes';
-/** Keeps the value below 2 KB, above which some phones' secure stores refuse it. */
+/** Keeps the value below 2 KB, above which some phones' secure stores reject it. */
 const MAX_STORED_CODE_COUNT = 8;
 
 export function storeCashCodes(secureStorage: KeyValueStorage, cashCodes: CashCode[]): Promise<void> {

@@ -24,6 +24,7 @@ interface AtmDescription {
 }
 
 function getAvailability(atm: Atm, now: Date): keyof typeof AVAILABILITY_COLORS {
+  // A machine that is switched off overnight sends no heartbeat, so `isInService` is also false then.
   if (!isWithinOpeningHours(atm.hours, now)) {
     return 'closed';
   }

@@ -4,6 +4,7 @@ import Landmark from 'lucide-react-native/icons/landmark';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
 import { useApi } from '../../api/use-api.ts';
 import { useDevice } from '../../device/device-services.ts';
 import { useErrorMessages } from '../../i18n/use-error-messages.ts';
@@ -13,7 +14,9 @@ import { IconButton } from '../../ui/IconButton.tsx';
 import { ErrorMessage } from '../../ui/messages.tsx';
 import { SafetyNote } from '../../ui/SafetyNote.tsx';
 import { StatusView } from '../../ui/StatusView.tsx';
-import { WalletScreen } from '../wallet/index.ts';
+import { useTheme } from '../../ui/theme.ts';
+import { SIZES } from '../../ui/tokens.ts';
+import { useIsOffline, WalletScreen } from '../wallet/index.ts';
 import { BankAccountList } from './BankAccountList.tsx';
 import { BankAccountRow } from './BankAccountRow.tsx';
 import { useBankAccounts, useRefreshBankAccounts } from './queries.ts';
@@ -23,6 +26,8 @@ export function BankAccountsScreen({ navigation, route }: ScreenProps<'BankAccou
   const { describeError } = useErrorMessages();
   const api = useApi();
   const { alerts } = useDevice();
+  const { colors } = useTheme();
+  const isOffline = useIsOffline();
   const { walletId } = route.params;
   const { data: bankAccounts } = useBankAccounts(walletId);
   const removal = useMutation({ mutationFn: api.removeBankAccount, onSuccess: useRefreshBankAccounts() });
@@ -40,11 +45,15 @@ export function BankAccountsScreen({ navigation, route }: ScreenProps<'BankAccou
   }
 
   function renderRow(bankAccount: BankAccount): ReactNode {
+    if (removal.isPending && removal.variables === bankAccount.id) {
+      const spinner = <ActivityIndicator color={colors.textMuted} style={{ width: SIZES.touchTarget }} />;
+      return <BankAccountRow bankAccount={bankAccount} trailing={spinner} />;
+    }
     const label = `${t('banks.remove')} ${bankAccount.bankName} ${bankAccount.accountNumber}`;
     const removeButton = (
       <IconButton icon={Trash} size={40} label={label} onPress={() => void confirmRemoval(bankAccount)} />
     );
-    return <BankAccountRow bankAccount={bankAccount} trailing={removeButton} />;
+    return <BankAccountRow bankAccount={bankAccount} trailing={!isOffline && removeButton} />;
   }
 
   if (bankAccounts?.length === 0) {

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { BANK_ACCOUNT_TYPES, parseAccountNumber } from '@wallet/domain';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -13,10 +13,11 @@ import { Button } from '../../ui/Button.tsx';
 import { buildParsedField, buildResolver } from '../../ui/form-schemas.ts';
 import { FormField } from '../../ui/FormField.tsx';
 import { Heading } from '../../ui/Heading.tsx';
+import { Column } from '../../ui/layout.tsx';
 import { ErrorMessage, FooterNote } from '../../ui/messages.tsx';
 import { SectionLabel } from '../../ui/SectionLabel.tsx';
 import { SegmentedControl } from '../../ui/SegmentedControl.tsx';
-import { usePaymentRestriction, WalletScreen } from '../wallet/index.ts';
+import { useDiscardConfirmation, usePaymentRestriction, WalletScreen } from '../wallet/index.ts';
 import { useRefreshBankAccounts } from './queries.ts';
 
 /** This screen and the bank picker below it. */
@@ -34,7 +35,7 @@ export function LinkBankAccountScreen({ navigation, route: { params } }: ScreenP
   const api = useApi();
   const requestAuthorization = useRequestAuthorization();
   const restriction = usePaymentRestriction();
-  const { control, handleSubmit } = useForm<AccountForm>({
+  const { control, handleSubmit, formState } = useForm<AccountForm>({
     defaultValues: { accountNumber: '', accountType: 'savings' },
     resolver: buildResolver(accountSchema),
   });
@@ -49,8 +50,18 @@ export function LinkBankAccountScreen({ navigation, route: { params } }: ScreenP
   });
   const submitForm = handleSubmit((form) => {
     Keyboard.dismiss();
-    linking.mutate(form, { onSuccess: (bankAccount) => bankAccount && navigation.pop(FLOW_SCREEN_COUNT) });
+    linking.mutate(form);
   });
+
+  // The result is null if the user closed the PIN prompt.
+  const isLinked = Boolean(linking.data);
+  useDiscardConfirmation(formState.dirtyFields.accountNumber === true && !isLinked);
+  // An effect runs after the render that turns the confirmation off, which a mutation callback does not.
+  useEffect(() => {
+    if (isLinked) {
+      navigation.pop(FLOW_SCREEN_COUNT);
+    }
+  }, [isLinked, navigation]);
 
   const footer = (
     <>
@@ -66,6 +77,14 @@ export function LinkBankAccountScreen({ navigation, route: { params } }: ScreenP
   return (
     <WalletScreen footer={footer}>
       <Heading title={params.bankName} description={t(params.walletId ? 'business.holderRule' : 'banks.holderRule')} />
+      <Column gap={8} style={{ marginTop: -8, marginBottom: 8 }}>
+        <SectionLabel label={t('banks.accountType')} />
+        <SegmentedControl
+          options={BANK_ACCOUNT_TYPES.map((value) => ({ value, label: t(`banks.accountTypes.${value}`) }))}
+          selectedValue={typeField.value}
+          onChange={typeField.onChange}
+        />
+      </Column>
       <FormField
         control={control}
         name="accountNumber"
@@ -73,14 +92,10 @@ export function LinkBankAccountScreen({ navigation, route: { params } }: ScreenP
         inputMode="numeric"
         autoComplete="off"
         returnKeyType="done"
+        onSubmitEditing={() => restriction === null && void submitForm()}
+        onChange={linking.reset}
       />
       <ErrorMessage message={describeError(linking.error)} />
-      <SectionLabel label={t('banks.accountType')} />
-      <SegmentedControl
-        options={BANK_ACCOUNT_TYPES.map((value) => ({ value, label: t(`banks.accountTypes.${value}`) }))}
-        selectedValue={typeField.value}
-        onChange={typeField.onChange}
-      />
     </WalletScreen>
   );
 }

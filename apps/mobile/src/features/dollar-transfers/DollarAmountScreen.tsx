@@ -14,7 +14,7 @@ import { AmountDisplay, useAmountInput } from '../payments/index.ts';
 import { useRate } from '../rates/index.ts';
 import { usePaymentRestriction, useWallet, WalletScreen } from '../wallet/index.ts';
 import { CashPresets } from './CashPresets.tsx';
-import { checkAmount } from './check-amount.ts';
+import { checkAmount, getMaximumWithdrawalCents } from './check-amount.ts';
 import { getTargetName } from './get-target-name.ts';
 import { useWithdrawalLimit } from './queries.ts';
 import { WithdrawalAllowance } from './WithdrawalAllowance.tsx';
@@ -30,7 +30,8 @@ export function DollarAmountScreen({ navigation, route: { params } }: ScreenProp
   useScreenTitle(t(`dollarTransfers.${type}.title`));
 
   const draft = { ...params, usdCents: input.amount };
-  const check = checkAmount(draft, { balances: wallet, remainingCents, centsPerBtc: useRate().centsPerBtc });
+  const bounds = { balances: wallet, remainingCents };
+  const check = checkAmount(draft, { ...bounds, centsPerBtc: useRate().centsPerBtc });
   const note =
     check.result === 'needsConversion'
       ? t('dollarTransfers.shortfall', { amount: formatAmount(check.shortfallCents, 'USD') })
@@ -68,9 +69,18 @@ export function DollarAmountScreen({ navigation, route: { params } }: ScreenProp
               <FooterNote message={note} />
             )}
           </Column>
-          {target.rail === 'atm' && <CashPresets selectedCents={input.amount} onSelect={input.setAmount} />}
+          {target.rail === 'atm' && !restriction && (
+            <CashPresets selectedCents={input.amount} onSelect={input.setAmount} />
+          )}
         </Column>
-        {type === 'withdraw' && <WithdrawalAllowance balanceCents={wallet?.usdCents} remainingCents={remainingCents} />}
+        {type === 'withdraw' && !restriction && (
+          <WithdrawalAllowance
+            balanceCents={wallet?.usdCents}
+            remainingCents={remainingCents}
+            maximumCents={getMaximumWithdrawalCents(target.rail, bounds)}
+            onSelectMaximum={input.setAmount}
+          />
+        )}
       </WalletScreen>
     </PaymentGate>
   );

@@ -31,7 +31,7 @@ export function DollarReviewScreen({ route: { params: draft } }: ScreenProps<'Do
 
   const footer = (
     <>
-      <ErrorMessage message={errorMessage && t('dollarTransfers.refused', { reason: errorMessage })} isCentered />
+      <ErrorMessage message={errorMessage && t('dollarTransfers.rejected', { reason: errorMessage })} isCentered />
       <FooterNote message={restriction} />
       <Button
         icon={biometricIcon}
@@ -59,9 +59,9 @@ export function DollarReviewScreen({ route: { params: draft } }: ScreenProps<'Do
             value={getBalanceName(draft.walletId, 'USD', t)}
           />
           {target.rail === 'atm' ? (
-            <DetailRow label={t('dollarTransfers.codeLasts')} value={`${CASH_CODE_LIFETIME_SECONDS / 60} min`} />
+            <DetailRow label={t('dollarTransfers.codeValidity')} value={t('dollarTransfers.minutes', { minuteCount: CASH_CODE_LIFETIME_SECONDS / 60 })} />
           ) : (
-            <DetailRow label={t('dollarTransfers.takes')} value={t('banks.usualDuration')} />
+            <DetailRow label={t('dollarTransfers.arrives')} value={t('dollarTransfers.bankDuration')} />
           )}
           <DetailRow label={t('transactions.fields.fee')} value={formatAmount(0, 'USD')} />
           <Divider />

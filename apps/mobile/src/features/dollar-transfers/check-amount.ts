@@ -1,12 +1,18 @@
 import type { ErrorCode } from '@wallet/api';
-import { type Balances, convertRoundingUp, validateCashAmount } from '@wallet/domain';
+import {
+  type Balances,
+  CASH_DENOMINATION_CENTS,
+  convertRoundingUp,
+  type DollarRail,
+  MAX_CASH_CENTS,
+  validateCashAmount,
+} from '@wallet/domain';
 import type { DollarTransferDraft } from '../../routes/dollar-transfers.ts';
 
-/** What the phone knows so far. The server checks the rest. */
-interface KnownValues {
+/** A bound that has not loaded is undefined, and only the server applies it. */
+interface WithdrawalBounds {
   balances: Balances | undefined;
   remainingCents: number | undefined;
-  centsPerBtc: number | null;
 }
 
 type AmountCheck =
@@ -18,9 +24,17 @@ export function hasOnlySats(balances: Balances | undefined): boolean {
   return balances?.usdCents === 0 && balances.btcSats > 0;
 }
 
+/** Returns the largest withdrawal that needs no conversion, or 0 until both bounds have loaded. */
+export function getMaximumWithdrawalCents(rail: DollarRail, { balances, remainingCents }: WithdrawalBounds): number {
+  const maximumCents = Math.min(balances?.usdCents ?? 0, remainingCents ?? 0);
+  return rail === 'atm'
+    ? Math.min(maximumCents - (maximumCents % CASH_DENOMINATION_CENTS), MAX_CASH_CENTS)
+    : maximumCents;
+}
+
 export function checkAmount(
   { type, target, usdCents }: DollarTransferDraft,
-  { balances, remainingCents = Infinity, centsPerBtc }: KnownValues,
+  { balances, remainingCents = Infinity, centsPerBtc }: WithdrawalBounds & { centsPerBtc: number | null },
 ): AmountCheck {
   const cashError = target.rail === 'atm' && validateCashAmount(usdCents);
   if (cashError) {

@@ -96,7 +96,7 @@ describe('the cache', () => {
   });
 });
 
-it('returns to Welcome when the server refuses the session', async () => {
+it('returns to Welcome when the server rejects the session', async () => {
   stubRoute('GET', '/wallet', () => buildErrorResponse('invalid_session'));
 
   await startApp();

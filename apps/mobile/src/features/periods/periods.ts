@@ -44,5 +44,6 @@ export function formatPeriod(period: Period, t: TFunction, language: Language): 
   }
   const { fromDate, toDate } = period;
   const formatDay = toDate.startsWith(fromDate.slice(0, 'YYYY'.length)) ? formatShortDate : formatDate;
-  return [fromDate, toDate].map((date) => formatDay(getStartOfLocalDate(date), language)).join(' – ');
+  const dates = fromDate === toDate ? [fromDate] : [fromDate, toDate];
+  return dates.map((date) => formatDay(getStartOfLocalDate(date), language)).join(' – ');
 }

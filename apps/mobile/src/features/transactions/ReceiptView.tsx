@@ -1,3 +1,4 @@
+import type { ColorName } from '@wallet/presentation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../i18n/language.ts';
@@ -10,21 +11,22 @@ import type { DisplayedTransaction } from '../payments/index.ts';
 import { type Receipt, ShareButton } from '../receipts/index.ts';
 import { buildReceipt } from './build-receipt.ts';
 import { ConversionNotice } from './ConversionNotice.tsx';
-import { getStatusLabel } from './describe-transaction.ts';
+import { getStatusLabel, getTransactionAmounts, isUnsuccessful } from './describe-transaction.ts';
 import { StatusNotice } from './StatusNotice.tsx';
 
 interface ReceiptDetailsProps {
   receipt: Receipt;
   icon?: ReactNode;
+  amountColor?: ColorName;
   /** Shown between the amount and the fields. */
   children?: ReactNode;
 }
 
-export function ReceiptDetails({ receipt, icon, children }: ReceiptDetailsProps): ReactNode {
+export function ReceiptDetails({ receipt, icon, amountColor, children }: ReceiptDetailsProps): ReactNode {
   const { address, fields, identifiers, ...summary } = receipt;
   return (
     <>
-      <AmountSummary {...summary} icon={icon} />
+      <AmountSummary {...summary} icon={icon} amountColor={amountColor} />
       {children}
       {address && <AddressCard label={address.label} address={address.value} />}
       <Card hasRows>
@@ -42,9 +44,16 @@ export function ReceiptDetails({ receipt, icon, children }: ReceiptDetailsProps)
 
 export function ReceiptView({ transaction, icon }: { transaction: DisplayedTransaction; icon: ReactNode }): ReactNode {
   const { t } = useTranslation();
+  const receipt = buildReceipt(transaction, t, useLanguage());
+  const isCredit = getTransactionAmounts(transaction, t).sign === '+';
+  const neutralColor = isUnsuccessful(transaction) ? 'textMuted' : 'text';
   useAnnouncement(getStatusLabel(transaction, t));
   return (
-    <ReceiptDetails receipt={buildReceipt(transaction, t, useLanguage())} icon={icon}>
+    <ReceiptDetails
+      receipt={isCredit ? { ...receipt, amount: `+${receipt.amount}` } : receipt}
+      icon={icon}
+      amountColor={isCredit ? 'success' : neutralColor}
+    >
       <StatusNotice transaction={transaction} />
       <ConversionNotice transaction={transaction} />
     </ReceiptDetails>

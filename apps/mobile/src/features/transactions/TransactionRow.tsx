@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMaskAmount } from '../../state/use-mask-amount.ts';
@@ -9,6 +10,7 @@ import {
   getStatusLabel,
   getTransactionAmounts,
   getTransactionTitle,
+  isDollarTransfer,
   isUnsuccessful,
   STATUS_COLORS,
 } from './describe-transaction.ts';
@@ -21,24 +23,29 @@ interface TransactionRowProps {
   timeLabel: string;
 }
 
+function getSubtitle(transaction: DisplayedTransaction, timeLabel: string, t: TFunction): string {
+  const { status, note, currency, counterparty, unconvertedReason } = transaction;
+  if (status !== 'completed') {
+    return [getStatusLabel(transaction, t), formatConfirmationProgress(transaction, t)].filter(Boolean).join(' · ');
+  }
+  const isUnconverted = currency === 'BTC' && unconvertedReason !== undefined;
+  const detail = isDollarTransfer(transaction) ? counterparty : note;
+  return [isUnconverted && t('transactions.keptAsBitcoin'), detail, timeLabel].filter(Boolean).join(' · ');
+}
+
 export const TransactionRow = memo(function TransactionRow({ transaction, timeLabel }: TransactionRowProps): ReactNode {
   const { t } = useTranslation();
   const maskAmount = useMaskAmount();
   const openTransaction = useOpenTransaction();
-  const { status, note, currency, unconvertedReason } = transaction;
+  const { status } = transaction;
   const { amount, sign, secondaryAmount } = getTransactionAmounts(transaction, t);
   const signedAmount = maskAmount(sign + amount);
-  const isUnconverted = currency === 'BTC' && unconvertedReason !== undefined;
-  const subtitleParts =
-    status === 'completed'
-      ? [isUnconverted && t('transactions.keptAsBitcoin'), note, timeLabel]
-      : [getStatusLabel(transaction, t), formatConfirmationProgress(transaction, t)];
 
   return (
     <ListRow
       leading={<TransactionIcon transaction={transaction} />}
       title={getTransactionTitle(transaction, t)}
-      subtitle={subtitleParts.filter(Boolean).join(' · ')}
+      subtitle={getSubtitle(transaction, timeLabel, t)}
       subtitleColor={status === 'completed' ? 'textMuted' : STATUS_COLORS[status]}
       trailingLabel={signedAmount}
       trailing={

@@ -35,6 +35,13 @@ function getCounterpartyName({ rail, counterparty, counterpartyUsername }: Displ
   return rail === 'onchain' ? '' : counterparty;
 }
 
+function getCounterpartyLabel({ type, rail }: DisplayedTransaction, t: TFunction): string {
+  if (rail === 'atm') {
+    return t('atms.detailTitle');
+  }
+  return t(isIncomingType(type) ? 'transactions.fields.from' : 'transactions.fields.to');
+}
+
 function buildFeeField(transaction: DisplayedTransaction, t: TFunction): ReceiptField {
   const { rail, status, feeAmount, currency } = transaction;
   const isMaximum = rail === 'lightning' && status === 'pending';
@@ -74,18 +81,17 @@ export function buildReceipt(transaction: DisplayedTransaction, t: TFunction, la
     },
     { label: t('transactions.fields.confirmations'), value: formatConfirmationCount(transaction) },
     { label: t('transactions.fields.date'), value: formatDateTime(new Date(transaction.createdAt), language) },
-    {
-      label: t(isIncomingType(type) ? 'transactions.fields.from' : 'transactions.fields.to'),
-      value: getCounterpartyName(transaction),
-    },
+    { label: getCounterpartyLabel(transaction, t), value: getCounterpartyName(transaction) },
     { label: t('transactions.fields.note'), value: transaction.note },
     { label: t('transactions.fields.rate'), value: rateUsdPerBtc === null ? '' : formatRate(rateUsdPerBtc) },
     buildFeeField(transaction, t),
     { label: t('transactions.fields.returned'), value: returnedSats ? formatAmount(returnedSats, 'BTC') : '' },
   ];
   const hasAddress = rail === 'onchain' && type === 'send' && counterparty !== '';
+  const { amount, secondaryAmount } = getTransactionAmounts(transaction, t);
   return {
-    ...getTransactionAmounts(transaction, t),
+    amount,
+    secondaryAmount,
     description: getDescription(transaction, t),
     address: hasAddress ? { label: t('send.destinationTitles.onchain'), value: counterparty } : null,
     fields: fields.filter(({ value }) => value),

@@ -62,6 +62,11 @@ export function hasNamedCounterparty({ type, rail, counterparty }: DisplayedTran
   return counterparty !== '' && type !== 'tax' && (rail === 'internal' || rail === 'lightning');
 }
 
+/** Returns true if the other party is a bank account or an ATM. */
+export function isDollarTransfer({ rail }: DisplayedTransaction): boolean {
+  return rail === 'bank' || rail === 'atm';
+}
+
 export function isRefund({ type }: DisplayedTransaction): boolean {
   return type === 'refund' || type === 'refundIn';
 }

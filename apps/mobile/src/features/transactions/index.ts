@@ -1,11 +1,13 @@
 export { type Receipt, ShareButton } from '../receipts/index.ts';
 export { ConfirmationProgress } from './ConfirmationProgress.tsx';
 export { ConversionNotice } from './ConversionNotice.tsx';
-export { formatRate, getTransactionAmounts } from './describe-transaction.ts';
+export { formatRate, getTransactionAmounts, isUnsuccessful } from './describe-transaction.ts';
 export { OutcomeIcon } from './OutcomeIcon.tsx';
 export { PaymentResult, PaymentResultScreen } from './PaymentResultScreen.tsx';
 export { useTransactions } from './queries.ts';
 export { ReceiptDetails } from './ReceiptView.tsx';
+export { StatusNotice } from './StatusNotice.tsx';
 export { TransactionDetailScreen } from './TransactionDetailScreen.tsx';
 export { TransactionRow } from './TransactionRow.tsx';
+export { TransferResultButtons } from './TransferResultButtons.tsx';
 export { useOpenTransaction } from './use-open-transaction.ts';

@@ -1,31 +1,12 @@
-import { usePreventRemove } from '@react-navigation/native';
 import type { UseMutationResult } from '@tanstack/react-query';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDevice } from '../../device/device-services.ts';
 import { useErrorMessages } from '../../i18n/use-error-messages.ts';
-import { useAppNavigation } from '../../routes/index.ts';
 import { Button } from '../../ui/Button.tsx';
 import { ErrorMessage, FooterNote } from '../../ui/messages.tsx';
 import { useIsOffline } from './queries.ts';
+import { useDiscardConfirmation } from './use-discard-confirmation.ts';
 import { WalletScreen } from './WalletScreen.tsx';
-
-function useDiscardConfirmation(hasUnsavedChanges: boolean): void {
-  const { t } = useTranslation();
-  const { alerts } = useDevice();
-  const navigation = useAppNavigation();
-  const confirmation = {
-    title: t('common.discardTitle'),
-    message: t('common.discardMessage'),
-    confirmLabel: t('common.discard'),
-    cancelLabel: t('common.keepEditing'),
-  };
-  usePreventRemove(hasUnsavedChanges, ({ data }) => {
-    void alerts
-      .requestConfirmation(confirmation)
-      .then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
-  });
-}
 
 interface SettingsFormProps<Result> {
   /** The mutation that `onSubmit` starts. */

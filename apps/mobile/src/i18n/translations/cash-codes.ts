@@ -1,4 +1,5 @@
 export const en = {
+  title: 'Cash code',
   instructions: 'Scan it, or type it with your phone number',
   qrLabel: 'QR code for the ATM',
   ready: 'Ready to use',
@@ -8,6 +9,8 @@ export const en = {
   cancelTitle: 'Cancel this code?',
   cancelMessage: 'It will stop working at the ATM.',
   keep: 'Keep it',
+  newCode: 'New code',
+  findAtm: 'Find an ATM',
   offline: 'Your code works offline. Reconnect to cancel it.',
   unconfirmed: 'The connection dropped before we heard back. If the code was made, it appears when you’re back online.',
   titles: {
@@ -46,7 +49,8 @@ export const en = {
 };
 
 export const es: typeof en = {
-  instructions: 'Escanéalo o escríbelo junto con tu teléfono',
+  title: 'Código para cajero',
+  instructions: 'Escanéalo o digítalo con tu número de celular',
   qrLabel: 'Código QR para el cajero',
   ready: 'Listo para usar',
   expiresIn: 'Vence en {{time}}',
@@ -55,8 +59,10 @@ export const es: typeof en = {
   cancelTitle: '¿Cancelar este código?',
   cancelMessage: 'Dejará de funcionar en el cajero.',
   keep: 'Conservarlo',
-  offline: 'Aún sirve. Conéctate para cancelarlo.',
-  unconfirmed: 'Se perdió la conexión antes de la respuesta. Si el código se creó, aparecerá cuando vuelva.',
+  newCode: 'Nuevo código',
+  findAtm: 'Buscar cajero',
+  offline: 'Sirve sin conexión. Conéctate para cancelarlo.',
+  unconfirmed: 'Se perdió la conexión antes de la respuesta. Si el código se creó, aparecerá cuando te conectes.',
   titles: {
     claimed: 'Esperando al cajero',
     failed: 'El cajero tuvo un problema',

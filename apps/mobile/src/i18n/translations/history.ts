@@ -4,7 +4,7 @@ export const en = {
   emptyDescription: 'Payments you send and receive will show up here.',
   receiveMoney: 'Receive money',
   noMatchesTitle: 'Nothing matches',
-  noMatchesDescription: 'No transactions match these filters.',
+  noMatchesDescription: 'Try another word, or remove a filter.',
   clearFilters: 'Clear filters',
   removeFilter: 'Remove filter: {{label}}',
   search: 'Name or note',
@@ -48,7 +48,7 @@ export const es: typeof en = {
   emptyDescription: 'Los pagos que envíes y recibas aparecerán aquí.',
   receiveMoney: 'Recibir dinero',
   noMatchesTitle: 'Sin resultados',
-  noMatchesDescription: 'Ninguna transacción coincide con estos filtros.',
+  noMatchesDescription: 'Prueba con otra palabra o quita un filtro.',
   clearFilters: 'Quitar filtros',
   removeFilter: 'Quitar filtro: {{label}}',
   search: 'Nombre o nota',
@@ -56,13 +56,13 @@ export const es: typeof en = {
     open: 'Exportar estado de cuenta',
     personal: {
       title: 'Estado de cuenta',
-      description: 'Cada transacción con tu saldo, en un archivo que abre cualquier hoja de cálculo.',
+      description: 'Cada transacción con tu saldo, en un archivo para Excel u otra hoja de cálculo.',
       filePrefix: 'estado-de-cuenta',
     },
     business: {
       title: 'Estado de cuenta del negocio',
       description:
-        'Cada transacción con su terminal, quién cobró y el saldo, en un archivo que abre cualquier hoja de cálculo.',
+        'Cada transacción con su terminal, quién cobró y el saldo, en un archivo para Excel u otra hoja de cálculo.',
       filePrefix: 'estado-de-cuenta-negocio',
     },
     export: 'Exportar CSV',

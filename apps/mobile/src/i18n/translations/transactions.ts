@@ -61,6 +61,8 @@ export const en = {
   unconfirmed:
     'The connection dropped before we heard back. We’ll check this payment when you’re back online, and never send it twice.',
   void: 'This payment never reached us, so the money is still in your balance. You can send it again.',
+  moneyReturned: 'The money is back in your balance.',
+  balanceUnchanged: 'Your balance didn’t change.',
   dismiss: 'Remove from history',
   shareReceipt: 'Share receipt',
 };
@@ -126,8 +128,10 @@ export const es: typeof en = {
     id: 'ID de transacción',
   },
   unconfirmed:
-    'Se perdió la conexión antes de la respuesta. Comprobaremos este pago cuando vuelva y nunca lo enviaremos dos veces.',
+    'Se perdió la conexión antes de la respuesta. Revisaremos este pago cuando te conectes y nunca lo enviaremos dos veces.',
   void: 'Este pago nunca nos llegó, así que el dinero sigue en tu saldo. Puedes enviarlo de nuevo.',
+  moneyReturned: 'El dinero volvió a tu saldo.',
+  balanceUnchanged: 'Tu saldo no cambió.',
   dismiss: 'Quitar del historial',
   shareReceipt: 'Compartir comprobante',
 };
