@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { useServerClock } from '../../api/server-clock.ts';
 import type { ScreenProps } from '../../routes/index.ts';
 import { Button } from '../../ui/Button.tsx';
-import { ErrorMessage } from '../../ui/messages.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { getDateRange, useDateRangeForm } from '../periods/index.ts';
 import { useApplyFilters } from './use-apply-filters.ts';
@@ -12,18 +11,10 @@ export function HistoryDatesScreen({ route }: ScreenProps<'HistoryDates'>): Reac
   const { t } = useTranslation();
   const { walletId, filters } = route.params;
   const applyFilters = useApplyFilters(walletId);
-  const form = useDateRangeForm(getDateRange(filters.period ?? 'thisMonth', useServerClock().getNow()));
+  const { fields, range } = useDateRangeForm(getDateRange(filters.period ?? 'thisMonth', useServerClock().getNow()));
   return (
-    <Screen
-      footer={
-        <Button
-          label={t('periods.apply')}
-          onPress={() => form.submitRange((period) => applyFilters({ ...filters, period }))}
-        />
-      }
-    >
-      {form.fields}
-      <ErrorMessage message={form.errorMessage} />
+    <Screen footer={<Button label={t('periods.apply')} onPress={() => applyFilters({ ...filters, period: range })} />}>
+      {fields}
     </Screen>
   );
 }

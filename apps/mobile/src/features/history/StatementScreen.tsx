@@ -28,7 +28,7 @@ export function StatementScreen({ route }: ScreenProps<'Statement'>): ReactNode 
   const form = useDateRangeForm(getDateRange(period, now));
   const selectedPreset = PRESET_PERIODS.find((preset) => {
     const { fromDate, toDate } = getDateRange(preset, now);
-    return fromDate === form.range?.fromDate && toDate === form.range.toDate;
+    return fromDate === form.range.fromDate && toDate === form.range.toDate;
   });
   const download = useMutation({
     mutationFn: (range: DateRange) =>
@@ -41,14 +41,14 @@ export function StatementScreen({ route }: ScreenProps<'Statement'>): ReactNode 
   const footer = (
     <>
       <ErrorMessage
-        message={form.errorMessage ?? (download.isError ? t('history.statement.failed') : null)}
+        message={download.isError ? t('history.statement.failed') : null}
         isCentered
       />
       <FooterNote message={isOffline ? t('history.statement.offline') : null} />
       <Button
         icon={Download}
         label={t('history.statement.export')}
-        onPress={() => form.submitRange(download.mutate)}
+        onPress={() => download.mutate(form.range)}
         isDisabled={isOffline}
         isBusy={download.isPending}
       />

@@ -1,4 +1,4 @@
-import { formatPeriod, getDateRange, toTimestampRange } from './periods.ts';
+import { formatPeriod, getDateRange, setRangeBound, toTimestampRange } from './periods.ts';
 
 /** 9:13 PM on March 1 in El Salvador, in a leap year. */
 const NOW = new Date('2024-03-02T03:13:00Z');
@@ -12,6 +12,15 @@ it.each([
   { period: 'thisYear', fromDate: '2024-01-01', toDate: '2024-03-01' },
 ])('resolves $period to days in El Salvador', ({ period, ...expectedRange }) => {
   expect(getDateRange(period, NOW)).toEqual(expectedRange);
+});
+
+it.each([
+  { boundName: 'fromDate', date: '2024-06-20' },
+  { boundName: 'toDate', date: '2024-04-20' },
+])('keeps a range in order when $boundName passes the other bound', ({ boundName, date }) => {
+  const range = setRangeBound({ fromDate: '2024-05-01', toDate: '2024-06-09' }, boundName, date);
+
+  expect(range).toEqual({ fromDate: date, toDate: date });
 });
 
 it('includes the whole last day in a timestamp range', () => {

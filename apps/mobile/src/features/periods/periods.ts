@@ -30,6 +30,12 @@ export function getDateRange(period: Period, now: Date): DateRange {
   }
 }
 
+/** Sets one bound of `range`. If it passes the other bound, that one moves with it. */
+export function setRangeBound(range: DateRange, boundName: keyof DateRange, date: string): DateRange {
+  const nextRange = { ...range, [boundName]: date };
+  return nextRange.fromDate <= nextRange.toDate ? nextRange : { fromDate: date, toDate: date };
+}
+
 /** `to` is exclusive, so it is the start of the day after `toDate`. */
 export function toTimestampRange({ fromDate, toDate }: DateRange): { from: string; to: string } {
   return {

@@ -1,66 +1,57 @@
 import type { ErrorCode } from '@wallet/api';
-import { parseDayMonthYear } from '@wallet/domain';
+import { getLocalDate } from '@wallet/domain';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useServerClock } from '../../api/server-clock.ts';
 import { useErrorMessages } from '../../i18n/use-error-messages.ts';
 import type { DateRange } from '../../routes/periods.ts';
-import { insertDateSlashes, toDateText } from '../../ui/date-text.ts';
-import { TextField } from '../../ui/TextField.tsx';
+import { DateField } from '../../ui/DateField.tsx';
+import { setRangeBound } from './periods.ts';
 
-const FIELD_NAMES = ['fromDate', 'toDate'] as const;
+const BOUND_NAMES = ['fromDate', 'toDate'] as const;
 
 interface DateRangeForm {
   fields: ReactNode;
-  /** Null unless both fields hold a date. */
-  range: DateRange | null;
-  /** Set from a refused submission until the next change. */
+  range: DateRange;
+  /** Set from a submission that `validateRange` rejected until the next change. */
   errorMessage: string | null;
   setRange: (range: DateRange) => void;
   submitRange: (onValid: (range: DateRange) => void) => void;
 }
 
-function toFieldTexts({ fromDate, toDate }: DateRange): DateRange {
-  return { fromDate: toDateText(fromDate), toDate: toDateText(toDate) };
-}
-
-function validateOrder({ fromDate, toDate }: DateRange): ErrorCode | null {
-  return fromDate <= toDate ? null : 'invalid_statement_range';
-}
-
-/** The fields and validation of a typed date range. */
-export function useDateRangeForm(initialRange: DateRange, validateRange = validateOrder): DateRangeForm {
+/** The two fields of a date range, which is always in order and ends today at the latest. */
+export function useDateRangeForm(
+  initialRange: DateRange,
+  validateRange?: (range: DateRange) => ErrorCode | null,
+): DateRangeForm {
   const { t } = useTranslation();
   const { describeCode } = useErrorMessages();
-  const [texts, setTexts] = useState(toFieldTexts(initialRange));
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
-  const fromDate = parseDayMonthYear(texts.fromDate);
-  const toDate = parseDayMonthYear(texts.toDate);
-  const range = fromDate && toDate ? { fromDate, toDate } : null;
+  const today = getLocalDate(useServerClock().getNow());
+  const [range, setRange] = useState(initialRange);
+  const [errorCode, setErrorCode] = useState<ErrorCode | null>(null);
 
-  function changeTexts(changes: Partial<DateRange>): void {
-    setTexts({ ...texts, ...changes });
-    setErrorMessage(null);
+  function changeRange(nextRange: DateRange): void {
+    setRange(nextRange);
+    setErrorCode(null);
   }
 
   function submitRange(onValid: (range: DateRange) => void): void {
-    if (!range) {
-      return setErrorMessage(t('periods.invalidDate'));
+    const rangeError = validateRange?.(range);
+    if (rangeError) {
+      setErrorCode(rangeError);
+    } else {
+      onValid(range);
     }
-    const errorCode = validateRange(range);
-    return errorCode ? setErrorMessage(describeCode(errorCode)) : onValid(range);
   }
 
-  const fields = FIELD_NAMES.map((name) => (
-    <TextField
-      key={name}
-      label={t(`periods.${name}`)}
-      placeholder={t('identity.birthDatePlaceholder')}
-      value={texts[name]}
-      onChangeText={(text) => changeTexts({ [name]: insertDateSlashes(text) })}
-      selectTextOnFocus
-      inputMode="numeric"
-      returnKeyType="done"
+  const fields = BOUND_NAMES.map((boundName) => (
+    <DateField
+      key={boundName}
+      label={t(`periods.${boundName}`)}
+      date={range[boundName]}
+      maximumDate={today}
+      onChange={(date) => changeRange(setRangeBound(range, boundName, date))}
     />
   ));
-  return { fields, range, errorMessage, setRange: (nextRange) => changeTexts(toFieldTexts(nextRange)), submitRange };
+  return { fields, range, errorMessage: errorCode && describeCode(errorCode), setRange: changeRange, submitRange };
 }

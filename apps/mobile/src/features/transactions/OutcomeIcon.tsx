@@ -1,9 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
-import Hourglass from 'lucide-react-native/icons/hourglass';
-import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { IconCircle } from '../../ui/IconCircle.tsx';
-import { SuccessIcon } from '../../ui/SuccessIcon.tsx';
+import { ResultIcon } from '../../ui/ResultIcon.tsx';
 import { useHapticFeedback } from '../../ui/use-haptic-feedback.ts';
 import type { DisplayedTransaction } from '../payments/index.ts';
 
@@ -13,16 +10,8 @@ interface OutcomeIconProps {
 }
 
 /** The large icon of a payment's status. It plays haptic feedback when the status is final. */
-export function OutcomeIcon({ status, pendingIcon = Hourglass }: OutcomeIconProps): ReactNode {
-  const finalFeedback = status === 'completed' ? 'success' : 'failure';
-  useHapticFeedback(status === 'pending' ? undefined : finalFeedback);
-
-  if (status === 'completed') {
-    return <SuccessIcon />;
-  }
-  return status === 'pending' ? (
-    <IconCircle icon={pendingIcon} tone="warning" size={72} />
-  ) : (
-    <IconCircle icon={X} tone="danger" size={72} />
-  );
+export function OutcomeIcon({ status, pendingIcon }: OutcomeIconProps): ReactNode {
+  const finalResult = status === 'completed' ? 'success' : 'failure';
+  useHapticFeedback(status === 'pending' ? undefined : finalResult);
+  return status === 'pending' ? <ResultIcon result="pending" icon={pendingIcon} /> : <ResultIcon result={finalResult} />;
 }

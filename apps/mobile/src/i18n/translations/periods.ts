@@ -8,10 +8,9 @@ export const en = {
     thisYear: 'This year',
   },
   custom: 'Other dates',
-  fromDate: 'First day (day/month/year)',
-  toDate: 'Last day (day/month/year)',
+  fromDate: 'First day',
+  toDate: 'Last day',
   apply: 'Show these dates',
-  invalidDate: 'Enter both dates as day/month/year, like 31/12/2026.',
 };
 
 export const es: typeof en = {
@@ -24,8 +23,7 @@ export const es: typeof en = {
     thisYear: 'Este año',
   },
   custom: 'Otras fechas',
-  fromDate: 'Desde (día/mes/año)',
-  toDate: 'Hasta (día/mes/año)',
+  fromDate: 'Desde',
+  toDate: 'Hasta',
   apply: 'Ver estas fechas',
-  invalidDate: 'Escribe ambas fechas como día/mes/año, por ejemplo 31/12/2026.',
 };
