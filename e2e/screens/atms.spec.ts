@@ -19,6 +19,8 @@ test('list', async ({ app, demoUser }) => {
   await app.pressControl(t('atms.useLocation'));
   await app.waitForText(t('atms.nearTitle'));
   await app.captureScreen('atms');
+  await app.pressControl(t('atms.hideMap'));
+  await app.captureScreen('atms-map-hidden');
 
   await pressRow(app, 'Plaza Central (demo)');
   await app.captureScreen('atms-detail');
@@ -28,6 +30,16 @@ test('list', async ({ app, demoUser }) => {
   await app.pressControl(t('common.back'));
   await app.fillField(t('atms.search'), 'Tegucigalpa');
   await app.captureScreen('atms-no-matches');
+});
+
+test('phone without a map', async ({ app, demoUser }) => {
+  await app.page.addInitScript(() => sessionStorage.setItem('map', 'disabled'));
+  await app.openApp(demoUser);
+  await app.pressControl(app.t('atms.title'));
+  await app.waitForText('Aeropuerto');
+  await app.captureScreen('atms-without-map');
+  await pressRow(app, 'Aeropuerto (demo)');
+  await app.captureScreen('atms-detail-without-map');
 });
 
 test('location denied', async ({ app, demoUser }) => {

@@ -1,3 +1,4 @@
+import { buildPaymentRequest } from '../support/create-backend-driver.ts';
 import { linkBankAccount, pressRow } from '../support/dollar-steps.ts';
 import { test } from '../support/fixtures.ts';
 
@@ -30,6 +31,7 @@ test('linking', async ({ app, backend }) => {
   await app.waitForText(account.bankName);
   await app.captureScreen('banks-picker');
   await app.pressControl(account.bankName);
+  await app.captureScreen('banks-link');
   await app.fillField(t('banks.accountNumber'), '123');
   await app.pressControl(t('banks.confirmLink'));
   await app.waitForError();
@@ -39,7 +41,7 @@ test('linking', async ({ app, backend }) => {
   await app.pressControl(t('banks.confirmLink'));
   await app.enterPin(user.pin);
   await app.waitForError();
-  await app.captureScreen('banks-link-refused');
+  await app.captureScreen('banks-link-rejected');
 
   await app.fillField(t('banks.accountNumber'), account.accountNumber);
   await app.pressControl(t('banks.confirmLink'));
@@ -123,6 +125,32 @@ for (const [type, outcome, status] of [
     await app.captureScreen(`${type}-${status}`);
   });
 }
+
+test('review while offline', async ({ app, backend }) => {
+  await enterTransfer({ app, backend }, 'deposit', 'complete');
+  await app.pressControl(app.t('common.review'));
+  await app.page.context().setOffline(true);
+  await app.captureScreen('deposit-review-offline');
+});
+
+test('request over a limit that has changed', async ({ app, backend }) => {
+  const { t } = app;
+  const { user } = await enterTransfer({ app, backend }, 'withdraw', 'complete');
+  await app.pressControl(t('common.review'));
+  const [{ id: bankAccountId }] = (await user.api.listBankAccounts({})).items;
+  await user.api.createBankTransfer(buildPaymentRequest(user, { bankAccountId, type: 'withdraw', usdCents: 90_000 }));
+  await app.pressControl(t('dollarTransfers.withdraw.confirm'));
+  await app.enterPin(user.pin);
+  await app.waitForError();
+  await app.captureScreen('withdraw-review-rejected');
+});
+
+test('no linked account', async ({ app, backend }) => {
+  await app.openApp(await backend.createUser());
+  await app.pressControl(app.t('dollarTransfers.deposit.title'));
+  await app.waitForText(app.t('banks.link'));
+  await app.captureScreen('deposit-method-empty');
+});
 
 test('only sats', async ({ app, backend }) => {
   const { t } = app;

@@ -1,3 +1,5 @@
+import { buildPaymentRequest } from '../support/create-backend-driver.ts';
+import { createCashCode, linkBankAccount, pressRow } from '../support/dollar-steps.ts';
 import { test } from '../support/fixtures.ts';
 import { openBusinessTab } from '../support/steps.ts';
 
@@ -34,10 +36,8 @@ test('search, dates and statement', async ({ app, demoUser }) => {
   await app.pressControl(t('history.filterNames.period'));
   await app.captureScreen('history-date-sheet');
   await app.pressControl(t('periods.custom'));
-  await app.fillField(t('periods.fromDate'), '01012099');
-  await app.pressControl(t('periods.apply'));
-  await app.captureScreen('history-dates-invalid');
-  await app.fillField(t('periods.fromDate'), '01012024');
+  await app.pickDate(t('periods.fromDate'), '2024-01-01');
+  await app.captureScreen('history-dates');
   await app.pressControl(t('periods.apply'));
   await Promise.all([app.page.waitForResponse(/search=/), app.fillField(t('history.search'), 'LUZ')]);
   await app.waitForText('Luz y agua');
@@ -79,6 +79,41 @@ test('help and PDF receipt', async ({ app, demoUser, previewUrl }) => {
   );
   await page.goto(`${previewUrl}/receipt`);
   await app.captureScreen('receipt-pdf');
+});
+
+test('bank and ATM transactions', async ({ app, backend }) => {
+  const { t } = app;
+  const user = await backend.createUser({ usdCents: 50_000 });
+  await linkBankAccount(backend, user, 'reject');
+  const [{ id: bankAccountId }] = (await user.api.listBankAccounts({})).items;
+  await user.api.createBankTransfer(buildPaymentRequest(user, { bankAccountId, type: 'withdraw', usdCents: 20_000 }));
+  await user.api.cancelCashCode((await createCashCode(user, 'withdraw')).id);
+  const { atmId, code } = await createCashCode(user, 'deposit');
+  await backend.callSimulator('POST', `/atms/${atmId}/redemptions`, { phone: user.phone, code, usdCents: 10_000 });
+  await openHistory(app, user);
+  await app.waitForText(t('transactions.statuses.failed'));
+  await app.captureScreen('history-unsuccessful');
+
+  for (const [type, name] of Object.entries({ atmIn: 'incoming', atmOut: 'canceled', bankOut: 'failed' })) {
+    await pressRow(app, t(`transactions.types.${type}`));
+    await app.captureScreen(`transaction-${name}`);
+    await app.pressControl(t('common.back'));
+  }
+});
+
+test('offline', async ({ app, demoUser }) => {
+  const { t } = app;
+  await openHistory(app, demoUser);
+  await app.waitForText('Luz y agua');
+  await app.page.context().setOffline(true);
+  await app.captureScreen('history-offline');
+  await app.pressControl(/Luz y agua/);
+  await app.captureScreen('transaction-offline');
+
+  await app.pressControl(t('common.back'));
+  await app.fillField(t('history.search'), 'luz');
+  await app.waitForText(t('common.offlineTitle'));
+  await app.captureScreen('history-search-offline');
 });
 
 test('empty', async ({ app, backend }) => {

@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { SERVER_TIME_HEADER } from '@wallet/api';
 import { buildPaymentRequest } from '../support/create-backend-driver.ts';
 import { test } from '../support/fixtures.ts';
 
@@ -20,6 +21,10 @@ test('content', async ({ app, demoUser }) => {
 
   await page.context().setOffline(true);
   await app.captureScreen('home-offline');
+  await page.context().setOffline(false);
+
+  await app.findControl(t('notifications.accept')).scrollIntoViewIfNeeded();
+  await app.captureScreen('home-scrolled');
 });
 
 test('loading', async ({ app, demoUser }) => {
@@ -28,6 +33,24 @@ test('loading', async ({ app, demoUser }) => {
   await app.openApp(demoUser);
   await app.waitForText(app.t('home.price'));
   await app.captureScreen('home-loading');
+});
+
+test('failed', async ({ app, demoUser }) => {
+  await app.interceptRequests('/{wallet,transactions,rates/*}*', (route) => route.abort());
+  await app.openApp(demoUser);
+  await app.waitForText(app.t('common.loadFailed'));
+  await app.captureScreen('home-failed');
+});
+
+test('account locked', async ({ app, demoUser }) => {
+  await app.interceptRequests('/me', async (route) => {
+    const response = await route.fetch();
+    const lockedUntil = new Date(Date.parse(response.headers()[SERVER_TIME_HEADER]) + 900_000);
+    await route.fulfill({ response, json: { ...(await response.json()), lockedUntil } });
+  });
+  await app.openApp(demoUser);
+  await app.waitForText(app.t('wallet.restrictions.locked', { time: '' }));
+  await app.captureScreen('home-locked');
 });
 
 test('stale rate', async ({ app, demoUser }) => {
@@ -64,10 +87,6 @@ test.describe('with manual review', () => {
       await app.openApp(await backend.createUser({ kycStatus }));
       await app.waitForText(t('history.emptyTitle'));
       await app.captureScreen(`home-empty-kyc-${kycStatus}`);
-      await app.pressControl(t('profile.title'), 'tab');
-      await app.pressControl(t('profile.details'));
-      await app.pressControl(new RegExp(`^${t('profile.identity')}`));
-      await app.captureScreen(`identity-status-${kycStatus}`);
     });
   }
 });

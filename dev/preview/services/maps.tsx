@@ -60,7 +60,8 @@ function MapView({ region, markers, userPosition }: MapViewProps): ReactNode {
 }
 
 export const maps: MapsService = {
-  MapView,
+  // An Android build without a Maps SDK key has no map.
+  MapView: sessionStorage.getItem('map') === 'disabled' ? null : MapView,
   openDirections: ({ lat, lng }) =>
     Promise.resolve(window.alert(`A phone opens its maps app with a route to ${lat}, ${lng}.`)),
 };

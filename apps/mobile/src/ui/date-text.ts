@@ -2,8 +2,3 @@
 export function insertDateSlashes(text: string): string {
   return text.replace(/^(\d{2})(\d+)$/, '$1/$2').replace(/^(\d{2}\/\d{2})(\d+)$/, '$1/$2');
 }
-
-/** Converts `YYYY-MM-DD` to `DD/MM/YYYY`. */
-export function toDateText(localDate: string): string {
-  return localDate.split('-').reverse().join('/');
-}

@@ -2,6 +2,7 @@ import { type ReactNode, useEffect } from 'react';
 import type { ViewProps } from 'react-native';
 import Animated, {
   FadeIn,
+  LinearTransition,
   useAnimatedStyle,
   useSharedValue,
   withSequence,
@@ -14,6 +15,7 @@ import { MOTION_DURATION_MS } from './tokens.ts';
 
 const FADE_IN = FadeIn.duration(MOTION_DURATION_MS);
 const ZOOM_IN = ZoomIn.duration(MOTION_DURATION_MS);
+const LAYOUT_TRANSITION = LinearTransition.duration(MOTION_DURATION_MS);
 
 const SHAKE_OFFSETS = [-10, 10, -6, 0];
 const SHAKE_STEP_DURATION_MS = 60;
@@ -26,6 +28,11 @@ export function FadeInView(props: ViewProps): ReactNode {
 /** Grows from its center when it mounts. Change its `key` to replay that. */
 export function ZoomInView(props: ViewProps): ReactNode {
   return <Animated.View {...props} entering={ZOOM_IN} />;
+}
+
+/** Animates each change of its position and size. */
+export function LayoutTransitionView(props: ViewProps): ReactNode {
+  return <Animated.View {...props} layout={LAYOUT_TRANSITION} />;
 }
 
 interface ShakeViewProps extends ViewProps {

@@ -1,4 +1,6 @@
 import type { Atm } from '@wallet/api';
+import List from 'lucide-react-native/icons/list';
+import MapIcon from 'lucide-react-native/icons/map';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
@@ -7,6 +9,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { QueryFallback } from '../../api/QueryFallback.tsx';
 import { useDevice } from '../../device/device-services.ts';
 import type { ScreenProps } from '../../routes/index.ts';
+import { IconButton } from '../../ui/IconButton.tsx';
+import { Row } from '../../ui/layout.tsx';
+import { LayoutTransitionView } from '../../ui/motion.tsx';
 import { SearchField } from '../../ui/SearchField.tsx';
 import { ListSkeleton } from '../../ui/Skeleton.tsx';
 import { Text } from '../../ui/Text.tsx';
@@ -32,9 +37,10 @@ export function AtmsScreen({ navigation, route }: ScreenProps<'Atms'>): ReactNod
   const isSearching = searchText.trim() !== '';
   const focusPoints = position && !isSearching ? [position, ...atms.slice(0, NEAREST_ATM_COUNT)] : atms;
 
-  // The panel covers the map while the keyboard would hide the list.
-  const hasMap = useDevice().maps.MapView !== null;
-  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const hasMap = useDevice().maps.MapView !== null && (query.isLoading || Boolean(query.data?.length));
+  const [isMapHidden, setIsMapHidden] = useState(false);
+  // The panel also covers the map while the keyboard would hide the list.
+  const isMapCovered = useKeyboardState((state) => state.isVisible) || isMapHidden;
   const mapHeight = useWindowDimensions().height * (useIsCompact() ? 0.32 : 0.44);
   const headerHeight = useSafeAreaInsets().top + HEADER_CLEARANCE;
 
@@ -54,20 +60,30 @@ export function AtmsScreen({ navigation, route }: ScreenProps<'Atms'>): ReactNod
           />
         </View>
       )}
-      <View style={[styles.panel, { marginTop: hasMap && !isKeyboardVisible ? mapHeight : headerHeight }]}>
-        <Text variant="subtitle" role="heading" shrinksToFit>
-          {t(position ? 'atms.nearTitle' : 'atms.listTitle')}
-        </Text>
+      <LayoutTransitionView style={[styles.panel, { marginTop: hasMap && !isMapCovered ? mapHeight : headerHeight }]}>
+        <Row gap={8} style={styles.titleRow}>
+          <Text variant="subtitle" role="heading" shrinksToFit style={styles.title}>
+            {t(position ? 'atms.nearTitle' : 'atms.listTitle')}
+          </Text>
+          {hasMap && (
+            <IconButton
+              icon={isMapHidden ? MapIcon : List}
+              size={40}
+              label={t(isMapHidden ? 'atms.showMap' : 'atms.hideMap')}
+              onPress={() => setIsMapHidden(!isMapHidden)}
+            />
+          )}
+        </Row>
         <OfflineBanner />
         <SearchField label={t('atms.search')} value={searchText} onChangeText={setSearchText} />
         {query.data ? (
           <AtmList atms={atms} isSearching={isSearching} onSelect={openAtm} />
         ) : (
-          <ScrollView>
+          <ScrollView contentContainerStyle={styles.fallback}>
             <QueryFallback query={query} skeleton={<ListSkeleton rowCount={4} />} />
           </ScrollView>
         )}
-      </View>
+      </LayoutTransitionView>
     </View>
   );
 }
@@ -79,9 +95,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flex: 1,
     gap: 12,
     paddingHorizontal: SIZES.screenPadding,
-    paddingTop: SIZES.screenPadding,
+    paddingTop: 12,
     borderTopLeftRadius: PANEL_RADIUS,
     borderTopRightRadius: PANEL_RADIUS,
     backgroundColor: colors.background,
   },
+  titleRow: { minHeight: SIZES.touchTarget, marginRight: -4, marginBottom: -8 },
+  title: { flex: 1 },
+  fallback: { flexGrow: 1 },
 }));

@@ -59,7 +59,10 @@ export function DollarReviewScreen({ route: { params: draft } }: ScreenProps<'Do
             value={getBalanceName(draft.walletId, 'USD', t)}
           />
           {target.rail === 'atm' ? (
-            <DetailRow label={t('dollarTransfers.codeValidity')} value={t('dollarTransfers.minutes', { minuteCount: CASH_CODE_LIFETIME_SECONDS / 60 })} />
+            <DetailRow
+              label={t('dollarTransfers.codeValidity')}
+              value={t('dollarTransfers.minutes', { minuteCount: CASH_CODE_LIFETIME_SECONDS / 60 })}
+            />
           ) : (
             <DetailRow label={t('dollarTransfers.arrives')} value={t('dollarTransfers.bankDuration')} />
           )}

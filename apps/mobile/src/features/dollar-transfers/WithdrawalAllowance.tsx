@@ -49,4 +49,6 @@ export const WithdrawalAllowance = memo(function WithdrawalAllowance({
   );
 });
 
-const styles = StyleSheet.create({ card: { minHeight: SIZES.touchTarget, flexDirection: 'row', alignItems: 'center' } });
+const styles = StyleSheet.create({
+  card: { minHeight: SIZES.touchTarget, flexDirection: 'row', alignItems: 'center' },
+});

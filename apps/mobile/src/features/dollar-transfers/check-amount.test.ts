@@ -54,7 +54,13 @@ describe('getMaximumWithdrawalCents', () => {
     { bound: 'the balance', rail: 'bank', usdCents: 13_050, remainingCents: 50_000, expectedCents: 13_050 },
     { bound: 'the limit', rail: 'bank', usdCents: 80_000, remainingCents: 50_000, expectedCents: 50_000 },
     { bound: 'whole bills', rail: 'atm', usdCents: 13_050, remainingCents: 50_000, expectedCents: 12_000 },
-    { bound: 'the largest code', rail: 'atm', usdCents: 2_000_000, remainingCents: 2_500_000, expectedCents: 1_000_000 },
+    {
+      bound: 'the largest code',
+      rail: 'atm',
+      usdCents: 2_000_000,
+      remainingCents: 2_500_000,
+      expectedCents: 1_000_000,
+    },
     { bound: 'an unknown limit', rail: 'bank', usdCents: 13_050, remainingCents: undefined, expectedCents: 0 },
   ])('is bounded by $bound', ({ rail, usdCents, remainingCents, expectedCents }) => {
     expect(getMaximumWithdrawalCents(rail, { balances: { usdCents }, remainingCents })).toBe(expectedCents);

@@ -40,10 +40,7 @@ export function StatementScreen({ route }: ScreenProps<'Statement'>): ReactNode 
 
   const footer = (
     <>
-      <ErrorMessage
-        message={download.isError ? t('history.statement.failed') : null}
-        isCentered
-      />
+      <ErrorMessage message={download.isError ? t('history.statement.failed') : null} isCentered />
       <FooterNote message={isOffline ? t('history.statement.offline') : null} />
       <Button
         icon={Download}

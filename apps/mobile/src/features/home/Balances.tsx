@@ -10,17 +10,18 @@ import { Text } from '../../ui/Text.tsx';
 import { createThemedStyles } from '../../ui/theme.ts';
 import { SIZES, TEXT_VARIANTS } from '../../ui/tokens.ts';
 import { useRate } from '../rates/index.ts';
-import { useWallet } from '../wallet/index.ts';
+import { useIsOffline, useWallet } from '../wallet/index.ts';
 
-/** Shows a skeleton while `amount` is undefined. */
+/** While `amount` is undefined, shows a skeleton, or a dash if it cannot load. */
 function BalanceText({ amount, variant }: { amount: string | undefined; variant: 'amount' | 'heading' }): ReactNode {
   const maskAmount = useMaskAmount();
-  if (amount === undefined) {
+  const isOffline = useIsOffline();
+  if (amount === undefined && !isOffline) {
     return <Skeleton width="60%" height={TEXT_VARIANTS[variant].lineHeight} color="gradientSurface" />;
   }
   return (
     <Text variant={variant} color="white" shrinksToFit>
-      {maskAmount(amount)}
+      {amount === undefined ? '—' : maskAmount(amount)}
     </Text>
   );
 }
@@ -49,15 +50,13 @@ export function HeadlineBalance(): ReactNode {
   );
 }
 
-function BalanceTile({
-  currency,
-  balance,
-  caption,
-}: {
+interface BalanceTileProps {
   currency: Currency;
   balance: number | undefined;
   caption: string;
-}): ReactNode {
+}
+
+function BalanceTile({ currency, balance, caption }: BalanceTileProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   return (

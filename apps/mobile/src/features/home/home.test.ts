@@ -47,6 +47,14 @@ describe('Home', () => {
     expect(await findButton('Send')).toBeDisabled();
   });
 
+  it('shows no balance if the wallet has never loaded', async () => {
+    stubRoute('GET', '/wallet', () => buildErrorResponse('internal_error'));
+
+    await startApp();
+
+    expect(await findBalance('USD', '—')).toBeOnTheScreen();
+  });
+
   it('lists the last 5 transactions', async () => {
     stubRoute('GET', '/transactions', () => buildPage(Array.from({ length: 7 }, () => buildTransaction())));
     await startApp();

@@ -13,5 +13,9 @@ interface OutcomeIconProps {
 export function OutcomeIcon({ status, pendingIcon }: OutcomeIconProps): ReactNode {
   const finalResult = status === 'completed' ? 'success' : 'failure';
   useHapticFeedback(status === 'pending' ? undefined : finalResult);
-  return status === 'pending' ? <ResultIcon result="pending" icon={pendingIcon} /> : <ResultIcon result={finalResult} />;
+  return status === 'pending' ? (
+    <ResultIcon result="pending" icon={pendingIcon} />
+  ) : (
+    <ResultIcon result={finalResult} />
+  );
 }
