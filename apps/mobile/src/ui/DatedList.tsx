@@ -1,8 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { getStartOfLocalDay } from '@wallet/domain';
 import { formatDayHeading, formatTime } from '@wallet/presentation';
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { type ReactElement, type ReactNode, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useServerClock } from '../api/server-clock.ts';
@@ -54,6 +55,8 @@ export function DatedList<Item extends { id: string }>({
   const language = useLanguage();
   const serverClock = useServerClock();
   const entries = useMemo(() => insertDayHeadings(items, getTimestamp), [getTimestamp, items]);
+  const listRef = useRef<FlashListRef<ListEntry<Item>>>(null);
+  useScrollToTop(listRef);
 
   async function loadNextPage(): Promise<void> {
     if (!query.hasNextPage || query.isFetchingNextPage) {
@@ -72,6 +75,7 @@ export function DatedList<Item extends { id: string }>({
   return (
     <FlashList
       {...usePullToRefresh()}
+      ref={listRef}
       data={entries}
       keyExtractor={(entry) => entry.key}
       getItemType={(entry) => entry.type}

@@ -1,5 +1,6 @@
+import { useScrollToTop } from '@react-navigation/native';
 import type { Theme } from '@wallet/presentation';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GradientBackground, RingPattern } from './GradientBackground.tsx';
@@ -26,12 +27,15 @@ export function GradientHeaderScreen({
   const { top } = useSafeAreaInsets();
   const [isScrolled, setIsScrolled] = useState(false);
   const [backgroundColor] = gradients[gradient];
+  const scrollRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollRef);
 
   return (
     <View style={styles.screen}>
       {/* Continues the gradient above the content while the user pulls down. */}
       <View style={[styles.topLayer, { backgroundColor, height: '40%' }]} />
       <ScrollView
+        ref={scrollRef}
         refreshControl={<RefreshControl {...refreshProps} tintColor={colors.white} progressViewOffset={top} />}
         onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > 4)}
         scrollEventThrottle={32}

@@ -17,6 +17,7 @@ import { Column } from '../../ui/layout.tsx';
 import { ErrorMessage, FooterNote } from '../../ui/messages.tsx';
 import { SectionLabel } from '../../ui/SectionLabel.tsx';
 import { SegmentedControl } from '../../ui/SegmentedControl.tsx';
+import { useHapticFeedback } from '../../ui/use-haptic-feedback.ts';
 import { useDiscardConfirmation, usePaymentRestriction, WalletScreen } from '../wallet/index.ts';
 import { useRefreshBankAccounts } from './queries.ts';
 
@@ -56,6 +57,8 @@ export function LinkBankAccountScreen({ navigation, route: { params } }: ScreenP
   // The result is null if the user closed the PIN prompt.
   const isLinked = Boolean(linking.data);
   useDiscardConfirmation(formState.dirtyFields.accountNumber === true && !isLinked);
+  useHapticFeedback(isLinked ? 'success' : undefined);
+  useHapticFeedback(linking.isError ? 'failure' : undefined);
   // An effect runs after the render that turns the confirmation off, which a mutation callback does not.
   useEffect(() => {
     if (isLinked) {

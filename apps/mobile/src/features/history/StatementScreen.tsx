@@ -12,6 +12,7 @@ import { Chip } from '../../ui/Chip.tsx';
 import { ChipRow } from '../../ui/FilterChip.tsx';
 import { Heading } from '../../ui/Heading.tsx';
 import { ErrorMessage, FooterNote } from '../../ui/messages.tsx';
+import { useHapticFeedback } from '../../ui/use-haptic-feedback.ts';
 import { getDateRange, toTimestampRange, useDateRangeForm } from '../periods/index.ts';
 import { useIsOffline, WalletScreen } from '../wallet/index.ts';
 
@@ -37,6 +38,8 @@ export function StatementScreen({ route }: ScreenProps<'Statement'>): ReactNode 
         fileName: `${t(`history.statement.${walletType}.filePrefix`)}_${range.fromDate}_${range.toDate}.csv`,
       }),
   });
+
+  useHapticFeedback(download.isError ? 'failure' : undefined);
 
   const footer = (
     <>

@@ -55,7 +55,7 @@ function Price({ snapshot, firstSnapshot, state }: PriceProps): ReactNode {
 export function PriceCard(): ReactNode {
   const { t } = useTranslation();
   const { snapshot, isUnavailable } = useRate();
-  const { data: history } = useRateHistory();
+  const { data: history, isLoading: isHistoryLoading } = useRateHistory();
   const [scrubbedSnapshot, setScrubbedSnapshot] = useState<RateSnapshot | null>(null);
   const latestState = isUnavailable ? 'stale' : 'current';
 
@@ -76,9 +76,17 @@ export function PriceCard(): ReactNode {
           (isUnavailable ? (
             <Text variant="heading">{t('home.priceUnavailable')}</Text>
           ) : (
-            <Skeleton width={140} height={24} />
+            <Column gap={8} style={styles.skeleton}>
+              <Skeleton width={120} height={18} />
+              <Skeleton width={88} height={10} />
+            </Column>
           ))}
       </Column>
+      {isHistoryLoading && (
+        <Column fillsWidth>
+          <Skeleton width="100%" height={48} />
+        </Column>
+      )}
       {history && history.length > 1 && (
         <PriceChart snapshots={history} isStale={isUnavailable} onScrub={setScrubbedSnapshot} />
       )}
@@ -99,4 +107,5 @@ const styles = StyleSheet.create({
   // The minimum width keeps the chart still while scrubbing changes the text.
   texts: { minWidth: 160, flexShrink: 1 },
   price: { columnGap: 4 },
+  skeleton: { paddingTop: 4 },
 });
