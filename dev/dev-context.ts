@@ -56,7 +56,7 @@ export async function createDevContext({
   const stateStore = isPersistent ? await createStateStore(database) : NULL_STATE_STORE;
   const clock = await createSimulatedClock(baseClock, stateStore);
   const sms = createFakeSmsGateway(clock, logger);
-  const lnd = await startFakeLnd({ clock, database, stateStore, logger });
+  const lnd = await startFakeLnd({ clock, database, stateStore });
   const lnurl = await startFakeLnurlService(lnd, lanAddress);
   const bank = await startFakeBank({ stateStore, clock });
   const tax = await startFakeTaxAuthority({ stateStore, clock });

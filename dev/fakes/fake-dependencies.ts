@@ -1,6 +1,5 @@
 import type { Clock } from '@wallet/server/clock.ts';
 import type { Database } from '@wallet/server/database/create-database.ts';
-import type { Logger } from 'pino';
 import type { StateStore } from '../database/state-store.ts';
 
 /** What a fake outside service receives at its start. */
@@ -9,5 +8,4 @@ export interface FakeDependencies {
   /** For state that is too large for `stateStore`. Its tables belong in the schema `dev`. */
   database: Database;
   stateStore: StateStore;
-  logger: Logger;
 }

@@ -22,7 +22,7 @@ async function expireCharges(dbTransaction: DbTransaction, invoiceIds: string[])
   return paymentHashes;
 }
 
-/** Expires the open charges of a locked terminal. Pass the result to `cancelAtNode` after the commit. */
+/** Expires the open charges of a locked terminal. Pass the result to `cancelNodeInvoices` after the commit. */
 export async function expireTerminalCharges(dbTransaction: DbTransaction, terminal: Terminal): Promise<string[]> {
   const invoices = await dbTransaction
     .selectFrom('invoices')
@@ -46,7 +46,7 @@ export async function expireTerminalCharges(dbTransaction: DbTransaction, termin
  * Makes expired Lightning charges unpayable from outside wallets. One that the node has already settled is credited.
  * After a failure, `retryCancellations` finishes the work.
  */
-export async function cancelAtNode(context: Context, paymentHashes: string[]): Promise<void> {
+export async function cancelNodeInvoices(context: Context, paymentHashes: string[]): Promise<void> {
   await Promise.all(
     paymentHashes.map(async (paymentHash) => {
       try {
@@ -69,7 +69,7 @@ export async function retryCancellations(context: Context): Promise<void> {
     .where('status', '=', 'expired')
     .where('expiresAt', '>', context.clock.getNow())
     .execute();
-  await cancelAtNode(
+  await cancelNodeInvoices(
     context,
     invoices.flatMap((invoice) => invoice.paymentHash ?? []),
   );
@@ -84,6 +84,6 @@ export async function cancelCharge(context: Context, session: Session, invoiceId
   const paymentHashes = await context.database
     .transaction()
     .execute((dbTransaction) => expireCharges(dbTransaction, [invoiceId]));
-  await cancelAtNode(context, paymentHashes);
+  await cancelNodeInvoices(context, paymentHashes);
   return readInvoice(context, session, invoiceId);
 }

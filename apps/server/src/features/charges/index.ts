@@ -1,7 +1,7 @@
 import type { BackgroundWork } from '../../jobs/background-work.ts';
 import { retryCancellations } from './cancel-charges.ts';
 
-export { cancelAtNode, expireTerminalCharges } from './cancel-charges.ts';
+export { cancelNodeInvoices, expireTerminalCharges } from './cancel-charges.ts';
 export { payCharge } from './pay-charge.ts';
 export { findLightningCharge, requireDollarCharge } from './payable-charge.ts';
 export { previewChargePayment } from './preview-charge-payment.ts';

@@ -7,7 +7,7 @@ import { revokeUserSessions, type Session } from '../../auth/sessions.ts';
 import { verifyAuthorization } from '../../auth/verify-authorization.ts';
 import type { Context } from '../../context.ts';
 import type { DbTransaction } from '../../database/create-database.ts';
-import { cancelAtNode } from '../charges/index.ts';
+import { cancelNodeInvoices } from '../charges/index.ts';
 import { assertWalletsEmpty, listWalletIds } from './deletion-blocker.ts';
 
 const ERASURE_DEADLINE_BUSINESS_DAYS = 20;
@@ -59,6 +59,6 @@ export async function requestDeletion(
     await revokeUserSessions(dbTransaction, userId);
     return openPaymentHashes;
   });
-  await cancelAtNode(context, paymentHashes);
+  await cancelNodeInvoices(context, paymentHashes);
   return { dueAt: getErasureDeadline(now).toISOString() };
 }

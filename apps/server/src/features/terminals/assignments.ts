@@ -5,7 +5,7 @@ import type { Context } from '../../context.ts';
 import type { Database, DbTransaction } from '../../database/create-database.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { getDisplayName, selectAssignedTerminals } from '../businesses/index.ts';
-import { cancelAtNode } from '../charges/index.ts';
+import { cancelNodeInvoices } from '../charges/index.ts';
 import { changeTerminal, type TerminalRow } from './terminals.ts';
 
 async function listAssignedTerminals(database: Database, session: Session): Promise<AssignedTerminal[]> {
@@ -77,6 +77,6 @@ export async function leaveTerminal(context: Context, session: Session, terminal
       .execute();
     return changeTerminal(dbTransaction, terminal, { employeePhone: null });
   });
-  await cancelAtNode(context, paymentHashes);
+  await cancelNodeInvoices(context, paymentHashes);
   return getCashierStatus(context, session.terminalId === terminalId ? { ...session, terminalId: null } : session);
 }

@@ -68,7 +68,7 @@ function applyUpdate(terminal: TerminalRow, update: TerminalUpdate): TerminalRow
 
 interface TerminalChange {
   terminal: TerminalRow;
-  /** For `cancelAtNode`, after the commit. */
+  /** For `cancelNodeInvoices`, after the commit. */
   paymentHashes: string[];
 }
 

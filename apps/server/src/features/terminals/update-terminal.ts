@@ -5,7 +5,7 @@ import type { Context } from '../../context.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { enforceRateLimit, type RateLimit } from '../../http/rate-limit.ts';
 import { type BusinessRow, findBusiness, getDisplayName } from '../businesses/index.ts';
-import { cancelAtNode } from '../charges/index.ts';
+import { cancelNodeInvoices } from '../charges/index.ts';
 import { changeTerminal } from './terminals.ts';
 
 const BUSINESS_INVITE_LIMIT: RateLimit = { name: 'inviteByBusiness', maxRequestCount: 100, windowSeconds: 86_400 };
@@ -62,7 +62,7 @@ export async function updateTerminal(
     return changeTerminal(dbTransaction, lockedTerminal, update);
   });
 
-  await cancelAtNode(context, paymentHashes);
+  await cancelNodeInvoices(context, paymentHashes);
   if (update.employeePhone && terminal.status === 'invited') {
     await sendInvite(context, business, update.employeePhone, language);
   }
