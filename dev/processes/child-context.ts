@@ -17,6 +17,7 @@ interface ChildSettings {
   databaseUrl: string;
   logLevel: string;
   logFile?: string;
+  isLogBuffered?: boolean;
   lnd: LndSettings;
   bank: HttpsClientConfig;
   push: HttpsClientConfig;
@@ -43,7 +44,10 @@ export async function createChildContext(): Promise<Context> {
   const [{ settings }] = (await once(process, 'message')) as [Required<ParentMessage>];
 
   const clock = { getNow: () => new Date(nowMs ?? Date.now()) };
-  const logger = createLogger(settings.logLevel, destination(settings.logFile));
+  const logger = createLogger(
+    settings.logLevel,
+    destination({ dest: settings.logFile, sync: !settings.isLogBuffered }),
+  );
   return {
     config: DEV_CONFIG,
     database: createDatabase(settings.databaseUrl, logger, QUERY_TIMEOUT_MS),

@@ -20,6 +20,8 @@ interface ProcessOptions {
   logLevel: string;
   /** Defaults to standard output. */
   logFile?: string;
+  /** Writes the log asynchronously, as production does. A killed child then loses its last lines. */
+  isLogBuffered?: boolean;
   /** Stops the child's clock at this time, until `setTime` moves it. By default the child uses the system's clock. */
   time?: Date;
 }

@@ -21,12 +21,12 @@ declare module 'fastify' {
   }
 }
 
-async function authenticateCaller(context: Context, request: FastifyRequest): Promise<Caller> {
+async function authenticateCaller(context: Context, request: FastifyRequest, treasuryKeyHash: Buffer): Promise<Caller> {
   const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
   if (!token) {
     throw new ApiError('invalid_session', 'the Authorization header has no bearer token');
   }
-  if (isSameDigest(computeHash(token), computeHash(context.config.treasuryApiKey))) {
+  if (isSameDigest(computeHash(token), treasuryKeyHash)) {
     return { role: 'treasury' };
   }
   if (token.startsWith(ATM_CREDENTIAL_PREFIX)) {
@@ -40,6 +40,7 @@ async function authenticateCaller(context: Context, request: FastifyRequest): Pr
 
 /** Enforces `config.roles` on every route, before the request body is read. */
 export function registerAccessControl(server: Server, context: Context): void {
+  const treasuryKeyHash = computeHash(context.config.treasuryApiKey);
   server.decorateRequest('caller', null);
 
   server.addHook('preParsing', async (request) => {
@@ -47,7 +48,7 @@ export function registerAccessControl(server: Server, context: Context): void {
     if (roles === 'public' || request.is404) {
       return;
     }
-    const caller = await authenticateCaller(context, request);
+    const caller = await authenticateCaller(context, request, treasuryKeyHash);
     if (!roles.includes(caller.role)) {
       const code = caller.role === 'lockedUser' && roles.includes('user') ? 'pin_required' : 'forbidden';
       throw new ApiError(code, `role=${caller.role} is not in roles=${roles.join()}`);

@@ -31,7 +31,12 @@ export function buildBulkInsert<Row>(
   rows: Row[],
 ): RawBuilder<unknown> {
   const columns = Object.keys(columnTypes) as (keyof Row & string)[];
-  const arrays = columns.map((column) => sql`${rows.map((row) => row[column])}::${sql.raw(columnTypes[column])}[]`);
+  const arrays = columns.map((column) => {
+    const values = rows.map((row) => row[column] ?? null);
+    // `unnest` pads a shorter array with nulls, so a column without values need not be serialized.
+    const hasValue = values.some((value) => value !== null);
+    return sql`${hasValue ? values : []}::${sql.raw(columnTypes[column])}[]`;
+  });
   return sql`
     insert into ${sql.table(table)} (${sql.join(columns.map((column) => sql.id(column)))})
     select * from unnest(${sql.join(arrays)})
