@@ -1,5 +1,5 @@
 import type { WalletSelector } from '@wallet/api';
-import { convertRoundingDown, type Currency, formatAmount, formatEquivalent } from '@wallet/domain';
+import { type Balances, convertRoundingDown, type Currency, formatAmount, formatEquivalent } from '@wallet/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMaskAmount } from '../../state/use-mask-amount.ts';
@@ -26,7 +26,7 @@ function BalanceText({ amount, variant }: { amount: string | undefined; variant:
   );
 }
 
-function formatTotal(usdCents: number, btcSats: number, centsPerBtc: number | null): string {
+function formatTotal({ usdCents, btcSats }: Balances, centsPerBtc: number | null): string {
   if (centsPerBtc === null) {
     return formatAmount(usdCents, 'USD');
   }
@@ -35,17 +35,19 @@ function formatTotal(usdCents: number, btcSats: number, centsPerBtc: number | nu
     : formatAmount(usdCents + convertRoundingDown(btcSats, 'BTC', centsPerBtc), 'USD');
 }
 
-/** The total in dollars, or the dollar balance alone while there is no rate. */
+/** The total in dollars, or the dollar balance alone while the rate is unavailable. */
 export function HeadlineBalance(): ReactNode {
   const { t } = useTranslation();
   const { data: wallet } = useWallet();
-  const { centsPerBtc } = useRate();
+  const { centsPerBtc, isUnavailable } = useRate();
+  // The dollar balance alone, shown for a moment at each start, would look like a loss.
+  const isAwaitingRate = centsPerBtc === null && !isUnavailable && wallet?.btcSats !== 0;
   return (
     <Column accessible testID="headline-balance">
       <Text variant="caption" color="onGradientMuted">
-        {t(wallet && centsPerBtc === null ? 'wallet.balanceNames.USD' : 'home.totalBalance')}
+        {t(isUnavailable ? 'wallet.balanceNames.USD' : 'home.totalBalance')}
       </Text>
-      <BalanceText variant="amount" amount={wallet && formatTotal(wallet.usdCents, wallet.btcSats, centsPerBtc)} />
+      <BalanceText variant="amount" amount={wallet && !isAwaitingRate ? formatTotal(wallet, centsPerBtc) : undefined} />
     </Column>
   );
 }

@@ -32,6 +32,16 @@ describe('Home', () => {
     await waitFor(() => expect(screen.getByTestId('headline-balance')).toHaveTextContent('Dollar balance$120.00'));
   });
 
+  it('shows no headline amount until the rate has loaded', async () => {
+    const rateSource = createFakeRateSource();
+    rateSource.getLatestRate.mockReturnValue(new Promise(() => {}));
+    await startApp({ rateSource });
+
+    await findBalance('USD', '$120.00');
+
+    expect(screen.getByTestId('headline-balance')).toHaveTextContent('Total balance');
+  });
+
   it('disables Convert with a stale rate', async () => {
     await startWithStaleRate();
 
