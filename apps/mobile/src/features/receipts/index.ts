@@ -1,2 +1,3 @@
 export type { Receipt, ReceiptField } from './receipt.ts';
-export { ShareButton } from './ShareButton.tsx';
+export { ReceiptDetails } from './ReceiptDetails.tsx';
+export { ShareReceiptButton } from './ShareReceiptButton.tsx';

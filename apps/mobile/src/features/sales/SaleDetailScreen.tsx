@@ -14,7 +14,8 @@ import { Column } from '../../ui/layout.tsx';
 import { FooterNote } from '../../ui/messages.tsx';
 import { SectionLabel } from '../../ui/SectionLabel.tsx';
 import { ListSkeleton } from '../../ui/Skeleton.tsx';
-import { ReceiptDetails, ShareButton, TransactionRow } from '../transactions/index.ts';
+import { ReceiptDetails, ShareReceiptButton } from '../receipts/index.ts';
+import { TransactionRow } from '../transactions/index.ts';
 import { buildLedgerKey, usePaymentRestriction, WalletScreen } from '../wallet/index.ts';
 import { buildSaleReceipt } from './describe-sale.ts';
 
@@ -34,7 +35,7 @@ export function SaleDetailScreen({ navigation, route }: ScreenProps<'SaleDetail'
 
   const footer = (
     <>
-      <ShareButton receipt={receipt} />
+      <ShareReceiptButton receipt={receipt} />
       {sale.refundableCents > 0 && (
         <>
           <FooterNote message={restriction} />

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../i18n/language.ts';
 import type { ScreenProps } from '../../routes/index.ts';
 import { IconCircle } from '../../ui/IconCircle.tsx';
-import { ReceiptDetails, ShareButton } from '../transactions/index.ts';
+import { ReceiptDetails, ShareReceiptButton } from '../receipts/index.ts';
 import { WalletScreen } from '../wallet/index.ts';
 import { buildSaleReceipt } from './describe-sale.ts';
 
@@ -12,7 +12,7 @@ export function SaleReceiptScreen({ route }: ScreenProps<'SaleReceipt'>): ReactN
   const { t } = useTranslation();
   const receipt = buildSaleReceipt(route.params, t, useLanguage());
   return (
-    <WalletScreen footer={<ShareButton receipt={receipt} />}>
+    <WalletScreen footer={<ShareReceiptButton receipt={receipt} />}>
       <ReceiptDetails receipt={receipt} icon={<IconCircle icon={Store} tone="success" size={72} />} />
     </WalletScreen>
   );

@@ -3,7 +3,7 @@ import { formatAmount, type Language } from '@wallet/domain';
 import { formatDateTime } from '@wallet/presentation';
 import type { TFunction } from 'i18next';
 import type { SaleReceipt } from '../../routes/business.ts';
-import type { Receipt } from '../transactions/index.ts';
+import type { Receipt } from '../receipts/index.ts';
 
 /** Net sales are negative on a day whose refunds exceed its sales. */
 export function formatNetSales({ netCents }: SalesTotals): string {

@@ -9,7 +9,8 @@ import { Banner } from '../../ui/Banner.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { SummarySkeleton } from '../../ui/SummarySkeleton.tsx';
 import { useUnconfirmedTransactions } from '../payments/index.ts';
-import { OutcomeIcon, PaymentResult, ReceiptDetails, ShareButton } from '../transactions/index.ts';
+import { ReceiptDetails, ShareReceiptButton } from '../receipts/index.ts';
+import { OutcomeIcon, PaymentResult } from '../transactions/index.ts';
 import { WalletScreen } from '../wallet/index.ts';
 import { buildTaxReceipt } from './build-tax-receipt.ts';
 import { useTaxPayment } from './queries.ts';
@@ -33,7 +34,7 @@ function TaxReceipt({ taxPaymentId }: RouteParams['TaxReceipt']): ReactNode {
   const receipt = buildTaxReceipt(taxPayment, t, language);
   const footer = (
     <>
-      {status === 'completed' && <ShareButton receipt={receipt} />}
+      {status === 'completed' && <ShareReceiptButton receipt={receipt} />}
       {doneButton}
     </>
   );

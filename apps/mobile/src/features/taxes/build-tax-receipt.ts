@@ -2,7 +2,8 @@ import type { TaxForm, TaxPayment } from '@wallet/api';
 import { formatAmount, type Language } from '@wallet/domain';
 import { formatDateTime, formatMonth } from '@wallet/presentation';
 import type { TFunction } from 'i18next';
-import { formatRate, type Receipt } from '../transactions/index.ts';
+import type { Receipt } from '../receipts/index.ts';
+import { formatRate } from '../transactions/index.ts';
 
 export function buildFormFields(form: TaxForm, t: TFunction, language: Language): Receipt['fields'] {
   return [

@@ -6,7 +6,7 @@ import type { ScreenProps } from '../../routes/index.ts';
 import { Button } from '../../ui/Button.tsx';
 import { SummarySkeleton } from '../../ui/SummarySkeleton.tsx';
 import { useTransaction, useUnconfirmedPayments } from '../payments/index.ts';
-import { ShareButton } from '../receipts/index.ts';
+import { ShareReceiptButton } from '../receipts/index.ts';
 import { GetHelpButton } from '../support/index.ts';
 import { WalletScreen } from '../wallet/index.ts';
 import { buildReceipt } from './build-receipt.ts';
@@ -27,7 +27,10 @@ export function TransactionDetailScreen({ navigation, route }: ScreenProps<'Tran
 
   const dismissButton = <Button variant="secondary" label={t('transactions.dismiss')} onPress={dismissPayment} />;
   const shareButton = transaction && (
-    <ShareButton receipt={buildReceipt(transaction, t, language)} isCompleted={transaction.status === 'completed'} />
+    <ShareReceiptButton
+      receipt={buildReceipt(transaction, t, language)}
+      isCompleted={transaction.status === 'completed'}
+    />
   );
   return (
     <WalletScreen footer={transaction?.status === 'void' ? dismissButton : shareButton}>

@@ -1,11 +1,9 @@
-export { type Receipt, ShareButton } from '../receipts/index.ts';
 export { ConfirmationProgress } from './ConfirmationProgress.tsx';
 export { ConversionNotice } from './ConversionNotice.tsx';
 export { formatRate, getTransactionAmounts, isUnsuccessful } from './describe-transaction.ts';
 export { OutcomeIcon } from './OutcomeIcon.tsx';
 export { PaymentResult, PaymentResultScreen } from './PaymentResultScreen.tsx';
 export { useTransactions } from './queries.ts';
-export { ReceiptDetails } from './ReceiptView.tsx';
 export { StatusNotice } from './StatusNotice.tsx';
 export { TransactionDetailScreen } from './TransactionDetailScreen.tsx';
 export { TransactionRow } from './TransactionRow.tsx';

@@ -12,14 +12,14 @@ import type { Receipt } from './receipt.ts';
 
 const SHORT_ID_LENGTH = 8;
 
-interface ShareButtonProps {
+interface ShareReceiptButtonProps {
   receipt: Receipt;
   /** If false, the PDF starts with a warning that it proves no payment. */
   isCompleted?: boolean;
 }
 
 /** Shares `receipt` as a PDF. The phone renders it, so it works offline. */
-export function ShareButton({ receipt, isCompleted = true }: ShareButtonProps): ReactNode {
+export function ShareReceiptButton({ receipt, isCompleted = true }: ShareReceiptButtonProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const { documents } = useDevice();
