@@ -4,6 +4,8 @@ import type { PermissionService } from './permission-service.ts';
 export interface QrScannerProps {
   isTorchOn: boolean;
   onScan: (text: string) => void;
+  /** Called if the camera cannot start, because the phone has none or another app is using it. */
+  onError?: () => void;
 }
 
 export interface CameraService extends PermissionService {

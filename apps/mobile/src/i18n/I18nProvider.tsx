@@ -1,6 +1,6 @@
 import { selectLanguage } from '@wallet/domain';
 import { createInstance, type i18n } from 'i18next';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useState, useSyncExternalStore } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { useDevice } from '../device/device-services.ts';
 import { usePreference } from '../state/preferences.ts';
@@ -15,9 +15,11 @@ function createI18n(language: string): i18n {
 
 /** Provides the user's chosen language, or else the device's. */
 export function I18nProvider({ children }: { children: ReactNode }): ReactNode {
-  const { locale } = useDevice();
+  const { lifecycle, locale } = useDevice();
   const [chosenLanguage] = usePreference('language');
-  const language = chosenLanguage ?? selectLanguage(locale.getLanguageTags());
+  // Android does not restart the app when its language changes in Settings.
+  const deviceLanguage = useSyncExternalStore(lifecycle.subscribe, () => selectLanguage(locale.getLanguageTags()));
+  const language = chosenLanguage ?? deviceLanguage;
   const [instance] = useState(() => createI18n(language));
 
   useEffect(() => {

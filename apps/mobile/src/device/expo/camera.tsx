@@ -1,18 +1,19 @@
 import { Camera, CameraView, scanFromURLAsync } from 'expo-camera';
-import { File } from 'expo-file-system';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { CameraService, QrScannerProps } from '../camera-service.ts';
+import { deleteCachedFile } from './delete-cached-file.ts';
 import { createPermissionService } from './permissions.ts';
 
-function QrScanner({ isTorchOn, onScan }: QrScannerProps): ReactNode {
+function QrScanner({ isTorchOn, onScan, onError }: QrScannerProps): ReactNode {
   return (
     <CameraView
       style={StyleSheet.absoluteFill}
       enableTorch={isTorchOn}
       barcodeScannerSettings={{ barcodeTypes: ['qr'] }}
       onBarcodeScanned={({ data }) => onScan(data)}
+      onMountError={onError}
     />
   );
 }
@@ -27,8 +28,7 @@ async function scanPhoto(): Promise<string[] | null> {
     const codes = await scanFromURLAsync(uri, ['qr']);
     return codes.map(({ data }) => data);
   } finally {
-    // The picker made this copy in the app's cache.
-    new File(uri).delete();
+    deleteCachedFile(uri);
   }
 }
 

@@ -1,5 +1,4 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import NetInfo from '@react-native-community/netinfo';
 import * as Clipboard from 'expo-clipboard';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
@@ -20,6 +19,7 @@ import { lifecycle } from './lifecycle.ts';
 import { links } from './links.ts';
 import { location } from './location.ts';
 import { maps } from './maps.tsx';
+import { createNetworkService } from './network.ts';
 import { createNotificationsService } from './notifications.ts';
 import { photos } from './photos.ts';
 import { screenLock } from './screen-lock.ts';
@@ -27,9 +27,6 @@ import { secureStorage } from './secure-storage.ts';
 
 export function createExpoServices(): DeviceServices {
   void SplashScreen.preventAutoHideAsync();
-  // The app's own requests show whether the server is reachable, so NetInfo need not poll a third party.
-  NetInfo.configure({ reachabilityShouldRun: () => false });
-
   return {
     alerts: { requestConfirmation },
     appearance: { setColorScheme: (colorScheme) => Appearance.setColorScheme(colorScheme ?? 'unspecified') },
@@ -48,7 +45,7 @@ export function createExpoServices(): DeviceServices {
     locale: { getLanguageTags: () => getLocales().map((locale) => locale.languageTag) },
     location,
     maps,
-    network: { subscribe: (listener) => NetInfo.addEventListener((state) => listener(state.isConnected !== false)) },
+    network: createNetworkService(),
     notifications: createNotificationsService(),
     photos,
     random: { generateUuid: randomUUID },
