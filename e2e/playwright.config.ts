@@ -1,6 +1,9 @@
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './support/find-chromium.ts';
 
+// Playwright sets FORCE_COLOR in its workers, and Node prints a warning in each process that has both variables.
+delete process.env.NO_COLOR;
+
 const LIGHT_ENGLISH = { locale: 'en-US' };
 const DARK_SPANISH = { locale: 'es-SV', colorScheme: 'dark' };
 

@@ -10,15 +10,15 @@ import {
 } from '@wallet/mobile/test/app-driver.tsx';
 import { backend, openApp } from './support/backend.ts';
 
-const OUTSIDE_ADDRESS = 'bcrt1qmqxfh7gs79z88rhesdeyhszt667n797943rquq';
+const EXTERNAL_ADDRESS = 'bcrt1qmqxfh7gs79z88rhesdeyhszt667n797943rquq';
 
 async function copyCode(device) {
   await pressControl('Copy');
   return device.services.clipboard.readText();
 }
 
-/** Pays a 1,000-sat invoice of an outside wallet from a balance of 5,000 sats. */
-async function payOutsideInvoice(options) {
+/** Pays a 1,000-sat invoice of an external wallet from a balance of 5,000 sats. */
+async function payExternalInvoice(options) {
   const user = await backend.createUser({ usdCents: 1000, btcSats: 5000 });
   const { invoice } = await backend.callSimulator('POST', '/lightning/invoices', { amountMsat: 1_000_000, ...options });
   const { device } = await openApp(user);
@@ -61,7 +61,7 @@ it('credits an on-chain deposit at its second confirmation', async () => {
 });
 
 it('charges only the routing fee that a Lightning payment used', async () => {
-  await payOutsideInvoice({ feeSats: 2 });
+  await payExternalInvoice({ feeSats: 2 });
 
   await screen.findByLabelText(/^Proof \(preimage\)/);
   await pressControl('Done');
@@ -69,7 +69,7 @@ it('charges only the routing fee that a Lightning payment used', async () => {
 });
 
 it('restores the balance after a failed Lightning payment', async () => {
-  const user = await payOutsideInvoice({ outcome: 'fail' });
+  const user = await payExternalInvoice({ outcome: 'fail' });
 
   await screen.findByLabelText('Status: Failed · money returned');
   expect(await user.api.getWallet()).toMatchObject({ btcSats: 5000 });
@@ -78,7 +78,7 @@ it('restores the balance after a failed Lightning payment', async () => {
 it('empties the bitcoin balance with an on-chain Send all', async () => {
   const user = await backend.createUser({ btcSats: 80_000 });
   const { device } = await openApp(user);
-  await pasteText(device, OUTSIDE_ADDRESS);
+  await pasteText(device, EXTERNAL_ADDRESS);
 
   await pressControl('Send all');
   await pressControl('Review');
@@ -97,14 +97,14 @@ it('does not switch an expired unified code to on-chain by itself', async () => 
   await backend.callSimulator('POST', '/clock', { advanceSeconds: 120 });
   const { device } = await openApp(await backend.createUser({ btcSats: 5000 }));
 
-  await pasteText(device, `bitcoin:${OUTSIDE_ADDRESS}?amount=0.00001&lightning=${invoice}`);
+  await pasteText(device, `bitcoin:${EXTERNAL_ADDRESS}?amount=0.00001&lightning=${invoice}`);
 
   expect(await screen.findByText(/invoice has expired/)).toBeOnTheScreen();
   expect(screen.getByLabelText('On-chain')).not.toBeChecked();
 });
 
 it('allows other payments while a Lightning payment is in flight for an hour', async () => {
-  const user = await payOutsideInvoice({ outcome: 'hold' });
+  const user = await payExternalInvoice({ outcome: 'hold' });
   await pressControl('Done');
   await backend.callSimulator('POST', '/clock', { advanceSeconds: 3600 });
 

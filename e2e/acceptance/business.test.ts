@@ -91,7 +91,7 @@ it('pays a tax form from bitcoin', async () => {
   expect(await owner.api.getWallet({ walletId: owner.walletId })).toMatchObject({ usdCents: 0, btcSats: 174_400 });
 });
 
-it('credits the exact dollars of a Lightning charge that an outside wallet pays', async () => {
+it('credits the exact dollars of a Lightning charge that an external wallet pays', async () => {
   const owner = await createOwner(backend);
   const invoice = await showLightningCharge(await createCashier(backend, owner));
 
@@ -157,7 +157,7 @@ it('refunds part of a sale to its in-app payer', async () => {
   expect(await customer.api.getWallet()).toMatchObject({ usdCents: 200 });
 });
 
-it('refunds a whole Lightning sale to the invoice of its outside payer', async () => {
+it('refunds a whole Lightning sale to the invoice of its external payer', async () => {
   const owner = await createOwner(backend, { usdCents: 1000 });
   await createSale(backend, owner, { rail: 'lightning', usdCents: 725 });
   const { invoice } = await backend.callSimulator('POST', '/lightning/invoices', { amountMsat: 14_500_000 });

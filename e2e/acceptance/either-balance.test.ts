@@ -16,7 +16,7 @@ async function confirmPayment(user) {
   await enterPin(user.pin);
 }
 
-it('receives an outside payment to the Lightning address as dollars', async () => {
+it('receives an external payment to the Lightning address as dollars', async () => {
   const user = await backend.createUser();
   const { lightningAddress } = await user.api.getWallet();
   await openApp(user);

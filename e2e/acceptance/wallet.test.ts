@@ -78,7 +78,7 @@ it('check 4: $100 converts to 200,000 sats at 50,000', async () => {
 });
 
 describe('check 5: a 31-second-old quote', () => {
-  it('is refused when it is confirmed', async () => {
+  it('is rejected when it is confirmed', async () => {
     const user = await backend.createUser({ usdCents: 10_000 });
     await openApp(user);
     await requestQuote('100');

@@ -3,7 +3,7 @@ import { buildPaymentRequest } from './create-backend-driver.ts';
 
 export const TAX_ID = '0614-010100-001-9';
 
-/** Returns a phone number that has no account. */
+/** Returns a phone number that has no account. Jest cannot load the sample data's generator, which uses top-level await. */
 export function generatePhone() {
   return `+50361${randomInt(100_000, 1_000_000)}`;
 }
@@ -33,7 +33,7 @@ export async function createCashier(backend, owner) {
   return { ...cashier, role, terminalId: terminal.id };
 }
 
-/** Creates a charge as the owner and has a customer pay it: an outside wallet for the rail `lightning`. */
+/** Creates a charge as the owner and has a customer pay it: an external wallet for the rail `lightning`. */
 export async function createSale(backend, owner, request) {
   const { id } = await owner.api.createCharge({ walletId: owner.walletId, ...request });
   await backend.callSimulator('POST', `/charges/${id}/payments`, {});

@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { expectNamedControls } from './expect-named-controls.ts';
 
 export const SCREENSHOT_DIRECTORY = path.join(import.meta.dirname, '../screenshots');
 
@@ -14,7 +15,10 @@ const DISPLAYS = {
 /** A resize takes several frames to pass through layout callbacks and the renders that they cause. */
 const LAYOUT_FRAME_COUNT = 6;
 
-/** Returns a function that saves the current screen under a name, once for each display of `language`. */
+/**
+ * Returns a function that saves the current screen under a name, once for each display of `language`. It fails if a
+ * control on the screen has no accessible name.
+ */
 export async function createScreenCapturer(page, language) {
   const devToolsSession = await page.context().newCDPSession(page);
 
@@ -44,5 +48,6 @@ export async function createScreenCapturer(page, language) {
       });
     }
     await applyDisplay(STANDARD_DISPLAY);
+    await expectNamedControls(page);
   };
 }

@@ -65,7 +65,7 @@ export async function createAppDriver(page, { previewUrl, apiUrl, language }) {
       await expect(page.getByLabel(t('pin.progress', { digitCount: 0, total: 6 }))).toBeVisible();
       await pressKeys(pin);
     },
-    /** Presses the control `name` and answers its file dialog with the PNG in `buffer`. */
+    /** Presses the control `name` and selects the PNG in `buffer` in its file dialog. */
     async chooseImage(name, buffer) {
       const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), pressControl(name)]);
       await fileChooser.setFiles({ name: 'image.png', mimeType: 'image/png', buffer });

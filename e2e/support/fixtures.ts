@@ -35,9 +35,8 @@ async function provideDemoOwner({ backend }, use) {
 export const test = baseTest.extend({
   backend: [provideBackend, { scope: 'worker' }],
   previewUrl: [providePreviewUrl, { scope: 'worker' }],
-  /** The demo user with the longest history. Tests share this user, so none may move her money. */
+  /** The demo user with the longest history. Tests share this user, so none may change the balances. */
   demoUser: [provideDemoUser, { scope: 'worker' }],
-
   /** The demo user who has a business. Tests share this user too. */
   demoOwner: [provideDemoOwner, { scope: 'worker' }],
   /** Returns a driver for another phone. An uncaught error on any phone fails the test. */

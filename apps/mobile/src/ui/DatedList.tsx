@@ -6,6 +6,7 @@ import { formatDayHeading, formatTime } from '@wallet/presentation';
 import { type ReactElement, type ReactNode, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServerClock } from '../api/server-clock.ts';
 import { usePullToRefresh } from '../api/use-pull-to-refresh.ts';
 import { useLanguage } from '../i18n/language.ts';
@@ -54,6 +55,7 @@ export function DatedList<Item extends { id: string }>({
   const { t } = useTranslation();
   const language = useLanguage();
   const serverClock = useServerClock();
+  const insets = useSafeAreaInsets();
   const entries = useMemo(() => insertDayHeadings(items, getTimestamp), [getTimestamp, items]);
   const listRef = useRef<FlashListRef<ListEntry<Item>>>(null);
   useScrollToTop(listRef);
@@ -96,13 +98,12 @@ export function DatedList<Item extends { id: string }>({
       onEndReached={() => void loadNextPage()}
       onEndReachedThreshold={1}
       style={styles.list}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={{ paddingHorizontal: SIZES.screenPadding, paddingBottom: insets.bottom + 16 }}
     />
   );
 }
 
 const styles = StyleSheet.create({
   list: { marginHorizontal: -SIZES.screenPadding, marginTop: -12 },
-  content: { paddingHorizontal: SIZES.screenPadding, paddingBottom: 36 },
   header: { paddingTop: 12, paddingBottom: 8 },
 });

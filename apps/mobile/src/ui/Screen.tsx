@@ -51,6 +51,7 @@ export function Screen({ children, footer, hasHeader = true, isScrollable = true
         <KeyboardAwareScrollView
           {...scrollProps}
           bottomOffset={(isFooterPinned ? footerHeight : 0) + FIELD_CLEARANCE}
+          keyboardDismissMode="interactive"
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, { paddingBottom: footer ? 4 : bottomPadding }]}
         >

@@ -1,18 +1,21 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from './Icon.tsx';
 import { FadeInView } from './motion.tsx';
-import { createThemedStyles } from './theme.ts';
+import { createThemedStyles, useTheme } from './theme.ts';
 import { SIZES } from './tokens.ts';
 
 /** A line with a chevron along the top edge of its parent, which shows that the content above continues behind it. */
 export function ScrollHint(): ReactNode {
   const styles = useStyles();
+  const { background } = useTheme().colors;
   return (
     <FadeInView testID="scroll-hint" style={styles.line}>
+      <LinearGradient colors={[`${background}00`, background]} style={styles.fade} />
       <View style={styles.tab}>
-        <Icon icon={ChevronDown} size={14} color="textMuted" strokeWidth={2.5} />
+        <Icon icon={ChevronDown} size={14} strokeWidth={2.5} />
       </View>
     </FadeInView>
   );
@@ -29,6 +32,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.border,
     pointerEvents: 'none',
   },
+  fade: { position: 'absolute', left: 0, right: 0, bottom: 1, height: 16 },
   tab: {
     position: 'absolute',
     top: -11,

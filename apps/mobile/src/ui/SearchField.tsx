@@ -7,7 +7,7 @@ import { Icon } from './Icon.tsx';
 import { IconButton } from './IconButton.tsx';
 import { TextField } from './TextField.tsx';
 
-/** The API refuses a longer search. */
+/** The API rejects a longer search. */
 const MAX_SEARCH_LENGTH = 100;
 
 interface SearchFieldProps {

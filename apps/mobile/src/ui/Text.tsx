@@ -15,6 +15,9 @@ interface TextProps extends NativeTextProps {
   shrinksToFit?: boolean;
 }
 
+/** The test id lets tools that lack `adjustsFontSizeToFit` find this text and measure it. */
+const SHRINK_TO_FIT_PROPS = { adjustsFontSizeToFit: true, numberOfLines: 1, testID: 'fitted-text' };
+
 export const Text = memo(function Text({
   variant = 'body',
   color = 'text',
@@ -30,7 +33,7 @@ export const Text = memo(function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={maxScale}
-      {...(shrinksToFit && { adjustsFontSizeToFit: true, numberOfLines: 1, testID: 'fitted-text' })}
+      {...(shrinksToFit && SHRINK_TO_FIT_PROPS)}
       {...props}
       style={[
         metrics,
