@@ -16,15 +16,23 @@ const config = {
   icon: './assets/icon.png',
   locales: { en: './locales/en.json', es: './locales/es.json' },
   extra: { hasGoogleMapsKey: Boolean(googleMapsApiKey), eas: { projectId: process.env.EAS_PROJECT_ID } },
-  ios: { bundleIdentifier: APPLICATION_ID },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      RCTAsyncStorageExcludeFromBackup: true,
+    },
+  },
   android: {
     package: APPLICATION_ID,
     allowBackup: false,
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: { foregroundImage: './assets/coins.png', backgroundColor: BRAND_COLOR },
     blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.READ_MEDIA_IMAGES',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
       'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.WRITE_CONTACTS',
@@ -48,14 +56,16 @@ const config = {
       },
     ],
     ['expo-notifications', { icon: './assets/coins.png', color: BRAND_COLOR }],
-    ['expo-secure-store', { faceIDPermission: usageText.NSFaceIDUsageDescription, configureAndroidBackup: false }],
+    // Since Android 12, `allowBackup` does not cover a transfer to another phone. This plugin's backup rules exclude the
+    // secure store, and every database and file, from it.
+    ['expo-secure-store', { faceIDPermission: usageText.NSFaceIDUsageDescription, configureAndroidBackup: true }],
     ['expo-splash-screen', { image: './assets/coins.png', imageWidth: 260, backgroundColor: BRAND_COLOR }],
     ['react-native-maps', { androidGoogleMapsApiKey: googleMapsApiKey }],
   ],
 };
 
 // Expo CLI sets NODE_ENV to production for a release bundle, but only after it has loaded this file, so the check is in
-// the function. The app repeats it at start, and there also refuses a missing address.
+// the function.
 module.exports = function getAppConfig() {
   const apiUrl = process.env.EXPO_PUBLIC_API_URL;
   if (process.env.NODE_ENV === 'production' && apiUrl && !/^https:\/\//i.test(apiUrl)) {

@@ -5,4 +5,4 @@ import { App } from './src/App.tsx';
 import { createExpoServices } from './src/device/expo/create-expo-services.ts';
 
 const services = { ...createExpoServices(), ...createApiServices(String(process.env.EXPO_PUBLIC_API_URL ?? '')) };
-registerRootComponent(() => createElement(App, { services, allowsPlainHttp: __DEV__ }));
+registerRootComponent(() => createElement(App, { services }));

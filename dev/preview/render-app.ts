@@ -11,5 +11,5 @@ export function renderApp(): void {
   const apiUrl = parameters.get('api') ?? String(process.env.EXPO_PUBLIC_API_URL);
   const services = { ...createBrowserServices(), ...createApiServices(apiUrl) };
   emulateTextSizing();
-  registerRootComponent(() => createElement(App, { services, allowsPlainHttp: true }));
+  registerRootComponent(() => createElement(App, { services }));
 }

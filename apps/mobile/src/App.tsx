@@ -7,8 +7,9 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { type ApiServices, ApiServicesContext } from './api/api-services.ts';
 import { InsecureApiScreen } from './api/InsecureApiScreen.tsx';
+import { isAllowedApiUrl } from './api/is-allowed-api-url.ts';
 import { QueryProvider } from './api/QueryProvider.tsx';
-import { createServerClock, ServerClockContext } from './api/server-clock.ts';
+import { loadServerClock, type ServerClock, ServerClockContext } from './api/server-clock.ts';
 import { DeviceContext, type DeviceServices, useDevice } from './device/device-services.ts';
 import {
   loadUnconfirmedPayments,
@@ -17,34 +18,40 @@ import {
 } from './features/payments/index.ts';
 import { I18nProvider } from './i18n/I18nProvider.tsx';
 import { RootNavigator } from './navigation/RootNavigator.tsx';
+import { consumeInterruptedFlow, type InterruptedFlow } from './routes/interrupted-flow.ts';
 import { AppLockProvider } from './session/app-lock.tsx';
 import { loadSessionStore, SessionContext, type SessionStore } from './session/session-store.ts';
 import { loadPreferencesStore, PreferencesContext, type PreferencesStore, usePreference } from './state/preferences.ts';
 import { ThemeContext } from './ui/theme.ts';
 import { useAppFonts } from './ui/use-app-fonts.ts';
 
-/** Renders `children` once the stored state and the fonts are loaded. The splash screen covers the wait. */
-function StoredStateProvider({ children }: { children: ReactNode }): ReactNode {
-  const { secureStorage, storage } = useDevice();
-  const [stores, setStores] = useState<[SessionStore, PreferencesStore, UnconfirmedPayments] | null>(null);
-  const areFontsReady = useAppFonts();
+interface StoredState {
+  sessionStore: SessionStore;
+  preferencesStore: PreferencesStore;
+  unconfirmedPayments: UnconfirmedPayments;
+  serverClock: ServerClock;
+  interruptedFlow: InterruptedFlow | undefined;
+}
 
-  useEffect(() => {
-    void Promise.all([
-      loadSessionStore(secureStorage),
-      loadPreferencesStore(storage),
-      loadUnconfirmedPayments(storage),
-    ]).then(setStores);
-  }, [secureStorage, storage]);
+async function loadStoredState(device: DeviceServices): Promise<StoredState> {
+  const { clock, secureStorage, storage } = device;
+  const [sessionStore, preferencesStore, unconfirmedPayments, serverClock, interruptedFlow] = await Promise.all([
+    loadSessionStore(secureStorage),
+    loadPreferencesStore(storage),
+    loadUnconfirmedPayments(storage),
+    loadServerClock(clock, storage),
+    consumeInterruptedFlow(device),
+  ]);
+  return { sessionStore, preferencesStore, unconfirmedPayments, serverClock, interruptedFlow };
+}
 
-  if (!stores || !areFontsReady) {
-    return null;
-  }
-  const [sessionStore, preferencesStore, unconfirmedPayments] = stores;
+function StoredStateProvider({ state, children }: { state: StoredState; children: ReactNode }): ReactNode {
   return (
-    <SessionContext value={sessionStore}>
-      <PreferencesContext value={preferencesStore}>
-        <UnconfirmedPaymentsContext value={unconfirmedPayments}>{children}</UnconfirmedPaymentsContext>
+    <SessionContext value={state.sessionStore}>
+      <PreferencesContext value={state.preferencesStore}>
+        <UnconfirmedPaymentsContext value={state.unconfirmedPayments}>
+          <ServerClockContext value={state.serverClock}>{children}</ServerClockContext>
+        </UnconfirmedPaymentsContext>
       </PreferencesContext>
     </SessionContext>
   );
@@ -70,33 +77,31 @@ function UiProvider({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-interface AppProps {
-  services: DeviceServices & ApiServices;
-  /** Permits an unencrypted API address. Without it, the app sends no request to such an address. */
-  allowsPlainHttp?: boolean;
-}
+export function App({ services }: { services: DeviceServices & ApiServices }): ReactNode {
+  const [storedState, setStoredState] = useState<StoredState | null>(null);
+  const areFontsReady = useAppFonts();
+  useEffect(() => void loadStoredState(services).then(setStoredState), [services]);
 
-export function App({ services, allowsPlainHttp = false }: AppProps): ReactNode {
-  const isApiUrlAllowed = (allowsPlainHttp ? /^https?:\/\//i : /^https:\/\//i).test(services.apiUrl);
-  const [serverClock] = useState(() => createServerClock(services.clock));
+  // The splash screen covers this wait.
+  if (!storedState || !areFontsReady) {
+    return null;
+  }
   return (
     <DeviceContext value={services}>
       <ApiServicesContext value={services}>
-        <ServerClockContext value={serverClock}>
-          <StoredStateProvider>
-            <UiProvider>
-              {isApiUrlAllowed ? (
-                <QueryProvider>
-                  <AppLockProvider>
-                    <RootNavigator />
-                  </AppLockProvider>
-                </QueryProvider>
-              ) : (
-                <InsecureApiScreen />
-              )}
-            </UiProvider>
-          </StoredStateProvider>
-        </ServerClockContext>
+        <StoredStateProvider state={storedState}>
+          <UiProvider>
+            {isAllowedApiUrl(services.apiUrl) ? (
+              <QueryProvider>
+                <AppLockProvider>
+                  <RootNavigator initialState={storedState.interruptedFlow} />
+                </AppLockProvider>
+              </QueryProvider>
+            ) : (
+              <InsecureApiScreen />
+            )}
+          </UiProvider>
+        </StoredStateProvider>
       </ApiServicesContext>
     </DeviceContext>
   );

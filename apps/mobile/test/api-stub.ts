@@ -27,13 +27,13 @@ function buildHeaders() {
 }
 
 /**
- * Stubs one route. `buildResponse` receives `{ body, query, params }` and returns a JSON body or a `Response`.
+ * Stubs one route, by its path in the API or by its full URL. `buildResponse` receives `{ body, query, params }` and returns a JSON body or a `Response`.
  * Returns a Jest mock that records the calls.
  */
 export function stubRoute(method, path, buildResponse) {
   const handler = jest.fn(buildResponse);
   server.use(
-    http[method.toLowerCase()](STUB_API_URL + path, async ({ request, params }) => {
+    http[method.toLowerCase()](path.startsWith('/') ? STUB_API_URL + path : path, async ({ request, params }) => {
       const text = await request.text();
       const { searchParams } = new URL(request.url);
       // The values of a repeated parameter are joined with commas.

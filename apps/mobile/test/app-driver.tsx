@@ -1,5 +1,6 @@
 import { fireEvent, render, screen, userEvent, waitFor, within } from '@testing-library/react-native';
 import { App } from '../src/App.tsx';
+import { expectNamedControls } from './expect-named-controls.ts';
 
 // Actions on the rendered `<App>`, shared by the phone tests and the acceptance checks.
 
@@ -31,7 +32,7 @@ export async function unlockApp(device, pin) {
 export async function launchApp(device, apiServices, pin) {
   const services = { ...device.services, ...apiServices };
   async function openApp() {
-    await render(<App services={services} allowsPlainHttp />);
+    await render(<App services={services} />);
     if (pin) {
       await unlockApp(device, pin);
     }
@@ -69,9 +70,14 @@ async function findEnabledControl(name, container) {
   return container.getByLabelText(name);
 }
 
-/** Waits until the control with the accessible `name` is enabled, and presses it. */
+/**
+ * Waits until the control with the accessible `name` is enabled, and presses it. Also checks the names of all other
+ * controls, so that every screen through which a test passes is checked.
+ */
 export async function pressControl(name, container = screen) {
-  await tapElement(await findEnabledControl(name, container), PRESS_INTERVAL_MS);
+  const control = await findEnabledControl(name, container);
+  expectNamedControls();
+  await tapElement(control, PRESS_INTERVAL_MS);
 }
 
 /** Presses the control `name` twice, with touches that are 100 ms apart. */

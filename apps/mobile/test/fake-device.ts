@@ -93,6 +93,7 @@ export function createFakeDevice({
     photos: {
       takePhoto: jest.fn(async () => btoa('camera photo')),
       pickPhoto: jest.fn(async () => btoa('library photo')),
+      getInterruptedPhoto: jest.fn(async () => null),
     },
     random: { generateUuid: randomUUID },
     screenLock: { isEnabled: jest.fn(async () => true), authenticateOwner: jest.fn(async () => true) },

@@ -5,7 +5,7 @@ import { useSession, useSessionStore } from '../session/session-store.ts';
 import { useApiServices } from './api-services.ts';
 import { useServerClock } from './server-clock.ts';
 
-/** Returns the API client for the current session and language. A refused session signs the user out. */
+/** Returns the API client for the current session and language. A 401 response signs the user out. */
 export function useApi(): ApiClient {
   const { apiUrl } = useApiServices();
   const serverClock = useServerClock();
@@ -15,7 +15,11 @@ export function useApi(): ApiClient {
 
   return useMemo(() => {
     function handleResponse(response: Response): void {
-      serverClock.synchronizeTime(new Date(response.headers.get(SERVER_TIME_HEADER) ?? serverClock.getNow()));
+      // A proxy's own error response has no such header.
+      const serverTime = response.headers.get(SERVER_TIME_HEADER);
+      if (serverTime) {
+        serverClock.synchronizeTime(new Date(serverTime));
+      }
       // A late response to an earlier session must not end the current one.
       if (response.status === 401 && sessionStore.getState().session?.token === token) {
         void sessionStore.saveState({ session: null });

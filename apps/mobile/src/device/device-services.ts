@@ -24,10 +24,12 @@ export interface BiometricsService {
   deleteToken: () => Promise<void>;
 }
 
-/** Both methods return a JPEG in Base64, scaled down for upload, or null if the user cancels. */
+/** Each method returns a JPEG in Base64, scaled down for upload, or null if the user cancels. */
 export interface PhotosService {
   takePhoto: (facing: 'front' | 'back') => Promise<string | null>;
   pickPhoto: () => Promise<string | null>;
+  /** Returns, once, the result of a call during which the system closed the app. Null on a system that never does so. */
+  getInterruptedPhoto: (() => Promise<string | null>) | null;
 }
 
 export interface AddressBookEntry {

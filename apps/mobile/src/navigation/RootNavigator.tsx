@@ -5,6 +5,7 @@ import { useDevice } from '../device/device-services.ts';
 import { AppLockGate } from '../features/app-lock/index.ts';
 import { useEraseCashCodesAtSignOut } from '../features/atms/index.ts';
 import type { RouteParams } from '../routes/index.ts';
+import type { InterruptedFlow } from '../routes/interrupted-flow.ts';
 import { useAppLock } from '../session/app-lock.tsx';
 import { useSession } from '../session/session-store.ts';
 import { useTheme } from '../ui/theme.ts';
@@ -56,7 +57,7 @@ function RoleNavigator({ allowsScreenshots }: { allowsScreenshots: boolean }): R
   );
 }
 
-export function RootNavigator(): ReactNode {
+export function RootNavigator({ initialState }: { initialState: InterruptedFlow | undefined }): ReactNode {
   const theme = useTheme();
   const navigationTheme = useMemo(() => toNavigationTheme(theme), [theme]);
   const { links, splashScreen } = useDevice();
@@ -69,6 +70,7 @@ export function RootNavigator(): ReactNode {
   return (
     <PendingLinkContext value={pendingLink}>
       <NavigationContainer
+        initialState={initialState}
         theme={navigationTheme}
         onReady={splashScreen.hide}
         onStateChange={(state) =>

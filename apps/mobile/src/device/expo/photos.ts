@@ -1,8 +1,15 @@
 import { STORED_PHOTO_SIDE_PIXELS } from '@wallet/domain';
-import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { CameraType, type ImagePickerResult, launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
+import {
+  CameraType,
+  getPendingResultAsync,
+  type ImagePickerResult,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+} from 'expo-image-picker';
+import { Platform } from 'react-native';
 import type { PhotosService } from '../device-services.ts';
+import { deleteCachedFile } from './delete-cached-file.ts';
 
 const JPEG_QUALITY = 0.85;
 
@@ -12,20 +19,28 @@ async function encodePhoto({ assets }: ImagePickerResult): Promise<string | null
   if (!asset) {
     return null;
   }
-  const context = ImageManipulator.manipulate(asset.uri);
-  if (Math.max(asset.width, asset.height) > STORED_PHOTO_SIDE_PIXELS) {
-    context.resize({ [asset.width > asset.height ? 'width' : 'height']: STORED_PHOTO_SIDE_PIXELS });
+  try {
+    const context = ImageManipulator.manipulate(asset.uri);
+    if (Math.max(asset.width, asset.height) > STORED_PHOTO_SIDE_PIXELS) {
+      context.resize({ [asset.width > asset.height ? 'width' : 'height']: STORED_PHOTO_SIDE_PIXELS });
+    }
+    const image = await context.renderAsync();
+    const { uri, base64 } = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY, base64: true });
+    deleteCachedFile(uri);
+    return base64 ?? null;
+  } finally {
+    deleteCachedFile(asset.uri);
   }
-  const image = await context.renderAsync();
-  const { uri, base64 } = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY, base64: true });
+}
 
-  // Both files are copies in the app's cache, which must not keep identity photos.
-  new File(asset.uri).delete();
-  new File(uri).delete();
-  return base64 ?? null;
+async function getInterruptedPhoto(): Promise<string | null> {
+  const result = await getPendingResultAsync();
+  return result && 'assets' in result ? encodePhoto(result) : null;
 }
 
 export const photos: PhotosService = {
   takePhoto: async (facing) => encodePhoto(await launchCameraAsync({ cameraType: CameraType[facing] })),
   pickPhoto: async () => encodePhoto(await launchImageLibraryAsync({ mediaTypes: 'images' })),
+  // On iOS, the camera and the picker are part of the app.
+  getInterruptedPhoto: Platform.OS === 'android' ? getInterruptedPhoto : null,
 };

@@ -1,0 +1,14 @@
+const LOCAL_HOST_PATTERNS = [
+  /^(localhost|[\w-]+\.local)$/i,
+  /^(10|127)(\.\d+){3}$/,
+  /^172\.(1[6-9]|2\d|3[01])(\.\d+){2}$/,
+  /^192\.168(\.\d+){2}$/,
+  // 100.64.0.0/10, which mesh VPNs use.
+  /^100\.(6[4-9]|[7-9]\d|1[01]\d|12[0-7])(\.\d+){2}$/,
+];
+
+/** Returns true for HTTPS, and for plain HTTP to a host that cannot be on the internet. */
+export function isAllowedApiUrl(apiUrl: string): boolean {
+  const [, plainHttpHost = ''] = /^http:\/\/([\w.-]+)(:\d+)?$/i.exec(apiUrl) ?? [];
+  return /^https:\/\//i.test(apiUrl) || LOCAL_HOST_PATTERNS.some((pattern) => pattern.test(plainHttpHost));
+}
