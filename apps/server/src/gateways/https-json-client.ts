@@ -1,5 +1,6 @@
 import { Agent, request } from 'undici';
 import { z } from 'zod';
+import { createCircuitBreaker } from './circuit-breaker.ts';
 
 export interface HttpsClientConfig {
   baseUrl: string;
@@ -29,29 +30,14 @@ export const notFoundSchema = z.unknown().transform(() => null);
 
 const REQUEST_TIMEOUT_MS = 7000;
 const MAX_RESPONSE_BYTES = 1024 * 1024;
-const MAX_CONSECUTIVE_TIMEOUTS = 5;
-const SUSPENSION_MS = 30_000;
 
-/** Returns a wrapper that fails at once while a service hangs, so that its requests do not occupy every job slot. */
-function createCircuitBreaker(): <Result>(sendRequest: () => Promise<Result>) => Promise<Result> {
-  let timeoutCount = 0;
-  let suspendedUntilMs = 0;
-  return async (sendRequest) => {
-    if (performance.now() < suspendedUntilMs) {
-      throw new Error(`requests are suspended after timeoutCount=${timeoutCount}`);
-    }
-    try {
-      const result = await sendRequest();
-      timeoutCount = 0;
-      return result;
-    } catch (error) {
-      timeoutCount = (error as Error).name === 'TimeoutError' ? timeoutCount + 1 : 0;
-      if (timeoutCount >= MAX_CONSECUTIVE_TIMEOUTS) {
-        suspendedUntilMs = performance.now() + SUSPENSION_MS;
-      }
-      throw error;
-    }
-  };
+/** Returns undefined for invalid JSON. A syntax error quotes the body, which can contain personal data. */
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
 }
 
 export function createHttpsJsonClient({ baseUrl, apiKey, certificateAuthority }: HttpsClientConfig): HttpsJsonClient {
@@ -65,8 +51,7 @@ export function createHttpsJsonClient({ baseUrl, apiKey, certificateAuthority }:
       body: body && JSON.stringify(body),
       signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
     });
-    // A JSON syntax error quotes the body, which can contain personal data, so it must not reach the log.
-    const responseBody = await response.body.json().catch(() => undefined);
+    const responseBody = parseJson(await response.body.text());
     const result = responseSchemas[response.statusCode]?.safeParse(responseBody);
     if (!result?.success) {
       throw new Error(`${method} ${path} received an unexpected response with status=${response.statusCode}`, {
@@ -76,9 +61,9 @@ export function createHttpsJsonClient({ baseUrl, apiKey, certificateAuthority }:
     return result.data;
   }
 
-  const runUnlessSuspended = createCircuitBreaker();
+  const sendGuardedRequest = createCircuitBreaker();
   return {
-    sendRequest: (jsonRequest) => runUnlessSuspended(() => sendRequest(jsonRequest)),
+    sendRequest: (jsonRequest) => sendGuardedRequest(() => sendRequest(jsonRequest)),
     close: () => dispatcher.close(),
   };
 }

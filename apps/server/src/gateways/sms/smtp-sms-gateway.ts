@@ -16,7 +16,7 @@ interface SmtpSmsConfig {
   addressTemplate: string;
 }
 
-/** A mail server's refusal quotes the recipient and can quote the text, so phone numbers and codes are masked. */
+/** An SMTP error response quotes the recipient and can quote the text, so phone numbers and codes are masked. */
 function throwMaskedError({ message, code }: NodeJS.ErrnoException): never {
   throw Object.assign(new Error(message.replace(/\d{6,}/g, '[digits]')), { code });
 }
