@@ -26,10 +26,10 @@ export async function createFakeTreasuryFeed(
 ): Promise<FakeTreasuryFeed> {
   let mode = await stateStore.loadState<FeedMode>('treasuryFeedMode', { type: 'market' });
   // A price from the previous mode must not be stored after the first price of the next one.
-  const runExclusively = pLimit(1);
+  const runSerially = pLimit(1);
 
   function postPrice(source: 'standingPrice' | 'confirmation', createdAt: Date): Promise<void> {
-    return runExclusively(async () => {
+    return runSerially(async () => {
       if (mode.type === 'stopped') {
         return;
       }

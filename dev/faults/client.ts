@@ -20,7 +20,8 @@ export interface ApiRequest<Body> {
   send: (api: ApiClient, baseUrl: string) => Promise<Body>;
 }
 
-export type Reply<Body> = { type: 'accepted'; body: Body } | { type: 'refused'; code: ErrorCode } | { type: 'unknown' };
+export type RequestResult<Body> =
+  { type: 'accepted'; body: Body } | { type: 'refused'; code: ErrorCode } | { type: 'unknown' };
 
 export function isRequestError(error: unknown): error is ApiResponseError | NetworkError {
   return error instanceof ApiResponseError || error instanceof NetworkError;
@@ -43,11 +44,11 @@ export async function callApi<Body>(
 }
 
 /** `callApi` that returns a failure instead of rejecting. */
-export async function sendOnce<Body>(
+export async function sendRequestOnce<Body>(
   simulation: Simulation,
   { token, send }: ApiRequest<Body>,
   replicaIndex?: ReplicaIndex,
-): Promise<Reply<Body>> {
+): Promise<RequestResult<Body>> {
   try {
     return { type: 'accepted', body: await callApi(simulation, token, send, replicaIndex) };
   } catch (error) {
@@ -59,11 +60,14 @@ export async function sendOnce<Body>(
 }
 
 /** Repeats an idempotent request until the server has evaluated it. */
-export async function sendWithRetries<Body>(simulation: Simulation, request: ApiRequest<Body>): Promise<Reply<Body>> {
+export async function sendRequestWithRetries<Body>(
+  simulation: Simulation,
+  request: ApiRequest<Body>,
+): Promise<RequestResult<Body>> {
   for (let retryCount = 0; retryCount <= MAX_RETRY_COUNT; retryCount += 1) {
-    const reply = await sendOnce(simulation, request);
-    if (reply.type === 'accepted' || (reply.type === 'refused' && reply.code !== 'rate_limited')) {
-      return reply;
+    const result = await sendRequestOnce(simulation, request);
+    if (result.type === 'accepted' || (result.type === 'refused' && result.code !== 'rate_limited')) {
+      return result;
     }
     await waitFor(RETRY_INTERVAL_MS, null, { signal: simulation.signal });
     await simulation.scheduler.waitForOperations(retryCount ** 3);
@@ -71,43 +75,51 @@ export async function sendWithRetries<Body>(simulation: Simulation, request: Api
   throw new Error(`a request had no definite response after retryCount=${MAX_RETRY_COUNT}`);
 }
 
-type SendWithFault = <Body>(simulation: Simulation, request: ApiRequest<Body>) => Promise<Reply<Body>>;
+type SendWithFault = <Body>(simulation: Simulation, request: ApiRequest<Body>) => Promise<RequestResult<Body>>;
 
 const REQUEST_FAULTS: Record<string, SendWithFault> = {
   async droppedResponse(simulation, request) {
-    await sendOnce(simulation, request);
+    await sendRequestOnce(simulation, request);
     return { type: 'unknown' };
   },
-  /** The client gives up first, so its next request races this one or overtakes it. */
+  /** The client times out first, so its next request races this one or overtakes it. */
   delayedRequest(simulation, request) {
-    simulation.scheduler.scheduleTask(simulation.random.pickItem([0, 0, 30]), () => sendOnce(simulation, request));
+    simulation.scheduler.scheduleTask(simulation.random.pickItem([0, 0, 30]), () =>
+      sendRequestOnce(simulation, request),
+    );
     return Promise.resolve({ type: 'unknown' });
   },
   async concurrentDuplicate(simulation, request) {
-    const [first, second] = await Promise.all([sendOnce(simulation, request, 0), sendOnce(simulation, request, 1)]);
+    const [first, second] = await Promise.all([
+      sendRequestOnce(simulation, request, 0),
+      sendRequestOnce(simulation, request, 1),
+    ]);
     return first.type === 'refused' || second.type === 'accepted' ? second : first;
   },
   /** A refusal leaves the request's id unused, so it is not final while a duplicate is in transit. */
   async lateDuplicate(simulation, request) {
-    const reply = await sendOnce(simulation, request);
+    const result = await sendRequestOnce(simulation, request);
     simulation.scheduler.scheduleTask(simulation.random.pickItem([0, 10, 500]), async () => {
-      const laterReply = await sendOnce(simulation, request);
-      if (reply.type === 'accepted' && laterReply.type === 'refused' && laterReply.code !== 'rate_limited') {
+      const laterResult = await sendRequestOnce(simulation, request);
+      if (result.type === 'accepted' && laterResult.type === 'refused' && laterResult.code !== 'rate_limited') {
         simulation.record.violations.push(
-          `the repeat of an accepted request got code=${laterReply.code} instead of ${JSON.stringify(reply.body)}`,
+          `the repeat of an accepted request got code=${laterResult.code} instead of ${JSON.stringify(result.body)}`,
         );
       }
     });
-    return reply.type === 'accepted' ? reply : { type: 'unknown' };
+    return result.type === 'accepted' ? result : { type: 'unknown' };
   },
 };
 export const REQUEST_FAULT_NAMES = Object.keys(REQUEST_FAULTS);
 
 /** Sends a request over a network that sometimes loses, delays or duplicates it. */
-export function sendUnreliably<Body>(simulation: Simulation, request: ApiRequest<Body>): Promise<Reply<Body>> {
+export function sendRequestWithFaults<Body>(
+  simulation: Simulation,
+  request: ApiRequest<Body>,
+): Promise<RequestResult<Body>> {
   const { random, record } = simulation;
   if (!random.pickBoolean(FAULT_PERCENT)) {
-    return sendOnce(simulation, request);
+    return sendRequestOnce(simulation, request);
   }
   const [faultName, sendWithFault] = random.pickItem(Object.entries(REQUEST_FAULTS));
   incrementCount(record.faultCounts, faultName);

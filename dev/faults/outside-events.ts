@@ -1,6 +1,6 @@
 import { startInterval } from '@wallet/server/jobs/start-interval.ts';
 import { getMarketCentsPerBtc } from '../fakes/market-price.ts';
-import { sendOnce } from './client.ts';
+import { sendRequestOnce } from './client.ts';
 import type { Simulation } from './simulation.ts';
 
 const EVENT_INTERVAL_MS = 1000;
@@ -12,12 +12,15 @@ export async function sendFeeds(simulation: Simulation): Promise<void> {
   const { context, record, atms } = simulation;
   const centsPerBtc = getMarketCentsPerBtc(context.clock.getNow());
   record.prices.add(centsPerBtc);
-  await sendOnce(simulation, {
+  await sendRequestOnce(simulation, {
     token: context.config.treasuryApiKey,
     send: (api) => api.setStandingPrice({ usdPerBtc: centsPerBtc / 100 }),
   });
   for (const { credential } of atms) {
-    await sendOnce(simulation, { token: credential, send: (api) => api.sendAtmHeartbeat({ cashAvailable: true }) });
+    await sendRequestOnce(simulation, {
+      token: credential,
+      send: (api) => api.sendAtmHeartbeat({ cashAvailable: true }),
+    });
   }
 }
 

@@ -28,20 +28,20 @@ export interface RailNetwork {
   orders: EventEmitter<Record<Rail, []>>;
 }
 
-/** Takes over the transports of the fake node, bank and tax authority. */
+/** Replaces the transports of the fake node, bank and tax authority. */
 export function createRailNetwork({ lnd, bank, tax }: DevContext['fakes'], random: Random): RailNetwork {
   const httpsServers = { bank: bank.server, tax: tax.server };
   const conditions: Record<Rail, RailCondition> = { node: 'normal', bank: 'normal', tax: 'normal' };
   const orders: RailNetwork['orders'] = new EventEmitter();
   // The first response to each kind of order is lost, so that even the shortest run has that fault.
-  const unansweredCallNames = new Set(ORDER_CALL_NAMES);
+  const callNamesToDrop = new Set(ORDER_CALL_NAMES);
   let flushController = new AbortController();
 
   async function transmitMessage(rail: Rail, name: string, direction: 'request' | 'response'): Promise<boolean> {
     const isOrder = ORDER_CALL_NAMES.includes(name);
     if (isOrder && direction === 'response') {
       orders.emit(rail);
-      if (unansweredCallNames.delete(name)) {
+      if (callNamesToDrop.delete(name)) {
         return false;
       }
     }

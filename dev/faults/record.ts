@@ -11,7 +11,7 @@ export interface Payment {
 }
 
 /** States the effects that an operation must have had after recovery. Returns whether the operation succeeded. */
-export type Check = (audit: OperationAudit) => boolean;
+export type AuditCheck = (audit: OperationAudit) => boolean;
 
 export interface OperationRecord {
   kind: string;
@@ -19,7 +19,7 @@ export interface OperationRecord {
   note: string;
   payments: Payment[];
   /** Absent if the operation ended before it could move money. */
-  check?: Check;
+  check?: AuditCheck;
 }
 
 interface Sale {

@@ -6,7 +6,7 @@ import { resolveHeldPayments } from './outside-events.ts';
 import type { Simulation } from './simulation.ts';
 
 const POLL_INTERVAL_MS = 500;
-/** Generous, because only a run that has already failed waits this long. */
+/** Only a run that fails waits this long. */
 const RECOVERY_TIMEOUT_MS = 90_000;
 /** Longer than a rate limit's window, a lease, and the lifetime of a cash code. */
 const JUMP_MINUTES = 61;
@@ -20,7 +20,10 @@ async function hasPendingTransaction({ context }: Simulation): Promise<boolean> 
  * Ends every fault and makes every outcome knowable, then waits until the audit passes or the timeout ends.
  * It restarts no process, so a worker that a fault has stalled leaves its payments pending.
  */
-export async function recoverAndAudit(simulation: Simulation, openingDifferences: RailTotals): Promise<AuditResult> {
+export async function recoverAndAuditLedger(
+  simulation: Simulation,
+  openingDifferences: RailTotals,
+): Promise<AuditResult> {
   const { context, scheduler, network, cluster, signal } = simulation;
   await Promise.all([scheduler.drainTasks(), jumpClock(simulation, JUMP_MINUTES)]);
   network.flushMessages();

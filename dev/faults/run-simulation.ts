@@ -6,7 +6,7 @@ import { REQUEST_FAULT_NAMES } from './client.ts';
 import { OPERATION_KINDS, type OperationKind } from './operations/index.ts';
 import { sendFeeds, startOutsideEvents } from './outside-events.ts';
 import type { SimulationRecord } from './record.ts';
-import { recoverAndAudit } from './recovery.ts';
+import { recoverAndAuditLedger } from './recovery.ts';
 import { type Simulation, startSimulation } from './simulation.ts';
 import { forkSimulation, runWorkload, type Workload } from './workload.ts';
 
@@ -61,7 +61,7 @@ function listUnsuccessfulKinds({ outcomeCounts }: AuditResult): OperationKind[] 
   return OPERATION_KINDS.filter(({ name }) => !outcomeCounts[name]?.succeeded);
 }
 
-/** In a short run, faults can defeat every operation of a kind. The other kinds supply the money and the sales. */
+/** In a short run, faults can make every operation of a kind fail. The other kinds supply the money and the sales. */
 function planExtraRound(unsuccessfulKinds: OperationKind[]): Workload {
   const extraKinds = unsuccessfulKinds.flatMap((kind) => repeatKind(kind, EXTRA_ROUND_WEIGHT));
   const kinds = [...OPERATION_KINDS, ...extraKinds];
@@ -98,7 +98,7 @@ async function runRounds(simulation: Simulation, options: SimulationOptions): Pr
     if (report.violations.length === 0) {
       await sendFeeds(forkSimulation(simulation));
       await runWorkload(forkSimulation(simulation), workload);
-      const result = await recoverAndAudit(forkSimulation(simulation), openingDifferences);
+      const result = await recoverAndAuditLedger(forkSimulation(simulation), openingDifferences);
       if (workload.operationCount >= MIN_WEIGHTED_OPERATION_COUNT) {
         result.violations.push(...checkRoundProgress(report, result));
       }

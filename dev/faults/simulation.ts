@@ -17,7 +17,7 @@ import { createRecord, type OperationRecord, type SimulationRecord } from './rec
 import { createScheduler, type Scheduler } from './scheduler.ts';
 import { createWallets, type Wallet } from './wallets.ts';
 
-/** One minute before midnight in El Salvador, so that the daily limits turn over in the shortest run. */
+/** One minute before midnight in El Salvador, so that the daily limits reset in the shortest run. */
 const START_TIME = new Date('2027-01-05T23:59:00-06:00');
 
 export interface Simulation {

@@ -1,9 +1,7 @@
 import type { Clock } from '@wallet/server/clock.ts';
-import type { Database } from '@wallet/server/database/create-database.ts';
 import type { PaymentMessage } from '@wallet/server/gateways/lnd/protos.ts';
-import { sql } from 'kysely';
-import limitConcurrency from 'p-limit';
 import type { FakeDependencies } from '../fake-dependencies.ts';
+import { createMapLoader, type PersistentMap } from './persistent-map.ts';
 
 export interface IssuedInvoice {
   paymentHash: string;
@@ -60,14 +58,6 @@ export interface FakeTransaction {
   orphanedBlock?: Block | null;
 }
 
-interface PersistentMap<Value> {
-  get: (key: string) => Value | undefined;
-  listValues: () => Value[];
-  /** Takes effect at once. The promise resolves when the change is stored. */
-  set: (key: string, value: Value) => Promise<void>;
-  delete: (key: string) => Promise<void>;
-}
-
 export interface NodeState {
   clock: Clock;
   counters: PersistentMap<number>;
@@ -77,51 +67,6 @@ export interface NodeState {
   ownAddresses: PersistentMap<true>;
   transactions: PersistentMap<FakeTransaction>;
   leases: PersistentMap<{ outpoint: string; lockId: string }>;
-}
-
-type LoadMap = <Value>(mapName: string) => Promise<PersistentMap<Value>>;
-
-function createMemoryMap<Value>(): Promise<PersistentMap<Value>> {
-  const values = new Map<string, Value>();
-  return Promise.resolve({
-    get: (key) => values.get(key),
-    listValues: () => [...values.values()],
-    set: (key, value) => Promise.resolve(void values.set(key, value)),
-    delete: (key) => Promise.resolve(void values.delete(key)),
-  });
-}
-
-/** The maps are in the ledger's own database, so the two stay consistent across restarts and resets. */
-async function createMapLoader(database: Database): Promise<LoadMap> {
-  await sql`
-    create table if not exists dev.lnd_records (map_name text, key text, value jsonb not null, primary key (map_name, key))
-  `.execute(database);
-  const runInOrder = limitConcurrency(1);
-
-  async function loadMap<Value>(mapName: string): Promise<PersistentMap<Value>> {
-    const query = sql<{
-      key: string;
-      value: Value;
-    }>`select key, value from dev.lnd_records where map_name = ${mapName}`;
-    const values = new Map((await query.execute(database)).rows.map(({ key, value }) => [key, value]));
-    return {
-      get: (key) => values.get(key),
-      listValues: () => [...values.values()],
-      async set(key, value) {
-        values.set(key, value);
-        const upsert = sql`
-          insert into dev.lnd_records values (${mapName}, ${key}, ${JSON.stringify(value)})
-          on conflict (map_name, key) do update set value = excluded.value`;
-        await runInOrder(() => upsert.execute(database));
-      },
-      async delete(key) {
-        values.delete(key);
-        const deletion = sql`delete from dev.lnd_records where map_name = ${mapName} and key = ${key}`;
-        await runInOrder(() => deletion.execute(database));
-      },
-    };
-  }
-  return loadMap;
 }
 
 export function getChannelBalanceMsat({ counters }: NodeState): number {
@@ -134,7 +79,7 @@ export function addChannelBalance(state: NodeState, changeMsat: number): Promise
 }
 
 export async function loadNodeState({ database, stateStore, clock }: FakeDependencies): Promise<NodeState> {
-  const loadMap: LoadMap = stateStore.isPersistent ? await createMapLoader(database) : createMemoryMap;
+  const loadMap = await createMapLoader(stateStore.isPersistent ? database : null);
   return {
     clock,
     counters: await loadMap('counters'),

@@ -1,6 +1,6 @@
 import type { DollarTransferType } from '@wallet/domain';
 import type { OrderOutcome } from '../../fakes/order-outcomes.ts';
-import type { Check } from '../record.ts';
+import type { AuditCheck } from '../record.ts';
 import type { Operation } from '../simulation.ts';
 import type { Wallet } from '../wallets.ts';
 import { pickAmount, pickWallet } from './choices.ts';
@@ -25,7 +25,7 @@ async function submitBankTransfer(
   operation: Operation,
   wallet: Wallet,
   { type, intendedStatus }: { type: DollarTransferType; intendedStatus: 'completed' | 'failed' },
-): Promise<Check> {
+): Promise<AuditCheck> {
   const usdCents = pickAmount(operation, 'USD');
   const payment = await submitPayment(operation, wallet, (api, fields) =>
     api.createBankTransfer({ ...fields, bankAccountId: wallet.bankAccount.id, type, usdCents }),
@@ -44,7 +44,7 @@ async function submitBankTransfer(
   };
 }
 
-export async function transferWithBank(operation: Operation, type: DollarTransferType): Promise<Check> {
+export async function transferWithBank(operation: Operation, type: DollarTransferType): Promise<AuditCheck> {
   const wallet = pickWallet(operation);
   if (operation.random.pickBoolean(10)) {
     await delayDecision(operation, wallet, 'complete');
@@ -53,7 +53,7 @@ export async function transferWithBank(operation: Operation, type: DollarTransfe
 }
 
 /** A withdrawal that the bank accepts as pending and later rejects, which must return the money to the wallet. */
-export async function reverseBankWithdrawal(operation: Operation): Promise<Check> {
+export async function reverseBankWithdrawal(operation: Operation): Promise<AuditCheck> {
   const wallet = pickWallet(operation);
   await delayDecision(operation, wallet, 'reject');
   return submitBankTransfer(operation, wallet, { type: 'withdraw', intendedStatus: 'failed' });

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import type { ApiClient } from '@wallet/api';
 import { CASH_DENOMINATION_CENTS, type DollarTransferType, type TransactionStatus } from '@wallet/domain';
-import { sendOnce, sendUnreliably, sendWithRetries } from '../client.ts';
-import { type Check, incrementCount, type Payment } from '../record.ts';
+import { sendRequestOnce, sendRequestWithFaults, sendRequestWithRetries } from '../client.ts';
+import { type AuditCheck, incrementCount, type Payment } from '../record.ts';
 import type { Operation } from '../simulation.ts';
 import type { Wallet } from '../wallets.ts';
-import { pickWallet, runCompetitors } from './choices.ts';
+import { pickWallet, runCompetingRequests } from './choices.ts';
 import { submitPayment } from './payments.ts';
 
 interface CashCode {
@@ -41,32 +41,32 @@ function scheduleReport(operation: Operation, token: string, claimId: string, us
     incrementCount(record.faultCounts, 'lateAtmReport');
   }
   scheduler.scheduleTask(isLate ? random.pickInteger(50, 2000) : 0, async () => {
-    if ((await sendUnreliably(operation, request)).type !== 'accepted') {
-      await sendWithRetries(operation, request);
+    if ((await sendRequestWithFaults(operation, request)).type !== 'accepted') {
+      await sendRequestWithRetries(operation, request);
     }
     if (random.pickBoolean(20)) {
       incrementCount(record.faultCounts, 'repeatedAtmReport');
-      await sendOnce(operation, request);
+      await sendRequestOnce(operation, request);
     }
   });
 }
 
-/** Acts as the machine: it moves bills only after an accepted claim, and reports 0 after any other reply. */
-async function redeemAtMachine(operation: Operation, cashCode: CashCode, billCount: number): Promise<void> {
+/** Acts as the machine: it moves bills only after an accepted claim, and reports 0 after any other result. */
+async function redeemCashCode(operation: Operation, cashCode: CashCode, billCount: number): Promise<void> {
   const { wallet, atmCredential: token, type, code } = cashCode;
   if (code === null) {
     return;
   }
   const claim = { id: randomUUID(), phone: wallet.owner.phone, code };
-  const reply = await sendUnreliably(operation, { token, send: (api) => api.claimCashCode(claim) });
-  const movedCents = reply.type === 'accepted' ? billCount * CASH_DENOMINATION_CENTS : 0;
+  const result = await sendRequestWithFaults(operation, { token, send: (api) => api.claimCashCode(claim) });
+  const movedCents = result.type === 'accepted' ? billCount * CASH_DENOMINATION_CENTS : 0;
   const changeCents = type === 'deposit' ? movedCents : -movedCents;
   cashCode.changeCents += changeCents;
   operation.record.atmCashCents += changeCents;
   scheduleReport(operation, token, claim.id, movedCents);
 }
 
-function buildCashCheck(cashCode: CashCode, intendedStatus: TransactionStatus): Check {
+function buildCashCheck(cashCode: CashCode, intendedStatus: TransactionStatus): AuditCheck {
   return (audit) => {
     const { wallet, payment, changeCents } = cashCode;
     audit.expectCompletion([payment], changeCents !== 0);
@@ -76,42 +76,42 @@ function buildCashCheck(cashCode: CashCode, intendedStatus: TransactionStatus): 
 }
 
 /** Some codes are entered twice at the same time. */
-export async function withdrawCash(operation: Operation): Promise<Check> {
+export async function withdrawCash(operation: Operation): Promise<AuditCheck> {
   const cashCode = await createCashCode(operation, 'withdraw', 1);
-  await runCompetitors(operation, () => redeemAtMachine(operation, cashCode, 1));
+  await runCompetingRequests(operation, () => redeemCashCode(operation, cashCode, 1));
   return buildCashCheck(cashCode, 'completed');
 }
 
-export async function dispensePartially(operation: Operation): Promise<Check> {
+export async function withdrawCashPartially(operation: Operation): Promise<AuditCheck> {
   const cashCode = await createCashCode(operation, 'withdraw', 2);
-  await redeemAtMachine(operation, cashCode, operation.random.pickItem([0, 1, 1, 1]));
+  await redeemCashCode(operation, cashCode, operation.random.pickItem([0, 1, 1, 1]));
   return buildCashCheck(cashCode, 'completed');
 }
 
 /** The machine can count more or fewer bills than the code states. */
-export async function depositCash(operation: Operation): Promise<Check> {
+export async function depositCash(operation: Operation): Promise<AuditCheck> {
   const cashCode = await createCashCode(operation, 'deposit', 2);
-  await redeemAtMachine(operation, cashCode, operation.random.pickItem([0, 1, 1, 2, 2, 3]));
+  await redeemCashCode(operation, cashCode, operation.random.pickItem([0, 1, 1, 2, 2, 3]));
   return buildCashCheck(cashCode, 'completed');
 }
 
 /** Cancels a code, sometimes while a machine claims it. */
-export async function cancelCashCode(operation: Operation): Promise<Check> {
+export async function cancelCashCode(operation: Operation): Promise<AuditCheck> {
   const cashCode = await createCashCode(operation, 'withdraw', 1);
   const { wallet, payment } = cashCode;
   await Promise.all([
-    operation.random.pickBoolean(50) ? redeemAtMachine(operation, cashCode, 1) : null,
-    sendUnreliably(operation, { token: wallet.owner.token, send: (api) => api.cancelCashCode(payment.id) }),
+    operation.random.pickBoolean(50) ? redeemCashCode(operation, cashCode, 1) : null,
+    sendRequestWithFaults(operation, { token: wallet.owner.token, send: (api) => api.cancelCashCode(payment.id) }),
   ]);
   return buildCashCheck(cashCode, 'canceled');
 }
 
 /** Leaves a code unused, or enters it when it has probably expired. */
-export async function abandonCashCode(operation: Operation): Promise<Check> {
+export async function abandonCashCode(operation: Operation): Promise<AuditCheck> {
   const { random, scheduler } = operation;
   const cashCode = await createCashCode(operation, random.pickItem(['withdraw', 'deposit']), 1);
   if (random.pickBoolean(30)) {
-    scheduler.scheduleTask(random.pickInteger(200, 2000), () => redeemAtMachine(operation, cashCode, 1));
+    scheduler.scheduleTask(random.pickInteger(200, 2000), () => redeemCashCode(operation, cashCode, 1));
   }
   return buildCashCheck(cashCode, 'expired');
 }

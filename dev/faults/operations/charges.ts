@@ -2,8 +2,8 @@ import type { Charge } from '@wallet/api';
 import type { ChargeRail, Currency } from '@wallet/domain';
 import type { Receipt } from '../audit/operation-audit.ts';
 import { verifyAmount, verifyExchange } from '../audit/terms.ts';
-import { callApi, sendUnreliably } from '../client.ts';
-import type { Check } from '../record.ts';
+import { callApi, sendRequestWithFaults } from '../client.ts';
+import type { AuditCheck } from '../record.ts';
 import type { Operation } from '../simulation.ts';
 import type { Wallet } from '../wallets.ts';
 import { pickAmount, pickBusiness } from './choices.ts';
@@ -30,7 +30,7 @@ async function createCharge(operation: Operation, business: Wallet, rail: Charge
 function scheduleCancellation(operation: Operation, business: Wallet, { id }: Charge): void {
   if (operation.random.pickBoolean(15)) {
     operation.scheduler.scheduleTask(0, () =>
-      sendUnreliably(operation, { token: business.owner.token, send: (api) => api.cancelCharge(id) }),
+      sendRequestWithFaults(operation, { token: business.owner.token, send: (api) => api.cancelCharge(id) }),
     );
   }
 }
@@ -41,7 +41,7 @@ function buildSaleReceipt(business: Wallet, { amountSats, usdCents }: Charge, pa
     : { currency: 'USD', amount: usdCents };
 }
 
-export async function payChargeInApp(operation: Operation, rail: ChargeRail): Promise<Check> {
+export async function payChargeInApp(operation: Operation, rail: ChargeRail): Promise<AuditCheck> {
   const business = pickBusiness(operation);
   const charge = await createCharge(operation, business, rail);
   const termsList = await previewInAppPayers(operation, business, charge.paymentRequest);
@@ -62,7 +62,7 @@ export async function payChargeInApp(operation: Operation, rail: ChargeRail): Pr
 }
 
 /** The outside wallet can pay more than the charge. The business receives the excess as sats. */
-export async function payChargeFromOutside(operation: Operation): Promise<Check> {
+export async function payChargeFromOutside(operation: Operation): Promise<AuditCheck> {
   const business = pickBusiness(operation);
   const charge = await createCharge(operation, business, 'lightning');
   const excessSats = operation.random.pickItem([0, 0, 0, 25]);

@@ -27,6 +27,6 @@ export function pickBusiness(operation: Operation): Wallet {
 }
 
 /** Runs `task` once, or sometimes twice at the same time, so that two requests compete for one resource. */
-export function runCompetitors<Result>({ random }: Operation, task: () => Promise<Result>): Promise<Result[]> {
+export function runCompetingRequests<Result>({ random }: Operation, task: () => Promise<Result>): Promise<Result[]> {
   return Promise.all(Array.from({ length: random.pickItem([1, 1, 2]) }, task));
 }

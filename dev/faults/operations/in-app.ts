@@ -1,18 +1,25 @@
 import type { Currency } from '@wallet/domain';
 import { verifyAmount, verifyQuote } from '../audit/terms.ts';
 import { callApi } from '../client.ts';
-import { type Check, isAcknowledged } from '../record.ts';
+import { type AuditCheck, isAcknowledged } from '../record.ts';
 import type { Operation } from '../simulation.ts';
 import type { Wallet } from '../wallets.ts';
-import { pickAmount, pickBusiness, pickCurrency, pickOtherWallet, pickWallet, runCompetitors } from './choices.ts';
+import {
+  pickAmount,
+  pickBusiness,
+  pickCurrency,
+  pickOtherWallet,
+  pickWallet,
+  runCompetingRequests,
+} from './choices.ts';
 import { buildReceipt, expectConversion, submitPayment } from './payments.ts';
 
-async function transferBetween(
+async function submitInAppTransfer(
   operation: Operation,
   payer: Wallet,
   recipient: Wallet,
   currency: Currency,
-): Promise<Check> {
+): Promise<AuditCheck> {
   const { random, note } = operation;
   const phones = recipient.id === recipient.owner.walletId ? [recipient.owner.phone] : [];
   const destination = random.pickItem([recipient.username, recipient.lightningAddress, ...phones]);
@@ -31,23 +38,23 @@ async function transferBetween(
   };
 }
 
-export function transferInApp(operation: Operation, currency: Currency): Promise<Check> {
+export function transferInApp(operation: Operation, currency: Currency): Promise<AuditCheck> {
   // Frequent automatic conversions would leave the wallets with no sats.
   const allowsConversion = currency === 'USD' || operation.random.pickBoolean(25);
   const recipient = pickWallet(operation, (wallet) => allowsConversion || wallet.receiveAs === 'BTC');
-  return transferBetween(operation, pickOtherWallet(operation, recipient), recipient, currency);
+  return submitInAppTransfer(operation, pickOtherWallet(operation, recipient), recipient, currency);
 }
 
 /** Moves money between a business and its owner's personal wallet, in either direction. */
-export function transferWithOwner(operation: Operation): Promise<Check> {
+export function transferWithOwner(operation: Operation): Promise<AuditCheck> {
   const business = pickBusiness(operation);
   const personalWallet = pickWallet(operation, (wallet) => wallet.id === business.owner.walletId);
   return operation.random.pickBoolean(50)
-    ? transferBetween(operation, business, personalWallet, pickCurrency(operation))
-    : transferBetween(operation, personalWallet, business, pickCurrency(operation));
+    ? submitInAppTransfer(operation, business, personalWallet, pickCurrency(operation))
+    : submitInAppTransfer(operation, personalWallet, business, pickCurrency(operation));
 }
 
-export async function convertBalance(operation: Operation, inputCurrency: Currency): Promise<Check> {
+export async function convertBalance(operation: Operation, inputCurrency: Currency): Promise<AuditCheck> {
   const wallet = pickWallet(operation);
   const direction = inputCurrency === 'USD' ? 'usdToBtc' : 'btcToUsd';
   const inputAmount = pickAmount(operation, inputCurrency);
@@ -56,7 +63,7 @@ export async function convertBalance(operation: Operation, inputCurrency: Curren
   );
   verifyAmount(operation, quote.inputAmount, inputAmount);
   verifyQuote(operation, quote);
-  const payments = await runCompetitors(operation, () =>
+  const payments = await runCompetingRequests(operation, () =>
     submitPayment(operation, wallet, (api, fields) => api.createConversion({ ...fields, quoteId: quote.id })),
   );
 

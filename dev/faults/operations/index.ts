@@ -1,7 +1,7 @@
-import type { Check } from '../record.ts';
+import type { AuditCheck } from '../record.ts';
 import type { Operation } from '../simulation.ts';
 import { reverseBankWithdrawal, transferWithBank } from './banks.ts';
-import { abandonCashCode, cancelCashCode, depositCash, dispensePartially, withdrawCash } from './cash-codes.ts';
+import { abandonCashCode, cancelCashCode, depositCash, withdrawCashPartially, withdrawCash } from './cash-codes.ts';
 import { payChargeFromOutside, payChargeInApp } from './charges.ts';
 import { convertBalance, transferInApp, transferWithOwner } from './in-app.ts';
 import { payOwnInvoice, receiveAtLightningAddress, receiveLightning } from './lightning-receipts.ts';
@@ -15,7 +15,7 @@ export interface OperationKind {
   /** The relative frequency. Slightly more money tries to leave than enters, which keeps the balances low. */
   weight: number;
   /** Returns no check if there was nothing to do. */
-  run: (operation: Operation) => Promise<Check | undefined>;
+  run: (operation: Operation) => Promise<AuditCheck | undefined>;
 }
 
 export const OPERATION_KINDS: OperationKind[] = [
@@ -39,7 +39,7 @@ export const OPERATION_KINDS: OperationKind[] = [
   { name: 'bankReversal', weight: 1, run: reverseBankWithdrawal },
   { name: 'cashDeposit', weight: 1, run: depositCash },
   { name: 'cashWithdrawal', weight: 2, run: withdrawCash },
-  { name: 'cashPartialDispense', weight: 1, run: dispensePartially },
+  { name: 'cashPartialDispense', weight: 1, run: withdrawCashPartially },
   { name: 'cashCodeCancellation', weight: 1, run: cancelCashCode },
   { name: 'cashCodeExpiry', weight: 1, run: abandonCashCode },
   { name: 'dollarCharge', weight: 2, run: (operation) => payChargeInApp(operation, 'internal') },

@@ -4,7 +4,7 @@ import type { OperationAudit } from '../audit/operation-audit.ts';
 import { isAcknowledged } from '../record.ts';
 import type { Operation } from '../simulation.ts';
 import type { Wallet } from '../wallets.ts';
-import { pickCurrency, pickOtherWallet, runCompetitors } from './choices.ts';
+import { pickCurrency, pickOtherWallet, runCompetingRequests } from './choices.ts';
 import { expectDebit, previewTransfer, type Transfer, type TransferTerms } from './payments.ts';
 
 const MAX_RACE_DELAY_MS = 150;
@@ -33,7 +33,7 @@ export function previewInAppPayers(
   recipient: Wallet,
   destination: string,
 ): Promise<TransferTerms[]> {
-  return runCompetitors(operation, () =>
+  return runCompetingRequests(operation, () =>
     previewTransfer(operation, pickOtherWallet(operation, recipient), {
       destination,
       currency: pickCurrency(operation),

@@ -1,7 +1,7 @@
 import { createRequestSender, type LnurlInvoice } from '@wallet/api';
 import { type Currency, LIGHTNING_ADDRESS_PATH } from '@wallet/domain';
 import { callApi } from '../client.ts';
-import type { Check } from '../record.ts';
+import type { AuditCheck } from '../record.ts';
 import type { Operation } from '../simulation.ts';
 import type { Wallet } from '../wallets.ts';
 import { pickAmount, pickWallet } from './choices.ts';
@@ -16,7 +16,7 @@ async function createInvoice(operation: Operation, recipient: Wallet, amountSats
 }
 
 /** The operation succeeds if the sats were credited to the balance that the recipient has chosen. */
-function buildReceiptCheck(recipient: Wallet, receivedSats: number): Check {
+function buildReceiptCheck(recipient: Wallet, receivedSats: number): AuditCheck {
   return (audit) => {
     const rows = audit.expectReceipts(
       recipient,
@@ -26,7 +26,7 @@ function buildReceiptCheck(recipient: Wallet, receivedSats: number): Check {
   };
 }
 
-export async function receiveLightning(operation: Operation, receiveAs: Currency): Promise<Check> {
+export async function receiveLightning(operation: Operation, receiveAs: Currency): Promise<AuditCheck> {
   const { random } = operation;
   const recipient = pickWallet(operation, (wallet) => wallet.receiveAs === receiveAs);
   const amountSats = pickAmount(operation, 'BTC');
@@ -35,7 +35,7 @@ export async function receiveLightning(operation: Operation, receiveAs: Currency
   return buildReceiptCheck(recipient, await payFromOutside(operation, invoice, amountSats * 1000 + overpaidMsat));
 }
 
-export async function receiveAtLightningAddress(operation: Operation): Promise<Check> {
+export async function receiveAtLightningAddress(operation: Operation): Promise<AuditCheck> {
   const recipient = pickWallet(operation);
   const query = {
     amount: pickAmount(operation, 'BTC') * 1000 + operation.random.pickItem([0, 500]),
@@ -50,7 +50,7 @@ export async function receiveAtLightningAddress(operation: Operation): Promise<C
 }
 
 /** Pays a wallet's invoice from other wallets, sometimes while the outside wallet pays it too. */
-export async function payOwnInvoice(operation: Operation): Promise<Check> {
+export async function payOwnInvoice(operation: Operation): Promise<AuditCheck> {
   const recipient = pickWallet(operation);
   const amountSats = pickAmount(operation, 'BTC');
   const hasOutsidePayer = operation.random.pickBoolean(30);

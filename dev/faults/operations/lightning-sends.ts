@@ -4,9 +4,9 @@ import { decodePaymentRequest } from '../../fakes/lnd/payment-requests.ts';
 import { getCentsRoundingUp, getSatsRoundingDown } from '../audit/conversion.ts';
 import type { OperationAudit } from '../audit/operation-audit.ts';
 import { getSpentSats } from '../audit/rail-totals.ts';
-import type { Check } from '../record.ts';
+import type { AuditCheck } from '../record.ts';
 import type { Operation } from '../simulation.ts';
-import { pickAmount, pickWallet, runCompetitors } from './choices.ts';
+import { pickAmount, pickWallet, runCompetingRequests } from './choices.ts';
 import { previewTransfer, submitTransfer, type Transfer } from './payments.ts';
 
 interface OutsideInvoice {
@@ -50,12 +50,12 @@ export function expectDollarCost(audit: OperationAudit, transfer: Transfer, spen
 }
 
 /** Pays an outside invoice. A second payer competes with the first, or retries after it. */
-export async function sendLightning(operation: Operation, currency: Currency): Promise<Check> {
+export async function sendLightning(operation: Operation, currency: Currency): Promise<AuditCheck> {
   const { random } = operation;
   const amountMsat = random.pickBoolean(70) ? pickAmount(operation, 'BTC') * 1000 + random.pickItem([0, 1]) : undefined;
   const { destination, feeSats, getNodeCostSats } = await createOutsideInvoice(operation, amountMsat);
   const amount = amountMsat ? undefined : pickAmount(operation, currency);
-  const termsList = await runCompetitors(operation, () =>
+  const termsList = await runCompetingRequests(operation, () =>
     previewTransfer(operation, pickWallet(operation), { destination, currency, amount }),
   );
   const transfers = await pLimit(random.pickItem([1, 2])).map(termsList, (terms) => submitTransfer(operation, terms));

@@ -1,7 +1,7 @@
 import type { Currency } from '@wallet/domain';
 import { sumAmounts } from '../../fakes/lnd/coins.ts';
 import { callApi } from '../client.ts';
-import { type Check, isAcknowledged } from '../record.ts';
+import { type AuditCheck, isAcknowledged } from '../record.ts';
 import type { Operation } from '../simulation.ts';
 import type { Wallet } from '../wallets.ts';
 import { pickAmount, pickCurrency, pickOtherWallet, pickWallet } from './choices.ts';
@@ -16,7 +16,7 @@ async function createAddress(operation: Operation, recipient: Wallet): Promise<s
 }
 
 /** Pays a deposit address with one or two outputs. Some senders replace the transaction before it confirms. */
-export async function depositOnchain(operation: Operation): Promise<Check> {
+export async function depositOnchain(operation: Operation): Promise<AuditCheck> {
   const { context, random, scheduler } = operation;
   const { lnd } = context.fakes;
   const recipient = pickWallet(operation);
@@ -45,7 +45,7 @@ export async function depositOnchain(operation: Operation): Promise<Check> {
   };
 }
 
-export async function withdrawOnchain(operation: Operation, currency: Currency): Promise<Check> {
+export async function withdrawOnchain(operation: Operation, currency: Currency): Promise<AuditCheck> {
   const destination = operation.context.fakes.lnd.createAddress();
   const speed = operation.random.pickItem(['fast', 'standard', 'slow']);
   const request = { destination, currency, amount: pickAmount(operation, currency), speed };
@@ -67,7 +67,7 @@ export async function withdrawOnchain(operation: Operation, currency: Currency):
 }
 
 /** Pays another wallet's deposit address, which settles in the ledger. */
-export async function payOwnAddress(operation: Operation): Promise<Check> {
+export async function payOwnAddress(operation: Operation): Promise<AuditCheck> {
   const recipient = pickWallet(operation);
   const currency = pickCurrency(operation);
   const request = {

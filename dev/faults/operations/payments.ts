@@ -10,7 +10,7 @@ import type {
 import type { Currency } from '@wallet/domain';
 import type { OperationAudit, Receipt } from '../audit/operation-audit.ts';
 import { verifyAmount, verifyExchange } from '../audit/terms.ts';
-import { callApi, sendUnreliably, sendWithRetries } from '../client.ts';
+import { callApi, sendRequestWithFaults, sendRequestWithRetries } from '../client.ts';
 import { incrementCount, type Payment } from '../record.ts';
 import type { Operation } from '../simulation.ts';
 import type { Wallet } from '../wallets.ts';
@@ -30,11 +30,11 @@ function acknowledgePayment(payment: Payment, { status, amount }: Transaction): 
 }
 
 async function resolvePayment(operation: Operation, token: string, payment: Payment): Promise<void> {
-  const reply = await sendWithRetries(operation, { token, send: (api) => api.resolveTransaction(payment.id) });
-  if (reply.type !== 'accepted') {
+  const result = await sendRequestWithRetries(operation, { token, send: (api) => api.resolveTransaction(payment.id) });
+  if (result.type !== 'accepted') {
     return;
   }
-  const { transaction } = reply.body;
+  const { transaction } = result.body;
   incrementCount(operation.record.faultCounts, transaction ? 'resolvedAsExecuted' : 'resolvedAsVoid');
   if (transaction) {
     acknowledgePayment(payment, transaction);
@@ -53,10 +53,10 @@ export async function submitPayment(
   operation.payments.push(payment);
   const fields = { id: payment.id, walletId, authorization: { pin } };
 
-  const reply = await sendUnreliably(operation, { token, send: (api) => send(api, fields) });
-  if (reply.type === 'accepted') {
-    acknowledgePayment(payment, reply.body);
-  } else if (reply.type === 'refused') {
+  const result = await sendRequestWithFaults(operation, { token, send: (api) => send(api, fields) });
+  if (result.type === 'accepted') {
+    acknowledgePayment(payment, result.body);
+  } else if (result.type === 'refused') {
     payment.outcome = 'refused';
   } else {
     operation.scheduler.scheduleTask(0, () => resolvePayment(operation, token, payment));

@@ -2,7 +2,7 @@ import type { RefundRequest } from '@wallet/api';
 import { sumValues } from '../audit/rail-totals.ts';
 import { verifyQuote } from '../audit/terms.ts';
 import { callApi } from '../client.ts';
-import { type Check, isAcknowledged, type Payment } from '../record.ts';
+import { type AuditCheck, isAcknowledged, type Payment } from '../record.ts';
 import type { Operation } from '../simulation.ts';
 import type { Wallet } from '../wallets.ts';
 import { createOutsideInvoice } from './lightning-sends.ts';
@@ -22,7 +22,7 @@ function submitRefund(
 }
 
 /** Sends two refunds of one sale at the same time. Together they often exceed it. */
-export async function refundInApp(operation: Operation): Promise<Check | undefined> {
+export async function refundInApp(operation: Operation): Promise<AuditCheck | undefined> {
   const sale = operation.record.unrefundedInAppSales.pop();
   if (!sale) {
     return undefined;
@@ -52,7 +52,7 @@ export async function refundInApp(operation: Operation): Promise<Check | undefin
 }
 
 /** Refunds an outside payer. If the business lacks the sats, the refund first buys them. */
-export async function refundByLightning(operation: Operation): Promise<Check | undefined> {
+export async function refundByLightning(operation: Operation): Promise<AuditCheck | undefined> {
   const recentSales = operation.record.outsideSales.slice(-RECENT_SALE_COUNT);
   if (recentSales.length === 0) {
     return undefined;

@@ -1,13 +1,13 @@
 import type { Currency } from '@wallet/domain';
 import { verifyAmount, verifyQuote } from '../audit/terms.ts';
 import { callApi } from '../client.ts';
-import { type Check, isAcknowledged } from '../record.ts';
+import { type AuditCheck, isAcknowledged } from '../record.ts';
 import type { Operation } from '../simulation.ts';
-import { pickAmount, pickBusiness, runCompetitors } from './choices.ts';
+import { pickAmount, pickBusiness, runCompetingRequests } from './choices.ts';
 import { expectConversion, submitPayment } from './payments.ts';
 
 /** Pays a new form, sometimes twice at the same time. The authority accepts, rejects or delays each payment. */
-export async function payTax(operation: Operation, currency: Currency): Promise<Check> {
+export async function payTax(operation: Operation, currency: Currency): Promise<AuditCheck> {
   const { context, random, scheduler } = operation;
   const business = pickBusiness(operation);
   const amountDueCents = pickAmount(operation, 'USD');
@@ -32,7 +32,7 @@ export async function payTax(operation: Operation, currency: Currency): Promise<
     verifyQuote(operation, quote);
   }
   const request = { formNumber, period, amountDueCents, currency, quoteId: quote?.id };
-  const payments = await runCompetitors(operation, () =>
+  const payments = await runCompetingRequests(operation, () =>
     submitPayment(operation, business, async (api, { id, authorization }) => {
       const taxPayment = await api.createTaxPayment({ ...request, id, authorization });
       return taxPayment.transaction;
