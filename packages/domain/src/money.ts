@@ -1,6 +1,7 @@
 export const CURRENCIES = ['USD', 'BTC'] as const;
 export type Currency = (typeof CURRENCIES)[number];
 
+export const BTC_DECIMAL_COUNT = 8;
 export const SATS_PER_BTC = 100_000_000;
 
 /** The largest amount of one operation, in cents or sats. Sums of such amounts stay safe integers. */

@@ -14,7 +14,7 @@ export function toUsdPerBtc(centsPerBtc: number): number {
 }
 
 /** Returns the price of a trade in cents per BTC, rounded down. */
-export function getTradePrice(usdCents: number, btcSats: number): number {
+export function getTradeCentsPerBtc(usdCents: number, btcSats: number): number {
   return Number((BigInt(usdCents) * BigInt(SATS_PER_BTC)) / BigInt(btcSats));
 }
 

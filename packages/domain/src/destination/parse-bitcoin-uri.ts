@@ -1,4 +1,5 @@
 import { MSAT_PER_SAT } from '../bitcoin/millisats.ts';
+import { BTC_DECIMAL_COUNT } from '../money.ts';
 import {
   type Destination,
   type DestinationOptions,
@@ -14,7 +15,6 @@ const INVALID_URI: RejectedDestination = { type: 'invalid', reason: 'invalid_pay
 const SINGLE_VALUE_KEYS = ['amount', 'label', 'message', 'pop'];
 const ADDRESS_KEYS = ['bc', 'tb', 'bcrt', 'sp', 'tsp'];
 const LIGHTNING_KEYS = ['lightning', 'lno'];
-const BTC_DECIMAL_COUNT = 8;
 const BTC_AMOUNT_PATTERN = /^(\d*)(?:\.(\d{0,8})0*)?$/;
 
 /** BIP-321 forbids paying a URI with a `req-` parameter that the wallet does not implement. */

@@ -14,7 +14,7 @@ export function getFixedAmountSats({ amountMsat }: BitcoinDestination): number |
   return amountMsat === null ? null : convertMsatToSatsRoundingUp(amountMsat);
 }
 
-function checkAmount(destination: BitcoinDestination): BitcoinDestination | RejectedDestination {
+function rejectExcessiveAmount(destination: BitcoinDestination): BitcoinDestination | RejectedDestination {
   const amountSats = getFixedAmountSats(destination) ?? 0;
   return amountSats > MAX_AMOUNT ? { type: 'invalid', reason: 'amount_too_large' } : destination;
 }
@@ -34,10 +34,12 @@ export function resolveDestination(
   }
   if (destination.type === 'lightningInvoice' && destination.expiresAt <= now) {
     const { onchainAlternative } = destination;
-    return onchainAlternative ? checkAmount(onchainAlternative) : { type: 'invalid', reason: 'invoice_expired' };
+    return onchainAlternative
+      ? rejectExcessiveAmount(onchainAlternative)
+      : { type: 'invalid', reason: 'invoice_expired' };
   }
   if (destination.type === 'lightningInvoice' || destination.type === 'onchain') {
-    return checkAmount(destination);
+    return rejectExcessiveAmount(destination);
   }
   return destination;
 }

@@ -2,7 +2,7 @@ import type { FeeOption } from '@wallet/api';
 import { type AddressType, convertMsatToSatsRoundingUp, getDustLimitSats } from '@wallet/domain';
 import { ApiError } from '../../http/api-error.ts';
 import { requireAmount, requireFixedAmount } from '../../ledger/payment-amount.ts';
-import { getAffordableSats, getCost, type Pricing } from './pricing.ts';
+import { convertToSatsRoundingDown, convertFromSatsRoundingUp, type Pricing } from './pricing.ts';
 
 export interface SendAmounts {
   /** In the currency of the paying balance. */
@@ -14,10 +14,10 @@ export interface SendAmounts {
 export function selectAmounts(pricing: Pricing, fixedMsat: bigint | null, requestedAmount?: number): SendAmounts {
   if (fixedMsat !== null) {
     const amountSats = requireAmount(convertMsatToSatsRoundingUp(fixedMsat));
-    return { amount: requireFixedAmount(getCost(pricing, amountSats), requestedAmount), amountSats };
+    return { amount: requireFixedAmount(convertFromSatsRoundingUp(pricing, amountSats), requestedAmount), amountSats };
   }
   const amount = requireAmount(requestedAmount);
-  const amountSats = getAffordableSats(pricing, amount);
+  const amountSats = convertToSatsRoundingDown(pricing, amount);
   if (amountSats === 0) {
     throw new ApiError('conversion_too_small', `amount=${amount} converts to zero sats`);
   }

@@ -12,7 +12,7 @@ import { requireTransaction, updateRailDetails } from '../../ledger/transactions
 import { countConversion, lockConversionLimits } from '../conversions/index.ts';
 import { returnUnusedLimit } from './external-sends.ts';
 
-interface Closure {
+interface ClosedSend {
   transactionId: string;
   /** When the node sent the payment. Null if it never did. */
   dispatchedAt: Date | null;
@@ -55,7 +55,7 @@ async function lockDollarSend(dbTransaction: DbTransaction, transactionId: strin
 async function returnRemainder(
   dbTransaction: DbTransaction,
   { walletId, reservedCents, escrowSats, centsPerBtc, createdAt }: DollarSend,
-  { transactionId, dispatchedAt, closedAt, resolvedAt = closedAt }: Closure,
+  { transactionId, dispatchedAt, closedAt, resolvedAt = closedAt }: ClosedSend,
   spent: { usdCents: number; btcSats: number },
 ): Promise<void> {
   const amount = reservedCents - spent.usdCents;
@@ -81,7 +81,7 @@ async function returnRemainder(
 /** Completes a payment to an outside wallet, and returns its unused fee to the wallet and to the daily limits. */
 export async function settleSend(
   dbTransaction: DbTransaction,
-  settlement: Closure & { amountSats: number; feeSats: number },
+  settlement: ClosedSend & { amountSats: number; feeSats: number },
 ): Promise<void> {
   const { transactionId, amountSats, feeSats, closedAt } = settlement;
   const dollarSend = await lockDollarSend(dbTransaction, transactionId);
@@ -106,7 +106,7 @@ export async function settleSend(
 /** Returns the amount and fee of a payment that has definitely failed, and what it used of the daily limits. */
 export async function releaseSend(
   dbTransaction: DbTransaction,
-  release: Closure & { failureReason: ErrorCode },
+  release: ClosedSend & { failureReason: ErrorCode },
 ): Promise<void> {
   const { transactionId, failureReason, closedAt: releasedAt } = release;
   const dollarSend = await lockDollarSend(dbTransaction, transactionId);

@@ -23,7 +23,7 @@ it('counts both rails towards one daily limit', async () => {
   await expect(response).rejects.toMatchObject({ code: 'send_limit_exceeded', details: { remainingCents: 400_000 } });
 });
 
-it('holds under concurrent payments', async () => {
+it('keeps concurrent payments within the daily limit', async () => {
   const outcomes = await countConcurrentOutcomes(6, () => payOutsideInvoice(DAILY_LIMIT_SATS / 2));
 
   expect(outcomes).toEqual({ ok: 2, send_limit_exceeded: 4 });
@@ -47,7 +47,7 @@ it('does not count a failed payment', async () => {
   expect(await payOutsideInvoice(DAILY_LIMIT_SATS)).toMatchObject({ status: 'completed' });
 });
 
-it('starts again on the next day, at the last known price', async () => {
+it('resets the limit on the next day, at the last known price', async () => {
   await payOutsideInvoice(DAILY_LIMIT_SATS);
 
   await advanceTime({ days: 1 });

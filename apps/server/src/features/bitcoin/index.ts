@@ -4,8 +4,8 @@ export { getSendLimit, reserveExternalSend } from './external-sends.ts';
 export { getBitcoinStatus } from './get-bitcoin-status.ts';
 export {
   consumePricingQuote,
-  getAffordableSats,
-  getCost,
+  convertToSatsRoundingDown,
+  convertFromSatsRoundingUp,
   getCurrentPricing,
   getQuotedPricing,
   quotePricing,

@@ -1,6 +1,9 @@
 import { expect, it } from 'vitest';
 import { fakeLnd, sendBitcoin } from '../../../test/bitcoin.ts';
 import { createTestUser, publicApi } from '../../../test/test-server.ts';
+import { waitUntil } from '../../../test/wait-until.ts';
+
+const STATUS_FIELDS = { network: 'regtest', ownDomain: '127.0.0.1:4000' };
 
 it.each([
   ['an invoice', (user) => user.api.createInvoice({ rail: 'lightning' })],
@@ -22,18 +25,29 @@ it('sends sats to a username during an outage', async () => {
   expect(await sendBitcoin(user, recipient.username, { amount: 1 })).toMatchObject({ status: 'completed' });
 });
 
-it.each([
-  [{}, true],
-  [{ network: 'mainnet' }, false],
-  [{ version: '0.20.1-beta' }, false],
-  [{ isSynced: false }, false],
-  [{ publicKey: `02${'ab'.repeat(32)}` }, false],
-])('reports a node that comes back with %o as isAvailable=%s', async (conditions, isAvailable) => {
+async function restartNode(conditions) {
   await fakeLnd.setOnline(false);
   await publicApi.getBitcoinStatus();
-
   Object.assign(fakeLnd.conditions, conditions);
   await fakeLnd.setOnline(true);
+}
 
-  expect(await publicApi.getBitcoinStatus()).toEqual({ network: 'regtest', ownDomain: '127.0.0.1:4000', isAvailable });
+it('reports a restarted node as available', async () => {
+  await restartNode();
+
+  // The route reports a node as unavailable while the reconnection is slow.
+  await waitUntil(async () => {
+    expect(await publicApi.getBitcoinStatus()).toEqual({ ...STATUS_FIELDS, isAvailable: true });
+  });
+});
+
+it.each([
+  { network: 'mainnet' },
+  { version: '0.20.1-beta' },
+  { isSynced: false },
+  { publicKey: `02${'ab'.repeat(32)}` },
+])('reports a node that restarts with %o as unavailable', async (conditions) => {
+  await restartNode(conditions);
+
+  expect(await publicApi.getBitcoinStatus()).toEqual({ ...STATUS_FIELDS, isAvailable: false });
 });

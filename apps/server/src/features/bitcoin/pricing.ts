@@ -24,13 +24,13 @@ interface DollarPricing {
 export type Pricing = { currency: 'BTC' } | DollarPricing;
 export type QuotedPricing = { currency: 'BTC' } | (DollarPricing & { quoteId: string });
 
-/** Returns what `amountSats` cost in the paying balance, rounded up. */
-export function getCost(pricing: Pricing, amountSats: number): number {
+/** Converts `amountSats` to the currency of the paying balance. */
+export function convertFromSatsRoundingUp(pricing: Pricing, amountSats: number): number {
   return pricing.currency === 'BTC' ? amountSats : convertRoundingUp(amountSats, 'BTC', pricing.centsPerBtc);
 }
 
-/** Returns the sats that `amount` of the paying balance buys, rounded down. */
-export function getAffordableSats(pricing: Pricing, amount: number): number {
+/** Converts `amount` of the paying balance to sats. */
+export function convertToSatsRoundingDown(pricing: Pricing, amount: number): number {
   return pricing.currency === 'BTC' ? amount : convertRoundingDown(amount, 'USD', pricing.centsPerBtc);
 }
 
@@ -45,7 +45,12 @@ export async function getCurrentPricing(
 }
 
 function buildPurchase(walletId: string, pricing: DollarPricing, usdCents: number): ConversionAmounts {
-  return { walletId, direction: 'usdToBtc', inputAmount: usdCents, outputAmount: getAffordableSats(pricing, usdCents) };
+  return {
+    walletId,
+    direction: 'usdToBtc',
+    inputAmount: usdCents,
+    outputAmount: convertToSatsRoundingDown(pricing, usdCents),
+  };
 }
 
 /**

@@ -5,7 +5,7 @@ import type { IdempotentOperation } from '../../ledger/idempotency.ts';
 import type { NewReservation } from '../../ledger/reservations.ts';
 import { findFreshCentsPerBtc } from '../rates/index.ts';
 import type { SendAmounts } from './amounts.ts';
-import { getAffordableSats, type Pricing } from './pricing.ts';
+import { convertToSatsRoundingDown, type Pricing } from './pricing.ts';
 import { sanitizeDescription } from './sanitize-description.ts';
 
 /** A transfer that `authorizePayment` has approved for `walletId`. */
@@ -47,6 +47,6 @@ export async function buildSendRow(
   if (pricing.recipientCurrency === 'USD') {
     return row;
   }
-  const escrowAmount = amountSats + getAffordableSats(pricing, feeAmount);
+  const escrowAmount = amountSats + convertToSatsRoundingDown(pricing, feeAmount);
   return { ...row, centsPerBtc: pricing.centsPerBtc, counterAmount: amountSats, escrowAmount };
 }

@@ -1,6 +1,7 @@
 import { beforeEach, expect, it } from 'vitest';
 import { fakeLnd } from '../../../test/bitcoin.ts';
 import { createCashier, createOwner, payFromOutside, payInApp, requestCharge } from '../../../test/businesses.ts';
+import { startInvoiceWait } from '../../../test/invoice-waits.ts';
 import { createTestUser } from '../../../test/test-server.ts';
 import { runWorkerAfter } from '../../../test/worker.ts';
 
@@ -54,11 +55,11 @@ it('leaves the charges of other terminals open', async () => {
 });
 
 it('ends the cashier’s wait with the suspension', async () => {
-  const response = cashier.api.getCharge(charge.id, { timeoutSeconds: 5 }).catch((error) => error);
+  const { result } = await startInvoiceWait(cashier, charge.id);
 
   await suspendTerminal();
 
-  expect(await response).toMatchObject({ code: 'terminal_suspended' });
+  expect(await result).toMatchObject({ code: 'terminal_suspended' });
 });
 
 it('cancels at the node when it is reachable again', async () => {

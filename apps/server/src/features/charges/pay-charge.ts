@@ -5,7 +5,7 @@ import { executePaymentOnce } from '../../ledger/idempotency.ts';
 import { requireFixedAmount } from '../../ledger/payment-amount.ts';
 import type { SendRow, TransferOperation } from '../bitcoin/index.ts';
 import { consumePaymentQuote, requirePaymentQuote } from '../conversions/index.ts';
-import { lockInvoice, payInLedger } from '../invoices/index.ts';
+import { lockInvoice, payInvoiceInLedger } from '../invoices/index.ts';
 import { assertInvoiceOpen, executeLightningPayment } from '../lightning/index.ts';
 import type { PayableCharge } from './payable-charge.ts';
 
@@ -53,7 +53,7 @@ async function payDollarCharge(
     if (quote) {
       await consumePaymentQuote(context, dbTransaction, quote.id, send);
     }
-    return payInLedger(context, dbTransaction, invoice, send);
+    return payInvoiceInLedger(context, dbTransaction, invoice, send);
   });
 }
 
@@ -63,10 +63,10 @@ export function payCharge(
   operation: TransferOperation,
   payable: PayableCharge,
 ): Promise<Transaction> {
-  if (!payable.lightning) {
+  if (!payable.lightningInvoice) {
     return payDollarCharge(context, operation, payable);
   }
   const centsPerBtc = operation.request.currency === 'BTC' ? payable.charge.centsPerBtc : null;
   const send = buildChargeSendRow(context, operation, payable, centsPerBtc);
-  return executeLightningPayment(context, operation, { ...payable.lightning, send });
+  return executeLightningPayment(context, operation, { invoice: payable.lightningInvoice, send });
 }

@@ -11,7 +11,7 @@ export interface PayableCharge {
   charge: ChargeRow;
   business: WalletParty;
   /** Null for a dollar charge. */
-  lightning: { destination: LightningInvoiceDestination; invoice: PayableInvoice } | null;
+  lightningInvoice: PayableInvoice | null;
 }
 
 /** Returns the charge of a charge link. Throws if `walletId` cannot pay it. */
@@ -28,7 +28,7 @@ export async function requireDollarCharge(
   }
   await assertPayableBy(database, invoice, walletId);
   assertInvoiceOpen(invoice, clock.getNow());
-  return { invoice, charge, business: await getParty(database, invoice.walletId), lightning: null };
+  return { invoice, charge, business: await getParty(database, invoice.walletId), lightningInvoice: null };
 }
 
 /** Returns the charge of a Lightning invoice, or null if the invoice is not one. Throws if `walletId` cannot pay it. */
@@ -43,6 +43,6 @@ export async function findLightningCharge(
   if (!invoice || !charge) {
     return null;
   }
-  const lightning = { destination, invoice: await inspectInvoice(context, walletId, destination) };
-  return { invoice, charge, business: await getParty(database, invoice.walletId), lightning };
+  const lightningInvoice = await inspectInvoice(context, walletId, destination);
+  return { invoice, charge, business: await getParty(database, invoice.walletId), lightningInvoice };
 }

@@ -16,17 +16,17 @@ function listPaymentOptions(usdCents: number, centsPerBtc: number | null): Charg
 }
 
 /** A Lightning charge has locked `centsPerBtc` already. For a dollar charge, a quote does. */
-async function priceInSats(
+async function priceChargeInSats(
   context: Context,
   walletId: string,
-  { charge: { usdCents }, lightning }: PayableCharge,
+  { charge: { usdCents }, lightningInvoice }: PayableCharge,
   centsPerBtc: number | null,
 ): Promise<PreviewQuote & Pick<TransferPreview, 'amount' | 'counterAmount'>> {
   if (centsPerBtc === null) {
     throw new ApiError('rate_unavailable', 'currency=BTC needs a fresh rate to pay a dollar charge');
   }
   const amount = convertRoundingUp(usdCents, 'USD', centsPerBtc);
-  if (lightning) {
+  if (lightningInvoice) {
     return { amount };
   }
   const terms = { walletId, direction: 'btcToUsd', inputAmount: amount, outputAmount: usdCents, centsPerBtc } as const;
@@ -44,7 +44,9 @@ export async function previewChargePayment(
   const { usdCents } = charge;
   const centsPerBtc = charge.centsPerBtc ?? (await findFreshCentsPerBtc(context.database, context.clock.getNow()));
   const price =
-    request.currency === 'USD' ? { amount: usdCents } : await priceInSats(context, walletId, payable, centsPerBtc);
+    request.currency === 'USD'
+      ? { amount: usdCents }
+      : await priceChargeInSats(context, walletId, payable, centsPerBtc);
 
   const expiresAt = invoice.expiresAt.toISOString();
   const paymentOptions = listPaymentOptions(usdCents, centsPerBtc);
@@ -54,7 +56,7 @@ export async function previewChargePayment(
     feeAmount: 0,
     charge: { businessName: business.displayName, usdCents, note: invoice.note, expiresAt, paymentOptions },
   };
-  return payable.lightning
+  return payable.lightningInvoice
     ? { ...preview, rail: 'lightning', isInApp: true, description: invoice.note, expiresAt }
     : { ...preview, rail: 'internal', recipient: toRecipient(business, { isFirstPayment: false }) };
 }

@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it } from 'vitest';
+import { reduceInventoryTo } from '../../../test/either-balance.ts';
 import { buildPaymentRequest, convertAmount, countConcurrentOutcomes } from '../../../test/requests.ts';
 import {
   advanceTime,
@@ -178,9 +178,8 @@ describe('limits', () => {
 
   it('refuses a quote that the inventory no longer covers', async () => {
     const { confirmQuote } = await prepareQuote();
-    const funding = { currency: 'BTC', amount: (await treasuryApi.getInventory()).btcSats - 199_999 };
-    await treasuryApi.recordFunding({ ...funding, id: randomUUID(), type: 'withdraw' });
-    onTestFinished(() => treasuryApi.recordFunding({ ...funding, id: randomUUID(), type: 'deposit' }));
+
+    await reduceInventoryTo(199_999, 'BTC');
 
     await expect(confirmQuote()).rejects.toMatchObject({ code: 'conversion_capacity_exceeded' });
   });

@@ -1,10 +1,11 @@
 import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { fakeLnd } from '../../../test/bitcoin.ts';
-import { getBalances, payAtQuote } from '../../../test/either-balance.ts';
+import { payAtQuote } from '../../../test/either-balance.ts';
 import { convertAmount } from '../../../test/requests.ts';
-import { advanceTime, createTestUser, setRate } from '../../../test/test-server.ts';
+import { advanceTime, createTestUser, setRate, testContext } from '../../../test/test-server.ts';
 import { runWorkerAfter } from '../../../test/worker.ts';
+import { getWalletBalances } from '../../ledger/accounts.ts';
 
 const INITIAL_BALANCES = { usdCents: 1_000_000, btcSats: 1_000_000 };
 const TIMEOUT_MS = 300_000;
@@ -56,7 +57,7 @@ const centsPerBtcArbitrary = fc.oneof(
 
 /** Returns the exact value of all balances of `users`, in hundred-millionths of a cent. */
 async function getTotalValue(users, centsPerBtc) {
-  const balances = await Promise.all(users.map(getBalances));
+  const balances = await Promise.all(users.map(({ walletId }) => getWalletBalances(testContext.database, walletId)));
   return balances.reduce(
     (sum, { usdCents, btcSats }) => sum + BigInt(usdCents) * 100_000_000n + BigInt(btcSats) * BigInt(centsPerBtc),
     0n,

@@ -13,16 +13,16 @@ import { enforceRateLimit, type RateLimit } from '../../http/rate-limit.ts';
 import { type BusinessRow, requireSeller, type Seller } from '../businesses/index.ts';
 import { checkConversionCapacity, lockConversionLimits } from '../conversions/index.ts';
 import { findFreshCentsPerBtc } from '../rates/index.ts';
-import { addNodeInvoice, INVOICE_LIFETIME_SECONDS } from './create-invoice.ts';
-import { type InvoiceRow, toCharge, toInvoice } from './invoices.ts';
+import { addNodeInvoice, insertInvoice, type RailFields } from './create-invoice.ts';
+import { toCharge, toInvoice } from './invoices.ts';
 
 /** How long a Lightning charge locks its rate. */
 const LIGHTNING_CHARGE_LIFETIME_SECONDS = 300;
 const CHARGE_LIMIT: RateLimit = { name: 'charge', maxRequestCount: 1200, windowSeconds: 3600 };
 
-interface ChargeTerms {
+interface RailTerms {
   centsPerBtc: number | null;
-  invoice: Pick<InvoiceRow, 'paymentRequest' | 'expiresAt'> & Partial<InvoiceRow>;
+  invoice: RailFields & { amountSats: number | null };
 }
 
 async function selectSeller({ database }: Context, session: Session, { walletId }: ChargeRequest): Promise<Seller> {
@@ -39,9 +39,8 @@ async function selectSeller({ database }: Context, session: Session, { walletId 
   return seller;
 }
 
-function buildDollarTerms(id: string, now: Date): ChargeTerms {
-  const expiresAt = addSeconds(now, INVOICE_LIFETIME_SECONDS);
-  return { centsPerBtc: null, invoice: { paymentRequest: buildChargeLink(id), expiresAt } };
+function buildDollarTerms(id: string): RailTerms {
+  return { centsPerBtc: null, invoice: { paymentRequest: buildChargeLink(id), amountSats: null } };
 }
 
 async function issueLightningTerms(
@@ -49,7 +48,7 @@ async function issueLightningTerms(
   { tradeName }: BusinessRow,
   { usdCents, note }: ChargeRequest,
   now: Date,
-): Promise<ChargeTerms> {
+): Promise<RailTerms> {
   const centsPerBtc = await findFreshCentsPerBtc(context.database, now);
   if (centsPerBtc === null) {
     throw new ApiError('lightning_charge_unavailable', 'the rate is stale or absent');
@@ -120,7 +119,7 @@ export async function createCharge(context: Context, session: Session, request: 
   const id = generateUuidV7();
   const now = context.clock.getNow();
   const terms =
-    rail === 'lightning' ? await issueLightningTerms(context, business, request, now) : buildDollarTerms(id, now);
+    rail === 'lightning' ? await issueLightningTerms(context, business, request, now) : buildDollarTerms(id);
   const charge = {
     id,
     businessId: business.id,
@@ -138,11 +137,8 @@ export async function createCharge(context: Context, session: Session, request: 
       await dbTransaction.selectFrom('terminals').select('id').where('id', '=', terminal.id).forShare().execute();
       await requireSeller(dbTransaction, session);
     }
-    const invoice = await dbTransaction
-      .insertInto('invoices')
-      .values({ ...terms.invoice, id, walletId: business.walletId, rail, note, status: 'open', createdAt: now })
-      .returningAll()
-      .executeTakeFirstOrThrow();
+    const { walletId } = business;
+    const invoice = await insertInvoice(dbTransaction, { ...terms.invoice, id, walletId, rail, note, createdAt: now });
     await dbTransaction.insertInto('charges').values(charge).execute();
     if (isConverted) {
       await checkOpenConversions(context, dbTransaction, business);

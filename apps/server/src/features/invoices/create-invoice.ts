@@ -1,5 +1,5 @@
 import type { Invoice, InvoiceRequest } from '@wallet/api';
-import { MSAT_PER_SAT } from '@wallet/domain';
+import { BTC_DECIMAL_COUNT, MSAT_PER_SAT } from '@wallet/domain';
 import { addSeconds } from 'date-fns/addSeconds';
 import { v7 as generateUuidV7 } from 'uuid';
 import { assertNotPaused } from '../../auth/pauses.ts';
@@ -15,14 +15,13 @@ import { type InvoiceRow, toInvoice } from './invoices.ts';
 export const INVOICE_LIFETIME_SECONDS = 900;
 /** 10 BTC, the largest invoice that LND creates. */
 export const MAX_LIGHTNING_INVOICE_SATS = 1_000_000_000;
-const BTC_DECIMAL_COUNT = 8;
 
 const LIGHTNING_INVOICE_LIMIT: RateLimit = { name: 'lightningInvoice', maxRequestCount: 600, windowSeconds: 3600 };
 /** Each unused address widens the range that a recovery from the node's seed has to scan. */
 const ADDRESS_LIMIT: RateLimit = { name: 'depositAddress', maxRequestCount: 60, windowSeconds: 3600 };
 
 type InvoiceTerms = Pick<InvoiceRow, 'walletId' | 'amountSats' | 'note'>;
-type RailFields = Pick<InvoiceRow, 'paymentRequest'> & Partial<InvoiceRow>;
+export type RailFields = Pick<InvoiceRow, 'paymentRequest'> & Partial<InvoiceRow>;
 
 export async function addNodeInvoice(
   context: Context,
@@ -64,7 +63,10 @@ async function issueAddress(context: Context, { walletId, amountSats, note }: In
   return { address, paymentRequest: query ? `bitcoin:${address}?${query}` : address };
 }
 
-/** Stores an open invoice. Call it before anyone can see the payment request, so that no payment is missed. */
+/**
+ * Stores an open invoice, by default with a new id and the standard lifetime.
+ * Call it before anyone can see the payment request, so that no payment is missed.
+ */
 export function insertInvoice(
   database: Database,
   invoice: InvoiceTerms & RailFields & Pick<InvoiceRow, 'rail' | 'createdAt'>,
@@ -72,7 +74,7 @@ export function insertInvoice(
   const expiresAt = addSeconds(invoice.createdAt, INVOICE_LIFETIME_SECONDS);
   return database
     .insertInto('invoices')
-    .values({ ...invoice, id: generateUuidV7(), status: 'open', expiresAt })
+    .values({ id: generateUuidV7(), expiresAt, ...invoice, status: 'open' })
     .returningAll()
     .executeTakeFirstOrThrow();
 }

@@ -18,6 +18,6 @@ export {
   updateInvoice,
 } from './invoices.ts';
 export { registerInvoiceRoutes } from './routes.ts';
-export { assertPayableBy, creditInvoice, payInLedger, settleInLedger } from './settle-in-ledger.ts';
+export { assertPayableBy, creditInvoice, payInvoiceInLedger, settleInvoiceInLedger } from './settle-in-ledger.ts';
 
 export const INVOICE_WORK: BackgroundWork = { expiryTasks: [expireInvoices] };

@@ -74,7 +74,7 @@ export async function creditInvoice(
 }
 
 /** Pays a locked invoice from another wallet's open reservation, with no fee. */
-export function settleInLedger(
+export function settleInvoiceInLedger(
   context: Context,
   dbTransaction: DbTransaction,
   invoice: InvoiceRow,
@@ -86,7 +86,7 @@ export function settleInLedger(
 }
 
 /** Reserves and settles `send` at once, for a locked invoice that needs no cancellation at the node. */
-export async function payInLedger(
+export async function payInvoiceInLedger(
   context: Context,
   dbTransaction: DbTransaction,
   invoice: InvoiceRow,
@@ -105,6 +105,6 @@ export async function payInLedger(
   }
   await lockWallets(dbTransaction, [send, invoice]);
   await reserveFunds(dbTransaction, send);
-  await settleInLedger(context, dbTransaction, { ...invoice, receiveAs }, payment, send.createdAt);
+  await settleInvoiceInLedger(context, dbTransaction, { ...invoice, receiveAs }, payment, send.createdAt);
   return requireTransaction(dbTransaction, send.id);
 }

@@ -3,11 +3,13 @@ import { OUTGOING_PAYMENT_PROCESSOR } from './process-outgoing-payment.ts';
 import { OWN_INVOICE_PROCESSOR } from './process-own-invoice-payment.ts';
 import { reconcileInvoices, startInvoiceSubscription } from './receive-payments.ts';
 
+export { recoverDispatches } from './dispatch-payment.ts';
+export { getFeeLimitSats, probeFeeLimitSats } from './fee-limit.ts';
 export { assertInvoiceOpen, assertInvoiceUnpaid, inspectInvoice, type PayableInvoice } from './inspect-invoice.ts';
 export { inspectLightningPayment } from './inspect-lightning-payment.ts';
 export { findActivePayment } from './lightning-payments.ts';
 export { previewLightningPayment } from './preview-lightning-payment.ts';
-export { processOutgoingPayment, recoverDispatches } from './process-outgoing-payment.ts';
+export { processOutgoingPayment } from './process-outgoing-payment.ts';
 export { creditSettlement, reconcileInvoice, reconcileInvoices } from './receive-payments.ts';
 export { executeLightningPayment, sendLightningPayment } from './send-lightning-payment.ts';
 

@@ -6,8 +6,10 @@ import { assertPayableBy, findInvoiceBy, type InvoiceRow } from '../invoices/ind
 import { findActivePayment } from './lightning-payments.ts';
 
 export interface PayableInvoice {
+  paymentRequest: string;
   paymentHash: string;
   amountMsat: bigint | null;
+  expiresAt: Date;
   /** Present if another wallet of this ledger issued the invoice. */
   ownInvoice: InvoiceRow | undefined;
 }
@@ -37,7 +39,7 @@ export async function assertInvoiceUnpaid(database: Database, paymentHash: strin
 export async function inspectInvoice(
   { database, clock, gateways: { lnd } }: Context,
   walletId: string,
-  { paymentRequest }: LightningInvoiceDestination,
+  { paymentRequest, expiresAt }: LightningInvoiceDestination,
 ): Promise<PayableInvoice> {
   const node = await lnd.requireSyncedNode();
   const decoded = await lnd.decodePaymentRequest(paymentRequest);
@@ -58,5 +60,5 @@ export async function inspectInvoice(
     await assertPayableBy(database, ownInvoice, walletId);
     assertInvoiceOpen(ownInvoice, clock.getNow());
   }
-  return { paymentHash, amountMsat, ownInvoice };
+  return { paymentRequest, paymentHash, amountMsat, expiresAt, ownInvoice };
 }

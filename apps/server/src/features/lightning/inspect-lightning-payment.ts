@@ -11,7 +11,7 @@ import {
   type RailInspection,
 } from '../../jobs/rail-inspection.ts';
 import { getLightningPayment, type LightningPayment, recordFailure } from './lightning-payments.ts';
-import { findDispatchRecord, getResolveTime, recordSuccess } from './process-outgoing-payment.ts';
+import { findDispatchRecord, getResolveTime, recordSuccess } from './track-payment.ts';
 
 /** Twice the expected duration of the route's timelock limit. After it, no HTLC of the payment can settle. */
 const MAX_HTLC_LIFETIME_HOURS = 14 * 24;

@@ -215,15 +215,18 @@ it('returns dollars at any time for a payment that never reached the node', asyn
 });
 
 it.each([
-  ['lightning', 'BTC', { usdCents: 0, btcSats: 7450 }],
-  ['lightning', 'USD', { usdCents: 500, btcSats: 0 }],
-  ['onchain', 'BTC', { usdCents: 0, btcSats: 7450 }],
-  ['onchain', 'USD', { usdCents: 500, btcSats: 0 }],
-])('pays $5.00 to another user’s %s invoice that receives %s', async (rail, receiveAs, expectedBalances) => {
-  await setRate(67_114.09);
-  const { recipient, invoice } = await createRecipient({ rail, receiveAs });
+  { rail: 'lightning', receiveAs: 'BTC', expectedBalances: { usdCents: 0, btcSats: 7450 } },
+  { rail: 'lightning', receiveAs: 'USD', expectedBalances: { usdCents: 500, btcSats: 0 } },
+  { rail: 'onchain', receiveAs: 'BTC', expectedBalances: { usdCents: 0, btcSats: 7450 } },
+  { rail: 'onchain', receiveAs: 'USD', expectedBalances: { usdCents: 500, btcSats: 0 } },
+])(
+  'pays 500 cents to another user’s $rail invoice that receives $receiveAs',
+  async ({ rail, receiveAs, expectedBalances }) => {
+    await setRate(67_114.09);
+    const { recipient, invoice } = await createRecipient({ rail, receiveAs });
 
-  await payAtQuote(user, invoice.paymentRequest, { amount: 500 });
+    await payAtQuote(user, invoice.paymentRequest, { amount: 500 });
 
-  expect(await getBalances(recipient)).toEqual(expectedBalances);
-});
+    expect(await getBalances(recipient)).toEqual(expectedBalances);
+  },
+);

@@ -1,6 +1,6 @@
 import type { Context } from '../../context.ts';
 import type { PaymentAttempt, PaymentProcessor } from '../../jobs/pending-payments.ts';
-import { findInvoiceBy, lockInvoice, settleInLedger } from '../invoices/index.ts';
+import { findInvoiceBy, lockInvoice, settleInvoiceInLedger } from '../invoices/index.ts';
 import { closePayment, failPayment, getLightningPayment } from './lightning-payments.ts';
 
 /** Pays one of this ledger's invoices. The node cancels it first, so that no outside wallet can pay it as well. */
@@ -18,7 +18,7 @@ async function processOwnInvoicePayment(context: Context, { transactionId }: Pay
   await database.transaction().execute(async (dbTransaction) => {
     await lockInvoice(dbTransaction, invoice.id);
     if (await closePayment(dbTransaction, payment, 'succeeded')) {
-      await settleInLedger(context, dbTransaction, invoice, payment, context.clock.getNow());
+      await settleInvoiceInLedger(context, dbTransaction, invoice, payment, context.clock.getNow());
     }
   });
 }

@@ -13,12 +13,12 @@ async function receivePayment(amountSats, payment) {
 }
 
 it.each([
-  ['the amount of the invoice', 1000, undefined, 1000],
-  ['an overpayment', 1000, 1_500_000, 1500],
-  ['whole sats only', undefined, 12_999, 12],
-  ['nothing for less than one sat', undefined, 999, 0],
-])('credits %s', async (_name, amountSats, amountMsat, expectedSats) => {
-  const { recipient } = await receivePayment(amountSats, { amountMsat });
+  { name: 'the amount of the invoice', invoiceSats: 1000, expectedSats: 1000 },
+  { name: 'an overpayment', invoiceSats: 1000, paidMsat: 1_500_000, expectedSats: 1500 },
+  { name: 'whole sats only', paidMsat: 12_999, expectedSats: 12 },
+  { name: 'nothing for less than one sat', paidMsat: 999, expectedSats: 0 },
+])('credits $name', async ({ invoiceSats, paidMsat, expectedSats }) => {
+  const { recipient } = await receivePayment(invoiceSats, { amountMsat: paidMsat });
 
   await reconcileInvoices(testContext);
 
@@ -97,9 +97,10 @@ it('catches up on a settlement from before the worker started', async () => {
 });
 
 it('credits a settlement from the subscription', async () => {
-  const watchSettledInvoices = vi.spyOn(fakeLnd.gateway, 'watchSettledInvoices');
+  // Fails the catch-up, so that only the subscription can credit the payment.
+  const requireSyncedNode = vi.spyOn(fakeLnd.gateway, 'requireSyncedNode').mockRejectedValueOnce(new Error('timeout'));
   onTestFinished(startInvoiceSubscription(testContext));
-  await waitUntil(() => expect(watchSettledInvoices).toHaveBeenCalled());
+  await waitUntil(() => expect(requireSyncedNode).toHaveBeenCalled());
 
   const { recipient } = await receivePayment(1000);
 

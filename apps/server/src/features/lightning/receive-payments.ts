@@ -95,7 +95,7 @@ export function startInvoiceSubscription(context: Context): () => Promise<void> 
     }
   }
 
-  async function catchUpAndFollow(): Promise<void> {
+  async function synchronizeInvoices(): Promise<void> {
     // Concurrent, so that the stream is open while the catch-up runs.
     for (const result of await Promise.allSettled([followSettlements(), reconcileInvoices(context)])) {
       if (result.status === 'rejected') {
@@ -104,7 +104,9 @@ export function startInvoiceSubscription(context: Context): () => Promise<void> 
     }
   }
 
-  const stopInterval = startInterval(catchUpAndFollow, RESUBSCRIBE_INTERVAL_MS, context.logger);
+  const stopInterval = startInterval(synchronizeInvoices, RESUBSCRIBE_INTERVAL_MS, context.logger, {
+    initialDelayMs: 0,
+  });
   return () => {
     abortController.abort();
     return stopInterval();

@@ -7,7 +7,7 @@ import { processOutgoingPayment } from './process-outgoing-payment.ts';
 
 const OTHER_PUBLIC_KEY = `02${'ab'.repeat(32)}`;
 
-/** The node pays, and the server never learns it. */
+/** The node executes the payment, and the server receives a transport error. */
 async function sendWithLostResponse(user) {
   const { sendPayment } = fakeLnd.gateway;
   vi.spyOn(fakeLnd.gateway, 'sendPayment').mockImplementationOnce(async (payment) => {

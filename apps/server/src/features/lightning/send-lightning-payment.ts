@@ -22,7 +22,6 @@ import { OUTGOING_PAYMENT_PROCESSOR } from './process-outgoing-payment.ts';
 import { OWN_INVOICE_PROCESSOR } from './process-own-invoice-payment.ts';
 
 interface LightningOrder {
-  destination: LightningInvoiceDestination;
   invoice: PayableInvoice;
   send: SendRow;
   /** For a `send` in sats with no `feeAmount`. Not reserved for an invoice of this ledger, which is paid with no fee. */
@@ -37,8 +36,8 @@ export async function executeLightningPayment(
   operation: IdempotentOperation<PaymentRequest>,
   order: LightningOrder,
 ): Promise<Transaction> {
-  const { destination, feeLimitSats, prepareReservation } = order;
-  const { paymentHash, amountMsat, ownInvoice } = order.invoice;
+  const { feeLimitSats, prepareReservation } = order;
+  const { paymentRequest, paymentHash, amountMsat, expiresAt, ownInvoice } = order.invoice;
   const send = { ...order.send, externalRef: paymentHash };
   const processor = ownInvoice ? OWN_INVOICE_PROCESSOR : OUTGOING_PAYMENT_PROCESSOR;
 
@@ -49,9 +48,9 @@ export async function executeLightningPayment(
     await claimPaymentHash(dbTransaction, {
       transactionId: send.id,
       paymentHash,
-      paymentRequest: destination.paymentRequest,
+      paymentRequest,
       hasFixedAmount: amountMsat !== null,
-      expiresAt: destination.expiresAt,
+      expiresAt,
     });
     await prepareReservation?.(dbTransaction);
     const transaction = ownInvoice
@@ -81,7 +80,6 @@ export async function sendLightningPayment(
     feeAmount: ownInvoice ? 0 : (request.maxFeeAmount ?? 0),
   });
   return executeLightningPayment(context, operation, {
-    destination,
     invoice,
     send,
     prepareReservation: (dbTransaction) => consumePricingQuote(context, dbTransaction, pricing, send),

@@ -21,7 +21,7 @@ interface FeeQuery {
   balanceSats: number;
 }
 
-function selectCheaper(first: FeeEstimate, second: FeeEstimate): FeeEstimate {
+function selectLowerEstimate(first: FeeEstimate, second: FeeEstimate): FeeEstimate {
   return first.feeSats <= second.feeSats ? first : second;
 }
 
@@ -44,5 +44,9 @@ export async function estimateFees(
     lnd.estimateChainFee({ ...payout, targetBlockCount: TARGET_BLOCK_COUNTS.slow }),
   ]);
   // For a target with no data, LND uses a fixed rate, which can exceed the rate of a faster target.
-  return { fast, standard: selectCheaper(fast, standard), slow: [fast, standard, slow].reduce(selectCheaper) };
+  return {
+    fast,
+    standard: selectLowerEstimate(fast, standard),
+    slow: [fast, standard, slow].reduce(selectLowerEstimate),
+  };
 }

@@ -3,7 +3,7 @@ import type { ClosePayment, RailInspection } from '../../jobs/rail-inspection.ts
 import { createChainSnapshot } from './chain-snapshot.ts';
 import { hasRequiredConfirmations } from './confirmations.ts';
 import { settleWithdrawal } from './track-withdrawals.ts';
-import { releaseWithdrawal, selectWithdrawals } from './withdrawals.ts';
+import { getWithdrawal, releaseWithdrawal } from './withdrawals.ts';
 
 /** A signed transaction can confirm at any later time, until a confirmed one has spent one of its inputs. */
 export async function inspectWithdrawal(
@@ -11,9 +11,7 @@ export async function inspectWithdrawal(
   transactionId: string,
 ): Promise<RailInspection> {
   await gateways.lnd.requireSyncedNode();
-  const withdrawal = await selectWithdrawals(database)
-    .where('transactionId', '=', transactionId)
-    .executeTakeFirstOrThrow();
+  const withdrawal = await getWithdrawal(database, transactionId);
   const release: ClosePayment = (dbTransaction, closedAt) =>
     releaseWithdrawal(dbTransaction, withdrawal, 'canceled_by_support', closedAt);
   if (withdrawal.status === 'unsigned') {

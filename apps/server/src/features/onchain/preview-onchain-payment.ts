@@ -5,8 +5,8 @@ import { getWalletBalances } from '../../ledger/accounts.ts';
 import { getSendAllAmount } from '../../ledger/payment-amount.ts';
 import {
   assertAboveDust,
-  getAffordableSats,
-  getCost,
+  convertToSatsRoundingDown,
+  convertFromSatsRoundingUp,
   getCurrentPricing,
   quotePricing,
   selectAmounts,
@@ -44,13 +44,13 @@ export async function previewOnchainPayment(
     };
   }
 
-  const balanceSats = getAffordableSats(pricing, balance);
+  const balanceSats = convertToSatsRoundingDown(pricing, balance);
   const estimates = await estimateFees(context, { destination, amountSats: amounts.amountSats, balanceSats });
 
   function buildFeeOption(speed: OnchainSpeed): FeeOption {
-    const feeAmount = getCost(pricing, estimates[speed].feeSats);
+    const feeAmount = convertFromSatsRoundingUp(pricing, estimates[speed].feeSats);
     const amount = Math.max(0, balance - feeAmount);
-    const sentAmounts = isSendAll ? { amount, amountSats: getAffordableSats(pricing, amount) } : amounts;
+    const sentAmounts = isSendAll ? { amount, amountSats: convertToSatsRoundingDown(pricing, amount) } : amounts;
     const estimatedMinutes = TARGET_BLOCK_COUNTS[speed] * MINUTES_PER_BLOCK;
     return { ...toPreviewAmounts(pricing, sentAmounts, feeAmount), speed, estimatedMinutes };
   }

@@ -4,16 +4,12 @@ import type { Context } from '../../context.ts';
 import type { PaymentAttempt, PaymentProcessor } from '../../jobs/pending-payments.ts';
 import { getMaxSubsidySats } from './fees.ts';
 import { recoverWithdrawal } from './recover-withdrawal.ts';
-import { failWithdrawal, recordSignedTransaction, selectWithdrawals, type Withdrawal } from './withdrawals.ts';
+import { failWithdrawal, getWithdrawal, recordSignedTransaction, type Withdrawal } from './withdrawals.ts';
 
 /** How long a withdrawal waits for the node, for confirmed coins or for the end of a pause, before it is refunded. */
 const SIGNING_TIMEOUT_HOURS = 2;
 /** A withdrawal is overdue this many blocks after its target. */
 const GRACE_BLOCK_COUNT = 3;
-
-function getWithdrawal({ database }: Context, transactionId: string): Promise<Withdrawal> {
-  return selectWithdrawals(database).where('transactionId', '=', transactionId).executeTakeFirstOrThrow();
-}
 
 /** Returns how much more than `minerFeeSats` the user's fee and the treasury's subsidy can pay together. */
 function getRemainingBudgetSats({ feeAmount }: Withdrawal, minerFeeSats: number): number {
@@ -70,13 +66,13 @@ async function bumpFeeIfOverdue(
 
 /** Signs a withdrawal once, then broadcasts the stored bytes until they confirm. `scanChain` settles it. */
 async function processWithdrawal(context: Context, { transactionId }: PaymentAttempt): Promise<void> {
-  let withdrawal = await getWithdrawal(context, transactionId);
+  let withdrawal = await getWithdrawal(context.database, transactionId);
   if (withdrawal.status === 'unsigned') {
     try {
       await signWithdrawal(context, withdrawal);
     } finally {
       // Only the inputs of the stored transaction stay leased, whichever worker signed it.
-      withdrawal = await getWithdrawal(context, transactionId);
+      withdrawal = await getWithdrawal(context.database, transactionId);
       await context.gateways.lnd.releaseInputs(transactionId, withdrawal.inputs);
     }
   }

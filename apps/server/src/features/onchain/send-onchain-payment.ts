@@ -10,8 +10,8 @@ import {
   assertAboveDust,
   buildSendRow,
   consumePricingQuote,
-  getAffordableSats,
-  getCost,
+  convertToSatsRoundingDown,
+  convertFromSatsRoundingUp,
   getQuotedPricing,
   reserveExternalSend,
   selectAmounts,
@@ -23,7 +23,7 @@ import {
   getReceiveCurrency,
   type InvoiceRow,
   lockInvoice,
-  payInLedger,
+  payInvoiceInLedger,
 } from '../invoices/index.ts';
 import { REQUIRED_CONFIRMATION_COUNT } from './confirmations.ts';
 import { DEFAULT_SPEED, estimateFees, TARGET_BLOCK_COUNTS } from './fees.ts';
@@ -46,7 +46,7 @@ async function payOwnAddress(
   await executePaymentOnce(context, operation, async (dbTransaction) => {
     await lockInvoice(dbTransaction, invoice.id);
     await consumePricingQuote(context, dbTransaction, pricing, send);
-    return payInLedger(context, dbTransaction, { ...invoice, receiveAs }, send);
+    return payInvoiceInLedger(context, dbTransaction, { ...invoice, receiveAs }, send);
   });
 }
 
@@ -62,13 +62,13 @@ async function startWithdrawal(
   assertAboveDust(amountSats, destination.addressType);
 
   const balance = getBalance(await getWalletBalances(context.database, walletId), request.currency);
-  const balanceSats = getAffordableSats(pricing, balance);
+  const balanceSats = convertToSatsRoundingDown(pricing, balance);
   const { feeSats, satsPerKw } = (await estimateFees(context, { destination, amountSats, balanceSats }))[speed];
-  const approvedFeeSats = getAffordableSats(pricing, request.feeAmount ?? maxFeeAmount);
+  const approvedFeeSats = convertToSatsRoundingDown(pricing, request.feeAmount ?? maxFeeAmount);
   if (feeSats > approvedFeeSats) {
     throw new ApiError('fee_changed', `feeSats=${feeSats} exceeds approvedFeeSats=${approvedFeeSats}`);
   }
-  const feeAmount = request.feeAmount ?? getCost(pricing, feeSats);
+  const feeAmount = request.feeAmount ?? convertFromSatsRoundingUp(pricing, feeSats);
   const send = await buildSendRow(context, operation, destination, { pricing, amount, amountSats, feeAmount });
 
   await executePaymentOnce(context, operation, async (dbTransaction) => {

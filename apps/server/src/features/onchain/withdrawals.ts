@@ -25,6 +25,10 @@ export function selectWithdrawals(
     .select([...RAIL_AMOUNT_COLUMNS, 'confirmationCount', 'createdAt']);
 }
 
+export function getWithdrawal(database: Database, transactionId: string): Promise<Withdrawal> {
+  return selectWithdrawals(database).where('transactionId', '=', transactionId).executeTakeFirstOrThrow();
+}
+
 /** Applies `changes` only if the withdrawal still has the status with which it was read. Returns whether it did. */
 export async function transitionWithdrawal(
   dbTransaction: DbTransaction,
@@ -61,7 +65,10 @@ export async function assertWithdrawalCapacity(dbTransaction: DbTransaction, wal
     .where('onchainWithdrawals.status', 'in', ['unsigned', 'signed'])
     .execute();
   if (withdrawals.length >= MAX_UNFINISHED_WITHDRAWAL_COUNT) {
-    throw new ApiError('too_many_pending_withdrawals', `walletId=${walletId} has ${withdrawals.length} unfinished`);
+    throw new ApiError(
+      'too_many_pending_withdrawals',
+      `walletId=${walletId} has unfinishedCount=${withdrawals.length}`,
+    );
   }
 }
 

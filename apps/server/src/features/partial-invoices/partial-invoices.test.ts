@@ -15,7 +15,7 @@ async function findListedInvoice() {
   return (await api.listPartialInvoices()).items.find(({ id }) => id === invoice.id);
 }
 
-it('lists the wallet and what the node kept', async () => {
+it('lists an invoice with the sats that the node kept', async () => {
   expect(await findListedInvoice()).toMatchObject({
     username: recipient.username,
     amountSats: 1000,
@@ -30,7 +30,7 @@ it('credits the kept sats once under concurrent requests', async () => {
   expect(await getSats(recipient)).toBe(600);
 });
 
-it('takes a credited invoice off the list', async () => {
+it('omits a credited invoice from the list', async () => {
   await api.creditPartialInvoice(invoice.id);
 
   expect(await findListedInvoice()).toBeUndefined();

@@ -16,7 +16,6 @@ import {
   applyRefundRate,
   assertRefundable,
   getRefundAmounts,
-  getRefundRail,
   type RefundAmounts,
   selectRefundDestination,
   selectRefundRate,
@@ -47,7 +46,7 @@ async function claimRefund(
     .execute();
 }
 
-function refundInApp(context: Context, operation: RefundOperation, payerWalletId: string): Promise<Transaction> {
+function sendInAppRefund(context: Context, operation: RefundOperation, payerWalletId: string): Promise<Transaction> {
   const { sale, request } = operation;
   const amounts = getRefundAmounts(sale, request.usdCents, null);
   const { currency, amount } = amounts;
@@ -68,7 +67,7 @@ function refundInApp(context: Context, operation: RefundOperation, payerWalletId
   });
 }
 
-async function refundByLightning(
+async function sendLightningRefund(
   context: Context,
   operation: RefundOperation,
   destination: LightningInvoiceDestination,
@@ -85,7 +84,6 @@ async function refundByLightning(
   const { currency, amount } = amounts;
   const createdAt = context.clock.getNow();
   return executeLightningPayment(context, operation, {
-    destination,
     invoice,
     send: { id, walletId, type: 'refund', rail: 'lightning', currency, amount, note, centsPerBtc, createdAt },
     feeLimitSats: request.maxFeeAmount ?? 0,
@@ -107,16 +105,16 @@ async function refundByLightning(
 export async function createRefund(context: Context, session: Session, request: RefundRequest): Promise<Refund> {
   const { id, saleId, usdCents } = request;
   const sale = await requireOwnSale(context.database, session, saleId);
-  await authorizePayment(context, session, { ...request, walletId: sale.walletId }, getRefundRail(sale));
+  await authorizePayment(context, session, { ...request, walletId: sale.walletId }, sale.refundRail);
 
   const operation = { name: 'refund', callerId: session.userId, request, session, sale };
   const transaction = await replayOnError(context, operation, async () => {
     const destination = await selectRefundDestination(context, sale, request.destination);
     if (destination.type === 'wallet') {
-      return refundInApp(context, operation, destination.walletId);
+      return sendInAppRefund(context, operation, destination.walletId);
     }
     const valuedSale = applyRefundRate(sale, await selectRefundRate(context, sale, request.quoteId));
-    return refundByLightning(context, { ...operation, sale: valuedSale }, destination);
+    return sendLightningRefund(context, { ...operation, sale: valuedSale }, destination);
   });
   return { id, saleId, usdCents, transaction };
 }

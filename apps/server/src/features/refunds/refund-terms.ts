@@ -74,10 +74,6 @@ export function getRefundAmounts(sale: Sale, usdCents: number, invoiceMsat: bigi
   return amounts;
 }
 
-export function getRefundRail({ payerWalletId }: SaleRecord): RefundPreview['rail'] {
-  return payerWalletId ? 'internal' : 'lightning';
-}
-
 /** Returns the invoice of an outside payer, or the wallet of an in-app payer, whose refund can go nowhere else. */
 export async function selectRefundDestination(
   context: Context,

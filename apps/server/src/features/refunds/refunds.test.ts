@@ -1,4 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
+import { requestDeletion } from '../../../test/accounts.ts';
 import { fakeLnd } from '../../../test/bitcoin.ts';
 import { createOwner, makeSale, payInApp, requestCharge } from '../../../test/businesses.ts';
 import { buildPaymentRequest, countConcurrentOutcomes, WRONG_PIN } from '../../../test/requests.ts';
@@ -49,6 +50,14 @@ describe('a sale to an in-app payer', () => {
     const destination = await fakeLnd.createInvoice({});
 
     await expect(refundSale(100, { destination })).rejects.toMatchObject({ code: 'refund_invoice_not_allowed' });
+  });
+
+  it('is rejected before Review if the payer has requested deletion', async () => {
+    const payer = await createTestUser({ usdCents: 100 });
+    const request = { saleId: await makeSale(owner, 100, payer), usdCents: 100 };
+    await requestDeletion(payer);
+
+    await expect(owner.api.previewRefund(request)).rejects.toMatchObject({ code: 'recipient_not_found' });
   });
 
   it('responds 404 to anyone but the owner', async () => {
@@ -122,6 +131,12 @@ describe('a sale to an outside payer', () => {
     await refundToInvoice(200, { feeMsat: 3000 });
 
     expect(await owner.getBusinessWallet()).toMatchObject({ usdCents: 1299, btcSats: 17 });
+  });
+
+  it('covers a routing fee above the default limit although the business holds no sats', async () => {
+    const { transaction } = await refundToInvoice(500, { amountMsat: 10_000_000, feeMsat: 80_000 });
+
+    expect(transaction).toMatchObject({ status: 'completed', feeAmount: 80 });
   });
 
   it('takes the refunded amount from an invoice that has one', async () => {

@@ -6,7 +6,9 @@ import { createCashier, createOwner, makeSale } from '../../../test/businesses.t
 import { buildPaymentRequest } from '../../../test/requests.ts';
 import { advanceTime, createTestUser, setRate, testContext } from '../../../test/test-server.ts';
 
-let owner, cashier, customer;
+const customer = await createTestUser({ usdCents: 10_000 });
+
+let owner, cashier;
 beforeEach(async () => {
   // Each test starts one second before local midnight.
   const now = testContext.clock.getNow();
@@ -14,7 +16,6 @@ beforeEach(async () => {
   await setRate(50_000);
   owner = await createOwner();
   cashier = await createCashier(owner);
-  customer = await createTestUser({ usdCents: 10_000 });
 });
 
 async function sumPostingsOfToday() {
@@ -109,5 +110,11 @@ it('hides a sale from another business', async () => {
   const { api } = await createOwner();
 
   await expect(api.getSale(saleId)).rejects.toMatchObject({ status: 404 });
+});
+
+it('lists no sales for the terminal of another business', async () => {
+  await makeSale(cashier, 300);
+  const { api } = await createOwner();
+
   expect((await api.listSales({ terminalId: cashier.terminalId })).items).toEqual([]);
 });

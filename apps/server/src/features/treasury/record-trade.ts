@@ -1,5 +1,5 @@
 import type { Trade, TradeRequest } from '@wallet/api';
-import { getTradePrice, MAX_AMOUNT, toUsdPerBtc } from '@wallet/domain';
+import { getTradeCentsPerBtc, MAX_AMOUNT, toUsdPerBtc } from '@wallet/domain';
 import type { Context } from '../../context.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { executeOnce } from '../../ledger/idempotency.ts';
@@ -9,7 +9,7 @@ import { recordRateInput } from '../rates/index.ts';
 /** Books a trade and offers its price as the rate. The trade has happened, so it is booked even at an implausible price. */
 export async function recordTrade(context: Context, request: TradeRequest): Promise<Trade> {
   const { id, side, usdCents, btcSats } = request;
-  const centsPerBtc = getTradePrice(usdCents, btcSats);
+  const centsPerBtc = getTradeCentsPerBtc(usdCents, btcSats);
   if (centsPerBtc < 1 || centsPerBtc > MAX_AMOUNT) {
     throw new ApiError('rate_step_too_large', `centsPerBtc=${centsPerBtc} is out of range`);
   }
