@@ -3,6 +3,14 @@ import { createCashCode } from '../support/dollar-steps.ts';
 import { test } from '../support/fixtures.ts';
 import { submitPhone } from '../support/steps.ts';
 
+/** The text key and screenshot name of each setting whose content comes from the server. */
+const SERVER_SETTINGS = [
+  ['profile.limits.title', 'profile-limits'],
+  ['devices.title', 'profile-devices'],
+  ['profile.details', 'profile-details'],
+  ['deletion.request', 'deletion'],
+];
+
 async function openProfile(app, user) {
   await app.openApp(user);
   await app.pressControl(app.t('profile.title'), 'tab');
@@ -46,6 +54,7 @@ test('personal details', async ({ app, demoUser }) => {
   await app.captureScreen('profile-details');
 
   await pressSetting(app, 'profile.username');
+  await app.captureScreen('profile-username');
   await app.fillField(t('profile.username'), 'carlos');
   await app.pressControl(t('common.save'));
   await app.waitForError();
@@ -74,7 +83,8 @@ test('devices and PIN change', async ({ app, backend }) => {
   await pressSetting(app, 'profile.changePin');
   await app.captureScreen('profile-pin-current');
   await app.enterPin(pin);
-  await app.waitForText(t('pin.createTitle'));
+  await app.waitForText(t('pin.replaceTitle'));
+  await app.captureScreen('profile-pin-new');
   await app.enterPin('802461');
   await app.enterPin('802461');
   await app.waitForText(t('profile.pinChangedTitle'));
@@ -84,6 +94,50 @@ test('devices and PIN change', async ({ app, backend }) => {
   await pressSetting(app, 'devices.title');
   await app.waitForText(t('devices.noOthers'));
   await app.captureScreen('profile-devices-single');
+});
+
+test('PIN change with a lost response', async ({ app, demoUser }) => {
+  await app.interceptRequests('/auth/pin', (route) => route.abort());
+  await openProfile(app, demoUser);
+  await pressSetting(app, 'profile.changePin');
+  await app.enterPin(demoUser.pin);
+  await app.waitForText(app.t('pin.replaceTitle'));
+  await app.enterPin('802461');
+  await app.enterPin('802461');
+  await app.waitForText(app.t('profile.pinChangeUnknown.title'));
+  await app.captureScreen('profile-pin-change-unknown');
+});
+
+test('long names', async ({ app, backend }) => {
+  const fullName = 'María de los Ángeles Hernández de Villavicencio y Portillo';
+  const username = `maria_angel_${generatePhone().slice(-8)}`;
+  await openProfile(app, await backend.createUser({ fullName, username }));
+  await app.waitForText(fullName);
+  await app.captureScreen('profile-long-name');
+  await pressSetting(app, 'profile.details');
+  await app.waitForText(app.t('profile.birthDate'));
+  await app.captureScreen('profile-details-long-name');
+});
+
+test('settings while loading', async ({ app, demoUser }) => {
+  await app.interceptRequests('/{devices,limits*,me/details,deletion-requests/eligibility}', () => {});
+  await openProfile(app, demoUser);
+  for (const [textKey, screenName] of SERVER_SETTINGS) {
+    await pressSetting(app, textKey);
+    await app.captureScreen(`${screenName}-loading`);
+    await app.pressControl(app.t('common.back'));
+  }
+});
+
+test('settings while offline', async ({ app, demoUser }) => {
+  await openProfile(app, demoUser);
+  await app.findControl(new RegExp(`^${app.t('devices.title')}, \\d`)).waitFor();
+  await app.page.context().setOffline(true);
+  for (const [textKey, screenName] of [...SERVER_SETTINGS, ['profile.changePin', 'profile-pin']]) {
+    await pressSetting(app, textKey);
+    await app.captureScreen(`${screenName}-offline`);
+    await app.pressControl(app.t('common.back'));
+  }
 });
 
 test('limits', async ({ app, demoOwner }) => {

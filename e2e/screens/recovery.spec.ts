@@ -73,6 +73,7 @@ test('forgotten PIN', async ({ app, backend }) => {
   await app.captureScreen('recovery-approved');
 
   await app.pressControl(t('recovery.pinStep.title'));
+  await app.captureScreen('recovery-new-pin');
   await app.enterPin('802461');
   await app.enterPin('802461');
   await app.pressControl(t('pin.biometrics.skip'));

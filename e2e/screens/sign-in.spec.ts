@@ -1,6 +1,5 @@
-import { generatePhone } from '@wallet/dev/sample-data/identity.ts';
 import { test } from '../support/fixtures.ts';
-import { SAMPLE_PHOTO, signInWithCode, submitIdentityDetails, submitPhone } from '../support/steps.ts';
+import { submitPhone } from '../support/steps.ts';
 
 test('sign-in', async ({ app, backend }) => {
   const { t } = app;
@@ -11,6 +10,10 @@ test('sign-in', async ({ app, backend }) => {
 
   await app.pressControl(t('signIn.start'));
   await app.captureScreen('sign-in-phone');
+  await app.pressControl(t('support.title'));
+  await app.waitForText(t('support.call'));
+  await app.captureScreen('sign-in-help');
+  await app.pressControl(t('common.back'));
   await submitPhone(app, '7012');
   await app.waitForError();
   await app.captureScreen('sign-in-phone-invalid');
@@ -31,39 +34,7 @@ test('sign-in', async ({ app, backend }) => {
   await app.fillField(t('signIn.codeLabel'), await backend.readSignInCode(user.phone));
   await app.enterPin('24');
   await app.captureScreen('sign-in-pin');
-});
-
-test('sign-up', async ({ app, backend }) => {
-  const { t } = app;
-  await signInWithCode(app, backend, generatePhone());
-  await app.waitForText(t('identity.detailsTitle'));
-  await app.captureScreen('identity-details');
-  await submitIdentityDetails(app, { nationalId: '123456785', birthDate: '01012020' });
-  await app.waitForError();
-  await app.captureScreen('identity-details-invalid');
-
-  await submitIdentityDetails(app);
-  await app.waitForText(t('identity.idPhoto.title'));
-  await app.captureScreen('identity-id-photo');
-  await app.chooseImage(t('identity.upload'), SAMPLE_PHOTO);
-  await app.waitForText(t('identity.replacePhoto'));
-  await app.captureScreen('identity-id-photo-taken');
-
-  await app.pressControl(t('common.continue'));
-  await app.captureScreen('identity-selfie');
-  app.setAcceptingDialogs(false);
-  await app.pressControl(t('identity.takePhoto'));
-  await app.waitForText(t('identity.cameraDenied'));
-  await app.captureScreen('identity-selfie-camera-denied');
-  await app.chooseImage(t('identity.upload'), SAMPLE_PHOTO);
-  await app.pressControl(t('identity.submit'));
-
-  await app.enterPin('123456');
-  await app.captureScreen('pin-create-weak');
-  await app.enterPin('802461');
-  await app.enterPin('802');
-  await app.captureScreen('pin-confirm');
-  await app.pressKeys('461');
-  await app.waitForText(t('pin.biometrics.skip'));
-  await app.captureScreen('pin-biometrics-offer');
+  await app.pressKeys('0000');
+  await app.enterPin('');
+  await app.captureScreen('sign-in-pin-wrong');
 });

@@ -4,6 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SetPinScreen, UnlockScreen } from '../features/sign-in/index.ts';
+import { HelpScreen } from '../features/support/index.ts';
 import { useOpenTerminal } from '../session/cashier-mode.ts';
 import { useSession } from '../session/session-store.ts';
 import { useRefreshNextStep } from '../session/use-refresh-next-step.ts';
@@ -47,6 +48,7 @@ export function OnboardingNavigator({ nextStep }: Pick<SessionStatus, 'nextStep'
       {nextStep === 'identity' && renderIdentityScreens()}
       {nextStep === 'setPin' && <Stack.Screen name="SetPin" component={SetPinScreen} />}
       {nextStep === 'unlock' && <Stack.Screen name="Unlock" component={UnlockScreen} />}
+      <Stack.Screen name="Help" component={HelpScreen} navigationKey={nextStep} />
     </Stack.Navigator>
   );
 }

@@ -5,6 +5,7 @@ import { useUnconfirmedPayments } from '../features/payments/index.ts';
 import { DeletionRequestedScreen } from '../features/privacy/index.ts';
 import { LostPhoneScreen } from '../features/recovery/index.ts';
 import { PhoneScreen, SignInCodeScreen, WelcomeScreen } from '../features/sign-in/index.ts';
+import { HelpScreen } from '../features/support/index.ts';
 import { useSessionStore } from '../session/session-store.ts';
 import { NO_HEADER_OPTIONS, Stack, useStackOptions } from './stack.ts';
 
@@ -35,6 +36,7 @@ export function SignedOutNavigator(): ReactNode {
           <Stack.Screen name="Phone" component={PhoneScreen} />
           <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
           <Stack.Screen name="LostPhone" component={LostPhoneScreen} />
+          <Stack.Screen name="Help" component={HelpScreen} />
         </>
       )}
     </Stack.Navigator>

@@ -1,11 +1,12 @@
-import type { KycRequest, Recovery } from '@wallet/api';
+import type { KycRequest, PersonalDetails, Recovery } from '@wallet/api';
 
 export type OnboardingRoutes = {
   Welcome: undefined;
   Phone: { recoveryType: 'lostPhone' } | undefined;
   SignInCode: { phone: string; recoveryType?: Recovery['type'] };
   Unlock: undefined;
-  IdentityDetails: undefined;
+  /** A resubmission starts with the rejected details. */
+  IdentityDetails: PersonalDetails | undefined;
   IdPhoto: Omit<KycRequest, 'idPhoto' | 'selfie'>;
   Selfie: Omit<KycRequest, 'selfie'>;
   IdentityStatus: undefined;

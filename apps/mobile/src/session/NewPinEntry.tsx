@@ -8,11 +8,13 @@ import { PinEntry } from './PinEntry.tsx';
 interface NewPinEntryProps {
   /** Saves the confirmed PIN. A rejection is shown, and the entry starts again. */
   onConfirm: (pin: string) => Promise<void>;
+  /** True if the user already has a PIN. */
+  isReplacement?: boolean;
   children?: ReactNode;
 }
 
 /** Asks for a new PIN twice. */
-export function NewPinEntry({ onConfirm, children }: NewPinEntryProps): ReactNode {
+export function NewPinEntry({ onConfirm, isReplacement = false, children }: NewPinEntryProps): ReactNode {
   const { t } = useTranslation();
   const { describeCode, describeError } = useErrorMessages();
   const { haptics } = useDevice();
@@ -28,7 +30,10 @@ export function NewPinEntry({ onConfirm, children }: NewPinEntryProps): ReactNod
   async function handleComplete(pin: string): Promise<void> {
     setErrorMessage(null);
     if (pin === firstPin) {
-      await onConfirm(pin).catch((error: unknown) => restartEntry(describeError(error)));
+      await onConfirm(pin).then(
+        () => haptics.playFeedback('success'),
+        (error: unknown) => restartEntry(describeError(error)),
+      );
     } else if (firstPin) {
       restartEntry(t('pin.mismatch'));
     } else if (isWeakPin(pin)) {
@@ -38,9 +43,10 @@ export function NewPinEntry({ onConfirm, children }: NewPinEntryProps): ReactNod
     }
   }
 
+  const createTitle = t(isReplacement ? 'pin.replaceTitle' : 'pin.createTitle');
   return (
     <PinEntry
-      title={t(firstPin ? 'pin.confirmTitle' : 'pin.createTitle')}
+      title={firstPin ? t('pin.confirmTitle') : createTitle}
       description={t(firstPin ? 'pin.confirmDescription' : 'pin.createDescription')}
       errorMessage={errorMessage}
       onComplete={handleComplete}

@@ -2,7 +2,7 @@ import { PIN_LENGTH } from '@wallet/domain';
 import Lock from 'lucide-react-native/icons/lock';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { createStore, type StoreApi, useStore } from 'zustand';
 import { Circle } from '../ui/Circle.tsx';
 import { IconCircle } from '../ui/IconCircle.tsx';
@@ -13,6 +13,23 @@ import { Screen } from '../ui/Screen.tsx';
 import { Text } from '../ui/Text.tsx';
 import { useIsCompact, useTheme } from '../ui/theme.ts';
 import { useAnnouncement } from '../ui/use-announcement.ts';
+
+const ICON_SIZE = 60;
+const ICON_MARGIN = 20;
+
+/** Takes the free height above the title. It drops its icon if that height is too small, so that the dots stay visible. */
+function LockIconSpacer(): ReactNode {
+  const [height, setHeight] = useState(0);
+  return (
+    <View style={styles.topSpacer} onLayout={(event) => setHeight(event.nativeEvent.layout.height)}>
+      {height >= ICON_SIZE + ICON_MARGIN && (
+        <View style={styles.icon}>
+          <IconCircle icon={Lock} tone="primary" size={ICON_SIZE} />
+        </View>
+      )}
+    </View>
+  );
+}
 
 /** The only part of the screen that a key press renders. */
 function PinProgress({
@@ -27,7 +44,7 @@ function PinProgress({
   const digitCount = useStore(pinStore, (pin) => pin.length);
   return (
     <>
-      <Row accessible aria-label={t('pin.progress', { digitCount, total: PIN_LENGTH })} gap={20} style={styles.dots}>
+      <Row accessible aria-label={t('pin.progress', { digitCount, total: PIN_LENGTH })} gap={20}>
         {Array.from({ length: PIN_LENGTH }, (_, index) => (
           <Circle key={index} size={16} color={index < digitCount ? 'primary' : 'border'} />
         ))}
@@ -96,9 +113,9 @@ export function PinEntry({
   return (
     <Screen footer={footer}>
       {children}
-      <Column fillsHeight align="center" justify="center" gap={isCompact ? 12 : 24}>
-        {!isCompact && <IconCircle icon={Lock} tone="primary" size={60} />}
-        <Column gap={8} style={styles.texts}>
+      <Column fillsHeight>
+        <LockIconSpacer />
+        <Column gap={isCompact ? 4 : 8}>
           <Text variant="title" role="heading" align="center">
             {title}
           </Text>
@@ -106,17 +123,20 @@ export function PinEntry({
             {description}
           </Text>
         </Column>
-        <ShakeView failure={errorMessage && attemptCount} style={[styles.progress, { gap: isCompact ? 12 : 24 }]}>
+        <ShakeView failure={errorMessage && attemptCount} style={isCompact ? styles.denseProgress : styles.progress}>
           <PinProgress pinStore={pinStore} errorMessage={errorMessage} />
         </ShakeView>
+        <View style={styles.bottomSpacer} />
       </Column>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  texts: { alignSelf: 'stretch' },
-  progress: { alignSelf: 'stretch', alignItems: 'center' },
-  dots: { paddingTop: 12 },
+  topSpacer: { flexGrow: 3 },
+  bottomSpacer: { flexGrow: 1 },
+  icon: { position: 'absolute', bottom: ICON_MARGIN, alignSelf: 'center' },
+  progress: { alignItems: 'center', paddingTop: 32, gap: 24 },
+  denseProgress: { alignItems: 'center', paddingTop: 16, gap: 12 },
   status: { alignSelf: 'stretch', minHeight: 40 },
 });

@@ -6,18 +6,19 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryFallback } from '../../api/QueryFallback.tsx';
 import { useApi } from '../../api/use-api.ts';
+import { useDevice } from '../../device/device-services.ts';
 import { useLanguage } from '../../i18n/language.ts';
 import { useErrorMessages } from '../../i18n/use-error-messages.ts';
 import { useRequestAuthorization } from '../../session/pin-prompt.ts';
 import { Banner } from '../../ui/Banner.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { Card } from '../../ui/Card.tsx';
+import { CardSkeleton } from '../../ui/CardSkeleton.tsx';
 import { IconCircle } from '../../ui/IconCircle.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
-import { ErrorMessage } from '../../ui/messages.tsx';
+import { ErrorMessage, FooterNote } from '../../ui/messages.tsx';
 import { SafetyNote } from '../../ui/SafetyNote.tsx';
 import { SectionLabel } from '../../ui/SectionLabel.tsx';
-import { ListSkeleton } from '../../ui/Skeleton.tsx';
 import { useIsOffline, WalletScreen } from '../wallet/index.ts';
 import { useDevices, useRefreshDevices } from './queries.ts';
 
@@ -25,12 +26,16 @@ function RevokeButton({ id, name }: { id: string; name: string }): ReactNode {
   const { t } = useTranslation();
   const api = useApi();
   const requestAuthorization = useRequestAuthorization();
+  const { haptics } = useDevice();
+  const isOffline = useIsOffline();
   const revocation = useMutation({
     mutationFn: () =>
       requestAuthorization({
         description: t('devices.authorizeRevocation', { name }),
         sendRequest: (authorization) => api.revokeDeviceSession(id, { authorization }),
       }),
+    onSuccess: (response) => response !== null && haptics.playFeedback('success'),
+    onError: () => haptics.playFeedback('failure'),
     onSettled: useRefreshDevices(),
   });
   return (
@@ -40,9 +45,10 @@ function RevokeButton({ id, name }: { id: string; name: string }): ReactNode {
         variant="danger"
         label={t('devices.revoke')}
         onPress={() => revocation.mutate()}
-        isDisabled={useIsOffline()}
+        isDisabled={isOffline}
         isBusy={revocation.isPending}
       />
+      <FooterNote message={isOffline ? t('devices.offline') : null} />
     </>
   );
 }
@@ -88,7 +94,7 @@ export function DevicesScreen(): ReactNode {
           <SafetyNote message={t(devices.length > 1 ? 'devices.note' : 'devices.noOthers')} />
         </>
       ) : (
-        <QueryFallback query={query} skeleton={<ListSkeleton rowCount={2} />} />
+        <QueryFallback query={query} skeleton={<CardSkeleton cardCount={2} />} />
       )}
     </WalletScreen>
   );

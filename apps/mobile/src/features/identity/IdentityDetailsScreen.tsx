@@ -1,3 +1,4 @@
+import type { PersonalDetails } from '@wallet/api';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,18 +10,22 @@ import { buildResolver } from '../../ui/form-schemas.ts';
 import { FormField } from '../../ui/FormField.tsx';
 import { Heading } from '../../ui/Heading.tsx';
 import { Column } from '../../ui/layout.tsx';
+import { SafetyNote } from '../../ui/SafetyNote.tsx';
 import { Screen } from '../../ui/Screen.tsx';
-import { buildIdentitySchema, type IdentityForm, insertNationalIdHyphen } from './identity-form.ts';
+import { useHelpHeaderButton } from '../support/index.ts';
+import { buildFieldValues, buildIdentitySchema } from './identity-form.ts';
+import { NationalIdField } from './NationalIdField.tsx';
 import { StepProgress } from './StepProgress.tsx';
 
-export function IdentityDetailsScreen({ navigation }: ScreenProps<'IdentityDetails'>): ReactNode {
+export function IdentityDetailsScreen({ navigation, route: { params } }: ScreenProps<'IdentityDetails'>): ReactNode {
   const { t } = useTranslation();
-  const { control, handleSubmit, setFocus } = useForm<IdentityForm>({
-    defaultValues: { fullName: '', nationalId: '', dob: '' },
+  const { control, handleSubmit, setFocus } = useForm<PersonalDetails>({
+    defaultValues: buildFieldValues(params),
     resolver: buildResolver(buildIdentitySchema(useServerClock().getNow())),
     mode: 'onTouched',
   });
   const submitForm = handleSubmit((details) => navigation.navigate('IdPhoto', details));
+  useHelpHeaderButton();
 
   return (
     <Screen footer={<Button label={t('common.continue')} onPress={() => void submitForm()} />}>
@@ -34,21 +39,9 @@ export function IdentityDetailsScreen({ navigation }: ScreenProps<'IdentityDetai
           autoComplete="name"
           autoCapitalize="words"
           autoCorrect={false}
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => setFocus('nationalId')}
+          onNext={() => setFocus('nationalId')}
         />
-        <FormField
-          control={control}
-          name="nationalId"
-          label={t('identity.nationalId')}
-          placeholder="00000000-0"
-          formatText={insertNationalIdHyphen}
-          inputMode="numeric"
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => setFocus('dob')}
-        />
+        <NationalIdField control={control} name="nationalId" onNext={() => setFocus('dob')} />
         <FormField
           control={control}
           name="dob"
@@ -60,6 +53,7 @@ export function IdentityDetailsScreen({ navigation }: ScreenProps<'IdentityDetai
           onSubmitEditing={() => void submitForm()}
         />
       </Column>
+      <SafetyNote message={t('identity.privacyNote')} />
     </Screen>
   );
 }

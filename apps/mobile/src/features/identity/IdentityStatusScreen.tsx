@@ -1,16 +1,56 @@
+import type { User } from '@wallet/api';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryFallback } from '../../api/QueryFallback.tsx';
-import type { ScreenProps } from '../../routes/index.ts';
+import { useAppNavigation } from '../../routes/index.ts';
 import { useUser } from '../../session/use-user.ts';
 import { Button } from '../../ui/Button.tsx';
-import { StatusView } from '../../ui/StatusView.tsx';
 import { SummarySkeleton } from '../../ui/SummarySkeleton.tsx';
+import { GetHelpButton } from '../support/index.ts';
 import { WalletScreen } from '../wallet/index.ts';
 import { KYC_APPEARANCES } from './kyc-appearance.ts';
+import { ReviewProgress } from './ReviewProgress.tsx';
+import { usePersonalDetails } from './use-personal-details.ts';
 
-export function IdentityStatusScreen({ navigation }: ScreenProps<'IdentityStatus'>): ReactNode {
+/** Opens the form with the rejected details. If they have not loaded, it opens empty. */
+function ResubmitButton(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { data: details } = usePersonalDetails();
+  return <Button label={t('identity.resubmit')} onPress={() => navigation.navigate('IdentityDetails', details)} />;
+}
+
+function IdentityStatus({ user }: { user: User }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const status = KYC_APPEARANCES[user.kycStatus].reviewStatus;
+  const footer =
+    status === 'rejected' ? (
+      <>
+        <ResubmitButton />
+        <GetHelpButton />
+      </>
+    ) : (
+      <Button label={t('common.done')} onPress={() => navigation.goBack()} />
+    );
+  return (
+    <WalletScreen footer={footer}>
+      <ReviewProgress
+        status={status}
+        rejectionReason={user.kycRejectionReason}
+        title={t(`identity.status.${status}.title`)}
+        description={t(`identity.status.${status}.description`)}
+        submissionDescription={t('identity.submission')}
+        lastStep={{
+          ...t('identity.lastStep', { returnObjects: true }),
+          status: status === 'approved' ? 'completed' : 'upcoming',
+        }}
+      />
+    </WalletScreen>
+  );
+}
+
+export function IdentityStatusScreen(): ReactNode {
   const userQuery = useUser();
   if (!userQuery.data) {
     return (
@@ -19,21 +59,5 @@ export function IdentityStatusScreen({ navigation }: ScreenProps<'IdentityStatus
       </WalletScreen>
     );
   }
-
-  const { kycStatus, kycRejectionReason } = userQuery.data;
-  const { icon, tone, textKey } = KYC_APPEARANCES[kycStatus];
-  const description = t(
-    kycRejectionReason ? `identity.rejectionReasons.${kycRejectionReason}` : `identity.status.${textKey}.description`,
-  );
-  const footer =
-    kycStatus === 'rejected' ? (
-      <Button label={t('identity.resubmit')} onPress={() => navigation.navigate('IdentityDetails')} />
-    ) : (
-      <Button label={t('common.done')} onPress={() => navigation.goBack()} />
-    );
-  return (
-    <WalletScreen footer={footer}>
-      <StatusView icon={icon} tone={tone} title={t(`identity.status.${textKey}.title`)} description={description} />
-    </WalletScreen>
-  );
+  return <IdentityStatus user={userQuery.data} />;
 }

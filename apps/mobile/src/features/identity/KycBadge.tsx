@@ -6,6 +6,6 @@ import { KYC_APPEARANCES } from './kyc-appearance.ts';
 
 export function KycBadge({ kycStatus }: { kycStatus: KycStatus }): ReactNode {
   const { t } = useTranslation();
-  const { icon, tone, textKey } = KYC_APPEARANCES[kycStatus];
-  return <Badge icon={icon} tone={tone} label={t(`identity.status.${textKey}.badge`)} />;
+  const { icon, tone, reviewStatus } = KYC_APPEARANCES[kycStatus];
+  return <Badge icon={icon} tone={tone} label={t(`identity.status.${reviewStatus}.badge`)} />;
 }

@@ -51,6 +51,10 @@ export function PhotoStep({ kind, renderAction }: PhotoStepProps): ReactNode {
     return (await requestPermission()) === 'granted' ? photos.takePhoto(kind === 'selfie' ? 'front' : 'back') : null;
   }
 
+  function uploadPhoto(): void {
+    capture.mutate(photos.pickPhoto);
+  }
+
   const footer = capture.data ? (
     <>
       {renderAction(capture.data)}
@@ -58,29 +62,31 @@ export function PhotoStep({ kind, renderAction }: PhotoStepProps): ReactNode {
     </>
   ) : (
     <>
-      {status === 'denied' && (
-        <Banner icon={CameraOff} message={t('identity.cameraDenied')} onPress={() => void links.openSettings()} />
-      )}
       <ErrorMessage message={capture.isError ? t('identity.photoFailed') : null} isCentered />
-      {status !== 'denied' && (
-        <Button
-          icon={Camera}
-          label={t('identity.takePhoto')}
-          onPress={() => capture.mutate(takePhoto)}
-          isBusy={capture.isPending}
-        />
+      {status === 'denied' ? (
+        <>
+          <Button label={t('identity.upload')} onPress={uploadPhoto} isBusy={capture.isPending} />
+          <Button variant="secondary" label={t('common.openSettings')} onPress={() => void links.openSettings()} />
+        </>
+      ) : (
+        <>
+          <Button
+            icon={Camera}
+            label={t('identity.takePhoto')}
+            onPress={() => capture.mutate(takePhoto)}
+            isBusy={capture.isPending}
+          />
+          <Button variant="secondary" label={t('identity.upload')} onPress={uploadPhoto} />
+        </>
       )}
-      <Button
-        variant={status === 'denied' ? 'primary' : 'secondary'}
-        label={t('identity.upload')}
-        onPress={() => capture.mutate(photos.pickPhoto)}
-      />
     </>
   );
+  const textKey = capture.data ? 'identity.photoCheck' : (`identity.${kind}` as const);
   return (
     <Screen footer={footer}>
       {kind !== 'taxCard' && <StepProgress step={kind} />}
-      <Heading title={t(`identity.${kind}.title`)} description={t(`identity.${kind}.description`)} />
+      <Heading title={t(`${textKey}.title`)} description={t(`${textKey}.description`)} />
+      {status === 'denied' && !capture.data && <Banner icon={CameraOff} message={t('identity.cameraDenied')} />}
       <PhotoFrame kind={kind} photo={capture.data} />
       <PhotoTips kind={kind} />
     </Screen>

@@ -1,10 +1,9 @@
+import type { PersonalDetails } from '@wallet/api';
 import { parseDayMonthYear, parseFullName, parseNationalId, validateBirthDate } from '@wallet/domain';
 import { object, type ObjectSchema } from 'yup';
 import { buildParsedField } from '../../ui/form-schemas.ts';
 
-export type IdentityForm = Record<'fullName' | 'nationalId' | 'dob', string>;
-
-export function buildIdentitySchema(now: Date): ObjectSchema<IdentityForm> {
+export function buildIdentitySchema(now: Date): ObjectSchema<PersonalDetails> {
   return object({
     fullName: buildParsedField(parseFullName, 'invalid_full_name'),
     nationalId: buildParsedField(parseNationalId, 'invalid_national_id'),
@@ -15,8 +14,9 @@ export function buildIdentitySchema(now: Date): ObjectSchema<IdentityForm> {
   });
 }
 
-/** Inserts the hyphen while the user types, because a number pad has no key for it. */
-
-export function insertNationalIdHyphen(text: string): string {
-  return text.replace(/^(\d{8})(\d)/, '$1-$2');
+/** Returns the text of each field, with the birth date as `DD/MM/YYYY`. */
+export function buildFieldValues(details: PersonalDetails | undefined): PersonalDetails {
+  return details
+    ? { ...details, dob: details.dob.split('-').reverse().join('/') }
+    : { fullName: '', nationalId: '', dob: '' };
 }

@@ -1,9 +1,12 @@
-export { insertNationalIdHyphen } from './identity-form.ts';
 export { IdentityDetailsScreen } from './IdentityDetailsScreen.tsx';
 export { IdentityStatusScreen } from './IdentityStatusScreen.tsx';
 export { IdPhotoScreen, IdPhotoStep } from './IdPhotoScreen.tsx';
+export { ignoreDuplicateSubmission } from './ignore-duplicate-submission.ts';
 export { KYC_APPEARANCES } from './kyc-appearance.ts';
 export { KycBadge } from './KycBadge.tsx';
 export { LastPhotoStep } from './LastPhotoStep.tsx';
+export { NationalIdField } from './NationalIdField.tsx';
+export { ReviewProgress } from './ReviewProgress.tsx';
 export { SelfieScreen } from './SelfieScreen.tsx';
 export { StepProgress } from './StepProgress.tsx';
+export { usePersonalDetails } from './use-personal-details.ts';

@@ -8,14 +8,14 @@ import type { Tone } from '../../ui/tokens.ts';
 interface KycAppearance {
   icon: LucideIcon;
   tone: Tone;
-  textKey: Exclude<KycStatus, 'none'>;
+  reviewStatus: Exclude<KycStatus, 'none'>;
 }
 
-const PENDING: KycAppearance = { icon: Hourglass, tone: 'warning', textKey: 'pending' };
+const PENDING: KycAppearance = { icon: Hourglass, tone: 'warning', reviewStatus: 'pending' };
 
 export const KYC_APPEARANCES: Record<KycStatus, KycAppearance> = {
   none: PENDING,
   pending: PENDING,
-  approved: { icon: BadgeCheck, tone: 'success', textKey: 'approved' },
-  rejected: { icon: CircleAlert, tone: 'danger', textKey: 'rejected' },
+  approved: { icon: BadgeCheck, tone: 'success', reviewStatus: 'approved' },
+  rejected: { icon: CircleAlert, tone: 'danger', reviewStatus: 'rejected' },
 };

@@ -13,7 +13,8 @@ import { useSessionStore } from '../../session/session-store.ts';
 import { Button } from '../../ui/Button.tsx';
 import { FactList } from '../../ui/FactList.tsx';
 import { Heading } from '../../ui/Heading.tsx';
-import { ErrorMessage } from '../../ui/messages.tsx';
+import { ErrorMessage, FooterNote } from '../../ui/messages.tsx';
+import { useHapticFeedback } from '../../ui/use-haptic-feedback.ts';
 import { useIsOffline, WalletScreen } from '../wallet/index.ts';
 
 function useRequestDeletion(): () => Promise<void> {
@@ -48,15 +49,18 @@ function useRequestDeletion(): () => Promise<void> {
 export function DeletionConfirmation({ retentionYears }: { retentionYears: number }): ReactNode {
   const { t } = useTranslation();
   const request = useMutation({ mutationFn: useRequestDeletion() });
+  useHapticFeedback(request.isError ? 'failure' : undefined);
+  const isOffline = useIsOffline();
   const facts = t('deletion.facts', { returnObjects: true, retentionYears });
   const footer = (
     <>
       <ErrorMessage message={useErrorMessages().describeError(request.error)} isCentered />
+      <FooterNote message={isOffline ? t('deletion.offline') : null} />
       <Button
         variant="danger"
         label={t('deletion.confirm')}
         onPress={request.mutate}
-        isDisabled={useIsOffline()}
+        isDisabled={isOffline}
         isBusy={request.isPending}
       />
     </>

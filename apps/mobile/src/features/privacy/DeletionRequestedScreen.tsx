@@ -8,11 +8,13 @@ import { useSessionStore } from '../../session/session-store.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { StatusView } from '../../ui/StatusView.tsx';
+import { useHapticFeedback } from '../../ui/use-haptic-feedback.ts';
 
 export function DeletionRequestedScreen({ route }: ScreenProps<'DeletionRequested'>): ReactNode {
   const { t } = useTranslation();
   const sessionStore = useSessionStore();
   const date = formatDate(new Date(route.params.dueAt), useLanguage());
+  useHapticFeedback('success');
   return (
     <Screen
       hasHeader={false}

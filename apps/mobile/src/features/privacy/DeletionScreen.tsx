@@ -2,11 +2,12 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { QueryFallback } from '../../api/QueryFallback.tsx';
 import { useApi } from '../../api/use-api.ts';
-import { SummarySkeleton } from '../../ui/SummarySkeleton.tsx';
+import { CardSkeleton } from '../../ui/CardSkeleton.tsx';
 import { useSupportInfo } from '../support/index.ts';
 import { buildLedgerKey, WalletScreen } from '../wallet/index.ts';
+import { BalanceWarning } from './BalanceWarning.tsx';
 import { DeletionConfirmation } from './DeletionConfirmation.tsx';
-import { BalanceWarning, PendingItemWarning } from './DeletionWarnings.tsx';
+import { PendingItemWarning } from './PendingItemWarning.tsx';
 
 export function DeletionScreen(): ReactNode {
   const supportQuery = useSupportInfo();
@@ -18,7 +19,10 @@ export function DeletionScreen(): ReactNode {
   if (!query.data || !supportQuery.data) {
     return (
       <WalletScreen>
-        <QueryFallback query={query.data ? supportQuery : query} skeleton={<SummarySkeleton />} />
+        <QueryFallback
+          query={query.data ? supportQuery : query}
+          skeleton={<CardSkeleton cardCount={1} rowCount={3} />}
+        />
       </WalletScreen>
     );
   }

@@ -1,5 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
+import { isDefiniteRejection } from '@wallet/api';
 import Check from 'lucide-react-native/icons/check';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/use-api.ts';
@@ -11,39 +13,63 @@ import { Button } from '../../ui/Button.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { StatusView } from '../../ui/StatusView.tsx';
 import { useRefreshDevices } from '../devices/index.ts';
+import { useIsOffline } from '../wallet/index.ts';
 
-export function ChangePinScreen({ navigation }: ScreenProps<'ChangePin'>): ReactNode {
+/** The current PIN is checked first, so that a mistake in it does not cost the user both entries of the new one. */
+function CurrentPinStep({ onVerified }: { onVerified: (pin: string) => void }): ReactNode {
   const { t } = useTranslation();
-  const api = useApi();
   const { haptics } = useDevice();
-  const [currentPin, setCurrentPin] = useState<string | null>(null);
-  const verification = useMutation({ mutationFn: api.unlockApp });
-  const change = useMutation({ mutationFn: api.changePin, onSuccess: useRefreshDevices() });
+  const verification = useMutation({ mutationFn: useApi().unlockApp });
 
-  // The current PIN is checked first, so that a mistake in it does not cost the user both entries of the new one.
   function verifyPin(pin: string): Promise<void> {
     return verification.mutateAsync({ authorization: { pin } }).then(
-      () => setCurrentPin(pin),
+      () => onVerified(pin),
       () => haptics.playFeedback('failure'),
     );
   }
 
-  if (currentPin === null) {
+  if (useIsOffline()) {
     return (
-      <PinChallenge description={t('profile.changePinPrompt')} error={verification.error} onComplete={verifyPin} />
+      <Screen>
+        <StatusView
+          icon={WifiOff}
+          tone="warning"
+          title={t('common.offlineTitle')}
+          description={t('profile.changePinOffline')}
+        />
+      </Screen>
     );
   }
-  if (!change.isSuccess) {
-    return <NewPinEntry onConfirm={(newPin) => change.mutateAsync({ currentPin, newPin })} />;
+  return <PinChallenge description={t('profile.changePinPrompt')} error={verification.error} onComplete={verifyPin} />;
+}
+
+export function ChangePinScreen({ navigation }: ScreenProps<'ChangePin'>): ReactNode {
+  const { t } = useTranslation();
+  const [currentPin, setCurrentPin] = useState<string | null>(null);
+  const change = useMutation({ mutationFn: useApi().changePin, onSuccess: useRefreshDevices() });
+
+  function restartChange(): void {
+    change.reset();
+    setCurrentPin(null);
   }
-  return (
-    <Screen footer={<Button label={t('common.done')} onPress={() => navigation.goBack()} />}>
-      <StatusView
-        icon={Check}
-        tone="success"
-        title={t('profile.pinChangedTitle')}
-        description={t('profile.pinChangedDescription')}
-      />
-    </Screen>
-  );
+
+  if (currentPin === null) {
+    return <CurrentPinStep onVerified={setCurrentPin} />;
+  }
+  if (change.isSuccess) {
+    return (
+      <Screen footer={<Button label={t('common.done')} onPress={() => navigation.goBack()} />}>
+        <StatusView icon={Check} tone="success" {...t('profile.pinChanged', { returnObjects: true })} />
+      </Screen>
+    );
+  }
+  // The server may have saved the new PIN. Each retry with `currentPin` would then count towards the lockout.
+  if (change.isError && !isDefiniteRejection(change.error)) {
+    return (
+      <Screen footer={<Button label={t('common.retry')} onPress={restartChange} />}>
+        <StatusView icon={WifiOff} tone="warning" {...t('profile.pinChangeUnknown', { returnObjects: true })} />
+      </Screen>
+    );
+  }
+  return <NewPinEntry isReplacement onConfirm={(newPin) => change.mutateAsync({ currentPin, newPin })} />;
 }

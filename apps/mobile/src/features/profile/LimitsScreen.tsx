@@ -10,13 +10,13 @@ import { QueryFallback } from '../../api/QueryFallback.tsx';
 import { useApi } from '../../api/use-api.ts';
 import { useBusiness } from '../../session/use-business.ts';
 import { Card } from '../../ui/Card.tsx';
+import { CardSkeleton } from '../../ui/CardSkeleton.tsx';
 import { IconCircle } from '../../ui/IconCircle.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { ProgressBar } from '../../ui/ProgressBar.tsx';
 import { SafetyNote } from '../../ui/SafetyNote.tsx';
 import { SegmentedControl } from '../../ui/SegmentedControl.tsx';
-import { ListSkeleton } from '../../ui/Skeleton.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { buildLedgerKey, WalletScreen } from '../wallet/index.ts';
 
@@ -58,7 +58,7 @@ function WalletLimits({ walletId }: WalletSelector): ReactNode {
     queryFn: () => Promise.all([api.getWithdrawalLimit({ walletId }), api.getDailyLimits({ walletId })]),
   });
   if (!query.data) {
-    return <QueryFallback query={query} skeleton={<ListSkeleton rowCount={3} />} />;
+    return <QueryFallback query={query} skeleton={<CardSkeleton cardCount={3} />} />;
   }
   const [withdrawal, { conversion, bitcoinSend }] = query.data;
   return (

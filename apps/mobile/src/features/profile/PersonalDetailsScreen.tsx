@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import { formatPhone, getStartOfLocalDate } from '@wallet/domain';
 import { formatDate } from '@wallet/presentation';
 import AtSign from 'lucide-react-native/icons/at-sign';
@@ -7,24 +6,23 @@ import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryFallback } from '../../api/QueryFallback.tsx';
-import { useApi } from '../../api/use-api.ts';
 import { useLanguage } from '../../i18n/language.ts';
 import type { ScreenProps } from '../../routes/index.ts';
-import { USER_QUERY_KEY, useUser } from '../../session/use-user.ts';
+import { useUser } from '../../session/use-user.ts';
 import { Card } from '../../ui/Card.tsx';
 import { DetailRow } from '../../ui/DetailRow.tsx';
 import { Menu, MenuLink } from '../../ui/Menu.tsx';
 import { SafetyNote } from '../../ui/SafetyNote.tsx';
 import { SectionLabel } from '../../ui/SectionLabel.tsx';
 import { Skeleton } from '../../ui/Skeleton.tsx';
-import { KYC_APPEARANCES } from '../identity/index.ts';
+import { KYC_APPEARANCES, usePersonalDetails } from '../identity/index.ts';
+import { GetHelpButton } from '../support/index.ts';
 import { WalletScreen } from '../wallet/index.ts';
 
 function IdentityDetails(): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  // The national ID and birth date stay out of the offline cache, and out of memory once the screen closes.
-  const query = useQuery({ queryKey: [...USER_QUERY_KEY, 'details'], queryFn: useApi().getPersonalDetails, gcTime: 0 });
+  const query = usePersonalDetails();
   if (!query.data) {
     return <QueryFallback query={query} skeleton={<Skeleton width="100%" height={136} color="surface" />} />;
   }
@@ -37,6 +35,7 @@ function IdentityDetails(): ReactNode {
         <DetailRow label={t('profile.birthDate')} value={formatDate(getStartOfLocalDate(dob), language)} />
       </Card>
       <SafetyNote message={t('profile.detailsNote')} />
+      <GetHelpButton />
     </>
   );
 }
@@ -48,12 +47,15 @@ export function PersonalDetailsScreen({ navigation }: ScreenProps<'PersonalDetai
     <WalletScreen>
       {user && (
         <Menu>
-          <MenuLink
-            icon={AtSign}
-            label={t('profile.username')}
-            value={`@${user.username}`}
-            onPress={() => navigation.navigate('ChangeUsername', { username: user.username })}
-          />
+          {/* The server refuses a new username until KYC is approved. */}
+          {user.kycStatus === 'approved' && (
+            <MenuLink
+              icon={AtSign}
+              label={t('profile.username')}
+              value={`@${user.username}`}
+              onPress={() => navigation.navigate('ChangeUsername', { username: user.username })}
+            />
+          )}
           <MenuLink
             icon={Phone}
             label={t('profile.phone')}
@@ -63,7 +65,7 @@ export function PersonalDetailsScreen({ navigation }: ScreenProps<'PersonalDetai
           <MenuLink
             icon={IdCard}
             label={t('profile.identity')}
-            value={t(`identity.status.${KYC_APPEARANCES[user.kycStatus].textKey}.badge`)}
+            value={t(`identity.status.${KYC_APPEARANCES[user.kycStatus].reviewStatus}.badge`)}
             onPress={() => navigation.navigate('IdentityStatus')}
           />
         </Menu>

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { buildErrorResponse, stubRoute } from '../../../test/api-stub.ts';
-import { fillField, pressControl } from '../../../test/app-driver.tsx';
-import { buildUser } from '../../../test/records.ts';
+import { buildErrorResponse, dropConnection, stubRoute } from '../../../test/api-stub.ts';
+import { enterPin, fillField, findButton, pressControl } from '../../../test/app-driver.tsx';
+import { buildUser, PIN } from '../../../test/records.ts';
 import { startApp } from '../../../test/start-app.ts';
 
 async function openSetting(name) {
@@ -11,9 +11,13 @@ async function openSetting(name) {
   return app;
 }
 
-async function submitUsername(text) {
+function openPersonalDetails() {
   stubRoute('GET', '/me/details', () => ({ fullName: 'Ana Mejía', nationalId: '12345678-4', dob: '1991-04-03' }));
-  await openSetting('Personal details');
+  return openSetting('Personal details');
+}
+
+async function submitUsername(text) {
+  await openPersonalDetails();
   await pressControl('Username, @ana');
   await fillField('Username', text);
   await pressControl('Save');
@@ -36,6 +40,36 @@ it('reports a username that is taken', async () => {
   await submitUsername('carlos');
 
   expect(await screen.findByText('That username is taken. Try another one.')).toBeOnTheScreen();
+});
+
+it('offers no username change before KYC is approved', async () => {
+  stubRoute('GET', '/me', () => buildUser({ kycStatus: 'pending' }));
+
+  await openPersonalDetails();
+
+  await findButton('Identity, In review');
+  expect(screen.queryByLabelText('Username, @ana')).toBeNull();
+});
+
+it('says that the PIN may have changed when the response is lost', async () => {
+  stubRoute('PUT', '/auth/pin', dropConnection);
+  await openSetting('Change PIN');
+  await enterPin(PIN);
+  await screen.findByText('Create your new PIN');
+  await enterPin('802461');
+
+  await enterPin('802461');
+
+  expect(await screen.findByText(/^Your PIN may have changed/)).toBeOnTheScreen();
+});
+
+it('opens Withdraw from the balance that blocks a deletion', async () => {
+  stubRoute('GET', '/deletion-requests/eligibility', () => ({ blocker: 'deletion_has_balance' }));
+  await openSetting('Request data deletion');
+
+  await pressControl('$120.00, Withdraw your dollars');
+
+  expect(await findButton(/^At an ATM/)).toBeOnTheScreen();
 });
 
 it('shows today’s usage of a limit', async () => {

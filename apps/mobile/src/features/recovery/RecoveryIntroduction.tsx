@@ -5,8 +5,6 @@ import Lock from 'lucide-react-native/icons/lock';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScreenProps } from '../../routes/index.ts';
-import { Button } from '../../ui/Button.tsx';
 import { FactList } from '../../ui/FactList.tsx';
 import { Heading } from '../../ui/Heading.tsx';
 import { SafetyNote } from '../../ui/SafetyNote.tsx';
@@ -35,17 +33,5 @@ export function RecoveryIntroduction({ type, isCodeVerified, footer }: RecoveryI
       />
       <SafetyNote message={t('recovery.blockNote')} />
     </Screen>
-  );
-}
-
-export function LostPhoneScreen({ navigation }: ScreenProps<'LostPhone'>): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <RecoveryIntroduction
-      type="lostPhone"
-      footer={
-        <Button label={t('common.continue')} onPress={() => navigation.push('Phone', { recoveryType: 'lostPhone' })} />
-      }
-    />
   );
 }

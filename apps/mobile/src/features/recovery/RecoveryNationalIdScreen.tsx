@@ -6,10 +6,9 @@ import { object } from 'yup';
 import type { ScreenProps } from '../../routes/index.ts';
 import { Button } from '../../ui/Button.tsx';
 import { buildParsedField, buildResolver } from '../../ui/form-schemas.ts';
-import { FormField } from '../../ui/FormField.tsx';
 import { Heading } from '../../ui/Heading.tsx';
 import { Screen } from '../../ui/Screen.tsx';
-import { insertNationalIdHyphen, StepProgress } from '../identity/index.ts';
+import { NationalIdField, StepProgress } from '../identity/index.ts';
 
 const formSchema = object({ nationalId: buildParsedField(parseNationalId, 'invalid_national_id') });
 
@@ -21,14 +20,10 @@ export function RecoveryNationalIdScreen({ navigation }: ScreenProps<'RecoveryNa
     <Screen footer={<Button label={t('common.continue')} onPress={() => void submitForm()} />}>
       <StepProgress step="details" />
       <Heading title={t('recovery.nationalIdTitle')} description={t('recovery.nationalIdDescription')} />
-      <FormField
+      <NationalIdField
         control={control}
         name="nationalId"
-        label={t('identity.nationalId')}
-        placeholder="00000000-0"
-        formatText={insertNationalIdHyphen}
         autoFocus
-        inputMode="numeric"
         returnKeyType="done"
         onSubmitEditing={() => void submitForm()}
       />

@@ -1,9 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { hasErrorCode } from '@wallet/api';
 import type { ReactNode } from 'react';
 import { useApi } from '../../api/use-api.ts';
 import type { ScreenProps } from '../../routes/index.ts';
-import { IdPhotoStep, LastPhotoStep } from '../identity/index.ts';
+import { IdPhotoStep, ignoreDuplicateSubmission, LastPhotoStep } from '../identity/index.ts';
 import { RECOVERY_QUERY_KEY } from './queries.ts';
 
 export function RecoveryIdPhotoScreen({ navigation, route }: ScreenProps<'RecoveryIdPhoto'>): ReactNode {
@@ -19,14 +18,7 @@ export function RecoverySelfieScreen({ navigation, route }: ScreenProps<'Recover
   const queryClient = useQueryClient();
 
   async function submitRecovery(selfie: string): Promise<void> {
-    try {
-      await api.submitRecovery({ ...route.params, selfie });
-    } catch (error) {
-      // This code means that an earlier attempt succeeded, but its response was lost.
-      if (!hasErrorCode(error, 'recovery_already_submitted')) {
-        throw error;
-      }
-    }
+    await api.submitRecovery({ ...route.params, selfie }).catch(ignoreDuplicateSubmission);
     await queryClient.resetQueries({ queryKey: RECOVERY_QUERY_KEY });
     navigation.popToTop();
   }

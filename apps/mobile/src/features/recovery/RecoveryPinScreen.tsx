@@ -1,11 +1,9 @@
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useApi } from '../../api/use-api.ts';
-import { NewPinEntry } from '../../session/NewPinEntry.tsx';
 import { updateSession, useSessionStore } from '../../session/session-store.ts';
 import { USER_QUERY_KEY } from '../../session/use-user.ts';
-import { StepProgress } from '../identity/index.ts';
-import { useFinishSignIn } from '../sign-in/index.ts';
+import { NewPinStep } from '../sign-in/index.ts';
 import { useRefreshRecoverySession } from './queries.ts';
 
 export function RecoveryPinScreen(): ReactNode {
@@ -13,7 +11,6 @@ export function RecoveryPinScreen(): ReactNode {
   const queryClient = useQueryClient();
   const sessionStore = useSessionStore();
   const refreshSession = useRefreshRecoverySession();
-  const { finishSignIn, biometricsOffer } = useFinishSignIn();
 
   async function savePin(pin: string): Promise<void> {
     const { userId } = await api.completeRecovery({ pin }).catch(async (error: unknown) => {
@@ -23,14 +20,6 @@ export function RecoveryPinScreen(): ReactNode {
     await updateSession(sessionStore, { userId });
     // The user record has the end of the payment block.
     await queryClient.invalidateQueries({ queryKey: USER_QUERY_KEY });
-    finishSignIn(pin);
   }
-
-  return (
-    biometricsOffer ?? (
-      <NewPinEntry onConfirm={savePin}>
-        <StepProgress step="pin" />
-      </NewPinEntry>
-    )
-  );
+  return <NewPinStep isReplacement savePin={savePin} />;
 }

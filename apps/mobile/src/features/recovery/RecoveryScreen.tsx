@@ -1,22 +1,20 @@
 import { useMutation } from '@tanstack/react-query';
-import type { Recovery } from '@wallet/api';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryFallback } from '../../api/QueryFallback.tsx';
 import { useApi } from '../../api/use-api.ts';
 import { useErrorMessages } from '../../i18n/use-error-messages.ts';
 import { type ScreenProps, useAppNavigation } from '../../routes/index.ts';
-import { useSession, useSetRecoveryType } from '../../session/session-store.ts';
+import { useSession } from '../../session/session-store.ts';
 import { Button } from '../../ui/Button.tsx';
 import { ErrorMessage } from '../../ui/messages.tsx';
 import { Screen } from '../../ui/Screen.tsx';
-import { ListSkeleton } from '../../ui/Skeleton.tsx';
-import { StatusView } from '../../ui/StatusView.tsx';
-import { KYC_APPEARANCES } from '../identity/index.ts';
-import { GetHelpButton } from '../support/index.ts';
+import { SummarySkeleton } from '../../ui/SummarySkeleton.tsx';
+import { useHelpHeaderButton } from '../support/index.ts';
+import { PhoneInUse } from './PhoneInUse.tsx';
 import { useNeedsCode, useRecovery } from './queries.ts';
 import { RecoveryIntroduction } from './RecoveryIntroduction.tsx';
+import { RecoveryStatus } from './RecoveryStatus.tsx';
 
 function SendCodeButton(): ReactNode {
   const { t } = useTranslation();
@@ -37,51 +35,6 @@ function SendCodeButton(): ReactNode {
   );
 }
 
-function PhoneInUse(): ReactNode {
-  const { t } = useTranslation();
-  const setRecoveryType = useSetRecoveryType();
-  return (
-    <Screen footer={<Button label={t('recovery.phoneInUse.action')} onPress={() => setRecoveryType(undefined)} />}>
-      <StatusView
-        icon={CircleAlert}
-        tone="warning"
-        title={t('recovery.phoneInUse.title')}
-        description={t('recovery.phoneInUse.description')}
-      >
-        <GetHelpButton />
-      </StatusView>
-    </Screen>
-  );
-}
-
-function ReviewStatus({ recovery, onResubmit }: { recovery: Recovery; onResubmit: () => void }): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const { status, rejectionReason } = recovery;
-  const { icon, tone } = KYC_APPEARANCES[status];
-  const footer = (
-    <>
-      {status === 'approved' && (
-        <Button label={t('recovery.pinStep.title')} onPress={() => navigation.navigate('RecoveryPin')} />
-      )}
-      {status === 'rejected' && <Button label={t('common.retry')} onPress={onResubmit} />}
-      {status !== 'approved' && <GetHelpButton />}
-    </>
-  );
-  return (
-    <Screen footer={footer}>
-      <StatusView
-        icon={icon}
-        tone={tone}
-        title={t(`recovery.status.${status}.title`)}
-        description={t(
-          rejectionReason ? `identity.rejectionReasons.${rejectionReason}` : `recovery.status.${status}.description`,
-        )}
-      />
-    </Screen>
-  );
-}
-
 /** Shows the next step of the session's recovery, also after a restart. */
 export function RecoveryScreen({ navigation, route }: ScreenProps<'Recovery'>): ReactNode {
   const { t } = useTranslation();
@@ -89,6 +42,7 @@ export function RecoveryScreen({ navigation, route }: ScreenProps<'Recovery'>): 
   const needsCode = useNeedsCode();
   const hasPin = useSession()?.nextStep === 'unlock';
   const query = useRecovery();
+  useHelpHeaderButton();
 
   function startRequest(): void {
     if (type === 'forgotPin') {
@@ -107,17 +61,14 @@ export function RecoveryScreen({ navigation, route }: ScreenProps<'Recovery'>): 
   if (query.data === undefined) {
     return (
       <Screen>
-        <QueryFallback query={query} skeleton={<ListSkeleton rowCount={3} />} />
+        <QueryFallback query={query} skeleton={<SummarySkeleton />} />
       </Screen>
     );
   }
-  return query.data ? (
-    <ReviewStatus recovery={query.data} onResubmit={startRequest} />
-  ) : (
-    <RecoveryIntroduction
-      type={type}
-      isCodeVerified
-      footer={<Button label={t('common.continue')} onPress={startRequest} />}
-    />
-  );
+  if (query.data === null) {
+    const footer = <Button label={t('common.continue')} onPress={startRequest} />;
+    return <RecoveryIntroduction type={type} isCodeVerified footer={footer} />;
+  }
+  const { status, rejectionReason } = query.data;
+  return <RecoveryStatus type={type} status={status} rejectionReason={rejectionReason} onResubmit={startRequest} />;
 }

@@ -1,4 +1,4 @@
-export { LostPhoneScreen } from './RecoveryIntroduction.tsx';
+export { LostPhoneScreen } from './LostPhoneScreen.tsx';
 export { RecoveryNationalIdScreen } from './RecoveryNationalIdScreen.tsx';
 export { RecoveryIdPhotoScreen, RecoverySelfieScreen } from './RecoveryPhotoScreens.tsx';
 export { RecoveryPinScreen } from './RecoveryPinScreen.tsx';

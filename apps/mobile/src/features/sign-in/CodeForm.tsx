@@ -13,23 +13,26 @@ import { Button } from '../../ui/Button.tsx';
 import { Heading } from '../../ui/Heading.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { ErrorMessage } from '../../ui/messages.tsx';
+import { ShakeView } from '../../ui/motion.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { TextButton } from '../../ui/TextButton.tsx';
 import { SIZES } from '../../ui/tokens.ts';
+import { useHelpHeaderButton } from '../support/index.ts';
 import { CodeInput } from './CodeInput.tsx';
 
 const RESEND_DELAY_SECONDS = 30;
 
-function ResendControl({ onResend }: { onResend: () => void }): ReactNode {
+function ResendControl({ onResend }: { onResend: () => Promise<void> }): ReactNode {
   const { t } = useTranslation();
   const { clock } = useDevice();
-  const [requestedAt, setRequestedAt] = useState(clock.getNow);
-  const remainingSeconds = useRemainingSeconds(addSeconds(requestedAt, RESEND_DELAY_SECONDS), clock);
+  const [availableAt, setAvailableAt] = useState(() => addSeconds(clock.getNow(), RESEND_DELAY_SECONDS));
+  const remainingSeconds = useRemainingSeconds(availableAt, clock);
 
   function resendCode(): void {
-    setRequestedAt(clock.getNow());
-    onResend();
+    setAvailableAt(addSeconds(clock.getNow(), RESEND_DELAY_SECONDS));
+    // A failed request sent no code to wait for.
+    onResend().catch(() => setAvailableAt(clock.getNow()));
   }
   return (
     <Row style={{ minHeight: SIZES.touchTarget }}>
@@ -66,7 +69,12 @@ export function CodeForm({ phone, requestCode, verifyCode, describeError }: Code
       }
     },
   });
-  const codeRequest = useMutation({ mutationFn: requestCode, onMutate: () => verification.reset() });
+  const codeRequest = useMutation({
+    mutationFn: () => requestCode({ phone }),
+    onMutate: () => verification.reset(),
+    onSuccess: () => setCode(''),
+  });
+  useHelpHeaderButton();
 
   function handleChange(nextCode: string): void {
     setCode(nextCode);
@@ -76,6 +84,7 @@ export function CodeForm({ phone, requestCode, verifyCode, describeError }: Code
     }
   }
 
+  const rejection = isDefiniteRejection(verification.error) ? verification.error : null;
   const isComplete = code.length === SIGN_IN_CODE_LENGTH;
   return (
     <Screen
@@ -92,10 +101,12 @@ export function CodeForm({ phone, requestCode, verifyCode, describeError }: Code
         title={t('signIn.codeTitle')}
         description={t('signIn.codeDescription', { phone: formatPhone(phone).replaceAll(' ', '\u00A0') })}
       />
-      <CodeInput code={code} onChange={handleChange} />
+      <ShakeView failure={rejection}>
+        <CodeInput code={code} isInvalid={rejection !== null && code === ''} onChange={handleChange} />
+      </ShakeView>
       <ErrorMessage message={describeError(verification.error ?? codeRequest.error)} />
       {codeRequest.isSuccess && <Banner icon={Check} tone="success" message={t('signIn.resent')} />}
-      <ResendControl onResend={() => codeRequest.mutate({ phone })} />
+      <ResendControl onResend={codeRequest.mutateAsync} />
     </Screen>
   );
 }

@@ -12,6 +12,8 @@ import { Heading } from '../../ui/Heading.tsx';
 import { ErrorMessage } from '../../ui/messages.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { Text } from '../../ui/Text.tsx';
+import { useHapticFeedback } from '../../ui/use-haptic-feedback.ts';
+import { useHelpHeaderButton } from '../support/index.ts';
 
 const phoneFormSchema = object({ phone: buildParsedField(parsePhone, 'invalid_phone') });
 
@@ -40,7 +42,15 @@ export function PhoneForm({
   });
   const hasCountryCode = useWatch({ control, name: 'phone' }).includes('+');
   const codeRequest = useMutation({ mutationFn: requestCode });
-  const submitForm = handleSubmit((form) => codeRequest.mutate(form, { onSuccess: () => onSent(form.phone) }));
+  useHapticFeedback(codeRequest.isError ? 'failure' : undefined);
+  useHelpHeaderButton();
+
+  const submitForm = handleSubmit((form) => {
+    // The return key works while the button is busy, and each request sends an SMS.
+    if (!codeRequest.isPending) {
+      codeRequest.mutate(form, { onSuccess: () => onSent(form.phone) });
+    }
+  });
 
   const footer = (
     <>

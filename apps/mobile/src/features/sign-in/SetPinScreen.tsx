@@ -2,16 +2,13 @@ import { isDefiniteRejection } from '@wallet/api';
 import type { ReactNode } from 'react';
 import { useApi } from '../../api/use-api.ts';
 import { useAppLock } from '../../session/app-lock.tsx';
-import { NewPinEntry } from '../../session/NewPinEntry.tsx';
 import { useRefreshNextStep } from '../../session/use-refresh-next-step.ts';
-import { StepProgress } from '../identity/index.ts';
-import { useFinishSignIn } from './use-finish-sign-in.tsx';
+import { NewPinStep } from './NewPinStep.tsx';
 
 export function SetPinScreen(): ReactNode {
   const api = useApi();
   const { setLockStatus } = useAppLock();
   const refreshNextStep = useRefreshNextStep();
-  const { finishSignIn, biometricsOffer } = useFinishSignIn();
 
   async function savePin(pin: string): Promise<void> {
     try {
@@ -24,14 +21,6 @@ export function SetPinScreen(): ReactNode {
       refreshNextStep();
       throw error;
     }
-    finishSignIn(pin);
   }
-
-  return (
-    biometricsOffer ?? (
-      <NewPinEntry onConfirm={savePin}>
-        <StepProgress step="pin" />
-      </NewPinEntry>
-    )
-  );
+  return <NewPinStep savePin={savePin} />;
 }

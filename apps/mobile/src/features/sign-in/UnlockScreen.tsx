@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/use-api.ts';
 import { useDevice } from '../../device/device-services.ts';
 import { PinChallenge } from '../../session/PinChallenge.tsx';
+import { useHelpHeaderButton } from '../support/index.ts';
 import { useFinishSignIn } from './use-finish-sign-in.tsx';
 
 export function UnlockScreen(): ReactNode {
@@ -11,6 +12,7 @@ export function UnlockScreen(): ReactNode {
   const { haptics } = useDevice();
   const { finishSignIn, biometricsOffer } = useFinishSignIn();
   const [error, setError] = useState<unknown>(null);
+  useHelpHeaderButton();
 
   async function unlockSession(pin: string): Promise<void> {
     try {

@@ -1,7 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native';
-import { dropConnection, stubRoute } from '../../../test/api-stub.ts';
-import { enterPin, fillField, findButton, pressControl } from '../../../test/app-driver.tsx';
-import { PIN } from '../../../test/records.ts';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { buildErrorResponse, dropConnection, stubRoute, withholdResponse } from '../../../test/api-stub.ts';
+import { enterPin, fillField, findButton, pressControl, pressControls } from '../../../test/app-driver.tsx';
+import { buildUser, PIN } from '../../../test/records.ts';
 import { startApp } from '../../../test/start-app.ts';
 
 function startAtStep(nextStep, options) {
@@ -47,6 +47,32 @@ describe('signing in', () => {
     device.advanceClock(30);
 
     expect(await findButton('Send a new code')).toBeOnTheScreen();
+  });
+
+  it('offers a new code at once after a request for one has failed', async () => {
+    stubRoute('POST', '/auth/code', () => ({}));
+    const { device } = await submitPhone();
+    await screen.findByText('You can ask for a new code in 0:30');
+    device.advanceClock(30);
+    stubRoute('POST', '/auth/code', dropConnection);
+
+    await pressControl('Send a new code');
+
+    await screen.findByText("Can't sign in, retry");
+    expect(await findButton('Send a new code')).toBeOnTheScreen();
+  });
+
+  it('ignores the return key while the code is being sent', async () => {
+    const codeRoute = stubRoute('POST', '/auth/code', withholdResponse);
+    await submitPhone();
+    await screen.findByRole('button', { name: 'Send code', busy: true });
+
+    await fireEvent(screen.getByLabelText('Phone number'), 'submitEditing');
+
+    // This later response shows that the stub has received every earlier request.
+    await pressControl('Get help');
+    await findButton(/^Email us/);
+    expect(codeRoute).toHaveBeenCalledTimes(1);
   });
 
   it('submits a pasted code without another tap', async () => {
@@ -114,6 +140,34 @@ describe('Identity', () => {
   });
 });
 
+describe('Identity after a rejection', () => {
+  async function reviewRejectedDetails() {
+    stubRoute('GET', '/me', () => buildUser({ kycStatus: 'rejected', kycRejectionReason: 'unreadablePhoto' }));
+    stubRoute('GET', '/me/details', () => ({ fullName: 'Ana Mejía', nationalId: '12345678-4', dob: '1991-04-03' }));
+    await startApp();
+    await pressControls('Profile', 'Personal details');
+    await screen.findByText('12345678-4');
+    await pressControls('Identity, Not verified', 'Send my ID again');
+  }
+
+  it('starts with the rejected details', async () => {
+    await reviewRejectedDetails();
+
+    expect(await screen.findByLabelText(/^Date of birth \(/)).toHaveDisplayValue('03/04/1991');
+  });
+
+  it('shows the review when an earlier attempt was already received', async () => {
+    stubRoute('POST', '/kyc', () => buildErrorResponse('kyc_already_submitted'));
+    await reviewRejectedDetails();
+    await pressControls('Continue', 'Take photo', 'Continue', 'Take photo');
+    stubRoute('GET', '/me', () => buildUser({ kycStatus: 'pending' }));
+
+    await pressControl('Send for review');
+
+    expect(await screen.findByText('Our team is checking')).toBeOnTheScreen();
+  });
+});
+
 describe('Set PIN', () => {
   it('starts again when the two entries differ', async () => {
     await startAtStep('setPin');
@@ -132,6 +186,6 @@ describe('Set PIN', () => {
 
     await enterPin('802461');
 
-    await waitFor(() => expect(screen.getByText('No activity yet')).toBeOnTheScreen());
+    expect(await screen.findByText('No activity yet')).toBeOnTheScreen();
   });
 });

@@ -10,6 +10,7 @@ import { QueryFallback } from '../../api/QueryFallback.tsx';
 import { useDevice } from '../../device/device-services.ts';
 import type { ScreenProps } from '../../routes/index.ts';
 import { Card } from '../../ui/Card.tsx';
+import { CardSkeleton } from '../../ui/CardSkeleton.tsx';
 import { Heading } from '../../ui/Heading.tsx';
 import { Icon } from '../../ui/Icon.tsx';
 import { IconCircle } from '../../ui/IconCircle.tsx';
@@ -17,8 +18,8 @@ import { ListRow } from '../../ui/ListRow.tsx';
 import { ErrorMessage } from '../../ui/messages.tsx';
 import { SafetyNote } from '../../ui/SafetyNote.tsx';
 import { Screen } from '../../ui/Screen.tsx';
-import { ListSkeleton } from '../../ui/Skeleton.tsx';
 import { Text } from '../../ui/Text.tsx';
+import { CommonProblems } from './CommonProblems.tsx';
 import { useSupportInfo } from './use-support-info.ts';
 
 function ContactOptions({ phone, email, subject }: SupportInfo & { subject: string }): ReactNode {
@@ -72,9 +73,10 @@ export function HelpScreen({ route }: ScreenProps<'Help'>): ReactNode {
       {query.data ? (
         <ContactOptions {...query.data} subject={subject} />
       ) : (
-        <QueryFallback query={query} skeleton={<ListSkeleton rowCount={2} />} />
+        <QueryFallback query={query} skeleton={<CardSkeleton cardCount={1} rowCount={2} />} />
       )}
       <SafetyNote message={t('support.safetyNote')} />
+      <CommonProblems />
     </Screen>
   );
 }

@@ -3,6 +3,10 @@ export const en = {
   request: 'Request data deletion',
   balanceTitle: 'Withdraw your money first',
   balanceDescription: 'Your balance must be zero before we can delete your data.',
+  balanceActions: {
+    personal: { USD: 'Withdraw your dollars', BTC: 'Send your bitcoin' },
+    business: { USD: 'Withdraw the business’s dollars', BTC: 'Send the business’s bitcoin' },
+  },
   openWallet: 'Go to my wallet',
   pendingTitle: 'Something is still pending',
   openHistory: 'See my history',
@@ -21,6 +25,7 @@ export const en = {
     },
   },
   confirm: 'Delete my data',
+  offline: 'Reconnect to send your request.',
   prompt: 'To close your wallet and delete your data',
   requestedTitle: 'We received your request',
   requestedDescription: 'You’re signed out everywhere. We’ll erase your data by {{date}}.',
@@ -28,9 +33,13 @@ export const en = {
 
 export const es: typeof en = {
   title: 'Eliminación de datos',
-  request: 'Solicitar eliminar mis datos',
+  request: 'Solicitar eliminación de datos',
   balanceTitle: 'Primero retira tu dinero',
   balanceDescription: 'Tu saldo debe estar en cero para que podamos eliminar tus datos.',
+  balanceActions: {
+    personal: { USD: 'Retira tus dólares', BTC: 'Envía tu bitcoin' },
+    business: { USD: 'Retira los dólares del negocio', BTC: 'Envía el bitcoin del negocio' },
+  },
   openWallet: 'Ir a mi billetera',
   pendingTitle: 'Aún hay algo pendiente',
   openHistory: 'Ver mi historial',
@@ -38,7 +47,7 @@ export const es: typeof en = {
   description: 'Una vez borrados, no se pueden recuperar. Después podrás registrarte de nuevo.',
   facts: {
     closed: {
-      title: 'Tu billetera se cierra ya',
+      title: 'Tu billetera se cierra hoy',
       description: 'Se cierran tus sesiones y no podrás recibir pagos. Deja de usar tus direcciones bitcoin.',
     },
     erased: { title: 'Borramos tu perfil', description: 'Tu teléfono, PIN, dispositivos, fotos del DUI y selfis.' },
@@ -49,6 +58,7 @@ export const es: typeof en = {
     },
   },
   confirm: 'Eliminar mis datos',
+  offline: 'Conéctate para enviar tu solicitud.',
   prompt: 'Para cerrar tu billetera y eliminar tus datos',
   requestedTitle: 'Recibimos tu solicitud',
   requestedDescription: 'Cerramos todas tus sesiones. Borraremos tus datos a más tardar el {{date}}.',

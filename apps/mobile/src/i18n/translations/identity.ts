@@ -6,6 +6,7 @@ export const en = {
   nationalId: 'ID number (DUI)',
   birthDate: 'Date of birth (day, month, year)',
   birthDatePlaceholder: 'DD/MM/YYYY',
+  privacyNote: 'We store your ID number and photos encrypted. Other users see only your first name and last initial.',
   idPhoto: {
     title: 'Take a photo of your\u00A0ID\u00A0card',
     description: 'We use it to confirm that this wallet is yours.',
@@ -30,6 +31,7 @@ export const en = {
     lighting: 'No glare or shadows',
     clarity: 'The name and number are clear',
   },
+  photoCheck: { title: 'Check your photo', description: 'A clear photo saves you a second try.' },
   takePhoto: 'Take photo',
   upload: 'Upload instead',
   replacePhoto: 'Use another photo',
@@ -60,6 +62,20 @@ export const en = {
     detailsMismatch: 'Your details didn’t match your ID card.',
     duplicateId: 'Another wallet already uses this ID number.',
   },
+  rejectionAdvice: {
+    unreadablePhoto: 'Take it again in good light, with no glare.',
+    selfieMismatch: 'Take a new selfie with your whole face visible.',
+    detailsMismatch: 'Type them exactly as your ID card shows them.',
+    duplicateId: 'Check the number. If it’s right, contact us.',
+  },
+  submission: 'Your details, ID photo and selfie',
+  review: {
+    submitted: 'Sent for review',
+    pending: { title: 'Our team is checking', description: 'The result will appear here' },
+    approved: { title: 'Approved', description: 'Everything matches' },
+    rejected: { title: 'Not approved', description: 'You can try again' },
+  },
+  lastStep: { title: 'Use your money', description: 'Send, receive, convert and withdraw' },
 };
 
 export const es: typeof en = {
@@ -70,6 +86,7 @@ export const es: typeof en = {
   nationalId: 'Número de DUI',
   birthDate: 'Fecha de nacimiento',
   birthDatePlaceholder: 'DD/MM/AAAA',
+  privacyNote: 'Guardamos tu DUI y tus fotos cifrados. Otros usuarios solo ven tu nombre y la inicial de tu apellido.',
   idPhoto: {
     title: 'Toma una foto de tu DUI',
     description: 'La usamos para confirmar que esta billetera es tuya.',
@@ -94,6 +111,7 @@ export const es: typeof en = {
     lighting: 'Sin reflejos ni sombras',
     clarity: 'Se leen el nombre y el número',
   },
+  photoCheck: { title: 'Revisa tu foto', description: 'Si se ve bien, no tendrás que repetirla.' },
   takePhoto: 'Tomar foto',
   upload: 'Subir una foto',
   replacePhoto: 'Usar otra foto',
@@ -124,4 +142,18 @@ export const es: typeof en = {
     detailsMismatch: 'Tus datos no coinciden con tu DUI.',
     duplicateId: 'Otra billetera ya usa este número de DUI.',
   },
+  rejectionAdvice: {
+    unreadablePhoto: 'Tómala de nuevo con buena luz y sin reflejos.',
+    selfieMismatch: 'Tómate otra selfi en la que se vea toda tu cara.',
+    detailsMismatch: 'Escríbelos tal como aparecen en tu DUI.',
+    duplicateId: 'Revisa el número. Si está bien, contáctanos.',
+  },
+  submission: 'Tus datos, tu DUI y tu selfi',
+  review: {
+    submitted: 'Solicitud enviada',
+    pending: { title: 'La estamos revisando', description: 'Aquí verás el resultado' },
+    approved: { title: 'Aprobada', description: 'Todo coincide' },
+    rejected: { title: 'No aprobada', description: 'Puedes intentarlo de nuevo' },
+  },
+  lastStep: { title: 'Usa tu dinero', description: 'Envía, recibe, convierte y retira' },
 };

@@ -1,6 +1,7 @@
 export const en = {
   enterTitle: 'Enter your PIN',
   createTitle: 'Create your PIN',
+  replaceTitle: 'Create your new PIN',
   createDescription: 'You’ll use it to confirm every payment.',
   confirmTitle: 'Confirm your PIN',
   confirmDescription: 'Enter the same 6 digits again.',
@@ -33,6 +34,7 @@ export const en = {
 export const es: typeof en = {
   enterTitle: 'Ingresa tu PIN',
   createTitle: 'Crea tu PIN',
+  replaceTitle: 'Crea tu PIN nuevo',
   createDescription: 'Lo usarás para confirmar cada pago.',
   confirmTitle: 'Confirma tu PIN',
   confirmDescription: 'Repite los mismos 6 dígitos.',
@@ -40,7 +42,7 @@ export const es: typeof en = {
   progress: '{{digitCount}} de {{total}} dígitos ingresados',
   lockedTitle: 'Cuenta bloqueada',
   lockedDescription:
-    'Por demasiados PIN incorrectos, tu cuenta se bloqueó por {{minutes}} min. Tu dinero está seguro y aún puedes recibir pagos.',
+    'Bloqueamos tu cuenta por {{minutes}} min tras varios PIN incorrectos. Tu dinero está seguro y aún puedes recibir pagos.',
   biometrics: {
     name: {
       faceId: 'Face ID',

@@ -5,14 +5,17 @@ export const en = {
     title: 'Reset your PIN',
     codeStep: { title: 'Confirm your number', description: 'We’ll text you a code.' },
     photoStep: { title: 'Take a selfie', description: 'Our team compares it with your ID.' },
+    submission: 'Your selfie',
   },
   lostPhone: {
     link: 'Lost your number?',
     title: 'Move your wallet to a new number',
     codeStep: { title: 'Confirm your new number', description: 'We’ll text you a code.' },
     photoStep: { title: 'Send your ID and a selfie', description: 'Our team compares them with your account.' },
+    submission: 'Your ID photo and selfie',
   },
   pinStep: { title: 'Create a new PIN', description: 'Your other devices are signed out.' },
+  lastStep: { title: 'Open your wallet', description: 'With a new PIN' },
   blockNote:
     'To protect you, sending, converting and withdrawing pause for 24 hours afterwards. You can still get paid.',
   blockedUntil: 'To protect your recovered account, payments are paused until {{time}}',
@@ -23,7 +26,9 @@ export const en = {
   phoneInUse: {
     title: 'This number already has a wallet',
     description: 'If it’s yours, open it with its PIN. Otherwise, start again with another number.',
-    action: 'Enter PIN',
+    enterPin: 'Enter PIN',
+    useAnotherPhone: 'Use another number',
+    signOutMessage: 'You’ll start again with another number.',
   },
   status: {
     pending: {
@@ -42,24 +47,29 @@ export const es: typeof en = {
     title: 'Restablece tu PIN',
     codeStep: { title: 'Confirma tu número', description: 'Te enviaremos un código.' },
     photoStep: { title: 'Tómate una selfi', description: 'Nuestro equipo la compara con tu DUI.' },
+    submission: 'Tu selfi',
   },
   lostPhone: {
     link: '¿Perdiste tu número?',
     title: 'Pasa tu billetera a un número nuevo',
     codeStep: { title: 'Confirma el número nuevo', description: 'Te enviaremos un código.' },
     photoStep: { title: 'Envía tu DUI y una selfi', description: 'Nuestro equipo los compara con tu cuenta.' },
+    submission: 'La foto de tu DUI y tu selfi',
   },
   pinStep: { title: 'Crea un PIN nuevo', description: 'Se cierra la sesión en tus otros dispositivos.' },
+  lastStep: { title: 'Abre tu billetera', description: 'Con un PIN nuevo' },
   blockNote: 'Para protegerte, después no podrás enviar, convertir ni retirar por 24 horas. Sí podrás recibir pagos.',
   blockedUntil: 'Para proteger tu cuenta recuperada, los pagos están en pausa hasta el {{time}}',
-  newPhoneDescription: 'Le enviaremos un código. Tu billetera pasará a él tras nuestra revisión.',
+  newPhoneDescription: 'Te enviaremos un código. Tu billetera pasará a ese número después de nuestra revisión.',
   nationalIdTitle: '¿Cuál es tu número de DUI?',
   nationalIdDescription: 'Lo usamos para encontrar tu billetera.',
   leaveMessage: 'Si ya enviaste tus fotos, tendrás que enviarlas de nuevo.',
   phoneInUse: {
     title: 'Este número ya tiene una billetera',
     description: 'Si es tuya, ábrela con su PIN. Si no, empieza de nuevo con otro número.',
-    action: 'Ingresar PIN',
+    enterPin: 'Ingresar PIN',
+    useAnotherPhone: 'Usar otro número',
+    signOutMessage: 'Empezarás de nuevo con otro número.',
   },
   status: {
     pending: {
