@@ -55,13 +55,13 @@ test('withdraw code', async ({ app, backend }) => {
   await user.api.updateWallet({ receiveAs: 'USD' });
   await app.openApp(user);
   await openDestination(app, (await createWithdrawLink(backend)).lnurl);
-  await app.waitForText(t('receive.redeem.confirm'));
+  await app.waitForText(t('redeem.confirm'));
   await app.captureScreen('lnurl-withdraw');
-  await app.pressControl(t('receive.redeem.changeAmount'));
+  await app.pressControl(t('redeem.changeAmount'));
   await app.pressKeys('9000');
   await app.captureScreen('lnurl-withdraw-amount');
   await app.pressControl(t('common.continue'));
-  await app.pressControl(t('receive.redeem.confirm'));
+  await app.pressControl(t('redeem.confirm'));
   await app.waitForText(t('receive.paid.USD'));
   await app.captureScreen('lnurl-withdraw-paid');
 });
@@ -71,23 +71,23 @@ test('unpaid withdraw codes', async ({ app, backend }) => {
   const { lnurl, url } = await createWithdrawLink(backend, { behavior: 'error', failingStep: 'callback' });
   await app.openApp(await backend.createUser());
   await openDestination(app, lnurl);
-  await app.pressControl(t('receive.redeem.confirm'));
-  await app.waitForText(t('receive.redeem.failed'));
+  await app.pressControl(t('redeem.confirm'));
+  await app.waitForText(t('redeem.failed'));
   await app.captureScreen('lnurl-withdraw-failed');
 
   await page.route(`${url}/callback*`, (route) => route.fulfill({ json: { status: 'OK' } }));
   await app.pressControl(t('common.retry'));
-  await app.waitForText(t('receive.redeem.waiting.title'));
+  await app.waitForText(t('redeem.waiting.title'));
   await app.captureScreen('lnurl-withdraw-waiting');
   await backend.callSimulator('POST', '/clock', { advanceSeconds: 16 * 60 });
-  await app.waitForText(t('receive.redeem.expired.title'));
+  await app.waitForText(t('redeem.expired.title'));
   await app.captureScreen('lnurl-withdraw-expired');
 
   await app.pressControl(t('common.done'));
   const emptyRequest = { tag: 'withdrawRequest', callback: url, k1: 'k1', minWithdrawable: 0, maxWithdrawable: 0 };
   await page.route(url, (route) => route.fulfill({ json: emptyRequest }));
   await openDestination(app, lnurl);
-  await app.waitForText(t('receive.redeem.empty.title'));
+  await app.waitForText(t('redeem.empty.title'));
   await app.captureScreen('lnurl-withdraw-empty');
 });
 

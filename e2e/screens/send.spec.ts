@@ -7,7 +7,7 @@ test('recipient', async ({ app, demoUser }) => {
   await app.pressControl(t('send.title'));
   await app.waitForText(t('send.recent'));
   await app.captureScreen('send-recipient-contacts-prompt');
-  await app.pressControl(t('send.allowContacts'));
+  await app.pressControl(t('contacts.allow'));
   await app.waitForText('Beatriz Alas');
   await app.captureScreen('send-recipient');
 
@@ -25,7 +25,7 @@ test('denied permissions', async ({ app, demoUser }) => {
   app.setAcceptingDialogs(false);
   await app.openApp(demoUser);
   await app.pressControl(t('send.title'));
-  await app.pressControl(t('send.allowContacts'));
+  await app.pressControl(t('contacts.allow'));
   await app.captureScreen('send-recipient-contacts-denied');
   await app.pressControl(t('scan.title'));
   await app.captureScreen('scan-camera-prompt');

@@ -64,7 +64,12 @@ export function createFakeDevice({
     camera: createFakeCamera((listener) => subscribeTo('scan', listener)),
     clipboard: { readText: async () => state.clipboardText, writeText: async (text) => (state.clipboardText = text) },
     clock: { getNow: () => new Date(getTimeMs() + state.clockOffsetMs) },
-    contacts: { ...createFakePermission(), listEntries: jest.fn(async () => []) },
+    contacts: {
+      ...createFakePermission(),
+      listEntries: jest.fn(async () => []),
+      hasLimitedAccess: jest.fn(async () => false),
+      requestMoreEntries: jest.fn(async () => {}),
+    },
     datePicker: { DatePicker: FakeDatePicker },
     deviceName: 'Pixel 8',
     documents: {

@@ -39,6 +39,10 @@ export interface AddressBookEntry {
 
 export interface ContactsService extends PermissionService {
   listEntries: () => Promise<AddressBookEntry[]>;
+  /** Returns true if the user has shared only selected contacts, which iOS 18 and later offer. */
+  hasLimitedAccess: () => Promise<boolean>;
+  /** Shows the system's picker, in which the user extends a limited selection. */
+  requestMoreEntries: () => Promise<unknown>;
 }
 
 export interface Confirmation {

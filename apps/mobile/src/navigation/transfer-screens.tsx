@@ -6,19 +6,16 @@ import {
   ReceiveAsOverrideScreen,
   ReceiveAsSettingScreen,
   ReceiveScreen,
-  RedeemAmountScreen,
-  RedeemScreen,
 } from '../features/receive/index.ts';
+import { RedeemAmountScreen, RedeemScreen } from '../features/redeem/index.ts';
 import { ScanScreen } from '../features/scan/index.ts';
 import {
-  OnchainSpeedScreen,
   SendAmountScreen,
   SendBitcoinAmountScreen,
-  SendCommentScreen,
   SendRecipientScreen,
   SendResultScreen,
-  SendReviewScreen,
 } from '../features/send/index.ts';
+import { OnchainSpeedScreen, SendCommentScreen, SendReviewScreen } from '../features/send-review/index.ts';
 import { NO_HEADER_OPTIONS, SHEET_OPTIONS, Stack, type StackOptions } from './stack.ts';
 
 /** The screens of Send and Receive. */
@@ -46,12 +43,8 @@ export function renderTransferScreens(t: TFunction, { buildFlowOptions }: StackO
         component={BusinessCodeScreen}
         options={buildFlowOptions(t('business.poster.title'))}
       />
-      <Stack.Screen name="Redeem" component={RedeemScreen} options={{ title: t('receive.redeem.title') }} />
-      <Stack.Screen
-        name="RedeemAmount"
-        component={RedeemAmountScreen}
-        options={{ title: t('receive.redeem.changeAmount') }}
-      />
+      <Stack.Screen name="Redeem" component={RedeemScreen} options={{ title: t('redeem.title') }} />
+      <Stack.Screen name="RedeemAmount" component={RedeemAmountScreen} options={{ title: t('redeem.changeAmount') }} />
     </>
   );
 }

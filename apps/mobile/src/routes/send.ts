@@ -7,6 +7,8 @@ export interface SendReviewParams extends Omit<TransferPreviewRequest, 'currency
   currency?: Currency;
   /** What the recipient must get, whichever balance pays. */
   fixedSats?: number;
+  /** The dollars that were typed for `payRequest`. If the rate has changed, the dollar balance keeps them, not `fixedSats`. */
+  fixedCents?: number;
   /** The LNURL-pay service that issues the invoice. `initialNote` is then also its comment. */
   payRequest?: PayRequest;
   initialNote?: string;

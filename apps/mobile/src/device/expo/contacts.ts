@@ -4,6 +4,8 @@ import { createPermissionService } from './permissions.ts';
 
 export const contacts: ContactsService = {
   ...createPermissionService(getPermissionsAsync, requestPermissionsAsync),
+  hasLimitedAccess: async () => (await getPermissionsAsync()).accessPrivileges === 'limited',
+  requestMoreEntries: () => Contact.presentAccessPicker(),
   async listEntries() {
     const details = await Contact.getAllDetails([ContactField.FULL_NAME, ContactField.PHONES]);
     return details.map(({ fullName, phones }) => ({

@@ -1,80 +1,27 @@
-import { hasErrorCode, type Quote } from '@wallet/api';
-import { formatAmount, getInputCurrency, getOtherCurrency } from '@wallet/domain';
 import { useMachine } from '@xstate/react';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import TimerOff from 'lucide-react-native/icons/timer-off';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsBefore } from '../../api/countdown.ts';
 import { useApi } from '../../api/use-api.ts';
 import { useErrorMessages } from '../../i18n/use-error-messages.ts';
-import { type ScreenProps, useAppNavigation } from '../../routes/index.ts';
+import type { ScreenProps } from '../../routes/index.ts';
 import { useBiometricIcon } from '../../session/use-biometrics.ts';
-import { Banner } from '../../ui/Banner.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { ErrorMessage, FooterNote } from '../../ui/messages.tsx';
-import { StatusView } from '../../ui/StatusView.tsx';
 import { PaymentGate } from '../availability/index.ts';
-import { useSubmitPayment } from '../payments/index.ts';
 import { usePaymentRestriction, WalletScreen } from '../wallet/index.ts';
 import { convertMachine } from './convert-machine.ts';
+import { ExpiredQuoteFooter } from './ExpiredQuoteFooter.tsx';
 import { QuoteCountdown } from './QuoteCountdown.tsx';
+import { QuoteFailure } from './QuoteFailure.tsx';
 import { QuoteSkeleton, QuoteSummary } from './QuoteSummary.tsx';
 import { useFinishConversion } from './use-finish-conversion.ts';
-
-function useSubmitConversion(walletId: string | undefined): (quote: Quote) => Promise<string | null> {
-  const { t } = useTranslation();
-  const api = useApi();
-  const submitPayment = useSubmitPayment();
-  return ({ id, direction, inputAmount, outputAmount, rate }) => {
-    const currency = getInputCurrency(direction);
-    const amounts = {
-      input: formatAmount(inputAmount, currency),
-      output: formatAmount(outputAmount, getOtherCurrency(currency)),
-    };
-    return submitPayment({
-      walletId,
-      description: t('convert.authorize', amounts),
-      expectedTransaction: {
-        type: 'convert',
-        rail: 'internal',
-        currency,
-        amount: inputAmount,
-        outputAmount,
-        rateUsdPerBtc: rate,
-      },
-      sendRequest: (request) => api.createConversion({ ...request, quoteId: id }),
-    });
-  };
-}
-
-function QuoteFailure({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const description = useErrorMessages().describeError(error) ?? '';
-  const canRetry = !hasErrorCode(error, 'conversion_limit_exceeded', 'conversion_too_small');
-  const footer = (
-    <>
-      <Button
-        variant={canRetry ? 'secondary' : 'primary'}
-        label={t('convert.changeAmount')}
-        onPress={() => navigation.goBack()}
-      />
-      {canRetry && <Button icon={RefreshCw} label={t('convert.refresh')} onPress={onRetry} />}
-    </>
-  );
-  return (
-    <WalletScreen footer={footer}>
-      <StatusView icon={CircleAlert} tone="warning" title={t('convert.quoteFailed')} description={description} />
-    </WalletScreen>
-  );
-}
+import { useSubmitConversion } from './use-submit-conversion.ts';
 
 export function ConvertQuoteScreen({ route }: ScreenProps<'ConvertQuote'>): ReactNode {
   const { t } = useTranslation();
   const { request, withdrawal } = route.params;
-  const { describeCode, describeError } = useErrorMessages();
+  const { describeError } = useErrorMessages();
   const api = useApi();
   const restriction = usePaymentRestriction();
   const biometricIcon = useBiometricIcon();
@@ -95,42 +42,35 @@ export function ConvertQuoteScreen({ route }: ScreenProps<'ConvertQuote'>): Reac
     }
   }, [isOverdue, sendEvent]);
 
-  if (state.matches('quoteFailed')) {
-    return <QuoteFailure error={error} onRetry={() => sendEvent({ type: 'refresh' })} />;
+  function refreshQuote(): void {
+    sendEvent({ type: 'refresh' });
   }
-  const isConfirmable = state.matches('locked') || state.matches('submitting');
-  const buttonProps = {
-    isDisabled: restriction !== null,
-    isBusy: state.matches('quoting') || state.matches('submitting'),
-  };
-  const footer = (
+
+  const footer = state.matches('expired') ? (
+    <ExpiredQuoteFooter onRefresh={refreshQuote} />
+  ) : (
     <>
+      {quote && !state.matches('quoting') && <QuoteCountdown expiresAt={quote.expiresAt} />}
       <ErrorMessage message={describeError(error)} isCentered />
-      {state.matches('expired') && <Banner icon={TimerOff} message={describeCode('quote_expired')} />}
       <FooterNote message={restriction} />
-      {state.can({ type: 'refresh' }) ? (
-        <Button
-          {...buttonProps}
-          icon={RefreshCw}
-          label={t('convert.refresh')}
-          onPress={() => sendEvent({ type: 'refresh' })}
-        />
-      ) : (
-        <Button
-          {...buttonProps}
-          icon={biometricIcon}
-          label={t('convert.confirm')}
-          onPress={() => sendEvent({ type: 'confirm' })}
-        />
-      )}
+      <Button
+        icon={biometricIcon}
+        label={t('convert.confirm')}
+        isDisabled={restriction !== null}
+        isBusy={!state.matches('locked')}
+        onPress={() => sendEvent({ type: 'confirm' })}
+      />
     </>
   );
   return (
     <PaymentGate walletId={request.walletId} features={['conversion']}>
-      <WalletScreen footer={footer}>
-        {quote ? <QuoteSummary quote={quote} walletId={request.walletId} /> : <QuoteSkeleton />}
-        {quote && isConfirmable && <QuoteCountdown expiresAt={quote.expiresAt} />}
-      </WalletScreen>
+      {state.matches('quoteFailed') ? (
+        <QuoteFailure error={error} onRetry={refreshQuote} />
+      ) : (
+        <WalletScreen footer={footer}>
+          {quote ? <QuoteSummary quote={quote} walletId={request.walletId} /> : <QuoteSkeleton />}
+        </WalletScreen>
+      )}
     </PaymentGate>
   );
 }

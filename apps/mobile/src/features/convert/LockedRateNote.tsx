@@ -1,16 +1,15 @@
-import { QUOTE_LIFETIME_SECONDS } from '@wallet/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRemainingSeconds } from '../../api/countdown.ts';
 import { Column, Row } from '../../ui/layout.tsx';
 import { ProgressBar } from '../../ui/ProgressBar.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { formatRate } from '../transactions/index.ts';
+import { useQuoteCountdown } from './use-quote-expiry.ts';
 
 /** A quote's rate and countdown, short enough for a footer, where they are always visible. */
 export function LockedRateNote({ rate, expiresAt }: { rate: number; expiresAt: string }): ReactNode {
   const { t } = useTranslation();
-  const seconds = Math.min(useRemainingSeconds(expiresAt), QUOTE_LIFETIME_SECONDS);
+  const { seconds, fraction } = useQuoteCountdown(expiresAt);
   return (
     <Column gap={4}>
       <Row wraps justify="space-between" style={{ columnGap: 12 }}>
@@ -21,7 +20,7 @@ export function LockedRateNote({ rate, expiresAt }: { rate: number; expiresAt: s
           {`${t('convert.rateLocked')} · ${t('convert.secondsLeft', { seconds })}`}
         </Text>
       </Row>
-      <ProgressBar fraction={seconds / QUOTE_LIFETIME_SECONDS} />
+      <ProgressBar fraction={fraction} />
     </Column>
   );
 }

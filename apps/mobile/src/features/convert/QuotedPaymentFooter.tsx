@@ -5,8 +5,9 @@ import { useBiometricIcon } from '../../session/use-biometrics.ts';
 import { Button } from '../../ui/Button.tsx';
 import { ErrorMessage, FooterNote } from '../../ui/messages.tsx';
 import { usePaymentRestriction } from '../wallet/index.ts';
-import { ExpiredQuoteFooter, useIsQuoteExpired } from './ExpiredQuoteFooter.tsx';
+import { ExpiredQuoteFooter } from './ExpiredQuoteFooter.tsx';
 import { LockedRateNote } from './LockedRateNote.tsx';
+import { useIsQuoteExpired } from './use-quote-expiry.ts';
 
 interface QuotedPaymentFooterProps {
   label: string;

@@ -39,7 +39,7 @@ export const convertMachine = setup({
     quoteFailed: { on: { refresh: 'quoting' } },
     locked: { on: { confirm: 'submitting', expire: 'expired' } },
     expired: { on: { refresh: 'quoting' } },
-    // `expire` is ignored here: once the request may have left, only the server decides whether it was in time.
+    // `expire` is ignored here: once the request may have been sent, only the server decides whether it was in time.
     submitting: {
       entry: assign({ error: null }),
       invoke: {

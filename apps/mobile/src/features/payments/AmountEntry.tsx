@@ -4,12 +4,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useErrorMessages } from '../../i18n/use-error-messages.ts';
 import { Button } from '../../ui/Button.tsx';
-import { Keypad } from '../../ui/Keypad.tsx';
 import { Column } from '../../ui/layout.tsx';
 import { FooterNote } from '../../ui/messages.tsx';
 import { useIsCompact } from '../../ui/theme.ts';
 import { PaymentGate } from '../availability/index.ts';
 import { usePaymentRestriction, useWallet, WalletScreen } from '../wallet/index.ts';
+import { AmountKeypad } from './AmountKeypad.tsx';
 import { BalanceSelector } from './BalanceSelector.tsx';
 import { TypedAmount } from './TypedAmount.tsx';
 import type { AmountInput } from './use-amount-input.ts';
@@ -56,7 +56,7 @@ export function AmountEntry({
 
   const footer = (
     <>
-      <Keypad onKeyPress={input.pressKey} extraKey={input.unit === 'USD' ? 'decimalPoint' : undefined} />
+      <AmountKeypad input={input} />
       <FooterNote message={restriction} />
       <Button
         label={t('common.review')}

@@ -20,16 +20,17 @@ interface TypedAmountProps {
 export function TypedAmount({ input, errorMessage, hint }: TypedAmountProps): ReactNode {
   const { t } = useTranslation();
   const isCompact = useIsCompact();
-  const { secondaryAmount } = input;
+  const { secondaryAmount, needsRate } = input;
   const unitSwitch = secondaryAmount !== null && (
     <Chip
-      label={secondaryAmount}
-      accessibleName={t('wallet.switchUnit', { amount: secondaryAmount })}
+      label={needsRate ? t(`wallet.enterWithoutRate.${input.currency}`) : secondaryAmount}
+      accessibleName={needsRate ? undefined : t('wallet.switchUnit', { amount: secondaryAmount })}
       icon={ArrowUpDown}
+      tone={needsRate ? 'warning' : 'neutral'}
       onPress={input.switchUnit}
     />
   );
-  const defaultLastLine = isCompact ? unitSwitch : <FooterNote message={hint} />;
+  const defaultLastLine = isCompact && unitSwitch ? unitSwitch : <FooterNote message={hint} />;
   return (
     <Column fillsHeight align="center" justify="center">
       <AmountDisplay text={input.text} unit={input.unit} />

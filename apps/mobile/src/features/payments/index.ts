@@ -1,5 +1,6 @@
 export { AmountDisplay } from './AmountDisplay.tsx';
 export { AmountEntry } from './AmountEntry.tsx';
+export { AmountKeypad } from './AmountKeypad.tsx';
 export { BalanceOption } from './BalanceOption.tsx';
 export { BitcoinOutageView } from './BitcoinOutageView.tsx';
 export { NoteField } from './NoteField.tsx';

@@ -1,42 +1,19 @@
 import type { Invoice } from '@wallet/api';
 import { formatAmount } from '@wallet/domain';
-import { formatCountdown } from '@wallet/presentation';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
-import { useRemainingSeconds } from '../../api/countdown.ts';
 import { useAppNavigation } from '../../routes/index.ts';
 import { Icon } from '../../ui/Icon.tsx';
 import { Row } from '../../ui/layout.tsx';
-import { ProgressCard } from '../../ui/ProgressCard.tsx';
 import { ShareButtons } from '../../ui/ShareButtons.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { useIsCompact, useTheme } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
 import { useDollarValue } from '../payments/index.ts';
-import { useIsOffline, WalletScreen } from '../wallet/index.ts';
+import { WalletScreen } from '../wallet/index.ts';
 import { CodeLayout } from './CodeLayout.tsx';
+import { InvoiceCountdown } from './InvoiceCountdown.tsx';
 import { InvoiceCurrencyCard } from './InvoiceCurrencyCard.tsx';
-
-export function InvoiceCountdown({ invoice }: { invoice: Pick<Invoice, 'createdAt' | 'expiresAt'> }): ReactNode {
-  const { createdAt, expiresAt } = invoice;
-  const { t } = useTranslation();
-  const { colors } = useTheme();
-  const isOffline = useIsOffline();
-  const lifetimeSeconds = Math.round((Date.parse(expiresAt) - Date.parse(createdAt)) / 1000);
-  // The estimate of the server's time can lag by up to a second.
-  const seconds = Math.min(useRemainingSeconds(expiresAt), lifetimeSeconds);
-  const time = formatCountdown(seconds);
-  return (
-    <ProgressCard
-      icon={!isOffline && <ActivityIndicator aria-hidden color={colors.primary} />}
-      label={t(isOffline ? 'receive.stillPayable' : 'receive.waiting')}
-      value={useIsCompact() ? time : t('receive.expiresIn', { time })}
-      fraction={seconds / lifetimeSeconds}
-    />
-  );
-}
 
 function EditAmountButton({ invoice: { amountSats, note } }: { invoice: Invoice }): ReactNode {
   const { t } = useTranslation();

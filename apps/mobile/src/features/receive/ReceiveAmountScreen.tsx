@@ -1,13 +1,12 @@
-import { convertRoundingUp, validateNote } from '@wallet/domain';
+import { validateNote } from '@wallet/domain';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import type { ScreenProps } from '../../routes/index.ts';
 import { Button } from '../../ui/Button.tsx';
-import { Keypad } from '../../ui/Keypad.tsx';
 import { FooterNote } from '../../ui/messages.tsx';
 import { PauseGate } from '../availability/index.ts';
-import { NoteField, TypedAmount, useAmountInput } from '../payments/index.ts';
+import { AmountKeypad, NoteField, TypedAmount, useAmountInput } from '../payments/index.ts';
 import { useIsOffline, WalletScreen } from '../wallet/index.ts';
 
 /** Edits the amount and note of the Lightning invoice. Both are optional. */
@@ -15,20 +14,18 @@ export function ReceiveAmountScreen({ navigation, route: { params } }: ScreenPro
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const input = useAmountInput('BTC', { initialAmount: params.amountSats ?? 0, convertAmount: convertRoundingUp });
+  const input = useAmountInput('BTC', { initialAmount: params.amountSats ?? 0 });
   const [note, setNote] = useState(params.note ?? '');
   const amountSats = input.amount > 0 ? input.amount : null;
 
   const footer = (
     <>
       {/* The footer rises with the system keyboard, where the keypad would cover the note. */}
-      {!isKeyboardVisible && (
-        <Keypad onKeyPress={input.pressKey} extraKey={input.unit === 'USD' ? 'decimalPoint' : undefined} />
-      )}
+      {!isKeyboardVisible && <AmountKeypad input={input} />}
       <FooterNote message={isOffline ? t('wallet.restrictions.offline') : null} />
       <Button
         label={t('receive.createInvoice')}
-        isDisabled={isOffline || validateNote(note) !== null}
+        isDisabled={isOffline || input.needsRate || validateNote(note) !== null}
         onPress={() => navigation.popTo('Receive', { amountSats, note }, { merge: true })}
       />
     </>

@@ -15,21 +15,21 @@ export function ReceiveAsSettingScreen({ navigation, route }: ScreenProps<'Recei
   const api = useApi();
   const { walletId } = route.params;
   const walletQuery = useWallet(walletId);
-  const saving = useMutation({
+  const settingUpdate = useMutation({
     mutationFn: (receiveAs: Currency) => api.updateWallet({ walletId, receiveAs }),
     onSuccess: () => walletQuery.refetch(),
   });
-  const errorMessage = useErrorMessages().describeError(saving.error);
+  const errorMessage = useErrorMessages().describeError(settingUpdate.error);
 
   function saveCurrency(currency: Currency): void {
-    if (!saving.isPending) {
-      saving.mutate(currency, { onSuccess: () => navigation.goBack() });
+    if (!settingUpdate.isPending) {
+      settingUpdate.mutate(currency, { onSuccess: () => navigation.goBack() });
     }
   }
 
   return (
     <ReceiveAsSheet
-      selectedCurrency={saving.isPending ? saving.variables : walletQuery.data?.receiveAs}
+      selectedCurrency={settingUpdate.isPending ? settingUpdate.variables : walletQuery.data?.receiveAs}
       onSelect={saveCurrency}
     >
       <ErrorMessage message={errorMessage} isCentered />

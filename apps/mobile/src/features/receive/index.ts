@@ -1,10 +1,10 @@
 export { CodeLayout, CodeSkeleton } from './CodeLayout.tsx';
-export { InvoiceCountdown } from './OpenInvoice.tsx';
+export { InvoiceCountdown } from './InvoiceCountdown.tsx';
+export { InvoicePayment } from './InvoicePayment.tsx';
 export { ReceiveAmountScreen } from './ReceiveAmountScreen.tsx';
 export { ReceiveAsOverrideScreen } from './ReceiveAsOverrideScreen.tsx';
 export { ReceiveAsSettingScreen } from './ReceiveAsSettingScreen.tsx';
 export { ReceiveScreen } from './ReceiveScreen.tsx';
 export { ReceiveSettings } from './ReceiveSettings.tsx';
-export { RedeemAmountScreen } from './RedeemAmountScreen.tsx';
-export { RedeemScreen } from './RedeemScreen.tsx';
+export { useInvoiceUpdates } from './use-invoice.ts';
 export { buildWalletUri, WalletCode } from './WalletCode.tsx';

@@ -21,7 +21,7 @@ import { useIsCompact } from '../../ui/theme.ts';
 import { PaymentGate } from '../availability/index.ts';
 import { QuotedPaymentFooter } from '../convert/index.ts';
 import { useSubmitPayment } from '../payments/index.ts';
-import { PreviewFailure, PreviewFailureFooter } from '../send/index.ts';
+import { PreviewFailure, PreviewFailureFooter } from '../send-review/index.ts';
 import { useWallet, WalletScreen } from '../wallet/index.ts';
 
 function useSubmitRefund({

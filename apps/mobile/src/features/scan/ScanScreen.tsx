@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../routes/index.ts';
-import { useOpenDestination } from '../send/index.ts';
+import { useOpenDestination } from '../destinations/index.ts';
 import { Scanner } from './Scanner.tsx';
 
 export function ScanScreen({ route }: ScreenProps<'Scan'>): ReactNode {

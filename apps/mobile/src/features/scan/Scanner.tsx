@@ -11,6 +11,7 @@ import { Button } from '../../ui/Button.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { ErrorMessage } from '../../ui/messages.tsx';
 import { StatusView } from '../../ui/StatusView.tsx';
+import { usePasteText } from '../destinations/index.ts';
 import { usePaymentRestriction, WalletScreen } from '../wallet/index.ts';
 import { Viewfinder } from './Viewfinder.tsx';
 
@@ -43,17 +44,20 @@ interface ScannerProps {
 /** The screen that reads a code from the camera, a photo or the clipboard. */
 export function Scanner({ title, onText, errorMessage, isPending, children }: ScannerProps): ReactNode {
   const { t } = useTranslation();
-  const { camera, clipboard, links } = useDevice();
+  const { camera, links } = useDevice();
   const restriction = usePaymentRestriction();
   const { status, requestPermission } = usePermission('camera');
+  const paster = usePasteText(openText);
   const photoScan = useMutation({
     mutationFn: () => camera.scanPhoto(),
+    onMutate: () => paster.clearError(),
     onSuccess: (texts) => texts?.[0] !== undefined && onText(texts[0]),
   });
   const isPhotoUnreadable = photoScan.isError || photoScan.data?.length === 0;
 
   function openText(text: string): void {
     photoScan.reset();
+    paster.clearError();
     onText(text);
   }
 
@@ -67,7 +71,10 @@ export function Scanner({ title, onText, errorMessage, isPending, children }: Sc
   const alternativeProps = { variant: 'secondary', fillsWidth: true } as const;
   const footer = (
     <>
-      <ErrorMessage message={isPhotoUnreadable ? t('scan.noCodeInPhoto') : errorMessage} isCentered />
+      <ErrorMessage
+        message={paster.errorMessage ?? (isPhotoUnreadable ? t('scan.noCodeInPhoto') : errorMessage)}
+        isCentered
+      />
       {status === 'undetermined' && <Button label={t('scan.allowCamera')} onPress={() => void requestPermission()} />}
       {status === 'denied' && <Button label={t('common.openSettings')} onPress={() => void links.openSettings()} />}
       <Row gap={12}>
@@ -83,7 +90,7 @@ export function Scanner({ title, onText, errorMessage, isPending, children }: Sc
           icon={ClipboardPaste}
           label={t('send.paste')}
           isBusy={isPending}
-          onPress={() => void clipboard.readText().then(openText)}
+          onPress={paster.pasteText}
         />
       </Row>
     </>

@@ -8,7 +8,7 @@ import { SectionHeader } from '../../ui/SectionHeader.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { SIZES } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
-import { useRecentRecipients } from './queries.ts';
+import { useRecentRecipients } from './use-recent-recipients.ts';
 
 interface RecentRecipientsProps extends WalletSelector {
   searchText: string;

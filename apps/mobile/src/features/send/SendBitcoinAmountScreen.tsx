@@ -5,6 +5,7 @@ import type { ScreenProps } from '../../routes/index.ts';
 import { useScreenTitle } from '../../routes/use-screen-title.ts';
 import { Button } from '../../ui/Button.tsx';
 import { usePause } from '../availability/index.ts';
+import { useBitcoinStatus } from '../destinations/index.ts';
 import {
   AmountEntry,
   BitcoinOutageView,
@@ -12,9 +13,8 @@ import {
   describeRangeError,
   useAmountInput,
 } from '../payments/index.ts';
+import { selectBalance, useConversionRate } from '../send-review/index.ts';
 import { useWallet, WalletScreen } from '../wallet/index.ts';
-import { useBitcoinStatus, useConversionRate } from './queries.ts';
-import { selectBalance } from './select-balance.ts';
 
 /** Returns the button that avoids a pause: the bitcoin balance, or the address of a unified code. Undefined if neither does. */
 function usePausedAction(
@@ -54,7 +54,6 @@ export function SendBitcoinAmountScreen({ navigation, route }: ScreenProps<'Send
   const initialCents = centsPerBtc ? convertRoundingUp(initialSats, 'BTC', centsPerBtc) : 0;
   const input = useAmountInput(initialCurrency, {
     initialAmount: initialCurrency === 'BTC' ? initialSats : initialCents,
-    convertAmount: convertRoundingUp,
   });
   const { amount, amountSats, currency, isMaximum } = input;
   const pausedAction = usePausedAction({ navigation, route }, () => input.setCurrency('BTC'));
@@ -62,7 +61,7 @@ export function SendBitcoinAmountScreen({ navigation, route }: ScreenProps<'Send
 
   if (bitcoinStatus?.isAvailable === false) {
     return (
-      <WalletScreen>
+      <WalletScreen footer={<Button label={t('send.goBack')} onPress={() => navigation.goBack()} />}>
         <BitcoinOutageView />
       </WalletScreen>
     );
@@ -71,7 +70,8 @@ export function SendBitcoinAmountScreen({ navigation, route }: ScreenProps<'Send
   function openReview(): void {
     // An LNURL service issues its invoice in sats, whichever balance pays it.
     const fixedSats = payRequest && amountSats !== null ? amountSats : undefined;
-    navigation.navigate('SendReview', { ...review, currency, amount, fixedSats, sendAll: isMaximum });
+    const fixedCents = payRequest && currency === 'USD' && input.unit === 'USD' ? amount : undefined;
+    navigation.navigate('SendReview', { ...review, currency, amount, fixedSats, fixedCents, sendAll: isMaximum });
   }
 
   const range = payRequest ?? { minimumSats, maximumSats: MAX_AMOUNT };

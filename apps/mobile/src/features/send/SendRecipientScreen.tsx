@@ -3,7 +3,6 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDevice } from '../../device/device-services.ts';
 import type { ScreenProps } from '../../routes/index.ts';
 import { Button } from '../../ui/Button.tsx';
 import { buildHeaderButton } from '../../ui/header-options.tsx';
@@ -13,10 +12,10 @@ import { SegmentedControl } from '../../ui/SegmentedControl.tsx';
 import { TextButton } from '../../ui/TextButton.tsx';
 import { TextField } from '../../ui/TextField.tsx';
 import { FreezeGate, PauseSummary } from '../availability/index.ts';
+import { ContactList } from '../contacts/index.ts';
+import { useOpenDestination, usePasteText } from '../destinations/index.ts';
 import { usePaymentRestriction, useWallet, WalletScreen } from '../wallet/index.ts';
-import { ContactList } from './ContactList.tsx';
 import { RecentRecipients } from './RecentRecipients.tsx';
-import { useOpenDestination } from './use-open-destination.ts';
 
 function useCurrencyOptions(walletId: string | undefined): { value: Currency; label: string }[] {
   const { t } = useTranslation();
@@ -29,20 +28,26 @@ function useCurrencyOptions(walletId: string | undefined): { value: Currency; la
 
 export function SendRecipientScreen({ navigation, route }: ScreenProps<'SendRecipient'>): ReactNode {
   const { t } = useTranslation();
-  const { clipboard } = useDevice();
   const { walletId, destination: linkedDestination } = route.params;
   const restriction = usePaymentRestriction();
   const [currency, setCurrency] = useState<Currency>('USD');
   const [text, setText] = useState('');
+  const paster = usePasteText(submitText);
   const { openDestination, clearError, errorMessage, isPending } = useOpenDestination({
     walletId,
     // A link opens before the user can select a balance.
     currency: linkedDestination && text === '' ? undefined : currency,
   });
 
+  function changeText(nextText: string): void {
+    setText(nextText);
+    paster.clearError();
+    clearError();
+  }
+
   function submitText(destination: string): void {
-    setText(destination);
-    if (restriction === null) {
+    changeText(destination);
+    if (restriction === null && destination !== '') {
       openDestination(destination);
     }
   }
@@ -78,18 +83,15 @@ export function SendRecipientScreen({ navigation, route }: ScreenProps<'SendReci
           label={t('send.destination')}
           placeholder={t('send.destinationPlaceholder')}
           value={text}
-          onChangeText={(nextText) => {
-            setText(nextText);
-            clearError();
-          }}
+          onChangeText={changeText}
           onSubmitEditing={() => submitText(text)}
-          errorMessage={errorMessage}
+          errorMessage={paster.errorMessage ?? errorMessage}
           autoCapitalize="none"
           autoCorrect={false}
           inputMode="email"
           returnKeyType="go"
           leading={<Icon icon={Search} color="textMuted" />}
-          trailing={<TextButton label={t('send.paste')} onPress={() => void clipboard.readText().then(submitText)} />}
+          trailing={<TextButton label={t('send.paste')} onPress={paster.pasteText} />}
         />
         <ContactList
           searchText={text}

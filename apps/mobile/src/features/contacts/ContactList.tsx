@@ -6,9 +6,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Avatar } from '../../ui/Avatar.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { SectionHeader } from '../../ui/SectionHeader.tsx';
+import { TextButton } from '../../ui/TextButton.tsx';
 import { SIZES } from '../../ui/tokens.ts';
+import { filterContacts } from './contact-search.ts';
 import { ContactsFallback } from './ContactsFallback.tsx';
-import { useContacts } from './queries.ts';
+import { useAddressBook } from './use-address-book.ts';
 
 interface ContactListProps {
   searchText: string;
@@ -19,10 +21,10 @@ interface ContactListProps {
 
 export function ContactList({ searchText, header, onSelect }: ContactListProps): ReactNode {
   const { t } = useTranslation();
-  const { contacts, isLoading } = useContacts(searchText);
+  const { contacts, isLoading, isLimited, requestMoreContacts } = useAddressBook();
   return (
     <FlashList
-      data={contacts}
+      data={filterContacts(contacts, searchText)}
       keyExtractor={(contact) => contact.phone}
       renderItem={({ item }) => (
         <ListRow
@@ -35,7 +37,9 @@ export function ContactList({ searchText, header, onSelect }: ContactListProps):
       ListHeaderComponent={
         <>
           {header}
-          <SectionHeader title={t('send.contacts')} />
+          <SectionHeader title={t('contacts.title')}>
+            {isLimited && <TextButton label={t('contacts.addMore')} onPress={requestMoreContacts} />}
+          </SectionHeader>
         </>
       }
       ListEmptyComponent={<ContactsFallback isLoading={isLoading} />}

@@ -7,6 +7,7 @@ import { AmountSummary } from '../../ui/AmountSummary.tsx';
 import { Card } from '../../ui/Card.tsx';
 import { DetailRow } from '../../ui/DetailRow.tsx';
 import { IconCircle } from '../../ui/IconCircle.tsx';
+import { Column } from '../../ui/layout.tsx';
 import { SectionHeader } from '../../ui/SectionHeader.tsx';
 import { useIsCompact } from '../../ui/theme.ts';
 import { BalanceOption } from '../payments/index.ts';
@@ -54,21 +55,23 @@ export function ChargeSummary({
         amount={formatAmount(usdCents, 'USD')}
         description={t('send.toName', { name: charge.businessName })}
       />
+      <Column role="radiogroup" aria-label={t('wallet.payFrom')} gap={8}>
+        {!isCompact && <SectionHeader title={t('wallet.payFrom')} />}
+        {paymentOptions.map((option) => (
+          <BalanceOption
+            key={option.currency}
+            currency={option.currency}
+            description={describeOption(option)}
+            isSelected={option.currency === currency}
+            onPress={() => onChooseCurrency(option.currency)}
+          />
+        ))}
+      </Column>
       <Card hasRows>
         {charge.note !== '' && <DetailRow label={t('transactions.fields.note')} value={charge.note} />}
         <DetailRow label={t('transactions.fields.fee')} value={formatAmount(preview.feeAmount, currency)} />
         <DetailRow label={t('transactions.fields.total')} value={formatAmount(preview.amount, currency)} />
       </Card>
-      {!isCompact && <SectionHeader title={t('wallet.payFrom')} />}
-      {paymentOptions.map((option) => (
-        <BalanceOption
-          key={option.currency}
-          currency={option.currency}
-          description={describeOption(option)}
-          isSelected={option.currency === currency}
-          onPress={() => onChooseCurrency(option.currency)}
-        />
-      ))}
     </>
   );
 }

@@ -3,7 +3,7 @@ import { useErrorMessages } from '../i18n/use-error-messages.ts';
 import { LnurlError } from './lnurl-error.ts';
 
 /** Returns the user's message for an `error` of an LNURL service or of the API, or null for none. */
-export function useErrorMessage(error: unknown): string | null {
+export function useLnurlErrorMessage(error: unknown): string | null {
   const { t } = useTranslation();
   const { describeCode, describeError } = useErrorMessages();
   if (!(error instanceof LnurlError)) {

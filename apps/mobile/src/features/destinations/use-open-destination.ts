@@ -9,7 +9,7 @@ import {
 } from '@wallet/domain';
 import { useErrorMessages } from '../../i18n/use-error-messages.ts';
 import type { PayRequest } from '../../lnurl/parse-service-request.ts';
-import { useErrorMessage } from '../../lnurl/use-error-message.ts';
+import { useLnurlErrorMessage } from '../../lnurl/use-lnurl-error-message.ts';
 import { useAppNavigation } from '../../routes/index.ts';
 import { buildBitcoinReview } from './build-bitcoin-review.ts';
 import { type LookupResult, useLookUpDestination } from './use-look-up-destination.ts';
@@ -32,7 +32,7 @@ export function useOpenDestination({
   const navigation = useAppNavigation();
   const { describeCode } = useErrorMessages();
   const lookup = useMutation({ mutationFn: useLookUpDestination({ walletId }) });
-  const failureMessage = useErrorMessage(lookup.error);
+  const failureMessage = useLnurlErrorMessage(lookup.error);
 
   function openBitcoinDestination(destination: BitcoinDestination): void {
     const review = { walletId, currency, ...buildBitcoinReview(destination) };

@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../routes/index.ts';
 import { Button } from '../../ui/Button.tsx';
-import { Keypad } from '../../ui/Keypad.tsx';
-import { describeRange, describeRangeError, TypedAmount, useAmountInput } from '../payments/index.ts';
+import { AmountKeypad, describeRange, describeRangeError, TypedAmount, useAmountInput } from '../payments/index.ts';
 import { WalletScreen } from '../wallet/index.ts';
 
 export function RedeemAmountScreen({ navigation, route: { params } }: ScreenProps<'RedeemAmount'>): ReactNode {
@@ -12,7 +11,7 @@ export function RedeemAmountScreen({ navigation, route: { params } }: ScreenProp
   const errorMessage = input.amount > 0 ? describeRangeError(input.amount, params.withdrawRequest, t) : null;
   const footer = (
     <>
-      <Keypad onKeyPress={input.pressKey} extraKey={input.unit === 'USD' ? 'decimalPoint' : undefined} />
+      <AmountKeypad input={input} />
       <Button
         label={t('common.continue')}
         isDisabled={input.amount === 0 || errorMessage !== null}

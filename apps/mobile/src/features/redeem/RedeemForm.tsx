@@ -38,12 +38,12 @@ export function RedeemForm({ params, isSubmitting, onSubmit }: RedeemFormProps):
       {minimumSats < maximumSats && (
         <Button
           variant="secondary"
-          label={t('receive.redeem.changeAmount')}
+          label={t('redeem.changeAmount')}
           isDisabled={isSubmitting}
           onPress={() => navigation.navigate('RedeemAmount', params)}
         />
       )}
-      <Button label={t('receive.redeem.confirm')} isDisabled={isOffline} isBusy={isSubmitting} onPress={onSubmit} />
+      <Button label={t('redeem.confirm')} isDisabled={isOffline} isBusy={isSubmitting} onPress={onSubmit} />
     </>
   );
   return (

@@ -10,7 +10,7 @@ import { ListRow } from '../../ui/ListRow.tsx';
 import { ListSkeleton } from '../../ui/Skeleton.tsx';
 import { Text } from '../../ui/Text.tsx';
 
-/** Takes the place of the contact list: the permission request, its denial, a skeleton or "no contacts". */
+/** Replaces an empty contact list: the permission request, its denial, a skeleton or "no contacts". */
 export function ContactsFallback({ isLoading }: { isLoading: boolean }): ReactNode {
   const { t } = useTranslation();
   const { links } = useDevice();
@@ -20,19 +20,19 @@ export function ContactsFallback({ isLoading }: { isLoading: boolean }): ReactNo
     return <ListSkeleton rowCount={4} />;
   }
   if (status === 'granted') {
-    return <Text color="textMuted">{t('send.noContacts')}</Text>;
+    return <Text color="textMuted">{t('contacts.empty')}</Text>;
   }
   const isDenied = status === 'denied';
   return (
     <Card variant="outlined" style={{ paddingTop: 8, gap: 8 }}>
       <ListRow
         leading={<IconCircle icon={Users} tone={isDenied ? 'neutral' : 'primary'} />}
-        title={t(isDenied ? 'send.contactsDeniedTitle' : 'send.contactsTitle')}
-        subtitle={t(isDenied ? 'send.contactsDenied' : 'send.contactsExplanation')}
+        title={t(isDenied ? 'contacts.deniedTitle' : 'contacts.permissionTitle')}
+        subtitle={t(isDenied ? 'contacts.deniedDescription' : 'contacts.permissionExplanation')}
       />
       <Button
         variant="secondary"
-        label={t(isDenied ? 'common.openSettings' : 'send.allowContacts')}
+        label={t(isDenied ? 'common.openSettings' : 'contacts.allow')}
         onPress={() => void (isDenied ? links.openSettings() : requestPermission())}
       />
     </Card>

@@ -13,7 +13,7 @@ import { useServerClock } from '../../api/server-clock.ts';
 import { useApi } from '../../api/use-api.ts';
 import { fetchServiceRequest } from '../../lnurl/lnurl-client.ts';
 import type { PayRequest, WithdrawRequest } from '../../lnurl/parse-service-request.ts';
-import { buildBitcoinStatusQuery, useBitcoinStatus } from './queries.ts';
+import { buildBitcoinStatusQuery, useBitcoinStatus } from './use-bitcoin-status.ts';
 
 type ResolvedDestination =
   BitcoinDestination | InternalInvoiceDestination | PayRequest | WithdrawRequest | RejectedDestination;

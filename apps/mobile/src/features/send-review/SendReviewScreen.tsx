@@ -1,16 +1,13 @@
 import type { Currency } from '@wallet/domain';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../routes/index.ts';
 import type { SendReviewParams } from '../../routes/send.ts';
 import { useReplaceFlow } from '../../routes/use-replace-flow.ts';
-import { SegmentedControl } from '../../ui/SegmentedControl.tsx';
 import { useWallet } from '../wallet/index.ts';
-import { useConversionRate } from './queries.ts';
+import type { UnifiedCodeRail } from './RailSelector.tsx';
 import { selectBalance } from './select-balance.ts';
 import { TransferReview } from './TransferReview.tsx';
-
-const UNIFIED_CODE_RAILS = ['lightning', 'onchain'] as const;
+import { useConversionRate } from './use-conversion-rate.ts';
 
 /** Selects the balance once, so that a change of the wallet or the rate cannot switch it during Review. */
 function useInitialCurrency({ walletId, currency = 'BTC', amount, fixedSats }: SendReviewParams): Currency {
@@ -25,10 +22,9 @@ function useInitialCurrency({ walletId, currency = 'BTC', amount, fixedSats }: S
 }
 
 export function SendReviewScreen({ route: { params } }: ScreenProps<'SendReview'>): ReactNode {
-  const { t } = useTranslation();
   const replaceFlow = useReplaceFlow();
   const { initialNote = '', onchainDestination, payRequest } = params;
-  const [rail, setRail] = useState<(typeof UNIFIED_CODE_RAILS)[number]>('lightning');
+  const [rail, setRail] = useState<UnifiedCodeRail>('lightning');
   const [typedNote, setTypedNote] = useState(initialNote);
   const [invoiceCache] = useState(() => new Map<string, string>());
   const [chosenCurrency, setChosenCurrency] = useState<Currency | null>(null);
@@ -38,19 +34,12 @@ export function SendReviewScreen({ route: { params } }: ScreenProps<'SendReview'
   const destination = onchainDestination && rail === 'onchain' ? onchainDestination : params.destination;
   const note = payRequest ? initialNote : typedNote;
   const review = { ...params, currency, initialNote: note };
-  const railSelector = onchainDestination !== undefined && (
-    <SegmentedControl
-      options={UNIFIED_CODE_RAILS.map((value) => ({ value, label: t(`wallet.rails.${value}`) }))}
-      selectedValue={rail}
-      onChange={setRail}
-    />
-  );
   return (
     <TransferReview
       key={[destination, currency, initialNote].join()}
       request={{ ...review, destination }}
       invoiceCache={invoiceCache}
-      railSelector={railSelector}
+      railChoice={onchainDestination === undefined ? undefined : { rail, onChange: setRail }}
       chosenCurrency={chosenCurrency}
       onChooseCurrency={setChosenCurrency}
       note={note}

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useApi } from '../../api/use-api.ts';
 import { submitWithdrawInvoice } from '../../lnurl/lnurl-client.ts';
 import type { ReceiveRoutes } from '../../routes/receive.ts';
-import { useInvoiceUpdates } from './use-invoice.ts';
+import { useInvoiceUpdates } from '../receive/index.ts';
 
 interface Redemption {
   /** Followed even after `submission` fails, because a service whose response was lost can still pay. */

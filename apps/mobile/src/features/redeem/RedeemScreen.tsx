@@ -4,12 +4,12 @@ import TimerOff from 'lucide-react-native/icons/timer-off';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useErrorMessage } from '../../lnurl/use-error-message.ts';
+import { useLnurlErrorMessage } from '../../lnurl/use-lnurl-error-message.ts';
 import { type ScreenProps, useAppNavigation } from '../../routes/index.ts';
 import { Button } from '../../ui/Button.tsx';
 import { StatusView } from '../../ui/StatusView.tsx';
+import { InvoicePayment } from '../receive/index.ts';
 import { WalletScreen } from '../wallet/index.ts';
-import { InvoicePayment } from './InvoicePayment.tsx';
 import { RedeemForm } from './RedeemForm.tsx';
 import { useRedemption } from './use-redemption.ts';
 
@@ -23,8 +23,8 @@ function RedeemStatus({ status, name }: { status: keyof typeof STATUS_ICONS; nam
       <StatusView
         icon={STATUS_ICONS[status]}
         tone="warning"
-        title={t(`receive.redeem.${status}.title`)}
-        description={t(`receive.redeem.${status}.description`, { name })}
+        title={t(`redeem.${status}.title`)}
+        description={t(`redeem.${status}.description`, { name })}
       />
     </WalletScreen>
   );
@@ -34,7 +34,7 @@ function RedeemStatus({ status, name }: { status: keyof typeof STATUS_ICONS; nam
 export function RedeemScreen({ route: { params } }: ScreenProps<'Redeem'>): ReactNode {
   const { t } = useTranslation();
   const { invoice, submission } = useRedemption(params);
-  const errorMessage = useErrorMessage(submission.error);
+  const errorMessage = useLnurlErrorMessage(submission.error);
   const { name, maximumSats } = params.withdrawRequest;
 
   function submitInvoice(): void {
@@ -56,7 +56,7 @@ export function RedeemScreen({ route: { params } }: ScreenProps<'Redeem'>): Reac
   if (errorMessage) {
     return (
       <WalletScreen footer={<Button label={t('common.retry')} onPress={submitInvoice} />}>
-        <StatusView icon={CircleAlert} tone="danger" title={t('receive.redeem.failed')} description={errorMessage} />
+        <StatusView icon={CircleAlert} tone="danger" title={t('redeem.failed')} description={errorMessage} />
       </WalletScreen>
     );
   }

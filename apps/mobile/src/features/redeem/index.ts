@@ -1,0 +1,2 @@
+export { RedeemAmountScreen } from './RedeemAmountScreen.tsx';
+export { RedeemScreen } from './RedeemScreen.tsx';
