@@ -20,6 +20,22 @@ test('recipient', async ({ app, demoUser }) => {
   await app.captureScreen('send-recipient-unknown');
 });
 
+test('limited contacts', async ({ app, backend }) => {
+  const { t } = app;
+  await app.page.addInitScript(() => sessionStorage.setItem('limitedContacts', 'true'));
+  await app.openApp(await backend.createUser());
+  await app.pressControl(t('send.title'));
+  await app.pressControl(t('contacts.allow'));
+  await app.waitForText(t('contacts.addMore'));
+  await app.captureScreen('send-recipient-contacts-limited');
+});
+
+test('scan before KYC approval', async ({ app, backend }) => {
+  await app.openApp(await backend.createUser({ kycStatus: 'pending' }));
+  await app.pressControl(app.t('scan.title'));
+  await app.captureScreen('scan-kyc-pending');
+});
+
 test('denied permissions', async ({ app, demoUser }) => {
   const { t } = app;
   app.setAcceptingDialogs(false);
@@ -61,6 +77,9 @@ test('payment', async ({ app, backend }) => {
   await app.captureScreen('send-amount');
   await app.pressControl(/sats,/);
   await app.captureScreen('send-amount-in-sats');
+  await app.page.context().setOffline(true);
+  await app.captureScreen('send-amount-offline');
+  await app.page.context().setOffline(false);
 
   await app.pressControl(t('common.review'));
   await app.fillField(t('send.addNote'), 'Pupusas');

@@ -5,12 +5,15 @@ import { buildTransaction } from './records.ts';
 
 export const ADDRESS = 'bcrt1qmqxfh7gs79z88rhesdeyhszt667n797943rquq';
 
-// Both invoices were signed with the bolt11 package, and expire 15 minutes after SERVER_TIME.
+// These invoices were signed with the bolt11 package, and expire 15 minutes after SERVER_TIME.
 const EXPIRES_AT = '2024-06-10T15:56:00Z';
 
 /** For 21,000 sats. */
 export const INVOICE =
   'lnbcrt210u1pnxw85vpp5wdrnmnqjka3sskgy55ne6pyvf4dnkqyvgmclxfzrhxw7qj4g8g2qsp5va78mkt053eknt5gtmkk94wezy30t6asd2z50w05te6lvvfyx9aqdqggdskdsafxqzuy9qypqsqcqpfkxvy566gqv4mue2ezyeq6ygkxe78rnz03xa0whhnrg5cngd4v9lkmz9at648guchnvrqpsm6t2h3dusq4r4pmt2z3mv6hakp6ra3e0gpfymv93';
+/** For 20,000 sats. */
+export const SMALLER_INVOICE =
+  'lnbcrt200u1pnxw85vpp59fnklz0jmya99q9rp4l8yf6gdfxeqqcka5ctljfnrztkeyafm90ssp5va78mkt053eknt5gtmkk94wezy30t6asd2z50w05te6lvvfyx9aqdqggdskdsafxqzuy9qypqsqcqpf5agrm9vwt9uqefhps37fgwq4j5qvy5r98cgc5tmqv43t0u08vw29z0jfzx3k9m5xqc4jrgyjw84wq8w4ym59ygcu5p7ayengfkeqrjcpyslrp9';
 export const INVOICE_WITHOUT_AMOUNT =
   'lnbcrt1pnxw85vpp58qu2fkxt33wvc80t6fk0nxlm7ctlzvc95a27ksm7tkrqh6awd94qsp5z5qeymsu7q9yrl3jmlht4s90eqskq29ltrx3tyjh3wkgkha9zxeqdq8235hqucxqzuy9qypqsqcqpflr02a8elzqxlh62z4dehdw5c4team6dks9m9jw4093kevleuj305u3eekyc85ahl6alz22hx65skm783tstykhljdsq5asll5at7dtqpldnxw7';
 

@@ -7,6 +7,7 @@ import { useErrorMessages } from '../../i18n/use-error-messages.ts';
 import { useAppNavigation } from '../../routes/index.ts';
 import { Button } from '../../ui/Button.tsx';
 import { StatusView } from '../../ui/StatusView.tsx';
+import { useHapticFeedback } from '../../ui/use-haptic-feedback.ts';
 import { WalletScreen } from '../wallet/index.ts';
 
 export function QuoteFailure({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactNode {
@@ -14,6 +15,7 @@ export function QuoteFailure({ error, onRetry }: { error: unknown; onRetry: () =
   const navigation = useAppNavigation();
   const description = useErrorMessages().describeError(error) ?? '';
   const canRetry = !hasErrorCode(error, 'conversion_limit_exceeded', 'conversion_too_small', 'insufficient_balance');
+  useHapticFeedback('failure');
   const footer = (
     <>
       <Button

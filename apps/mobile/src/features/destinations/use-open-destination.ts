@@ -11,6 +11,7 @@ import { useErrorMessages } from '../../i18n/use-error-messages.ts';
 import type { PayRequest } from '../../lnurl/parse-service-request.ts';
 import { useLnurlErrorMessage } from '../../lnurl/use-lnurl-error-message.ts';
 import { useAppNavigation } from '../../routes/index.ts';
+import { useHapticFeedback } from '../../ui/use-haptic-feedback.ts';
 import { buildBitcoinReview } from './build-bitcoin-review.ts';
 import { type LookupResult, useLookUpDestination } from './use-look-up-destination.ts';
 
@@ -75,10 +76,12 @@ export function useOpenDestination({
     }
   }
 
+  const errorMessage = lookup.data && 'reason' in lookup.data ? describeCode(lookup.data.reason) : failureMessage;
+  useHapticFeedback(errorMessage ? 'failure' : undefined);
   return {
     openDestination: (text) => lookup.mutate(text, { onSuccess: openNextStep }),
     clearError: lookup.reset,
-    errorMessage: lookup.data && 'reason' in lookup.data ? describeCode(lookup.data.reason) : failureMessage,
+    errorMessage,
     isPending: lookup.isPending,
   };
 }

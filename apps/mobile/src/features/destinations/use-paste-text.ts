@@ -2,14 +2,14 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../device/device-services.ts';
 
-interface TextPaster {
+interface ClipboardPaste {
   pasteText: () => void;
   clearError: () => void;
   errorMessage: string | null;
 }
 
 /** Passes the clipboard's text to `onText`. iOS reports a refused paste as an empty clipboard. */
-export function usePasteText(onText: (text: string) => void): TextPaster {
+export function usePasteText(onText: (text: string) => void): ClipboardPaste {
   const { t } = useTranslation();
   const { clipboard } = useDevice();
   const clipboardRead = useMutation({ mutationFn: async () => (await clipboard.readText()).trim() });

@@ -6,6 +6,7 @@ import { Column } from '../../ui/layout.tsx';
 import { ErrorMessage, FooterNote } from '../../ui/messages.tsx';
 import { useIsCompact } from '../../ui/theme.ts';
 import { SIZES } from '../../ui/tokens.ts';
+import { useHapticFeedback } from '../../ui/use-haptic-feedback.ts';
 import { AmountDisplay } from './AmountDisplay.tsx';
 import type { AmountInput } from './use-amount-input.ts';
 
@@ -21,6 +22,7 @@ export function TypedAmount({ input, errorMessage, hint }: TypedAmountProps): Re
   const { t } = useTranslation();
   const isCompact = useIsCompact();
   const { secondaryAmount, needsRate } = input;
+  useHapticFeedback(errorMessage && input.text !== '' ? 'failure' : undefined);
   const unitSwitch = secondaryAmount !== null && (
     <Chip
       label={needsRate ? t(`wallet.enterWithoutRate.${input.currency}`) : secondaryAmount}

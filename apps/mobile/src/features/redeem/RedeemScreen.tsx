@@ -8,6 +8,7 @@ import { useLnurlErrorMessage } from '../../lnurl/use-lnurl-error-message.ts';
 import { type ScreenProps, useAppNavigation } from '../../routes/index.ts';
 import { Button } from '../../ui/Button.tsx';
 import { StatusView } from '../../ui/StatusView.tsx';
+import { useHapticFeedback } from '../../ui/use-haptic-feedback.ts';
 import { InvoicePayment } from '../receive/index.ts';
 import { WalletScreen } from '../wallet/index.ts';
 import { RedeemForm } from './RedeemForm.tsx';
@@ -36,6 +37,7 @@ export function RedeemScreen({ route: { params } }: ScreenProps<'Redeem'>): Reac
   const { invoice, submission } = useRedemption(params);
   const errorMessage = useLnurlErrorMessage(submission.error);
   const { name, maximumSats } = params.withdrawRequest;
+  useHapticFeedback(errorMessage ? 'failure' : undefined);
 
   function submitInvoice(): void {
     submission.mutate(params.amountSats);

@@ -11,6 +11,7 @@ import { Button } from '../../ui/Button.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { ErrorMessage } from '../../ui/messages.tsx';
 import { StatusView } from '../../ui/StatusView.tsx';
+import { useHapticFeedback } from '../../ui/use-haptic-feedback.ts';
 import { usePasteText } from '../destinations/index.ts';
 import { usePaymentRestriction, WalletScreen } from '../wallet/index.ts';
 import { Viewfinder } from './Viewfinder.tsx';
@@ -47,17 +48,18 @@ export function Scanner({ title, onText, errorMessage, isPending, children }: Sc
   const { camera, links } = useDevice();
   const restriction = usePaymentRestriction();
   const { status, requestPermission } = usePermission('camera');
-  const paster = usePasteText(openText);
+  const paste = usePasteText(openText);
   const photoScan = useMutation({
     mutationFn: () => camera.scanPhoto(),
-    onMutate: () => paster.clearError(),
+    onMutate: () => paste.clearError(),
     onSuccess: (texts) => texts?.[0] !== undefined && onText(texts[0]),
   });
   const isPhotoUnreadable = photoScan.isError || photoScan.data?.length === 0;
+  useHapticFeedback(isPhotoUnreadable ? 'failure' : undefined);
 
   function openText(text: string): void {
     photoScan.reset();
-    paster.clearError();
+    paste.clearError();
     onText(text);
   }
 
@@ -72,7 +74,7 @@ export function Scanner({ title, onText, errorMessage, isPending, children }: Sc
   const footer = (
     <>
       <ErrorMessage
-        message={paster.errorMessage ?? (isPhotoUnreadable ? t('scan.noCodeInPhoto') : errorMessage)}
+        message={paste.errorMessage ?? (isPhotoUnreadable ? t('scan.noCodeInPhoto') : errorMessage)}
         isCentered
       />
       {status === 'undetermined' && <Button label={t('scan.allowCamera')} onPress={() => void requestPermission()} />}
@@ -90,7 +92,7 @@ export function Scanner({ title, onText, errorMessage, isPending, children }: Sc
           icon={ClipboardPaste}
           label={t('send.paste')}
           isBusy={isPending}
-          onPress={paster.pasteText}
+          onPress={paste.pasteText}
         />
       </Row>
     </>

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLnurlErrorMessage } from '../../lnurl/use-lnurl-error-message.ts';
 import { StatusView } from '../../ui/StatusView.tsx';
+import { useHapticFeedback } from '../../ui/use-haptic-feedback.ts';
 import { PausedView } from '../availability/index.ts';
 import { BitcoinOutageView } from '../payments/index.ts';
 import { getPause, isDuplicatePayment } from './preview-errors.ts';
@@ -14,6 +15,7 @@ export function PreviewFailure({ error }: { error: unknown }): ReactNode {
   const { t } = useTranslation();
   const description = useLnurlErrorMessage(error) ?? '';
   const pause = getPause(error);
+  useHapticFeedback('failure');
   if (pause) {
     return <PausedView pause={pause} />;
   }

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { stubRoute } from '../../../test/api-stub.ts';
 import {
   enterPin,
   enterTransfer,
@@ -8,7 +9,7 @@ import {
   pressControl,
   scanCode,
 } from '../../../test/app-driver.tsx';
-import { INVOICE } from '../../../test/bitcoin-records.ts';
+import { buildDollarPreview, INVOICE, SMALLER_INVOICE } from '../../../test/bitcoin-records.ts';
 import { LIGHTNING_ADDRESS, LNURL, stubPayService, stubServiceRequest } from '../../../test/lnurl-stubs.ts';
 import { buildWallet, PIN } from '../../../test/records.ts';
 import { startApp } from '../../../test/start-app.ts';
@@ -35,6 +36,32 @@ it('pays a Lightning address an amount typed in dollars', async () => {
   expect(transferRoute.mock.calls).toMatchObject([
     [{ body: { destination: INVOICE, currency: 'USD', amount: 1050, counterparty: LIGHTNING_ADDRESS, note: 'Tips' } }],
   ]);
+});
+
+describe('when the rate has risen to 52,500 since $10.50 was typed', () => {
+  async function reviewTypedDollars(issueSecondInvoice) {
+    const callback = stubPayService();
+    callback.mockImplementation(({ query }) => (query.amount === '21000000' ? { pr: INVOICE } : issueSecondInvoice()));
+    stubRoute('POST', '/transfers/preview', ({ body }) => ({
+      ...buildDollarPreview({ amount: body.destination === INVOICE ? 1103 : 1050 }),
+      rateUsdPerBtc: 52_500,
+    }));
+    await startApp();
+    await enterTransfer(LIGHTNING_ADDRESS, '10.5');
+    await pressControl('Review');
+  }
+
+  it('reviews the typed dollars', async () => {
+    await reviewTypedDollars(() => ({ pr: SMALLER_INVOICE }));
+
+    expect(await screen.findByLabelText('Maximum total: $10.56')).toBeOnTheScreen();
+  });
+
+  it('reviews the first invoice if the service issues no second one', async () => {
+    await reviewTypedDollars(() => ({ status: 'ERROR', reason: 'Already used' }));
+
+    expect(await screen.findByLabelText('Maximum total: $11.09')).toBeOnTheScreen();
+  });
 });
 
 it('keeps the service’s invoice when the balance is switched', async () => {

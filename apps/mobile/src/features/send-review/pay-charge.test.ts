@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { stubRoute } from '../../../test/api-stub.ts';
+import { buildErrorResponse, stubRoute } from '../../../test/api-stub.ts';
 import { enterPin, findButton, pressControl, scanCode } from '../../../test/app-driver.tsx';
 import { buildLightningPreview, INVOICE, QUOTE_FIELDS } from '../../../test/bitcoin-records.ts';
 import { CHARGE_LINK } from '../../../test/business-stubs.ts';
@@ -44,6 +44,21 @@ it('pays a dollar charge from bitcoin with the quote that Review showed', async 
 
   await findButton('Done');
   expect(createTransfer.mock.lastCall[0].body).toMatchObject({ ...BITCOIN_OPTION, quoteId: 'quote-id' });
+});
+
+it('offers the dollar balance when bitcoin cannot be converted for a charge', async () => {
+  const charge = { ...CHARGE, paymentOptions: [DOLLAR_OPTION, BITCOIN_OPTION] };
+  stubRoute('POST', '/transfers/preview', ({ body }) =>
+    body.currency === 'USD'
+      ? { rail: 'internal', amount: 1050, feeAmount: 0, recipient: RECIPIENT, charge }
+      : buildErrorResponse('conversion_limit_exceeded'),
+  );
+  await scanCode(await startApp(), CHARGE_LINK);
+  await pressControl(/^Bitcoin, /);
+
+  await pressControl('Pay with dollars');
+
+  expect(await screen.findByLabelText('Total: $10.50')).toBeOnTheScreen();
 });
 
 it.each([

@@ -32,7 +32,7 @@ export function SendRecipientScreen({ navigation, route }: ScreenProps<'SendReci
   const restriction = usePaymentRestriction();
   const [currency, setCurrency] = useState<Currency>('USD');
   const [text, setText] = useState('');
-  const paster = usePasteText(submitText);
+  const paste = usePasteText(submitText);
   const { openDestination, clearError, errorMessage, isPending } = useOpenDestination({
     walletId,
     // A link opens before the user can select a balance.
@@ -41,7 +41,7 @@ export function SendRecipientScreen({ navigation, route }: ScreenProps<'SendReci
 
   function changeText(nextText: string): void {
     setText(nextText);
-    paster.clearError();
+    paste.clearError();
     clearError();
   }
 
@@ -85,13 +85,13 @@ export function SendRecipientScreen({ navigation, route }: ScreenProps<'SendReci
           value={text}
           onChangeText={changeText}
           onSubmitEditing={() => submitText(text)}
-          errorMessage={paster.errorMessage ?? errorMessage}
+          errorMessage={paste.errorMessage ?? errorMessage}
           autoCapitalize="none"
           autoCorrect={false}
           inputMode="email"
           returnKeyType="go"
           leading={<Icon icon={Search} color="textMuted" />}
-          trailing={<TextButton label={t('send.paste')} onPress={paster.pasteText} />}
+          trailing={<TextButton label={t('send.paste')} onPress={paste.pasteText} />}
         />
         <ContactList
           searchText={text}

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildPaymentLink } from '@wallet/domain';
-import { buildErrorResponse, stubRoute } from '../../../test/api-stub.ts';
+import { buildErrorResponse, SERVER_TIME, stubRoute } from '../../../test/api-stub.ts';
 import {
   confirmTransfer,
   enterPin,
@@ -13,6 +13,8 @@ import {
   pressKeys,
   scanCode,
 } from '../../../test/app-driver.tsx';
+import { createFakeRateSource } from '../../../test/fake-rate-source.ts';
+import { triggerPolls } from '../../../test/polls.ts';
 import { buildPage, buildTransaction, PIN, RECIPIENT } from '../../../test/records.ts';
 import { startApp } from '../../../test/start-app.ts';
 
@@ -44,6 +46,12 @@ describe('choosing a recipient', () => {
     expect(await findButton('Send all')).toBeOnTheScreen();
   });
 
+  it('reports an empty clipboard', async () => {
+    await pasteText(await startApp(), ' ');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/^There’s nothing to paste/);
+  });
+
   it('names the cause of an invalid phone number', async () => {
     await pasteText(await startApp(), '7012-345');
 
@@ -52,6 +60,19 @@ describe('choosing a recipient', () => {
 });
 
 describe('the amount', () => {
+  it('offers the balance’s own unit when the rate goes stale', async () => {
+    const rateSource = createFakeRateSource();
+    await startApp({ rateSource });
+    await enterTransfer('@carlos', '');
+    await pressControl('0 sats, switch unit');
+    await pressKeys('8000');
+
+    rateSource.getLatestRate.mockResolvedValue({ usdPerBtc: 50_000, fetchedAt: SERVER_TIME, isStale: true });
+    triggerPolls();
+
+    expect(await findButton('No price now. Use dollars')).toBeOnTheScreen();
+  });
+
   it('converts sats that are typed for the dollar balance', async () => {
     await startApp();
     await enterTransfer('@carlos', '');
