@@ -4,9 +4,6 @@ import { atmSchema, type AtmSite, atmSiteSchema } from '../schemas/atms.ts';
 import { type Page, timestampSchema } from '../schemas/common.ts';
 import { normalizeLine, type PageQuery } from './common.ts';
 
-export const MAX_ATM_FILE_BYTES = 1024 * 1024;
-export const MAX_ATM_FILE_ROW_COUNT = 2000;
-
 const lineSchema = z.string().overwrite(normalizeLine);
 
 export const atmRequestSchema = atmSiteSchema.extend({

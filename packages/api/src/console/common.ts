@@ -1,9 +1,8 @@
 import { z } from 'zod';
-import { failWith, idSchema } from '../schemas/common.ts';
+import { MAX_REASON_LENGTH } from '../console-limits.ts';
+import { cursorSchema, failWith, pageSizeSchema } from '../schemas/common.ts';
 
 export const CONSOLE_API_PATH = '/console/api';
-export const MAX_REASON_LENGTH = 500;
-const MAX_PAGE_SIZE = 100;
 
 /** Returns `text` as one line with single spaces, and with no invisible character but the joiner of emoji. */
 export function normalizeLine(text: string): string {
@@ -14,11 +13,17 @@ export function normalizeLine(text: string): string {
     .trim();
 }
 
-export const pageQuerySchema = z.object({
-  cursor: idSchema.optional().describe('The nextCursor of the previous page'),
-  limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).optional(),
-});
+export const pageQuerySchema = z.object({ cursor: cursorSchema, limit: pageSizeSchema });
 export type PageQuery = z.infer<typeof pageQuerySchema>;
+
+/** For a queue whose cases can be deleted. Its cursor is the id of a case, optionally followed by its time. */
+export const queueQuerySchema = pageQuerySchema.extend({
+  cursor: z
+    .string()
+    .regex(/^[\da-fA-F]{8}(-[\da-fA-F]{4}){3}-[\da-fA-F]{12}(_\d{1,14})?$/)
+    .optional()
+    .describe('The nextCursor of the previous page'),
+});
 
 /** An operator's explanation of an action. It goes to the audit log, and never to the user. */
 export const reasonSchema = z

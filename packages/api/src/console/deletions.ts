@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import type { SendRequest } from '../client/send-request.ts';
 import { idSchema, type Page, timestampSchema } from '../schemas/common.ts';
-import { pageQuerySchema, type ReasonRequest } from './common.ts';
+import { queueQuerySchema, type ReasonRequest } from './common.ts';
 
-export const deletionQuerySchema = pageQuerySchema.extend({
+export const deletionQuerySchema = queueQuerySchema.extend({
   status: z
     .enum(['open', 'erased'])
     .optional()

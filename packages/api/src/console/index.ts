@@ -1,3 +1,4 @@
+export * from '../console-limits.ts';
 export * from './atms.ts';
 export * from './audit.ts';
 export * from './common.ts';

@@ -36,7 +36,7 @@ export const operatorSchema = z.object({
     .string()
     .nullable()
     .describe(
-      'The only administrator who vouches for this account, or null once a second one has confirmed it. ' +
+      'The administrator who invited or reset this account, or null once a second one has confirmed it. ' +
         'Accounts with the same sponsor count as one person in a two-operator approval',
     ),
   lockedUntil: timestampSchema.nullable(),

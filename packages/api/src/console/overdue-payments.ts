@@ -95,10 +95,10 @@ export interface OverduePaymentsClient {
   listOverduePayments: (query?: PageQuery) => Promise<Page<OverduePayment>>;
   /** Also returns a payment that has ended. */
   getOverduePayment: (id: string) => Promise<OverduePayment>;
-  /** Asks the rail now. */
+  /** Queries the rail now. */
   getRailStatus: (id: string) => Promise<RailStatus>;
   proposeResolution: (transactionId: string, body: ResolutionRequest) => Promise<ManualResolution>;
-  /** Asks the rail again and moves the money. The proposer cannot call it. */
+  /** Queries the rail again and moves the money. The proposer cannot call it. */
   approveResolution: (resolutionId: string) => Promise<ManualResolution>;
   /** The proposer can call it too, to withdraw the proposal. */
   rejectResolution: (resolutionId: string, body: ReasonRequest) => Promise<ManualResolution>;

@@ -1,10 +1,9 @@
 import { z } from 'zod';
 import type { SendRequest } from '../client/send-request.ts';
+import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '../console-limits.ts';
 import { failWith, timestampSchema } from '../schemas/common.ts';
 import { operatorEmailSchema, operatorSchema } from './operators.ts';
 
-export const MIN_PASSWORD_LENGTH = 12;
-const MAX_PASSWORD_LENGTH = 128;
 export const OPERATOR_IDLE_TIMEOUT_MINUTES = 15;
 
 const passwordSchema = z.string().normalize('NFKC').max(MAX_PASSWORD_LENGTH, failWith('invalid_password'));

@@ -1,10 +1,13 @@
+import { MAX_ATM_FILE_MEGABYTES, MAX_ATM_FILE_ROW_COUNT, MAX_REASON_LENGTH } from '../console-limits.ts';
 import { type ErrorDefinitions, formatRetryDelay } from './error-definition.ts';
+
+const MAX_ATM_COUNT = MAX_ATM_FILE_ROW_COUNT.toLocaleString('en-US');
 
 export const CONSOLE_ERRORS = {
   invalid_reason: {
     status: 400,
-    en: 'Give a reason, in up to 500 characters.',
-    es: 'Escribe un motivo, con 500 caracteres como máximo.',
+    en: `Give a reason, in up to ${MAX_REASON_LENGTH} characters.`,
+    es: `Escribe un motivo, con ${MAX_REASON_LENGTH} caracteres como máximo.`,
   },
   invalid_user_search: {
     status: 400,
@@ -69,8 +72,8 @@ export const CONSOLE_ERRORS = {
   },
   rail_result_differs: {
     status: 409,
-    en: 'The network reports the opposite result for this payment.',
-    es: 'La red informa el resultado contrario para este pago.',
+    en: 'The network reports a different result or amount for this payment.',
+    es: 'La red informa otro resultado u otro monto para este pago.',
   },
   rail_unreachable: {
     status: 503,
@@ -106,8 +109,8 @@ export const CONSOLE_ERRORS = {
   csv_empty: { status: 400, en: 'This file has no ATMs in it.', es: 'Este archivo no tiene cajeros.' },
   csv_too_large: {
     status: 413,
-    en: 'A file can have up to 2,000 ATMs and 1 MB. Split it and import each part.',
-    es: 'Un archivo admite hasta 2,000 cajeros y 1 MB. Divídelo e importa cada parte.',
+    en: `A file can have up to ${MAX_ATM_COUNT} ATMs and ${MAX_ATM_FILE_MEGABYTES} MB. Split it and import each part.`,
+    es: `Un archivo admite hasta ${MAX_ATM_COUNT} cajeros y ${MAX_ATM_FILE_MEGABYTES} MB. Divídelo e importa cada parte.`,
   },
   csv_invalid_rows: {
     status: 400,

@@ -1,11 +1,12 @@
+import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '../console-limits.ts';
 import { type ErrorDefinitions, formatRetryDelay } from './error-definition.ts';
 
 export const OPERATOR_ERRORS = {
   invalid_email: { status: 400, en: 'Enter a valid email address.', es: 'Escribe un correo electrónico válido.' },
   invalid_password: {
     status: 400,
-    en: 'Use a password of 12 to 128 characters.',
-    es: 'Usa una contraseña de 12 a 128 caracteres.',
+    en: `Use a password of ${MIN_PASSWORD_LENGTH} to ${MAX_PASSWORD_LENGTH} characters.`,
+    es: `Usa una contraseña de ${MIN_PASSWORD_LENGTH} a ${MAX_PASSWORD_LENGTH} caracteres.`,
   },
   invalid_totp_code: {
     status: 400,

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import type { ErrorCode } from '../errors/error-catalog.ts';
 
+const MAX_PAGE_SIZE = 100;
+
 /** Makes a failed zod check respond with `code`. A check without one responds with `invalid_request`. */
 export function failWith(code: ErrorCode): { error: ErrorCode } {
   return { error: code };
@@ -31,6 +33,8 @@ export const idSchema = z.guid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
 export const timestampSchema = z.iso.datetime({ offset: true });
 export const emptyResponseSchema = z.object({});
+export const cursorSchema = idSchema.optional().describe('The nextCursor of the previous page');
+export const pageSizeSchema = z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).optional();
 
 export const errorBodySchema = z.object({
   code: z.string(),

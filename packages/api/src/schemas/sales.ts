@@ -1,6 +1,6 @@
 import { CHARGE_RAILS, MAX_AMOUNT, MAX_DESTINATION_LENGTH } from '@wallet/domain';
 import { z } from 'zod';
-import { idSchema, timestampSchema } from './common.ts';
+import { cursorSchema, idSchema, timestampSchema } from './common.ts';
 import { quoteSchema } from './conversions.ts';
 import { amountSchema, currencySchema, paymentRequestSchema } from './payments.ts';
 import { transactionSchema } from './transactions.ts';
@@ -14,9 +14,7 @@ export const salesFilterSchema = z.object({
 });
 export type SalesFilter = z.infer<typeof salesFilterSchema>;
 
-export const salesQuerySchema = salesFilterSchema.extend({
-  cursor: idSchema.optional().describe('The nextCursor of the previous page'),
-});
+export const salesQuerySchema = salesFilterSchema.extend({ cursor: cursorSchema });
 export type SalesQuery = z.infer<typeof salesQuerySchema>;
 
 export const saleSchema = z.object({

@@ -1,6 +1,6 @@
 import { parseTaxFormNumber, parseTaxPeriod } from '@wallet/domain';
 import { z } from 'zod';
-import { buildParsedStringSchema, idSchema } from './common.ts';
+import { buildParsedStringSchema, cursorSchema, idSchema } from './common.ts';
 import { amountSchema, currencySchema, paymentRequestSchema } from './payments.ts';
 import { transactionSchema } from './transactions.ts';
 
@@ -13,7 +13,7 @@ export type TaxLookupRequest = z.infer<typeof taxLookupRequestSchema>;
 export const taxFormSchema = z.object({
   formNumber: z.string(),
   period: z.string().describe('YYYY-MM'),
-  taxpayerName: z.string().describe('The legal name of the business'),
+  taxpayerName: z.string().describe('The legal name of the business. A payment keeps the name of its time'),
   amountDueCents: z.int(),
 });
 export type TaxForm = z.infer<typeof taxFormSchema>;
@@ -38,7 +38,5 @@ export const taxPaymentSchema = taxFormSchema.extend({
 });
 export type TaxPayment = z.infer<typeof taxPaymentSchema>;
 
-export const taxPaymentQuerySchema = z.object({
-  cursor: idSchema.optional().describe('The nextCursor of the previous page'),
-});
+export const taxPaymentQuerySchema = z.object({ cursor: cursorSchema });
 export type TaxPaymentQuery = z.infer<typeof taxPaymentQuerySchema>;

@@ -1,10 +1,9 @@
 import { normalizeInput, TRANSACTION_TYPES } from '@wallet/domain';
 import { z } from 'zod';
-import { idSchema, timestampSchema } from './common.ts';
+import { cursorSchema, pageSizeSchema, timestampSchema } from './common.ts';
 import { currencySchema } from './payments.ts';
 import { walletSelectorSchema } from './wallets.ts';
 
-const MAX_PAGE_SIZE = 100;
 const MAX_SEARCH_LENGTH = 100;
 
 const transactionTypeSchema = z.enum(TRANSACTION_TYPES);
@@ -24,7 +23,7 @@ export const transactionQuerySchema = walletSelectorSchema.extend({
   from: timestampSchema.optional().describe('Created at or after'),
   to: timestampSchema.optional().describe('Created before'),
   since: timestampSchema.optional().describe('Created or changed after'),
-  cursor: idSchema.optional().describe('The nextCursor of the previous page'),
-  limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).optional(),
+  cursor: cursorSchema,
+  limit: pageSizeSchema,
 });
 export type TransactionQuery = z.infer<typeof transactionQuerySchema>;

@@ -3,6 +3,7 @@ export {
   findBusiness,
   getDisplayName,
   lockBusiness,
+  publishDisplayName,
   readTaxId,
   requireBusiness,
 } from './businesses.ts';

@@ -3,9 +3,9 @@ import type { BusinessCaseDetails, BusinessDecision, PageQuery } from '@wallet/a
 import { type RawBuilder, sql } from 'kysely';
 import type { Context } from '../../context.ts';
 import { decryptData } from '../../crypto/encryption.ts';
-import { buildCursorCondition } from '../../database/build-cursor-condition.ts';
 import { ApiError } from '../../http/api-error.ts';
-import { buildPage, DEFAULT_PAGE_SIZE } from '../../http/build-page.ts';
+import { DEFAULT_PAGE_SIZE } from '../../http/build-page.ts';
+import { buildQueueCondition, buildQueuePage } from '../../http/queue-page.ts';
 import { type Actor, recordAuditEvent } from '../audit/index.ts';
 import { selectLatestKycCaseId } from '../kyc/index.ts';
 import { lockBusiness, readTaxId } from './businesses.ts';
@@ -41,8 +41,9 @@ export async function listBusinessCases(
   context: Context,
   { cursor, limit = DEFAULT_PAGE_SIZE }: PageQuery,
 ): Promise<Page<BusinessCaseDetails>> {
-  const isAfterCursor = buildCursorCondition('businessVerifications', 'submittedAt', cursor);
-  return buildPage(await queryBusinessCases(context, sql`status = 'pending' and ${isAfterCursor}`, limit + 1), limit);
+  const isAfterCursor = buildQueueCondition('businessVerifications', 'submittedAt', cursor);
+  const cases = await queryBusinessCases(context, sql`status = 'pending' and ${isAfterCursor}`, limit + 1);
+  return buildQueuePage(cases, 'submittedAt', limit);
 }
 
 export async function getBusinessCase(context: Context, id: string): Promise<BusinessCaseDetails> {

@@ -30,6 +30,16 @@ it.each(['eraseUser', 'cancelDeletion'])('%s takes the request off the queue', a
   expect([await findCase('open'), await findCase('erased')]).toEqual([undefined, undefined]);
 });
 
+it('continues the list at a cursor whose request was withdrawn', async () => {
+  await requestDeletion(await createTestUser());
+  const { items, nextCursor } = await api.listDeletionCases({ limit: 1 });
+  const [, ...laterCases] = (await api.listDeletionCases()).items;
+
+  await api.cancelDeletion(items[0].id, { reason: 'The user called' });
+
+  expect((await api.listDeletionCases({ cursor: nextCursor })).items).toEqual(laterCases);
+});
+
 it('keeps a late balance until its owner has a new account', async () => {
   await api.eraseUser(user.userId);
   await fundWallet(testContext, user.walletId, { btcSats: 5000 });

@@ -3,12 +3,12 @@ import type { DeletionCase, DeletionQuery } from '@wallet/api/console';
 import { getPartialName } from '@wallet/domain';
 import { type NotNull, sql } from 'kysely';
 import type { Context } from '../../context.ts';
-import { buildCursorCondition } from '../../database/build-cursor-condition.ts';
 import type { DbTransaction } from '../../database/create-database.ts';
 import { ApiError } from '../../http/api-error.ts';
-import { buildPage, DEFAULT_PAGE_SIZE } from '../../http/build-page.ts';
+import { DEFAULT_PAGE_SIZE } from '../../http/build-page.ts';
+import { buildQueueCondition, buildQueuePage } from '../../http/queue-page.ts';
 import { type Actor, COMMAND_ACTOR, executeAudited } from '../audit/index.ts';
-import { getDisplayName } from '../businesses/index.ts';
+import { publishDisplayName } from '../businesses/index.ts';
 import { getErasureDeadline } from './request-deletion.ts';
 
 /** Builds the ids of `getWalletAccount`, because `accounts` has no index on its wallet. */
@@ -27,7 +27,7 @@ export async function listDeletionCases(
     .select(['id', 'fullName', 'deletionRequestedAt as requestedAt', 'erasedAt', HAS_BALANCE.as('hasBalance')])
     .where('deletionRequestedAt', 'is not', null)
     .where(status === 'open' ? sql<boolean>`erased_at is null` : sql<boolean>`erased_at is not null and ${HAS_BALANCE}`)
-    .where(buildCursorCondition('users', 'deletionRequestedAt', cursor))
+    .where(buildQueueCondition('users', 'deletionRequestedAt', cursor))
     .orderBy('deletionRequestedAt')
     .orderBy('id')
     .limit(limit + 1)
@@ -39,7 +39,7 @@ export async function listDeletionCases(
     dueAt: getErasureDeadline(row.requestedAt).toISOString(),
     erasedAt: row.erasedAt?.toISOString() ?? null,
   }));
-  return buildPage(cases, limit);
+  return buildQueuePage(cases, 'requestedAt', limit);
 }
 
 /** Locks the user of an open request. Throws `not_found` if there is none. */
@@ -82,11 +82,7 @@ export async function cancelDeletion(
       .where('ownerUserId', '=', userId)
       .executeTakeFirst();
     if (business) {
-      await dbTransaction
-        .updateTable('wallets')
-        .set({ displayName: getDisplayName(business) })
-        .where('id', '=', business.walletId)
-        .execute();
+      await publishDisplayName(dbTransaction, business);
     }
   });
 }

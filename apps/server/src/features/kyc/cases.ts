@@ -3,10 +3,10 @@ import type { KycCase, KycCaseDetails, PageQuery } from '@wallet/api/console';
 import { type RawBuilder, sql } from 'kysely';
 import type { Context } from '../../context.ts';
 import { decryptData } from '../../crypto/encryption.ts';
-import { buildCursorCondition } from '../../database/build-cursor-condition.ts';
 import type { Database } from '../../database/create-database.ts';
 import { ApiError } from '../../http/api-error.ts';
-import { buildPage, DEFAULT_PAGE_SIZE } from '../../http/build-page.ts';
+import { DEFAULT_PAGE_SIZE } from '../../http/build-page.ts';
+import { buildQueueCondition, buildQueuePage } from '../../http/queue-page.ts';
 
 const MAX_DUPLICATE_COUNT = 20;
 
@@ -53,8 +53,9 @@ export async function listKycCases(
   { database }: Context,
   { cursor, limit = DEFAULT_PAGE_SIZE }: PageQuery = {},
 ): Promise<Page<KycCase>> {
-  const isAfterCursor = buildCursorCondition('kycSubmissions', 'submittedAt', cursor);
-  return buildPage(await queryKycCases(database, sql`status = 'pending' and ${isAfterCursor}`, limit + 1), limit);
+  const isAfterCursor = buildQueueCondition('kycSubmissions', 'submittedAt', cursor);
+  const cases = await queryKycCases(database, sql`status = 'pending' and ${isAfterCursor}`, limit + 1);
+  return buildQueuePage(cases, 'submittedAt', limit);
 }
 
 export async function getKycCase({ database, config }: Context, id: string): Promise<KycCaseDetails> {

@@ -2,10 +2,10 @@ import type { Page } from '@wallet/api';
 import type { IdentityDecision, PageQuery, PhotoKind, RecoveryCase } from '@wallet/api/console';
 import { type RawBuilder, sql } from 'kysely';
 import type { Context } from '../../context.ts';
-import { buildCursorCondition } from '../../database/build-cursor-condition.ts';
 import type { Database } from '../../database/create-database.ts';
 import { ApiError } from '../../http/api-error.ts';
-import { buildPage, DEFAULT_PAGE_SIZE } from '../../http/build-page.ts';
+import { DEFAULT_PAGE_SIZE } from '../../http/build-page.ts';
+import { buildQueueCondition, buildQueuePage } from '../../http/queue-page.ts';
 import { type Actor, COMMAND_ACTOR, recordAuditEvent } from '../audit/index.ts';
 import { readPhoto, selectLatestKycCaseId } from '../kyc/index.ts';
 
@@ -37,8 +37,9 @@ export async function listRecoveryCases(
   { database }: Context,
   { cursor, limit = DEFAULT_PAGE_SIZE }: PageQuery = {},
 ): Promise<Page<RecoveryCase>> {
-  const isAfterCursor = buildCursorCondition('recoveries', 'submittedAt', cursor);
-  return buildPage(await queryRecoveryCases(database, sql`status = 'pending' and ${isAfterCursor}`, limit + 1), limit);
+  const isAfterCursor = buildQueueCondition('recoveries', 'submittedAt', cursor);
+  const cases = await queryRecoveryCases(database, sql`status = 'pending' and ${isAfterCursor}`, limit + 1);
+  return buildQueuePage(cases, 'submittedAt', limit);
 }
 
 export async function getRecoveryCase({ database }: Context, id: string): Promise<RecoveryCase> {

@@ -5,9 +5,9 @@ import {
   identityDecisionSchema,
   kycCaseDetailsSchema,
   kycCaseSchema,
-  pageQuerySchema,
   photoParamsSchema,
   photoSchema,
+  queueQuerySchema,
   recoveryCaseSchema,
 } from '@wallet/api/console';
 import { buildPageSchema, emptyResponseSchema, idParamsSchema } from '@wallet/api/schemas';
@@ -24,7 +24,7 @@ function registerKycCaseRoutes(server: Server, context: Context): void {
     config: { roles: ['supportOperator'] },
     schema: {
       summary: 'List the pending KYC cases',
-      querystring: pageQuerySchema,
+      querystring: queueQuerySchema,
       response: { 200: buildPageSchema(kycCaseSchema) },
     },
     handler: (request) => listKycCases(context, request.query),
@@ -62,7 +62,7 @@ function registerRecoveryCaseRoutes(server: Server, context: Context): void {
     config: { roles: ['supportOperator'] },
     schema: {
       summary: 'List the pending recovery cases',
-      querystring: pageQuerySchema,
+      querystring: queueQuerySchema,
       response: { 200: buildPageSchema(recoveryCaseSchema) },
     },
     handler: (request) => listRecoveryCases(context, request.query),
@@ -100,7 +100,7 @@ function registerBusinessCaseRoutes(server: Server, context: Context): void {
     config: { roles: ['supportOperator'] },
     schema: {
       summary: 'List the pending business cases, without their tax IDs',
-      querystring: pageQuerySchema,
+      querystring: queueQuerySchema,
       response: { 200: buildPageSchema(businessCaseSchema) },
     },
     handler: (request) => listBusinessCases(context, request.query),

@@ -4,7 +4,7 @@ import { PHOTO, requestDeletion, requestLostPhone, requestPinReset } from '../..
 import { createOwner } from '../../../test/businesses.ts';
 import { createTestOperator, listAuditEvents } from '../../../test/operators.ts';
 import { countConcurrentOutcomes } from '../../../test/requests.ts';
-import { createTestUser } from '../../../test/test-server.ts';
+import { createTestUser, testContext } from '../../../test/test-server.ts';
 
 const APPROVAL = { status: 'approved' };
 const REJECTION = { status: 'rejected', reason: 'unreadablePhoto' };
@@ -42,10 +42,20 @@ async function createBusinessCase(overrides) {
 }
 
 describe.each([
-  { queue: 'Kyc', createCase: createKycCase, conflictCode: 'kyc_already_decided' },
-  { queue: 'Recovery', createCase: createRecoveryCase, conflictCode: 'recovery_already_decided' },
-  { queue: 'Business', createCase: createBusinessCase, conflictCode: 'case_already_decided' },
-])('$queue queue', ({ queue, createCase, conflictCode }) => {
+  { queue: 'Kyc', tableName: 'kycSubmissions', createCase: createKycCase, conflictCode: 'kyc_already_decided' },
+  {
+    queue: 'Recovery',
+    tableName: 'recoveries',
+    createCase: createRecoveryCase,
+    conflictCode: 'recovery_already_decided',
+  },
+  {
+    queue: 'Business',
+    tableName: 'businessVerifications',
+    createCase: createBusinessCase,
+    conflictCode: 'case_already_decided',
+  },
+])('$queue queue', ({ queue, tableName, createCase, conflictCode }) => {
   it('accepts one of two operators’ concurrent decisions', async () => {
     const { id } = await createCase();
     const clients = [api, (await createTestOperator('supportOperator')).api];
@@ -82,6 +92,27 @@ describe.each([
     const secondPage = await listCases({ cursor: firstPage.nextCursor });
 
     expect([...firstPage.items, ...secondPage.items]).toEqual((await listCases()).items);
+  });
+
+  it('continues the list at a cursor whose case was deleted', async () => {
+    await createCase();
+    await createCase();
+    const listCases = api[`list${queue}Cases`];
+    const { items, nextCursor } = await listCases({ limit: 1 });
+    const [, ...laterCases] = (await listCases()).items;
+
+    await testContext.database.deleteFrom(tableName).where('id', '=', items[0].id).execute();
+
+    expect((await listCases({ cursor: nextCursor })).items).toEqual(laterCases);
+  });
+
+  it('accepts the id of a case as the cursor', async () => {
+    await createCase();
+    await createCase();
+    const listCases = api[`list${queue}Cases`];
+    const [firstCase, ...laterCases] = (await listCases()).items;
+
+    expect((await listCases({ cursor: firstCase.id })).items).toEqual(laterCases);
   });
 });
 
@@ -187,14 +218,22 @@ describe('business case', () => {
     await expect(api.decideBusinessCase(id, APPROVAL)).rejects.toMatchObject({ code: 'case_already_decided' });
   });
 
-  it('is flagged and refused if a verified business has its tax ID', async () => {
-    const taxId = '0614-010100-101-4';
-    await api.decideBusinessCase((await createBusinessCase({ taxId })).id, APPROVAL);
+  describe('with the tax ID of a verified business', () => {
+    async function createDuplicateCase() {
+      const { id, user } = await createBusinessCase();
+      await api.decideBusinessCase(id, APPROVAL);
+      return createBusinessCase({ taxId: user.business.taxId });
+    }
 
-    const { id, hasDuplicateTaxId } = await createBusinessCase({ taxId });
+    it('has the duplicate flag', async () => {
+      expect(await createDuplicateCase()).toMatchObject({ hasDuplicateTaxId: true });
+    });
 
-    expect(hasDuplicateTaxId).toBe(true);
-    await expect(api.decideBusinessCase(id, APPROVAL)).rejects.toMatchObject({ code: 'tax_id_in_use' });
+    it('cannot be approved', async () => {
+      const { id } = await createDuplicateCase();
+
+      await expect(api.decideBusinessCase(id, APPROVAL)).rejects.toMatchObject({ code: 'tax_id_in_use' });
+    });
   });
 
   it('omits the tax ID from the list, which is not audited', async () => {
