@@ -11,7 +11,7 @@ export interface Seller {
   terminal: Tables['terminals'] | null;
 }
 
-/** Selects the terminals that are assigned to the phone of the session's user. */
+/** Selects the terminals that are assigned to the phone of the session's user. A removed one can still have it. */
 export function selectAssignedTerminals(
   database: Database,
   { userId }: Session,
@@ -19,6 +19,7 @@ export function selectAssignedTerminals(
   return database
     .selectFrom('terminals')
     .selectAll('terminals')
+    .where('terminals.status', '<>', 'removed')
     .where('employeePhone', '=', database.selectFrom('users').select('phone').where('users.id', '=', userId));
 }
 

@@ -18,6 +18,15 @@ async function approveIdentity(phone) {
   await decideKyc(testContext, id, { status: 'approved' });
 }
 
+/** Returns the client of a new, approved user. */
+async function signUp(nationalId, phone) {
+  const session = await signInWithCode(phone);
+  await session.api.submitKyc(buildKycRequest({ nationalId }));
+  await session.api.setPin({ pin: NEW_PIN });
+  await approveIdentity(session.phone);
+  return session.api;
+}
+
 async function deleteUser(user) {
   await requestDeletion(user);
   await eraseUser(testContext, user.userId);
@@ -155,6 +164,15 @@ describe('a deletion request', () => {
     await expect(requestCharge(cashier)).rejects.toMatchObject({ code: 'terminal_removed' });
   });
 
+  it('keeps a cashier from opening the business’s terminal again', async () => {
+    const owner = await createOwner();
+    const { api, terminalId } = await createCashier(owner);
+
+    await requestDeletion(owner);
+
+    await expect(api.openTerminal({ terminalId })).rejects.toMatchObject({ code: 'terminal_removed' });
+  });
+
   it('lets the user receive again once it is canceled', async () => {
     const user = await createTestUser();
     await requestDeletion(user);
@@ -179,10 +197,7 @@ describe('a later on-chain deposit', () => {
     const { recipient, invoice } = await createRecipient({ rail: 'onchain' });
     await deleteUser(recipient);
     await depositOnchain(invoice);
-    const { api, phone } = await signInWithCode();
-    await api.submitKyc(buildKycRequest({ nationalId: recipient.nationalId }));
-    await api.setPin({ pin: NEW_PIN });
-    await approveIdentity(phone);
+    const api = await signUp(recipient.nationalId);
 
     await returnErasedBalance(testContext, recipient.userId);
 
@@ -243,10 +258,7 @@ describe('an erasure', () => {
   it('lets the same phone and national ID register again', async () => {
     const { phone, nationalId } = await deleteUser(await createFormerCustomer());
 
-    const { api } = await signInWithCode(phone);
-    await api.submitKyc(buildKycRequest({ nationalId }));
-    await api.setPin({ pin: NEW_PIN });
-    await decideKyc(testContext, (await listKycCases(testContext)).items[0].id, { status: 'approved' });
+    const api = await signUp(nationalId, phone);
 
     expect(await api.getUser()).toMatchObject({ phone, kycStatus: 'approved' });
   });
