@@ -1,46 +1,56 @@
 import { createApiClient } from '@wallet/api';
 import { buildKycRequest } from '@wallet/dev/sample-data/identity.ts';
-import { expect, it, onTestFinished, vi } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { startExtraServer } from '../../test/extra-server.ts';
 import { signInWithCode } from '../../test/requests.ts';
 import { waitUntil } from '../../test/wait-until.ts';
 import { MAX_BUFFERED_UPLOAD_BYTES, PROGRESS_INTERVAL_MS } from './upload-limits.ts';
 
-const UPLOAD_BYTES = MAX_BUFFERED_UPLOAD_BYTES / 2;
+const MAX_BODY_BYTES = 15 * 1024 * 1024;
+const HALF_BUFFER_BYTES = MAX_BUFFERED_UPLOAD_BYTES / 2;
 
-/** Starts two uploads that together declare the size of the buffer, and send nothing. */
-async function startUploads() {
-  const extra = await startExtraServer();
-  const { token } = await signInWithCode();
+/** Starts, for each of `bodySizes`, an upload from a new account that declares that size and sends nothing. */
+async function startUploads(bodySizes) {
+  const extraServer = await startExtraServer();
   const sockets = [];
-  extra.server.server.on('connection', (socket) => sockets.push(socket));
-  const uploads = [1, 2].map(() => extra.sendHeaders('/kyc', { token, bodyBytes: UPLOAD_BYTES }));
-  await extra.waitForAdmissions(2);
+  extraServer.server.server.on('connection', (socket) => sockets.push(socket));
+  const uploads = await Array.fromAsync(bodySizes, async (bodyBytes) => {
+    const { token } = await signInWithCode();
+    return { ...extraServer.sendHeaders('/kyc', { token, bodyBytes }), token, bodyBytes };
+  });
+  await extraServer.waitForAdmissions(uploads.length);
 
-  async function fillBuffer() {
-    uploads.forEach(({ clientRequest }) => clientRequest.write(Buffer.alloc(UPLOAD_BYTES - 1, ' ')));
-    await waitUntil(() => expect(sockets.filter((socket) => socket.bytesRead > UPLOAD_BYTES)).toHaveLength(2));
+  /** Sends all but the last byte of each body. */
+  async function sendBodies() {
+    const countReadBytes = () => sockets.reduce((sum, socket) => sum + socket.bytesRead, 0);
+    const expectedBytes = uploads.reduce((sum, { bodyBytes }) => sum + bodyBytes - 1, countReadBytes());
+    uploads.forEach(({ clientRequest, bodyBytes }) => clientRequest.write(Buffer.alloc(bodyBytes - 1, ' ')));
+    await waitUntil(() => expect(countReadBytes()).toBe(expectedBytes));
   }
-  return { ...extra, token, uploads, fillBuffer };
+  return { ...extraServer, uploads, sendBodies };
 }
 
-async function fillUploadBuffer() {
-  const scenario = await startUploads();
-  await scenario.fillBuffer();
+async function bufferUploads(bodySizes) {
+  const scenario = await startUploads(bodySizes);
+  await scenario.sendBodies();
   return scenario;
 }
 
-it('accepts an upload while others have only declared their length', async () => {
-  const { url, token } = await startUploads();
+function submitKyc(baseUrl, { token }) {
+  return createApiClient({ baseUrl, token }).submitKyc(buildKycRequest());
+}
 
-  expect(await createApiClient({ baseUrl: url, token }).submitKyc(buildKycRequest())).toEqual({});
+it('accepts an upload while others have only declared their length', async () => {
+  const { url } = await startUploads([HALF_BUFFER_BYTES, HALF_BUFFER_BYTES]);
+
+  expect(await submitKyc(url, await signInWithCode())).toEqual({});
 });
 
 it('refuses an admitted upload whose bytes no longer fit', async () => {
-  const { sendHeaders, token, waitForAdmissions, fillBuffer } = await startUploads();
-  const { clientRequest, response } = sendHeaders('/kyc', { token, bodyBytes: 1000 });
+  const { sendHeaders, waitForAdmissions, sendBodies } = await startUploads([HALF_BUFFER_BYTES, HALF_BUFFER_BYTES]);
+  const { clientRequest, response } = sendHeaders('/kyc', { token: (await signInWithCode()).token, bodyBytes: 1000 });
   await waitForAdmissions(3);
-  await fillBuffer();
+  await sendBodies();
 
   clientRequest.end(' '.repeat(1000));
 
@@ -49,33 +59,47 @@ it('refuses an admitted upload whose bytes no longer fit', async () => {
 
 it('refuses an upload above 15 MiB before its body arrives', async () => {
   const { sendHeaders } = await startExtraServer();
-  const { token } = await signInWithCode();
 
-  const { response } = sendHeaders('/kyc', { token, bodyBytes: 15 * 1024 * 1024 + 1 });
+  const { response } = sendHeaders('/kyc', { token: (await signInWithCode()).token, bodyBytes: MAX_BODY_BYTES + 1 });
 
   expect((await response).statusCode).toBe(413);
 });
 
 it('refuses an upload before its body arrives if the buffer is full', async () => {
-  const { sendHeaders, token } = await fillUploadBuffer();
+  const { sendHeaders } = await bufferUploads([HALF_BUFFER_BYTES, HALF_BUFFER_BYTES]);
 
-  const { response } = sendHeaders('/kyc', { token, bodyBytes: 1000 });
+  const { response } = sendHeaders('/kyc', { token: (await signInWithCode()).token, bodyBytes: 1000 });
 
   expect((await response).statusCode).toBe(503);
 });
 
+describe('while one account holds 15 MiB of the buffer', () => {
+  it('refuses another upload from that account', async () => {
+    const { url, uploads } = await bufferUploads([MAX_BODY_BYTES]);
+
+    await expect(submitKyc(url, uploads[0])).rejects.toMatchObject({ status: 503 });
+  });
+
+  it('accepts an upload from another account', async () => {
+    const { url } = await bufferUploads([MAX_BODY_BYTES]);
+
+    expect(await submitKyc(url, await signInWithCode())).toEqual({});
+  });
+});
+
 it('frees the buffer of an upload whose client disconnects', async () => {
-  const { url, token, uploads } = await fillUploadBuffer();
+  const { url, uploads } = await bufferUploads([HALF_BUFFER_BYTES, HALF_BUFFER_BYTES]);
+  const session = await signInWithCode();
 
   uploads[0].clientRequest.destroy();
 
-  expect(await waitUntil(() => createApiClient({ baseUrl: url, token }).submitKyc(buildKycRequest()))).toEqual({});
+  expect(await waitUntil(() => submitKyc(url, session))).toEqual({});
 });
 
 it('disconnects an upload that makes no progress', async () => {
   vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
   onTestFinished(() => vi.useRealTimers());
-  const { uploads } = await startUploads();
+  const { uploads } = await startUploads([1000]);
 
   vi.advanceTimersByTime(PROGRESS_INTERVAL_MS);
 
