@@ -3,7 +3,8 @@ import type { OperatorRequest } from '@wallet/api/console';
 import { createOperatorSession } from '@wallet/server/auth/operator-sessions.ts';
 import type { Context } from '@wallet/server/context.ts';
 import { encryptData } from '@wallet/server/crypto/encryption.ts';
-import { generateTotpSecret, hashPassword } from '@wallet/server/features/operators/index.ts';
+import { generateTotpSecret } from '@wallet/server/features/operators/index.ts';
+import { hashSampleSecret } from './hash-sample-secret.ts';
 
 export const SAMPLE_PASSWORD = 'demo-console-password';
 
@@ -30,7 +31,7 @@ export async function createSampleOperator(
       fullName,
       role,
       status: 'active',
-      passwordHash: await hashPassword(config, SAMPLE_PASSWORD),
+      passwordHash: await hashSampleSecret(SAMPLE_PASSWORD, config.pinPepper),
       encryptedTotpSecret: encryptData(config.encryptionKey, totpSecret),
       createdAt: clock.getNow(),
     })

@@ -3,11 +3,12 @@ import type { Balances } from '@wallet/domain';
 import { createSession, requireSession } from '@wallet/server/auth/sessions.ts';
 import type { Context } from '@wallet/server/context.ts';
 import { decideKyc, submitKyc } from '@wallet/server/features/kyc/index.ts';
-import { setPin } from '@wallet/server/features/sign-in/index.ts';
+import { completeSignUp } from '@wallet/server/features/sign-in/index.ts';
 import { findOrCreateUser, getUser } from '@wallet/server/features/users/index.ts';
 import { changeUsername } from '@wallet/server/features/wallets/index.ts';
 import type { DevContext } from '../dev-context.ts';
 import { fundWallet } from './funds.ts';
+import { hashSampleSecret } from './hash-sample-secret.ts';
 import { buildKycRequest, generatePhone } from './identity.ts';
 import { SAMPLE_PIN } from './sample-pin.ts';
 
@@ -49,7 +50,8 @@ export async function createSampleUser(context: DevContext, options: SampleUserO
 
   const kycRequest = options.identity ?? buildKycRequest(fullName ? { fullName } : {});
   const submissionId = await submitKyc(context, session, kycRequest);
-  await setPin(context, session, SAMPLE_PIN);
+  const pinHash = await hashSampleSecret(SAMPLE_PIN, context.config.pinPepper);
+  await completeSignUp(context, session, { pin: SAMPLE_PIN, pinHash });
   if (kycStatus === 'approved') {
     await decideKyc(context, submissionId, { status: 'approved' });
   } else if (kycStatus === 'rejected') {

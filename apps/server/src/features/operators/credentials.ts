@@ -1,5 +1,5 @@
-import { hash, verify } from '@node-rs/argon2';
 import { Secret, TOTP } from 'otpauth';
+import { hashPin, verifyPinHash } from '../../auth/pin-hash.ts';
 import type { ServerConfig } from '../../config/server-config.ts';
 
 const TOTP_ISSUER = 'Bitcoin Dollar Wallet';
@@ -8,11 +8,11 @@ const TOTP_WINDOW_STEP_COUNT = 1;
 
 /** Hashes `password` with Argon2id, and with the same parameters and pepper as a PIN. */
 export function hashPassword({ pinPepper }: ServerConfig, password: string): Promise<string> {
-  return hash(password, { secret: pinPepper });
+  return hashPin(password, pinPepper);
 }
 
 export function verifyPassword({ pinPepper }: ServerConfig, passwordHash: string, password: string): Promise<boolean> {
-  return verify(passwordHash, password, { secret: pinPepper });
+  return verifyPinHash(passwordHash, password, pinPepper);
 }
 
 /** Returns a new 160-bit secret in Base32, for six-digit SHA-1 codes that last 30 seconds. */

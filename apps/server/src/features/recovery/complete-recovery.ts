@@ -1,26 +1,19 @@
 import { addHours } from 'date-fns/addHours';
-import { revokeOtherSessions, type Session, storePinVerifier } from '../../auth/sessions.ts';
+import type { Session } from '../../auth/sessions.ts';
 import type { Context } from '../../context.ts';
 import type { DbTransaction } from '../../database/create-database.ts';
 import { ApiError } from '../../http/api-error.ts';
-import { hashNewPin } from '../sign-in/index.ts';
+import { hashNewPin, storeNewPin } from '../sign-in/index.ts';
 import { assignPhone, getUser } from '../users/index.ts';
-import { isApprovalExpired } from './recoveries.ts';
+import { buildExpiredApprovalCondition } from './recoveries.ts';
 
 const PAYMENT_BLOCK_HOURS = 24;
 
-/** Stores the new PIN, clears both lockout counters and blocks outgoing money. */
-async function resetAccount(dbTransaction: DbTransaction, userId: string, pinHash: string, now: Date): Promise<void> {
+/** Ends the account's lockout and blocks its outgoing money. */
+async function resetAccount(dbTransaction: DbTransaction, userId: string, now: Date): Promise<void> {
   await dbTransaction
     .updateTable('users')
-    .set({
-      pinHash,
-      pinFailureCount: 0,
-      pinLockedUntil: null,
-      unlockFailureCount: 0,
-      unlockLockedUntil: null,
-      paymentsBlockedUntil: addHours(now, PAYMENT_BLOCK_HOURS),
-    })
+    .set({ pinFailureCount: 0, pinLockedUntil: null, paymentsBlockedUntil: addHours(now, PAYMENT_BLOCK_HOURS) })
     .where('id', '=', userId)
     .where('deletionRequestedAt', 'is', null)
     .returning('id')
@@ -38,7 +31,7 @@ async function resetAccount(dbTransaction: DbTransaction, userId: string, pinHas
 
 /** Sets the new PIN of the account whose recovery was approved for `session`, and makes that its only session. */
 export async function completeRecovery(context: Context, session: Session, pin: string): Promise<void> {
-  const pinHash = await hashNewPin(context, session, pin);
+  const newPin = await hashNewPin(context, session, pin);
   const { phone } = await getUser(context, session);
   const now = context.clock.getNow();
 
@@ -48,7 +41,7 @@ export async function completeRecovery(context: Context, session: Session, pin: 
       .set({ status: 'completed', sessionId: null })
       .where('sessionId', '=', session.id)
       .where('status', '=', 'approved')
-      .where(isApprovalExpired(now), 'is', false)
+      .where(buildExpiredApprovalCondition(now), 'is', false)
       .returning(['type', 'userId'])
       .executeTakeFirst();
     if (!recovery?.userId) {
@@ -56,7 +49,7 @@ export async function completeRecovery(context: Context, session: Session, pin: 
     }
     const { type, userId } = recovery;
 
-    await resetAccount(dbTransaction, userId, pinHash, now);
+    await resetAccount(dbTransaction, userId, now);
     await dbTransaction
       .updateTable('sessions')
       .set({ userId, biometricTokenHash: null })
@@ -65,8 +58,7 @@ export async function completeRecovery(context: Context, session: Session, pin: 
     if (type === 'lostPhone') {
       await assignPhone(dbTransaction, userId, phone);
     }
-    await storePinVerifier(dbTransaction, session, pin, now);
-    await revokeOtherSessions(dbTransaction, { ...session, userId });
+    await storeNewPin(dbTransaction, { ...session, userId }, newPin, now);
     await dbTransaction
       .deleteFrom('recoveries')
       .where('userId', '=', userId)

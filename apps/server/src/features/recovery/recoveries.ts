@@ -7,7 +7,7 @@ import type { Context } from '../../context.ts';
 const APPROVAL_LIFETIME_HOURS = 72;
 
 /** Builds the SQL condition for a request whose approval was not used in time. Such a request counts as absent. */
-export function isApprovalExpired(now: Date): RawBuilder<boolean> {
+export function buildExpiredApprovalCondition(now: Date): RawBuilder<boolean> {
   return sql`(status = 'approved' and decided_at <= ${subHours(now, APPROVAL_LIFETIME_HOURS)})`;
 }
 
@@ -16,7 +16,7 @@ export async function findRecovery({ database, clock }: Context, session: Sessio
     .selectFrom('recoveries')
     .select(['id', 'type', 'status', 'rejectionReason', 'submittedAt'])
     .where('sessionId', '=', session.id)
-    .where(isApprovalExpired(clock.getNow()), 'is', false)
+    .where(buildExpiredApprovalCondition(clock.getNow()), 'is', false)
     .executeTakeFirst();
   if (!row || row.status === 'completed') {
     return null;
@@ -29,6 +29,6 @@ export async function deleteAbandonedRecoveries({ database, clock }: Context): P
   await database
     .deleteFrom('recoveries')
     .where('status', '<>', 'completed')
-    .where((builder) => builder.or([builder('sessionId', 'is', null), isApprovalExpired(clock.getNow())]))
+    .where((builder) => builder.or([builder('sessionId', 'is', null), buildExpiredApprovalCondition(clock.getNow())]))
     .execute();
 }

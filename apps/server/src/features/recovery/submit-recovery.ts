@@ -5,7 +5,7 @@ import { ApiError } from '../../http/api-error.ts';
 import { enforceRateLimit, type RateLimit } from '../../http/rate-limit.ts';
 import { computeNationalIdHash, encryptPhoto } from '../kyc/index.ts';
 import { enqueueNotification } from '../notifications/index.ts';
-import { isApprovalExpired } from './recoveries.ts';
+import { buildExpiredApprovalCondition } from './recoveries.ts';
 
 const RECOVERY_LIMIT: RateLimit = { name: 'recoveryRequest', maxRequestCount: 10, windowSeconds: 86_400 };
 
@@ -44,7 +44,7 @@ export async function submitRecovery(context: Context, session: Session, request
     await dbTransaction
       .deleteFrom('recoveries')
       .where('sessionId', '=', session.id)
-      .where((builder) => builder.or([builder('status', '=', 'rejected'), isApprovalExpired(submittedAt)]))
+      .where((builder) => builder.or([builder('status', '=', 'rejected'), buildExpiredApprovalCondition(submittedAt)]))
       .execute();
     const { id } = await dbTransaction
       .insertInto('recoveries')

@@ -1,10 +1,10 @@
 import { buildKycRequest } from '@wallet/dev/sample-data/identity.ts';
 import { expect, it } from 'vitest';
-import { signInWithCode } from '../../../test/requests.ts';
+import { countConcurrentOutcomes, signInWithCode } from '../../../test/requests.ts';
 import { createTestUser } from '../../../test/test-server.ts';
 
-async function startWithIdentity() {
-  const session = await signInWithCode();
+async function startWithIdentity(phone) {
+  const session = await signInWithCode(phone);
   await session.api.submitKyc(buildKycRequest());
   return session;
 }
@@ -41,6 +41,15 @@ it('does not let another session set the PIN for a submitted identity', async ()
   const otherSession = await signInWithCode((await startWithIdentity()).phone);
 
   await expect(otherSession.api.setPin({ pin: '802461' })).rejects.toMatchObject({ code: 'identity_required' });
+});
+
+it('accepts the PIN of one of two concurrent sessions', async () => {
+  const firstSession = await startWithIdentity();
+  const sessions = [firstSession, await startWithIdentity(firstSession.phone)];
+
+  const outcomes = await countConcurrentOutcomes(2, (index) => sessions[index].api.setPin({ pin: '802461' }));
+
+  expect(outcomes.ok).toBe(1);
 });
 
 it('does not let a sign-in code replace an existing PIN', async () => {

@@ -10,7 +10,8 @@ import type { Context } from '../../context.ts';
 import type { Server } from '../../http/server.ts';
 import { disableBiometrics, enableBiometrics } from './biometrics.ts';
 import { changePin } from './change-pin.ts';
-import { setPin } from './set-pin.ts';
+import { completeSignUp } from './complete-sign-up.ts';
+import { hashNewPin } from './new-pin.ts';
 import { unlockApp, unlockSession } from './unlock-session.ts';
 
 export function registerPinRoutes(server: Server, context: Context): void {
@@ -18,7 +19,8 @@ export function registerPinRoutes(server: Server, context: Context): void {
     config: { roles: ['newUser'] },
     schema: { summary: 'Set the first PIN', body: pinRequestSchema, response: { 200: emptyResponseSchema } },
     handler: async (request) => {
-      await setPin(context, getSession(request), request.body.pin);
+      const session = getSession(request);
+      await completeSignUp(context, session, await hashNewPin(context, session, request.body.pin));
       return {};
     },
   });
