@@ -1,6 +1,7 @@
 import { Registry } from 'prom-client';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { createBankCustomer } from '../test/dollar-transfers.ts';
+import { createIndebtedUser } from '../test/overdue-payments.ts';
 import { advanceTime, testApiUrl, testContext } from '../test/test-server.ts';
 import { createMonitoringServer } from './create-monitoring-server.ts';
 import { createServer } from './create-server.ts';
@@ -67,6 +68,14 @@ it('reports sats that are missing at the node', async () => {
   await runReconciliation(testContext);
 
   expect(await readLines()).toContain('wallet_reconciliation_difference{source="node",currency="BTC"} -700');
+});
+
+it('reports what users owe', async () => {
+  const { readLines } = await startMonitoring();
+
+  await createIndebtedUser();
+
+  expect(await readLines()).toContain('wallet_user_debt{currency="USD"} 5000');
 });
 
 it('reports a pause', async () => {

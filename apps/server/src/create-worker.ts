@@ -15,6 +15,7 @@ import { runReconciliation } from './features/reconciliation/index.ts';
 import { deleteAbandonedRecoveries } from './features/recovery/index.ts';
 import { deleteExpiredSignInCodes } from './features/sign-in/index.ts';
 import { TAX_PAYMENT_PROCESSOR } from './features/taxes/index.ts';
+import { collectDebts } from './features/user-support/index.ts';
 import { deleteExpiredRateLimits } from './http/rate-limit.ts';
 import type { BackgroundWork } from './jobs/background-work.ts';
 import { type JobRunner, startJobRunner } from './jobs/job-runner.ts';
@@ -47,6 +48,7 @@ const BACKGROUND_WORK: BackgroundWork[] = [
       deleteExpiredRateLimits,
       purgeExpiredRecords,
       repayOverdrafts,
+      collectDebts,
     ],
   },
   { paymentProcessors: [BANK_TRANSFER_PROCESSOR, TAX_PAYMENT_PROCESSOR] },

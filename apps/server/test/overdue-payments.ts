@@ -1,6 +1,7 @@
 import { prepareCashCode } from './dollar-transfers.ts';
 import { createTestOperator } from './operators.ts';
-import { advanceTime } from './test-server.ts';
+import { buildTransferRequest } from './requests.ts';
+import { advanceTime, createTestUser } from './test-server.ts';
 
 export const REASON = { reason: 'Checked with the provider' };
 
@@ -37,6 +38,18 @@ export async function prepareRefusedReport({ type = 'withdraw', bookedCents = 0,
   await Promise.allSettled([sendReport(reportedCents)]);
   const { items } = await (await createSupportApi()).listRefusedAtmReports();
   return { user, report: items.find(({ transactionId }) => transactionId === id) };
+}
+
+export async function correctReport(report) {
+  return approveResolution(await (await createSupportApi()).proposeAtmCorrection(report.id, REASON));
+}
+
+/** Creates a user with a frozen, empty wallet who owes $50: an ATM reported $60 when the balance was $10. */
+export async function createIndebtedUser() {
+  const { user, report } = await prepareRefusedReport({ reportedCents: 6000 });
+  await user.api.createTransfer(buildTransferRequest(await createTestUser(), { amount: 29_000 }));
+  await correctReport(report);
+  return user;
 }
 
 /** `prepareRefusedReport`, with a correction that one operator proposed and another rejected. */

@@ -9,7 +9,7 @@ import { selectWallet } from '../../auth/wallet-access.ts';
 import type { Context } from '../../context.ts';
 import type { Database, DbTransaction } from '../../database/create-database.ts';
 import { ApiError } from '../../http/api-error.ts';
-import { addUsage, getUsedCents, type UsageCounter } from '../../ledger/limit-usage.ts';
+import { addUsage, getLimitStatus, type UsageCounter } from '../../ledger/limit-usage.ts';
 
 type Withdrawal = Pick<Transaction, 'id' | 'walletId' | 'amount'>;
 
@@ -38,7 +38,7 @@ export async function getWithdrawalLimit(
 ): Promise<WithdrawalLimit> {
   const walletId = await selectWallet(database, session, selector);
   const { counter, limitCents } = await selectDailyLimit(database, walletId, clock.getNow());
-  return { limitCents, remainingCents: limitCents - (await getUsedCents(database, counter)) };
+  return getLimitStatus(database, counter, limitCents);
 }
 
 /** Counts `withdrawal` against its limit for the day of `now`, under a row lock. Throws if it exceeds the limit. */
@@ -49,7 +49,8 @@ export async function consumeWithdrawalLimit(
 ): Promise<void> {
   const { id, walletId, amount } = withdrawal;
   const { counter, limitCents } = await selectDailyLimit(dbTransaction, walletId, now);
-  const remainingCents = limitCents - (await addUsage(dbTransaction, counter, amount));
+  // The correction of an ATM report can raise the usage above the limit.
+  const remainingCents = Math.max(0, limitCents - (await addUsage(dbTransaction, counter, amount)));
   if (amount > remainingCents) {
     throw new ApiError('withdrawal_limit_exceeded', `usdCents=${amount} exceeds remainingCents=${remainingCents}`, {
       remainingCents,

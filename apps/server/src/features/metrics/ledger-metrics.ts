@@ -1,5 +1,6 @@
-import { PAUSABLE_FEATURES, RAILS } from '@wallet/domain';
+import { CURRENCIES, PAUSABLE_FEATURES, RAILS } from '@wallet/domain';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
+import { sql } from 'kysely';
 import { Gauge, Registry } from 'prom-client';
 import { listPauses } from '../../auth/pauses.ts';
 import type { Context } from '../../context.ts';
@@ -85,6 +86,19 @@ async function addReconciliationMetrics(registry: Registry, { database, clock }:
   );
 }
 
+async function addDebtMetrics(registry: Registry, { database }: Context): Promise<void> {
+  const rows = await database
+    .selectFrom('receivables')
+    .select(['currency', sql<number>`sum(amount)::bigint`.as('owedAmount')])
+    .groupBy('currency')
+    .execute();
+  const samples = CURRENCIES.map((currency) => ({
+    labels: { currency },
+    value: rows.find((row) => row.currency === currency)?.owedAmount ?? 0,
+  }));
+  addGauge(registry, 'wallet_user_debt', 'What wallets owe after reversals and corrections, in cents or sats', samples);
+}
+
 async function addPauseMetrics(registry: Registry, { database }: Context): Promise<void> {
   const pausedFeatures = (await listPauses(database)).map((pause) => pause.feature);
   const samples = PAUSABLE_FEATURES.map((feature) => ({
@@ -102,6 +116,7 @@ export async function readLedgerMetrics(context: Context): Promise<Registry> {
     await addPaymentMetrics(registry, context);
     await addRateMetrics(registry, context);
     await addReconciliationMetrics(registry, context);
+    await addDebtMetrics(registry, context);
     await addPauseMetrics(registry, context);
   } catch (error) {
     context.logger.warn({ err: error }, 'reading the ledger metrics failed');

@@ -1,1 +1,2 @@
+export { collectDebts } from './collect-debts.ts';
 export { registerUserSupportRoutes } from './console-routes.ts';
