@@ -1,9 +1,9 @@
-import { isIncomingType, SATS_PER_BTC, TRANSACTION_TYPES } from '@wallet/domain';
+import { SATS_PER_BTC } from '@wallet/domain';
 import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../database/create-database.ts';
+import { INCOMING_TYPES, selectBalanceChange } from './balance-change.ts';
 
 const MAX_VIOLATIONS_PER_INVARIANT = 20;
-const INCOMING_TYPES = TRANSACTION_TYPES.filter(isIncomingType);
 
 /** Each query selects the `id` of every record that has the described defect. */
 const VIOLATION_QUERIES: Record<string, RawBuilder<unknown>> = {
@@ -53,21 +53,12 @@ const VIOLATION_QUERIES: Record<string, RawBuilder<unknown>> = {
       or (reservations.status = 'settled') <> (transactions.status = 'completed')`,
 
   'available balance differs from the transaction history': sql`
-    with changes as (
-      select wallet_id, currency, case
-        when type = any(${INCOMING_TYPES}) then case when status = 'completed' then amount end
-        when status in ('pending', 'completed') then -(amount + fee_amount)
-      end as amount
-      from transactions
-      union all
-      select wallet_id, case currency when 'USD' then 'BTC' else 'USD' end, output_amount
-      from transactions where type = 'convert'
-      union all
-      select wallet_id, currency, amount from receivables
-    )
     select id from accounts
-    left join (select wallet_id, currency, sum(amount) as total from changes group by 1, 2) totals using (wallet_id, currency)
-    where kind = 'available' and balance <> coalesce(total, 0)`,
+    left join (
+      select wallet_id, sum(${selectBalanceChange('USD')}) as usd_cents, sum(${selectBalanceChange('BTC')}) as btc_sats
+      from transactions as history group by wallet_id
+    ) totals using (wallet_id)
+    where kind = 'available' and balance <> coalesce(case currency when 'USD' then usd_cents else btc_sats end, 0)`,
 };
 
 /** Checks every ledger invariant on one snapshot, so it can run beside live traffic. Returns the violations. */

@@ -1,8 +1,9 @@
 import type { StatementQuery } from '@wallet/api';
-import { type Balances, CURRENCIES, type Currency, isIncomingType, TRANSACTION_TYPES } from '@wallet/domain';
+import { type Balances, CURRENCIES, type Currency, TRANSACTION_TYPES } from '@wallet/domain';
 import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../../database/create-database.ts';
 import { getWalletAccount } from '../../ledger/accounts.ts';
+import { selectBalanceChange } from '../../ledger/balance-change.ts';
 import type { TransactionRow } from '../../ledger/transactions.ts';
 import { selectHistory } from '../transactions/index.ts';
 
@@ -13,22 +14,6 @@ export interface StatementRow extends TransactionRow {
   changeSats: number;
   terminalName: string | null;
   cashierName: string | null;
-}
-
-/**
- * Selects what a row of `history` has added to the available balance in `currency`. `verifyLedger` checks that these
- * changes sum to the balance. A receivable is the part of a reversed deposit that could not be taken back.
- */
-function selectChange(currency: Currency): RawBuilder<number> {
-  return sql`case
-    when history.currency <> ${currency} then case when history.type = 'convert' then history.output_amount else 0 end
-    when history.type = any(${TRANSACTION_TYPES.filter(isIncomingType)}) then case
-      when history.status = 'completed' then history.amount
-      else coalesce((select amount from receivables where transaction_id = history.id), 0)
-    end
-    when history.status in ('pending', 'completed') then -(history.amount + history.fee_amount)
-    else 0
-  end`;
 }
 
 /** Returns the ledger's balances less every change since `from`, read in one snapshot. */
@@ -42,7 +27,7 @@ export async function getOpeningBalances(
   }
   const selectBalance = (currency: Currency): RawBuilder<number> => sql`
     (select balance from accounts where id = ${getWalletAccount(walletId, currency).id})
-      - coalesce(sum(${selectChange(currency)}), 0)::bigint`;
+      - coalesce(sum(${selectBalanceChange(currency)}), 0)::bigint`;
 
   // Listing every type and currency lets the history index apply the bound on `createdAt`.
   return database
@@ -64,7 +49,7 @@ export async function* readStatementRows(
   let cursor: string | undefined;
   do {
     const { rows } = await sql<StatementRow>`
-      select history.*, ${selectChange('USD')} as change_cents, ${selectChange('BTC')} as change_sats, seller.*
+      select history.*, ${selectBalanceChange('USD')} as change_cents, ${selectBalanceChange('BTC')} as change_sats, seller.*
       from (${selectHistory(walletId, { from, to, cursor }, BATCH_ROW_COUNT, 'asc')}) as history
       left join lateral (
         select terminals.name as terminal_name, charges.cashier_name

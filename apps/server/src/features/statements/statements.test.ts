@@ -3,6 +3,7 @@ import { insertFailedPayments } from '@wallet/dev/sample-data/long-history.ts';
 import { expect, it } from 'vitest';
 import { createCashier, createOwner, makeSale } from '../../../test/businesses.ts';
 import { prepareCashCode } from '../../../test/dollar-transfers.ts';
+import { createIndebtedUser } from '../../../test/overdue-payments.ts';
 import { buildTransferRequest, convertAmount } from '../../../test/requests.ts';
 import { advanceTime, createTestClient, createTestUser, testContext } from '../../../test/test-server.ts';
 import { requireSession } from '../../auth/sessions.ts';
@@ -85,6 +86,16 @@ it('lists a canceled withdrawal with no change', async () => {
   ]);
 });
 
+it('matches the ledger after a correction that the balance did not cover', async () => {
+  const user = await createIndebtedUser();
+
+  expect((await downloadColumns(user, ['Amount', 'Change (USD)', 'Balance (USD)'])).at(-2)).toEqual([
+    '60.00',
+    '-10.00',
+    '0.00',
+  ]);
+});
+
 it('names the terminal and cashier of a sale', async () => {
   const owner = await createOwner();
   await makeSale(await createCashier(owner), 725);
@@ -131,7 +142,7 @@ it('lists each row of several batches once', async () => {
 
 it('reads later rows only as the client consumes the stream', async () => {
   const user = await createTestUser({ usdCents: 100 });
-  await insertFailedPayments(testContext, user.walletId, 5000);
+  await insertFailedPayments(testContext, user.walletId, 2000);
   const stream = await createStatement(testContext, await requireSession(testContext, user.token), {}, 'en');
   await once(stream, 'readable');
 

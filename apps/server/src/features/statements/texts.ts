@@ -67,7 +67,7 @@ export const STATEMENT_TEXTS: Record<Language, StatementTexts> = {
       rail: 'Método',
       counterparty: 'Nombre',
       note: 'Nota',
-      terminal: 'Caja',
+      terminal: 'Terminal',
       cashier: 'Cajero',
       amount: 'Monto',
       fee: 'Comisión',
