@@ -1,5 +1,5 @@
 import type { RailState } from '@wallet/api/console';
-import type { Database, DbTransaction } from '../database/create-database.ts';
+import type { DbTransaction } from '../database/create-database.ts';
 import { LEASE_SECONDS } from './pending-payments.ts';
 
 /** A request starts within one lease of its attempt. The second lease is the margin for its deadline and clock skew. */
@@ -14,7 +14,7 @@ export interface Evidence {
 /** Ends a payment. Returns false, and changes nothing, if it has ended or advanced since the inspection. */
 export type ClosePayment = (dbTransaction: DbTransaction, closedAt: Date, evidence: Evidence) => Promise<boolean>;
 
-/** What a rail says about a pending payment, with a function for each manual action that this answer permits. */
+/** The state of a pending payment at its rail, with a function for each manual action that this state permits. */
 export interface RailInspection {
   state: RailState;
   settle?: ClosePayment;
@@ -25,18 +25,6 @@ export interface RailInspection {
   assertEvidence?: (evidence: Evidence) => void;
   /** Set if the worker resubmits until a release is proposed. The release then waits for `MAX_TRANSIT_SECONDS`. */
   canBeInTransit?: boolean;
-}
-
-/** A worker must call this just before it submits an order, and must not submit if the result is true. */
-export async function isReleaseProposed(database: Database, transactionId: string): Promise<boolean> {
-  const resolution = await database
-    .selectFrom('manualResolutions')
-    .select('id')
-    .where('transactionId', '=', transactionId)
-    .where('action', '=', 'release')
-    .where('status', '<>', 'rejected')
-    .executeTakeFirst();
-  return resolution !== undefined;
 }
 
 /** Interprets the record that the bank or the tax authority has under the id of an order. */

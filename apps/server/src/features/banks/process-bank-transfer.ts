@@ -1,11 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { ErrorCode } from '@wallet/api';
-import { findPause } from '../../auth/pauses.ts';
 import type { Context } from '../../context.ts';
 import { decryptData } from '../../crypto/encryption.ts';
 import { type NetworkTransfer, type TransferOrder, transferOrderSchema } from '../../gateways/bank/bank-gateway.ts';
 import type { PaymentAttempt, PaymentProcessor } from '../../jobs/pending-payments.ts';
-import { isReleaseProposed } from '../../jobs/rail-inspection.ts';
+import { findOrSubmitOrder } from '../../jobs/submit-order.ts';
 import { abandonDollarTransfer, completeDollarTransfer } from '../dollar-transfers/index.ts';
 
 const FAILURE_CODES = new Map<unknown, ErrorCode>([
@@ -29,14 +28,18 @@ export function isSameOrder(transfer: NetworkTransfer, order: TransferOrder): bo
 }
 
 /** Submits a transfer, or queries one that may have been submitted, and books the result if it is final. */
-async function processBankTransfer(context: Context, { transactionId, attemptCount }: PaymentAttempt): Promise<void> {
+async function processBankTransfer(context: Context, attempt: PaymentAttempt): Promise<void> {
+  const { transactionId } = attempt;
   const { database, gateways, clock, logger } = context;
   const order = await loadOrder(context, transactionId);
-  const knownTransfer = attemptCount > 1 ? await gateways.bank.findTransfer(order.id) : null;
-  if (!knownTransfer && ((await findPause(database, 'bank')) || (await isReleaseProposed(database, transactionId)))) {
+  const transfer = await findOrSubmitOrder(database, attempt, {
+    feature: 'bank',
+    findRecord: () => gateways.bank.findTransfer(order.id),
+    submitOrder: () => gateways.bank.submitTransfer(order),
+  });
+  if (!transfer) {
     return;
   }
-  const transfer = knownTransfer ?? (await gateways.bank.submitTransfer(order));
 
   if (!isSameOrder(transfer, order)) {
     logger.error({ transactionId }, 'the bank reported another account or amount; the transfer stays pending');

@@ -1,8 +1,7 @@
 import type { ErrorCode } from '@wallet/api';
-import { findPause } from '../../auth/pauses.ts';
 import type { Context } from '../../context.ts';
 import type { PaymentAttempt, PaymentProcessor } from '../../jobs/pending-payments.ts';
-import { isReleaseProposed } from '../../jobs/rail-inspection.ts';
+import { findOrSubmitOrder } from '../../jobs/submit-order.ts';
 import { closeTaxPayment, isSameOrder, loadOrder, type TaxOutcome } from './tax-orders.ts';
 
 const FAILURE_CODES = new Map<unknown, ErrorCode>([
@@ -12,14 +11,18 @@ const FAILURE_CODES = new Map<unknown, ErrorCode>([
 ]);
 
 /** Submits a payment, or queries one that may have been submitted, and books the result if it is final. */
-async function processTaxPayment(context: Context, { transactionId, attemptCount }: PaymentAttempt): Promise<void> {
+async function processTaxPayment(context: Context, attempt: PaymentAttempt): Promise<void> {
+  const { transactionId } = attempt;
   const { database, gateways, clock, logger } = context;
   const order = await loadOrder(context, transactionId);
-  const knownPayment = attemptCount > 1 ? await gateways.tax.findPayment(order.id) : null;
-  if (!knownPayment && ((await findPause(database, 'tax')) || (await isReleaseProposed(database, transactionId)))) {
+  const payment = await findOrSubmitOrder(database, attempt, {
+    feature: 'tax',
+    findRecord: () => gateways.tax.findPayment(order.id),
+    submitOrder: () => gateways.tax.submitPayment(order),
+  });
+  if (!payment) {
     return;
   }
-  const payment = knownPayment ?? (await gateways.tax.submitPayment(order));
 
   if (!isSameOrder(payment, order)) {
     logger.error({ transactionId }, 'the tax authority reported another form or amount; the payment stays pending');

@@ -26,12 +26,12 @@ async function queryTaxPayments(
     query = query.where('taxPayments.id', '=', id);
   }
   if (cursor) {
-    const cursorPosition = database
+    const cursorSequenceNumber = database
       .selectFrom('taxPayments')
       .select('sequenceNumber')
       .where('id', '=', cursor)
       .where('businessId', '=', businessId);
-    query = query.where('taxPayments.sequenceNumber', '<', cursorPosition);
+    query = query.where('taxPayments.sequenceNumber', '<', cursorSequenceNumber);
   }
   return (await query.execute()).map((row) => ({
     id: row.id,
