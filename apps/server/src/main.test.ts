@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { request } from 'node:http';
 import { createInterface } from 'node:readline';
 import { createTemporaryDatabase, dropDatabase } from '@wallet/dev/database/manage-databases.ts';
-import { expect, it, onTestFinished } from 'vitest';
+import { expect, inject, it, onTestFinished } from 'vitest';
 import { buildProductionVariables } from '../test/production-variables.ts';
 import { waitUntil } from '../test/wait-until.ts';
 
@@ -15,8 +15,9 @@ const DEFAULT_VARIABLES = {
   LOG_LEVEL: 'info',
 };
 
-async function startProductionServer(variables) {
-  const databaseUrl = await createTemporaryDatabase();
+/** By default the database is a copy of the migrated template. */
+async function startProductionServer(variables, { isDatabaseEmpty = false } = {}) {
+  const databaseUrl = await createTemporaryDatabase(isDatabaseEmpty ? undefined : inject('templateUrl'));
   const subprocess = spawn(process.execPath, [`${import.meta.dirname}/main.ts`], {
     env: {
       ...process.env,
@@ -43,7 +44,7 @@ async function startProductionServer(variables) {
 }
 
 it('serves the API from an empty database', async () => {
-  const { url } = await startProductionServer();
+  const { url } = await startProductionServer({}, { isDatabaseEmpty: true });
 
   const response = await fetch(`${url}/rates/history`);
 
@@ -71,7 +72,7 @@ it('still serves requests after SIGTERM has made the readiness check fail', asyn
   expect((await fetch(`${url}/support`)).status).toBe(200);
 });
 
-it('exits with code 1 if a request outlasts the shutdown timeout', async () => {
+it('exits with code 1 if a request exceeds the shutdown timeout', async () => {
   const { subprocess, exit, url } = await startProductionServer({ SHUTDOWN_TIMEOUT_SECONDS: '0.1' });
   const headers = { 'content-type': 'application/json', 'content-length': 20, expect: '100-continue' };
   const incompleteRequest = request(`${url}/auth/code`, { method: 'POST', headers }).on('error', () => undefined);

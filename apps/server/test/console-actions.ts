@@ -32,7 +32,7 @@ function buildSite() {
   return { name: randomUUID(), address: 'Centro', lat: 13.7, lng: -89.2, hours: '06:00-20:00' };
 }
 
-function createColleague() {
+function createOtherOperator() {
   return createTestOperator('supportOperator');
 }
 
@@ -107,19 +107,19 @@ async function createBankDifference() {
 
 /** One successful request for each console route that changes something. */
 export const CONSOLE_ACTIONS = {
-  'POST /session': defineAction(createColleague, (_api, operator) => signInOperator(operator)),
+  'POST /session': defineAction(createOtherOperator, (_api, operator) => signInOperator(operator)),
   'DELETE /session': defineAction(null, (api) => api.signOut()),
   'PUT /password': defineAction(null, (api, _target, { password }) =>
     api.changePassword({ currentPassword: password, newPassword: 'another password' }),
   ),
   'POST /activation/complete': defineAction(createInvitation, (_api, invitation) => activateOperator(invitation)),
   'POST /operators': defineAction(null, (api) => inviteOperator({ api })),
-  'PUT /operators/:id/role': defineAction(createColleague, (api, { id }) =>
+  'PUT /operators/:id/role': defineAction(createOtherOperator, (api, { id }) =>
     api.changeOperatorRole(id, { role: 'treasuryOperator' }),
   ),
-  'POST /operators/:id/deactivate': defineAction(createColleague, (api, { id }) => api.deactivateOperator(id)),
-  'POST /operators/:id/reset': defineAction(createColleague, (api, { id }) => api.resetOperator(id)),
-  'POST /operators/:id/confirm': defineAction(createColleague, (api, { id }) => api.confirmOperator(id)),
+  'POST /operators/:id/deactivate': defineAction(createOtherOperator, (api, { id }) => api.deactivateOperator(id)),
+  'POST /operators/:id/reset': defineAction(createOtherOperator, (api, { id }) => api.resetOperator(id)),
+  'POST /operators/:id/confirm': defineAction(createOtherOperator, (api, { id }) => api.confirmOperator(id)),
 
   'POST /atms': defineAction(null, (api) => api.createAtm(buildSite())),
   'PUT /atms/:id': defineAction(createTestAtm, (api, { id }) => api.updateAtm(id, buildSite())),

@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { fundWallet } from '@wallet/dev/sample-data/funds.ts';
-import { signInWithPin } from './accounts.ts';
 import { createCashier, createOwner, inviteEmployee, makeSale, requestCharge } from './businesses.ts';
 import { createTestAtm, linkBankAccount, openBankAccount, requestCashCode } from './dollar-transfers.ts';
-import { buildPaymentRequest, buildTransferRequest } from './requests.ts';
+import { buildPaymentRequest, buildTransferRequest, signInWithCode } from './requests.ts';
 import { testContext } from './test-server.ts';
 
 export async function issueTaxForm({ business }) {
@@ -32,7 +31,7 @@ const counterparty = await createFundedOwner();
 export async function createUserWithRecords() {
   const user = await createFundedOwner();
   const cashier = await createCashier(user);
-  await signInWithPin(user);
+  await signInWithCode(user.phone);
   return {
     ...user,
     ...(await createCashRecords(user)),

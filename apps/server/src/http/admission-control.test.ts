@@ -6,7 +6,7 @@ import { sql } from 'kysely';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { startExtraServer } from '../../test/extra-server.ts';
 import { listRoutes } from '../../test/protected-routes.ts';
-import { buildTransferRequest, countConcurrentOutcomes, signInWithCode } from '../../test/requests.ts';
+import { buildTransferRequest, countConcurrentOutcomes, signInWithCode, WRONG_PIN } from '../../test/requests.ts';
 import { createTestUser, testContext } from '../../test/test-server.ts';
 import { CLASS_BY_ROUTE } from './route-classes.ts';
 
@@ -24,19 +24,19 @@ it('assigns classes only to routes that exist', async () => {
 describe('with 256 sign-ups that wait for the SMS gateway', () => {
   async function startSignUps() {
     const { promise: delivery, resolve: deliverMessages } = Promise.withResolvers();
-    const extra = await startExtraServer({
+    const extraServer = await startExtraServer({
       gateways: { ...testContext.gateways, sms: { sendMessage: () => delivery } },
     });
     const requestCode = () =>
-      extra.server.inject({ method: 'POST', url: '/auth/code', body: { phone: generatePhone() } });
+      extraServer.server.inject({ method: 'POST', url: '/auth/code', body: { phone: generatePhone() } });
     const responses = Promise.all(Array.from({ length: 256 }, requestCode));
     function finishSignUps() {
       deliverMessages();
       return responses;
     }
     onTestFinished(finishSignUps);
-    await extra.waitForRequestCount('signInCode', 256);
-    return { ...extra, requestCode, finishSignUps };
+    await extraServer.waitForRequestCount('signInCode', 256);
+    return { ...extraServer, requestCode, finishSignUps };
   }
 
   it('refuses another before its body arrives', async () => {
@@ -67,7 +67,7 @@ it('completes a payment while more unlocks are blocked than the pool has connect
   const blocker = await testContext.database.startTransaction().execute();
   await blocker.selectFrom('users').select('id').where('id', '=', user.userId).forUpdate().execute();
   const unlocks = countConcurrentOutcomes(40, () =>
-    server.inject({ method: 'POST', url: '/auth/unlock', headers, body: { pin: user.pin } }),
+    server.inject({ method: 'POST', url: '/auth/unlock', headers, body: { pin: WRONG_PIN } }),
   );
   onTestFinished(() => Promise.all([blocker.rollback().execute(), unlocks]));
   await waitForRequestCount('secretHash', 40);

@@ -36,12 +36,12 @@ const routes = (await listRoutes())
   }))
   .filter(({ idPaths }) => idPaths.length > 0);
 
-// The victim's records are newer, so a cursor that worked would list the caller's records.
+// The other user's records are newer, so a cursor that worked would list the caller's records.
 const caller = await createUserWithRecords();
-const victim = await createUserWithRecords();
+const otherUser = await createUserWithRecords();
 
-function readVictimRecords() {
-  const { api, business, charge } = victim;
+function readOtherUserRecords() {
+  const { api, business, charge } = otherUser;
   return Promise.all([
     api.getWallet(),
     api.getWallet({ walletId: business.walletId }),
@@ -56,11 +56,11 @@ function readVictimRecords() {
   ]);
 }
 
-/** Builds the caller's valid request, with the victim's id at `path`. */
+/** Builds the caller's valid request, with the other user's id at `path`. */
 async function buildForeignRequest(routeName, path) {
   const buildRequest = SAMPLE_REQUESTS[routeName];
-  // `body.id` is an idempotency key, so the victim's is one that a payment has used.
-  const foreignId = path === 'body.id' ? victim.transfer.id : getField(await buildRequest(victim), path);
+  // `body.id` is an idempotency key, so the other user's is one that a payment has used.
+  const foreignId = path === 'body.id' ? otherUser.transfer.id : getField(await buildRequest(otherUser), path);
   expect(foreignId, `the sample request lacks ${path}`).toBeDefined();
   return replaceField({ token: caller.token, ...(await buildRequest(caller)) }, path, foreignId);
 }
@@ -88,11 +88,11 @@ describe.each(routes.map((route) => [route.name, route]))('%s', (name, { idPaths
     ...cashierPaths.map((path) => ({ path, callerName: 'a cashier', overrides: { token: caller.cashier.token } })),
   ])('gives $callerName no access through another user’s $path', async ({ path, overrides }) => {
     const request = { ...(await buildForeignRequest(name, path)), ...overrides };
-    const victimRecords = await readVictimRecords();
+    const otherUserRecords = await readOtherUserRecords();
 
     const { status, text } = await sendToRoute(name, request);
 
     expect(status === 200 ? text : status, text).toEqual(getExpectedOutcome(name, path));
-    expect(await readVictimRecords()).toEqual(victimRecords);
+    expect(await readOtherUserRecords()).toEqual(otherUserRecords);
   });
 });

@@ -4,21 +4,24 @@ import { listRoutes } from '../../test/protected-routes.ts';
 import { ROUTE_ACCESS } from '../../test/route-access.ts';
 import { sendToRoute } from '../../test/send-to-route.ts';
 
-const DENIAL_CODES = ['invalid_session', 'forbidden', 'pin_required'];
+/** Every other role is denied with `forbidden`. */
+const DENIAL_CODES_BY_ROLE = { anonymous: ['invalid_session'], lockedUser: ['forbidden', 'pin_required'] };
 
 const routeNames = (await listRoutes()).map(({ name }) => name).sort();
 
-async function listAccessibleRoutes(createToken) {
+async function listAccessibleRoutes(role) {
+  const denialCodes = DENIAL_CODES_BY_ROLE[role] ?? ['forbidden'];
   const accessibleRoutes = [];
-  let token = await createToken();
+  let token = await TOKEN_FACTORIES[role]();
   for (const routeName of routeNames) {
     const { code } = await sendToRoute(routeName, { token });
-    if (!DENIAL_CODES.includes(code)) {
-      accessibleRoutes.push(routeName);
+    if (denialCodes.includes(code)) {
+      continue;
     }
+    accessibleRoutes.push(routeName);
     // These routes end the session or change its role.
     if (/^DELETE .*\/session/.test(routeName)) {
-      token = await createToken();
+      token = await TOKEN_FACTORIES[role]();
     }
   }
   return accessibleRoutes;
@@ -28,11 +31,8 @@ it('has one expectation for every route', () => {
   expect(ROUTE_ACCESS.flatMap(({ routes }) => routes).sort()).toEqual(routeNames);
 });
 
-it.each(Object.entries(TOKEN_FACTORIES))(
-  'admits the role %s to the expected routes only',
-  async (role, createToken) => {
-    const groups = ROUTE_ACCESS.filter(({ roles }) => roles === 'everyone' || roles.includes(role));
+it.each(Object.keys(TOKEN_FACTORIES))('admits the role %s to the expected routes only', async (role) => {
+  const groups = ROUTE_ACCESS.filter(({ roles }) => roles === 'everyone' || roles.includes(role));
 
-    expect(await listAccessibleRoutes(createToken)).toEqual(groups.flatMap(({ routes }) => routes).sort());
-  },
-);
+  expect(await listAccessibleRoutes(role)).toEqual(groups.flatMap(({ routes }) => routes).sort());
+});

@@ -63,6 +63,6 @@ export const CLASS_BY_ROUTE = new Map<string, RouteClass>([
 ]);
 
 export function getRouteClass({ method, routeOptions }: FastifyRequest): RouteClass {
-  // Fastify answers HEAD with the GET handler.
+  // Fastify serves HEAD with the GET handler.
   return CLASS_BY_ROUTE.get(`${method === 'HEAD' ? 'GET' : method} ${routeOptions.url}`) ?? 'other';
 }

@@ -20,7 +20,7 @@ it('finishes a request in progress before it closes', async () => {
   expect(await response).toEqual({});
 });
 
-it('answers a long poll without waiting for its timeout', async () => {
+it('responds to a long poll without waiting for its timeout', async () => {
   const { server, url, waitForAdmissions } = await startExtraServer();
   const { api, token } = await createTestUser();
   const { id } = await api.createInvoice({ rail: 'lightning' });

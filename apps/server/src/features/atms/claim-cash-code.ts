@@ -13,7 +13,7 @@ import { type CashCodeRow, computeCodeHash, lockClaim, toClaim } from './cash-co
 const PHONE_LIMIT: RateLimit = { name: 'wrongCashCodeByPhone', maxRequestCount: 5, windowSeconds: 15 * 60 };
 const MACHINE_LIMIT: RateLimit = { name: 'wrongCashCodeByAtm', maxRequestCount: 30, windowSeconds: 15 * 60 };
 
-/** Throws if the machine's report overtook the claim, which means that the machine has stopped serving it. */
+/** Throws if the machine's report arrived before the claim, which means that the machine has stopped serving it. */
 async function assertClaimNotVoid(dbTransaction: DbTransaction, atmId: string, claimId: string): Promise<void> {
   const report = await dbTransaction
     .selectFrom('refusedAtmReports')

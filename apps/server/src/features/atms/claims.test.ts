@@ -76,7 +76,7 @@ describe('a claim', () => {
     await expect(claimCode({ id, code: getWrongCode(cashCode) })).rejects.toMatchObject({ status: 409 });
   });
 
-  it('is void after its failure report has overtaken it', async () => {
+  it('is void if its failure report arrived first', async () => {
     const { user, atm, cashCode, claimCode } = await prepareCashCode();
     const id = randomUUID();
     await expect(atm.api.reportClaim(id, { usdCents: 0 })).rejects.toMatchObject({ status: 404 });

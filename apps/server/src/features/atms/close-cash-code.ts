@@ -3,6 +3,7 @@ import type { Session } from '../../auth/sessions.ts';
 import type { Context } from '../../context.ts';
 import { ApiError } from '../../http/api-error.ts';
 import type { BackgroundWork } from '../../jobs/background-work.ts';
+import { processEach } from '../../jobs/process-each.ts';
 import { abandonDollarTransfer } from '../dollar-transfers/index.ts';
 import { getCashCode } from './cash-codes.ts';
 
@@ -47,9 +48,7 @@ async function expireCashCodes(context: Context): Promise<void> {
     .where('status', '=', 'active')
     .where('expiresAt', '<=', context.clock.getNow())
     .execute();
-  for (const { id } of overdueCodes) {
-    await closeActiveCode(context, id, 'expired');
-  }
+  await processEach(overdueCodes, ({ id }) => closeActiveCode(context, id, 'expired'));
 }
 
 export const CASH_CODE_WORK: BackgroundWork = { scans: [{ intervalMs: EXPIRY_INTERVAL_MS, runScan: expireCashCodes }] };

@@ -37,8 +37,8 @@ async function reportForMachine(
 }
 
 /**
- * A machine cannot be queried, so its heartbeat stands for its answer. A silent machine may hold an unsent report,
- * unless its credential is revoked.
+ * A machine cannot be queried, so its heartbeat shows whether it is reachable. One without a heartbeat may hold an
+ * unsent report, unless its credential is revoked.
  */
 export async function inspectClaim({ database, clock }: Context, id: string): Promise<RailInspection> {
   const cashCode = await database.selectFrom('cashCodes').selectAll().where('id', '=', id).executeTakeFirstOrThrow();

@@ -22,7 +22,7 @@ export function registerDeletionCaseRoutes(server: Server, context: Context): vo
 
   server.post('/deletion-cases/:id/erase', {
     config: { roles: ['supportOperator'] },
-    schema: { ...actionSchema, summary: 'Carry out a deletion request' },
+    schema: { ...actionSchema, summary: 'Erase the user of a deletion request' },
     handler: async (request) => {
       await eraseUser(context, request.params.id, getOperator(request));
       return {};

@@ -47,7 +47,7 @@ async function unverifyBusiness(dbTransaction: DbTransaction, ownerUserId: strin
   }
 }
 
-/** Carries out a deletion request. It frees the phone number, national ID and tax ID, and changes no financial record. */
+/** Executes a deletion request. It frees the phone number, national ID and tax ID, and changes no financial record. */
 export async function eraseUser(context: Context, userId: string, actor: Actor = COMMAND_ACTOR): Promise<void> {
   await executeAudited(context, actor, { action: 'deletion.erase', targetId: userId }, async (dbTransaction) => {
     const { phone } = await lockDeletionRequest(dbTransaction, userId);

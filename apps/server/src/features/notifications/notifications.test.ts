@@ -1,7 +1,8 @@
-import { expect, it, onTestFinished } from 'vitest';
+import { expect, it } from 'vitest';
 import { enablePushes, requestLostPhone, signInWithPin } from '../../../test/accounts.ts';
 import { createOwner, inviteEmployee, makeSale } from '../../../test/businesses.ts';
 import { createBankCustomer, getUsdCents } from '../../../test/dollar-transfers.ts';
+import { startOutage } from '../../../test/outages.ts';
 import { buildTransferRequest } from '../../../test/requests.ts';
 import { advanceTime, createTestUser, testContext } from '../../../test/test-server.ts';
 import { runWorkerAfter } from '../../../test/worker.ts';
@@ -17,13 +18,6 @@ async function payUser(recipient) {
 async function createSubscriber(language) {
   const user = await createTestUser();
   return { ...user, ...(await enablePushes(user, language)) };
-}
-
-function startPushOutage() {
-  const endOutage = () => void (fakePush.server.isAvailable = true);
-  fakePush.server.isAvailable = false;
-  onTestFinished(endOutage);
-  return endOutage;
 }
 
 it.each([
@@ -147,7 +141,7 @@ it('sends a notification once from concurrent workers', async () => {
 
 it('credits a payment during an outage of the push service', async () => {
   const user = await createSubscriber();
-  startPushOutage();
+  startOutage(fakePush);
 
   await payUser(user);
   await runWorkerAfter({ seconds: 1 });
@@ -157,7 +151,7 @@ it('credits a payment during an outage of the push service', async () => {
 
 it('retries a notification after an outage', async () => {
   const user = await createSubscriber();
-  const endOutage = startPushOutage();
+  const endOutage = startOutage(fakePush);
   await payUser(user);
   await runWorkerAfter({ seconds: 1 });
 

@@ -43,7 +43,7 @@ const SPANISH_TEXTS: typeof ENGLISH_TEXTS = {
     body: `Tu transferencia de ${amount} no se completó. El dinero volvió a tu billetera.`,
   }),
   terminalInvite: {
-    title: 'Invitación a una caja',
+    title: 'Invitación a una terminal',
     body: 'Un negocio te invitó a cobrar. Toca para ver la invitación.',
   },
   kycApproved: { title: 'Identidad verificada', body: 'Tu billetera está lista para enviar y recibir dinero.' },

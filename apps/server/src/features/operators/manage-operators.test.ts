@@ -7,7 +7,8 @@ import {
   signInOperator,
 } from '../../../test/operators.ts';
 import { countConcurrentOutcomes } from '../../../test/requests.ts';
-import { advanceTime } from '../../../test/test-server.ts';
+import { advanceTime, testContext } from '../../../test/test-server.ts';
+import { createAdministrator } from './index.ts';
 
 const INVALID_TOKEN = { code: 'invalid_activation_token' };
 
@@ -76,6 +77,22 @@ describe('invitation', () => {
     await administrator.api.deactivateOperator(invitation.operator.id);
 
     await expect(activateOperator(invitation)).rejects.toMatchObject(INVALID_TOKEN);
+  });
+});
+
+describe('createAdministrator', () => {
+  it('resets an existing administrator', async () => {
+    const { id, email, fullName } = await createTestOperator('administrator');
+
+    const invitation = await createAdministrator(testContext, { email, fullName });
+
+    expect(await activateOperator(invitation)).toMatchObject({ id });
+  });
+
+  it('refuses the email of an operator with another role', async () => {
+    const { email, fullName } = await createTestOperator('supportOperator');
+
+    await expect(createAdministrator(testContext, { email, fullName })).rejects.toThrow('the email is in use');
   });
 });
 

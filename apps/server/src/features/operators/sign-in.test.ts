@@ -27,11 +27,18 @@ describe('sign-in', () => {
     expect(session.operator).toMatchObject({ id: operator.id, role: 'treasuryOperator' });
   });
 
-  it('accepts an email in upper case and a code in two groups', async () => {
+  it('accepts an email in upper case', async () => {
     const operator = await createTestOperator('supportOperator');
-    const totpCode = getTotpCode(operator).replace(/^\d{3}/, '$& ');
 
-    const session = await signInOperator(operator, { email: ` ${operator.email.toUpperCase()} `, totpCode });
+    const session = await signInOperator(operator, { email: ` ${operator.email.toUpperCase()} ` });
+
+    expect(session.operator.id).toBe(operator.id);
+  });
+
+  it('accepts a code in two groups', async () => {
+    const operator = await createTestOperator('supportOperator');
+
+    const session = await signInOperator(operator, { totpCode: getTotpCode(operator).replace(/^\d{3}/, '$& ') });
 
     expect(session.operator.id).toBe(operator.id);
   });

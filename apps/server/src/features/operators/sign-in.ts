@@ -84,7 +84,7 @@ async function evaluateCode(
     if (totpStep === null) {
       return { cause: 'locked' };
     }
-    // Guesses are not counted now, so a hit must not work after the lockout.
+    // Attempts are not counted during a lockout, so a correct guess must not work after it.
     const lastTotpStep = Math.max(totpStep, operator.lastTotpStep);
     await dbTransaction.updateTable('operators').set({ lastTotpStep }).where('id', '=', id).execute();
     const retryAfterSeconds = differenceInSeconds(operator.lockedUntil, now, { roundingMethod: 'ceil' });

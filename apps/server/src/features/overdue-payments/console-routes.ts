@@ -34,7 +34,7 @@ export function registerOverduePaymentRoutes(server: Server, context: Context): 
 
   server.get('/overdue-payments/:id/rail-status', {
     config: { roles: ['supportOperator'] },
-    schema: { summary: 'Ask the rail about a payment', params: idParamsSchema, response: { 200: railStatusSchema } },
+    schema: { summary: 'Query the rail for a payment', params: idParamsSchema, response: { 200: railStatusSchema } },
     handler: (request) => getRailStatus(context, request.params.id),
   });
 

@@ -22,7 +22,7 @@ export const RAIL_RULES: Record<ExternalRail, RailRules> = {
   atm: { overdueMinutes: REPORT_TIMEOUT_MINUTES, inspectPayment: inspectClaim },
 };
 
-/** Asks the rail about a payment. Any failure is an unknown outcome, which permits no action. */
+/** Queries the rail about a payment. Any failure is an unknown outcome, which permits no action. */
 export async function inspectRail(
   context: Context,
   { id, rail }: { id: string; rail: ExternalRail },

@@ -19,7 +19,7 @@ import { acceptRefusedReport } from './refused-reports.ts';
 import { getResolution, type Resolution, storeDecision, storeProposal } from './resolutions.ts';
 
 /** The error for an action that a state does not permit. */
-const REFUSAL_CODES: Record<RailState, ErrorCode> = {
+const ERROR_CODE_BY_STATE: Record<RailState, ErrorCode> = {
   inProgress: 'rail_can_still_pay',
   unknown: 'rail_can_still_pay',
   paid: 'rail_result_differs',
@@ -32,7 +32,7 @@ function requireAction(inspection: RailInspection, proposal: Evidence & Pick<Res
   const { action } = proposal;
   const closePayment = inspection[action];
   if (!closePayment) {
-    throw new ApiError(REFUSAL_CODES[inspection.state], `railState=${inspection.state} forbids action=${action}`);
+    throw new ApiError(ERROR_CODE_BY_STATE[inspection.state], `railState=${inspection.state} forbids action=${action}`);
   }
   if (action === 'settle') {
     inspection.assertEvidence?.(proposal);
@@ -67,13 +67,13 @@ export async function proposeResolution(
   return storeProposal(context, proposer, proposal);
 }
 
-/** Asks the rail again, and returns the function that carries out `resolution` if the answer still permits it. */
+/** Queries the rail again, and returns the function that executes `resolution` if the rail's state still permits it. */
 async function prepareClosure(context: Context, resolution: Resolution): Promise<ClosePayment> {
   const { transactionId, refusedReportId, proposedAt } = resolution;
   if (refusedReportId) {
     return (dbTransaction, closedAt) => acceptRefusedReport(dbTransaction, refusedReportId, closedAt);
   }
-  // Read first: only an answer from after the transit time proves that no request will arrive.
+  // Read first: only a response from after the transit time proves that no request will arrive.
   const inspectedAt = context.clock.getNow();
   const inspection = await inspectRail(context, await requireOverduePayment(context, transactionId));
   const closePayment = requireAction(inspection, resolution);
@@ -86,7 +86,7 @@ async function prepareClosure(context: Context, resolution: Resolution): Promise
   return closePayment;
 }
 
-/** Carries out a proposal as its second operator. The decision, the postings and the audit event commit together. */
+/** Executes a proposal as its second operator. The decision, the postings and the audit event commit together. */
 export async function approveResolution(context: Context, approver: OperatorSession, id: string): Promise<Resolution> {
   const resolution = await getResolution(context.database, id);
   const { transactionId, status, action, usdCents, proposerId, proposerName, proposerSponsorId } = resolution;

@@ -65,7 +65,7 @@ export async function acceptInvite(context: Context, session: Session, terminalI
   return getCashierStatus(context, session);
 }
 
-/** Declines an invite or gives up a terminal, which becomes unassigned. */
+/** Declines an invite or leaves a terminal, which becomes unassigned. */
 export async function leaveTerminal(context: Context, session: Session, terminalId: string): Promise<CashierStatus> {
   const { paymentHashes } = await context.database.transaction().execute(async (dbTransaction) => {
     const terminal = await lockAssignedTerminal(dbTransaction, session, terminalId);
