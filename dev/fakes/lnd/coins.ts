@@ -1,8 +1,8 @@
 import { decodeAddress, getDustLimitSats, SATS_PER_BTC } from '@wallet/domain';
-import { type ChainControls, getConfirmationCount } from './chain.ts';
+import { broadcastTransaction, type ChainControls, getConfirmationCount } from './chain.ts';
 import { RejectionError } from './grpc-server.ts';
 import type { NodeState, Output } from './node-state.ts';
-import { generateAddress, parseOutpoint } from './raw-transactions.ts';
+import { generateAddress, generateHash, parseOutpoint } from './raw-transactions.ts';
 
 const INITIAL_COIN_COUNT = 100;
 const INITIAL_COIN_SATS = 10 * SATS_PER_BTC;
@@ -31,7 +31,9 @@ export async function createOwnAddress(state: NodeState): Promise<string> {
 /** Gives a new node many confirmed coins, so that withdrawals do not wait for each other's change. */
 export async function fundNode(state: NodeState, chain: ChainControls): Promise<void> {
   const output = { address: await createOwnAddress(state), amountSats: INITIAL_COIN_SATS };
-  await chain.payAddresses(Array.from({ length: INITIAL_COIN_COUNT }, () => output));
+  const outputs = Array.from({ length: INITIAL_COIN_COUNT }, () => output);
+  // Serializing this many outputs for a true txid would slow down the start of every test file.
+  await broadcastTransaction(state, { txid: generateHash(), inputs: [`${generateHash()}:0`], outputs });
   await chain.mineBlocks(INITIAL_BLOCK_COUNT);
 }
 

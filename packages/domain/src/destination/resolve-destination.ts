@@ -3,11 +3,14 @@ import { MAX_AMOUNT } from '../money.ts';
 import type { InternalInvoiceDestination } from './charge-link.ts';
 import type {
   BitcoinDestination,
+  Destination,
   DestinationOptions,
   InternalDestination,
   RejectedDestination,
 } from './destination.ts';
 import { parseDestination } from './parse-destination.ts';
+
+type ResolvedDestination = InternalDestination | InternalInvoiceDestination | BitcoinDestination | RejectedDestination;
 
 /** Returns the amount that `destination` fixes, or null if the payer chooses it. */
 export function getFixedAmountSats({ amountMsat }: BitcoinDestination): number | null {
@@ -20,15 +23,11 @@ function rejectExcessiveAmount(destination: BitcoinDestination): BitcoinDestinat
 }
 
 /**
- * Parses `input` and rejects what the wallet cannot pay at `now`.
+ * Rejects what the wallet cannot pay at `now`.
  * A unified URI whose invoice has expired resolves to its address.
  * An outside LNURL or Lightning address is rejected: the phone must first exchange it for an invoice.
  */
-export function resolveDestination(
-  input: string,
-  { now, ...options }: DestinationOptions & { now: Date },
-): InternalDestination | InternalInvoiceDestination | BitcoinDestination | RejectedDestination {
-  const destination = parseDestination(input, options);
+export function resolveParsedDestination(destination: Destination, now: Date): ResolvedDestination {
   if (destination.type === 'lnurl' || destination.type === 'lightningAddress') {
     return { type: 'unsupported', reason: 'unsupported_lnurl' };
   }
@@ -42,4 +41,12 @@ export function resolveDestination(
     return rejectExcessiveAmount(destination);
   }
   return destination;
+}
+
+/** Parses `input`, then applies `resolveParsedDestination`. */
+export function resolveDestination(
+  input: string,
+  { now, ...options }: DestinationOptions & { now: Date },
+): ResolvedDestination {
+  return resolveParsedDestination(parseDestination(input, options), now);
 }

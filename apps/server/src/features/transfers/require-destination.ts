@@ -3,7 +3,7 @@ import {
   type InternalDestination,
   type InternalInvoiceDestination,
   parseDestination,
-  resolveDestination,
+  resolveParsedDestination,
 } from '@wallet/domain';
 import type { Context } from '../../context.ts';
 import { ApiError } from '../../http/api-error.ts';
@@ -14,13 +14,13 @@ export async function requireDestination(
   { config, database, gateways, clock }: Context,
   text: string,
 ): Promise<InternalDestination | InternalInvoiceDestination | BitcoinDestination> {
-  const options = { network: gateways.lnd.network, ownDomain: config.lightningAddressUrl.host, now: clock.getNow() };
-  const parsed = parseDestination(text, options);
-  if (parsed.type === 'lightningInvoice' && parsed.expiresAt <= options.now) {
+  const now = clock.getNow();
+  const parsed = parseDestination(text, { network: gateways.lnd.network, ownDomain: config.lightningAddressUrl.host });
+  if (parsed.type === 'lightningInvoice' && parsed.expiresAt <= now) {
     // A unified URI whose invoice has expired resolves to its address, where a paid one would be paid again.
     await assertInvoiceUnpaid(database, parsed.paymentHash);
   }
-  const destination = resolveDestination(text, options);
+  const destination = resolveParsedDestination(parsed, now);
   if ('reason' in destination) {
     throw new ApiError(destination.reason, `field=destination is ${destination.type}`, { field: 'destination' });
   }
