@@ -115,6 +115,7 @@ export function createFakeDevice({
     setOnline: (isOnline) => events.emit('network', (state.isOnline = isOnline)),
     advanceClock: (seconds) => (state.clockOffsetMs += seconds * 1000),
     setAppState: (appState) => events.emit('appState', appState),
+    isCameraOn: () => events.listenerCount('scan') > 0,
     scanCode: (text) => events.emit('scan', text),
     openLink: (url) => events.emit('link', url),
     /** Returns everything in the unencrypted storage as one string. */

@@ -16,12 +16,13 @@ async function scanPhoto(): Promise<string[] | null> {
   return code ? [code.data] : [];
 }
 
-/** Stands in for the camera: a click asks for an image of a QR code. */
-function QrScanner({ isTorchOn, onScan }: QrScannerProps): ReactNode {
+/** Stands in for the camera: a click asks for an image of a QR code, and a right click makes the camera fail. */
+function QrScanner({ isTorchOn, onScan, onError }: QrScannerProps): ReactNode {
   return (
     <button
       title="Choose an image of a QR code"
       style={{ ...SCANNER_STYLE, background: `radial-gradient(${isTorchOn ? '#a9b1c7' : '#46506b'}, #161b29)` }}
+      onContextMenu={onError}
       onClick={() => void scanPhoto().then((texts) => texts?.forEach((text) => onScan(text)))}
     />
   );

@@ -5,7 +5,7 @@ export interface QrScannerProps {
   isTorchOn: boolean;
   onScan: (text: string) => void;
   /** Called if the camera cannot start, because the phone has none or another app is using it. */
-  onError?: () => void;
+  onError: () => void;
 }
 
 export interface CameraService extends PermissionService {

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import Camera from 'lucide-react-native/icons/camera';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import Check from 'lucide-react-native/icons/check';
@@ -6,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../device/device-services.ts';
 import { usePermission } from '../../device/use-permission.ts';
+import { usePhotoCapture } from '../../routes/use-photo-capture.ts';
 import { Banner } from '../../ui/Banner.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { Circle } from '../../ui/Circle.tsx';
@@ -45,7 +45,7 @@ export function PhotoStep({ kind, renderAction }: PhotoStepProps): ReactNode {
   const { t } = useTranslation();
   const { links, photos } = useDevice();
   const { status, requestPermission } = usePermission('camera');
-  const capture = useMutation({ mutationFn: (getPhoto: () => Promise<string | null>) => getPhoto() });
+  const capture = usePhotoCapture();
 
   async function takePhoto(): Promise<string | null> {
     return (await requestPermission()) === 'granted' ? photos.takePhoto(kind === 'selfie' ? 'front' : 'back') : null;
