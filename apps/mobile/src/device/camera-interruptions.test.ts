@@ -1,7 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { stubRoute } from '../../test/api-stub.ts';
-import { fillField, findButton, openScanner, pressControl, pressControls } from '../../test/app-driver.tsx';
+import { enterPin, fillField, findButton, openScanner, pressControl, pressControls } from '../../test/app-driver.tsx';
+import { PIN } from '../../test/records.ts';
 import { startApp } from '../../test/start-app.ts';
+import { saveInterruptedFlow } from '../routes/interrupted-flow.ts';
 
 describe('when the system closes the app during the selfie', () => {
   const NATIONAL_ID = '12345678-4';
@@ -63,6 +65,18 @@ describe('when the system closes the app during the selfie', () => {
 
     expect(await screen.findByLabelText('Full name')).toHaveDisplayValue('');
   });
+});
+
+it('reopens an interrupted photo step of the wallet after the unlock', async () => {
+  const { restartApp, services } = await startApp({ isLocked: true });
+  await findButton('Sign out');
+  await saveInterruptedFlow(services, { routes: [{ name: 'Tabs' }, { name: 'TaxCardPhoto' }] });
+  services.photos.getInterruptedPhoto.mockResolvedValueOnce(btoa('interrupted photo'));
+  await restartApp();
+
+  await enterPin(PIN);
+
+  expect(await findButton('Send for review')).toBeOnTheScreen();
 });
 
 describe('the scanner', () => {
