@@ -70,7 +70,9 @@ describe('when the system closes the app during the selfie', () => {
 it('reopens an interrupted photo step of the wallet after the unlock', async () => {
   const { restartApp, services } = await startApp({ isLocked: true });
   await findButton('Sign out');
-  await saveInterruptedFlow(services, { routes: [{ name: 'Tabs' }, { name: 'TaxCardPhoto' }] });
+  await saveInterruptedFlow(services, {
+    routes: [{ name: 'Tabs' }, { name: 'TaxCardPhoto', params: { businessId: 'business-id' } }],
+  });
   services.photos.getInterruptedPhoto.mockResolvedValueOnce(btoa('interrupted photo'));
   await restartApp();
 
