@@ -1,7 +1,13 @@
 import { defaultExclude, defineConfig } from 'vitest/config';
 
+/** Node loads the source itself, once per worker. Vitest loads only the tests and their helpers. */
+const SOURCE_FILES = /\/(apps\/server\/src|dev|packages\/\w+\/src)\/(?!.*\.test\.ts$)/;
+
 export default defineConfig({
   test: {
+    isolate: false,
+    maxWorkers: '100%',
+    server: { deps: { external: [SOURCE_FILES] } },
     testTimeout: 60_000,
     hookTimeout: 60_000,
     projects: [
@@ -14,6 +20,7 @@ export default defineConfig({
           include: ['apps/server/src/**/*.test.ts', 'dev/**/*.test.ts'],
           exclude: [...defaultExclude, 'dev/faults/**'],
           globalSetup: 'apps/server/test/global-setup.ts',
+          setupFiles: 'apps/server/test/reset-modules.ts',
         },
       },
       // The simulation runs alone, because its four processes use half of PostgreSQL's default connection limit.
