@@ -4,7 +4,7 @@ import { Search, SearchX } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type DataTableProps, type TableRow, TableSkeleton } from './DataTable.tsx';
-import { PaginatedTable } from './paged-tables.tsx';
+import { PaginatedTable } from './PaginatedTable.tsx';
 import { Panel } from './Panel.tsx';
 import { type QueryState, QueryView } from './QueryView.tsx';
 import { StatusView } from './StatusView.tsx';

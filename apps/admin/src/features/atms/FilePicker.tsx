@@ -5,7 +5,7 @@ import { FileSpreadsheet, Upload } from 'lucide-react';
 import { type DragEvent, type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextCell } from '../../ui/cells.tsx';
-import { IconCircle } from '../../ui/StatusView.tsx';
+import { IconCircle } from '../../ui/IconCircle.tsx';
 
 export function FilePicker({ fileName, onChoose }: { fileName?: string; onChoose: (file: File) => void }): ReactNode {
   const { t } = useTranslation('atmImport');

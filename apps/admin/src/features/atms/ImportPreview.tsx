@@ -10,7 +10,7 @@ import { MissingValue, TextCell } from '../../ui/cells.tsx';
 import type { Column } from '../../ui/DataTable.tsx';
 import { Notice } from '../../ui/Notice.tsx';
 import { showSuccess } from '../../ui/notifications.tsx';
-import { PaginatedTable } from '../../ui/paged-tables.tsx';
+import { PaginatedTable } from '../../ui/PaginatedTable.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { StatusBadge } from '../../ui/StatusBadge.tsx';
 import { OpeningHours } from './OpeningHours.tsx';

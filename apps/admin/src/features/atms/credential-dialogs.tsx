@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/use-api.ts';
 import { ConfirmDialog, RequestDialog } from '../../forms/dialogs.tsx';
-import { SecretDialog } from '../../ui/copying.tsx';
+import { SecretDialog } from '../../ui/SecretDialog.tsx';
 
 interface CredentialDialogProps {
   atm: FleetAtm;

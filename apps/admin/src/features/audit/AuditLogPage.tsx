@@ -7,11 +7,12 @@ import { usePagedQuery } from '../../api/paging.ts';
 import { PersonCell, TextCell } from '../../ui/cells.tsx';
 import type { Column } from '../../ui/DataTable.tsx';
 import { Page } from '../../ui/Page.tsx';
-import { QueryTable } from '../../ui/paged-tables.tsx';
+import { QueryTable } from '../../ui/QueryTable.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { StatusView } from '../../ui/StatusView.tsx';
 import { DateCell } from '../../ui/time.tsx';
-import { AuditEventDialog, EventTarget } from './AuditEventDialog.tsx';
+import { EventTarget } from './EventTarget.tsx';
+import { AuditEventDialog } from './AuditEventDialog.tsx';
 import { AuditFilterBar } from './AuditFilterBar.tsx';
 import { buildAuditQuery, useAuditFilters } from './use-audit-filters.ts';
 

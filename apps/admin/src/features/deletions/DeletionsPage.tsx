@@ -8,7 +8,7 @@ import { useServerTime } from '../../api/server-clock.ts';
 import { PersonAvatar, TextCell } from '../../ui/cells.tsx';
 import type { Column } from '../../ui/DataTable.tsx';
 import { Page } from '../../ui/Page.tsx';
-import { QueryTable } from '../../ui/paged-tables.tsx';
+import { QueryTable } from '../../ui/QueryTable.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { RowMenu } from '../../ui/RowMenu.tsx';
 import { SegmentedTabs } from '../../ui/SegmentedTabs.tsx';

@@ -12,7 +12,8 @@ import { RowMenu } from '../../ui/RowMenu.tsx';
 import { SearchableTable } from '../../ui/SearchableTable.tsx';
 import { StatusBadge } from '../../ui/StatusBadge.tsx';
 import { RelativeTime } from '../../ui/time.tsx';
-import { InvitationDialog, type OperatorAction, OperatorDialog } from './dialogs.tsx';
+import { InvitationDialog } from './InvitationDialog.tsx';
+import { type OperatorAction, OperatorDialog } from './OperatorDialog.tsx';
 import { useOperators } from './use-operators.ts';
 
 const STATUS_TONES = { invited: 'primary', active: 'success', deactivated: 'neutral', locked: 'danger' } as const;

@@ -3,11 +3,9 @@ import type { ManualResolution } from '@wallet/api/console';
 import { Check, UserRound } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApi } from '../../api/use-api.ts';
-import { ConfirmDialog, ReasonDialog } from '../../forms/dialogs.tsx';
 import { useOperator } from '../../session/SessionProvider.tsx';
 import { Inset } from '../../ui/Panel.tsx';
-import { IconCircle } from '../../ui/StatusView.tsx';
+import { IconCircle } from '../../ui/IconCircle.tsx';
 import { DateTime } from '../../ui/time.tsx';
 
 interface Proposal {
@@ -81,21 +79,5 @@ export function ApprovalSteps(props: ApprovalStepsProps): ReactNode {
         </Timeline.Item>
       )}
     </Timeline>
-  );
-}
-
-export function ProposalDecisionDialog(props: ProposalDecision & { onClose: () => void }): ReactNode {
-  const { type, resolution, summary, effect, onClose } = props;
-  const { t } = useTranslation('overduePayments');
-  const api = useApi();
-  const texts = t(type, { returnObjects: true, summary, effect });
-  return type === 'approval' ? (
-    <ConfirmDialog texts={texts} sendRequest={() => api.approveResolution(resolution.id)} onClose={onClose} />
-  ) : (
-    <ReasonDialog
-      texts={texts}
-      sendRequest={(request) => api.rejectResolution(resolution.id, request)}
-      onClose={onClose}
-    />
   );
 }

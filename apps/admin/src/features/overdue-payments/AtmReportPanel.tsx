@@ -8,7 +8,7 @@ import { useApi } from '../../api/use-api.ts';
 import { ReasonDialog } from '../../forms/dialogs.tsx';
 import { PATHS } from '../../routes/paths.ts';
 import { Amount } from '../../ui/Amount.tsx';
-import { Identifier } from '../../ui/copying.tsx';
+import { Identifier } from '../../ui/Identifier.tsx';
 import { Fact, FactRow } from '../../ui/FactList.tsx';
 import { LinkButton } from '../../ui/LinkButton.tsx';
 import { Panel } from '../../ui/Panel.tsx';

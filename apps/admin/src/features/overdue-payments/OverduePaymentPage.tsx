@@ -7,7 +7,7 @@ import { FETCHED_ONCE, POLLED } from '../../api/query-options.ts';
 import { useApi } from '../../api/use-api.ts';
 import { PATHS } from '../../routes/paths.ts';
 import { useRecordId } from '../../routes/use-record-id.ts';
-import { Identifier } from '../../ui/copying.tsx';
+import { Identifier } from '../../ui/Identifier.tsx';
 import { Fact, FactList } from '../../ui/FactList.tsx';
 import { Page, type ParentPage } from '../../ui/Page.tsx';
 import { Panel, PanelColumns } from '../../ui/Panel.tsx';

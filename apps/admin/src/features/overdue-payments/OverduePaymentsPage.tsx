@@ -7,7 +7,7 @@ import { PATHS } from '../../routes/paths.ts';
 import { Amount } from '../../ui/Amount.tsx';
 import type { Column } from '../../ui/DataTable.tsx';
 import { Page } from '../../ui/Page.tsx';
-import { QueryTable } from '../../ui/paged-tables.tsx';
+import { QueryTable } from '../../ui/QueryTable.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { StatusView } from '../../ui/StatusView.tsx';
 import { AgeCell } from '../../ui/time.tsx';

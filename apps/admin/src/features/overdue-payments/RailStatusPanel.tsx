@@ -7,7 +7,7 @@ import { TextCell } from '../../ui/cells.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { type QueryState, QueryView } from '../../ui/QueryView.tsx';
 import { TextSkeleton } from '../../ui/skeletons.tsx';
-import { IconCircle } from '../../ui/StatusView.tsx';
+import { IconCircle } from '../../ui/IconCircle.tsx';
 import type { Tone } from '../../ui/theme.ts';
 
 const STATE_ICONS: Record<RailState, { icon: LucideIcon; tone: Tone }> = {

@@ -19,7 +19,7 @@ import { Panel } from '../../ui/Panel.tsx';
 import { QueryView } from '../../ui/QueryView.tsx';
 import { RAIL_ICONS } from '../../ui/rail-icons.ts';
 import { StatusBadge } from '../../ui/StatusBadge.tsx';
-import { IconCircle } from '../../ui/StatusView.tsx';
+import { IconCircle } from '../../ui/IconCircle.tsx';
 import { DateTime } from '../../ui/time.tsx';
 import { PauseDialog } from './PauseDialog.tsx';
 import { ResumeDialog } from './ResumeDialog.tsx';

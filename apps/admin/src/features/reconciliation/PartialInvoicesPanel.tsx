@@ -9,7 +9,7 @@ import { ConfirmDialog } from '../../forms/dialogs.tsx';
 import { Amount } from '../../ui/Amount.tsx';
 import { MissingValue } from '../../ui/cells.tsx';
 import type { Column } from '../../ui/DataTable.tsx';
-import { QueryTable } from '../../ui/paged-tables.tsx';
+import { QueryTable } from '../../ui/QueryTable.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { DateCell } from '../../ui/time.tsx';
 

@@ -1,4 +1,5 @@
 export { fetchLatestReconciliation } from './fetch-latest-reconciliation.ts';
 export { OPEN_DIFFERENCES } from './open-differences.ts';
-export { PastReconciliationPage, ReconciliationPage } from './pages.tsx';
+export { PastReconciliationPage } from './PastReconciliationPage.tsx';
+export { ReconciliationPage } from './ReconciliationPage.tsx';
 export { SourceFacts } from './source-results.tsx';

@@ -7,10 +7,11 @@ import { MissingValue, PersonCell, TextCell } from '../../ui/cells.tsx';
 import type { Column } from '../../ui/DataTable.tsx';
 import { LinkButton } from '../../ui/LinkButton.tsx';
 import { Page } from '../../ui/Page.tsx';
-import { QueryTable } from '../../ui/paged-tables.tsx';
+import { QueryTable } from '../../ui/QueryTable.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { StatusBadge } from '../../ui/StatusBadge.tsx';
-import { IconCircle, StatusView } from '../../ui/StatusView.tsx';
+import { IconCircle } from '../../ui/IconCircle.tsx';
+import { StatusView } from '../../ui/StatusView.tsx';
 import { AgeCell } from '../../ui/time.tsx';
 import { BUSINESS_QUEUE, KYC_QUEUE, RECOVERY_QUEUE, type ReviewCase, type ReviewQueue } from './queues.ts';
 

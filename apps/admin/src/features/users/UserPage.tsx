@@ -7,7 +7,7 @@ import { useServerTime } from '../../api/server-clock.ts';
 import { useApi } from '../../api/use-api.ts';
 import { PATHS } from '../../routes/paths.ts';
 import { useRecordId } from '../../routes/use-record-id.ts';
-import { Identifier } from '../../ui/copying.tsx';
+import { Identifier } from '../../ui/Identifier.tsx';
 import { Fact, FactList } from '../../ui/FactList.tsx';
 import { Notice } from '../../ui/Notice.tsx';
 import { Page, type ParentPage } from '../../ui/Page.tsx';

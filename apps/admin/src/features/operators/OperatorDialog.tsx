@@ -1,16 +1,10 @@
 import { TextInput } from '@mantine/core';
 import { type Invitation, type Operator, operatorRequestSchema, roleChangeSchema } from '@wallet/api/console';
-import { formatDateTime } from '@wallet/presentation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useHref } from 'react-router';
-
 import { useApi } from '../../api/use-api.ts';
 import { closeWithSuccess, ConfirmDialog, FormDialog, RequestDialog } from '../../forms/dialogs.tsx';
 import { useRequestForm } from '../../forms/use-request-form.ts';
-import { useLanguage } from '../../i18n/language.ts';
-import { PATHS } from '../../routes/paths.ts';
-import { SecretDialog } from '../../ui/copying.tsx';
 import { RoleField } from './RoleField.tsx';
 
 export type OperatorAction =
@@ -107,17 +101,4 @@ export function OperatorDialog({
         />
       );
   }
-}
-
-export function InvitationDialog({ invitation, onClose }: { invitation: Invitation; onClose: () => void }): ReactNode {
-  const { t } = useTranslation('operators');
-  const expiry = formatDateTime(new Date(invitation.expiresAt), useLanguage());
-  const activationPath = useHref({ pathname: PATHS.activation, hash: invitation.activationToken });
-  return (
-    <SecretDialog
-      {...t('link', { returnObjects: true, name: invitation.operator.fullName, expiry })}
-      secret={location.origin + activationPath}
-      onClose={onClose}
-    />
-  );
 }
