@@ -22,7 +22,7 @@ function createQueryClient(expireSession: () => void): QueryClient {
       onSuccess: () => queryClient.invalidateQueries(),
       onError(error) {
         detectExpiry(error);
-        // A refusal often means that another operator has changed the data.
+        // A rejected request often means that another operator has changed the data.
         void queryClient.invalidateQueries();
       },
     }),

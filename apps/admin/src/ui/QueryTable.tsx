@@ -1,8 +1,9 @@
-import { Button, Text } from '@mantine/core';
+import { Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PagedQuery } from '../api/paging.ts';
 import { DataTable, type DataTableProps, type TableRow, TableSkeleton } from './DataTable.tsx';
+import { LoadMoreButton } from './LoadMoreButton.tsx';
 import { PanelFooter } from './Panel.tsx';
 import { QueryView } from './QueryView.tsx';
 
@@ -24,14 +25,7 @@ export function QueryTable<Row extends TableRow>({ query, emptyView, ...tablePro
               <Text c="dimmed" size="xs">
                 {t('paging.loadedRows', { rowCount: rows.length })}
               </Text>
-              <Button
-                variant="default"
-                size="xs"
-                loading={query.isFetchingNextPage}
-                onClick={() => void query.fetchNextPage()}
-              >
-                {t('paging.loadMore')}
-              </Button>
+              <LoadMoreButton query={query} size="xs" />
             </PanelFooter>
           )}
         </>

@@ -7,7 +7,7 @@ import { Identifier } from '../../ui/Identifier.tsx';
 import { Dialog, DialogActions } from '../../ui/Dialog.tsx';
 import { Fact, FactList } from '../../ui/FactList.tsx';
 import { DateTime } from '../../ui/time.tsx';
-import { RecordedValues } from './RecordedValues.tsx';
+import { EventDetails } from './EventDetails.tsx';
 
 interface AuditEventDialogProps {
   event: AuditEvent;
@@ -30,7 +30,7 @@ export function AuditEventDialog({ event, onFilter, onClose }: AuditEventDialogP
           </Fact>
           <Fact label={t('target')}>{targetId && <Identifier value={targetId} />}</Fact>
         </FactList>
-        <RecordedValues details={event.details} />
+        <EventDetails details={event.details} />
         {targetId && (
           <DialogActions>
             <Button variant="default" leftSection={<ListFilter size={16} />} onClick={() => onFilter(targetId)}>

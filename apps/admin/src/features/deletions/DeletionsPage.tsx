@@ -33,7 +33,7 @@ function CaseBadges({ dueAt, erasedAt, hasBalance }: DeletionCase): ReactNode {
   );
 }
 
-/** An account that holds money cannot be erased, so its owner must be let back in to withdraw. */
+/** An account that holds money cannot be erased, so it must be reopened for its owner to withdraw. */
 function getNextAction({ erasedAt, hasBalance }: DeletionCase): DeletionAction['type'] {
   if (erasedAt) {
     return 'balanceReturn';

@@ -16,7 +16,7 @@ interface Proposal {
   effect: string;
 }
 
-/** It holds the proposal as displayed, so a later proposal for the same payment cannot take its place. */
+/** It holds the proposal as displayed, so a later proposal for the same payment cannot replace it. */
 export interface ProposalDecision extends Proposal {
   type: 'approval' | 'rejection' | 'withdrawal';
 }
@@ -28,7 +28,7 @@ interface ApprovalStepsProps extends Proposal {
 function DecisionButtons({ onDecide, ...proposal }: ApprovalStepsProps): ReactNode {
   const { t } = useTranslation('overduePayments');
   const isOwnProposal = useOperator().id === proposal.resolution.proposerId;
-  const refusalType = isOwnProposal ? 'withdrawal' : 'rejection';
+  const rejectionType = isOwnProposal ? 'withdrawal' : 'rejection';
   return (
     <>
       <Text size="xs" c="dimmed">
@@ -38,8 +38,8 @@ function DecisionButtons({ onDecide, ...proposal }: ApprovalStepsProps): ReactNo
         {!isOwnProposal && (
           <Button onClick={() => onDecide({ ...proposal, type: 'approval' })}>{t('approval.submit')}</Button>
         )}
-        <Button variant="default" onClick={() => onDecide({ ...proposal, type: refusalType })}>
-          {t(`${refusalType}.submit`)}
+        <Button variant="default" onClick={() => onDecide({ ...proposal, type: rejectionType })}>
+          {t(`${rejectionType}.submit`)}
         </Button>
       </Group>
     </>

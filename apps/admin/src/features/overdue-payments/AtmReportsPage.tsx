@@ -1,8 +1,8 @@
-import { Button } from '@mantine/core';
 import { CheckCheck } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePagedQuery } from '../../api/paging.ts';
+import { LoadMoreButton } from '../../ui/LoadMoreButton.tsx';
 import { Page } from '../../ui/Page.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { QueryView } from '../../ui/QueryView.tsx';
@@ -12,7 +12,7 @@ import { AtmReportPanel } from './AtmReportPanel.tsx';
 import { REFUSED_ATM_REPORTS } from './queues.ts';
 
 export function AtmReportsPage(): ReactNode {
-  const { t } = useTranslation(['atmReports', 'common']);
+  const { t } = useTranslation('atmReports');
   const query = usePagedQuery(REFUSED_ATM_REPORTS);
   const emptyPanel = (
     <Panel isFlush>
@@ -28,16 +28,7 @@ export function AtmReportsPage(): ReactNode {
             : reports.map((report) => <AtmReportPanel key={report.id} report={report} />)
         }
       </QueryView>
-      {query.hasNextPage && (
-        <Button
-          variant="default"
-          mx="auto"
-          loading={query.isFetchingNextPage}
-          onClick={() => void query.fetchNextPage()}
-        >
-          {t('common:paging.loadMore')}
-        </Button>
-      )}
+      {query.hasNextPage && <LoadMoreButton query={query} mx="auto" />}
     </Page>
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useOperator } from '../../session/SessionProvider.tsx';
 import { StatusBadge } from '../../ui/StatusBadge.tsx';
 
-/** Says whose turn it is in a two-operator approval. */
+/** Shows which operator must act next in a two-operator approval. */
 export function ProgressBadge({ resolution }: { resolution: ManualResolution | null }): ReactNode {
   const { t } = useTranslation('overduePayments');
   const operator = useOperator();

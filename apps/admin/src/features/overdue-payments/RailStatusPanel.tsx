@@ -29,7 +29,7 @@ export function RailStatusPanel({ rail, query }: { rail: ExternalRail; query: Qu
       loading={query.isFetching}
       onClick={() => query.refetch()}
     >
-      {t('askAgain')}
+      {t('checkAgain')}
     </Button>
   );
   return (

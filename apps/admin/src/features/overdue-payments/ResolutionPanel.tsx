@@ -1,6 +1,6 @@
 import { Button, Paper, SimpleGrid, Stack, Text } from '@mantine/core';
 import { type OverduePayment, type RailStatus, RESOLUTION_ACTIONS, type ResolutionAction } from '@wallet/api/console';
-import { formatAmount, isIncomingType } from '@wallet/domain';
+import { formatAmount } from '@wallet/domain';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../ui/Notice.tsx';
@@ -8,16 +8,12 @@ import { Panel } from '../../ui/Panel.tsx';
 import { ProposalDecisionDialog } from './ProposalDecisionDialog.tsx';
 import { ApprovalSteps, type ProposalDecision } from './ApprovalSteps.tsx';
 import { ProposalDialog } from './ProposalDialog.tsx';
+import { useDescribeEffect } from './use-describe-effect.ts';
 
 interface ResolutionPanelProps {
   payment: OverduePayment;
-  /** Undefined until the rail has answered. */
+  /** Undefined until the rail has responded. */
   railStatus: RailStatus | undefined;
-}
-
-function useEffectText({ transaction }: OverduePayment): (action: ResolutionAction) => string {
-  const { t } = useTranslation('overduePayments');
-  return (action) => t(`actions.${action}.${isIncomingType(transaction.type) ? 'incomingEffect' : 'outgoingEffect'}`);
 }
 
 function ActionChoices({
@@ -26,7 +22,7 @@ function ActionChoices({
   onChoose,
 }: ResolutionPanelProps & { onChoose: (action: ResolutionAction) => void }): ReactNode {
   const { t } = useTranslation('overduePayments');
-  const getEffectText = useEffectText(payment);
+  const describeEffect = useDescribeEffect(payment);
   return (
     <SimpleGrid cols={{ base: 1, xs: 2 }}>
       {RESOLUTION_ACTIONS.map((action) => {
@@ -38,7 +34,7 @@ function ActionChoices({
                 {t(`actions.${action}.title`)}
               </Text>
               <Text c="dimmed" flex={1} mb="sm">
-                {getEffectText(action)}
+                {describeEffect(action)}
               </Text>
               <Button variant="light" disabled={!isAllowed} onClick={() => onChoose(action)}>
                 {t(`actions.${action}.propose`)}
@@ -58,25 +54,25 @@ function ActionChoices({
 
 export function ResolutionPanel({ payment, railStatus }: ResolutionPanelProps): ReactNode {
   const { t } = useTranslation('overduePayments');
-  const getEffectText = useEffectText(payment);
+  const describeEffect = useDescribeEffect(payment);
   const [proposedAction, setProposedAction] = useState<ResolutionAction | null>(null);
   const [decision, setDecision] = useState<ProposalDecision | null>(null);
   const { transaction, resolution } = payment;
-  const hasEndedByItself = transaction.status !== 'pending' && resolution?.status !== 'approved';
+  const isResolvedByRail = transaction.status !== 'pending' && resolution?.status !== 'approved';
 
   return (
     <Panel title={t('resolution')}>
-      {hasEndedByItself && <Notice tone="success">{t('endedByItself')}</Notice>}
-      {!hasEndedByItself && !resolution && (
+      {isResolvedByRail && <Notice tone="success">{t('resolvedByRail')}</Notice>}
+      {!isResolvedByRail && !resolution && (
         <ActionChoices payment={payment} railStatus={railStatus} onChoose={setProposedAction} />
       )}
-      {!hasEndedByItself && resolution && (
+      {!isResolvedByRail && resolution && (
         <ApprovalSteps
           resolution={resolution}
           summary={t(`actions.${resolution.action}.summary`, {
             amount: formatAmount(resolution.usdCents ?? transaction.amount, transaction.currency),
           })}
-          effect={getEffectText(resolution.action)}
+          effect={describeEffect(resolution.action)}
           onDecide={setDecision}
         />
       )}
@@ -84,7 +80,7 @@ export function ResolutionPanel({ payment, railStatus }: ResolutionPanelProps): 
         <ProposalDialog
           payment={payment}
           action={proposedAction}
-          effect={getEffectText(proposedAction)}
+          effect={describeEffect(proposedAction)}
           needsPreimage={proposedAction === 'settle' && payment.rail === 'lightning' && railStatus?.state === 'unknown'}
           onClose={() => setProposedAction(null)}
         />

@@ -15,7 +15,7 @@ export function ResumeDialog({ feature, onClose }: { feature: PausableFeature; o
   const [blockingRun, setBlockingRun] = useState<Reconciliation | null>(null);
   const texts = t('resume', { returnObjects: true, name: t(`services.${feature}.name`) });
 
-  /** A refusal loads the latest run, also in the second step, since only that run can be acknowledged. */
+  /** A rejection loads the latest run, also in the second step, since only that run can be acknowledged. */
   async function resumeFeature(request?: ResumeRequest): Promise<void> {
     try {
       await api.resumeFeature(feature, request);

@@ -56,20 +56,20 @@ export function CorrectionDialog({
     initialValues: {
       id: crypto.randomUUID(),
       outcome: difference.amount < 0 ? 'loss' : 'gain',
-      size: isAmountEditable ? '' : undefined,
+      absoluteAmount: isAmountEditable ? '' : undefined,
       reason: '',
     },
     schema: correctionRequestSchema
       .pick({ id: true, reason: true })
-      .extend({ outcome: z.enum(['loss', 'gain']), size: buildAmountSchema(currency).optional() }),
-    sendRequest: ({ outcome, size = Math.abs(difference.amount), ...request }) =>
+      .extend({ outcome: z.enum(['loss', 'gain']), absoluteAmount: buildAmountSchema(currency).optional() }),
+    sendRequest: ({ outcome, absoluteAmount = Math.abs(difference.amount), ...request }) =>
       api.bookCorrection({
         ...request,
         source,
         differenceId: difference.id,
-        amount: outcome === 'loss' ? -size : size,
+        amount: outcome === 'loss' ? -absoluteAmount : absoluteAmount,
       }),
-    errorFields: { correction_amount_mismatch: isAmountEditable ? 'size' : undefined },
+    errorFields: { correction_amount_mismatch: isAmountEditable ? 'absoluteAmount' : undefined },
     onSuccess: closeWithSuccess(texts.success, onClose),
   });
 
@@ -97,10 +97,10 @@ export function CorrectionDialog({
       {isAmountEditable && (
         <AmountField
           currency={currency}
-          label={texts.size}
-          description={texts.sizeHint}
+          label={texts.amount}
+          description={texts.amountHint}
           data-autofocus
-          {...form.getInputProps('size')}
+          {...form.getInputProps('absoluteAmount')}
         />
       )}
       <ReasonField rows={2} data-autofocus {...form.getInputProps('reason')} />

@@ -12,7 +12,11 @@ import { CasePage } from './CasePage.tsx';
 import { Evidence, KycPhoto } from './Evidence.tsx';
 import { KYC_QUEUE } from './queues.ts';
 
-function DuplicateNotice({ duplicates }: { duplicates: KycCase[] }): ReactNode {
+function hasApprovedCase(kycCases: KycCase[]): boolean {
+  return kycCases.some(({ status }) => status === 'approved');
+}
+
+function DuplicateNotice({ status: caseStatus, duplicates }: KycCaseDetails): ReactNode {
   const { t } = useTranslation('reviews');
   return (
     <Notice tone="warning" title={t('kyc.duplicate', { count: duplicates.length })}>
@@ -24,6 +28,7 @@ function DuplicateNotice({ duplicates }: { duplicates: KycCase[] }): ReactNode {
           </List.Item>
         ))}
       </List>
+      {caseStatus === 'pending' && hasApprovedCase(duplicates) && t('kyc.approvedDuplicate')}
     </Notice>
   );
 }
@@ -44,7 +49,7 @@ function KycEvidence(kycCase: KycCaseDetails): ReactNode {
   );
   return (
     <>
-      {kycCase.hasDuplicateNationalId && <DuplicateNotice duplicates={kycCase.duplicates} />}
+      {kycCase.hasDuplicateNationalId && <DuplicateNotice {...kycCase} />}
       {kycCase.rejectionReason && (
         <Notice tone="neutral" title={t('rejectionReason')}>
           {t(`rejectionReasons.${kycCase.rejectionReason}`)}
@@ -66,7 +71,7 @@ export function KycCasePage(): ReactNode {
       rejectionReasons={KYC_REJECTION_REASONS}
       fetchCase={api.getKycCase}
       decideCase={api.decideKycCase}
-      canApprove={({ duplicates }) => duplicates.every(({ status }) => status !== 'approved')}
+      canApprove={({ duplicates }) => !hasApprovedCase(duplicates)}
       getTitle={({ fullName }) => fullName}
     >
       {(kycCase) => <KycEvidence {...kycCase} />}

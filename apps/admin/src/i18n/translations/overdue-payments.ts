@@ -14,7 +14,7 @@ export const en = {
     otherProposal: 'Needs your approval',
   },
   claim: { title: 'Cash code', claimedAt: 'Claimed', refusedReport: 'Refused report', id: 'Claim ID' },
-  askAgain: 'Check again',
+  checkAgain: 'Check again',
   railTitles: {
     lightning: 'What the node says',
     onchain: 'What the node says',
@@ -36,7 +36,7 @@ export const en = {
   offlineAtm:
     'It may hold an unsent report. If it won’t come back online, ask an administrator to revoke its credential.',
   resolution: 'Resolution',
-  endedByItself: 'The rail reported its result, so this payment needs nothing more.',
+  resolvedByRail: 'The rail reported its result, so this payment needs nothing more.',
   actionNotAllowed: 'The answer above rules this out.',
   awaitingRail: 'Available once there’s an answer above.',
   actions: {
@@ -109,7 +109,7 @@ export const es: typeof en = {
     otherProposal: 'Necesita tu aprobación',
   },
   claim: { title: 'Código de efectivo', claimedAt: 'Canjeado', refusedReport: 'Reporte rechazado', id: 'ID del canje' },
-  askAgain: 'Consultar de nuevo',
+  checkAgain: 'Consultar de nuevo',
   railTitles: {
     lightning: 'Qué dice el nodo',
     onchain: 'Qué dice el nodo',
@@ -134,7 +134,7 @@ export const es: typeof en = {
   offlineAtm:
     'Puede tener un reporte sin enviar. Si no volverá a conectarse, pide a un administrador que revoque su credencial.',
   resolution: 'Resolución',
-  endedByItself: 'El canal ya dio su resultado y este pago no necesita nada más.',
+  resolvedByRail: 'El canal ya dio su resultado y este pago no necesita nada más.',
   actionNotAllowed: 'La respuesta de arriba lo impide.',
   awaitingRail: 'Disponible cuando haya una respuesta arriba.',
   actions: {

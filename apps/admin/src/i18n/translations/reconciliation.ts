@@ -31,8 +31,8 @@ export const en = {
   review: 'Review',
   correction: {
     title: 'Correct this difference?',
-    size: 'Amount to book',
-    sizeHint: 'The part that you verified, up to the whole difference.',
+    amount: 'Amount to book',
+    amountHint: 'The part that you verified, up to the whole difference.',
     submit: 'Book correction',
     success: 'Correction booked',
   },
@@ -96,8 +96,8 @@ export const es: typeof en = {
   review: 'Revisar',
   correction: {
     title: '¿Ajustar esta diferencia?',
-    size: 'Monto del ajuste',
-    sizeHint: 'La parte que verificaste, hasta el total de la diferencia.',
+    amount: 'Monto del ajuste',
+    amountHint: 'La parte que verificaste, hasta el total de la diferencia.',
     submit: 'Registrar ajuste',
     success: 'Ajuste registrado',
   },

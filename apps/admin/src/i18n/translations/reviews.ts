@@ -18,6 +18,7 @@ export const en = {
     flag: 'Duplicate national ID',
     duplicate_one: 'Another account has this national ID',
     duplicate_other: '{{count}} other accounts have this national ID',
+    approvedDuplicate: 'A national ID can have one approved account, so this case can only be rejected.',
     approvalEffect: 'Their wallet opens at once for sending and receiving money.',
   },
   recovery: {
@@ -39,7 +40,7 @@ export const en = {
     description: 'Owners who want their business to have its own withdrawal limit. The oldest case is first.',
     instructions: 'Check that the document shows this legal name and tax ID, and that the owner controls it.',
     flag: 'Duplicate tax ID',
-    flagDescription: 'A verified business already has this tax ID.',
+    flagDescription: 'A verified business already has this tax ID, so the request can only be rejected.',
     approvalEffect: 'The business gets its own daily withdrawal limit.',
     name: 'Business',
     legalName: 'Legal name',
@@ -101,6 +102,7 @@ export const es: typeof en = {
     flag: 'DUI duplicado',
     duplicate_one: 'Otra cuenta tiene este DUI',
     duplicate_other: 'Otras {{count}} cuentas tienen este DUI',
+    approvedDuplicate: 'Un DUI solo puede tener una cuenta aprobada, así que solo puedes rechazar este caso.',
     approvalEffect: 'Su billetera podrá enviar y recibir dinero de inmediato.',
   },
   recovery: {
@@ -123,7 +125,7 @@ export const es: typeof en = {
     description: 'Propietarios que piden un límite de retiro propio para su negocio. El caso más antiguo va primero.',
     instructions: 'Comprueba que el documento muestre esta razón social y este NIT, y que sea del propietario.',
     flag: 'NIT duplicado',
-    flagDescription: 'Un negocio verificado ya tiene este NIT.',
+    flagDescription: 'Un negocio verificado ya tiene este NIT, así que solo puedes rechazar la solicitud.',
     approvalEffect: 'El negocio tendrá su propio límite diario de retiro.',
     name: 'Negocio',
     legalName: 'Razón social',
