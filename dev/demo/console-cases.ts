@@ -12,12 +12,13 @@ import { redeemCashCode } from '../fakes/atm-machines.ts';
 import { createSampleUser, type SampleUser, type SampleUserOptions } from '../sample-data/create-sample-user.ts';
 import { generateNationalId } from '../sample-data/identity.ts';
 import type { SamplePhotos } from '../sample-data/print-photos.ts';
+import { freezeClock } from './freeze-clock.ts';
 
 const PHOTO_SCRIPT_URL = new URL('../sample-data/print-photos.ts', import.meta.url);
 const BIRTH_DATE = '1988-09-14';
 
 interface Actor extends SampleUser {
-  /** Its clock stands at the time of the case. */
+  /** Its clock is frozen at the time of the case. */
   context: DevContext;
   session: Session;
   photos: SamplePhotos;
@@ -31,8 +32,7 @@ interface ActorOptions extends SampleUserOptions {
 
 async function createActor(currentContext: DevContext, options: ActorOptions): Promise<Actor> {
   const { fullName, minutesAgo, nationalId = generateNationalId() } = options;
-  const time = subMinutes(currentContext.clock.getNow(), minutesAgo);
-  const context = { ...currentContext, clock: { ...currentContext.clock, getNow: () => time } };
+  const context = freezeClock(currentContext, subMinutes(currentContext.clock.getNow(), minutesAgo));
   const { stdout } = await execaNode(PHOTO_SCRIPT_URL, [fullName, nationalId, BIRTH_DATE], { nodeOptions: [] });
   const photos = JSON.parse(stdout) as SamplePhotos;
   const identity = { fullName, nationalId, dob: BIRTH_DATE, idPhoto: photos.idPhoto, selfie: photos.selfie };
@@ -70,7 +70,7 @@ async function createDeletionCase(currentContext: DevContext): Promise<void> {
   await requestDeletion(context, session, { pin });
 }
 
-async function createStuckCashCode(currentContext: DevContext): Promise<void> {
+async function createOverdueCashCode(currentContext: DevContext): Promise<void> {
   const actorOptions = { fullName: 'Gloria Ventura', minutesAgo: 80, usdCents: 25_000 };
   const { context, session, phone, pin } = await createActor(currentContext, actorOptions);
   const atm = (await listAtms(context)).find(({ cashAvailable }) => cashAvailable);
@@ -87,7 +87,7 @@ async function createStuckCashCode(currentContext: DevContext): Promise<void> {
   await redeemCashCode(context, { atmId: atm.id, phone, code, usdCents: null });
 }
 
-/** Gives the console's support queues some work, once for each database. */
+/** Adds sample cases to the console's support queues, once for each database. */
 export async function createConsoleCases(context: DevContext): Promise<void> {
   if (await context.stateStore.loadState('hasConsoleCases', false)) {
     return;
@@ -97,5 +97,5 @@ export async function createConsoleCases(context: DevContext): Promise<void> {
   await createRecoveryCase(context);
   await createBusinessCase(context);
   await createDeletionCase(context);
-  await createStuckCashCode(context);
+  await createOverdueCashCode(context);
 }

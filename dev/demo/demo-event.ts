@@ -4,7 +4,7 @@ import type { DevContext } from '../dev-context.ts';
 import type { DemoUsername } from './users.ts';
 
 export interface DemoActor {
-  /** Its clock is fixed at the time of the event. */
+  /** Its clock is frozen at the time of the event. */
   context: DevContext;
   session: Session;
   /** A new id and the user's PIN. */

@@ -27,7 +27,7 @@ it('leaves the ledger in agreement with the fakes', () => {
   expect(firstReconciliation.status).toBe('matched');
 });
 
-it('shows a difference that the simulator plants at the bank', async () => {
+it('reports a statement entry from the simulator as a difference', async () => {
   await createSimulator(context).inject({ method: 'POST', url: '/bank/statement-entries', body: { usdCents: -2500 } });
 
   expect((await runReconciliation(context)).sources).toMatchObject([

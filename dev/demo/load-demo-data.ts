@@ -15,6 +15,7 @@ import { BUSINESS_EVENTS } from './business.ts';
 import { CONVERSION_EVENTS } from './conversions.ts';
 import type { DemoActor, DemoEvent } from './demo-event.ts';
 import { DOLLAR_TRANSFER_EVENTS } from './dollar-transfers.ts';
+import { freezeClock } from './freeze-clock.ts';
 import { TRANSFER_EVENTS } from './transfers.ts';
 import { DEMO_USERS, type DemoUsername } from './users.ts';
 
@@ -30,10 +31,6 @@ const SIGN_UP_SCHEDULE = { daysAgo: 35, time: '10:20' };
 function getEventTime({ daysAgo, time }: Pick<DemoEvent, 'daysAgo' | 'time'>, now: Date): Date {
   const [hours, minutes] = time.split(':').map(Number);
   return add(subHours(getStartOfLocalDay(now), 24 * daysAgo), { hours, minutes });
-}
-
-function fixTime(context: DevContext, time: Date): DevContext {
-  return { ...context, clock: { ...context.clock, getNow: () => time } };
 }
 
 async function createDemoUsers(context: DevContext): Promise<Record<DemoUsername, DemoActor['session']>> {
@@ -54,7 +51,7 @@ export async function loadDemoData(context: DevContext): Promise<void> {
   await context.stateStore.saveState('hasDemoData', true);
 
   const now = context.clock.getNow();
-  const signUpContext = fixTime(context, getEventTime(SIGN_UP_SCHEDULE, now));
+  const signUpContext = freezeClock(context, getEventTime(SIGN_UP_SCHEDULE, now));
   await fundTreasury(signUpContext);
   await installSampleAtms(signUpContext);
   const sessions = await createDemoUsers(signUpContext);
@@ -66,7 +63,7 @@ export async function loadDemoData(context: DevContext): Promise<void> {
     const time = getEventTime(event, now);
     await context.fakes.treasuryFeed.publishPrice(time);
     await event.execute({
-      context: fixTime(context, time),
+      context: freezeClock(context, time),
       session: sessions[event.username],
       payment: { id: randomUUID(), authorization: { pin: SAMPLE_PIN } },
     });

@@ -6,12 +6,14 @@ import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-z
 import type { DevContext } from '../dev-context.ts';
 import { registerAtmRoutes } from './routes/atms.ts';
 import { registerBankRoutes } from './routes/bank.ts';
-import { registerBitcoinRoutes } from './routes/bitcoin.ts';
 import { registerBusinessRoutes } from './routes/businesses.ts';
+import { registerChainRoutes } from './routes/chain.ts';
 import { registerClockRoutes } from './routes/clock.ts';
 import { registerDeletionRoutes } from './routes/deletions.ts';
+import { registerLightningRoutes } from './routes/lightning.ts';
 import { registerLnurlRoutes } from './routes/lnurl.ts';
 import { registerMessageRoutes } from './routes/messages.ts';
+import { registerNodeRoutes } from './routes/node.ts';
 import { registerOperatorRoutes } from './routes/operators.ts';
 import { registerPageRoutes } from './routes/page.ts';
 import { registerPauseRoutes } from './routes/pauses.ts';
@@ -36,12 +38,14 @@ export function createSimulator(context: DevContext): Server {
 
   registerAtmRoutes(simulator, context);
   registerBankRoutes(simulator, context);
-  registerBitcoinRoutes(simulator, context);
   registerBusinessRoutes(simulator, context);
+  registerChainRoutes(simulator, context);
   registerClockRoutes(simulator, context);
   registerDeletionRoutes(simulator, context);
+  registerLightningRoutes(simulator, context);
   registerLnurlRoutes(simulator, context);
   registerMessageRoutes(simulator, context);
+  registerNodeRoutes(simulator, context);
   registerOperatorRoutes(simulator, context);
   registerPageRoutes(simulator);
   registerPauseRoutes(simulator, context);

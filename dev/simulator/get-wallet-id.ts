@@ -2,7 +2,7 @@ import type { Context } from '@wallet/server/context.ts';
 import { ApiError } from '@wallet/server/http/api-error.ts';
 
 /** Returns the id of the personal wallet of the approved user with `phone`. */
-export async function findWalletId({ database }: Context, phone: string): Promise<string> {
+export async function getWalletId({ database }: Context, phone: string): Promise<string> {
   const wallet = await database
     .selectFrom('wallets')
     .innerJoin('users', 'users.id', 'wallets.ownerId')

@@ -1,6 +1,4 @@
 import { Button, Group, Text } from '@mantine/core';
-import { getErrorMessage } from '@wallet/api';
-import { type Currency, parseAmount } from '@wallet/domain';
 import type { ReactNode } from 'react';
 import { useAction } from './requests.ts';
 
@@ -11,15 +9,6 @@ interface ActionFormProps {
   /** Receives the named inputs among `children`. A string result is shown below the form. */
   onSubmit: (values: FormValues) => Promise<unknown>;
   children?: ReactNode;
-}
-
-/** Parses an amount field into cents or sats, and throws the cause if it is invalid. */
-export function readAmount(text: string | undefined, currency: Currency): number {
-  const result = parseAmount(text ?? '', currency);
-  if ('reason' in result) {
-    throw new Error(getErrorMessage(result.reason, 'en'));
-  }
-  return result.amount;
 }
 
 /** A row of inputs with one button, followed by the result or error of the last submission. */
@@ -40,13 +29,7 @@ export function ActionForm({ label, onSubmit, children }: ActionFormProps): Reac
         </Button>
       </Group>
       {message && (
-        <Text
-          role="status"
-          size="sm"
-          mt="xs"
-          c={action.error ? 'red.8' : 'teal.8'}
-          style={{ overflowWrap: 'anywhere' }}
-        >
+        <Text role="status" size="sm" mt="xs" c={action.error ? 'red' : 'teal'} style={{ overflowWrap: 'anywhere' }}>
           {message}
         </Text>
       )}

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { ORDER_OUTCOMES, type OrderOutcome } from '../../fakes/order-outcomes.ts';
 
 const OUTCOME_LABELS: Record<OrderOutcome, string> = {
-  complete: 'Complete transfers',
-  reject: 'Reject transfers',
-  delay: 'Keep transfers pending',
+  complete: 'Complete payments',
+  reject: 'Reject payments',
+  delay: 'Keep payments pending',
   dropResponse: 'Execute, then drop the response',
   dropRequest: 'Drop the request',
 };

@@ -10,7 +10,7 @@ interface PanelProps {
 export function Panel({ title, description, children }: PanelProps): ReactNode {
   return (
     <Card component="section" aria-label={title} withBorder radius="lg" padding="lg">
-      <Title order={2} size="h4">
+      <Title order={3} size="h5">
         {title}
       </Title>
       <Text c="dimmed" size="sm" mb="md">

@@ -13,14 +13,21 @@ export function sendRequest<Result>(method: string, path: string, body?: object)
   return sendSimulatorRequest(window.location.origin, method, path, body);
 }
 
-/** Polls the simulator route at `path`. */
-export function useResource<Resource>(path: string): UseQueryResult<Resource>['data'] {
-  const query = useQuery({
+function usePolledQuery<Resource>(path: string): UseQueryResult<Resource> {
+  return useQuery({
     queryKey: [path],
     queryFn: () => sendRequest<Resource>('GET', path),
     refetchInterval: POLL_INTERVAL_MS,
   });
-  return query.data;
+}
+
+/** Polls the simulator route at `path`. */
+export function useResource<Resource>(path: string): UseQueryResult<Resource>['data'] {
+  return usePolledQuery<Resource>(path).data;
+}
+
+export function useIsReachable(): boolean {
+  return !usePolledQuery('/clock').isError;
 }
 
 /** Wraps `runAction` in a mutation that refreshes every panel afterwards. */

@@ -34,7 +34,7 @@ it('serves the photo of a recovery', async () => {
   expect(response.headers['content-type']).toBe('image/jpeg');
 });
 
-it('carries out a deletion', async () => {
+it('erases a user who requested deletion', async () => {
   const user = await createTestUser();
   await requestDeletion(user);
 

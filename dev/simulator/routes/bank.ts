@@ -6,7 +6,7 @@ import { z } from 'zod';
 import type { DevContext } from '../../dev-context.ts';
 import { REJECTION_REASONS } from '../../fakes/bank/outcomes.ts';
 import { ORDER_OUTCOMES } from '../../fakes/order-outcomes.ts';
-import { findWalletId } from '../find-wallet-id.ts';
+import { getWalletId } from '../get-wallet-id.ts';
 
 const MAX_LISTED_ACCOUNT_COUNT = 8;
 
@@ -55,7 +55,7 @@ export function registerBankRoutes(simulator: Server, context: DevContext): void
     handler: async ({ body }) => {
       const holderDocumentNumber =
         'holderPhone' in body
-          ? await getHolderDocumentNumber(context, await findWalletId(context, body.holderPhone))
+          ? await getHolderDocumentNumber(context, await getWalletId(context, body.holderPhone))
           : body.holderDocumentNumber;
       const account = await bank.openAccount({ ...behaviorSchema.parse(body), holderDocumentNumber });
       return { bankName: account.bankName, accountNumber: account.accountNumber, accountType: account.accountType };

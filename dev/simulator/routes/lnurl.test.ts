@@ -43,7 +43,7 @@ it.each([
   [{ maxSats: 99 }, {}],
   [{ commentAllowed: 3 }, { comment: 'Hola' }],
   [{ behavior: 'error', failingStep: 'callback' }, {}],
-])('refuses the callback of a link with %o', async (linkOptions, query) => {
+])('rejects the callback of a link with %o', async (linkOptions, query) => {
   expect(await requestInvoice(linkOptions, query)).toMatchObject({ status: 'ERROR' });
 });
 

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import type { DevContext } from '../../dev-context.ts';
 import { createSampleUser } from '../../sample-data/create-sample-user.ts';
 import { fundWallet } from '../../sample-data/funds.ts';
-import { findWalletId } from '../find-wallet-id.ts';
+import { getWalletId } from '../get-wallet-id.ts';
 
 const balanceSchema = z.int().min(0).max(MAX_AMOUNT).optional();
 const fundsSchema = z.object({ usdCents: balanceSchema, btcSats: balanceSchema });
@@ -26,7 +26,7 @@ export function registerUserRoutes(simulator: Server, context: DevContext): void
   simulator.post('/funds', {
     schema: { body: fundsSchema.extend({ phone: phoneSchema }) },
     handler: async ({ body }) => {
-      await fundWallet(context, await findWalletId(context, body.phone), body);
+      await fundWallet(context, await getWalletId(context, body.phone), body);
       return {};
     },
   });

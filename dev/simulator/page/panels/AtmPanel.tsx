@@ -1,10 +1,12 @@
-import { NativeSelect, Switch, TextInput } from '@mantine/core';
+import { NativeSelect, TextInput } from '@mantine/core';
 import type { Atm, AtmClaim } from '@wallet/api';
 import { formatAmount } from '@wallet/domain';
 import { type ReactNode, useState } from 'react';
-import { ActionForm, type FormValues, readAmount } from '../ActionForm.tsx';
+import { ActionForm, type FormValues } from '../ActionForm.tsx';
 import { Panel } from '../Panel.tsx';
-import { sendRequest, useAction, useResource } from '../requests.ts';
+import { parseAmountField } from '../parse-amount-field.ts';
+import { sendRequest, useResource } from '../requests.ts';
+import { SettingSwitch } from '../SettingSwitch.tsx';
 
 const RESULT_OPTIONS = [
   { value: 'full', label: 'The full amount' },
@@ -16,7 +18,7 @@ const RESULT_OPTIONS = [
 function getReportedCents({ result, amount }: FormValues): number | null | undefined {
   switch (result) {
     case 'partial':
-      return readAmount(amount, 'USD');
+      return parseAmountField(amount, 'USD');
     case 'failure':
       return 0;
     case 'unreported':
@@ -38,13 +40,12 @@ async function redeemCode(atmId: string, values: FormValues): Promise<string> {
 
 function AtmControls({ atm }: { atm: Atm }): ReactNode {
   const [result, setResult] = useState('full');
-  const cashChange = useAction((cashAvailable: boolean) => sendRequest('PATCH', `/atms/${atm.id}`, { cashAvailable }));
   return (
     <>
-      <Switch
+      <SettingSwitch
         label="Has cash"
-        checked={atm.cashAvailable}
-        onChange={(event) => cashChange.mutate(event.currentTarget.checked)}
+        isOn={atm.cashAvailable}
+        saveSetting={(cashAvailable) => sendRequest('PATCH', `/atms/${atm.id}`, { cashAvailable })}
       />
       <ActionForm label="Redeem" onSubmit={(values) => redeemCode(atm.id, values)}>
         <TextInput name="phone" label="Phone" defaultValue="7000 0001" w={130} />

@@ -1,11 +1,13 @@
-import { Group, NativeSelect, Paper, Switch, Text, TextInput } from '@mantine/core';
+import { Group, NativeSelect, Paper, Text, TextInput } from '@mantine/core';
 import { formatAmount } from '@wallet/domain';
 import type { ReactNode } from 'react';
 import { REJECTION_REASONS } from '../../../fakes/bank/outcomes.ts';
-import { ActionForm, type FormValues, readAmount } from '../ActionForm.tsx';
+import { ActionForm, type FormValues } from '../ActionForm.tsx';
 import { OutcomeSelect } from '../OutcomeSelect.tsx';
 import { Panel } from '../Panel.tsx';
+import { parseAmountField } from '../parse-amount-field.ts';
 import { sendRequest, useAction, useResource } from '../requests.ts';
+import { SettingSwitch } from '../SettingSwitch.tsx';
 
 type Account = Record<'bankName' | 'accountNumber' | 'accountType' | 'outcome' | 'reason', string> & {
   balanceCents: number;
@@ -32,24 +34,23 @@ function AccountCard({ bankName, accountNumber, accountType, balanceCents, outco
   );
 }
 
-async function plantDifference({ direction, amount, description }: FormValues): Promise<string> {
-  const usdCents = readAmount(amount, 'USD') * (direction === 'Debit' ? -1 : 1);
+async function addStatementEntry({ direction, amount, description }: FormValues): Promise<string> {
+  const usdCents = parseAmountField(amount, 'USD') * (direction === 'Debit' ? -1 : 1);
   await sendRequest('POST', '/bank/statement-entries', { usdCents, description });
-  return 'The next reconciliation in the console shows it.';
+  return 'The next reconciliation in the console shows it as a difference.';
 }
 
 export function BankPanel(): ReactNode {
   const bank = useResource<{ isAvailable: boolean; balanceCents: number; accounts: Account[] }>('/bank');
-  const availabilityChange = useAction((isAvailable: boolean) => sendRequest('PUT', '/bank', { isAvailable }));
   return (
     <Panel title="Bank" description="Open an account for a user, link it in the app, and decide its transfers.">
-      <Switch
+      <SettingSwitch
         label="The bank network responds"
-        checked={bank?.isAvailable ?? true}
-        onChange={(event) => availabilityChange.mutate(event.currentTarget.checked)}
+        isOn={bank?.isAvailable}
+        saveSetting={(isAvailable) => sendRequest('PUT', '/bank', { isAvailable })}
       />
       {bank && <Text size="sm">The wallet’s own account holds {formatAmount(bank.balanceCents, 'USD')}.</Text>}
-      <ActionForm label="Plant a difference" onSubmit={plantDifference}>
+      <ActionForm label="Add to statement" onSubmit={addStatementEntry}>
         <NativeSelect name="direction" label="Entry" data={['Debit', 'Credit']} />
         <TextInput name="amount" label="Entry in USD" defaultValue="25.00" w={100} />
         <TextInput name="description" label="Statement text" defaultValue="Account maintenance fee" w={200} />

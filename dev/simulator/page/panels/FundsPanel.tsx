@@ -1,13 +1,14 @@
 import { NativeSelect, TextInput } from '@mantine/core';
 import { formatAmount } from '@wallet/domain';
 import type { ReactNode } from 'react';
-import { ActionForm, type FormValues, readAmount } from '../ActionForm.tsx';
+import { ActionForm, type FormValues } from '../ActionForm.tsx';
 import { Panel } from '../Panel.tsx';
+import { parseAmountField } from '../parse-amount-field.ts';
 import { sendRequest } from '../requests.ts';
 
 async function addFunds(values: FormValues): Promise<string> {
   const currency = values.unit === 'sats' ? 'BTC' : 'USD';
-  const amount = readAmount(values.amount, currency);
+  const amount = parseAmountField(values.amount, currency);
   await sendRequest('POST', '/funds', { phone: values.phone, [currency === 'USD' ? 'usdCents' : 'btcSats']: amount });
   return `Added ${formatAmount(amount, currency)}.`;
 }

@@ -2,8 +2,9 @@ import { Badge, Group, Text, TextInput } from '@mantine/core';
 import type { LatestRate } from '@wallet/api';
 import { formatAmount, toCentsPerBtc, toUsdPerBtc } from '@wallet/domain';
 import type { ReactNode } from 'react';
-import { ActionForm, readAmount } from '../ActionForm.tsx';
+import { ActionForm } from '../ActionForm.tsx';
 import { Panel } from '../Panel.tsx';
+import { parseAmountField } from '../parse-amount-field.ts';
 import { sendRequest, useResource } from '../requests.ts';
 
 export function RatePanel(): ReactNode {
@@ -21,7 +22,9 @@ export function RatePanel(): ReactNode {
       )}
       <ActionForm
         label="Fix the rate"
-        onSubmit={({ price }) => sendRequest('PUT', '/rate', { usdPerBtc: toUsdPerBtc(readAmount(price, 'USD')) })}
+        onSubmit={({ price }) =>
+          sendRequest('PUT', '/rate', { usdPerBtc: toUsdPerBtc(parseAmountField(price, 'USD')) })
+        }
       >
         <TextInput name="price" label="Dollars per BTC" defaultValue="50,000" />
       </ActionForm>

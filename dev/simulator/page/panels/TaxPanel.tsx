@@ -1,11 +1,13 @@
-import { Group, Paper, Switch, Text, TextInput } from '@mantine/core';
+import { Group, Paper, Text, TextInput } from '@mantine/core';
 import { formatAmount } from '@wallet/domain';
 import type { ReactNode } from 'react';
 import { DEMO_BUSINESS } from '../../../demo/users.ts';
-import { ActionForm, readAmount } from '../ActionForm.tsx';
+import { ActionForm } from '../ActionForm.tsx';
 import { OutcomeSelect } from '../OutcomeSelect.tsx';
 import { Panel } from '../Panel.tsx';
+import { parseAmountField } from '../parse-amount-field.ts';
 import { sendRequest, useAction, useResource } from '../requests.ts';
+import { SettingSwitch } from '../SettingSwitch.tsx';
 
 const LATE_FEE_CENTS = 500;
 
@@ -39,18 +41,17 @@ function TaxFormCard({ taxId, formNumber, period, outcome, amountDueCents, isPai
 
 export function TaxPanel(): ReactNode {
   const authority = useResource<{ isAvailable: boolean; forms: TaxForm[] }>('/tax');
-  const availabilityChange = useAction((isAvailable: boolean) => sendRequest('PUT', '/tax', { isAvailable }));
   return (
     <Panel title="Tax authority" description="Enter a form’s number and period under Pay taxes in the app.">
-      <Switch
+      <SettingSwitch
         label="The tax authority responds"
-        checked={authority?.isAvailable ?? true}
-        onChange={(event) => availabilityChange.mutate(event.currentTarget.checked)}
+        isOn={authority?.isAvailable}
+        saveSetting={(isAvailable) => sendRequest('PUT', '/tax', { isAvailable })}
       />
       <ActionForm
         label="Issue form"
         onSubmit={async ({ taxId, amount }) =>
-          sendRequest('POST', '/tax/forms', { taxId, amountDueCents: readAmount(amount, 'USD') })
+          sendRequest('POST', '/tax/forms', { taxId, amountDueCents: parseAmountField(amount, 'USD') })
         }
       >
         <TextInput name="taxId" label="Tax ID" defaultValue={DEMO_BUSINESS.taxId} w={180} />

@@ -1,10 +1,11 @@
-import { Group, Image, NativeSelect, Paper, Switch, Text } from '@mantine/core';
+import { Group, Image, NativeSelect, Paper, Text } from '@mantine/core';
 import type { Recovery } from '@wallet/api';
 import { formatPhone, KYC_REJECTION_REASONS } from '@wallet/domain';
 import type { ReactNode } from 'react';
 import { ActionForm } from '../ActionForm.tsx';
 import { Panel } from '../Panel.tsx';
-import { sendRequest, useAction, useResource } from '../requests.ts';
+import { sendRequest, useResource } from '../requests.ts';
+import { SettingSwitch } from '../SettingSwitch.tsx';
 
 type KycCase = Record<'id' | 'phone' | 'fullName', string>;
 
@@ -58,13 +59,12 @@ function CaseCard({ path, title, details, children }: CaseCardProps): ReactNode 
 
 function ReviewPanel<Case>({ title, path, renderCase }: ReviewPanelProps<Case>): ReactNode {
   const review = useResource<{ isAutomatic: boolean; items: Case[] }>(path);
-  const modeChange = useAction((isAutomatic: boolean) => sendRequest('PUT', path, { isAutomatic }));
   return (
     <Panel title={title} description="Submissions that are waiting for a decision.">
-      <Switch
+      <SettingSwitch
         label="Approve automatically after a few seconds"
-        checked={review?.isAutomatic ?? true}
-        onChange={(event) => modeChange.mutate(event.currentTarget.checked)}
+        isOn={review?.isAutomatic}
+        saveSetting={(isAutomatic) => sendRequest('PUT', path, { isAutomatic })}
       />
       {review?.items.length === 0 && <Text size="sm">Nobody is waiting.</Text>}
       {review?.items.map(renderCase)}
@@ -97,11 +97,10 @@ function renderRecoveryCase({ id, type, phone, fullName, kycCaseId }: RecoveryCa
   );
 }
 
-export function ReviewPanels(): ReactNode {
-  return (
-    <>
-      <ReviewPanel title="Identity review" path="/kyc" renderCase={renderKycCase} />
-      <ReviewPanel title="Recovery review" path="/recoveries" renderCase={renderRecoveryCase} />
-    </>
-  );
+export function KycReviewPanel(): ReactNode {
+  return <ReviewPanel title="Identity review" path="/kyc" renderCase={renderKycCase} />;
+}
+
+export function RecoveryReviewPanel(): ReactNode {
+  return <ReviewPanel title="Recovery review" path="/recoveries" renderCase={renderRecoveryCase} />;
 }
