@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
-import { createOperator, readTotpCode } from '../support/console-data.ts';
 import { test } from '../support/fixtures.ts';
+import { createOperator, readTotpCode } from '../support/operators.ts';
 
 const NAVIGATION_LINKS = {
   supportOperator: [/Identity/, /Recovery/, /Businesses/, /Users/, /Deletions/, /Overdue/, /ATM reports/],
@@ -52,23 +52,6 @@ test('a changed password signs in', async ({ app, page, backend }) => {
 
   const totpCode = await readTotpCode(backend, totpSecret);
   expect(await api.signIn({ email, password: 'river mango lantern', totpCode })).toMatchObject({ operator: { email } });
-});
-
-test('an invited operator activates the account through the displayed link', async ({ app, page, backend }) => {
-  await app.openPageWithRole('administrator');
-  await app.pressButton('Invite operator');
-  await app.fillField('Email', 'irma@wallet.example');
-  await app.fillField('Full name', 'Irma Recinos');
-  await app.pressButton('Create invitation');
-
-  await page.goto(await app.dialog.getByRole('code').innerText());
-  const totpSecret = (await page.getByRole('code').innerText()).replaceAll(' ', '');
-  await app.fillField('New password', 'volcano coffee morning');
-  await app.fillField('Repeat the new password', 'volcano coffee morning');
-  await app.fillField('Authenticator code', await readTotpCode(backend, totpSecret));
-  await app.pressButton('Activate account');
-
-  await expect(page.getByRole('navigation').getByRole('button')).toContainText('Irma Recinos');
 });
 
 test.describe('after a session expires during a submission', () => {

@@ -1,6 +1,18 @@
 import { expect } from '@playwright/test';
-import { createApprovedUser } from '../support/console-data.ts';
 import { test } from '../support/fixtures.ts';
+import { createApprovedUser, createErasedUserWithDeposit } from '../support/users.ts';
+
+test('an erasure removes a deletion request from the queue', async ({ app, backend }) => {
+  const user = await backend.createUser({ fullName: 'Noemí Barahona' });
+  await user.api.requestDeletion({ authorization: { pin: user.pin } });
+  const operator = await app.openPageWithRole('supportOperator', '/deletions');
+
+  await app.pressButton('Erase data', app.getRow('Noemí Barahona'));
+  await app.submitDialog();
+
+  await expect(app.getRow('Noemí Barahona')).toHaveCount(0);
+  expect(await operator.api.getUser(user.userId)).toMatchObject({ phone: null });
+});
 
 test('the owner of a reopened account signs in again', async ({ app, backend }) => {
   const user = await backend.createUser({ fullName: 'Ovidio Menéndez' });
@@ -16,13 +28,8 @@ test('the owner of a reopened account signs in again', async ({ app, backend }) 
 });
 
 test("an erased account's late balance returns to the owner's new account", async ({ app, page, backend }) => {
-  const user = await backend.createUser({ fullName: 'Lidia Portillo' });
-  const { address } = await user.api.createInvoice({ rail: 'onchain' });
-  await user.api.requestDeletion({ authorization: { pin: user.pin } });
-  await backend.callSimulator('POST', `/deletions/${user.userId}/erasure`);
-  await backend.callSimulator('POST', '/chain/payments', { address, amountSats: 50_000 });
-  await backend.callSimulator('POST', '/chain/blocks', { blockCount: 2 });
-  const newUser = await createApprovedUser(backend, 'Lidia Portillo', user.nationalId);
+  const { nationalId } = await createErasedUserWithDeposit(backend);
+  const newUser = await createApprovedUser(backend, 'Lidia Portillo', nationalId);
   await app.openPageWithRole('supportOperator', '/deletions');
   await page.getByText('Erased, with money').click();
 

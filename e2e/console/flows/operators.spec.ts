@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
-import { createOperator, readTotpCode } from '../support/console-data.ts';
 import { test } from '../support/fixtures.ts';
+import { createOperator, readTotpCode } from '../support/operators.ts';
 
 /** Returns an active support operator whose only sponsor is a new administrator. */
 async function createUnconfirmedOperator(backend, { email, fullName }) {
@@ -12,6 +12,23 @@ async function createUnconfirmedOperator(backend, { email, fullName }) {
   const { operator } = await api.completeActivation({ activationToken, password, totpSecret, totpCode });
   return operator;
 }
+
+test('an invited operator activates the account through the displayed link', async ({ app, page, backend }) => {
+  await app.openPageWithRole('administrator');
+  await app.pressButton('Invite operator');
+  await app.fillField('Email', 'irma@wallet.example');
+  await app.fillField('Full name', 'Irma Recinos');
+  await app.pressButton('Create invitation');
+
+  await page.goto(await app.dialog.getByRole('code').innerText());
+  const totpSecret = (await page.getByRole('code').innerText()).replaceAll(' ', '');
+  await app.fillField('New password', 'volcano coffee morning');
+  await app.fillField('Repeat the new password', 'volcano coffee morning');
+  await app.fillField('Authenticator code', await readTotpCode(backend, totpSecret));
+  await app.pressButton('Activate account');
+
+  await expect(page.getByRole('navigation').getByRole('button')).toContainText('Irma Recinos');
+});
 
 test("a second administrator's confirmation removes an operator's sponsor", async ({ app, page, backend }) => {
   const operator = await createUnconfirmedOperator(backend, { email: 'dora@wallet.example', fullName: 'Dora Cañas' });

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { drawSelfie, drawTaxCard } from '@wallet/dev/sample-data/draw-photos.ts';
-import { createApplicant, createApprovedUser, createOperator } from '../support/console-data.ts';
+import { createOperator } from '../support/operators.ts';
+import { createApplicant, createApprovedUser } from '../support/users.ts';
 import { test } from '../support/fixtures.ts';
 
 test('an approval takes a new user from pending to approved', async ({ app, page, backend }) => {

@@ -1,5 +1,5 @@
 import { captureQueryStates } from '../support/capture-query-states.ts';
-import { createOperator } from '../support/console-data.ts';
+import { createOperator } from '../support/operators.ts';
 import { test } from '../support/fixtures.ts';
 
 test('sign-in and account', async ({ app, page, backend }) => {

@@ -1,5 +1,5 @@
 import { getErrorMessage } from '@wallet/api';
-import { createOperator } from '../support/console-data.ts';
+import { createOperator } from '../support/operators.ts';
 import { test } from '../support/fixtures.ts';
 
 const VALID_FILE = `Nombre;Dirección;Latitud;Longitud;Horario

@@ -1,5 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { test } from '../support/fixtures.ts';
+import { resumeAllFeatures } from '../support/operators.ts';
+import { createPartialInvoice } from '../support/payments.ts';
 
 async function runReconciliation({ page, t, pressButton, getButton }) {
   const response = page.waitForResponse(
@@ -36,22 +37,14 @@ test('reconciliation', async ({ app, page, backend }) => {
   await app.captureScreen('reconciliation-corrected');
 });
 
-test('partly paid invoices', async ({ app, page }) => {
-  const invoice = {
-    id: randomUUID(),
-    username: 'ana',
-    amountSats: 50_000,
-    receivedSats: 20_000,
-    createdAt: new Date(),
-  };
-  await page.route('**/partial-invoices?*', async (route) =>
-    route.fulfill({ response: await route.fetch(), json: { items: [invoice], nextCursor: null } }),
-  );
+test('partly paid invoices', async ({ app, backend }) => {
+  const { username } = await createPartialInvoice(backend);
   await app.openPageWithRole('treasuryOperator', '/reconciliation');
-  await app.waitForText('@ana');
+  await app.waitForText(username);
   await app.captureScreen('reconciliation-partial-invoices');
   await app.pressButton(app.t('reconciliation:invoiceCredit.submit'));
   await app.captureScreen('reconciliation-partial-invoice-credit');
+  await app.submitDialog();
 });
 
 test('services', async ({ app, backend }) => {
@@ -67,7 +60,7 @@ test('services', async ({ app, backend }) => {
 
   await backend.callSimulator('POST', '/restores');
   await backend.callSimulator('POST', '/bank/statement-entries', { usdCents: -18_000 });
-  const { id: reconciliationId } = await api.runReconciliation();
+  await api.runReconciliation();
   await app.openPage('/pauses');
   await app.waitForText(t('pauses:restore.title'));
   await app.captureScreen('services-after-restore');
@@ -75,9 +68,7 @@ test('services', async ({ app, backend }) => {
   await app.pressButton(t('pauses:resume.submit'));
   await app.waitForText(t('pauses:acknowledgement.submit'));
   await app.captureScreen('services-acknowledgement');
-  for (const { feature } of (await api.listPauses()).items) {
-    await api.resumeFeature(feature, { acknowledgement: { reconciliationId, reason: 'Later tests need the rails' } });
-  }
+  await resumeAllFeatures(backend);
 });
 
 test('treasury', async ({ app, page, backend }) => {

@@ -1,7 +1,7 @@
-import { expect } from '@playwright/test';
 import { buildPaymentRequest } from '../../support/create-backend-driver.ts';
 import { linkBankAccount } from '../../support/dollar-steps.ts';
-import { claimCashCode, createOperator } from '../support/console-data.ts';
+import { createOperator } from '../support/operators.ts';
+import { claimCashCode, createLostLightningPayment, createRefusedAtmReport } from '../support/payments.ts';
 import { test } from '../support/fixtures.ts';
 
 const EVIDENCE = 'El diario del cajero muestra tres billetes de $20 y un atasco.';
@@ -46,11 +46,23 @@ test('overdue payments', async ({ app, page, backend }) => {
   await app.captureScreen('overdue-payment-resolved');
 });
 
+test('a Lightning payment that the node has lost', async ({ app, backend }) => {
+  const { t } = app;
+  const { id } = await createLostLightningPayment(backend);
+  await app.openPageWithRole('supportOperator', `/overdue-payments/${id}`);
+  await app.waitForText(t('overduePayments:actionNotAllowed'));
+  await app.captureScreen('overdue-payment-lost-by-node');
+  await app.pressButton(t('overduePayments:actions.settle.propose'));
+  await app.fillField(t('overduePayments:proposal.preimage'), 'ab'.repeat(32));
+  await app.fillField(t('common:reason'), 'El comercio envió su comprobante.');
+  await app.pressButton(t('overduePayments:proposal.submit'));
+  await app.dialog.locator('[aria-invalid=true]').waitFor();
+  await app.captureScreen('overdue-payment-wrong-preimage');
+});
+
 test('refused ATM reports', async ({ app, backend }) => {
   for (const atmName of ['Santa Ana Centro', 'Puerto de La Libertad']) {
-    const { reportCash } = await claimCashCode(backend, { atmName });
-    await reportCash(10_000);
-    await expect(reportCash(6000)).rejects.toThrow();
+    await createRefusedAtmReport(backend, atmName);
   }
   const { api } = await createOperator(backend, 'supportOperator', 'Hugo Barrera');
   await api.proposeAtmCorrection((await api.listRefusedAtmReports()).items[0].id, { reason: EVIDENCE });

@@ -55,3 +55,10 @@ test('a record that does not exist', async ({ app }) => {
   await app.waitForText(app.t('common:recordNotFound.title'));
   await app.captureScreen('record-not-found');
 });
+
+test('a page that throws', async ({ app, page }) => {
+  await page.route('**/api/treasury', async (route) => route.fulfill({ response: await route.fetch(), json: {} }));
+  await app.openPageWithRole('treasuryOperator');
+  await app.waitForText(app.t('navigation:crash.title'));
+  await app.captureScreen('crash');
+});

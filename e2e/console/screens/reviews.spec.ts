@@ -1,7 +1,7 @@
 import { drawIdCard, drawSelfie, drawTaxCard } from '@wallet/dev/sample-data/draw-photos.ts';
 import { generatePhone, TAX_ID } from '../../support/business-data.ts';
 import { captureQueryStates } from '../support/capture-query-states.ts';
-import { createApplicant, createApprovedUser } from '../support/console-data.ts';
+import { createApplicant, createApprovedUser } from '../support/users.ts';
 import { test } from '../support/fixtures.ts';
 
 test('identity reviews', async ({ app, page, backend }) => {

@@ -1,5 +1,6 @@
 import { captureQueryStates, EMPTY_PAGE } from '../support/capture-query-states.ts';
 import { test } from '../support/fixtures.ts';
+import { createErasedUserWithDeposit } from '../support/users.ts';
 
 async function searchUsers({ page }, text) {
   await page.getByRole('searchbox').fill(text);
@@ -50,7 +51,7 @@ test('freezing', async ({ app, page, backend }) => {
   await app.captureScreen('user-narrow-window');
 });
 
-test('deletions', async ({ app, backend }) => {
+test('deletions', async ({ app, page, backend }) => {
   for (const [fullName, dayCount] of [
     ['Julio César Ramos', 24],
     ['Norma Argueta', 8],
@@ -65,4 +66,10 @@ test('deletions', async ({ app, backend }) => {
   await app.captureScreen('deletions');
   await app.pressButton(app.t('deletions:erasure.submit'), app.getRow('Julio César Ramos'));
   await app.captureScreen('deletions-erasure');
+  await app.pressButton(app.t('common:cancel'));
+
+  await createErasedUserWithDeposit(backend);
+  await page.getByText(app.t('deletions:erased.tab')).click();
+  await app.waitForText(app.t('deletions:balanceReturn.submit'));
+  await app.captureScreen('deletions-erased-with-money');
 });

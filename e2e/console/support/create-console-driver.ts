@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import { RESOURCES } from '@wallet/admin/src/i18n/resources.ts';
 import { createInstance } from 'i18next';
 import { SCREENSHOT_DIRECTORY } from '../../support/capture-screen.ts';
-import { createOperator, readTotpCode } from './console-data.ts';
+import { createOperator, readTotpCode } from './operators.ts';
 
 const SCREENSHOT_VARIANTS = { en: 'console-light-en', es: 'console-dark-es' };
 
@@ -25,9 +25,9 @@ export function createConsoleDriver(page, backend, language) {
     /** Opens `pagePath` with the existing session of `operator`. */
     async openPageAs({ token, id, email, fullName, role }, pagePath = '/') {
       const session = JSON.stringify({ token, operator: { id, email, fullName, role } });
-      await page.goto(`${backend.apiUrl}/health`);
-      await page.evaluate((value) => localStorage.setItem('console.session', value), session);
+      const script = await page.addInitScript((value) => localStorage.setItem('console.session', value), session);
       await driver.openPage(pagePath);
+      await script.dispose();
     },
 
     /** Opens `pagePath` as a new operator with `role`, and returns the operator. */
