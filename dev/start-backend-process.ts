@@ -1,6 +1,7 @@
 import { on } from 'node:events';
 import path from 'node:path';
 import { execaNode } from 'execa';
+import { COMPILE_CACHE_VARIABLES } from './compile-cache.ts';
 import { createTemporaryDatabase, dropDatabase } from './database/manage-databases.ts';
 import type { Backend } from './start-backend.ts';
 
@@ -8,7 +9,7 @@ import type { Backend } from './start-backend.ts';
 export async function startBackendProcess(): Promise<Backend> {
   const databaseUrl = await createTemporaryDatabase();
   const subprocess = execaNode(path.join(import.meta.dirname, 'main-server.ts'), {
-    env: { DATABASE_URL: databaseUrl, PORT: '0', SIMULATOR_PORT: '0' },
+    env: { ...COMPILE_CACHE_VARIABLES, DATABASE_URL: databaseUrl, PORT: '0', SIMULATOR_PORT: '0' },
     nodeOptions: [],
     stderr: 'inherit',
     ipc: false,

@@ -1,14 +1,12 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
-import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { COMPILE_CACHE_VARIABLES } from '../compile-cache.ts';
 import type { DevContext } from '../dev-context.ts';
 import type { ParentMessage } from './child-context.ts';
 
 /** The `application_name` of the children's database connections. */
 export const CHILD_APPLICATION_NAME = 'wallet-child-process';
-/** Node's default location. The cache halves the time of a start. */
-const COMPILE_CACHE_DIRECTORY = path.join(tmpdir(), 'node-compile-cache');
 
 // As in `npm start`. By default, V8 sizes its heap by the machine's memory and glibc keeps large freed blocks.
 const ALLOCATOR_VARIABLES = { MALLOC_MMAP_THRESHOLD_: '131072' };
@@ -47,8 +45,8 @@ export function startProcess(
     env: {
       ...process.env,
       ...ALLOCATOR_VARIABLES,
+      ...COMPILE_CACHE_VARIABLES,
       PGAPPNAME: CHILD_APPLICATION_NAME,
-      NODE_COMPILE_CACHE: COMPILE_CACHE_DIRECTORY,
     },
     execArgv: HEAP_OPTIONS,
     serialization: 'advanced',

@@ -36,3 +36,10 @@ p:not([data-truncate]) {
 .mantine-Radio-description {
   margin-top: 1px;
 }
+
+/* Mantine's setting for reduced motion covers transitions, but not this pulse. */
+@media (prefers-reduced-motion: reduce) {
+  .mantine-Skeleton-root::after {
+    animation: none;
+  }
+}
