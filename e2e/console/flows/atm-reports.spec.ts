@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
-import { createRefusedAtmReport } from '../support/payments.ts';
 import { test } from '../support/fixtures.ts';
+import { createRefusedAtmReport } from '../support/payments.ts';
 
 test('the correction of a withdrawal that dispensed less says that the user gains', async ({ app, page, backend }) => {
   await createRefusedAtmReport(backend, 'Izalco');

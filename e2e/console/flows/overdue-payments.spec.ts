@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
-import { createLostLightningPayment, createOverdueCashCode } from '../support/payments.ts';
 import { test } from '../support/fixtures.ts';
 import { createOperator } from '../support/operators.ts';
+import { createLostLightningPayment, createOverdueCashCode } from '../support/payments.ts';
 
 test('two operators settle an overdue cash code for what the ATM dispensed', async ({ app, page, backend }) => {
   const { user } = await createOverdueCashCode(backend, { atmName: 'Terminal de Oriente' });

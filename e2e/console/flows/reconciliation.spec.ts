@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
 import { createApiClient } from '@wallet/api';
-import { createPartialInvoice } from '../support/payments.ts';
 import { test } from '../support/fixtures.ts';
+import { createPartialInvoice } from '../support/payments.ts';
 
 test('a reconciliation shows a bank statement entry that the ledger lacks', async ({ app, page, backend }) => {
   await backend.callSimulator('POST', '/bank/statement-entries', { usdCents: -2500, description: 'Unexpected fee' });

@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
 import { drawSelfie, drawTaxCard } from '@wallet/dev/sample-data/draw-photos.ts';
+import { test } from '../support/fixtures.ts';
 import { createOperator } from '../support/operators.ts';
 import { createApplicant, createApprovedUser } from '../support/users.ts';
-import { test } from '../support/fixtures.ts';
 
 test('an approval takes a new user from pending to approved', async ({ app, page, backend }) => {
   const applicant = await createApplicant(backend, 'Daniela Serrano');

@@ -1,6 +1,6 @@
 import { captureQueryStates } from '../support/capture-query-states.ts';
-import { createOperator } from '../support/operators.ts';
 import { test } from '../support/fixtures.ts';
+import { createOperator } from '../support/operators.ts';
 
 test('sign-in and account', async ({ app, page, backend }) => {
   const { t } = app;

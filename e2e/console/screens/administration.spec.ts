@@ -1,6 +1,6 @@
 import { getErrorMessage } from '@wallet/api';
-import { createOperator } from '../support/operators.ts';
 import { test } from '../support/fixtures.ts';
+import { createOperator } from '../support/operators.ts';
 
 const VALID_FILE = `Nombre;Dirección;Latitud;Longitud;Horario
 Ahuachapán Centro;Calle Gerardo Barrios, frente al parque;13,9214;-89,845;06:00-20:00

@@ -1,8 +1,8 @@
 import { buildPaymentRequest } from '../../support/create-backend-driver.ts';
 import { linkBankAccount } from '../../support/dollar-steps.ts';
+import { test } from '../support/fixtures.ts';
 import { createOperator } from '../support/operators.ts';
 import { claimCashCode, createLostLightningPayment, createRefusedAtmReport } from '../support/payments.ts';
-import { test } from '../support/fixtures.ts';
 
 const EVIDENCE = 'El diario del cajero muestra tres billetes de $20 y un atasco.';
 

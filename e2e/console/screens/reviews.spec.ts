@@ -1,8 +1,8 @@
 import { drawIdCard, drawSelfie, drawTaxCard } from '@wallet/dev/sample-data/draw-photos.ts';
 import { generatePhone, TAX_ID } from '../../support/business-data.ts';
 import { captureQueryStates } from '../support/capture-query-states.ts';
-import { createApplicant, createApprovedUser } from '../support/users.ts';
 import { test } from '../support/fixtures.ts';
+import { createApplicant, createApprovedUser } from '../support/users.ts';
 
 test('identity reviews', async ({ app, page, backend }) => {
   const { t } = app;

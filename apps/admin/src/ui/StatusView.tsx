@@ -1,8 +1,8 @@
 import { EmptyState } from '@mantine/core';
 import type { LucideIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
-import type { Tone } from './theme.ts';
 import { IconCircle } from './IconCircle.tsx';
+import type { Tone } from './theme.ts';
 
 interface StatusViewProps {
   icon: LucideIcon;

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/use-api.ts';
 import { closeWithSuccess, FormDialog } from '../../forms/dialogs.tsx';
 import { useRequestForm } from '../../forms/use-request-form.ts';
-import { Identifier } from '../../ui/Identifier.tsx';
 import { Fact, FactList } from '../../ui/FactList.tsx';
+import { Identifier } from '../../ui/Identifier.tsx';
 import { buildAtmFormSchema, getInitialValues } from './atm-form.ts';
 
 /** Edits `atm`, or creates a machine if it is undefined. */

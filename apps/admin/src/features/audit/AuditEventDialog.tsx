@@ -3,9 +3,9 @@ import type { AuditEvent } from '@wallet/api/console';
 import { ListFilter } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Identifier } from '../../ui/Identifier.tsx';
 import { Dialog, DialogActions } from '../../ui/Dialog.tsx';
 import { Fact, FactList } from '../../ui/FactList.tsx';
+import { Identifier } from '../../ui/Identifier.tsx';
 import { DateTime } from '../../ui/time.tsx';
 import { EventDetails } from './EventDetails.tsx';
 

@@ -7,13 +7,13 @@ import { usePagedQuery } from '../../api/paging.ts';
 import { PersonCell, TextCell } from '../../ui/cells.tsx';
 import type { Column } from '../../ui/DataTable.tsx';
 import { Page } from '../../ui/Page.tsx';
-import { QueryTable } from '../../ui/QueryTable.tsx';
 import { Panel } from '../../ui/Panel.tsx';
+import { QueryTable } from '../../ui/QueryTable.tsx';
 import { StatusView } from '../../ui/StatusView.tsx';
 import { DateCell } from '../../ui/time.tsx';
-import { EventTarget } from './EventTarget.tsx';
 import { AuditEventDialog } from './AuditEventDialog.tsx';
 import { AuditFilterBar } from './AuditFilterBar.tsx';
+import { EventTarget } from './EventTarget.tsx';
 import { buildAuditQuery, useAuditFilters } from './use-audit-filters.ts';
 
 function ActionCell({ action, details }: AuditEvent): ReactNode {

@@ -4,8 +4,8 @@ import { Check, UserRound } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOperator } from '../../session/SessionProvider.tsx';
-import { Inset } from '../../ui/Panel.tsx';
 import { IconCircle } from '../../ui/IconCircle.tsx';
+import { Inset } from '../../ui/Panel.tsx';
 import { DateTime } from '../../ui/time.tsx';
 
 interface Proposal {

@@ -9,8 +9,8 @@ import { useApi } from '../../api/use-api.ts';
 import { ReasonDialog } from '../../forms/dialogs.tsx';
 import { QueryView } from '../../ui/QueryView.tsx';
 import { TextSkeleton } from '../../ui/skeletons.tsx';
-import { ProposalDecisionDialog } from './ProposalDecisionDialog.tsx';
 import { ApprovalSteps, type ProposalDecision } from './ApprovalSteps.tsx';
+import { ProposalDecisionDialog } from './ProposalDecisionDialog.tsx';
 
 interface AtmCorrectionProps {
   report: RefusedAtmReport;

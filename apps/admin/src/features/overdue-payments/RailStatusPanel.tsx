@@ -4,10 +4,10 @@ import { Ban, Check, CircleHelp, CloudOff, Hourglass, type LucideIcon, RotateCw,
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextCell } from '../../ui/cells.tsx';
+import { IconCircle } from '../../ui/IconCircle.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { type QueryState, QueryView } from '../../ui/QueryView.tsx';
 import { TextSkeleton } from '../../ui/skeletons.tsx';
-import { IconCircle } from '../../ui/IconCircle.tsx';
 import type { Tone } from '../../ui/theme.ts';
 
 const STATE_ICONS: Record<RailState, { icon: LucideIcon; tone: Tone }> = {

@@ -5,8 +5,8 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../ui/Notice.tsx';
 import { Panel } from '../../ui/Panel.tsx';
-import { ProposalDecisionDialog } from './ProposalDecisionDialog.tsx';
 import { ApprovalSteps, type ProposalDecision } from './ApprovalSteps.tsx';
+import { ProposalDecisionDialog } from './ProposalDecisionDialog.tsx';
 import { ProposalDialog } from './ProposalDialog.tsx';
 import { useDescribeEffect } from './use-describe-effect.ts';
 

@@ -8,9 +8,9 @@ import { closeWithSuccess, FormDialog } from '../../forms/dialogs.tsx';
 import { AmountField, buildAmountSchema, ReasonField } from '../../forms/fields.tsx';
 import { useRequestForm } from '../../forms/use-request-form.ts';
 import { Amount } from '../../ui/Amount.tsx';
-import { Identifier } from '../../ui/Identifier.tsx';
 import { Dialog } from '../../ui/Dialog.tsx';
 import { Fact, FactList } from '../../ui/FactList.tsx';
+import { Identifier } from '../../ui/Identifier.tsx';
 import { Inset } from '../../ui/Panel.tsx';
 import type { SourceDifference } from './DifferencesPanel.tsx';
 

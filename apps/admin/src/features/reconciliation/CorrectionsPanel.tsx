@@ -6,8 +6,8 @@ import { SHORT_PAGE_SIZE, usePagedQuery } from '../../api/paging.ts';
 import { Amount } from '../../ui/Amount.tsx';
 import { TextCell } from '../../ui/cells.tsx';
 import type { Column } from '../../ui/DataTable.tsx';
-import { QueryTable } from '../../ui/QueryTable.tsx';
 import { Panel } from '../../ui/Panel.tsx';
+import { QueryTable } from '../../ui/QueryTable.tsx';
 import { StatusView } from '../../ui/StatusView.tsx';
 import { DateTime } from '../../ui/time.tsx';
 

@@ -6,10 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { Amount } from '../../ui/Amount.tsx';
 import { MissingValue, TextCell } from '../../ui/cells.tsx';
 import type { Column } from '../../ui/DataTable.tsx';
+import { IconCircle } from '../../ui/IconCircle.tsx';
 import { PaginatedTable } from '../../ui/PaginatedTable.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { RAIL_ICONS } from '../../ui/rail-icons.ts';
-import { IconCircle } from '../../ui/IconCircle.tsx';
 import { DateCell } from '../../ui/time.tsx';
 
 const SOURCE_ICONS = { node: RAIL_ICONS.onchain, bank: RAIL_ICONS.bank, atm: RAIL_ICONS.atm };

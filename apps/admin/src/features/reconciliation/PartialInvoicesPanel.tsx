@@ -9,8 +9,8 @@ import { ConfirmDialog } from '../../forms/dialogs.tsx';
 import { Amount } from '../../ui/Amount.tsx';
 import { MissingValue } from '../../ui/cells.tsx';
 import type { Column } from '../../ui/DataTable.tsx';
-import { QueryTable } from '../../ui/QueryTable.tsx';
 import { Panel } from '../../ui/Panel.tsx';
+import { QueryTable } from '../../ui/QueryTable.tsx';
 import { DateCell } from '../../ui/time.tsx';
 
 /** Appears only if the node kept part of a payment to a canceled invoice, or the list could not be loaded. */

@@ -15,12 +15,12 @@ import { Panel } from '../../ui/Panel.tsx';
 import { QueryView } from '../../ui/QueryView.tsx';
 import { StatusView } from '../../ui/StatusView.tsx';
 import { CorrectionDialog } from './CorrectionDialog.tsx';
+import { CorrectionsPanel } from './CorrectionsPanel.tsx';
 import type { SourceDifference } from './DifferencesPanel.tsx';
 import { fetchLatestReconciliation } from './fetch-latest-reconciliation.ts';
-import { RunsPanel } from './RunsPanel.tsx';
-import { CorrectionsPanel } from './CorrectionsPanel.tsx';
 import { PartialInvoicesPanel } from './PartialInvoicesPanel.tsx';
 import { Report, ReportSkeleton } from './Report.tsx';
+import { RunsPanel } from './RunsPanel.tsx';
 
 /** Three scheduled runs. */
 const MAX_RUN_AGE_MS = 15 * 60_000;

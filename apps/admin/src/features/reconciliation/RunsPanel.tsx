@@ -5,8 +5,8 @@ import { SHORT_PAGE_SIZE, usePagedQuery } from '../../api/paging.ts';
 import { PATHS } from '../../routes/paths.ts';
 import { TextCell } from '../../ui/cells.tsx';
 import type { Column } from '../../ui/DataTable.tsx';
-import { QueryTable } from '../../ui/QueryTable.tsx';
 import { Panel } from '../../ui/Panel.tsx';
+import { QueryTable } from '../../ui/QueryTable.tsx';
 import { DateTime } from '../../ui/time.tsx';
 import { ResultBadge, SourceOutcome } from './source-results.tsx';
 

@@ -3,8 +3,8 @@ import { formatAmount, getOtherCurrency, isIncomingType, toCentsPerBtc } from '@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../i18n/language.ts';
-import { Identifier } from '../../ui/Identifier.tsx';
 import { Fact, FactList, FactRow } from '../../ui/FactList.tsx';
+import { Identifier } from '../../ui/Identifier.tsx';
 import { DateTime } from '../../ui/time.tsx';
 import { getDisplayedRail, TransactionAmount, TransactionStatusBadge } from './cells.tsx';
 

@@ -11,9 +11,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Amount } from '../../ui/Amount.tsx';
 import { TextCell } from '../../ui/cells.tsx';
+import { IconCircle } from '../../ui/IconCircle.tsx';
 import { RAIL_ICONS } from '../../ui/rail-icons.ts';
 import { StatusBadge } from '../../ui/StatusBadge.tsx';
-import { IconCircle } from '../../ui/IconCircle.tsx';
 import type { Tone } from '../../ui/theme.ts';
 
 const STATUS_TONES: Record<TransactionStatus, Tone> = {

@@ -15,10 +15,10 @@ import { QueryView } from '../../ui/QueryView.tsx';
 import { ColumnsSkeleton } from '../../ui/skeletons.tsx';
 import { formatPrice, formatPriceChange } from './format-price.ts';
 import { FundingDialog } from './FundingDialog.tsx';
-import { RateInputsPanel } from './RateInputsPanel.tsx';
 import { FundingEntriesPanel } from './FundingEntriesPanel.tsx';
 import { InventoryPanel } from './InventoryPanel.tsx';
 import { PriceDialog } from './PriceDialog.tsx';
+import { RateInputsPanel } from './RateInputsPanel.tsx';
 import { RatePanel } from './RatePanel.tsx';
 
 interface PriceStep {

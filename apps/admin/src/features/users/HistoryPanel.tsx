@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { usePagedQuery } from '../../api/paging.ts';
 import type { Column } from '../../ui/DataTable.tsx';
 import { Dialog } from '../../ui/Dialog.tsx';
-import { QueryTable } from '../../ui/QueryTable.tsx';
 import { Panel } from '../../ui/Panel.tsx';
+import { QueryTable } from '../../ui/QueryTable.tsx';
 import { StatusView } from '../../ui/StatusView.tsx';
 import { DateCell } from '../../ui/time.tsx';
 import {

@@ -7,8 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/use-api.ts';
 import { ReasonDialog } from '../../forms/dialogs.tsx';
 import { TextCell } from '../../ui/cells.tsx';
-import { Panel } from '../../ui/Panel.tsx';
 import { IconCircle } from '../../ui/IconCircle.tsx';
+import { Panel } from '../../ui/Panel.tsx';
 import { RelativeTime } from '../../ui/time.tsx';
 
 export function SessionsPanel({ user }: { user: UserDetails }): ReactNode {
