@@ -1,5 +1,5 @@
 import { setTimeout as waitFor } from 'node:timers/promises';
-import { type AuditResult, auditLedger } from './audit/audit-ledger.ts';
+import { auditLedger, type AuditResult } from './audit/audit-ledger.ts';
 import type { RailTotals } from './audit/rail-totals.ts';
 import { advanceClock, jumpClock, MAX_CLOCK_SPEED } from './clock.ts';
 import { resolveHeldPayments } from './outside-events.ts';

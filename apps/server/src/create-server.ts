@@ -8,6 +8,7 @@ import type { Context } from './context.ts';
 import { registerAccountRoutes } from './features/account/index.ts';
 import { registerAtmMachineRoutes, registerAtmRoutes } from './features/atms/index.ts';
 import { registerBankRoutes } from './features/banks/index.ts';
+import { registerBitcoinRoutes } from './features/bitcoin/index.ts';
 import { registerBusinessRoutes } from './features/businesses/index.ts';
 import { registerChargeRoutes } from './features/charges/index.ts';
 import { registerConversionRoutes } from './features/conversions/index.ts';
@@ -66,6 +67,7 @@ function registerRoutes(server: Server, context: Context): void {
   registerConversionRoutes(server, context);
   registerDeletionRoutes(server, context);
   registerDeviceRoutes(server, context);
+  registerBitcoinRoutes(server, context);
   registerInvoiceRoutes(server, context);
   registerKycRoutes(server, context);
   registerLightningAddressRoutes(server, context);

@@ -1,7 +1,7 @@
 import type { AuditCheck } from '../record.ts';
 import type { Operation } from '../simulation.ts';
 import { reverseBankWithdrawal, transferWithBank } from './banks.ts';
-import { abandonCashCode, cancelCashCode, depositCash, withdrawCashPartially, withdrawCash } from './cash-codes.ts';
+import { abandonCashCode, cancelCashCode, depositCash, withdrawCash, withdrawCashPartially } from './cash-codes.ts';
 import { payChargeFromOutside, payChargeInApp } from './charges.ts';
 import { convertBalance, transferInApp, transferWithOwner } from './in-app.ts';
 import { payOwnInvoice, receiveAtLightningAddress, receiveLightning } from './lightning-receipts.ts';

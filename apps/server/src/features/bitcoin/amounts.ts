@@ -2,7 +2,7 @@ import type { FeeOption } from '@wallet/api';
 import { type AddressType, convertMsatToSatsRoundingUp, getDustLimitSats } from '@wallet/domain';
 import { ApiError } from '../../http/api-error.ts';
 import { requireAmount, requireFixedAmount } from '../../ledger/payment-amount.ts';
-import { convertToSatsRoundingDown, convertFromSatsRoundingUp, type Pricing } from './pricing.ts';
+import { convertFromSatsRoundingUp, convertToSatsRoundingDown, type Pricing } from './pricing.ts';
 
 export interface SendAmounts {
   /** In the currency of the paying balance. */

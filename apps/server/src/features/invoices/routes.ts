@@ -1,17 +1,10 @@
 import type { Invoice, InvoiceOrChargeRequest } from '@wallet/api';
-import {
-  bitcoinStatusSchema,
-  idParamsSchema,
-  invoiceOrChargeRequestSchema,
-  invoiceQuerySchema,
-  invoiceSchema,
-} from '@wallet/api/schemas';
+import { idParamsSchema, invoiceOrChargeRequestSchema, invoiceQuerySchema, invoiceSchema } from '@wallet/api/schemas';
 import { getSession } from '../../auth/access-control.ts';
 import type { Session } from '../../auth/sessions.ts';
 import type { Context } from '../../context.ts';
 import { ApiError } from '../../http/api-error.ts';
 import type { Server } from '../../http/server.ts';
-import { getBitcoinStatus } from '../bitcoin/index.ts';
 import { createCharge } from './create-charge.ts';
 import { createInvoice } from './create-invoice.ts';
 import { getInvoice } from './get-invoice.ts';
@@ -35,15 +28,6 @@ function dispatchInvoiceRequest(context: Context, session: Session, request: Inv
 export function registerInvoiceRoutes(server: Server, context: Context): void {
   const listener = createInvoiceListener(context);
   server.addHook('preClose', listener.close);
-
-  server.get('/bitcoin/status', {
-    config: { roles: 'public' },
-    schema: {
-      summary: 'Get the bitcoin network, and whether Lightning and on-chain payments are available',
-      response: { 200: bitcoinStatusSchema },
-    },
-    handler: () => getBitcoinStatus(context),
-  });
 
   server.post('/invoices', {
     config: { roles: ['user', 'cashier'] },

@@ -5,8 +5,8 @@ import { getWalletBalances } from '../../ledger/accounts.ts';
 import { getSendAllAmount } from '../../ledger/payment-amount.ts';
 import {
   assertAboveDust,
-  convertToSatsRoundingDown,
   convertFromSatsRoundingUp,
+  convertToSatsRoundingDown,
   getCurrentPricing,
   quotePricing,
   selectAmounts,

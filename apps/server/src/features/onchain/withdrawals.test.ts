@@ -15,9 +15,6 @@ import { WITHDRAWAL_PROCESSOR } from './process-withdrawal.ts';
 
 let user, address;
 beforeEach(async () => {
-  // Completes the withdrawals of earlier tests, whose retries would consume an injected fault.
-  await runWorkerAfter({ minutes: 2 });
-  await mineAndScan(2);
   user = await createTestUser({ btcSats: 100_000 });
   address = fakeLnd.createAddress();
 });
@@ -111,6 +108,12 @@ describe('fee', () => {
 });
 
 describe('broadcast', () => {
+  beforeEach(async () => {
+    // Completes the withdrawals of earlier tests, whose retries would consume an injected fault.
+    await runWorkerAfter({ minutes: 2 });
+    await mineAndScan(2);
+  });
+
   it.each([
     [1, { status: 'pending', confirmationCount: 1 }],
     [2, { status: 'completed', confirmationCount: 2 }],
