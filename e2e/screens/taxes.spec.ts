@@ -1,6 +1,6 @@
 import { createOwner, issueTaxForm } from '../support/business-data.ts';
 import { test } from '../support/fixtures.ts';
-import { openBusinessTab } from '../support/steps.ts';
+import { failRequests, openBusinessTab } from '../support/steps.ts';
 
 async function openDashboard(app, backend) {
   const owner = await createOwner(backend, { usdCents: 386_225, btcSats: 2_912_300 });
@@ -44,6 +44,14 @@ test('payment', async ({ app, backend }) => {
   await app.captureScreen('tax-receipt');
 
   await app.pressControl(t('common.done'));
+  await app.pressControl(t('taxes.shortTitle'));
+  await app.waitForText(t('taxes.pastPayments'));
+  await app.captureScreen('tax-lookup-with-payments');
+  await app.pressControl(new RegExp(form.formNumber.slice(-4)));
+  await app.waitForText(t('taxes.outcomes.completed'));
+  await app.captureScreen('tax-past-receipt');
+  await app.pressControl(t('common.back'));
+  await app.pressControl(t('common.close'));
   await lookUpForm(app, form);
   await app.waitForText(t('taxes.seePastPayments'));
   await app.captureScreen('tax-already-paid');
@@ -86,7 +94,26 @@ test('failed lookups', async ({ app, backend }) => {
   await app.captureScreen('tax-form-not-found');
   await app.pressControl(t('taxes.checkDetails'));
   await app.captureScreen('tax-lookup');
-  await app.pressControl(t('taxes.pastPayments'));
+  await app.fillField(t('taxes.formNumber'), '1');
+  await app.fillField(t('taxes.period'), '13');
+  await app.pressControl(t('taxes.lookUp'));
+  await app.waitForError();
+  await app.captureScreen('tax-lookup-invalid');
+});
+
+test('amount above the balance', async ({ app, backend }) => {
+  await openDashboard(app, backend);
+  await lookUpForm(app, await issueTaxForm(backend, { amountDueCents: 123_456_789 }));
+  await app.waitForError();
+  await app.captureScreen('tax-insufficient-balance');
+});
+
+test('form that was paid outside the app', async ({ app, backend }) => {
+  const { t } = app;
+  await failRequests(app, '/tax/lookup', 'tax_form_already_paid');
+  await openDashboard(app, backend);
+  await lookUpForm(app, await issueTaxForm(backend));
+  await app.pressControl(t('taxes.seePastPayments'));
   await app.waitForText(t('taxes.emptyTitle'));
   await app.captureScreen('tax-payments-empty');
 });

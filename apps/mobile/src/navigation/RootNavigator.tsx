@@ -23,6 +23,7 @@ const SCREENSHOT_ROUTE_NAMES = [
   'SendResult',
   'TransactionDetail',
   'SaleReceipt',
+  'TaxResult',
   'TaxReceipt',
 ] satisfies (keyof RouteParams)[];
 

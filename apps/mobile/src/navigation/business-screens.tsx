@@ -18,7 +18,13 @@ import {
   SalesScreen,
   SalesSourceFilterScreen,
 } from '../features/sales/index.ts';
-import { TaxLookupScreen, TaxPaymentsScreen, TaxReceiptScreen, TaxReviewScreen } from '../features/taxes/index.ts';
+import {
+  TaxLookupScreen,
+  TaxPaymentsScreen,
+  TaxReceiptScreen,
+  TaxResultScreen,
+  TaxReviewScreen,
+} from '../features/taxes/index.ts';
 import {
   AssignTerminalScreen,
   TerminalActionsScreen,
@@ -81,7 +87,8 @@ export function renderBusinessScreens(t: TFunction, { buildFlowOptions }: StackO
 
       <Stack.Screen name="TaxLookup" component={TaxLookupScreen} options={buildFlowOptions(t('taxes.title'))} />
       <Stack.Screen name="TaxReview" component={TaxReviewScreen} options={{ title: t('taxes.title') }} />
-      <Stack.Screen name="TaxReceipt" component={TaxReceiptScreen} options={NO_HEADER_OPTIONS} />
+      <Stack.Screen name="TaxResult" component={TaxResultScreen} options={NO_HEADER_OPTIONS} />
+      <Stack.Screen name="TaxReceipt" component={TaxReceiptScreen} options={{ title: t('sales.receipt') }} />
       <Stack.Screen name="TaxPayments" component={TaxPaymentsScreen} options={{ title: t('taxes.pastPayments') }} />
     </>
   );

@@ -55,6 +55,7 @@ export type BusinessRoutes = {
 
   TaxLookup: BusinessWallet;
   TaxReview: BusinessWallet & TaxLookupRequest;
+  TaxResult: { taxPaymentId: string };
   TaxReceipt: { taxPaymentId: string };
   TaxPayments: undefined;
 };

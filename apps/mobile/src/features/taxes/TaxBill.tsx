@@ -1,81 +1,29 @@
 import { skipToken, type UseMutationResult, useQuery } from '@tanstack/react-query';
-import { hasErrorCode, type Quote, type TaxForm } from '@wallet/api';
-import { convertRoundingUp, CURRENCIES, type Currency, formatAmount, getBalance } from '@wallet/domain';
-import Landmark from 'lucide-react-native/icons/landmark';
+import { hasErrorCode, type TaxForm } from '@wallet/api';
+import { type Currency, formatAmount, getBalance } from '@wallet/domain';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FETCHED_ONCE } from '../../api/query-options.ts';
 import { useApi } from '../../api/use-api.ts';
-import { useLanguage } from '../../i18n/language.ts';
 import { useErrorMessages } from '../../i18n/use-error-messages.ts';
-import { AmountSummary } from '../../ui/AmountSummary.tsx';
-import { Banner } from '../../ui/Banner.tsx';
 import { Button } from '../../ui/Button.tsx';
-import { Card } from '../../ui/Card.tsx';
-import { DetailRow } from '../../ui/DetailRow.tsx';
-import { IconCircle } from '../../ui/IconCircle.tsx';
-import { Column } from '../../ui/layout.tsx';
 import { ErrorMessage } from '../../ui/messages.tsx';
-import { SectionHeader } from '../../ui/SectionHeader.tsx';
-import { Text } from '../../ui/Text.tsx';
-import { useIsCompact } from '../../ui/theme.ts';
 import { PauseBanner, PaymentGate, usePause } from '../availability/index.ts';
 import { QuotedPaymentFooter } from '../convert/index.ts';
-import { BalanceOption } from '../payments/index.ts';
-import { useRate } from '../rates/index.ts';
-import { formatRate } from '../transactions/index.ts';
 import { useWallet, WalletScreen } from '../wallet/index.ts';
-import { buildFormFields } from './build-tax-receipt.ts';
+import { TaxBalanceOptions } from './TaxBalanceOptions.tsx';
+import { TaxBillLayout } from './TaxBillLayout.tsx';
 import type { ApprovedTaxPayment } from './use-submit-tax-payment.ts';
-
-function TaxFormSummary({ form, previousCents }: { form: TaxForm; previousCents: number | undefined }): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <>
-      {!useIsCompact() && (
-        <Column align="center">
-          <IconCircle icon={Landmark} tone="primary" size={56} />
-        </Column>
-      )}
-      <Column accessible>
-        <Text color="textMuted" align="center">
-          {t('taxes.amountDue')}
-        </Text>
-        <AmountSummary amount={formatAmount(form.amountDueCents, 'USD')} />
-      </Column>
-      {previousCents !== undefined && (
-        <Banner message={t('taxes.amountChanged', { amount: formatAmount(previousCents, 'USD') })} />
-      )}
-      <Card hasRows>
-        {buildFormFields(form, t, useLanguage()).map((field) => (
-          <DetailRow key={field.label} {...field} />
-        ))}
-      </Card>
-    </>
-  );
-}
-
-/** Describes what `usdCents` costs in sats: exactly once there is a `quote`, and approximately before. */
-function useBitcoinCost(usdCents: number, quote: Quote | undefined): string {
-  const { t } = useTranslation();
-  const { centsPerBtc } = useRate();
-  if (quote) {
-    return t('taxes.exactCost', { amount: formatAmount(quote.inputAmount, 'BTC'), rate: formatRate(quote.rate) });
-  }
-  return centsPerBtc
-    ? t('taxes.approximateCost', { amount: formatAmount(convertRoundingUp(usdCents, 'USD', centsPerBtc), 'BTC') })
-    : t('home.priceUnavailable');
-}
 
 interface TaxBillProps {
   walletId: string;
   form: TaxForm;
-  payment: UseMutationResult<string | null, Error, ApprovedTaxPayment>;
+  paymentMutation: UseMutationResult<string | null, Error, ApprovedTaxPayment>;
 }
 
 /** The amount due and the choice of the balance that pays it. */
-export function TaxBill({ walletId, form, payment }: TaxBillProps): ReactNode {
+export function TaxBill({ walletId, form, paymentMutation }: TaxBillProps): ReactNode {
   const { t } = useTranslation();
   const { describeCode, describeError } = useErrorMessages();
   const api = useApi();
@@ -83,71 +31,65 @@ export function TaxBill({ walletId, form, payment }: TaxBillProps): ReactNode {
   const [currency, setCurrency] = useState<Currency>('USD');
   const { amountDueCents } = form;
   const quoteRequest = { walletId, direction: 'btcToUsd', outputAmount: amountDueCents } as const;
-  const quoting = useQuery({
+  const quoteQuery = useQuery({
     ...FETCHED_ONCE,
     queryKey: ['taxQuote', currency, quoteRequest],
     queryFn: currency === 'BTC' ? () => api.createFixedOutputQuote(quoteRequest) : skipToken,
   });
-  const { data: quote } = quoting;
-  const cost = currency === 'USD' ? amountDueCents : quote?.inputAmount;
-  const isUnaffordable = wallet && cost !== undefined && cost > getBalance(wallet, currency);
+  const { data: quote } = quoteQuery;
+  const debitAmount = currency === 'USD' ? amountDueCents : quote?.inputAmount;
+  const isAboveBalance = wallet && debitAmount !== undefined && debitAmount > getBalance(wallet, currency);
   const pauseMessage = usePause('conversion') && quote ? t('pauses.titles.conversion') : null;
-  const hasAmountChanged = hasErrorCode(payment.error, 'tax_amount_changed');
-  const descriptions = {
-    USD: wallet ? t('wallet.available', { amount: formatAmount(wallet.usdCents, 'USD') }) : t('common.loading'),
-    BTC: useBitcoinCost(amountDueCents, quote),
-  };
+  const hasAmountChanged = hasErrorCode(paymentMutation.error, 'tax_amount_changed');
 
   function selectCurrency(nextCurrency: Currency): void {
-    payment.reset();
+    paymentMutation.reset();
     setCurrency(nextCurrency);
   }
 
   function refreshQuote(): void {
-    payment.reset();
-    void quoting.refetch();
+    paymentMutation.reset();
+    void quoteQuery.refetch();
   }
 
   const footer =
-    cost === undefined || quoting.isError ? (
+    debitAmount === undefined || quoteQuery.isError ? (
       <>
-        <ErrorMessage message={describeError(quoting.error)} isCentered />
+        <ErrorMessage message={describeError(quoteQuery.error)} isCentered />
         <Button
           icon={RefreshCw}
-          label={t(quoting.isFetching ? 'common.loading' : 'convert.refresh')}
+          label={t(quoteQuery.isFetching ? 'common.loading' : 'convert.refresh')}
           onPress={refreshQuote}
-          isBusy={quoting.isFetching}
+          isBusy={quoteQuery.isFetching}
         />
       </>
     ) : (
       <QuotedPaymentFooter
-        label={t('taxes.pay', { amount: formatAmount(cost, currency) })}
+        label={t('taxes.pay', { amount: formatAmount(debitAmount, currency) })}
         quote={quote}
-        validationMessage={isUnaffordable ? describeCode('insufficient_balance') : pauseMessage}
-        error={hasAmountChanged ? null : payment.error}
-        isBusy={payment.isPending || quoting.isFetching}
+        validationMessage={isAboveBalance ? describeCode('insufficient_balance') : pauseMessage}
+        error={hasAmountChanged ? null : paymentMutation.error}
+        isBusy={paymentMutation.isPending || quoteQuery.isFetching}
         onRefresh={refreshQuote}
-        onConfirm={() => payment.mutate({ form, quote })}
+        onConfirm={() => paymentMutation.mutate({ form, quote })}
       />
     );
   return (
     <PaymentGate walletId={walletId} features={['tax']}>
       <WalletScreen footer={footer}>
-        <TaxFormSummary
+        <TaxBillLayout
           form={form}
-          previousCents={hasAmountChanged ? payment.variables?.form.amountDueCents : undefined}
-        />
-        <SectionHeader title={t('wallet.payFrom')} />
-        {!quoting.isError && <PauseBanner feature="conversion" />}
-        {CURRENCIES.map((option) => (
-          <BalanceOption
-            key={option}
-            currency={option}
-            description={descriptions[option]}
-            isSelected={option === currency}
-            onPress={() => selectCurrency(option)}
+          previousAmountCents={hasAmountChanged ? paymentMutation.variables?.form.amountDueCents : undefined}
+        >
+          {!quoteQuery.isError && <PauseBanner feature="conversion" />}
+          <TaxBalanceOptions
+            wallet={wallet}
+            amountDueCents={amountDueCents}
+            quote={quote}
+            selectedCurrency={currency}
+            onSelect={selectCurrency}
           />
-        ))}
+        </TaxBillLayout>
       </WalletScreen>
     </PaymentGate>
   );

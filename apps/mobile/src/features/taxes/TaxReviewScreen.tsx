@@ -17,32 +17,32 @@ export function TaxReviewScreen({ route }: ScreenProps<'TaxReview'>): ReactNode 
   const api = useApi();
   const replaceFlow = useReplaceFlow();
   const { walletId, ...request } = route.params;
-  const lookup = useQuery({
+  const lookupQuery = useQuery({
     ...FETCHED_ONCE,
     queryKey: ['taxForm', request],
     queryFn: () => api.lookUpTaxForm(request),
   });
-  const payment = useMutation({
+  const paymentMutation = useMutation({
     mutationFn: useSubmitTaxPayment(walletId),
-    onSuccess: (taxPaymentId) => taxPaymentId && replaceFlow('TaxReceipt', { taxPaymentId }),
-    onError: (error) => hasErrorCode(error, 'tax_amount_changed') && lookup.refetch(),
+    onSuccess: (taxPaymentId) => taxPaymentId && replaceFlow('TaxResult', { taxPaymentId }),
+    onError: (error) => hasErrorCode(error, 'tax_amount_changed') && lookupQuery.refetch(),
   });
 
   function retryLookup(): void {
-    payment.reset();
-    void lookup.refetch();
+    paymentMutation.reset();
+    void lookupQuery.refetch();
   }
 
-  const failureCode = getTaxFailureCode(lookup.error ?? payment.error);
+  const failureCode = getTaxFailureCode(lookupQuery.error ?? paymentMutation.error);
   if (failureCode) {
     return <TaxFailure code={failureCode} onRetry={retryLookup} />;
   }
-  if (!lookup.isSuccess) {
+  if (!lookupQuery.isSuccess) {
     return (
       <WalletScreen>
-        <QueryFallback query={lookup} skeleton={<SummarySkeleton />} />
+        <QueryFallback query={lookupQuery} skeleton={<SummarySkeleton />} />
       </WalletScreen>
     );
   }
-  return <TaxBill walletId={walletId} form={lookup.data} payment={payment} />;
+  return <TaxBill walletId={walletId} form={lookupQuery.data} paymentMutation={paymentMutation} />;
 }

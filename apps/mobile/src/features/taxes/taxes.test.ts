@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { buildErrorResponse, dropConnection, stubRoute } from '../../../test/api-stub.ts';
 import { enterPin, fillField, findButton, pressControl } from '../../../test/app-driver.tsx';
 import { openBusinessTab } from '../../../test/business-stubs.ts';
-import { buildTransaction, PIN } from '../../../test/records.ts';
+import { buildPage, buildTransaction, PIN } from '../../../test/records.ts';
 
 const FORM = { formNumber: '107010004821', period: '2024-05', taxpayerName: 'La Ceiba', amountDueCents: 41_280 };
 
@@ -11,7 +11,6 @@ async function lookUpForm(buildResponse = () => FORM) {
   await openBusinessTab();
   await pressControl('Pay taxes');
   await fillField('Form number', '1070 1000 4821');
-  await fillField('Period', '052024');
   await pressControl('Get amount due');
   return lookUpTaxForm;
 }
@@ -25,6 +24,7 @@ function stubTaxPayment(status, failureReason = null) {
     convertedSats: null,
     transaction: buildTransaction({ type: 'tax', status, failureReason }),
   };
+  stubRoute('GET', '/tax/payments', () => buildPage([taxPayment]));
   stubRoute('GET', '/tax/payments/:id', () => taxPayment);
   return stubRoute('POST', '/tax/payments', () => taxPayment);
 }
@@ -44,18 +44,38 @@ function stubQuote(expiresAt) {
   }));
 }
 
-it('looks up the normalized form number and period', async () => {
+it('looks up the normalized form number for the last month', async () => {
   const lookUpTaxForm = await lookUpForm();
 
   await screen.findByText('May 2024');
   expect(lookUpTaxForm.mock.lastCall[0].body).toEqual({ formNumber: '107010004821', period: '2024-05' });
 });
 
+it('fills the period from a suggested month', async () => {
+  await openBusinessTab();
+  await pressControl('Pay taxes');
+
+  await pressControl('Mar 2024');
+
+  expect(screen.getByLabelText('Period')).toHaveDisplayValue('03/2024');
+});
+
+it('opens a past payment without the haptic feedback of a result', async () => {
+  stubTaxPayment('failed', 'tax_payment_rejected');
+  const { services } = await openBusinessTab();
+  await pressControl('Pay taxes');
+
+  await pressControl(/^May 2024, Not paid/);
+
+  await screen.findByText('Taxes not paid');
+  expect(services.haptics.playFeedback).not.toHaveBeenCalledWith('failure');
+});
+
 it.each([
   ['tax_form_not_found', 'We couldn’t find that form'],
   ['tax_form_already_paid', 'Already paid'],
   ['tax_authority_unavailable', 'The tax authority isn’t responding'],
-])('has a state for %s', async (code, expectedTitle) => {
+])('explains a lookup that fails with %s', async (code, expectedTitle) => {
   await lookUpForm(() => buildErrorResponse(code));
 
   expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
@@ -116,6 +136,17 @@ it.each([
 
   await screen.findByText(expectedMessage);
   expect(screen.queryByLabelText('Share receipt')).toBeNull();
+});
+
+it('looks up the same form to retry a failed payment', async () => {
+  stubTaxPayment('failed', 'tax_payment_rejected');
+  const lookUpTaxForm = await lookUpForm();
+  await payForm();
+
+  await pressControl('Try again');
+
+  await findButton('Pay $412.80');
+  expect(lookUpTaxForm.mock.calls[1][0].body).toEqual({ formNumber: '107010004821', period: '2024-05' });
 });
 
 it('keeps a payment pending when its response is lost', async () => {

@@ -10,11 +10,12 @@ export function useOpenTransaction(): (transaction: DisplayedTransaction) => voi
   const navigation = useAppNavigation();
   const cacheTransaction = useCacheTransaction();
   return (transaction) => {
-    if (!('isUnconfirmed' in transaction)) {
+    const isUnconfirmed = 'isUnconfirmed' in transaction;
+    if (!isUnconfirmed) {
       cacheTransaction(transaction, { isStale: true });
     }
     const { id, type, rail, status } = transaction;
-    if (type === 'tax' && status !== 'void') {
+    if (type === 'tax' && !isUnconfirmed) {
       navigation.navigate('TaxReceipt', { taxPaymentId: id });
     } else if (status === 'pending' && rail === 'atm') {
       navigation.navigate('CashCode', { cashCodeId: id });
