@@ -1,4 +1,5 @@
 import { assignTerminal, createCashier, createOwner, generatePhone } from '../support/business-data.ts';
+import { submitCharge } from '../support/charge-steps.ts';
 import { test } from '../support/fixtures.ts';
 import { failRequests, signInWithCode, submitDestination } from '../support/steps.ts';
 
@@ -10,11 +11,6 @@ async function openTerminal(app, backend) {
   return (status) => owner.api.updateTerminal(cashier.terminalId, { status });
 }
 
-async function submitCharge(app) {
-  await app.pressControl(app.t('charge.submit', { amount: '$7.25' }));
-  await app.waitForText(app.t('receive.waiting'));
-}
-
 test('Lightning charge', async ({ app, backend }) => {
   const { t } = app;
   await openTerminal(app, backend);
@@ -24,13 +20,10 @@ test('Lightning charge', async ({ app, backend }) => {
   await app.pressControl(t('send.addNote'));
   await app.fillField(t('send.addNote'), 'Mesa 4');
   await app.captureScreen('charge-note');
-  const [response] = await Promise.all([
-    app.page.waitForResponse((candidate) => candidate.request().method() === 'POST'),
-    submitCharge(app),
-  ]);
+  const chargeId = await submitCharge(app, '$7.25');
   await app.captureScreen('charge-waiting-lightning');
 
-  await backend.callSimulator('POST', `/charges/${(await response.json()).id}/payments`, {});
+  await backend.callSimulator('POST', `/charges/${chargeId}/payments`, {});
   await app.waitForText(t('sales.byLightning', { amount: 'sats' }));
   await app.captureScreen('charge-paid');
   await app.pressControl(t('receive.viewReceipt'));
@@ -49,7 +42,7 @@ test('unpaid dollar charge', async ({ app, backend }) => {
   const { t } = app;
   await openTerminal(app, backend);
   await app.pressKeys('7.25');
-  await submitCharge(app);
+  await submitCharge(app, '$7.25');
   await app.captureScreen('charge-waiting-dollars');
   await app.page.context().setOffline(true);
   await app.pressControl(t('charge.cancel'));
@@ -60,6 +53,34 @@ test('unpaid dollar charge', async ({ app, backend }) => {
   await app.page.context().setOffline(false);
   await app.waitForText(t('charge.expiredDescription'));
   await app.captureScreen('charge-expired');
+});
+
+test('cancellation during a payment', async ({ app, backend }) => {
+  const { t } = app;
+  await openTerminal(app, backend);
+  await app.pressKeys('7.25');
+  const chargeId = await submitCharge(app, '$7.25');
+  // While a payment is in progress, the server responds to a cancellation with the charge still open.
+  await app.interceptRequests('/invoices/*/cancel', async (route) =>
+    route.fulfill({ response: await route.fetch({ method: 'GET', url: `${backend.apiUrl}/invoices/${chargeId}` }) }),
+  );
+  await app.pressControl(t('charge.cancel'));
+  await app.waitForText(t('charge.paymentInProgress'));
+  await app.captureScreen('charge-cancel-payment-in-progress');
+});
+
+test('rejected charge', async ({ app, backend }) => {
+  const { t } = app;
+  await openTerminal(app, backend);
+  await app.pressControl(t('charge.rails.lightning'), 'radio');
+  await app.pressKeys('12000');
+  await app.pressControl(t('charge.submit', { amount: '$12,000.00' }));
+  await app.waitForError();
+  await app.captureScreen('charge-rejected');
+  await app.pressControl(t('cashier.menu'));
+  await app.pressControl(`${t('sales.today')}, $0.00`);
+  await app.waitForText(t('cashier.noSalesDescription'));
+  await app.captureScreen('cashier-sales-empty');
 });
 
 test('unavailable terminal', async ({ app, backend }) => {
@@ -88,6 +109,13 @@ test('several terminals', async ({ app, backend }) => {
   await signInWithCode(app, backend, phone);
   await app.waitForText(t('cashier.chooseTitle'));
   await app.captureScreen('cashier-terminal-picker');
+
+  await app.pressControl(/^Mostrador/);
+  await app.waitForText(t('send.addNote'));
+  await app.pressControl(t('cashier.menu'));
+  await app.pressControl(t('cashier.switchTerminal'));
+  await app.waitForText(t('cashier.inUse'));
+  await app.captureScreen('cashier-switch-terminal');
 
   for (const terminalName of [/^Barra/, /^Mostrador/]) {
     await app.pressControl(terminalName);

@@ -1,6 +1,6 @@
 import { createOwner, createSale } from '../support/business-data.ts';
 import { test } from '../support/fixtures.ts';
-import { openBusinessTab } from '../support/steps.ts';
+import { failRequests, openBusinessTab } from '../support/steps.ts';
 
 async function openSales(app, owner) {
   await openBusinessTab(app, owner);
@@ -21,11 +21,17 @@ async function openRefund(app, backend, rail) {
 test('filters', async ({ app, demoOwner }) => {
   const { t } = app;
   await openSales(app, demoOwner);
+  await app.waitForText('Pedido 41');
+  await app.captureScreen('sales-today');
   await app.pressControl(`${t('sales.filterNames.period')}: ${t('periods.names.today')}`);
   await app.captureScreen('sales-period-filter');
   await app.pressControl(t('periods.names.lastSevenDays'), 'radio');
   await app.waitForText(t('sales.charged'));
   await app.captureScreen('sales');
+  await app.pressControl(t('sales.filterNames.terminal'));
+  await app.waitForText('Mostrador');
+  await app.captureScreen('sales-terminal-filter');
+  await app.pressControl(t('common.close'));
   await app.pressControl(t('sales.filterNames.cashier'));
   await app.captureScreen('sales-cashier-filter');
   await app.pressControl(/^Diego/);
@@ -37,6 +43,19 @@ test('no sales', async ({ app, backend }) => {
   await openSales(app, await createOwner(backend));
   await app.waitForText(app.t('sales.emptyDescription'));
   await app.captureScreen('sales-empty');
+});
+
+test('loading', async ({ app, demoOwner }) => {
+  await app.interceptRequests('/sales?*', () => {});
+  await openSales(app, demoOwner);
+  await app.captureScreen('sales-loading');
+});
+
+test('failed to load', async ({ app, demoOwner }) => {
+  await failRequests(app, '/sales?*', 'internal_error');
+  await openSales(app, demoOwner);
+  await app.waitForText(app.t('common.retry'));
+  await app.captureScreen('sales-failed');
 });
 
 test('refund to an in-app payer', async ({ app, backend }) => {

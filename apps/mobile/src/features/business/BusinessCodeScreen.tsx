@@ -17,17 +17,17 @@ import { buildPosterHtml } from './build-poster-html.ts';
 function PosterButtons({ business, wallet }: { business: BusinessSummary; wallet: Wallet }): ReactNode {
   const { t } = useTranslation();
   const { documents } = useDevice();
-  const posterExport = useMutation({
+  const exportMutation = useMutation({
     async mutationFn(action: 'print' | 'share') {
       const html = await buildPosterHtml(business.displayName, wallet, t);
       const fileName = t('business.poster.fileName', { username: business.username });
       await (action === 'print' ? documents.printPdf(html) : documents.sharePdf({ html, fileName }));
     },
   });
-  const pendingAction = posterExport.isPending ? posterExport.variables : null;
+  const pendingAction = exportMutation.isPending ? exportMutation.variables : null;
   return (
     <>
-      <ErrorMessage message={posterExport.isError ? t('business.poster.failed') : null} isCentered />
+      <ErrorMessage message={exportMutation.isError ? t('business.poster.failed') : null} isCentered />
       <Row gap={12}>
         <Button
           fillsWidth
@@ -35,14 +35,14 @@ function PosterButtons({ business, wallet }: { business: BusinessSummary; wallet
           icon={Printer}
           label={t('business.poster.print')}
           isBusy={pendingAction === 'print'}
-          onPress={() => posterExport.mutate('print')}
+          onPress={() => exportMutation.mutate('print')}
         />
         <Button
           fillsWidth
           icon={Share}
           label={t('business.poster.share')}
           isBusy={pendingAction === 'share'}
-          onPress={() => posterExport.mutate('share')}
+          onPress={() => exportMutation.mutate('share')}
         />
       </Row>
     </>

@@ -13,6 +13,7 @@ import { Column } from '../../ui/layout.tsx';
 import { SectionLabel } from '../../ui/SectionLabel.tsx';
 import { BalanceOption } from '../payments/index.ts';
 import { SettingsForm } from '../wallet/index.ts';
+import { insertTaxIdHyphens } from './tax-id-text.ts';
 
 const businessFormSchema = object({
   legalName: buildParsedField(parseLegalName, 'invalid_legal_name'),
@@ -78,13 +79,7 @@ export function BusinessForm({ business, onSaved, children }: BusinessFormProps)
     },
     resolver: buildResolver(businessFormSchema),
   });
-  const nameProps = {
-    control,
-    autoCapitalize: 'words',
-    autoCorrect: false,
-    returnKeyType: 'next',
-    submitBehavior: 'submit',
-  } as const;
+  const nameProps = { control, autoCapitalize: 'words', autoComplete: 'off', autoCorrect: false } as const;
   return (
     <SettingsForm
       saving={saving}
@@ -99,20 +94,22 @@ export function BusinessForm({ business, onSaved, children }: BusinessFormProps)
           {...nameProps}
           name="legalName"
           label={t('business.legalName')}
-          onSubmitEditing={() => setFocus('tradeName')}
+          placeholder={t('business.legalNamePlaceholder')}
+          onNext={() => setFocus('tradeName')}
         />
         <FormField
           {...nameProps}
           name="tradeName"
           label={t('business.tradeName')}
           placeholder={t('business.tradeNamePlaceholder')}
-          onSubmitEditing={() => setFocus('taxId')}
+          onNext={() => setFocus('taxId')}
         />
         <FormField
           control={control}
           name="taxId"
           label={t('business.taxId')}
           placeholder="0000-000000-000-0"
+          formatText={insertTaxIdHyphens}
           autoComplete="off"
           inputMode="numeric"
           returnKeyType="done"

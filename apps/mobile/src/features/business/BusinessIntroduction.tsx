@@ -1,4 +1,3 @@
-import Hourglass from 'lucide-react-native/icons/hourglass';
 import Landmark from 'lucide-react-native/icons/landmark';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Smartphone from 'lucide-react-native/icons/smartphone';
@@ -41,7 +40,9 @@ export function BusinessIntroduction(): ReactNode {
         <Text color="onGradientMuted">{t('business.introductionDescription')}</Text>
       </Column>
       <OfflineBanner />
-      {isKycIncomplete && <Banner icon={Hourglass} message={t('business.needsKyc')} />}
+      {isKycIncomplete && (
+        <Banner message={t('business.needsKyc')} onPress={() => navigation.navigate('IdentityStatus')} />
+      )}
       <Button
         variant="onGradient"
         label={t('business.create')}

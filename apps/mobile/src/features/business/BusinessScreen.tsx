@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { QueryFallback } from '../../api/QueryFallback.tsx';
 import { useBusiness } from '../../session/use-business.ts';
-import { SummarySkeleton } from '../../ui/SummarySkeleton.tsx';
 import { WalletScreen } from '../wallet/index.ts';
 import { BusinessIntroduction } from './BusinessIntroduction.tsx';
 import { Dashboard } from './Dashboard.tsx';
+import { DashboardSkeleton } from './DashboardSkeleton.tsx';
 
 /** The Business tab. */
 export function BusinessScreen(): ReactNode {
@@ -13,7 +13,7 @@ export function BusinessScreen(): ReactNode {
   if (business === undefined) {
     return (
       <WalletScreen hasHeader={false}>
-        <QueryFallback query={query} skeleton={<SummarySkeleton />} />
+        <QueryFallback query={query} skeleton={<DashboardSkeleton />} />
       </WalletScreen>
     );
   }

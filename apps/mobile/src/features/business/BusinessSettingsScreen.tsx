@@ -7,7 +7,7 @@ import type { ScreenProps } from '../../routes/index.ts';
 import { ListSkeleton } from '../../ui/Skeleton.tsx';
 import { WalletScreen } from '../wallet/index.ts';
 import { BusinessForm } from './BusinessForm.tsx';
-import { VerificationBanner } from './BusinessVerificationScreens.tsx';
+import { VerificationBanner } from './VerificationBanner.tsx';
 
 export function BusinessSettingsScreen({ navigation, route }: ScreenProps<'BusinessSettings'>): ReactNode {
   const api = useApi();

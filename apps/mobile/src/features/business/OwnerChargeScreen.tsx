@@ -14,6 +14,7 @@ export function OwnerChargeScreen({ navigation, route }: ScreenProps<'OwnerCharg
       walletId={walletId}
       seller={{ businessName: displayName, terminalName: null, cashierName: null }}
       settlementCurrency={settlementCurrency}
+      onClose={() => navigation.goBack()}
       titleBar={
         <TitleBar
           title={displayName}

@@ -33,6 +33,16 @@ it('disables Create business until KYC is approved', async () => {
   expect(await findButton('Create business')).toBeDisabled();
 });
 
+it('opens the identity status from the reason why Create business is disabled', async () => {
+  stubRoute('GET', '/me', () => buildUser({ kycStatus: 'rejected', kycRejectionReason: 'unreadablePhoto' }));
+  stubRoute('GET', '/businesses', () => buildPage([]));
+  await openBusinessTab();
+
+  await pressControl('You can create a business once your ID is approved.');
+
+  expect(await findButton(/again$/)).toBeOnTheScreen();
+});
+
 it('creates a business from the normalized fields', async () => {
   const createBusiness = stubRoute('POST', '/businesses', () => {
     stubRoute('GET', '/businesses', () => buildPage([BUSINESS]));

@@ -32,6 +32,15 @@ it('shows the reason for a rejection', async () => {
   expect(await screen.findByText('Another verified business already uses this tax ID.')).toBeOnTheScreen();
 });
 
+it('returns to the settings to correct details that did not match', async () => {
+  await openSettings({ status: 'rejected', rejectionReason: 'detailsMismatch' });
+  await pressControl(/^We couldn’t verify your business/);
+
+  await pressControl('Correct the details');
+
+  expect(await screen.findByLabelText('Legal name')).toHaveDisplayValue('La Ceiba, S.A. de C.V.');
+});
+
 it('shows an approval that arrives while the screen is open', async () => {
   const verification = { status: 'pending' };
   await openSettings(verification);

@@ -22,7 +22,7 @@ const INVITE_POLL_INTERVAL_MS = 60_000;
 
 function InviteCard({ terminal }: { terminal: AssignedTerminal }): ReactNode {
   const { t } = useTranslation();
-  const acceptance = useMutation({ mutationFn: useApi().acceptInvite, onSettled: useRefreshCashierStatus() });
+  const acceptMutation = useMutation({ mutationFn: useApi().acceptInvite, onSettled: useRefreshCashierStatus() });
   const { leaveTerminal, error } = useLeaveTerminal();
   return (
     <Card variant="outlined" style={{ paddingTop: 8, gap: 8 }}>
@@ -31,14 +31,14 @@ function InviteCard({ terminal }: { terminal: AssignedTerminal }): ReactNode {
         title={t('cashier.inviteTitle', { businessName: terminal.businessName })}
         subtitle={t('cashier.inviteDescription', { name: terminal.name })}
       />
-      <ErrorMessage message={useErrorMessages().describeError(acceptance.error ?? error)} />
+      <ErrorMessage message={useErrorMessages().describeError(acceptMutation.error ?? error)} />
       <Row gap={12}>
         <Button fillsWidth variant="secondary" label={t('cashier.decline')} onPress={() => leaveTerminal(terminal)} />
         <Button
           fillsWidth
           label={t('cashier.accept')}
-          onPress={() => acceptance.mutate(terminal.id)}
-          isBusy={acceptance.isPending}
+          onPress={() => acceptMutation.mutate(terminal.id)}
+          isBusy={acceptMutation.isPending}
         />
       </Row>
     </Card>
@@ -47,8 +47,8 @@ function InviteCard({ terminal }: { terminal: AssignedTerminal }): ReactNode {
 
 function TerminalCard({ terminal }: { terminal: AssignedTerminal }): ReactNode {
   const { t } = useTranslation();
-  const opening = useOpenTerminal();
-  const errorMessage = useErrorMessages().describeError(opening.error);
+  const openMutation = useOpenTerminal();
+  const errorMessage = useErrorMessages().describeError(openMutation.error);
   const isSuspended = terminal.status === 'suspended';
   return (
     <Card variant="outlined" hasRows style={{ paddingVertical: 2 }}>
@@ -58,7 +58,7 @@ function TerminalCard({ terminal }: { terminal: AssignedTerminal }): ReactNode {
         subtitle={errorMessage ?? `${terminal.businessName} · ${terminal.name}`}
         subtitleColor={errorMessage ? 'danger' : 'textMuted'}
         trailing={!isSuspended && <Icon icon={ChevronRight} color="textMuted" />}
-        onPress={isSuspended ? undefined : () => opening.mutate(terminal.id)}
+        onPress={isSuspended ? undefined : () => openMutation.mutate(terminal.id)}
       />
     </Card>
   );

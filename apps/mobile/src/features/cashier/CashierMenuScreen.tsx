@@ -19,7 +19,7 @@ export function CashierMenuScreen({ navigation }: ScreenProps<'CashierMenu'>): R
   const { t } = useTranslation();
   const { describeError } = useErrorMessages();
   const { data: status } = useCashierStatus();
-  const opening = useOpenOwnWallet();
+  const openWalletMutation = useOpenOwnWallet();
   const { leaveTerminal, error: leaveError } = useLeaveTerminal(() => navigation.goBack());
   const signOut = useSignOut(t('cashier.signOutMessage'));
   const terminal = status?.currentTerminal;
@@ -40,10 +40,10 @@ export function CashierMenuScreen({ navigation }: ScreenProps<'CashierMenu'>): R
             onPress={() => navigation.replace('SwitchTerminal')}
           />
         )}
-        <MenuLink icon={WalletIcon} label={t('cashier.openOwnWallet')} onPress={opening.mutate} />
+        <MenuLink icon={WalletIcon} label={t('cashier.openOwnWallet')} onPress={openWalletMutation.mutate} />
         {terminal && <MenuLink icon={DoorOpen} label={t('cashier.leave')} onPress={() => leaveTerminal(terminal)} />}
       </Menu>
-      <ErrorMessage message={describeError(opening.error ?? leaveError)} />
+      <ErrorMessage message={describeError(openWalletMutation.error ?? leaveError)} />
       <Button variant="secondary" label={t('common.signOut')} onPress={signOut} />
     </Sheet>
   );

@@ -121,6 +121,17 @@ it('opens the terminal that the cashier picks from several', async () => {
   expect(await screen.findByText('Patio · Sofía')).toBeOnTheScreen();
 });
 
+it('marks the current terminal in Switch terminal', async () => {
+  setCashierStatus({ terminals: [TERMINAL, { ...TERMINAL, id: 'patio-id', name: 'Patio' }] });
+  await startCashierApp();
+  await findButton('Charge');
+  await pressControl('Menu');
+
+  await pressControl('Switch terminal');
+
+  expect(await findButton(/In use$/)).toHaveAccessibleName('Counter, La Ceiba, In use');
+});
+
 it('leaves a terminal', async () => {
   stubRoute('DELETE', '/cashier/terminals/terminal-id', () =>
     setCashierStatus({ access: 'unselected', currentTerminal: null, terminals: [] }),

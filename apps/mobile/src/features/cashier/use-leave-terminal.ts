@@ -5,13 +5,13 @@ import { useApi } from '../../api/use-api.ts';
 import { useDevice } from '../../device/device-services.ts';
 import { useRefreshCashierStatus } from '../../session/cashier-mode.ts';
 
-interface TerminalExit {
+interface LeaveTerminalAction {
   leaveTerminal: (terminal: AssignedTerminal) => void;
   error: unknown;
 }
 
 /** Leaves a terminal or declines its invite, after a confirmation. */
-export function useLeaveTerminal(onLeft?: () => void): TerminalExit {
+export function useLeaveTerminal(onLeft?: () => void): LeaveTerminalAction {
   const { t } = useTranslation();
   const { alerts } = useDevice();
   const { mutate, error } = useMutation({ mutationFn: useApi().leaveTerminal, onSettled: useRefreshCashierStatus() });

@@ -14,6 +14,7 @@ import { Screen } from '../../ui/Screen.tsx';
 import { AmountDisplay, NoteField, useAmountInput } from '../payments/index.ts';
 import { useRate } from '../rates/index.ts';
 import { useIsOffline } from '../wallet/index.ts';
+import { ChargeHint } from './ChargeHint.tsx';
 import { PausedCharge } from './PausedCharge.tsx';
 import { RailSelector } from './RailSelector.tsx';
 import { shortenNote } from './shorten-note.ts';
@@ -98,6 +99,7 @@ export function ChargeEntry({
         <ErrorMessage message={isUnchanged && !restriction ? describeError(error) : null} isCentered />
         {restriction !== null && !isEditingNote ? <Banner message={restriction} /> : noteControl}
       </Column>
+      {restriction === null && !isEditingNote && <ChargeHint rail={rail} hasAmount={usdCents > 0} />}
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/Button.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { StatusView } from '../../ui/StatusView.tsx';
+import { useHapticFeedback } from '../../ui/use-haptic-feedback.ts';
 import { useIsOffline } from '../wallet/index.ts';
 
 interface ExpiredChargeProps {
@@ -23,6 +24,8 @@ export function ExpiredCharge({ titleBar, charge, onRenew, onNewCharge }: Expire
   // Until the server confirms the expiry, a second code could make the customer pay twice.
   const isConfirmed = charge.status === 'expired';
   const unconfirmedDescription = t(useIsOffline() ? 'charge.expiredOffline' : 'charge.expiredChecking');
+  useHapticFeedback(isConfirmed ? 'failure' : undefined);
+
   const footer = (
     <>
       <Button variant="secondary" label={t('charge.newCharge')} onPress={onNewCharge} />

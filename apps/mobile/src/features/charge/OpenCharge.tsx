@@ -3,10 +3,12 @@ import type { Charge } from '@wallet/api';
 import { formatAmount } from '@wallet/domain';
 import Check from 'lucide-react-native/icons/check';
 import Copy from 'lucide-react-native/icons/copy';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useKeepAwake } from '../../device/use-keep-awake.ts';
+import { Banner } from '../../ui/Banner.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { ErrorMessage } from '../../ui/messages.tsx';
@@ -49,7 +51,11 @@ export function OpenCharge({
 
   const footer = cancelFailure ? (
     <>
-      <ErrorMessage message={t(`charge.cancelFailures.${cancelFailure}`)} isCentered />
+      {cancelFailure === 'paymentInProgress' ? (
+        <Banner icon={Hourglass} message={t('charge.paymentInProgress')} />
+      ) : (
+        <ErrorMessage message={t('charge.cancelFailed')} isCentered />
+      )}
       <Row gap={12}>
         <Button fillsWidth variant="secondary" label={t('charge.leaveOpen')} onPress={onDismiss} />
         <Button fillsWidth label={t('common.retry')} onPress={onCancel} />
@@ -67,6 +73,7 @@ export function OpenCharge({
     <Screen hasHeader={false} footer={footer}>
       <TitleBar
         title={businessName}
+        subtitle={charge.note}
         leftButton={{ icon: X, label: t('common.close'), onPress: onCancel }}
         rightButton={{
           icon: isCopied ? Check : Copy,

@@ -2,10 +2,10 @@ import type { Charge } from '@wallet/api';
 import { formatAmount } from '@wallet/domain';
 import { formatTime } from '@wallet/presentation';
 import Check from 'lucide-react-native/icons/check';
+import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import Animated, { ZoomIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLanguage } from '../../i18n/language.ts';
 import type { SaleReceipt } from '../../routes/business.ts';
@@ -14,10 +14,12 @@ import { Button } from '../../ui/Button.tsx';
 import { Circle } from '../../ui/Circle.tsx';
 import { GradientBackground, RingPattern } from '../../ui/GradientBackground.tsx';
 import { Icon } from '../../ui/Icon.tsx';
-import { Column } from '../../ui/layout.tsx';
+import { IconButton } from '../../ui/IconButton.tsx';
+import { Column, Row } from '../../ui/layout.tsx';
+import { ZoomInView } from '../../ui/motion.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { useIsCompact } from '../../ui/theme.ts';
-import { MOTION_DURATION_MS, SIZES } from '../../ui/tokens.ts';
+import { SIZES } from '../../ui/tokens.ts';
 import { useAnnouncement } from '../../ui/use-announcement.ts';
 import { useHapticFeedback } from '../../ui/use-haptic-feedback.ts';
 import { describePaymentMethod, useSales } from '../sales/index.ts';
@@ -28,6 +30,7 @@ interface PaidChargeProps {
   charge: Charge;
   seller: Seller;
   onNewCharge: () => void;
+  onClose?: () => void;
 }
 
 /** Describes the charge until its sale has loaded. Only the sale knows whether the customer paid in sats. */
@@ -40,7 +43,7 @@ function useSaleReceipt(
   return { id, usdCents, refundableCents: usdCents, note, paidAt, ...seller, ...sale };
 }
 
-export function PaidCharge({ charge, seller, onNewCharge }: PaidChargeProps): ReactNode {
+export function PaidCharge({ charge, seller, onNewCharge, onClose }: PaidChargeProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
@@ -55,14 +58,19 @@ export function PaidCharge({ charge, seller, onNewCharge }: PaidChargeProps): Re
       gradient="paid"
       style={[styles.screen, { paddingTop: insets.top, paddingBottom: Math.max(insets.bottom, 12) }]}
     >
+      {onClose && (
+        <Row style={styles.header}>
+          <IconButton icon={X} tone="onGradient" label={t('common.close')} onPress={onClose} />
+        </Row>
+      )}
       <Column fillsHeight justify="center" gap={useIsCompact() ? 32 : 64}>
         <Column align="center">
           <RingPattern />
-          <Animated.View entering={ZoomIn.duration(MOTION_DURATION_MS)}>
+          <ZoomInView>
             <Circle size={104} color="white">
               <Icon icon={Check} size={52} color="darkGreen" strokeWidth={2.5} />
             </Circle>
-          </Animated.View>
+          </ZoomInView>
         </Column>
         <Column>
           <Text variant="title" role="heading" color="white" align="center">
@@ -86,4 +94,7 @@ export function PaidCharge({ charge, seller, onNewCharge }: PaidChargeProps): Re
   );
 }
 
-const styles = StyleSheet.create({ screen: { flex: 1, paddingHorizontal: SIZES.screenPadding, gap: 12 } });
+const styles = StyleSheet.create({
+  screen: { flex: 1, paddingHorizontal: SIZES.screenPadding, gap: 12 },
+  header: { paddingTop: 6 },
+});

@@ -22,7 +22,6 @@ interface ChargeContext extends ChargeInput {
 export type ChargeEvent =
   | { type: 'create'; request: ChargeRequest }
   | { type: 'update'; charge: Charge }
-  | { type: 'expire' }
   | { type: 'cancel' }
   | { type: 'reset' };
 
@@ -65,7 +64,7 @@ export const chargeMachine = setup({
         onError: { target: 'entering', actions: assign({ error: ({ event }) => event.error }) },
       },
     },
-    // A payment wins in each of these states: it can settle during a cancellation or just after the expiry.
+    // A payment takes precedence in each of these states: it can settle during a cancellation or just after the expiry.
     unpaid: {
       always: { guard: ({ context }) => context.charge?.status === 'paid', target: 'paid' },
       on: { update: { actions: assign({ charge: ({ event }) => event.charge }) } },
@@ -73,7 +72,7 @@ export const chargeMachine = setup({
       states: {
         waiting: {
           always: { guard: ({ context }) => context.charge?.status === 'expired', target: 'expired' },
-          on: { cancel: 'canceling', expire: 'expired' },
+          on: { cancel: 'canceling' },
         },
         canceling: {
           entry: assign({ cancelFailure: null }),

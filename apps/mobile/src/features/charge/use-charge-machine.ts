@@ -3,7 +3,6 @@ import { hasErrorCode } from '@wallet/api';
 import { useMachine } from '@xstate/react';
 import { useEffect } from 'react';
 import type { SnapshotFrom } from 'xstate';
-import { useIsBefore } from '../../api/countdown.ts';
 import { getPollDelayMs, LONG_POLL_TIMEOUT_SECONDS } from '../../api/long-poll.ts';
 import { useApi } from '../../api/use-api.ts';
 import { useRefreshCashierStatus } from '../../session/cashier-mode.ts';
@@ -11,7 +10,7 @@ import { useRefreshLedger } from '../wallet/index.ts';
 import { type ChargeEvent, chargeMachine } from './charge-machine.ts';
 import { useStoredCharge } from './use-stored-charge.ts';
 
-/** Runs `chargeMachine`, and sends it the server's updates and the end of the countdown. */
+/** Runs `chargeMachine`, and sends it the server's updates. */
 export function useChargeMachine(
   walletId: string | undefined,
   terminalId: string | undefined,
@@ -44,13 +43,6 @@ export function useChargeMachine(
       refreshLedger();
     }
   }, [polledCharge, refreshLedger, sendEvent]);
-
-  const isOverdue = !useIsBefore(charge?.expiresAt) && state.matches({ unpaid: 'waiting' });
-  useEffect(() => {
-    if (isOverdue) {
-      sendEvent({ type: 'expire' });
-    }
-  }, [isOverdue, sendEvent]);
 
   const isAccessRevoked = hasErrorCode(pollError ?? error, 'terminal_suspended', 'terminal_removed');
   useEffect(() => {

@@ -14,19 +14,19 @@ export function RefundInvoiceScreen({ navigation, route: { params } }: ScreenPro
   const { describeError } = useErrorMessages();
   const api = useApi();
   const { sale, usdCents } = params;
-  const validation = useMutation({
+  const previewMutation = useMutation({
     mutationFn: (destination: string) => api.previewRefund({ saleId: sale.id, usdCents, destination }),
   });
   return (
     <Scanner
       title={t('refunds.scanTitle')}
       onText={(destination) =>
-        validation.mutate(destination, {
+        previewMutation.mutate(destination, {
           onSuccess: () => navigation.navigate('RefundReview', { ...params, destination }),
         })
       }
-      errorMessage={describeError(validation.error)}
-      isPending={validation.isPending}
+      errorMessage={describeError(previewMutation.error)}
+      isPending={previewMutation.isPending}
     >
       <Banner icon={Zap} tone="primary" message={t('refunds.askForInvoice')} />
     </Scanner>

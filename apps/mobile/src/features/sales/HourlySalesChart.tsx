@@ -7,8 +7,8 @@ import { Text } from '../../ui/Text.tsx';
 import { createThemedStyles } from '../../ui/theme.ts';
 
 /** The hours that the chart always covers. It extends to include any sale outside them. */
-const OPENING_HOUR = 6;
-const CLOSING_HOUR = 18;
+const DEFAULT_START_HOUR = 6;
+const DEFAULT_END_HOUR = 18;
 const CHART_HEIGHT = 64;
 const MIN_BAR_HEIGHT = 8;
 
@@ -16,8 +16,8 @@ const MIN_BAR_HEIGHT = 8;
 function getHourRange(hourlyCents: number[]): { startHour: number; endHour: number } {
   const saleHours = hourlyCents.flatMap((cents, hour) => (cents > 0 ? [hour] : []));
   return {
-    startHour: 2 * Math.floor(Math.min(OPENING_HOUR, ...saleHours) / 2),
-    endHour: 2 * Math.ceil(Math.max(CLOSING_HOUR, ...saleHours.map((hour) => hour + 1)) / 2),
+    startHour: 2 * Math.floor(Math.min(DEFAULT_START_HOUR, ...saleHours) / 2),
+    endHour: 2 * Math.ceil(Math.max(DEFAULT_END_HOUR, ...saleHours.map((hour) => hour + 1)) / 2),
   };
 }
 
@@ -28,7 +28,7 @@ export function HourlySalesChart({ hourlyCents }: { hourlyCents: number[] }): Re
   const { startHour, endHour } = getHourRange(hourlyCents);
   const maxCents = Math.max(...hourlyCents);
   return (
-    <Column gap={6}>
+    <Column aria-hidden gap={6}>
       <Row align="flex-end" gap={endHour - startHour > 16 ? 3 : 6} style={{ height: maxCents > 0 ? CHART_HEIGHT : 16 }}>
         {hourlyCents.slice(startHour, endHour).map((cents, index) => (
           <View

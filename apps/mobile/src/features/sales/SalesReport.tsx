@@ -1,47 +1,20 @@
-import type { Sale, SalesFilter, SalesTotals } from '@wallet/api';
-import { formatAmount } from '@wallet/domain';
+import type { Sale, SalesFilter } from '@wallet/api';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryFallback } from '../../api/QueryFallback.tsx';
-import { Card, Divider } from '../../ui/Card.tsx';
 import { DatedList } from '../../ui/DatedList.tsx';
-import { DetailRow } from '../../ui/DetailRow.tsx';
-import { Column } from '../../ui/layout.tsx';
-import { ListSkeleton } from '../../ui/Skeleton.tsx';
+import { ListSkeleton, Skeleton } from '../../ui/Skeleton.tsx';
 import { StatusView } from '../../ui/StatusView.tsx';
-import { Text } from '../../ui/Text.tsx';
 import { WalletScreen } from '../wallet/index.ts';
-import { formatNetSales, formatSaleCount } from './describe-sale.ts';
 import { useSales, useSalesSummary } from './queries.ts';
 import { SaleRow } from './SaleRow.tsx';
-
-function TotalsCard({ totals }: { totals: SalesTotals }): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <Card style={{ gap: 4 }}>
-      <Column accessible>
-        <Text
-          variant="caption"
-          color="textMuted"
-        >{`${t('transactions.fields.total')} · ${formatSaleCount(totals, t)}`}</Text>
-        <Text variant="hero" shrinksToFit>
-          {formatNetSales(totals)}
-        </Text>
-      </Column>
-      {totals.refundedCents > 0 && (
-        <Column style={{ marginBottom: -8 }}>
-          <Divider />
-          <DetailRow label={t('sales.charged')} value={formatAmount(totals.grossCents, 'USD')} />
-          <DetailRow label={t('sales.refunded')} value={`−${formatAmount(totals.refundedCents, 'USD')}`} />
-        </Column>
-      )}
-    </Card>
-  );
-}
+import { TotalsCard } from './TotalsCard.tsx';
 
 interface SalesReportProps {
   filter: SalesFilter;
+  /** Says what to do if no sale matches `filter`. */
+  emptyDescription: string;
   onOpenSale: (sale: Sale) => void;
   /** Stays above the list. */
   children?: ReactNode;
@@ -51,31 +24,45 @@ function getPaidAt({ paidAt }: Sale): string {
   return paidAt;
 }
 
+function ReportSkeleton(): ReactNode {
+  return (
+    <>
+      <Skeleton width="100%" height={96} color="surface" />
+      <ListSkeleton rowCount={4} />
+    </>
+  );
+}
+
 /** The screen with the totals and the list of the sales that match `filter`. */
-export function SalesReport({ filter, onOpenSale, children }: SalesReportProps): ReactNode {
+export function SalesReport({ filter, emptyDescription, onOpenSale, children }: SalesReportProps): ReactNode {
   const { t } = useTranslation();
-  const { sales, query } = useSales(filter);
+  const { sales, query: salesQuery } = useSales(filter);
   const summaryQuery = useSalesSummary(filter);
   const { data: summary } = summaryQuery;
 
+  function refetchReport(): Promise<unknown> {
+    return Promise.all([salesQuery.refetch(), summaryQuery.refetch()]);
+  }
+
   function renderContent(): ReactNode {
     if (!sales || !summary) {
-      return <QueryFallback query={sales ? summaryQuery : query} skeleton={<ListSkeleton rowCount={7} />} />;
+      const { error, isPaused } = sales ? summaryQuery : salesQuery;
+      return <QueryFallback query={{ error, isPaused, refetch: refetchReport }} skeleton={<ReportSkeleton />} />;
     }
     if (sales.length === 0) {
       return (
         <>
-          {summary.refundedCents > 0 && <TotalsCard totals={summary} />}
-          <StatusView icon={ReceiptText} title={t('sales.emptyTitle')} description={t('sales.emptyDescription')} />
+          {summary.refundedCents > 0 && <TotalsCard summary={summary} />}
+          <StatusView icon={ReceiptText} title={t('sales.emptyTitle')} description={emptyDescription} />
         </>
       );
     }
     return (
       <DatedList
         items={sales}
-        query={query}
+        query={salesQuery}
         getTimestamp={getPaidAt}
-        header={<TotalsCard totals={summary} />}
+        header={<TotalsCard summary={summary} />}
         renderRow={(sale, timeLabel) => <SaleRow sale={sale} timeLabel={timeLabel} onPress={() => onOpenSale(sale)} />}
       />
     );

@@ -20,6 +20,7 @@ export function SalesScreen({ navigation, route: { params: filters } }: ScreenPr
   return (
     <SalesReport
       filter={toSalesFilter(filters, useStartOfToday())}
+      emptyDescription={t('sales.emptyDescription')}
       onOpenSale={(sale) => navigation.navigate('SaleDetail', { sale })}
     >
       <ChipRow>

@@ -23,7 +23,7 @@ export function TodaySalesCard(): ReactNode {
   const saleCount = summary && formatSaleCount(summary, t);
   const fallback =
     isPaused || isError ? (
-      <Text color="textMuted">{t('common.offlineDescription')}</Text>
+      <Text color="textMuted">{t(isPaused ? 'common.offlineDescription' : 'common.loadFailed')}</Text>
     ) : (
       <Skeleton width="100%" height={120} />
     );

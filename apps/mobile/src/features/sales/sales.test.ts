@@ -1,14 +1,15 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { stubRoute } from '../../../test/api-stub.ts';
+import { buildErrorResponse, stubRoute } from '../../../test/api-stub.ts';
 import { findButton, pickDate, pressControl } from '../../../test/app-driver.tsx';
 import { buildSale, buildSalesSummary, openBusinessTab } from '../../../test/business-stubs.ts';
 import { buildPage } from '../../../test/records.ts';
 
+/** Returns the stub of the route that lists the sales. */
 async function openSales() {
   const listSales = stubRoute('GET', '/sales', () => buildPage([buildSale()]));
   await openBusinessTab();
   await pressControl('Today’s sales, $7.25, 1 sale');
-  return (expectedQuery) => waitFor(() => expect(listSales.mock.lastCall[0].query).toMatchObject(expectedQuery));
+  return listSales;
 }
 
 async function applyFirstDay(date) {
@@ -42,20 +43,37 @@ it.each([
   ['Terminal', 'Counter, 1 sale, $7.25', { terminalId: 'terminal-id' }],
   ['Cashier', 'Sofía, 1 sale, $7.25', { cashierId: 'cashier-id' }],
 ])('filters by "%s" and "%s"', async (chipName, optionName, expectedQuery) => {
-  const expectQuery = await openSales();
+  const listSales = await openSales();
 
   await pressControl(chipName);
   await pressControl(optionName);
 
-  await expectQuery(expectedQuery);
+  await waitFor(() => expect(listSales.mock.lastCall[0].query).toMatchObject(expectedQuery));
 });
 
 it('filters by a date range from the calendar', async () => {
-  const expectQuery = await openSales();
+  const listSales = await openSales();
 
   await applyFirstDay('2024-06-03');
 
-  await expectQuery({ fromDate: '2024-06-03', toDate: '2024-06-10' });
+  await waitFor(() =>
+    expect(listSales.mock.lastCall[0].query).toMatchObject({ fromDate: '2024-06-03', toDate: '2024-06-10' }),
+  );
+});
+
+it('loads both the sales and their totals at one retry', async () => {
+  await openBusinessTab();
+  await findButton('Today’s sales, $7.25, 1 sale');
+  stubRoute('GET', '/sales', () => buildErrorResponse('rate_limited'));
+  stubRoute('GET', '/sales/summary', () => buildErrorResponse('rate_limited'));
+  await pressControl(/^Today’s sales/);
+  await findButton('Try again');
+  stubRoute('GET', '/sales', () => buildPage([buildSale()]));
+  stubRoute('GET', '/sales/summary', () => buildSalesSummary());
+
+  await pressControl('Try again');
+
+  expect(await screen.findByText('Total · 1 sale')).toBeOnTheScreen();
 });
 
 it('rejects a date range that is too long', async () => {

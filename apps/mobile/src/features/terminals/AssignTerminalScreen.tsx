@@ -29,13 +29,14 @@ export function AssignTerminalScreen({ navigation, route }: ScreenProps<'AssignT
     resolver: buildResolver(employeeSchema),
   });
   const saving = useTerminalMutation((form: EmployeeForm) => api.updateTerminal(id, form));
+  const submitForm = handleSubmit((form) => saving.mutate(form));
   useScreenTitle(name);
   return (
     <SettingsForm
       saving={saving}
       isDirty={formState.isDirty}
       submitLabel={t('terminals.sendInvite')}
-      onSubmit={handleSubmit((form) => saving.mutate(form))}
+      onSubmit={submitForm}
       onSaved={() => navigation.goBack()}
     >
       <Heading title={t('terminals.assignTitle')} description={t('terminals.assignDescription')} />
@@ -49,9 +50,8 @@ export function AssignTerminalScreen({ navigation, route }: ScreenProps<'AssignT
         autoCapitalize="words"
         autoComplete="off"
         autoCorrect={false}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('employeePhone')}
+        autoFocus
+        onNext={() => setFocus('employeePhone')}
       />
       <FormField
         control={control}
@@ -60,7 +60,8 @@ export function AssignTerminalScreen({ navigation, route }: ScreenProps<'AssignT
         placeholder="7000 0000"
         autoComplete="off"
         inputMode="tel"
-        returnKeyType="done"
+        returnKeyType="send"
+        onSubmitEditing={() => void submitForm()}
       />
     </SettingsForm>
   );

@@ -11,7 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/use-api.ts';
 import { useDevice } from '../../device/device-services.ts';
 import { useErrorMessages } from '../../i18n/use-error-messages.ts';
-import { type ScreenProps, useAppNavigation } from '../../routes/index.ts';
+import type { ScreenProps } from '../../routes/index.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Column } from '../../ui/layout.tsx';
 import { Menu, MenuLink } from '../../ui/Menu.tsx';
@@ -19,18 +19,44 @@ import { ErrorMessage } from '../../ui/messages.tsx';
 import { Sheet } from '../../ui/Sheet.tsx';
 import { TodaySalesLink } from '../sales/index.ts';
 import { useTerminalMutation, useTerminals } from './queries.ts';
-import { TerminalBadge } from './TerminalRow.tsx';
+import { TerminalBadge } from './TerminalBadge.tsx';
 
-function TerminalActions({ terminal }: { terminal: Terminal }): ReactNode {
+/** Sends one more SMS invite. A second press sends none, since a phone can receive only a few each day. */
+function ResendInviteLink({ terminal: { id, employeeName, employeePhone } }: { terminal: Terminal }): ReactNode {
   const { t } = useTranslation();
   const api = useApi();
+  const { mutate, isPending, isSuccess, error } = useTerminalMutation(() =>
+    api.updateTerminal(id, { employeePhone, employeeName }),
+  );
+  return (
+    <>
+      <MenuLink
+        icon={isSuccess ? Check : Send}
+        label={t(isSuccess ? 'terminals.inviteSent' : 'terminals.resendInvite')}
+        onPress={() => !isPending && !isSuccess && mutate(undefined)}
+      />
+      <ErrorMessage message={useErrorMessages().describeError(error)} />
+    </>
+  );
+}
+
+export function TerminalActionsScreen({ navigation, route: { params } }: ScreenProps<'TerminalActions'>): ReactNode {
+  const { t } = useTranslation();
+  const { describeError } = useErrorMessages();
+  const api = useApi();
   const { alerts } = useDevice();
-  const navigation = useAppNavigation();
+  // A removed terminal leaves the list before its sheet has closed.
+  const terminal = useTerminals().data?.find(({ id }) => id === params.terminal.id) ?? params.terminal;
   const { id, name, status, employeeName, employeePhone } = terminal;
-  const update = useTerminalMutation((changes: TerminalUpdate) => api.updateTerminal(id, changes));
-  const pendingStatus = update.isPending ? update.variables.status : undefined;
-  const isInviteResent = update.isSuccess && 'employeePhone' in update.variables;
+  const statusMutation = useTerminalMutation((nextStatus: TerminalUpdate['status']) =>
+    api.updateTerminal(id, { status: nextStatus }),
+  );
+  const pendingStatus = statusMutation.isPending ? statusMutation.variables : undefined;
   const isSuspended = status === 'suspended';
+
+  function openAssignment(): void {
+    navigation.replace('AssignTerminal', { terminal });
+  }
 
   async function confirmRemoval(): Promise<void> {
     const isConfirmed = await alerts.requestConfirmation({
@@ -40,7 +66,7 @@ function TerminalActions({ terminal }: { terminal: Terminal }): ReactNode {
       cancelLabel: t('common.cancel'),
     });
     if (isConfirmed) {
-      update.mutate({ status: 'removed' }, { onSuccess: () => navigation.goBack() });
+      statusMutation.mutate('removed', { onSuccess: () => navigation.goBack() });
     }
   }
 
@@ -52,18 +78,14 @@ function TerminalActions({ terminal }: { terminal: Terminal }): ReactNode {
     >
       <Menu>
         <TodaySalesLink terminalId={id} onPress={() => navigation.replace('Sales', { terminal: { id, name } })} />
-        {status === 'invited' && (
+        {status === 'invited' && <ResendInviteLink terminal={terminal} />}
+        {status !== 'unassigned' && (
           <MenuLink
-            icon={isInviteResent ? Check : Send}
-            label={t(isInviteResent ? 'terminals.inviteSent' : 'terminals.resendInvite')}
-            onPress={() => update.mutate({ employeePhone, employeeName })}
+            icon={UserRound}
+            label={t(employeePhone ? 'terminals.reassign' : 'terminals.assign')}
+            onPress={openAssignment}
           />
         )}
-        <MenuLink
-          icon={UserRound}
-          label={t(employeePhone ? 'terminals.reassign' : 'terminals.assign')}
-          onPress={() => navigation.replace('AssignTerminal', { terminal })}
-        />
         <MenuLink
           icon={Pencil}
           label={t('terminals.rename')}
@@ -71,14 +93,18 @@ function TerminalActions({ terminal }: { terminal: Terminal }): ReactNode {
         />
       </Menu>
       <Column gap={4}>
-        <ErrorMessage message={useErrorMessages().describeError(update.error)} />
-        <Button
-          variant={isSuspended ? 'primary' : 'secondary'}
-          icon={isSuspended ? Play : Pause}
-          label={t(isSuspended ? 'terminals.reactivate' : 'terminals.suspend')}
-          onPress={() => update.mutate({ status: isSuspended ? 'active' : 'suspended' })}
-          isBusy={pendingStatus === 'active' || pendingStatus === 'suspended'}
-        />
+        <ErrorMessage message={describeError(statusMutation.error)} />
+        {status === 'unassigned' ? (
+          <Button icon={UserRound} label={t('terminals.assign')} onPress={openAssignment} />
+        ) : (
+          <Button
+            variant={isSuspended ? 'primary' : 'secondary'}
+            icon={isSuspended ? Play : Pause}
+            label={t(isSuspended ? 'terminals.reactivate' : 'terminals.suspend')}
+            onPress={() => statusMutation.mutate(isSuspended ? 'active' : 'suspended')}
+            isBusy={pendingStatus === 'active' || pendingStatus === 'suspended'}
+          />
+        )}
         <Button
           variant="dangerLink"
           label={t('terminals.remove')}
@@ -88,10 +114,4 @@ function TerminalActions({ terminal }: { terminal: Terminal }): ReactNode {
       </Column>
     </Sheet>
   );
-}
-
-export function TerminalActionsScreen({ route }: ScreenProps<'TerminalActions'>): ReactNode {
-  const { terminal } = route.params;
-  // A removed terminal leaves the list before its sheet has closed.
-  return <TerminalActions terminal={useTerminals().data?.find(({ id }) => id === terminal.id) ?? terminal} />;
 }

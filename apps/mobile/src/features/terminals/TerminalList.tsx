@@ -1,12 +1,15 @@
 import type { Terminal } from '@wallet/api';
 import { formatPhone } from '@wallet/domain';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../routes/index.ts';
 import { useMaskAmount } from '../../state/use-mask-amount.ts';
+import { IconCircle } from '../../ui/IconCircle.tsx';
 import { Column } from '../../ui/layout.tsx';
+import { ListRow } from '../../ui/ListRow.tsx';
 import { formatNetSales, useTodaySummary } from '../sales/index.ts';
-import { TerminalRow } from './TerminalRow.tsx';
+import { TerminalBadge } from './TerminalBadge.tsx';
 
 /** The owner's terminals, each with its employee and its net sales of today. */
 export function TerminalList({ terminals }: { terminals: Terminal[] }): ReactNode {
@@ -24,10 +27,13 @@ export function TerminalList({ terminals }: { terminals: Terminal[] }): ReactNod
   return (
     <Column>
       {terminals.map((terminal) => (
-        <TerminalRow
+        <ListRow
           key={terminal.id}
-          terminal={terminal}
+          leading={<IconCircle icon={Smartphone} />}
+          title={terminal.name}
           subtitle={describeTerminal(terminal)}
+          trailing={<TerminalBadge status={terminal.status} />}
+          trailingLabel={t(`terminals.statuses.${terminal.status}`)}
           onPress={() => navigation.navigate('TerminalActions', { terminal })}
         />
       ))}

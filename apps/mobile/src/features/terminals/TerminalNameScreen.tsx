@@ -26,12 +26,13 @@ export function TerminalNameScreen({ navigation, route }: ScreenProps<'TerminalN
   const saving = useTerminalMutation((form: TerminalRequest) =>
     terminal ? api.updateTerminal(terminal.id, form) : api.createTerminal(form),
   );
+  const submitForm = handleSubmit((form) => saving.mutate(form));
   return (
     <SettingsForm
       saving={saving}
       isDirty={formState.isDirty}
       submitLabel={t(terminal ? 'common.save' : 'common.continue')}
-      onSubmit={handleSubmit((form) => saving.mutate(form))}
+      onSubmit={submitForm}
       onSaved={(savedTerminal) =>
         terminal ? navigation.goBack() : navigation.replace('AssignTerminal', { terminal: savedTerminal })
       }
@@ -48,6 +49,7 @@ export function TerminalNameScreen({ navigation, route }: ScreenProps<'TerminalN
         autoFocus
         autoComplete="off"
         returnKeyType="done"
+        onSubmitEditing={() => void submitForm()}
       />
     </SettingsForm>
   );

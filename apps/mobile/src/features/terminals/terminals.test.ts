@@ -4,14 +4,15 @@ import { fillField, findButton, pressControl } from '../../../test/app-driver.ts
 import { openBusinessTab, TERMINAL } from '../../../test/business-stubs.ts';
 import { buildPage } from '../../../test/records.ts';
 
-async function openTerminalActions() {
+async function openTerminalActions(terminalFields) {
+  stubRoute('GET', '/terminals', () => buildPage([{ ...TERMINAL, ...terminalFields }]));
   const updateTerminal = stubRoute('PATCH', '/terminals/terminal-id', ({ body }) => {
-    const terminal = { ...TERMINAL, ...body };
+    const terminal = { ...TERMINAL, ...terminalFields, ...body };
     stubRoute('GET', '/terminals', () => buildPage(terminal.status === 'removed' ? [] : [terminal]));
     return terminal;
   });
   const app = await openBusinessTab();
-  await pressControl('Counter, Sofía · $7.25 today, Active');
+  await pressControl(/^Counter, /);
   return { ...app, updateTerminal };
 }
 
@@ -33,6 +34,23 @@ it('reassigns a terminal by name and phone', async () => {
 
   await findButton(/^Counter, Diego/);
   expect(updateTerminal.mock.lastCall[0].body).toEqual({ employeeName: 'Diego', employeePhone: '+50370123456' });
+});
+
+it('sends an invite again only once', async () => {
+  const { updateTerminal } = await openTerminalActions({ status: 'invited' });
+  await pressControl('Send invite again');
+
+  await pressControl('Invite sent');
+
+  await findButton('Invite sent');
+  expect(updateTerminal).toHaveBeenCalledTimes(1);
+});
+
+it('offers an assignment instead of a suspension for an unassigned terminal', async () => {
+  await openTerminalActions({ status: 'unassigned', employeeName: null, employeePhone: null });
+
+  await findButton('Assign an employee');
+  expect(screen.queryByLabelText('Suspend terminal')).toBeNull();
 });
 
 it('removes a terminal', async () => {

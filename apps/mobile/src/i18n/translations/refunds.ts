@@ -15,7 +15,7 @@ export const en = {
   conversion: 'To cover it, we’ll convert {{input}} of the business’s dollars to {{output}}, with no fee.',
   confirm: 'Refund {{amount}}',
   authorize: 'To refund {{amount}}',
-  authorizeWithConversion: 'To refund {{amount}}, converting {{cost}} of the business’s dollars',
+  authorizeWithConversion: 'To refund {{amount}}, converting {{convertedAmount}} of the business’s dollars',
   toName: 'Refund to {{name}}',
   fromName: 'Refund from {{name}}',
 };
@@ -37,7 +37,7 @@ export const es: typeof en = {
   conversion: 'Para cubrirlo, convertiremos {{input}} del negocio a {{output}}, sin comisión.',
   confirm: 'Reembolsar {{amount}}',
   authorize: 'Para reembolsar {{amount}}',
-  authorizeWithConversion: 'Para reembolsar {{amount}}, convirtiendo {{cost}} del negocio',
+  authorizeWithConversion: 'Para reembolsar {{amount}}, convirtiendo {{convertedAmount}} del negocio',
   toName: 'Reembolso a {{name}}',
   fromName: 'Reembolso de {{name}}',
 };

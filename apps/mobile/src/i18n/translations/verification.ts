@@ -24,10 +24,11 @@ export const en = {
   },
   rejectionReasons: {
     unreadablePhoto: 'The photo of the tax ID card wasn’t clear enough to read.',
-    detailsMismatch: 'The legal name or tax ID didn’t match the card. Correct them in the business settings first.',
+    detailsMismatch: 'The legal name or tax ID didn’t match the card. Correct them before you send another photo.',
     notOwner: 'We couldn’t confirm that you own or represent this business.',
     duplicateTaxId: 'Another verified business already uses this tax ID.',
   },
+  correctDetails: 'Correct the details',
   limitTitle: 'Its own daily limit',
   limitDescription: 'Withdraw up to {{limit}} a day.',
   bankTitle: 'Its own bank accounts',
@@ -60,11 +61,11 @@ export const es: typeof en = {
   },
   rejectionReasons: {
     unreadablePhoto: 'La foto de la tarjeta de NIT no se leía bien.',
-    detailsMismatch:
-      'La razón social o el NIT no coinciden con la tarjeta. Corrígelos primero en los ajustes del negocio.',
+    detailsMismatch: 'La razón social o el NIT no coinciden con la tarjeta. Corrígelos antes de enviar otra foto.',
     notOwner: 'No pudimos confirmar que este negocio es tuyo o que lo representas.',
     duplicateTaxId: 'Otro negocio verificado ya usa este NIT.',
   },
+  correctDetails: 'Corregir los datos',
   limitTitle: 'Su propio límite diario',
   limitDescription: 'Retira hasta {{limit}} al día.',
   bankTitle: 'Sus propias cuentas',
