@@ -59,6 +59,8 @@ export function createInvoiceListener({ databaseUrl, logger }: Context): Invoice
     },
     async close() {
       isClosed = true;
+      // Ending a connection that is still opening would fail the requests that wait for it.
+      await Promise.allSettled([connection?.listening]);
       notifyAllSubscribers();
       await connection?.client.end();
     },
