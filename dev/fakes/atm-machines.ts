@@ -4,8 +4,8 @@ import { issueAtmCredential } from '@wallet/server/auth/atm-credentials.ts';
 import type { Context } from '@wallet/server/context.ts';
 import {
   claimCashCode,
-  createAtm,
-  listAtmFleet,
+  insertAtm,
+  listAtmRecords,
   recordHeartbeat,
   reportClaim,
 } from '@wallet/server/features/atms/index.ts';
@@ -23,14 +23,14 @@ export async function installAtm(
   context: Context,
   { cashAvailable = true, ...site }: Partial<AtmSite & AtmHeartbeat> = {},
 ): Promise<{ id: string; credential: string }> {
-  const id = await createAtm(context.database, { ...DEFAULT_SITE, ...site });
+  const id = await insertAtm(context.database, { ...DEFAULT_SITE, ...site });
   await recordHeartbeat(context, id, { cashAvailable });
   return { id, credential: await issueAtmCredential(context.database, id) };
 }
 
 /** Repeats every machine's last heartbeat, which keeps it in service. */
 export async function sendAtmHeartbeats(context: Context): Promise<void> {
-  const atms = await listAtmFleet(context.database);
+  const atms = await listAtmRecords(context.database);
   for (const { id, cashAvailable } of atms) {
     await recordHeartbeat(context, id, { cashAvailable });
   }

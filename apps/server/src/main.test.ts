@@ -4,6 +4,7 @@ import { request } from 'node:http';
 import { createInterface } from 'node:readline';
 import { createTemporaryDatabase, dropDatabase } from '@wallet/dev/database/manage-databases.ts';
 import { expect, inject, it, onTestFinished } from 'vitest';
+import { buildChildEnvironment } from '../test/child-environment.ts';
 import { buildProductionVariables } from '../test/production-variables.ts';
 import { waitUntil } from '../test/wait-until.ts';
 
@@ -19,10 +20,9 @@ const DEFAULT_VARIABLES = {
 async function startProductionServer(variables, { isDatabaseEmpty = false } = {}) {
   const databaseUrl = await createTemporaryDatabase(isDatabaseEmpty ? undefined : inject('templateUrl'));
   const subprocess = spawn(process.execPath, [`${import.meta.dirname}/main.ts`], {
-    env: {
-      ...process.env,
-      ...buildProductionVariables({ ...DEFAULT_VARIABLES, DATABASE_URL: databaseUrl, ...variables }),
-    },
+    env: buildChildEnvironment(
+      buildProductionVariables({ ...DEFAULT_VARIABLES, DATABASE_URL: databaseUrl, ...variables }),
+    ),
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exit = once(subprocess, 'exit');
@@ -43,20 +43,20 @@ async function startProductionServer(variables, { isDatabaseEmpty = false } = {}
   }
 }
 
-it('serves the API from an empty database', async () => {
-  const { url } = await startProductionServer({}, { isDatabaseEmpty: true });
-
-  const response = await fetch(`${url}/rates/history`);
-
-  expect(await response.json()).toEqual({ items: [], nextCursor: null, isStale: true });
-});
-
 it('exits with code 0 on SIGTERM', async () => {
   const { subprocess, exit } = await startProductionServer();
 
   subprocess.kill('SIGTERM');
 
   expect(await exit).toEqual([0, null]);
+});
+
+it('serves the API from an empty database', async () => {
+  const { url } = await startProductionServer({}, { isDatabaseEmpty: true });
+
+  const response = await fetch(`${url}/rates/history`);
+
+  expect(await response.json()).toEqual({ items: [], nextCursor: null, isStale: true });
 });
 
 it('opens no API port in the role worker', async () => {

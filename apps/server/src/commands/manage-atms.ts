@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { systemClock } from '../clock.ts';
 import type { Database } from '../database/create-database.ts';
 import { exitWithError } from '../exit-with-error.ts';
-import { addAtm, issueCredential, listAtmFleet, revokeCredential } from '../features/atms/index.ts';
+import { addAtm, issueCredential, listAtmRecords, revokeCredential } from '../features/atms/index.ts';
 import { COMMAND_ACTOR } from '../features/audit/index.ts';
 import { openDatabase } from './open-database.ts';
 
@@ -27,7 +27,7 @@ async function runCommand(database: Database, [command, ...values]: string[]): P
   const context = { database, clock: systemClock };
   switch (command) {
     case 'list':
-      return console.table(await listAtmFleet(database), [
+      return console.table(await listAtmRecords(database), [
         'id',
         'name',
         'hasCredential',

@@ -3,7 +3,8 @@ import { crc32 } from 'node:zlib';
 import { generatePhone } from '@wallet/dev/sample-data/identity.ts';
 import { SAMPLE_PIN } from '@wallet/dev/sample-data/sample-pin.ts';
 import * as fc from 'fast-check';
-import { afterEach, beforeAll, describe, expect, it } from 'vitest';
+import { sql } from 'kysely';
+import { expect, it } from 'vitest';
 import { TOKEN_FACTORIES } from '../../test/credentials.ts';
 import { listRoutes } from '../../test/protected-routes.ts';
 import { listRequestFields, replaceField } from '../../test/request-fields.ts';
@@ -71,36 +72,37 @@ const routes = (await listRoutes())
   .map((route) => ({ ...route, fields: listRequestFields(route) }))
   .filter(({ fields }) => fields.length > 0);
 
-// A pause or a rate limit would refuse later values before they reach the code under test.
-afterEach(async () => {
-  await testContext.database.deleteFrom('pauses').execute();
-  await testContext.database.deleteFrom('rateLimits').execute();
-});
+/** A pause or a rate limit would refuse later values before they reach the code under test. */
+function removeRestrictions() {
+  return sql`delete from pauses; delete from rate_limits`.execute(testContext.database);
+}
 
 function listBoundaryValues({ enum: options, format, type }) {
   return options ? [] : (BOUNDARY_VALUES[format] ?? BOUNDARY_VALUES[type] ?? []);
 }
 
-describe.each(routes.map((route) => [route.name, route]))('%s', (name, route) => {
-  let token;
-  beforeAll(async () => {
-    token = await createToken(route.config);
+function assertNoServerError(route, token, { path, jsonSchema }) {
+  const property = fc.asyncProperty(hostileValues, async (value) => {
+    const request = replaceField({ token, ...(await buildBaseRequest(route)) }, path, value);
+
+    const { status, code } = await sendToRoute(route.name, request);
+
+    expect(status, `path=${path} caused code=${code}`).toBeLessThan(500);
+    expect(['invalid_session', 'pin_required', 'account_locked'], `path=${path} ended the access`).not.toContain(code);
   });
 
-  it.each(route.fields)('has no server error for any value of $path', ({ path, jsonSchema }) => {
-    const property = fc.asyncProperty(hostileValues, async (value) => {
-      const request = replaceField({ token, ...(await buildBaseRequest(route)) }, path, value);
+  const examples = listBoundaryValues(jsonSchema).map((value) => [value]);
+  const numRuns = examples.length + RANDOM_RUNS_PER_FIELD;
+  return fc.assert(property, { seed: crc32(route.name + path), examples, numRuns, endOnFailure: true });
+}
 
-      const { status, code } = await sendToRoute(name, request);
+it.each(routes.map((route) => [route.name, route]))('%s has no server error for any value', async (_name, route) => {
+  const token = await createToken(route.config);
 
-      expect(status, code).toBeLessThan(500);
-      expect(['invalid_session', 'pin_required', 'account_locked'], 'the caller lost access').not.toContain(code);
-    });
-
-    const examples = listBoundaryValues(jsonSchema).map((value) => [value]);
-    const numRuns = examples.length + RANDOM_RUNS_PER_FIELD;
-    return fc.assert(property, { seed: crc32(name + path), examples, numRuns, endOnFailure: true });
-  });
+  for (const field of route.fields) {
+    await assertNoServerError(route, token, field);
+    await removeRestrictions();
+  }
 });
 
 it.each([

@@ -3,7 +3,7 @@ import type { Language } from '@wallet/domain';
 import type { Context } from '../../context.ts';
 import type { DbTransaction } from '../../database/create-database.ts';
 import { ApiError } from '../../http/api-error.ts';
-import { createAtm, loadAtmsByName, lockAtmNames } from '../atms/index.ts';
+import { insertAtm, loadAtmsByName, lockAtmNames } from '../atms/index.ts';
 import { type Actor, executeAudited, recordAuditEvent } from '../audit/index.ts';
 import { planImport, type PlannedRow } from './plan-import.ts';
 import { readAtmFile } from './read-atm-file.ts';
@@ -31,7 +31,7 @@ async function applyRow(
     await dbTransaction.updateTable('atms').set(site).where('id', '=', atmId).execute();
     await recordAuditEvent(dbTransaction, actor, { action: 'atm.update', targetId: atmId, details: site, createdAt });
   } else {
-    const targetId = await createAtm(dbTransaction, site);
+    const targetId = await insertAtm(dbTransaction, site);
     await recordAuditEvent(dbTransaction, actor, { action: 'atm.create', targetId, details: site, createdAt });
   }
 }

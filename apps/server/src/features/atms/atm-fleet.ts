@@ -9,7 +9,7 @@ import type { Database, DbTransaction } from '../../database/create-database.ts'
 import { ApiError } from '../../http/api-error.ts';
 import { buildPage, DEFAULT_PAGE_SIZE } from '../../http/build-page.ts';
 import { type Actor, executeAudited, recordAuditEvent } from '../audit/index.ts';
-import { type AtmRow, createAtm, toAtm } from './atms.ts';
+import { type AtmRow, insertAtm, toAtm } from './atms.ts';
 
 type FleetContext = Pick<Context, 'database' | 'clock'>;
 
@@ -64,7 +64,7 @@ async function assertNameAvailable(dbTransaction: DbTransaction, name: string, a
 export function addAtm({ database, clock }: FleetContext, actor: Actor, site: AtmSite): Promise<FleetAtm> {
   return database.transaction().execute(async (dbTransaction) => {
     await assertNameAvailable(dbTransaction, site.name);
-    const id = await createAtm(dbTransaction, site);
+    const id = await insertAtm(dbTransaction, site);
     const createdAt = clock.getNow();
     await recordAuditEvent(dbTransaction, actor, { action: 'atm.create', targetId: id, details: site, createdAt });
     return getFleetAtm(dbTransaction, id, createdAt);

@@ -16,7 +16,7 @@ export function toAtm({ id, name, address, lat, lng, hours, cashAvailable, lastH
 }
 
 /** Registers a machine and returns its id. Users see it once it has a credential. */
-export async function createAtm(database: Database, site: AtmSite): Promise<string> {
+export async function insertAtm(database: Database, site: AtmSite): Promise<string> {
   const { id } = await database.insertInto('atms').values(site).returning('id').executeTakeFirstOrThrow();
   return id;
 }
@@ -32,8 +32,8 @@ export async function listAtms({ database, clock }: Context): Promise<Atm[]> {
   return rows.map((row) => toAtm(row, clock.getNow()));
 }
 
-/** Returns every machine for an operator, including those without a credential. */
-export async function listAtmFleet(
+/** Returns every machine, including those without a credential, for the command line. */
+export async function listAtmRecords(
   database: Database,
 ): Promise<(Omit<AtmRow, 'credentialHash'> & { hasCredential: boolean })[]> {
   const rows = await database.selectFrom('atms').selectAll().orderBy('name').execute();

@@ -1,5 +1,5 @@
 export { addAtm, issueCredential, loadAtmsByName, lockAtmNames, revokeCredential } from './atm-fleet.ts';
-export { type AtmRow, createAtm, listAtmFleet, listAtms, recordHeartbeat } from './atms.ts';
+export { type AtmRow, insertAtm, listAtmRecords, listAtms, recordHeartbeat } from './atms.ts';
 export { claimCashCode } from './claim-cash-code.ts';
 export { CASH_CODE_WORK } from './close-cash-code.ts';
 export { registerAtmFleetRoutes } from './console-routes.ts';
