@@ -1,4 +1,5 @@
 import { TEXT_VARIANTS } from '@wallet/mobile/src/ui/tokens.ts';
+import { Dimensions } from 'react-native';
 
 // react-native-web ignores the system text size, `maxFontSizeMultiplier` and `adjustsFontSizeToFit`.
 
@@ -35,7 +36,22 @@ function shrinkOverflowingText(): void {
   }
 }
 
+function getFontScale(): number {
+  return Number(document.documentElement.style.getPropertyValue('--font-scale') || 1);
+}
+
+/** Makes `useWindowDimensions` return `--font-scale`. This listener is the first, so the app's listeners see its value. */
+function reportFontScale(): void {
+  Dimensions.addEventListener('change', (dimensions) => (dimensions.window.fontScale = getFontScale()));
+  window.addEventListener('resize', () => {
+    if (Dimensions.get('window').fontScale !== getFontScale()) {
+      window.visualViewport?.dispatchEvent(new Event('resize'));
+    }
+  });
+}
+
 export function emulateTextSizing(): void {
+  reportFontScale();
   document.head.append(Object.assign(document.createElement('style'), { textContent: buildScalingRules() }));
   new MutationObserver(shrinkOverflowingText).observe(document.body, {
     subtree: true,

@@ -1,8 +1,9 @@
 import type { ColorName } from '@wallet/presentation';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Column } from './layout.tsx';
+import { Column, Row } from './layout.tsx';
 import { Text } from './Text.tsx';
+import { useHasLargeText } from './theme.ts';
 import { SIZES } from './tokens.ts';
 import { Touchable } from './Touchable.tsx';
 
@@ -12,7 +13,7 @@ interface ListRowProps {
   subtitle?: string;
   subtitleColor?: ColorName;
   trailing?: ReactNode;
-  /** Describes `trailing` in the row's accessible name. */
+  /** Describes a `trailing` that has text, in the row's accessible name. Large text moves it below the subtitle. */
   trailingLabel?: string;
   onPress?: () => void;
 }
@@ -27,6 +28,7 @@ export function ListRow({
   trailingLabel,
   onPress,
 }: ListRowProps): ReactNode {
+  const isStacked = useHasLargeText() && trailingLabel !== undefined;
   const content = (
     <>
       {leading}
@@ -37,8 +39,9 @@ export function ListRow({
             {subtitle}
           </Text>
         )}
+        {isStacked && <Row style={styles.stackedTrailing}>{trailing}</Row>}
       </Column>
-      {trailing}
+      {!isStacked && trailing}
     </>
   );
   return onPress ? (
@@ -52,4 +55,5 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: { minHeight: SIZES.rowHeight, paddingVertical: 8, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  stackedTrailing: { paddingTop: 4 },
 });

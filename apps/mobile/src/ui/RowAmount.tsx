@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column } from './layout.tsx';
 import { Text } from './Text.tsx';
+import { useHasLargeText } from './theme.ts';
 
 interface RowAmountProps {
   amount: string;
@@ -11,15 +12,17 @@ interface RowAmountProps {
   isStruck?: boolean;
 }
 
-/** The amounts at the end of a `ListRow`. */
+/** The amounts at the end of a `ListRow`, or with large text below its subtitle. */
 export function RowAmount({ amount, secondaryAmount, isIncoming, isStruck }: RowAmountProps): ReactNode {
   const color = isIncoming ? 'success' : 'text';
+  const hasLargeText = useHasLargeText();
+  const align = hasLargeText ? undefined : 'right';
   return (
-    <Column style={styles.amounts}>
+    <Column style={hasLargeText ? styles.belowSubtitle : styles.atEnd}>
       <Text
         weight="semibold"
         color={isStruck ? 'textMuted' : color}
-        align="right"
+        align={align}
         isTabular
         shrinksToFit
         style={isStruck && styles.struck}
@@ -27,7 +30,7 @@ export function RowAmount({ amount, secondaryAmount, isIncoming, isStruck }: Row
         {amount}
       </Text>
       {Boolean(secondaryAmount) && (
-        <Text variant="caption" color="textMuted" align="right" isTabular shrinksToFit>
+        <Text variant="caption" color="textMuted" align={align} isTabular shrinksToFit>
           {secondaryAmount}
         </Text>
       )}
@@ -35,4 +38,8 @@ export function RowAmount({ amount, secondaryAmount, isIncoming, isStruck }: Row
   );
 }
 
-const styles = StyleSheet.create({ amounts: { maxWidth: '36%' }, struck: { textDecorationLine: 'line-through' } });
+const styles = StyleSheet.create({
+  atEnd: { maxWidth: '36%' },
+  belowSubtitle: { flex: 1 },
+  struck: { textDecorationLine: 'line-through' },
+});

@@ -30,17 +30,13 @@ export function Sheet({ title, subtitle, badge, children }: SheetProps): ReactNo
       contentContainerStyle={[styles.content, { paddingBottom: Math.max(insets.bottom, SIZES.screenPadding) }]}
     >
       <Column>
-        <Row gap={12}>
-          <Text variant="subtitle" role="heading" numberOfLines={2} style={{ flex: 1 }}>
+        <Row wraps justify="space-between" style={styles.titleRow}>
+          <Text variant="subtitle" role="heading" style={styles.title}>
             {title}
           </Text>
           {badge}
         </Row>
-        {Boolean(subtitle) && (
-          <Text color="textMuted" numberOfLines={2}>
-            {subtitle}
-          </Text>
-        )}
+        {Boolean(subtitle) && <Text color="textMuted">{subtitle}</Text>}
       </Column>
       {children}
     </ScrollView>
@@ -59,4 +55,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopRightRadius: SIZES.sheetRadius,
   },
   content: { paddingHorizontal: SIZES.screenPadding, paddingTop: 32, gap: 16 },
+  titleRow: { columnGap: 12, rowGap: 4, paddingBottom: 4 },
+  title: { maxWidth: '100%' },
 }));

@@ -15,7 +15,7 @@ interface TitleBarProps {
 
 /** The header of a screen whose title has two lines or changes with its state. */
 export function TitleBar({ title, subtitle, leftButton, rightButton }: TitleBarProps): ReactNode {
-  const textProps = { align: leftButton && 'center', numberOfLines: 1 } as const;
+  const textProps = { align: leftButton && 'center', numberOfLines: subtitle ? 1 : 2 } as const;
   return (
     <Row gap={8} style={{ minHeight: 52 }}>
       {leftButton && <IconButton {...leftButton} />}

@@ -3,6 +3,7 @@ import { createContext, use } from 'react';
 import { type StyleSheet, useWindowDimensions } from 'react-native';
 
 const COMPACT_WINDOW_HEIGHT = 700;
+const LARGE_FONT_SCALE = 1.5;
 
 export const ThemeContext = createContext(LIGHT_THEME);
 
@@ -19,6 +20,11 @@ export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>
   return function useStyles() {
     return useTheme().isDark ? darkStyles : lightStyles;
   };
+}
+
+/** Returns true if the system's text size leaves no room for two texts side by side. */
+export function useHasLargeText(): boolean {
+  return useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
 }
 
 /** Returns true on a short phone, where a keypad leaves no room for decoration. */
