@@ -41,7 +41,7 @@ export function BusinessVerificationScreen({ navigation, route }: ScreenProps<'B
   }
 
   const { status, rejectionReason } = query.data;
-  const showsBenefits = status === 'none' || status === 'approved';
+  const showsBenefits = status !== 'rejected';
   const footer =
     status === 'none' || status === 'rejected' ? (
       <>

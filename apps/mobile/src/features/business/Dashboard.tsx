@@ -5,6 +5,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { usePullToRefresh } from '../../api/use-pull-to-refresh.ts';
 import { useAppNavigation } from '../../routes/index.ts';
 import { Button } from '../../ui/Button.tsx';
@@ -13,6 +14,7 @@ import { IconButton } from '../../ui/IconButton.tsx';
 import { IconCircle } from '../../ui/IconCircle.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/Text.tsx';
+import { useHasLargeText, useIsCompact } from '../../ui/theme.ts';
 import { SIZES } from '../../ui/tokens.ts';
 import { BalanceTiles, HomeBanner } from '../home/index.ts';
 import { TodaySalesCard } from '../sales/index.ts';
@@ -22,10 +24,16 @@ import { WalletPoller } from '../wallet/index.ts';
 function BusinessBar({ business }: { business: BusinessSummary }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const isCompact = useIsCompact();
+  const hasLargeText = useHasLargeText();
   return (
-    <Row gap={8} style={{ marginBottom: -4, marginRight: -6 }}>
-      <IconCircle icon={Store} tone="onGradient" size={36} />
-      <Text weight="semibold" role="heading" color="white" numberOfLines={2} style={{ flex: 1 }}>
+    <Row style={styles.bar}>
+      {!isCompact && !hasLargeText && (
+        <Row style={styles.barIcon}>
+          <IconCircle icon={Store} tone="onGradient" size={36} />
+        </Row>
+      )}
+      <Text variant="barTitle" role="heading" color="white" style={styles.barTitle}>
         {business.displayName}
       </Text>
       <IconButton
@@ -86,3 +94,9 @@ export function Dashboard({ business }: { business: BusinessSummary }): ReactNod
     </GradientHeaderScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  bar: { marginBottom: -4, marginRight: -6 },
+  barIcon: { paddingRight: 8 },
+  barTitle: { flex: 1 },
+});

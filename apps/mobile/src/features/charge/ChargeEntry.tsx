@@ -60,6 +60,8 @@ export function ChargeEntry({
   const pauses = useRailPauses(settlementCurrency);
   const isNoteInvalid = validateNote(note) !== null;
   const isUnchanged = usdCents === initialRequest.usdCents && rail === initialRequest.rail;
+  const errorMessage = isUnchanged && !restriction ? describeError(error) : null;
+  const showsHint = restriction === null && errorMessage === null && !isEditingNote;
 
   const pause = pauses[rail];
   if (pause) {
@@ -94,12 +96,12 @@ export function ChargeEntry({
   return (
     <Screen hasHeader={false} footer={footer}>
       {titleBar}
-      <Column fillsHeight={!isEditingNote} justify="center" gap={8}>
+      <Column fillsHeight={!isEditingNote} justify="center" gap={isEditingNote ? 16 : 8}>
         <AmountDisplay text={text} unit="USD" />
-        <ErrorMessage message={isUnchanged && !restriction ? describeError(error) : null} isCentered />
+        <ErrorMessage message={errorMessage} isCentered />
         {restriction !== null && !isEditingNote ? <Banner message={restriction} /> : noteControl}
       </Column>
-      {restriction === null && !isEditingNote && <ChargeHint rail={rail} hasAmount={usdCents > 0} />}
+      {showsHint && <ChargeHint rail={rail} hasAmount={usdCents > 0} />}
     </Screen>
   );
 }

@@ -22,6 +22,9 @@ import { CodeLayout, InvoiceCountdown } from '../receive/index.ts';
 import { OfflineBanner } from '../wallet/index.ts';
 import type { CancelFailure } from './charge-machine.ts';
 
+/** This screen has no tabs, so on a short phone its code can be larger than that of Receive. */
+const MIN_QR_SIZE = 232;
+
 interface OpenChargeProps {
   charge: Charge;
   businessName: string;
@@ -45,20 +48,26 @@ export function OpenCharge({
   const { paymentRequest, amountSats } = charge;
   const { isCopied, copyText } = useCopyText(paymentRequest);
   const isLightning = charge.rail === 'lightning' && amountSats !== null;
+  const isPaymentInProgress = cancelFailure === 'paymentInProgress';
   useKeepAwake();
   usePreventRemove(true, onCancel);
   useAnnouncement(t('receive.waiting'));
 
   const footer = cancelFailure ? (
     <>
-      {cancelFailure === 'paymentInProgress' ? (
+      {isPaymentInProgress ? (
         <Banner icon={Hourglass} message={t('charge.paymentInProgress')} />
       ) : (
         <ErrorMessage message={t('charge.cancelFailed')} isCentered />
       )}
       <Row gap={12}>
-        <Button fillsWidth variant="secondary" label={t('charge.leaveOpen')} onPress={onDismiss} />
-        <Button fillsWidth label={t('common.retry')} onPress={onCancel} />
+        <Button fillsWidth variant="secondary" label={t('charge.newCharge')} onPress={onDismiss} />
+        <Button
+          fillsWidth
+          variant={isPaymentInProgress ? 'secondary' : 'primary'}
+          label={t(isPaymentInProgress ? 'common.cancel' : 'common.retry')}
+          onPress={onCancel}
+        />
       </Row>
     </>
   ) : (
@@ -91,6 +100,7 @@ export function OpenCharge({
         }
         qrValue={isLightning ? `lightning:${paymentRequest.toUpperCase()}` : paymentRequest}
         qrLabel={t('charge.qrCode')}
+        minQrSize={MIN_QR_SIZE}
       >
         {!cancelFailure && <InvoiceCountdown invoice={charge} />}
       </CodeLayout>

@@ -49,7 +49,9 @@ export function PaidCharge({ charge, seller, onNewCharge, onClose }: PaidChargeP
   const insets = useSafeAreaInsets();
   const receipt = useSaleReceipt(charge, seller);
   const amount = formatAmount(charge.usdCents, 'USD');
-  const details = [describePaymentMethod(receipt, t), formatTime(new Date(receipt.paidAt), useLanguage())];
+  const time = formatTime(new Date(receipt.paidAt), useLanguage());
+  const isCompact = useIsCompact();
+  const iconSize = isCompact ? 72 : 104;
   useHapticFeedback('success');
   useAnnouncement(`${t('charge.paid')} ${amount}`);
 
@@ -63,12 +65,12 @@ export function PaidCharge({ charge, seller, onNewCharge, onClose }: PaidChargeP
           <IconButton icon={X} tone="onGradient" label={t('common.close')} onPress={onClose} />
         </Row>
       )}
-      <Column fillsHeight justify="center" gap={useIsCompact() ? 32 : 64}>
+      <Column fillsHeight justify="center" gap={isCompact ? 24 : 64}>
         <Column align="center">
           <RingPattern />
           <ZoomInView>
-            <Circle size={104} color="white">
-              <Icon icon={Check} size={52} color="darkGreen" strokeWidth={2.5} />
+            <Circle size={iconSize} color="white">
+              <Icon icon={Check} size={iconSize / 2} color="darkGreen" strokeWidth={2.5} />
             </Circle>
           </ZoomInView>
         </Column>
@@ -79,8 +81,8 @@ export function PaidCharge({ charge, seller, onNewCharge, onClose }: PaidChargeP
           <Text variant="display" color="white" align="center" shrinksToFit>
             {amount}
           </Text>
-          <Text color="white" align="center">
-            {details.join('\n')}
+          <Text color="white" align="center" shrinksToFit>
+            {[describePaymentMethod(receipt, t), time].filter(Boolean).join(' · ')}
           </Text>
         </Column>
       </Column>

@@ -1,5 +1,4 @@
 import { formatTimeOrDay } from '@wallet/presentation';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +9,7 @@ import { Card } from '../../ui/Card.tsx';
 import { IconCircle } from '../../ui/IconCircle.tsx';
 import { Column } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
+import { LoadFailureCard } from '../../ui/LoadFailureCard.tsx';
 import { SectionHeader } from '../../ui/SectionHeader.tsx';
 import { ListSkeleton } from '../../ui/Skeleton.tsx';
 import { TextButton } from '../../ui/TextButton.tsx';
@@ -24,16 +24,7 @@ function RecentTransactions(): ReactNode {
   const { transactions, query } = useTransactions();
 
   if (!transactions && (query.isError || query.isPaused)) {
-    const retryButton = <TextButton label={t('common.retry')} onPress={() => void query.refetch()} />;
-    return (
-      <Card variant="outlined" hasRows>
-        <ListRow
-          leading={<IconCircle icon={CircleAlert} tone="warning" />}
-          title={t('common.loadFailed')}
-          trailing={retryButton}
-        />
-      </Card>
-    );
+    return <LoadFailureCard onRetry={() => void query.refetch()} />;
   }
   if (!transactions) {
     return <ListSkeleton rowCount={3} />;

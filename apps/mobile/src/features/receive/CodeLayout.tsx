@@ -15,10 +15,10 @@ const MAX_QR_SIZE = 320;
 /** An address has few modules, so its code can be smaller than an invoice's. */
 export const SHORT_CODE_QR_SIZE = 272;
 
-function useQrSize(maxQrSize = MAX_QR_SIZE): number {
+function useQrSize(maxQrSize = MAX_QR_SIZE, minQrSize = MIN_QR_SIZE): number {
   const { height, fontScale } = useWindowDimensions();
   const freeHeight = height - RESERVED_FIXED_HEIGHT - RESERVED_TEXT_HEIGHT * fontScale;
-  return Math.min(maxQrSize, Math.max(MIN_QR_SIZE, freeHeight));
+  return Math.min(maxQrSize, Math.max(minQrSize, freeHeight));
 }
 
 interface CodeLayoutProps {
@@ -26,13 +26,22 @@ interface CodeLayoutProps {
   description: string;
   qrValue: string;
   qrLabel: string;
+  minQrSize?: number;
   maxQrSize?: number;
   /** Shown below the code. */
   children: ReactNode;
 }
 
 /** The content of a tab while it shows a QR code. */
-export function CodeLayout({ title, description, qrValue, qrLabel, maxQrSize, children }: CodeLayoutProps): ReactNode {
+export function CodeLayout({
+  title,
+  description,
+  qrValue,
+  qrLabel,
+  minQrSize,
+  maxQrSize,
+  children,
+}: CodeLayoutProps): ReactNode {
   const isCompact = useIsCompact();
   return (
     <Column gap={isCompact ? 8 : 16} style={!isCompact && { paddingTop: 12 }}>
@@ -42,7 +51,7 @@ export function CodeLayout({ title, description, qrValue, qrLabel, maxQrSize, ch
           {description}
         </Text>
       </Column>
-      <QrCode value={qrValue} label={qrLabel} maxSize={useQrSize(maxQrSize)} />
+      <QrCode value={qrValue} label={qrLabel} maxSize={useQrSize(maxQrSize, minQrSize)} />
       <Column gap={8}>{children}</Column>
     </Column>
   );

@@ -9,6 +9,7 @@ import { Banner } from '../../ui/Banner.tsx';
 import { Card, Divider } from '../../ui/Card.tsx';
 import { DetailRow } from '../../ui/DetailRow.tsx';
 import { IconCircle } from '../../ui/IconCircle.tsx';
+import { SafetyNote } from '../../ui/SafetyNote.tsx';
 import { useIsCompact } from '../../ui/theme.ts';
 import { getRefundDebits } from './get-refund-debits.ts';
 
@@ -34,9 +35,10 @@ export function RefundSummary({ sale, preview }: { sale: Sale; preview: RefundPr
           <DetailRow key={source} label={t(`refunds.debits.${source}`)} value={formatAmount(debits[source], source)} />
         ))}
         <Divider />
+        <DetailRow label={t('refunds.originalSale')} value={formatAmount(sale.usdCents, 'USD')} />
         <DetailRow label={t('refunds.remaining')} value={formatAmount(sale.refundableCents - usdCents, 'USD')} />
       </Card>
-      {quote && (
+      {quote ? (
         <Banner
           icon={ArrowLeftRight}
           tone="primary"
@@ -45,6 +47,8 @@ export function RefundSummary({ sale, preview }: { sale: Sale; preview: RefundPr
             output: formatAmount(quote.outputAmount, 'BTC'),
           })}
         />
+      ) : (
+        <SafetyNote message={t('refunds.finalNote')} />
       )}
     </>
   );

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { formatTimeOrDay } from '@wallet/presentation';
+import Store from 'lucide-react-native/icons/store';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,10 +11,12 @@ import { useLanguage } from '../../i18n/language.ts';
 import type { ScreenProps } from '../../routes/index.ts';
 import { useBusiness } from '../../session/use-business.ts';
 import { Button } from '../../ui/Button.tsx';
+import { IconCircle } from '../../ui/IconCircle.tsx';
 import { Column } from '../../ui/layout.tsx';
 import { FooterNote } from '../../ui/messages.tsx';
 import { SectionLabel } from '../../ui/SectionLabel.tsx';
 import { ListSkeleton } from '../../ui/Skeleton.tsx';
+import { useIsCompact } from '../../ui/theme.ts';
 import { ReceiptDetails, ShareReceiptButton } from '../receipts/index.ts';
 import { TransactionRow } from '../transactions/index.ts';
 import { buildLedgerKey, usePaymentRestriction, WalletScreen } from '../wallet/index.ts';
@@ -24,6 +27,7 @@ export function SaleDetailScreen({ navigation, route }: ScreenProps<'SaleDetail'
   const { t } = useTranslation();
   const api = useApi();
   const language = useLanguage();
+  const isCompact = useIsCompact();
   const now = useServerClock().getNow();
   const restriction = usePaymentRestriction();
   const { id } = route.params.sale;
@@ -51,7 +55,7 @@ export function SaleDetailScreen({ navigation, route }: ScreenProps<'SaleDetail'
   );
   return (
     <WalletScreen footer={footer}>
-      <ReceiptDetails receipt={receipt} />
+      <ReceiptDetails receipt={receipt} icon={!isCompact && <IconCircle icon={Store} tone="success" size={56} />} />
       <Column>
         <SectionLabel label={t('sales.walletActivity')} />
         {transactions ? (

@@ -13,7 +13,7 @@ export function SaleReceiptScreen({ route }: ScreenProps<'SaleReceipt'>): ReactN
   const receipt = buildSaleReceipt(route.params, t, useLanguage());
   return (
     <WalletScreen footer={<ShareReceiptButton receipt={receipt} />}>
-      <ReceiptDetails receipt={receipt} icon={<IconCircle icon={Store} tone="success" size={72} />} />
+      <ReceiptDetails receipt={receipt} icon={<IconCircle icon={Store} tone="success" size={56} />} />
     </WalletScreen>
   );
 }

@@ -10,13 +10,14 @@ import { useStartOfToday } from './queries.ts';
 import { toSalesFilter } from './sales-filters.ts';
 import { SalesReport } from './SalesReport.tsx';
 
-const SOURCE_FILTER_NAMES = ['terminal', 'cashier'] as const;
-
 export function SalesScreen({ navigation, route: { params: filters } }: ScreenProps<'Sales'>): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const { period = 'today' } = filters;
   const periodLabel = formatPeriod(period, t, language);
+  // A narrow phone shows only the first chips, and an applied filter must be among them.
+  const sourceFilterNames =
+    filters.cashier && !filters.terminal ? (['cashier', 'terminal'] as const) : (['terminal', 'cashier'] as const);
   return (
     <SalesReport
       filter={toSalesFilter(filters, useStartOfToday())}
@@ -31,7 +32,7 @@ export function SalesScreen({ navigation, route: { params: filters } }: ScreenPr
           tone="primary"
           onPress={() => navigation.navigate('SalesPeriodFilter', filters)}
         />
-        {SOURCE_FILTER_NAMES.map((name) => (
+        {sourceFilterNames.map((name) => (
           <FilterChip
             key={name}
             name={t(`sales.filterNames.${name}`)}

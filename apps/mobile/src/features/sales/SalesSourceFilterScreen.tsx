@@ -5,15 +5,19 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryFallback } from '../../api/QueryFallback.tsx';
+import { useLanguage } from '../../i18n/language.ts';
 import type { ScreenProps } from '../../routes/index.ts';
 import { useScreenTitle } from '../../routes/use-screen-title.ts';
 import { Avatar } from '../../ui/Avatar.tsx';
+import { Card } from '../../ui/Card.tsx';
+import { CardSkeleton } from '../../ui/CardSkeleton.tsx';
 import { IconCircle } from '../../ui/IconCircle.tsx';
-import { Column } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
+import { ProgressBar } from '../../ui/ProgressBar.tsx';
 import { RowAmount } from '../../ui/RowAmount.tsx';
-import { ListSkeleton } from '../../ui/Skeleton.tsx';
+import { SectionLabel } from '../../ui/SectionLabel.tsx';
 import { StatusView } from '../../ui/StatusView.tsx';
+import { formatPeriod } from '../periods/index.ts';
 import { WalletScreen } from '../wallet/index.ts';
 import { formatNetSales, formatSaleCount } from './describe-sale.ts';
 import { useSalesSummary, useStartOfToday } from './queries.ts';
@@ -38,32 +42,65 @@ function listSources({ terminals, cashiers }: SalesSummary, name: 'terminal' | '
   );
 }
 
+interface SourceCardProps {
+  source: SalesSource;
+  leading: ReactNode;
+  /** The gross sales of the whole period, of which the bar shows this source's share. */
+  totalCents: number;
+  onPress: () => void;
+}
+
+function SourceCard({ source, leading, totalCents, onPress }: SourceCardProps): ReactNode {
+  const { t } = useTranslation();
+  const amount = formatNetSales(source);
+  return (
+    <Card variant="outlined" style={{ paddingTop: 4, gap: 4 }}>
+      <ListRow
+        leading={leading}
+        title={source.name}
+        subtitle={formatSaleCount(source, t)}
+        trailing={<RowAmount amount={amount} />}
+        trailingLabel={amount}
+        onPress={onPress}
+      />
+      <ProgressBar fraction={totalCents === 0 ? 0 : source.grossCents / totalCents} />
+    </Card>
+  );
+}
+
 /** Compares the terminals or the cashiers over the chosen period, and filters the sales by one. */
 export function SalesSourceFilterScreen({ navigation, route }: ScreenProps<'SalesSourceFilter'>): ReactNode {
   const { t } = useTranslation();
   const { name, filters } = route.params;
   const query = useSalesSummary(toSalesFilter(filters, useStartOfToday()));
-  const sources = query.data && listSources(query.data, name, t);
+  const { data: summary } = query;
+  const periodLabel = formatPeriod(filters.period ?? 'today', t, useLanguage());
   useScreenTitle(t(`sales.filterNames.${name}`));
+  if (!summary) {
+    return (
+      <WalletScreen>
+        <QueryFallback query={query} skeleton={<CardSkeleton cardCount={2} />} />
+      </WalletScreen>
+    );
+  }
+
+  const sources = listSources(summary, name, t);
   return (
     <WalletScreen>
-      {!sources && <QueryFallback query={query} skeleton={<ListSkeleton rowCount={3} />} />}
-      {sources?.length === 0 && (
+      {sources.length === 0 ? (
         <StatusView icon={Search} title={t('sales.noSourcesTitle')} description={t('sales.noSourcesDescription')} />
+      ) : (
+        <SectionLabel label={`${periodLabel} · ${formatSaleCount(summary, t)}`} />
       )}
-      <Column>
-        {sources?.map((source) => (
-          <ListRow
-            key={source.id}
-            leading={name === 'cashier' ? <Avatar name={source.name} /> : <IconCircle icon={Smartphone} />}
-            title={source.name}
-            subtitle={formatSaleCount(source, t)}
-            trailing={<RowAmount amount={formatNetSales(source)} />}
-            trailingLabel={formatNetSales(source)}
-            onPress={() => navigation.popTo('Sales', { ...filters, [name]: { id: source.id, name: source.name } })}
-          />
-        ))}
-      </Column>
+      {sources.map((source) => (
+        <SourceCard
+          key={source.id}
+          source={source}
+          leading={name === 'cashier' ? <Avatar name={source.name} /> : <IconCircle icon={Smartphone} />}
+          totalCents={summary.grossCents}
+          onPress={() => navigation.popTo('Sales', { ...filters, [name]: { id: source.id, name: source.name } })}
+        />
+      ))}
     </WalletScreen>
   );
 }

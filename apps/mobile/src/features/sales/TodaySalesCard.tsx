@@ -25,7 +25,10 @@ export function TodaySalesCard(): ReactNode {
     isPaused || isError ? (
       <Text color="textMuted">{t(isPaused ? 'common.offlineDescription' : 'common.loadFailed')}</Text>
     ) : (
-      <Skeleton width="100%" height={120} />
+      <>
+        <Skeleton width={120} height={28} />
+        <Skeleton width="100%" height={86} />
+      </>
     );
   return (
     <Touchable

@@ -1,12 +1,14 @@
 import { skipToken, type UseMutationResult, useQuery } from '@tanstack/react-query';
 import { hasErrorCode, type TaxForm } from '@wallet/api';
 import { type Currency, formatAmount, getBalance } from '@wallet/domain';
+import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FETCHED_ONCE } from '../../api/query-options.ts';
 import { useApi } from '../../api/use-api.ts';
 import { useErrorMessages } from '../../i18n/use-error-messages.ts';
+import { useAppNavigation } from '../../routes/index.ts';
 import { Button } from '../../ui/Button.tsx';
 import { ErrorMessage } from '../../ui/messages.tsx';
 import { PauseBanner, PaymentGate, usePause } from '../availability/index.ts';
@@ -27,6 +29,7 @@ export function TaxBill({ walletId, form, paymentMutation }: TaxBillProps): Reac
   const { t } = useTranslation();
   const { describeCode, describeError } = useErrorMessages();
   const api = useApi();
+  const navigation = useAppNavigation();
   const { data: wallet } = useWallet(walletId);
   const [currency, setCurrency] = useState<Currency>('USD');
   const { amountDueCents } = form;
@@ -89,6 +92,14 @@ export function TaxBill({ walletId, form, paymentMutation }: TaxBillProps): Reac
             selectedCurrency={currency}
             onSelect={selectCurrency}
           />
+          {isAboveBalance && !paymentMutation.isPending && (
+            <Button
+              variant="link"
+              icon={Plus}
+              label={t('taxes.deposit')}
+              onPress={() => navigation.navigate('DollarMethod', { walletId, type: 'deposit' })}
+            />
+          )}
         </TaxBillLayout>
       </WalletScreen>
     </PaymentGate>

@@ -7,14 +7,12 @@ import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../i18n/language.ts';
 import { AmountSummary } from '../../ui/AmountSummary.tsx';
 import { Banner } from '../../ui/Banner.tsx';
-import { Card } from '../../ui/Card.tsx';
-import { DetailRow } from '../../ui/DetailRow.tsx';
 import { IconCircle } from '../../ui/IconCircle.tsx';
 import { Column } from '../../ui/layout.tsx';
 import { SectionHeader } from '../../ui/SectionHeader.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { useIsCompact } from '../../ui/theme.ts';
-import { buildFormFields } from './build-tax-receipt.ts';
+import { useHasLargeText, useIsCompact } from '../../ui/theme.ts';
+import { TaxFormCard } from './TaxFormCard.tsx';
 
 interface TaxBillLayoutProps {
   form: TaxForm;
@@ -24,18 +22,12 @@ interface TaxBillLayoutProps {
   children: ReactNode;
 }
 
-/** A short phone shows the balances before the form's fields, so that the footer does not hide the selected one. */
+/** With a short phone or large text, the balances precede the form's fields, so that the footer does not hide them. */
 export function TaxBillLayout({ form, previousAmountCents, children }: TaxBillLayoutProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const isCompact = useIsCompact();
-  const formCard = (
-    <Card hasRows>
-      {buildFormFields(form, t, language).map((field) => (
-        <DetailRow key={field.label} {...field} />
-      ))}
-    </Card>
-  );
+  const hasLargeText = useHasLargeText();
+  const isCompact = useIsCompact() || hasLargeText;
   return (
     <>
       {!isCompact && (
@@ -57,11 +49,11 @@ export function TaxBillLayout({ form, previousAmountCents, children }: TaxBillLa
       {isCompact ? (
         <>
           {children}
-          {formCard}
+          <TaxFormCard form={form} />
         </>
       ) : (
         <>
-          {formCard}
+          <TaxFormCard form={form} />
           <Column>
             <SectionHeader title={t('wallet.payFrom')} />
             <Column gap={8}>{children}</Column>

@@ -1,4 +1,4 @@
-import { hasErrorCode } from '@wallet/api';
+import { hasErrorCode, type TaxLookupRequest } from '@wallet/api';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import FileCheck from 'lucide-react-native/icons/file-check';
 import FileSearch from 'lucide-react-native/icons/file-search';
@@ -10,6 +10,7 @@ import { useAppNavigation } from '../../routes/index.ts';
 import { Button } from '../../ui/Button.tsx';
 import { StatusView } from '../../ui/StatusView.tsx';
 import { WalletScreen } from '../wallet/index.ts';
+import { TaxFormCard } from './TaxFormCard.tsx';
 
 const FAILURE_STATES = {
   tax_form_not_found: { icon: FileSearch, tone: 'warning', action: 'edit' },
@@ -25,7 +26,13 @@ export function getTaxFailureCode(error: unknown): TaxFailureCode | undefined {
   return (Object.keys(FAILURE_STATES) as TaxFailureCode[]).find((code) => hasErrorCode(error, code));
 }
 
-export function TaxFailure({ code, onRetry }: { code: TaxFailureCode; onRetry: () => void }): ReactNode {
+interface TaxFailureProps {
+  code: TaxFailureCode;
+  request: TaxLookupRequest;
+  onRetry: () => void;
+}
+
+export function TaxFailure({ code, request, onRetry }: TaxFailureProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { action, ...appearance } = FAILURE_STATES[code];
@@ -40,7 +47,9 @@ export function TaxFailure({ code, onRetry }: { code: TaxFailureCode; onRetry: (
         {...appearance}
         title={t(`taxes.failures.${code}`)}
         description={useErrorMessages().describeCode(code)}
+        hasContentBelow
       />
+      <TaxFormCard form={request} />
     </WalletScreen>
   );
 }

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryFallback } from '../../api/QueryFallback.tsx';
 import { DatedList } from '../../ui/DatedList.tsx';
+import { SafetyNote } from '../../ui/SafetyNote.tsx';
 import { ListSkeleton } from '../../ui/Skeleton.tsx';
 import { StatusView } from '../../ui/StatusView.tsx';
 import { WalletScreen } from '../wallet/index.ts';
@@ -21,7 +22,7 @@ export function TaxPaymentsScreen(): ReactNode {
     return (
       <WalletScreen>
         {taxPayments ? (
-          <StatusView icon={Landmark} title={t('taxes.emptyTitle')} description={t('taxes.emptyDescription')} />
+          <StatusView icon={Landmark} title={t('taxes.emptyTitle')} description={t('taxes.receiptsNote')} />
         ) : (
           <QueryFallback query={query} skeleton={<ListSkeleton rowCount={5} />} />
         )}
@@ -34,6 +35,7 @@ export function TaxPaymentsScreen(): ReactNode {
         items={taxPayments}
         query={query}
         getTimestamp={getCreatedAt}
+        header={<SafetyNote message={t('taxes.receiptsNote')} />}
         renderRow={(taxPayment) => <TaxPaymentRow taxPayment={taxPayment} />}
       />
     </WalletScreen>

@@ -35,7 +35,7 @@ export function TaxReviewScreen({ route }: ScreenProps<'TaxReview'>): ReactNode 
 
   const failureCode = getTaxFailureCode(lookupQuery.error ?? paymentMutation.error);
   if (failureCode) {
-    return <TaxFailure code={failureCode} onRetry={retryLookup} />;
+    return <TaxFailure code={failureCode} request={request} onRetry={retryLookup} />;
   }
   if (!lookupQuery.isSuccess) {
     return (

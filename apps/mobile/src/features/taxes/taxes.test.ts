@@ -87,6 +87,12 @@ it('disables Pay above the balance', async () => {
   expect(await findButton('Pay $500.01')).toBeDisabled();
 });
 
+it('offers a deposit when the amount is above the balance', async () => {
+  await lookUpForm(() => ({ ...FORM, amountDueCents: 50_001 }));
+
+  expect(await findButton('Deposit dollars')).toBeEnabled();
+});
+
 it('asks for another confirmation when the amount has changed', async () => {
   stubRoute('POST', '/tax/payments', () => {
     stubRoute('POST', '/tax/lookup', () => ({ ...FORM, amountDueCents: 42_000 }));

@@ -47,6 +47,7 @@ export function AssignTerminalScreen({ navigation, route }: ScreenProps<'AssignT
         control={control}
         name="employeeName"
         label={t('terminals.employeeName')}
+        placeholder={t('terminals.employeeNamePlaceholder')}
         autoCapitalize="words"
         autoComplete="off"
         autoCorrect={false}

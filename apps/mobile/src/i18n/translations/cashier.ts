@@ -34,7 +34,7 @@ export const es: typeof en = {
   suspendedTitle: 'Esta terminal está suspendida',
   suspendedDescription: 'Podrás volver a cobrar en cuanto el negocio la reactive.',
   removedTitle: 'Ya no tienes esta terminal',
-  removedDescription: 'El negocio la eliminó o la asignó a otra persona. Tu billetera no cambia.',
+  removedDescription: 'El negocio la eliminó o la asignó a otra persona. Esto no afecta tu billetera.',
   noTerminalTitle: 'No tienes ninguna terminal',
   noTerminalDescription: 'Cuando un negocio te invite, su terminal aparecerá aquí.',
   chooseTitle: 'Elige una terminal',

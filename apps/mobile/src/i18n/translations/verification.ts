@@ -1,9 +1,9 @@
 export const en = {
   title: 'Verification',
   none: {
-    banner: 'Verify your business. Until then, its withdrawals count toward your personal daily limit.',
+    banner: 'Verify your business to give it its own withdrawal limit.',
     title: 'Verify your business',
-    description: 'All it takes is one photo of its tax ID card.',
+    description: 'It takes one photo of its tax ID card. Until then, its withdrawals count toward your personal limit.',
     action: 'Verify my business',
   },
   pending: {
@@ -38,9 +38,9 @@ export const en = {
 export const es: typeof en = {
   title: 'Verificación',
   none: {
-    banner: 'Verifica tu negocio. Mientras tanto, sus retiros cuentan para tu límite diario personal.',
+    banner: 'Verifica tu negocio para que tenga su propio límite de retiro.',
     title: 'Verifica tu negocio',
-    description: 'Solo necesitas una foto de su tarjeta de NIT.',
+    description: 'Basta una foto de su tarjeta de NIT. Mientras tanto, sus retiros cuentan para tu límite personal.',
     action: 'Verificar mi negocio',
   },
   pending: {
