@@ -1,9 +1,8 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { enterPin, fillField, findBalance, pressControl } from '@wallet/mobile/test/app-driver.tsx';
-import { createOwner, createSale, generatePhone } from '../support/business-data.ts';
-import { buildPaymentRequest } from '../support/create-backend-driver.ts';
+import { generatePhone } from '../support/business-data.ts';
 import { backend, openApp } from './support/backend.ts';
 
 const NEW_PIN = '802461';
@@ -124,38 +123,4 @@ it('revokes another device', async () => {
 
   await screen.findByText('No other device is signed in to your wallet.');
   await expect(otherSession.api.getUser()).rejects.toMatchObject({ status: 401 });
-});
-
-it('finds José in names and notes with a search for jose', async () => {
-  const user = await backend.createUser({ usdCents: 1000 });
-  const recipient = await backend.createUser({ fullName: 'José Alas' });
-  for (const [destination, note] of [
-    [recipient.phone, ''],
-    ['@carlos', 'Para José'],
-    ['@carlos', 'Pupusas'],
-  ]) {
-    await user.api.createTransfer(buildPaymentRequest(user, { destination, currency: 'USD', amount: 100, note }));
-  }
-  await openApp(user);
-  await pressControl('History');
-
-  await fillField('Name or note', 'jose');
-
-  await waitFor(() => expect(screen.getAllByText('−$1.00').length).toBe(2));
-  expect(screen.getAllByLabelText(/José/)).toHaveLength(2);
-});
-
-it('exports the statement of the business wallet', async () => {
-  const owner = await createOwner(backend);
-  await createSale(backend, owner, { rail: 'lightning', usdCents: 725, note: 'Mesa 4' });
-  const { device } = await openApp(owner);
-  await pressControl('Business');
-  await pressControl('More');
-  await pressControl('Business history');
-  await pressControl('Export statement');
-
-  await pressControl('Export CSV');
-
-  const { url, headers } = device.services.documents.shareCsv.mock.lastCall[0];
-  expect(await (await fetch(url, { headers })).text()).toContain('Mesa 4');
 });

@@ -173,3 +173,18 @@ it('refunds a whole Lightning sale to the invoice of its external payer', async 
   await screen.findByText('Completed');
   expect(await owner.api.getSalesSummary()).toMatchObject({ grossCents: 725, netCents: 0 });
 });
+
+it('exports the statement of the business wallet', async () => {
+  const owner = await createOwner(backend);
+  await createSale(backend, owner, { rail: 'lightning', usdCents: 725, note: 'Mesa 4' });
+  const { device } = await openApp(owner);
+  await pressControl('Business');
+  await pressControl('More');
+  await pressControl('Business history');
+  await pressControl('Export statement');
+
+  await pressControl('Export CSV');
+
+  const { url, headers } = device.services.documents.shareCsv.mock.lastCall[0];
+  expect(await (await fetch(url, { headers })).text()).toContain('Mesa 4');
+});

@@ -10,6 +10,7 @@ import {
   pressKeys,
   requestQuote,
 } from '@wallet/mobile/test/app-driver.tsx';
+import { buildPaymentRequest } from '../support/create-backend-driver.ts';
 import { backend, openApp } from './support/backend.ts';
 
 it('check 1: a new approved account is empty', async () => {
@@ -127,4 +128,23 @@ it('check 11: five wrong PINs lock the account for 15 minutes', async () => {
 
   expect(await screen.findByText(/your account is locked for 15 min/)).toBeOnTheScreen();
   await expect(user.api.unlockSession({ pin: user.pin })).rejects.toMatchObject({ status: 423 });
+});
+
+it('finds José in names and notes with a search for jose', async () => {
+  const user = await backend.createUser({ usdCents: 1000 });
+  const recipient = await backend.createUser({ fullName: 'José Alas' });
+  for (const [destination, note] of [
+    [recipient.phone, ''],
+    ['@carlos', 'Para José'],
+    ['@carlos', 'Pupusas'],
+  ]) {
+    await user.api.createTransfer(buildPaymentRequest(user, { destination, currency: 'USD', amount: 100, note }));
+  }
+  await openApp(user);
+  await pressControl('History');
+
+  await fillField('Name or note', 'jose');
+
+  await waitFor(() => expect(screen.getAllByText('−$1.00').length).toBe(2));
+  expect(screen.getAllByLabelText(/José/)).toHaveLength(2);
 });

@@ -1,5 +1,5 @@
 import { PAUSABLE_FEATURES } from '@wallet/domain';
-import { createOutsideInvoice, openDestination, OUTSIDE_ADDRESS } from '../support/bitcoin-steps.ts';
+import { createExternalInvoice, openDestination, EXTERNAL_ADDRESS } from '../support/bitcoin-steps.ts';
 import { createCashier, createOwner } from '../support/business-data.ts';
 import { test } from '../support/fixtures.ts';
 import { createSupportApi } from '../support/operator-steps.ts';
@@ -87,12 +87,12 @@ test('paused Lightning and conversions', async ({ app, backend }) => {
   await app.captureScreen('paused-receive-lightning');
   await app.pressControl(t('common.close'));
 
-  await openDestination(app, await createOutsideInvoice(backend));
+  await openDestination(app, await createExternalInvoice(backend));
   await app.waitForText(t('pauses.alternatives'));
   await app.captureScreen('paused-send-review');
   await app.pressControl(t('common.back'));
   await app.captureScreen('paused-send-recipient');
-  await submitDestination(app, OUTSIDE_ADDRESS);
+  await submitDestination(app, EXTERNAL_ADDRESS);
   await app.waitForText(t('send.payWithBitcoin'));
   await app.captureScreen('paused-send-from-dollars');
 });

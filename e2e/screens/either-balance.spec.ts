@@ -1,4 +1,4 @@
-import { confirmPayment, createOutsideInvoice, openDestination, OUTSIDE_ADDRESS } from '../support/bitcoin-steps.ts';
+import { confirmPayment, createExternalInvoice, openDestination, EXTERNAL_ADDRESS } from '../support/bitcoin-steps.ts';
 import { createOwner } from '../support/business-data.ts';
 import { test } from '../support/fixtures.ts';
 import { failRequests, openReceiveTab, reviewTransfer } from '../support/steps.ts';
@@ -11,7 +11,7 @@ test('invoice paid from dollars', async ({ app, backend }) => {
   const { t } = app;
   const user = await backend.createUser({ usdCents: 12_000 });
   await app.openApp(user);
-  await openDestination(app, await createOutsideInvoice(backend, { feeSats: 4 }));
+  await openDestination(app, await createExternalInvoice(backend, { feeSats: 4 }));
   await app.waitForText(t('convert.rateLocked'));
   await app.captureScreen('send-dollars-review');
   await backend.callSimulator('POST', '/clock', { advanceSeconds: 31 });
@@ -24,14 +24,14 @@ test('invoice paid from dollars', async ({ app, backend }) => {
 
   await app.pressControl(t('common.done'));
   await failRequests(app, '/transfers/preview', 'rate_unavailable');
-  await openDestination(app, await createOutsideInvoice(backend));
+  await openDestination(app, await createExternalInvoice(backend));
   await app.waitForText(t('send.payWithBitcoin'));
   await app.captureScreen('send-dollars-no-rate');
 });
 
 test('late failure', async ({ app, backend }) => {
   const user = await backend.createUser({ usdCents: 12_000 });
-  const invoice = await createOutsideInvoice(backend, { outcome: 'hold' });
+  const invoice = await createExternalInvoice(backend, { outcome: 'hold' });
   await app.openApp(user);
   await openDestination(app, invoice);
   await confirmPayment(app, user);
@@ -45,7 +45,7 @@ test('late failure', async ({ app, backend }) => {
 
 test('address paid from dollars', async ({ app, backend }) => {
   await app.openApp(await backend.createUser({ usdCents: 12_000 }));
-  await reviewTransfer(app, OUTSIDE_ADDRESS, '80');
+  await reviewTransfer(app, EXTERNAL_ADDRESS, '80');
   await app.waitForText(app.t('convert.rateLocked'));
   await app.captureScreen('send-dollars-onchain-review');
 });

@@ -1,11 +1,11 @@
-import { confirmPayment, createOutsideInvoice, openDestination, OUTSIDE_ADDRESS } from '../support/bitcoin-steps.ts';
+import { confirmPayment, createExternalInvoice, openDestination, EXTERNAL_ADDRESS } from '../support/bitcoin-steps.ts';
 import { test } from '../support/fixtures.ts';
 import { failRequests, reviewTransfer, submitDestination } from '../support/steps.ts';
 
 test('Lightning payment', async ({ app, backend }) => {
   const { t } = app;
   const user = await backend.createUser({ btcSats: 244_480 });
-  const invoice = await createOutsideInvoice(backend, { feeSats: 4 });
+  const invoice = await createExternalInvoice(backend, { feeSats: 4 });
   await app.openApp(user);
   await openDestination(app, invoice);
   await app.waitForText(t('send.maximumTotal'));
@@ -24,26 +24,26 @@ test('unfinished Lightning payments', async ({ app, backend }) => {
   const { t } = app;
   const user = await backend.createUser({ btcSats: 30_000 });
   await app.openApp(user);
-  await openDestination(app, await createOutsideInvoice(backend, { outcome: 'fail' }));
+  await openDestination(app, await createExternalInvoice(backend, { outcome: 'fail' }));
   await confirmPayment(app, user);
   await app.waitForText(t('transactions.statuses.failed'));
   await app.captureScreen('send-lightning-failed');
 
   await app.pressControl(t('common.done'));
-  await openDestination(app, await createOutsideInvoice(backend, { outcome: 'hold' }));
+  await openDestination(app, await createExternalInvoice(backend, { outcome: 'hold' }));
   await confirmPayment(app, user);
   await app.waitForText(t('transactions.lightningPending.BTC'));
   await app.captureScreen('send-lightning-pending');
 
   await app.pressControl(t('common.done'));
-  await openDestination(app, await createOutsideInvoice(backend));
+  await openDestination(app, await createExternalInvoice(backend));
   await app.waitForText(/Insufficient balance|Saldo insuficiente/);
   await app.captureScreen('send-lightning-insufficient');
 });
 
 test('invoice without an amount', async ({ app, backend }) => {
   await app.openApp(await backend.createUser({ btcSats: 30_000 }));
-  await openDestination(app, await createOutsideInvoice(backend, { amountMsat: 0, expirySeconds: 120 }));
+  await openDestination(app, await createExternalInvoice(backend, { amountMsat: 0, expirySeconds: 120 }));
   await app.pressKeys('2100');
   await app.captureScreen('send-lightning-amount');
   await app.pressControl(app.t('common.review'));
@@ -57,7 +57,7 @@ test('on-chain payment', async ({ app, backend }) => {
   const { t } = app;
   const user = await backend.createUser({ btcSats: 244_480 });
   await app.openApp(user);
-  await openDestination(app, OUTSIDE_ADDRESS);
+  await openDestination(app, EXTERNAL_ADDRESS);
   await app.pressKeys('120');
   await app.captureScreen('send-onchain-dust');
   await app.pressControl(t('send.sendAll'));
@@ -81,7 +81,7 @@ test('on-chain payment', async ({ app, backend }) => {
 
 test('high fee', async ({ app, backend }) => {
   await app.openApp(await backend.createUser({ btcSats: 244_480 }));
-  await reviewTransfer(app, OUTSIDE_ADDRESS, '300');
+  await reviewTransfer(app, EXTERNAL_ADDRESS, '300');
   await app.waitForText(app.t('send.highFee'));
   await app.captureScreen('send-onchain-high-fee');
 });
@@ -100,8 +100,8 @@ test('other destinations', async ({ app, backend }) => {
   await app.captureScreen('send-lightning-in-app');
   await app.pressControl(t('common.back'));
 
-  const invoice = await createOutsideInvoice(backend);
-  await submitDestination(app, `bitcoin:${OUTSIDE_ADDRESS}?amount=0.00021&lightning=${invoice}`);
+  const invoice = await createExternalInvoice(backend);
+  await submitDestination(app, `bitcoin:${EXTERNAL_ADDRESS}?amount=0.00021&lightning=${invoice}`);
   await app.waitForText(t('send.maximumTotal'));
   await app.captureScreen('send-unified-review');
   await app.page.context().setOffline(true);

@@ -1,4 +1,4 @@
-import { createOutsideInvoice, openDestination, OUTSIDE_ADDRESS } from '../support/bitcoin-steps.ts';
+import { createExternalInvoice, openDestination, EXTERNAL_ADDRESS } from '../support/bitcoin-steps.ts';
 import { createOwner } from '../support/business-data.ts';
 import { buildPaymentRequest } from '../support/create-backend-driver.ts';
 import { test } from '../support/fixtures.ts';
@@ -51,10 +51,10 @@ test('charge', async ({ app, backend }) => {
 });
 
 test('unified code while Lightning is paused', async ({ app, backend }) => {
-  const invoice = await createOutsideInvoice(backend);
+  const invoice = await createExternalInvoice(backend);
   await backend.callSimulator('PUT', '/pauses/lightning', { reason: PAUSE_REASON });
   await app.openApp(await backend.createUser({ btcSats: 244_480 }));
-  await openDestination(app, `bitcoin:${OUTSIDE_ADDRESS}?amount=0.00021&lightning=${invoice}`);
+  await openDestination(app, `bitcoin:${EXTERNAL_ADDRESS}?amount=0.00021&lightning=${invoice}`);
   await app.waitForText(app.t('pauses.payOnchain'));
   await app.captureScreen('send-review-paused');
 });

@@ -1,8 +1,8 @@
 import { submitDestination } from './steps.ts';
 
-export const OUTSIDE_ADDRESS = 'bcrt1qmqxfh7gs79z88rhesdeyhszt667n797943rquq';
+export const EXTERNAL_ADDRESS = 'bcrt1qmqxfh7gs79z88rhesdeyhszt667n797943rquq';
 
-export async function createOutsideInvoice(backend, options) {
+export async function createExternalInvoice(backend, options) {
   const { invoice } = await backend.callSimulator('POST', '/lightning/invoices', {
     amountMsat: 21_000_000,
     description: 'Café del Volcán, order 218',

@@ -1,4 +1,4 @@
-import { createOutsideInvoice } from '../../support/bitcoin-steps.ts';
+import { createExternalInvoice } from '../../support/bitcoin-steps.ts';
 import { createOwner } from '../../support/business-data.ts';
 import { buildPaymentRequest } from '../../support/create-backend-driver.ts';
 import { test } from '../support/fixtures.ts';
@@ -9,7 +9,7 @@ test('simulator page', async ({ app, page, backend }) => {
   const owner = await createOwner(backend);
   await owner.api.createCharge({ walletId: owner.walletId, rail: 'lightning', usdCents: 725 });
   const payer = await backend.createUser({ btcSats: 50_000 });
-  const destination = await createOutsideInvoice(backend, { outcome: 'hold' });
+  const destination = await createExternalInvoice(backend, { outcome: 'hold' });
   await payer.api.createTransfer(buildPaymentRequest(payer, { destination, currency: 'BTC', maxFeeAmount: 1000 }));
   await page.goto(backend.simulatorUrl);
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
 import { createApiClient } from '@wallet/api';
-import { createOutsideInvoice } from '../../support/bitcoin-steps.ts';
+import { createExternalInvoice } from '../../support/bitcoin-steps.ts';
 import { buildPaymentRequest } from '../../support/create-backend-driver.ts';
 
 const OVERDUE_DELAY_SECONDS = 11 * 60;
@@ -36,7 +36,7 @@ export async function createRefusedAtmReport(backend, atmName) {
 /** Sends 21,000 of a user's 50,000 sats, deletes the node's record, and advances the clock until it is overdue. */
 export async function createLostLightningPayment(backend) {
   const user = await backend.createUser({ fullName: 'Rebeca Monge', btcSats: 50_000 });
-  const destination = await createOutsideInvoice(backend, { outcome: 'hold' });
+  const destination = await createExternalInvoice(backend, { outcome: 'hold' });
   const { id } = await user.api.createTransfer(
     buildPaymentRequest(user, { destination, currency: 'BTC', maxFeeAmount: 1000 }),
   );
