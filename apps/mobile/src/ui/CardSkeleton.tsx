@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from './Card.tsx';
-import { Column, Row } from './layout.tsx';
-import { Skeleton } from './Skeleton.tsx';
-import { SIZES } from './tokens.ts';
+import { Column } from './layout.tsx';
+import { RowSkeleton } from './Skeleton.tsx';
 
 interface CardSkeletonProps {
   cardCount: number;
@@ -19,13 +18,7 @@ export function CardSkeleton({ cardCount, rowCount = 1 }: CardSkeletonProps): Re
       {Array.from({ length: cardCount }, (_, cardIndex) => (
         <Card key={cardIndex} variant="outlined" hasRows>
           {Array.from({ length: rowCount }, (_, rowIndex) => (
-            <Row key={rowIndex} gap={12} style={{ height: SIZES.rowHeight }}>
-              <Skeleton width={SIZES.avatar} height={SIZES.avatar} />
-              <Column fillsWidth gap={8}>
-                <Skeleton width="45%" height={14} />
-                <Skeleton width="75%" height={10} />
-              </Column>
-            </Row>
+            <RowSkeleton key={rowIndex} />
           ))}
         </Card>
       ))}

@@ -27,20 +27,27 @@ export function Skeleton({ width, height, color = 'border' }: SkeletonProps): Re
   );
 }
 
+/** The skeleton of one `ListRow`. */
+export function RowSkeleton({ hasAmount = false }: { hasAmount?: boolean }): ReactNode {
+  return (
+    <Row gap={12} style={{ height: SIZES.rowHeight }}>
+      <Skeleton width={SIZES.avatar} height={SIZES.avatar} />
+      <Column fillsWidth gap={8}>
+        <Skeleton width="60%" height={14} />
+        <Skeleton width="35%" height={10} />
+      </Column>
+      {hasAmount && <Skeleton width={56} height={14} />}
+    </Row>
+  );
+}
+
 /** The skeleton of a list of `ListRow`s. */
 export function ListSkeleton({ rowCount }: { rowCount: number }): ReactNode {
   const { t } = useTranslation();
   return (
     <Column accessible aria-busy aria-label={t('common.loading')}>
       {Array.from({ length: rowCount }, (_, index) => (
-        <Row key={index} gap={12} style={{ height: SIZES.rowHeight }}>
-          <Skeleton width={SIZES.avatar} height={SIZES.avatar} />
-          <Column fillsWidth gap={8}>
-            <Skeleton width="60%" height={14} />
-            <Skeleton width="35%" height={10} />
-          </Column>
-          <Skeleton width={56} height={14} />
-        </Row>
+        <RowSkeleton key={index} hasAmount />
       ))}
     </Column>
   );
