@@ -21,6 +21,7 @@ test('list', async ({ app, demoUser }) => {
   await app.captureScreen('atms');
   await app.pressControl(t('atms.hideMap'));
   await app.captureScreen('atms-map-hidden');
+  await app.pressControl(t('atms.showMap'));
 
   await pressRow(app, 'Plaza Central (demo)');
   await app.captureScreen('atms-detail');

@@ -148,7 +148,7 @@ test('request over a limit that has changed', async ({ app, backend }) => {
 test('no linked account', async ({ app, backend }) => {
   await app.openApp(await backend.createUser());
   await app.pressControl(app.t('dollarTransfers.deposit.title'));
-  await app.waitForText(app.t('banks.link'));
+  await app.waitForText(app.t('banks.linkDescription'));
   await app.captureScreen('deposit-method-empty');
 });
 

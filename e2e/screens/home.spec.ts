@@ -39,6 +39,7 @@ test('failed', async ({ app, demoUser }) => {
   await app.interceptRequests('/{wallet,transactions,rates/*}*', (route) => route.abort());
   await app.openApp(demoUser);
   await app.waitForText(app.t('common.loadFailed'));
+  await app.waitForText(app.t('wallet.offline'));
   await app.captureScreen('home-failed');
 });
 

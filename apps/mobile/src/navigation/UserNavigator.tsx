@@ -49,11 +49,7 @@ export function UserNavigator(): ReactNode {
           options={{ title: t('transactions.detailTitle') }}
         />
         <Stack.Screen name="HistoryFilter" component={HistoryFilterScreen} options={SHEET_OPTIONS} />
-        <Stack.Screen
-          name="HistoryDates"
-          component={HistoryDatesScreen}
-          options={buildFlowOptions(t('periods.custom'))}
-        />
+        <Stack.Screen name="HistoryDates" component={HistoryDatesScreen} options={buildFlowOptions('')} />
         <Stack.Screen name="Statement" component={StatementScreen} options={buildFlowOptions('')} />
 
         {renderAccountScreens(t)}

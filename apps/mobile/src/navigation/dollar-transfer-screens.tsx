@@ -1,5 +1,4 @@
 import type { TFunction } from 'i18next';
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
 import { AtmDetailScreen, AtmsScreen, CashCodeScreen } from '../features/atms/index.ts';
 import {
@@ -9,7 +8,6 @@ import {
   LinkBankAccountScreen,
 } from '../features/banks/index.ts';
 import { DollarAmountScreen, DollarMethodScreen, DollarReviewScreen } from '../features/dollar-transfers/index.ts';
-import { buildHeaderButton } from '../ui/header-options.tsx';
 import { Stack, type StackOptions } from './stack.ts';
 
 /** The screens of Deposit, Withdraw, linked banks and ATMs. */
@@ -25,19 +23,7 @@ export function renderDollarTransferScreens(t: TFunction, { buildFlowOptions }: 
       <Stack.Screen name="LinkBankAccount" component={LinkBankAccountScreen} options={{ title: t('banks.link') }} />
       <Stack.Screen name="BankTransfer" component={BankTransferScreen} options={buildFlowOptions('')} />
 
-      <Stack.Screen
-        name="Atms"
-        component={AtmsScreen}
-        options={({ navigation }) => ({
-          ...buildHeaderButton('left', {
-            icon: ArrowLeft,
-            tone: 'plain',
-            label: t('common.back'),
-            onPress: () => navigation.goBack(),
-          }),
-          headerTransparent: true,
-        })}
-      />
+      <Stack.Screen name="Atms" component={AtmsScreen} options={{ headerTransparent: true }} />
       <Stack.Screen name="AtmDetail" component={AtmDetailScreen} options={{ title: t('atms.detailTitle') }} />
       <Stack.Screen name="CashCode" component={CashCodeScreen} options={buildFlowOptions('')} />
     </>

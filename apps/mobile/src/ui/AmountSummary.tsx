@@ -2,6 +2,7 @@ import type { ColorName } from '@wallet/presentation';
 import type { ReactNode } from 'react';
 import { Column } from './layout.tsx';
 import { Text } from './Text.tsx';
+import { useIsCompact } from './theme.ts';
 
 interface AmountSummaryProps {
   /** Without one, the summary also drops its padding. */
@@ -21,8 +22,9 @@ export function AmountSummary({
   secondaryAmount,
   description,
 }: AmountSummaryProps): ReactNode {
+  const isCompact = useIsCompact();
   return (
-    <Column gap={12} style={{ paddingVertical: icon ? 12 : 0 }}>
+    <Column gap={isCompact ? 4 : 12} style={{ paddingVertical: icon && !isCompact ? 12 : 0 }}>
       {Boolean(icon) && <Column align="center">{icon}</Column>}
       <Column>
         <Text variant="amount" color={amountColor} align="center" shrinksToFit>

@@ -25,11 +25,13 @@ interface ResultIconProps {
 export function ResultIcon({ result, icon = APPEARANCES[result].icon }: ResultIconProps): ReactNode {
   const { foreground, background } = TONES[APPEARANCES[result].tone];
   const size = useIsCompact() ? 56 : 72;
+  // Only a final result has a solid circle.
+  const isFinal = result !== 'pending';
   return (
     <Circle size={size * 1.44} color={background}>
       <ZoomInView key={result}>
-        <Circle size={size} color={foreground}>
-          <Icon icon={icon} size={size / 2} color="background" strokeWidth={2.5} />
+        <Circle size={size} color={isFinal ? foreground : background}>
+          <Icon icon={icon} size={size / 2} color={isFinal ? 'background' : foreground} strokeWidth={2.5} />
         </Circle>
       </ZoomInView>
     </Circle>

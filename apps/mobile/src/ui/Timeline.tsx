@@ -7,6 +7,7 @@ import { Circle } from './Circle.tsx';
 import { IconCircle } from './IconCircle.tsx';
 import { Column, Row } from './layout.tsx';
 import { Text } from './Text.tsx';
+import { useIsCompact } from './theme.ts';
 import { SIZES } from './tokens.ts';
 
 const ICON_SIZE = 32;
@@ -26,10 +27,11 @@ export interface TimelineStep {
 
 /** A card with the steps of a process that the user waits for. */
 export function Timeline({ steps }: { steps: TimelineStep[] }): ReactNode {
+  const rowStyle = useIsCompact() ? { paddingVertical: 6 } : { minHeight: SIZES.rowHeight, paddingVertical: 8 };
   return (
     <Card variant="outlined" hasRows>
       {steps.map(({ status, title, description }) => (
-        <Row key={title} accessible gap={12} style={{ minHeight: SIZES.rowHeight, paddingVertical: 8 }}>
+        <Row key={title} accessible gap={12} style={rowStyle}>
           {STEP_ICONS[status]}
           <Column fillsWidth>
             <Text weight="semibold" color={status === 'upcoming' ? 'textMuted' : 'text'}>

@@ -5,10 +5,11 @@ import {
   validateAtmService,
 } from '@wallet/domain';
 import { addSeconds } from 'date-fns/addSeconds';
+import Banknote from 'lucide-react-native/icons/banknote';
 import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useTimeValue } from '../../api/countdown.ts';
 import { useDevice } from '../../device/device-services.ts';
 import { useErrorMessages } from '../../i18n/use-error-messages.ts';
@@ -17,9 +18,10 @@ import { Button } from '../../ui/Button.tsx';
 import { Card } from '../../ui/Card.tsx';
 import { DetailRow } from '../../ui/DetailRow.tsx';
 import { Heading } from '../../ui/Heading.tsx';
+import { IconCircle } from '../../ui/IconCircle.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { FooterNote } from '../../ui/messages.tsx';
-import { useIsCompact } from '../../ui/theme.ts';
+import { createThemedStyles, useIsCompact } from '../../ui/theme.ts';
 import { SIZES } from '../../ui/tokens.ts';
 import { PauseBanner, usePause } from '../availability/index.ts';
 import { WalletScreen } from '../wallet/index.ts';
@@ -31,7 +33,8 @@ export function AtmDetailScreen({ navigation, route: { params } }: ScreenProps<'
   const { t } = useTranslation();
   const { describeCode } = useErrorMessages();
   const { maps } = useDevice();
-  const showsMap = !useIsCompact() && maps.MapView !== null;
+  const styles = useStyles();
+  const isCompact = useIsCompact();
   const atm = useAtms().data?.find(({ id }) => id === params.atm.id) ?? params.atm;
   const { availability, availabilityColor, hours, distance } = useAtmDescription(atm, usePosition().data);
   const isPaused = usePause('atm') !== undefined;
@@ -63,9 +66,13 @@ export function AtmDetailScreen({ navigation, route: { params } }: ScreenProps<'
   return (
     <WalletScreen footer={footer}>
       <PauseBanner feature="atm" />
-      {showsMap && (
-        <View aria-hidden style={styles.map}>
-          <AtmMap atms={[atm]} focusPoints={[atm]} />
+      {!isCompact && (
+        <View aria-hidden style={styles.picture}>
+          {maps.MapView ? (
+            <AtmMap atms={[atm]} focusPoints={[atm]} />
+          ) : (
+            <IconCircle icon={Banknote} tone="solid" size={88} />
+          )}
         </View>
       )}
       <Heading title={atm.name} description={atm.address} />
@@ -84,6 +91,15 @@ export function AtmDetailScreen({ navigation, route: { params } }: ScreenProps<'
   );
 }
 
-const styles = StyleSheet.create({
-  map: { flexGrow: 1, minHeight: 120, borderRadius: SIZES.cardRadius, overflow: 'hidden', pointerEvents: 'none' },
-});
+const useStyles = createThemedStyles(({ colors }) => ({
+  picture: {
+    flexGrow: 1,
+    minHeight: 120,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: SIZES.cardRadius,
+    backgroundColor: colors.primaryTint,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
+}));

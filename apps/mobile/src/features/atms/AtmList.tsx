@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePullToRefresh } from '../../api/use-pull-to-refresh.ts';
+import { Column } from '../../ui/layout.tsx';
 import { StatusView } from '../../ui/StatusView.tsx';
 import { SIZES } from '../../ui/tokens.ts';
 import { AtmRow } from './AtmRow.tsx';
@@ -21,14 +22,19 @@ export function AtmList({ atms, isSearching, onSelect }: AtmListProps): ReactNod
   const { t } = useTranslation();
   const { data: position } = usePosition();
   const emptyDescription = t(isSearching ? 'atms.noMatches' : 'atms.noneInstalled');
+  const emptyView = (
+    <Column style={{ paddingTop: 20 }}>
+      <StatusView icon={MapPinOff} title={t('atms.emptyTitle')} description={emptyDescription} hasContentBelow />
+    </Column>
+  );
   return (
     <FlashList
       {...usePullToRefresh()}
       data={atms}
       keyExtractor={(atm) => atm.id}
       renderItem={({ item }) => <AtmRow atm={item} position={position} onSelect={onSelect} />}
-      ListHeaderComponent={isSearching ? null : <LocationPrompt />}
-      ListEmptyComponent={<StatusView icon={MapPinOff} title={t('atms.emptyTitle')} description={emptyDescription} />}
+      ListHeaderComponent={isSearching || atms.length === 0 ? null : <LocationPrompt />}
+      ListEmptyComponent={emptyView}
       // The default would follow the first visible row when the order changes, and hide the nearest ATMs.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"

@@ -5,6 +5,7 @@ import type { Coordinates } from '../../device/map-services.ts';
 import { IconCircle } from '../../ui/IconCircle.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/Text.tsx';
+import { useHasLargeText } from '../../ui/theme.ts';
 import { SIZES } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
 import { useAtmDescription } from './use-atm-description.ts';
@@ -17,6 +18,8 @@ interface AtmRowProps {
 
 export function AtmRow({ atm, position, onSelect }: AtmRowProps): ReactNode {
   const { availability, availabilityColor, hours, distance } = useAtmDescription(atm, position);
+  const hasLargeText = useHasLargeText();
+  const details = hasLargeText ? `\n${[distance, hours].filter(Boolean).join(' · ')}` : ` · ${hours}`;
   return (
     <Touchable
       label={[atm.name, availability, hours, distance].filter(Boolean).join(', ')}
@@ -25,11 +28,11 @@ export function AtmRow({ atm, position, onSelect }: AtmRowProps): ReactNode {
       <Row gap={12} style={{ minHeight: SIZES.rowHeight, paddingVertical: 8 }}>
         <IconCircle icon={Banknote} tone={atm.cashAvailable ? 'primary' : 'neutral'} />
         <Column fillsWidth>
-          <Row wraps justify="space-between" style={{ columnGap: 12 }}>
-            <Text weight="semibold" style={{ flexGrow: 1, flexBasis: '68%' }}>
+          <Row gap={12} align="baseline">
+            <Text weight="semibold" style={{ flex: 1 }}>
               {atm.name}
             </Text>
-            {distance !== undefined && (
+            {distance !== undefined && !hasLargeText && (
               <Text variant="label" isTabular>
                 {distance}
               </Text>
@@ -39,7 +42,7 @@ export function AtmRow({ atm, position, onSelect }: AtmRowProps): ReactNode {
             <Text variant="caption" color={availabilityColor}>
               {availability}
             </Text>
-            {` · ${hours}`}
+            {details}
           </Text>
         </Column>
       </Row>

@@ -1,14 +1,16 @@
 import type { Atm } from '@wallet/api';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import List from 'lucide-react-native/icons/list';
 import MapIcon from 'lucide-react-native/icons/map';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useLayoutEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { QueryFallback } from '../../api/QueryFallback.tsx';
 import { useDevice } from '../../device/device-services.ts';
-import type { ScreenProps } from '../../routes/index.ts';
+import { type ScreenProps, useAppNavigation } from '../../routes/index.ts';
+import { buildHeaderButton } from '../../ui/header-options.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { LayoutTransitionView } from '../../ui/motion.tsx';
@@ -27,6 +29,21 @@ const NEAREST_ATM_COUNT = 4;
 const HEADER_CLEARANCE = 64;
 const PANEL_RADIUS = 28;
 
+/** Over the map, the header is only a back button in the background's color. Without a map, it has `title`. */
+function useHeader({ hasMap, title }: { hasMap: boolean; title: string }): void {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  useLayoutEffect(() => {
+    const backButton = buildHeaderButton('left', {
+      icon: ArrowLeft,
+      tone: hasMap ? 'plain' : 'neutral',
+      label: t('common.back'),
+      onPress: () => navigation.goBack(),
+    });
+    navigation.setOptions({ ...backButton, title: hasMap ? '' : title });
+  }, [hasMap, navigation, t, title]);
+}
+
 export function AtmsScreen({ navigation, route }: ScreenProps<'Atms'>): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -37,12 +54,16 @@ export function AtmsScreen({ navigation, route }: ScreenProps<'Atms'>): ReactNod
   const isSearching = searchText.trim() !== '';
   const focusPoints = position && !isSearching ? [position, ...atms.slice(0, NEAREST_ATM_COUNT)] : atms;
 
-  const hasMap = useDevice().maps.MapView !== null && (query.isLoading || Boolean(query.data?.length));
+  const hasList = query.isLoading || Boolean(query.data?.length);
+  const hasMap = useDevice().maps.MapView !== null && hasList;
   const [isMapHidden, setIsMapHidden] = useState(false);
   // The panel also covers the map while the keyboard would hide the list.
   const isMapCovered = useKeyboardState((state) => state.isVisible) || isMapHidden;
   const mapHeight = useWindowDimensions().height * (useIsCompact() ? 0.32 : 0.44);
   const headerHeight = useSafeAreaInsets().top + HEADER_CLEARANCE;
+
+  const title = t(position ? 'atms.nearTitle' : 'atms.listTitle');
+  useHeader({ hasMap, title });
 
   function openAtm(atm: Atm): void {
     navigation.navigate('AtmDetail', { ...route.params, atm });
@@ -61,21 +82,21 @@ export function AtmsScreen({ navigation, route }: ScreenProps<'Atms'>): ReactNod
         </View>
       )}
       <LayoutTransitionView style={[styles.panel, { marginTop: hasMap && !isMapCovered ? mapHeight : headerHeight }]}>
-        <Row gap={8} style={styles.titleRow}>
-          <Text variant="subtitle" role="heading" shrinksToFit style={styles.title}>
-            {t(position ? 'atms.nearTitle' : 'atms.listTitle')}
-          </Text>
-          {hasMap && (
+        {hasMap && (
+          <Row gap={8} style={styles.titleRow}>
+            <Text variant="subtitle" role="heading" shrinksToFit style={styles.title}>
+              {title}
+            </Text>
             <IconButton
               icon={isMapHidden ? MapIcon : List}
               size={40}
               label={t(isMapHidden ? 'atms.showMap' : 'atms.hideMap')}
               onPress={() => setIsMapHidden(!isMapHidden)}
             />
-          )}
-        </Row>
+          </Row>
+        )}
         <OfflineBanner />
-        <SearchField label={t('atms.search')} value={searchText} onChangeText={setSearchText} />
+        {hasList && <SearchField label={t('atms.search')} value={searchText} onChangeText={setSearchText} />}
         {query.data ? (
           <AtmList atms={atms} isSearching={isSearching} onSelect={openAtm} />
         ) : (
@@ -95,12 +116,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flex: 1,
     gap: 12,
     paddingHorizontal: SIZES.screenPadding,
-    paddingTop: 12,
+    paddingTop: 4,
     borderTopLeftRadius: PANEL_RADIUS,
     borderTopRightRadius: PANEL_RADIUS,
     backgroundColor: colors.background,
   },
-  titleRow: { minHeight: SIZES.touchTarget, marginRight: -4, marginBottom: -8 },
+  titleRow: { minHeight: SIZES.touchTarget, marginTop: 8, marginRight: -4, marginBottom: -4 },
   title: { flex: 1 },
   fallback: { flexGrow: 1 },
 }));

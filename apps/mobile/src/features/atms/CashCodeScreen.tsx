@@ -1,4 +1,6 @@
-import { formatAmount } from '@wallet/domain';
+import type { CashCode } from '@wallet/api';
+import { DOLLAR_TRANSACTION_TYPES, formatAmount } from '@wallet/domain';
+import type { TFunction } from 'i18next';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
@@ -34,17 +36,20 @@ function UnconfirmedRequest({ isVoid }: { isVoid: boolean }): ReactNode {
   );
 }
 
+function getTitle({ type, status, usdCents }: CashCode, t: TFunction): string {
+  // The ATM can have moved another amount than the code's.
+  return status === 'used'
+    ? t(`transactions.types.${DOLLAR_TRANSACTION_TYPES.atm[type]}`)
+    : t(`cashCodes.${type}.title`, { amount: formatAmount(usdCents, 'USD') });
+}
+
 export function CashCodeScreen({ route }: ScreenProps<'CashCode'>): ReactNode {
   const { t } = useTranslation();
   const { cashCodeId } = route.params;
   const unconfirmedRequest = useUnconfirmedTransactions().find(({ id }) => id === cashCodeId);
   const { cashCode, query } = useCashCode(cashCodeId, { isEnabled: !unconfirmedRequest });
   const isUnexpired = useIsBefore(cashCode?.expiresAt);
-  useScreenTitle(
-    cashCode
-      ? t(`cashCodes.${cashCode.type}.title`, { amount: formatAmount(cashCode.usdCents, 'USD') })
-      : t('cashCodes.title'),
-  );
+  useScreenTitle(cashCode ? getTitle(cashCode, t) : t('cashCodes.title'));
 
   if (cashCode?.code && isUnexpired) {
     return (

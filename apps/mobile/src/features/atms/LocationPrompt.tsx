@@ -18,7 +18,7 @@ export function LocationPrompt(): ReactNode {
   }
   const canAsk = status === 'undetermined';
   return (
-    <Row wraps style={{ columnGap: 12, paddingVertical: 4 }}>
+    <Row wraps style={{ columnGap: 12, paddingTop: 8, paddingBottom: 4 }}>
       <Text variant="caption" color="textMuted" style={{ flexGrow: 1, flexBasis: '55%' }}>
         {t(canAsk ? 'atms.locationExplanation' : 'atms.locationOff')}
       </Text>

@@ -37,6 +37,7 @@ export function BankAccountList({ walletId, renderRow }: BankAccountListProps): 
       <ListRow
         leading={<IconCircle icon={Plus} />}
         title={t('banks.link')}
+        subtitle={bankAccounts?.length === 0 ? t('banks.linkDescription') : undefined}
         onPress={() => navigation.navigate('BankPicker', { walletId })}
       />
     </Card>

@@ -25,7 +25,11 @@ function TransferStatus({ transaction, type }: TransferStatusProps): ReactNode {
   const { status } = transaction;
   const outcome = status === 'pending' || status === 'completed' ? status : 'failed';
   const amount = formatAmount(transaction.amount, 'USD');
-  const description = t(`banks.transfer.${type}.${outcome}`, { account: transaction.counterparty });
+  const isUnconfirmed = 'isUnconfirmed' in transaction;
+  const description =
+    isUnconfirmed && status === 'pending'
+      ? t('banks.unconfirmed')
+      : t(`banks.transfer.${type}.${outcome}`, { account: transaction.counterparty });
   useAnnouncement(description);
 
   return (
@@ -35,7 +39,7 @@ function TransferStatus({ transaction, type }: TransferStatusProps): ReactNode {
         amount={amount}
         description={description}
       />
-      {'isUnconfirmed' in transaction ? (
+      {isUnconfirmed ? (
         <StatusNotice transaction={transaction} />
       ) : (
         <>

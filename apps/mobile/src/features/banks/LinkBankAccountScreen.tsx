@@ -68,6 +68,7 @@ export function LinkBankAccountScreen({ navigation, route: { params } }: ScreenP
 
   const footer = (
     <>
+      <ErrorMessage message={describeError(linking.error)} isCentered />
       <FooterNote message={restriction} />
       <Button
         label={t('banks.confirmLink')}
@@ -92,13 +93,13 @@ export function LinkBankAccountScreen({ navigation, route: { params } }: ScreenP
         control={control}
         name="accountNumber"
         label={t('banks.accountNumber')}
+        placeholder={t('banks.accountNumberPlaceholder')}
         inputMode="numeric"
         autoComplete="off"
         returnKeyType="done"
         onSubmitEditing={() => restriction === null && void submitForm()}
         onChange={linking.reset}
       />
-      <ErrorMessage message={describeError(linking.error)} />
     </WalletScreen>
   );
 }

@@ -13,10 +13,10 @@ import { PaymentGate } from '../availability/index.ts';
 import { AmountDisplay, useAmountInput } from '../payments/index.ts';
 import { useRate } from '../rates/index.ts';
 import { usePaymentRestriction, useWallet, WalletScreen } from '../wallet/index.ts';
-import { CashPresets } from './CashPresets.tsx';
+import { AmountPresets } from './AmountPresets.tsx';
 import { checkAmount, getMaximumWithdrawalCents } from './check-amount.ts';
-import { getTargetName } from './get-target-name.ts';
 import { useWithdrawalLimit } from './queries.ts';
+import { TargetLabel } from './TargetLabel.tsx';
 import { WithdrawalAllowance } from './WithdrawalAllowance.tsx';
 
 export function DollarAmountScreen({ navigation, route: { params } }: ScreenProps<'DollarAmount'>): ReactNode {
@@ -32,10 +32,7 @@ export function DollarAmountScreen({ navigation, route: { params } }: ScreenProp
   const draft = { ...params, usdCents: input.amount };
   const bounds = { balances: wallet, remainingCents };
   const check = checkAmount(draft, { ...bounds, centsPerBtc: useRate().centsPerBtc });
-  const note =
-    check.result === 'needsConversion'
-      ? t('dollarTransfers.shortfall', { amount: formatAmount(check.shortfallCents, 'USD') })
-      : getTargetName(target);
+  const hasPresets = target.rail === 'atm' || type === 'deposit';
 
   function openNextScreen(): void {
     if (check.result === 'needsConversion') {
@@ -63,15 +60,17 @@ export function DollarAmountScreen({ navigation, route: { params } }: ScreenProp
         <Column fillsHeight justify="center">
           <AmountDisplay text={input.text} unit="USD" />
           <Column justify="center" style={{ minHeight: 40 }}>
-            {check.result === 'invalid' ? (
+            {check.result === 'valid' && <TargetLabel target={target} />}
+            {check.result === 'needsConversion' && (
+              <FooterNote
+                message={t('dollarTransfers.shortfall', { amount: formatAmount(check.shortfallCents, 'USD') })}
+              />
+            )}
+            {check.result === 'invalid' && (
               <ErrorMessage message={getErrorMessage(check.errorCode, language, { remainingCents })} isCentered />
-            ) : (
-              <FooterNote message={note} />
             )}
           </Column>
-          {target.rail === 'atm' && !restriction && (
-            <CashPresets selectedCents={input.amount} onSelect={input.setAmount} />
-          )}
+          {hasPresets && !restriction && <AmountPresets selectedCents={input.amount} onSelect={input.setAmount} />}
         </Column>
         {type === 'withdraw' && !restriction && (
           <WithdrawalAllowance

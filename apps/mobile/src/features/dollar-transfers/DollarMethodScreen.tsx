@@ -11,11 +11,13 @@ import type { ScreenProps } from '../../routes/index.ts';
 import { useScreenTitle } from '../../routes/use-screen-title.ts';
 import { Banner } from '../../ui/Banner.tsx';
 import { Card } from '../../ui/Card.tsx';
+import { Heading } from '../../ui/Heading.tsx';
 import { Icon } from '../../ui/Icon.tsx';
 import { IconCircle } from '../../ui/IconCircle.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { ProgressCard } from '../../ui/ProgressCard.tsx';
 import { SectionLabel } from '../../ui/SectionLabel.tsx';
+import { useIsCompact } from '../../ui/theme.ts';
 import { FreezeGate, PauseBanner, usePause } from '../availability/index.ts';
 import { BankAccountList, BankAccountRow } from '../banks/index.ts';
 import { useRate } from '../rates/index.ts';
@@ -69,10 +71,14 @@ export function DollarMethodScreen({ navigation, route: { params } }: ScreenProp
   const { data: wallet } = useWallet(walletId);
   const isBankPaused = usePause('bank') !== undefined;
   const isAtmPaused = usePause('atm') !== undefined;
+  const isCompact = useIsCompact();
   useScreenTitle(t(`dollarTransfers.${type}.title`));
   return (
     <FreezeGate walletId={walletId}>
       <WalletScreen>
+        {!isCompact && (
+          <Heading title={t(`dollarTransfers.${type}.heading`)} description={t('dollarTransfers.noFee')} />
+        )}
         {type === 'withdraw' && hasOnlySats(wallet) && <ConversionOffer />}
         <SectionLabel label={t(`dollarTransfers.${type}.bankSection`)} />
         {isBankPaused ? (

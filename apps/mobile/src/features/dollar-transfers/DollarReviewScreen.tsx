@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { CASH_CODE_LIFETIME_SECONDS, formatAmount } from '@wallet/domain';
+import { CASH_CODE_LIFETIME_SECONDS, DOLLAR_TRANSACTION_TYPES, formatAmount } from '@wallet/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useErrorMessages } from '../../i18n/use-error-messages.ts';
@@ -45,7 +45,11 @@ export function DollarReviewScreen({ route: { params: draft } }: ScreenProps<'Do
   return (
     <PaymentGate walletId={draft.walletId} features={[target.rail]}>
       <WalletScreen footer={footer}>
-        <AmountSummary icon={!isCompact && <CurrencyIcon currency="USD" size={56} />} amount={amount} />
+        <AmountSummary
+          icon={!isCompact && <CurrencyIcon currency="USD" size={56} />}
+          amount={amount}
+          description={t(`transactions.types.${DOLLAR_TRANSACTION_TYPES[target.rail][type]}`)}
+        />
         {target.rail === 'atm' ? (
           <AtmCard atm={target.atm} />
         ) : (

@@ -12,10 +12,10 @@ import { SIZES } from '../../ui/tokens.ts';
 function LabeledAmount({ label, usdCents }: { label: string; usdCents: number | undefined }): ReactNode {
   return (
     <Column accessible fillsWidth>
-      <Text variant="caption" color="textMuted" shrinksToFit>
+      <Text variant="segment" weight="regular" color="textMuted" shrinksToFit>
         {label}
       </Text>
-      <Text variant="label" isTabular shrinksToFit>
+      <Text variant="segment" isTabular shrinksToFit>
         {usdCents === undefined ? '—' : formatAmount(usdCents, 'USD')}
       </Text>
     </Column>

@@ -16,9 +16,12 @@ export function FilterChips({ walletId, filters, onChange }: FilterChipsProps): 
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const labels = formatFilters(filters, t, useLanguage());
+  const appliedNames = FILTER_NAMES.filter((name) => filters[name]);
+  const otherNames = FILTER_NAMES.filter((name) => !filters[name]);
+  // Applied filters come first, and the key resets the scroll offset, so that they stay visible on a narrow phone.
   return (
-    <ChipRow>
-      {FILTER_NAMES.map((name) => (
+    <ChipRow key={appliedNames.join()}>
+      {[...appliedNames, ...otherNames].map((name) => (
         <FilterChip
           key={name}
           name={t(`history.filterNames.${name}`)}

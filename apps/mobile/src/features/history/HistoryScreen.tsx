@@ -8,9 +8,10 @@ import type { TabParams } from '../../routes/tabs.ts';
 import { buildHeaderButton } from '../../ui/header-options.tsx';
 import { IconButton, type IconButtonProps } from '../../ui/IconButton.tsx';
 import { Row } from '../../ui/layout.tsx';
+import { Screen } from '../../ui/Screen.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { useTransactions } from '../transactions/index.ts';
-import { WalletScreen } from '../wallet/index.ts';
+import { OfflineBanner, WalletScreen } from '../wallet/index.ts';
 import { HistoryList } from './HistoryList.tsx';
 
 function buildStatementButton(t: TFunction, onPress: () => void): IconButtonProps {
@@ -24,7 +25,7 @@ export function HistoryScreen({ navigation, route }: BottomTabScreenProps<TabPar
   const filters = route.params ?? {};
   const hasActivity = Boolean(useTransactions().transactions?.length);
   return (
-    <WalletScreen hasHeader={false} isScrollable={false}>
+    <Screen hasHeader={false} isScrollable={false}>
       <Row justify="space-between" style={{ minHeight: 52, paddingTop: 4 }}>
         <Text variant="title" role="heading">
           {t('history.title')}
@@ -35,8 +36,9 @@ export function HistoryScreen({ navigation, route }: BottomTabScreenProps<TabPar
           />
         )}
       </Row>
+      <OfflineBanner />
       <HistoryList filters={filters} onChangeFilters={(nextFilters) => navigation.replaceParams(nextFilters)} />
-    </WalletScreen>
+    </Screen>
   );
 }
 

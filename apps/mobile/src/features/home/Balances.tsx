@@ -17,7 +17,12 @@ function BalanceText({ amount, variant }: { amount: string | undefined; variant:
   const maskAmount = useMaskAmount();
   const isOffline = useIsOffline();
   if (amount === undefined && !isOffline) {
-    return <Skeleton width="60%" height={TEXT_VARIANTS[variant].lineHeight} color="gradientSurface" />;
+    const { fontSize, lineHeight } = TEXT_VARIANTS[variant];
+    return (
+      <Column justify="center" style={{ height: lineHeight }}>
+        <Skeleton width="60%" height={0.8 * fontSize} color="gradientSurface" />
+      </Column>
+    );
   }
   return (
     <Text variant={variant} color="white" shrinksToFit>

@@ -11,19 +11,22 @@ import { useAccountRestriction } from '../wallet/index.ts';
 export function MainActions(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const sharedProps = { variant: 'onGradient', fillsWidth: true, isDisabled: useIsKycIncomplete() } as const;
-  const isBlocked = useAccountRestriction()?.type === 'blocked';
+  const isKycIncomplete = useIsKycIncomplete();
+  const isRestricted = useAccountRestriction() !== null;
   return (
     <Row gap={12}>
       <Button
-        {...sharedProps}
-        isDisabled={sharedProps.isDisabled || isBlocked}
+        fillsWidth
+        variant="onGradient"
+        isDisabled={isRestricted}
         icon={ArrowUpRight}
         label={t('send.title')}
         onPress={() => navigation.navigate('SendRecipient', {})}
       />
       <Button
-        {...sharedProps}
+        fillsWidth
+        variant="onGradient"
+        isDisabled={isKycIncomplete}
         icon={ArrowDownLeft}
         label={t('receive.title')}
         onPress={() => navigation.navigate('Receive')}

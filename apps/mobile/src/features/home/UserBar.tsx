@@ -8,6 +8,7 @@ import { usePreference } from '../../state/preferences.ts';
 import { Avatar } from '../../ui/Avatar.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
+import { Skeleton } from '../../ui/Skeleton.tsx';
 import { Text } from '../../ui/Text.tsx';
 
 export function UserBar(): ReactNode {
@@ -18,9 +19,13 @@ export function UserBar(): ReactNode {
     <Row gap={8} style={{ marginBottom: -4, marginRight: -6 }}>
       <Avatar name={getPartialName(user?.fullName ?? '')} size={36} tone="onGradient" />
       <Column fillsWidth>
-        <Text weight="semibold" color="white" shrinksToFit>
-          {user && `@${user.username}`}
-        </Text>
+        {user ? (
+          <Text weight="semibold" color="white" shrinksToFit>
+            {`@${user.username}`}
+          </Text>
+        ) : (
+          <Skeleton width={88} height={14} color="gradientSurface" />
+        )}
       </Column>
       <IconButton
         icon={areBalancesHidden ? EyeOff : Eye}

@@ -1,8 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { buildErrorResponse, dropConnection, SERVER_TIME, stubRoute } from '../../../test/api-stub.ts';
+import {
+  buildErrorResponse,
+  dropConnection,
+  SERVER_TIME,
+  stubRoute,
+  withholdResponse,
+} from '../../../test/api-stub.ts';
 import { findBalance, findButton, pressControl } from '../../../test/app-driver.tsx';
 import { createFakeRateSource } from '../../../test/fake-rate-source.ts';
-import { triggerPolls } from '../../../test/polls.ts';
+import { pollUntil, triggerPolls } from '../../../test/polls.ts';
 import { buildPage, buildTransaction, buildUser } from '../../../test/records.ts';
 import { startApp } from '../../../test/start-app.ts';
 
@@ -34,7 +40,7 @@ describe('Home', () => {
 
   it('shows no headline amount until the rate has loaded', async () => {
     const rateSource = createFakeRateSource();
-    rateSource.getLatestRate.mockReturnValue(new Promise(() => {}));
+    rateSource.getLatestRate.mockImplementation(withholdResponse);
     await startApp({ rateSource });
 
     await findBalance('USD', '$120.00');
@@ -63,6 +69,26 @@ describe('Home', () => {
     await startApp();
 
     expect(await findBalance('USD', '—')).toBeOnTheScreen();
+  });
+
+  it('stays offline while it requests a wallet that has never loaded again', async () => {
+    const walletRoute = stubRoute('GET', '/wallet', () => buildErrorResponse('internal_error'));
+    await startApp();
+    await screen.findByText('Offline');
+    walletRoute.mockClear().mockImplementation(withholdResponse);
+
+    await pollUntil(() => expect(walletRoute).toHaveBeenCalled());
+
+    expect(screen.getByText('Offline')).toBeOnTheScreen();
+  });
+
+  it('disables Send while the account is locked', async () => {
+    stubRoute('GET', '/me', () => buildUser({ lockedUntil: '2024-06-10T15:56:00Z' }));
+    await startApp();
+
+    await screen.findByText(/Payments are locked until 9:56/);
+
+    expect(await findButton('Send')).toBeDisabled();
   });
 
   it('lists the last 5 transactions', async () => {

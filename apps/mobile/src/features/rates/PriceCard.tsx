@@ -74,7 +74,12 @@ export function PriceCard(): ReactNode {
         )}
         {!snapshot &&
           (isUnavailable ? (
-            <Text variant="heading">{t('home.priceUnavailable')}</Text>
+            <>
+              <Text variant="heading">{t('home.priceUnavailable')}</Text>
+              <Text variant="caption" color="textMuted">
+                {t('home.priceRetry')}
+              </Text>
+            </>
           ) : (
             <Column gap={8} style={styles.skeleton}>
               <Skeleton width={120} height={18} />
@@ -82,7 +87,7 @@ export function PriceCard(): ReactNode {
             </Column>
           ))}
       </Column>
-      {isHistoryLoading && (
+      {isHistoryLoading && !isUnavailable && (
         <Column fillsWidth>
           <Skeleton width="100%" height={48} />
         </Column>
@@ -106,6 +111,6 @@ const styles = StyleSheet.create({
   },
   // The minimum width keeps the chart still while scrubbing changes the text.
   texts: { minWidth: 160, flexShrink: 1 },
-  price: { columnGap: 4 },
+  price: { columnGap: 6 },
   skeleton: { paddingTop: 4 },
 });

@@ -3,6 +3,7 @@ import type { RateSnapshot } from '@wallet/api';
 import { isRateExpired, toCentsPerBtc } from '@wallet/domain';
 import { useApiServices } from '../../api/api-services.ts';
 import { useTimeValue } from '../../api/countdown.ts';
+import { hasQueryFailed } from '../../api/has-query-failed.ts';
 import { PERSISTED, POLL_INTERVAL_MS } from '../../api/query-options.ts';
 
 const RATE_INTERVAL_MS = 15_000;
@@ -25,11 +26,11 @@ export function useRate(): Rate {
     queryFn: rateSource.getLatestRate,
     refetchInterval: ({ state }) => (state.status === 'error' ? POLL_INTERVAL_MS : RATE_INTERVAL_MS),
   });
-  const { data: snapshot, isError } = query;
+  const snapshot = query.data;
   const isExpired = useTimeValue((now) => snapshot !== undefined && isRateExpired(new Date(snapshot.fetchedAt), now));
 
   // A cached price is old at most starts. Warning about it during its refetch would flash a banner each time.
-  const isUnavailable = isError || snapshot?.isStale === true || (isExpired && !query.isFetching);
+  const isUnavailable = hasQueryFailed(query) || snapshot?.isStale === true || (isExpired && !query.isFetching);
   return {
     snapshot,
     isUnavailable,

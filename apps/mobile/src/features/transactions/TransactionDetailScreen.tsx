@@ -5,6 +5,7 @@ import { useLanguage } from '../../i18n/language.ts';
 import type { ScreenProps } from '../../routes/index.ts';
 import { Button } from '../../ui/Button.tsx';
 import { SummarySkeleton } from '../../ui/SummarySkeleton.tsx';
+import { useIsCompact } from '../../ui/theme.ts';
 import { useTransaction, useUnconfirmedPayments } from '../payments/index.ts';
 import { ShareReceiptButton } from '../receipts/index.ts';
 import { GetHelpButton } from '../support/index.ts';
@@ -16,6 +17,7 @@ import { TransactionIcon } from './TransactionIcon.tsx';
 export function TransactionDetailScreen({ navigation, route }: ScreenProps<'TransactionDetail'>): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
+  const iconSize = useIsCompact() ? 48 : 72;
   const { transactionId } = route.params;
   const { transaction, query } = useTransaction(transactionId);
   const unconfirmedPayments = useUnconfirmedPayments();
@@ -36,7 +38,7 @@ export function TransactionDetailScreen({ navigation, route }: ScreenProps<'Tran
     <WalletScreen footer={transaction?.status === 'void' ? dismissButton : shareButton}>
       {transaction ? (
         <>
-          <ReceiptView transaction={transaction} icon={<TransactionIcon transaction={transaction} size={72} />} />
+          <ReceiptView transaction={transaction} icon={<TransactionIcon transaction={transaction} size={iconSize} />} />
           <GetHelpButton transactionId={transactionId} />
         </>
       ) : (

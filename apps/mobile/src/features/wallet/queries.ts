@@ -1,6 +1,7 @@
 import { type QueryKey, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import type { CashierStatus, Wallet } from '@wallet/api';
 import { useCallback } from 'react';
+import { hasQueryFailed } from '../../api/has-query-failed.ts';
 import { PERSISTED } from '../../api/query-options.ts';
 import { useApi } from '../../api/use-api.ts';
 import { useIsConnected } from '../../api/use-is-connected.ts';
@@ -51,6 +52,6 @@ export function usePolledQuery(): UseQueryResult<Wallet | CashierStatus> {
 /** Returns true if the phone has no connection, or has one over which the last poll failed. */
 export function useIsOffline(): boolean {
   const isConnected = useIsConnected();
-  const { isError } = usePolledQuery();
-  return !isConnected || isError;
+  const hasPollFailed = hasQueryFailed(usePolledQuery());
+  return !isConnected || hasPollFailed;
 }

@@ -1,6 +1,7 @@
 export const en = {
   deposit: {
     title: 'Deposit',
+    heading: 'Add dollars',
     bankSection: 'From your bank',
     balanceLabel: 'To',
     confirm: 'Confirm deposit',
@@ -8,11 +9,13 @@ export const en = {
   },
   withdraw: {
     title: 'Withdraw',
+    heading: 'Take out dollars',
     bankSection: 'To your bank',
     balanceLabel: 'From',
     confirm: 'Confirm withdrawal',
     authorize: 'To withdraw {{amount}}',
   },
+  noFee: 'Use your bank or an ATM. We charge no fee.',
   cashSection: 'In cash',
   atAtm: 'At an ATM',
   atAtmDescription: 'With a code, no card needed',
@@ -20,7 +23,7 @@ export const en = {
   remaining: '{{remaining}} left',
   ofLimit: 'of {{limit}}',
   balance: 'Available',
-  limitLeft: 'Limit left today',
+  limitLeft: 'Limit left',
   maximum: 'Max',
   onlySats: 'Your money is in bitcoin. You can convert what you need after you enter the amount.',
   shortfall: 'You need {{amount}} more. Converting is free.',
@@ -37,18 +40,21 @@ export const en = {
 export const es: typeof en = {
   deposit: {
     title: 'Depositar',
+    heading: 'Agrega dólares',
     bankSection: 'Desde tu banco',
-    balanceLabel: 'A',
+    balanceLabel: 'Hacia',
     confirm: 'Confirmar depósito',
     authorize: 'Para depositar {{amount}}',
   },
   withdraw: {
     title: 'Retirar',
+    heading: 'Saca tus dólares',
     bankSection: 'A tu banco',
     balanceLabel: 'Desde',
     confirm: 'Confirmar retiro',
     authorize: 'Para retirar {{amount}}',
   },
+  noFee: 'Usa tu banco o un cajero. No cobramos comisión.',
   cashSection: 'En efectivo',
   atAtm: 'En un cajero',
   atAtmDescription: 'Con un código, sin tarjeta',

@@ -8,17 +8,17 @@ export const en = {
   clearFilters: 'Clear filters',
   removeFilter: 'Remove filter: {{label}}',
   search: 'Name or note',
+  dates: { title: 'Choose the dates', description: 'You’ll see both days and everything between them.' },
   statement: {
     open: 'Export statement',
     personal: {
       title: 'Export a statement',
-      description: 'Every transaction with your balance after it, in a file that opens in any spreadsheet.',
+      description: 'Each transaction and your balance after it, ready for any spreadsheet.',
       filePrefix: 'statement',
     },
     business: {
       title: 'Export a business statement',
-      description:
-        'Every transaction with its terminal, cashier and the balance after it, in a file that opens in any spreadsheet.',
+      description: 'Each transaction with its terminal, cashier and balance, ready for any spreadsheet.',
       filePrefix: 'business-statement',
     },
     export: 'Export CSV',
@@ -52,17 +52,17 @@ export const es: typeof en = {
   clearFilters: 'Quitar filtros',
   removeFilter: 'Quitar filtro: {{label}}',
   search: 'Nombre o nota',
+  dates: { title: 'Elige las fechas', description: 'Verás esos dos días y todo lo que hay entre ellos.' },
   statement: {
     open: 'Exportar estado de cuenta',
     personal: {
       title: 'Estado de cuenta',
-      description: 'Cada transacción con tu saldo, en un archivo para Excel u otra hoja de cálculo.',
+      description: 'Cada transacción con tu saldo, para abrir en una hoja de cálculo.',
       filePrefix: 'estado-de-cuenta',
     },
     business: {
       title: 'Estado de cuenta del negocio',
-      description:
-        'Cada transacción con su terminal, quién cobró y el saldo, en un archivo para Excel u otra hoja de cálculo.',
+      description: 'Cada transacción con su terminal, quién cobró y el saldo, para abrir en una hoja de cálculo.',
       filePrefix: 'estado-de-cuenta-negocio',
     },
     export: 'Exportar CSV',

@@ -19,7 +19,7 @@ export const es: typeof en = {
     yesterday: 'Ayer',
     lastSevenDays: 'Últimos 7 días',
     thisMonth: 'Este mes',
-    lastMonth: 'El mes pasado',
+    lastMonth: 'Mes pasado',
     thisYear: 'Este año',
   },
   custom: 'Otras fechas',

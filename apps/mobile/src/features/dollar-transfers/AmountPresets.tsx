@@ -19,12 +19,12 @@ const Preset = memo(function Preset({ usdCents, isSelected, onSelect }: PresetPr
   );
 });
 
-interface CashPresetsProps {
+interface AmountPresetsProps {
   selectedCents: number;
   onSelect: (usdCents: number) => void;
 }
 
-export function CashPresets({ selectedCents, onSelect }: CashPresetsProps): ReactNode {
+export function AmountPresets({ selectedCents, onSelect }: AmountPresetsProps): ReactNode {
   return (
     <Row gap={8}>
       {PRESET_CENTS.map((usdCents) => (
