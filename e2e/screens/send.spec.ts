@@ -33,6 +33,7 @@ test('limited contacts', async ({ app, backend }) => {
 test('scan before KYC approval', async ({ app, backend }) => {
   await app.openApp(await backend.createUser({ kycStatus: 'pending' }));
   await app.pressControl(app.t('scan.title'));
+  await app.waitForText(app.t('wallet.restrictions.kycPending'));
   await app.captureScreen('scan-kyc-pending');
 });
 
@@ -63,6 +64,12 @@ test('scan', async ({ app, demoUser }) => {
   await app.chooseImage(t('scan.photo'), SAMPLE_PHOTO);
   await app.waitForText(t('scan.noCodeInPhoto'));
   await app.captureScreen('scan-torch-unreadable-photo');
+
+  await app.pressControl(t('common.close'));
+  await app.pressControl(t('scan.title'));
+  await app.page.getByTitle('Choose an image of a QR code').click({ button: 'right', position: { x: 24, y: 24 } });
+  await app.waitForText(t('scan.unavailableTitle'));
+  await app.captureScreen('scan-camera-unavailable');
 });
 
 test('payment', async ({ app, backend }) => {

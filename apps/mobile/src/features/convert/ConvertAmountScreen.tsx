@@ -11,7 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { useErrorMessages } from '../../i18n/use-error-messages.ts';
 import type { ScreenProps } from '../../routes/index.ts';
 import { SegmentedControl } from '../../ui/SegmentedControl.tsx';
-import { AmountEntry, useAmountInput } from '../payments/index.ts';
+import { AmountEntry, useAmountInput, useDefaultCurrency } from '../payments/index.ts';
 import { useRate } from '../rates/index.ts';
 
 interface DirectionSelectorProps {
@@ -34,7 +34,7 @@ export function ConvertAmountScreen({ navigation, route }: ScreenProps<'ConvertA
   const { describeCode } = useErrorMessages();
   const { walletId } = route.params;
   const { centsPerBtc, isUnavailable } = useRate();
-  const input = useAmountInput('USD');
+  const input = useAmountInput(useDefaultCurrency(walletId));
   const { amount, currency } = input;
 
   function findErrorMessage(): string | null {

@@ -14,7 +14,8 @@ import { convertMachine } from './convert-machine.ts';
 import { ExpiredQuoteFooter } from './ExpiredQuoteFooter.tsx';
 import { QuoteCountdown } from './QuoteCountdown.tsx';
 import { QuoteFailure } from './QuoteFailure.tsx';
-import { QuoteSkeleton, QuoteSummary } from './QuoteSummary.tsx';
+import { QuoteSkeleton } from './QuoteSkeleton.tsx';
+import { QuoteSummary } from './QuoteSummary.tsx';
 import { useFinishConversion } from './use-finish-conversion.ts';
 import { useSubmitConversion } from './use-submit-conversion.ts';
 
@@ -46,17 +47,18 @@ export function ConvertQuoteScreen({ route }: ScreenProps<'ConvertQuote'>): Reac
     sendEvent({ type: 'refresh' });
   }
 
+  const isOutdated = state.matches('expired') || state.matches('quoting');
   const footer = state.matches('expired') ? (
     <ExpiredQuoteFooter onRefresh={refreshQuote} />
   ) : (
     <>
-      {quote && !state.matches('quoting') && <QuoteCountdown expiresAt={quote.expiresAt} />}
+      {quote && !isOutdated && <QuoteCountdown expiresAt={quote.expiresAt} />}
       <ErrorMessage message={describeError(error)} isCentered />
       <FooterNote message={restriction} />
       <Button
         icon={biometricIcon}
         label={t('convert.confirm')}
-        isDisabled={restriction !== null}
+        isDisabled={restriction !== null || isOutdated}
         isBusy={!state.matches('locked')}
         onPress={() => sendEvent({ type: 'confirm' })}
       />
@@ -68,7 +70,11 @@ export function ConvertQuoteScreen({ route }: ScreenProps<'ConvertQuote'>): Reac
         <QuoteFailure error={error} onRetry={refreshQuote} />
       ) : (
         <WalletScreen footer={footer}>
-          {quote ? <QuoteSummary quote={quote} walletId={request.walletId} /> : <QuoteSkeleton />}
+          {quote ? (
+            <QuoteSummary quote={quote} walletId={request.walletId} isOutdated={isOutdated} />
+          ) : (
+            <QuoteSkeleton />
+          )}
         </WalletScreen>
       )}
     </PaymentGate>

@@ -10,7 +10,7 @@ import { CurrencyIcon } from '../../ui/CurrencyIcon.tsx';
 import { DetailRow } from '../../ui/DetailRow.tsx';
 import { IconCircle } from '../../ui/IconCircle.tsx';
 import { Column } from '../../ui/layout.tsx';
-import { Skeleton } from '../../ui/Skeleton.tsx';
+import { FadeInView } from '../../ui/motion.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { useIsCompact } from '../../ui/theme.ts';
 import { formatRate } from '../transactions/index.ts';
@@ -21,21 +21,24 @@ interface AmountCardProps {
   amount: number;
   currency: Currency;
   balanceText: string | undefined;
+  isMuted?: boolean;
 }
 
-function AmountCard({ label, amount, currency, balanceText }: AmountCardProps): ReactNode {
+function AmountCard({ label, amount, currency, balanceText, isMuted }: AmountCardProps): ReactNode {
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
+  const balanceName = !isCompact && t(`wallet.currencies.${currency}`);
   return (
-    <Card style={[styles.card, { paddingVertical: useIsCompact() ? 12 : 20 }]}>
+    <Card style={[styles.card, { paddingVertical: isCompact ? 12 : 20 }]}>
       <Column accessible fillsWidth gap={2}>
         <Text variant="caption" color="textMuted">
           {label}
         </Text>
-        <Text variant="hero" shrinksToFit>
+        <Text variant="hero" color={isMuted ? 'textMuted' : 'text'} shrinksToFit>
           {formatAmount(amount, currency)}
         </Text>
         <Text variant="caption" color="textMuted">
-          {[t(`wallet.currencies.${currency}`), balanceText].filter(Boolean).join(' · ')}
+          {[balanceName, balanceText].filter(Boolean).join(' · ')}
         </Text>
       </Column>
       <CurrencyIcon currency={currency} size={40} />
@@ -43,7 +46,13 @@ function AmountCard({ label, amount, currency, balanceText }: AmountCardProps): 
   );
 }
 
-export function QuoteSummary({ quote, walletId }: WalletSelector & { quote: Quote }): ReactNode {
+interface QuoteSummaryProps extends WalletSelector {
+  quote: Quote;
+  /** True once the quote's output no longer applies. */
+  isOutdated: boolean;
+}
+
+export function QuoteSummary({ quote, walletId, isOutdated }: QuoteSummaryProps): ReactNode {
   const { t } = useTranslation();
   const { data: wallet } = useWallet(walletId);
   const inputCurrency = getInputCurrency(quote.direction);
@@ -56,7 +65,7 @@ export function QuoteSummary({ quote, walletId }: WalletSelector & { quote: Quot
       amount: formatAmount(getBalance(wallet, outputCurrency) + quote.outputAmount, outputCurrency),
     });
   return (
-    <>
+    <FadeInView style={styles.summary}>
       <Column>
         <AmountCard
           label={t('convert.input')}
@@ -74,27 +83,19 @@ export function QuoteSummary({ quote, walletId }: WalletSelector & { quote: Quot
           amount={quote.outputAmount}
           currency={outputCurrency}
           balanceText={afterText}
+          isMuted={isOutdated}
         />
       </Column>
       <Column style={styles.details}>
         <DetailRow label={t('transactions.fields.rate')} value={formatRate(quote.rate)} />
         <DetailRow label={t('transactions.fields.fee')} value={formatAmount(0, 'USD')} />
       </Column>
-    </>
-  );
-}
-
-export function QuoteSkeleton(): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <Column accessible aria-busy aria-label={t('common.loading')} gap={8}>
-      <Skeleton width="100%" height={124} color="surface" />
-      <Skeleton width="100%" height={124} color="surface" />
-    </Column>
+    </FadeInView>
   );
 }
 
 const styles = StyleSheet.create({
+  summary: { gap: 12 },
   card: { paddingHorizontal: 20, flexDirection: 'row', alignItems: 'center' },
   arrow: { marginVertical: -18, zIndex: 1 },
   details: { paddingHorizontal: 4 },

@@ -12,6 +12,7 @@ import type { PayRequest } from '../../lnurl/parse-service-request.ts';
 import { useLnurlErrorMessage } from '../../lnurl/use-lnurl-error-message.ts';
 import { useAppNavigation } from '../../routes/index.ts';
 import { useHapticFeedback } from '../../ui/use-haptic-feedback.ts';
+import { useDefaultCurrency } from '../payments/index.ts';
 import { buildBitcoinReview } from './build-bitcoin-review.ts';
 import { type LookupResult, useLookUpDestination } from './use-look-up-destination.ts';
 
@@ -32,6 +33,7 @@ export function useOpenDestination({
 }: WalletSelector & { currency?: Currency }): DestinationOpener {
   const navigation = useAppNavigation();
   const { describeCode } = useErrorMessages();
+  const defaultCurrency = useDefaultCurrency(walletId);
   const lookup = useMutation({ mutationFn: useLookUpDestination({ walletId }) });
   const failureMessage = useLnurlErrorMessage(lookup.error);
 
@@ -64,7 +66,11 @@ export function useOpenDestination({
 
   function openNextStep(result: LookupResult): void {
     if (result.type === 'recipient') {
-      navigation.navigate('SendAmount', { walletId, currency: currency ?? 'USD', recipient: result.recipient });
+      navigation.navigate('SendAmount', {
+        walletId,
+        currency: currency ?? defaultCurrency,
+        recipient: result.recipient,
+      });
     } else if (result.type === 'internalInvoice') {
       navigation.navigate('SendReview', { walletId, destination: buildChargeLink(result.invoiceId), currency: 'USD' });
     } else if (result.type === 'onchain' || result.type === 'lightningInvoice') {

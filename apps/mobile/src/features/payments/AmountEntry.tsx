@@ -6,7 +6,6 @@ import { useErrorMessages } from '../../i18n/use-error-messages.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Column } from '../../ui/layout.tsx';
 import { FooterNote } from '../../ui/messages.tsx';
-import { useIsCompact } from '../../ui/theme.ts';
 import { PaymentGate } from '../availability/index.ts';
 import { usePaymentRestriction, useWallet, WalletScreen } from '../wallet/index.ts';
 import { AmountKeypad } from './AmountKeypad.tsx';
@@ -68,7 +67,7 @@ export function AmountEntry({
   return (
     <PaymentGate walletId={walletId} features={features} action={pausedAction}>
       <WalletScreen footer={footer}>
-        <Column fillsHeight gap={useIsCompact() ? 0 : 12}>
+        <Column fillsHeight>
           {children}
           <TypedAmount
             input={input}

@@ -67,6 +67,8 @@ const styles = StyleSheet.create({
   balance: {
     flexGrow: 1,
     flexShrink: 1,
+    // The button wraps only if it would leave less than this, so that a long balance shrinks instead of moving it.
+    flexBasis: 196,
     minHeight: SIZES.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',

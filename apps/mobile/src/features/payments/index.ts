@@ -4,7 +4,6 @@ export { AmountKeypad } from './AmountKeypad.tsx';
 export { BalanceOption } from './BalanceOption.tsx';
 export { BitcoinOutageView } from './BitcoinOutageView.tsx';
 export { NoteField } from './NoteField.tsx';
-export { describeRange, describeRangeError } from './sats-range.ts';
 export { TypedAmount } from './TypedAmount.tsx';
 export {
   type DisplayedTransaction,
@@ -16,7 +15,9 @@ export {
 } from './unconfirmed-payments.ts';
 export { UnconfirmedPaymentResolver } from './UnconfirmedPaymentResolver.tsx';
 export { useAmountInput } from './use-amount-input.ts';
+export { useDefaultCurrency } from './use-default-currency.ts';
 export { useDollarValue } from './use-dollar-value.ts';
+export { useSatsRange } from './use-sats-range.ts';
 export { useShowPaymentResult } from './use-show-payment-result.ts';
 export { useSubmitPayment } from './use-submit-payment.ts';
 export { useCacheTransaction, useTransaction } from './use-transaction.ts';

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { Column } from '../../ui/layout.tsx';
+import { FadeInView } from '../../ui/motion.tsx';
 import { QrCode } from '../../ui/QrCode.tsx';
 import { Skeleton } from '../../ui/Skeleton.tsx';
 import { Text } from '../../ui/Text.tsx';
@@ -19,6 +20,14 @@ function useQrSize(maxQrSize = MAX_QR_SIZE, minQrSize = MIN_QR_SIZE): number {
   const { height, fontScale } = useWindowDimensions();
   const freeHeight = height - RESERVED_FIXED_HEIGHT - RESERVED_TEXT_HEIGHT * fontScale;
   return Math.min(maxQrSize, Math.max(minQrSize, freeHeight));
+}
+
+export function CodeTitle({ text }: { text: string }): ReactNode {
+  return (
+    <Text variant="title" align="center" shrinksToFit>
+      {text}
+    </Text>
+  );
 }
 
 interface CodeLayoutProps {
@@ -44,7 +53,7 @@ export function CodeLayout({
 }: CodeLayoutProps): ReactNode {
   const isCompact = useIsCompact();
   return (
-    <Column gap={isCompact ? 8 : 16} style={!isCompact && { paddingTop: 12 }}>
+    <FadeInView style={isCompact ? { gap: 8 } : { gap: 16, paddingTop: 12 }}>
       <Column>
         {title}
         <Text variant={isCompact ? 'caption' : 'body'} color="textMuted" align="center">
@@ -53,7 +62,7 @@ export function CodeLayout({
       </Column>
       <QrCode value={qrValue} label={qrLabel} maxSize={useQrSize(maxQrSize, minQrSize)} />
       <Column gap={8}>{children}</Column>
-    </Column>
+    </FadeInView>
   );
 }
 

@@ -9,12 +9,13 @@ import { Card } from '../../ui/Card.tsx';
 import { Circle } from '../../ui/Circle.tsx';
 import { Icon } from '../../ui/Icon.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
+import { ZoomInView } from '../../ui/motion.tsx';
 import { useTheme } from '../../ui/theme.ts';
 import { useAnnouncement } from '../../ui/use-announcement.ts';
 import { useHapticFeedback } from '../../ui/use-haptic-feedback.ts';
 import type { DisplayedTransaction } from '../payments/index.ts';
 import { useOpenTransaction, useTransactions } from '../transactions/index.ts';
-import { WaitingCard } from './WaitingCard.tsx';
+import { WaitingStatus } from './WaitingStatus.tsx';
 
 function ReceivedPayment({ transaction }: { transaction: DisplayedTransaction }): ReactNode {
   const { t } = useTranslation();
@@ -47,5 +48,11 @@ export function InAppPaymentStatus({ walletId }: WalletSelector): ReactNode {
   const [openedAt] = useState(useServerClock().getNow);
   const { transactions } = useTransactions({ walletId, type: ['receive'], since: openedAt.toISOString() });
   const payment = transactions?.find(({ rail }) => rail === 'internal' || rail === 'lightning');
-  return payment ? <ReceivedPayment key={payment.id} transaction={payment} /> : <WaitingCard />;
+  return payment ? (
+    <ZoomInView key={payment.id}>
+      <ReceivedPayment transaction={payment} />
+    </ZoomInView>
+  ) : (
+    <WaitingStatus />
+  );
 }

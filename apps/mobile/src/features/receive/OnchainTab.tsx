@@ -4,18 +4,20 @@ import { useErrorMessages } from '../../i18n/use-error-messages.ts';
 import { AddressCard } from '../../ui/AddressCard.tsx';
 import { Banner } from '../../ui/Banner.tsx';
 import { ShareButtons } from '../../ui/ShareButtons.tsx';
+import { useIsCompact } from '../../ui/theme.ts';
 import { WalletScreen } from '../wallet/index.ts';
-import { CodeLayout, SHORT_CODE_QR_SIZE } from './CodeLayout.tsx';
+import { CodeLayout, CodeTitle, SHORT_CODE_QR_SIZE } from './CodeLayout.tsx';
 import { InvoiceCurrencyCard } from './InvoiceCurrencyCard.tsx';
 import { InvoiceFallback } from './InvoiceFallback.tsx';
 import { InvoicePayment } from './InvoicePayment.tsx';
 import type { TrackedInvoice } from './use-invoice.ts';
-import { WaitingCard } from './WaitingCard.tsx';
+import { WaitingStatus } from './WaitingStatus.tsx';
 
 /** An address is credited even after its invoice has expired, so this tab has no countdown and no expired state. */
 export function OnchainTab({ invoice, creation, renewInvoice }: TrackedInvoice): ReactNode {
   const { t } = useTranslation();
   const { describeCode } = useErrorMessages();
+  const isCompact = useIsCompact();
   if (!invoice?.address) {
     return <InvoiceFallback creation={creation} />;
   }
@@ -29,13 +31,14 @@ export function OnchainTab({ invoice, creation, renewInvoice }: TrackedInvoice):
     <WalletScreen footer={<ShareButtons text={address} />}>
       {transaction?.failureReason && <Banner message={describeCode(transaction.failureReason)} />}
       <CodeLayout
+        title={!isCompact && <CodeTitle text={t('receive.onchainTitle')} />}
         description={t('receive.onchainDescription')}
         qrValue={`bitcoin:${address.toUpperCase()}`}
         qrLabel={t('receive.addressQrCode')}
         maxQrSize={SHORT_CODE_QR_SIZE}
       >
+        <WaitingStatus />
         <AddressCard label={t('receive.address')} address={address} />
-        <WaitingCard />
         <InvoiceCurrencyCard invoice={invoice} />
       </CodeLayout>
     </WalletScreen>

@@ -6,10 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../routes/index.ts';
 import { Card } from '../../ui/Card.tsx';
 import { DetailRow } from '../../ui/DetailRow.tsx';
-import { Text } from '../../ui/Text.tsx';
 import { useCopyText } from '../../ui/use-copy-text.ts';
 import { PauseSummary } from '../availability/index.ts';
-import { CodeLayout, SHORT_CODE_QR_SIZE } from './CodeLayout.tsx';
+import { CodeLayout, CodeTitle, SHORT_CODE_QR_SIZE } from './CodeLayout.tsx';
 import { InAppPaymentStatus } from './InAppPaymentStatus.tsx';
 import { ReceiveAsRow } from './ReceiveAsRow.tsx';
 
@@ -26,11 +25,7 @@ export function WalletCode({ wallet, name }: { wallet: Wallet; name: string }): 
   const walletId = wallet.ownerType === 'business' ? wallet.id : undefined;
   return (
     <CodeLayout
-      title={
-        <Text variant="title" align="center" shrinksToFit>
-          {name}
-        </Text>
-      }
+      title={<CodeTitle text={name} />}
       description={t('receive.description')}
       qrValue={buildWalletUri(wallet)}
       qrLabel={t('receive.qrCode', { name })}

@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../routes/index.ts';
 import { Button } from '../../ui/Button.tsx';
-import { AmountKeypad, describeRange, describeRangeError, TypedAmount, useAmountInput } from '../payments/index.ts';
+import { AmountKeypad, TypedAmount, useAmountInput, useSatsRange } from '../payments/index.ts';
 import { WalletScreen } from '../wallet/index.ts';
 
 export function RedeemAmountScreen({ navigation, route: { params } }: ScreenProps<'RedeemAmount'>): ReactNode {
   const { t } = useTranslation();
   const input = useAmountInput('BTC');
-  const errorMessage = input.amount > 0 ? describeRangeError(input.amount, params.withdrawRequest, t) : null;
+  const { hint, errorMessage } = useSatsRange(params.withdrawRequest, input);
   const footer = (
     <>
       <AmountKeypad input={input} />
@@ -21,7 +21,7 @@ export function RedeemAmountScreen({ navigation, route: { params } }: ScreenProp
   );
   return (
     <WalletScreen footer={footer}>
-      <TypedAmount input={input} errorMessage={errorMessage} hint={describeRange(params.withdrawRequest, t)} />
+      <TypedAmount input={input} errorMessage={errorMessage} hint={hint} />
     </WalletScreen>
   );
 }

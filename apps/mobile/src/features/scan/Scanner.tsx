@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../device/device-services.ts';
 import { usePermission } from '../../device/use-permission.ts';
+import { useAppNavigation } from '../../routes/index.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { ErrorMessage } from '../../ui/messages.tsx';
@@ -46,6 +47,7 @@ interface ScannerProps {
 export function Scanner({ title, onText, errorMessage, isPending, children }: ScannerProps): ReactNode {
   const { t } = useTranslation();
   const { camera, links } = useDevice();
+  const navigation = useAppNavigation();
   const restriction = usePaymentRestriction();
   const { status, requestPermission } = usePermission('camera');
   const paste = usePasteText(openText);
@@ -65,8 +67,8 @@ export function Scanner({ title, onText, errorMessage, isPending, children }: Sc
 
   if (restriction !== null) {
     return (
-      <WalletScreen>
-        <StatusView icon={ScanLine} tone="warning" title={title} description={restriction} />
+      <WalletScreen footer={<Button label={t('send.goBack')} onPress={() => navigation.goBack()} />}>
+        <StatusView icon={ScanLine} tone="warning" title={t('scan.restrictedTitle')} description={restriction} />
       </WalletScreen>
     );
   }
@@ -77,8 +79,6 @@ export function Scanner({ title, onText, errorMessage, isPending, children }: Sc
         message={paste.errorMessage ?? (isPhotoUnreadable ? t('scan.noCodeInPhoto') : errorMessage)}
         isCentered
       />
-      {status === 'undetermined' && <Button label={t('scan.allowCamera')} onPress={() => void requestPermission()} />}
-      {status === 'denied' && <Button label={t('common.openSettings')} onPress={() => void links.openSettings()} />}
       <Row gap={12}>
         <Button
           {...alternativeProps}
@@ -95,6 +95,8 @@ export function Scanner({ title, onText, errorMessage, isPending, children }: Sc
           onPress={paste.pasteText}
         />
       </Row>
+      {status === 'undetermined' && <Button label={t('scan.allowCamera')} onPress={() => void requestPermission()} />}
+      {status === 'denied' && <Button label={t('common.openSettings')} onPress={() => void links.openSettings()} />}
     </>
   );
   return (

@@ -60,7 +60,9 @@ export function ConfirmFooter({
   const biometricIcon = useBiometricIcon();
   const validationMessage = useValidationMessage(request, transfer.preview);
   const reason = useErrorMessages().describeError(error);
-  const isBlocked = restriction !== null || validationMessage !== null || validateNote(transfer.note) !== null;
+  // The note's own error can be scrolled out of view.
+  const blockReason = restriction ?? (validateNote(transfer.note) && t('send.fixNote'));
+  const isBlocked = blockReason !== null || validationMessage !== null;
   const { quoteExpiresAt, rateUsdPerBtc } = transfer.preview;
   // Once the payment is submitted, only the server decides whether it was in time.
   if (useIsQuoteExpired(quoteExpiresAt, error) && !isSubmitting) {
@@ -76,7 +78,7 @@ export function ConfirmFooter({
       )}
       <ErrorMessage message={errorMessage} isCentered />
       <FooterNote
-        message={restriction ?? (errorMessage ? null : describeCommitment(transfer.preview, request.currency, t))}
+        message={blockReason ?? (errorMessage ? null : describeCommitment(transfer.preview, request.currency, t))}
       />
       <Button
         icon={biometricIcon}

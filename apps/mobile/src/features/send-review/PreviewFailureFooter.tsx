@@ -1,6 +1,8 @@
 import { hasErrorCode } from '@wallet/api';
+import type { TFunction } from 'i18next';
 import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LnurlError } from '../../lnurl/lnurl-error.ts';
 import { useAppNavigation } from '../../routes/index.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Row } from '../../ui/layout.tsx';
@@ -23,6 +25,14 @@ function useRetryAfterPause(error: unknown, onRetry: () => void): void {
   }, [isPaused]);
 }
 
+/** Says where the money is. An LNURL error's own message does that, and a pause needs the space for its alternatives. */
+function describeMoneyStatus(error: unknown, t: TFunction): string | null {
+  if (isDuplicatePayment(error) || hasErrorCode(error, 'invoice_expired')) {
+    return t('send.checkHistory');
+  }
+  return error instanceof LnurlError || getPause(error) ? null : t('send.noMoneyMoved');
+}
+
 interface PreviewFailureFooterProps {
   error: unknown;
   onRetry: () => void;
@@ -33,14 +43,13 @@ export function PreviewFailureFooter({ error, onRetry, alternative }: PreviewFai
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   useRetryAfterPause(error, onRetry);
-  const mayBePaid = isDuplicatePayment(error) || hasErrorCode(error, 'invoice_expired');
   const backAction = { label: t('send.goBack'), onPress: (): void => navigation.goBack() };
   const retryAction = { label: t('common.retry'), onPress: onRetry };
   const defaultAction = isPermanentFailure(error) ? backAction : retryAction;
 
   return (
     <>
-      <FooterNote message={t(mayBePaid ? 'send.checkHistory' : 'send.noMoneyMoved')} />
+      <FooterNote message={describeMoneyStatus(error, t)} />
       {alternative ? (
         <>
           <Button variant="secondary" {...defaultAction} />

@@ -38,8 +38,8 @@ export function SendCommentScreen({ navigation, route: { params } }: ScreenProps
         errorMessage={errorMessage}
         autoFocus
         returnKeyType="done"
-        trailing={<Text variant="caption" color="textMuted" isTabular>{`${length}/${maxCommentLength}`}</Text>}
       />
+      <Text variant="caption" color="textMuted" align="right" isTabular>{`${length}/${maxCommentLength}`}</Text>
     </WalletScreen>
   );
 }

@@ -4,7 +4,7 @@ import { useMachine } from '@xstate/react';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { useApi } from '../../api/use-api.ts';
 import { Button } from '../../ui/Button.tsx';
-import { Column } from '../../ui/layout.tsx';
+import { FadeInView } from '../../ui/motion.tsx';
 import { SummarySkeleton } from '../../ui/SummarySkeleton.tsx';
 import { PaymentGate, usePauses } from '../availability/index.ts';
 import { NoteField } from '../payments/index.ts';
@@ -108,7 +108,7 @@ export function TransferReview(props: TransferReviewProps): ReactNode {
   return (
     <PaymentGate walletId={request.walletId} features={features} action={pausedAction}>
       <WalletScreen footer={footer}>
-        <Column gap={12} aria-hidden={isSubmitting} style={{ pointerEvents: isSubmitting ? 'none' : 'auto' }}>
+        <FadeInView aria-hidden={isSubmitting} style={{ gap: 12, pointerEvents: isSubmitting ? 'none' : 'auto' }}>
           {charge ? (
             <ChargeSummary
               request={request}
@@ -124,7 +124,7 @@ export function TransferReview(props: TransferReviewProps): ReactNode {
               {!request.payRequest && <NoteField note={note} onChange={onChangeNote} />}
             </>
           )}
-        </Column>
+        </FadeInView>
       </WalletScreen>
     </PaymentGate>
   );

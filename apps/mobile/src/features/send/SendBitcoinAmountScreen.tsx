@@ -6,13 +6,7 @@ import { useScreenTitle } from '../../routes/use-screen-title.ts';
 import { Button } from '../../ui/Button.tsx';
 import { usePause } from '../availability/index.ts';
 import { useBitcoinStatus } from '../destinations/index.ts';
-import {
-  AmountEntry,
-  BitcoinOutageView,
-  describeRange,
-  describeRangeError,
-  useAmountInput,
-} from '../payments/index.ts';
+import { AmountEntry, BitcoinOutageView, useAmountInput, useSatsRange } from '../payments/index.ts';
 import { selectBalance, useConversionRate } from '../send-review/index.ts';
 import { useWallet, WalletScreen } from '../wallet/index.ts';
 
@@ -56,6 +50,7 @@ export function SendBitcoinAmountScreen({ navigation, route }: ScreenProps<'Send
     initialAmount: initialCurrency === 'BTC' ? initialSats : initialCents,
   });
   const { amount, amountSats, currency, isMaximum } = input;
+  const range = useSatsRange(payRequest ?? { minimumSats, maximumSats: MAX_AMOUNT }, input);
   const pausedAction = usePausedAction({ navigation, route }, () => input.setCurrency('BTC'));
   useScreenTitle(payRequest?.name ?? t(`send.destinationTitles.${rail}`));
 
@@ -74,8 +69,6 @@ export function SendBitcoinAmountScreen({ navigation, route }: ScreenProps<'Send
     navigation.navigate('SendReview', { ...review, currency, amount, fixedSats, fixedCents, sendAll: isMaximum });
   }
 
-  const range = payRequest ?? { minimumSats, maximumSats: MAX_AMOUNT };
-  const errorMessage = amountSats === null ? t('send.needsRate') : describeRangeError(amountSats, range, t);
   return (
     <AmountEntry
       walletId={walletId}
@@ -83,8 +76,8 @@ export function SendBitcoinAmountScreen({ navigation, route }: ScreenProps<'Send
       pausedAction={pausedAction}
       input={input}
       maximumLabel={t('send.sendAll')}
-      errorMessage={amount > 0 ? errorMessage : null}
-      emptyHint={payRequest && describeRange(payRequest, t)}
+      errorMessage={amount > 0 && amountSats === null ? t('send.needsRate') : range.errorMessage}
+      emptyHint={payRequest && range.hint}
       hint={isMaximum ? t('send.sendAllHint') : null}
       onSubmit={openReview}
     />

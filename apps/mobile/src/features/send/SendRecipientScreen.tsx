@@ -1,28 +1,32 @@
 import { CURRENCIES, type Currency, formatAmount, formatPhone, getBalance } from '@wallet/domain';
 import ScanLine from 'lucide-react-native/icons/scan-line';
-import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../routes/index.ts';
 import { Button } from '../../ui/Button.tsx';
 import { buildHeaderButton } from '../../ui/header-options.tsx';
-import { Icon } from '../../ui/Icon.tsx';
 import { FooterNote } from '../../ui/messages.tsx';
 import { SegmentedControl } from '../../ui/SegmentedControl.tsx';
-import { TextButton } from '../../ui/TextButton.tsx';
-import { TextField } from '../../ui/TextField.tsx';
+import { useIsCompact } from '../../ui/theme.ts';
 import { FreezeGate, PauseSummary } from '../availability/index.ts';
 import { ContactList } from '../contacts/index.ts';
-import { useOpenDestination, usePasteText } from '../destinations/index.ts';
+import { useOpenDestination } from '../destinations/index.ts';
+import { useDefaultCurrency } from '../payments/index.ts';
 import { usePaymentRestriction, useWallet, WalletScreen } from '../wallet/index.ts';
+import { DestinationField } from './DestinationField.tsx';
 import { RecentRecipients } from './RecentRecipients.tsx';
 
 function useCurrencyOptions(walletId: string | undefined): { value: Currency; label: string }[] {
   const { t } = useTranslation();
   const { data: wallet } = useWallet(walletId);
+  const isCompact = useIsCompact();
   return CURRENCIES.map((value) => {
     const name = t(`wallet.currencies.${value}`);
-    return { value, label: wallet ? `${name} · ${formatAmount(getBalance(wallet, value), value)}` : name };
+    if (!wallet) {
+      return { value, label: name };
+    }
+    const balance = formatAmount(getBalance(wallet, value), value);
+    return { value, label: isCompact ? balance : `${name} · ${balance}` };
   });
 }
 
@@ -30,9 +34,8 @@ export function SendRecipientScreen({ navigation, route }: ScreenProps<'SendReci
   const { t } = useTranslation();
   const { walletId, destination: linkedDestination } = route.params;
   const restriction = usePaymentRestriction();
-  const [currency, setCurrency] = useState<Currency>('USD');
+  const [currency, setCurrency] = useState(useDefaultCurrency(walletId));
   const [text, setText] = useState('');
-  const paste = usePasteText(submitText);
   const { openDestination, clearError, errorMessage, isPending } = useOpenDestination({
     walletId,
     // A link opens before the user can select a balance.
@@ -41,13 +44,12 @@ export function SendRecipientScreen({ navigation, route }: ScreenProps<'SendReci
 
   function changeText(nextText: string): void {
     setText(nextText);
-    paste.clearError();
     clearError();
   }
 
   function submitText(destination: string): void {
     changeText(destination);
-    if (restriction === null && destination !== '') {
+    if (restriction === null) {
       openDestination(destination);
     }
   }
@@ -74,36 +76,26 @@ export function SendRecipientScreen({ navigation, route }: ScreenProps<'SendReci
       />
     </>
   );
+  const currencyOptions = useCurrencyOptions(walletId);
   return (
     <FreezeGate walletId={walletId}>
       <WalletScreen isScrollable={false} footer={footer}>
         <PauseSummary features={['internal', 'lightning', 'onchain']} />
-        <SegmentedControl options={useCurrencyOptions(walletId)} selectedValue={currency} onChange={setCurrency} />
-        <TextField
-          label={t('send.destination')}
-          placeholder={t('send.destinationPlaceholder')}
-          value={text}
-          onChangeText={changeText}
-          onSubmitEditing={() => submitText(text)}
-          errorMessage={paste.errorMessage ?? errorMessage}
-          autoCapitalize="none"
-          autoCorrect={false}
-          inputMode="email"
-          returnKeyType="go"
-          leading={<Icon icon={Search} color="textMuted" />}
-          trailing={<TextButton label={t('send.paste')} onPress={paste.pasteText} />}
-        />
-        <ContactList
-          searchText={text}
-          onSelect={(phone) => submitText(formatPhone(phone))}
-          header={
-            <RecentRecipients
-              walletId={walletId}
-              searchText={text}
-              onSelect={(recipient) => navigation.navigate('SendAmount', { walletId, currency, recipient })}
-            />
-          }
-        />
+        <SegmentedControl options={currencyOptions} selectedValue={currency} onChange={setCurrency} />
+        <DestinationField text={text} errorMessage={errorMessage} onChange={changeText} onSubmit={submitText} />
+        {errorMessage === null && (
+          <ContactList
+            searchText={text}
+            onSelect={(phone) => submitText(formatPhone(phone))}
+            header={
+              <RecentRecipients
+                walletId={walletId}
+                searchText={text}
+                onSelect={(recipient) => navigation.navigate('SendAmount', { walletId, currency, recipient })}
+              />
+            }
+          />
+        )}
       </WalletScreen>
     </FreezeGate>
   );

@@ -6,6 +6,7 @@ import {
   enterPin,
   enterTransfer,
   fillField,
+  findBalance,
   findButton,
   openLink,
   pasteText,
@@ -17,6 +18,7 @@ import { createFakeRateSource } from '../../../test/fake-rate-source.ts';
 import { triggerPolls } from '../../../test/polls.ts';
 import { buildPage, buildTransaction, PIN, RECIPIENT } from '../../../test/records.ts';
 import { startApp } from '../../../test/start-app.ts';
+import { stubWallet } from '../../../test/transfer-stubs.ts';
 
 function stubTransfer() {
   stubRoute('GET', '/transactions/:id', ({ params }) => buildTransaction(params));
@@ -44,6 +46,25 @@ describe('choosing a recipient', () => {
     await pressControl('Carlos R., @carlos');
 
     expect(await findButton('Send all')).toBeOnTheScreen();
+  });
+
+  it('preselects the bitcoin balance of a wallet that has no dollars', async () => {
+    stubWallet({ usdCents: 0 });
+    await startApp();
+    await findBalance('BTC', '50,000 sats');
+
+    await pressControl('Send');
+
+    expect(await screen.findByLabelText('Bitcoin · 50,000 sats')).toBeChecked();
+  });
+
+  it('offers Paste again after rejected text is cleared', async () => {
+    await pasteText(await startApp(), '7012-345');
+    await screen.findByRole('alert');
+
+    await pressControl('Clear search');
+
+    expect(await findButton('Paste')).toBeOnTheScreen();
   });
 
   it('reports an empty clipboard', async () => {

@@ -8,6 +8,7 @@ export const en = {
   received: 'You received {{amount}}',
   fromName: 'From {{name}}',
   needsConnection: 'Reconnect to get a new code. Your in-app code works offline.',
+  onchainTitle: 'Receive bitcoin',
   onchainDescription: 'Send only bitcoin (BTC) to this address',
   address: 'Your new bitcoin address',
   addressQrCode: 'QR code of your bitcoin address',
@@ -34,7 +35,7 @@ export const en = {
     title: 'Receive bitcoin as',
     descriptions: { BTC: 'Its value follows the price', USD: 'Converted on arrival, with no fee' },
     settingScope: 'Applies to the Lightning address and to every code.',
-    overrideScope: 'Creates a new code, just this once. Your default is in Profile.',
+    overrideScope: 'Only for a new code. Your default is in Profile.',
   },
 };
 
@@ -44,10 +45,11 @@ export const es: typeof en = {
   qrCode: 'Código QR para pagar a {{name}}',
   shareMessage: 'Págame desde cualquier billetera Lightning a {{address}}, o con Bitcoin Dollar Wallet: {{link}}',
   waiting: 'Esperando el pago',
-  offline: 'Tu código funciona aunque no tengas conexión',
+  offline: 'Tu código funciona sin conexión',
   received: 'Recibiste {{amount}}',
   fromName: 'De {{name}}',
   needsConnection: 'Conéctate para obtener un código nuevo. Tu código de la app funciona sin conexión.',
+  onchainTitle: 'Recibir bitcoin',
   onchainDescription: 'Esta dirección solo recibe bitcoin (BTC)',
   address: 'Tu nueva dirección de bitcoin',
   addressQrCode: 'Código QR de tu dirección de bitcoin',
@@ -74,6 +76,6 @@ export const es: typeof en = {
     title: 'Recibir bitcoin como',
     descriptions: { BTC: 'Su valor cambia con el precio', USD: 'Se convierte al llegar, sin comisión' },
     settingScope: 'Se aplica a la dirección Lightning y a todos los códigos.',
-    overrideScope: 'Crea un código nuevo, solo por esta vez. Tu preferencia está en Perfil.',
+    overrideScope: 'Solo para un código nuevo. Tu preferencia está en Perfil.',
   },
 };

@@ -12,6 +12,7 @@ export const en = {
   arrives: 'Arrives',
   instantly: 'Instantly',
   addNote: 'Add a note',
+  fixNote: 'Fix the note to continue.',
   irreversible: 'Payments can’t be reversed.',
   confirm: 'Confirm and send',
   authorize: {
@@ -85,6 +86,7 @@ export const es: typeof en = {
   arrives: 'Llega',
   instantly: 'Al instante',
   addNote: 'Agregar una nota',
+  fixNote: 'Corrige la nota para continuar.',
   irreversible: 'Los pagos no se pueden revertir.',
   confirm: 'Confirmar y enviar',
   authorize: {
@@ -94,8 +96,8 @@ export const es: typeof en = {
     free: 'Para enviar {{amount}} sin comisión',
   },
   destinationTitles: {
-    lightning: 'A factura Lightning',
-    onchain: 'A dirección bitcoin',
+    lightning: 'Factura Lightning',
+    onchain: 'Dirección de bitcoin',
   },
   feeLabels: {
     internal: 'Comisión',
