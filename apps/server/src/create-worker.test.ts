@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import { buildKycRequest } from '@wallet/dev/sample-data/identity.ts';
 import { expect, it } from 'vitest';
 import { signInWithCode } from '../test/requests.ts';
@@ -9,7 +8,11 @@ const { database } = testContext;
 
 async function runExpiryJob() {
   const worker = await createWorker(testContext);
-  await Promise.all([once(worker.events, 'job:success'), worker.addJob('runExpiry')]);
+  // The crontab can complete another job first.
+  const completion = new Promise((resolve) => {
+    worker.events.on('job:success', ({ job }) => job.task_identifier === 'runExpiry' && resolve());
+  });
+  await Promise.all([completion, worker.addJob('runExpiry')]);
   await worker.stop();
 }
 

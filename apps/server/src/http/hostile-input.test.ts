@@ -82,11 +82,16 @@ function listBoundaryValues({ enum: options, format, type }) {
 }
 
 function assertNoServerError(route, token, { path, jsonSchema }) {
+  let baseRequest;
   const property = fc.asyncProperty(hostileValues, async (value) => {
-    const request = replaceField({ token, ...(await buildBaseRequest(route)) }, path, value);
+    baseRequest ??= { token, ...(await buildBaseRequest(route)) };
 
-    const { status, code } = await sendToRoute(route.name, request);
+    const { status, code } = await sendToRoute(route.name, replaceField(baseRequest, path, value));
 
+    // Only a success consumes the request's id, quote or code.
+    if (status === 200) {
+      baseRequest = undefined;
+    }
     expect(status, `path=${path} caused code=${code}`).toBeLessThan(500);
     expect(['invalid_session', 'pin_required', 'account_locked'], `path=${path} ended the access`).not.toContain(code);
   });

@@ -1,7 +1,8 @@
+import { groupDigits } from '@wallet/domain';
 import { MAX_ATM_FILE_MEGABYTES, MAX_ATM_FILE_ROW_COUNT, MAX_REASON_LENGTH } from '../console-limits.ts';
 import { type ErrorDefinitions, formatRetryDelay } from './error-definition.ts';
 
-const MAX_ATM_COUNT = MAX_ATM_FILE_ROW_COUNT.toLocaleString('en-US');
+const MAX_ATM_COUNT = groupDigits(String(MAX_ATM_FILE_ROW_COUNT));
 
 export const CONSOLE_ERRORS = {
   invalid_reason: {
