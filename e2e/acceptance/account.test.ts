@@ -90,7 +90,7 @@ it('changes the PIN', async () => {
   const user = await backend.createUser();
   await openSetting(user, 'Change PIN');
   await enterPin(user.pin);
-  await screen.findByText('Create your new PIN');
+  await screen.findByText('Create a new PIN');
 
   await enterPin(NEW_PIN);
   await enterPin(NEW_PIN);

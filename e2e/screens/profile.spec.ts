@@ -87,7 +87,7 @@ test('devices and PIN change', async ({ app, backend }) => {
   await app.captureScreen('profile-pin-new');
   await app.enterPin('802461');
   await app.enterPin('802461');
-  await app.waitForText(t('profile.pinChangedTitle'));
+  await app.waitForText(t('profile.pinChanged.title'));
   await app.captureScreen('profile-pin-changed');
   await app.pressControl(t('common.done'));
 

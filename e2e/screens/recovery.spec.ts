@@ -72,7 +72,7 @@ test('forgotten PIN', async ({ app, backend }) => {
   await decideRecovery(app, backend, { status: 'approved' });
   await app.captureScreen('recovery-approved');
 
-  await app.pressControl(t('recovery.pinStep.title'));
+  await app.pressControl(t('recovery.createPin'));
   await app.captureScreen('recovery-new-pin');
   await app.enterPin('802461');
   await app.enterPin('802461');

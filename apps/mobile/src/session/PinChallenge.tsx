@@ -41,7 +41,7 @@ export function PinChallenge({ error, ...entryProps }: PinChallengeProps): React
   const resetButton = (
     <Button
       variant={resetMessage ? 'primary' : 'link'}
-      label={t(resetMessage ? 'recovery.forgotPin.title' : 'recovery.forgotPin.link')}
+      label={t(resetMessage ? 'recovery.forgotPin.action' : 'recovery.forgotPin.link')}
       onPress={() => setRecoveryType('forgotPin')}
     />
   );

@@ -12,6 +12,7 @@ import { ShakeView } from '../ui/motion.tsx';
 import { Screen } from '../ui/Screen.tsx';
 import { Text } from '../ui/Text.tsx';
 import { useIsCompact, useTheme } from '../ui/theme.ts';
+import { SIZES } from '../ui/tokens.ts';
 import { useAnnouncement } from '../ui/use-announcement.ts';
 
 const ICON_SIZE = 60;
@@ -107,7 +108,8 @@ export function PinEntry({
   const footer = (
     <>
       <Keypad onKeyPress={(key) => void handleKey(key)} extraKey={biometricKey} />
-      {action}
+      {/* The placeholder keeps the keys in one position through the steps of a PIN change. */}
+      {action ?? <View style={styles.actionPlaceholder} />}
     </>
   );
   return (
@@ -133,6 +135,7 @@ export function PinEntry({
 }
 
 const styles = StyleSheet.create({
+  actionPlaceholder: { height: SIZES.buttonHeight },
   topSpacer: { flexGrow: 3 },
   bottomSpacer: { flexGrow: 1 },
   icon: { position: 'absolute', bottom: ICON_MARGIN, alignSelf: 'center' },

@@ -15,7 +15,7 @@ interface StatusViewProps {
   tone?: Tone;
   title: string;
   description: string;
-  /** True if more content follows, for which a short phone needs the icon's space. */
+  /** True if more content follows. The view then stays at the top, and has a smaller icon on a short phone. */
   hasContentBelow?: boolean;
   /** Usually a button for the next step. */
   children?: ReactNode;
@@ -35,7 +35,12 @@ export function StatusView({
   useAnnouncement(title);
   return (
     <FadeInView
-      style={[styles.container, { gap: hasSmallIcon ? 8 : 20 }, (isCompact || hasContentBelow) && styles.dense]}
+      style={[
+        styles.container,
+        hasContentBelow && styles.aboveContent,
+        isCompact && styles.dense,
+        { gap: hasSmallIcon ? 8 : 20 },
+      ]}
     >
       {hasSmallIcon ? (
         <IconCircle icon={icon} tone={tone} size={56} />
@@ -59,6 +64,7 @@ export function StatusView({
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingTop: 16, paddingBottom: 40 },
+  aboveContent: { flexGrow: 0, paddingBottom: 16 },
   dense: { paddingTop: 4, paddingBottom: 4 },
   texts: { alignSelf: 'stretch', paddingHorizontal: 16 },
   wideTexts: { paddingHorizontal: 0 },

@@ -39,10 +39,11 @@ export function PauseReason({ pause, hasContentBelow }: { pause: Pause; hasConte
 /** Explains a pause, and lists what the user can do instead. */
 export function PausedView({ pause }: { pause: Pause }): ReactNode {
   const { t } = useTranslation();
+  const alternatives = ALTERNATIVES[pause.feature];
   return (
     <>
-      <PauseReason pause={pause} hasContentBelow />
-      <AvailableFeatures label={t('pauses.alternatives')} features={ALTERNATIVES[pause.feature]} />
+      <PauseReason pause={pause} hasContentBelow={alternatives.length > 0} />
+      <AvailableFeatures label={t('pauses.alternatives')} features={alternatives} />
     </>
   );
 }

@@ -24,8 +24,13 @@ export function IdentityDetailsScreen({ navigation, route: { params } }: ScreenP
     resolver: buildResolver(buildIdentitySchema(useServerClock().getNow())),
     mode: 'onTouched',
   });
-  const submitForm = handleSubmit((details) => navigation.navigate('IdPhoto', details));
   useHelpHeaderButton();
+
+  const submitForm = handleSubmit((details) => {
+    // The stack is restored from its parameters if the system closes the app while the camera is open.
+    navigation.setParams(details);
+    navigation.navigate('IdPhoto', details);
+  });
 
   return (
     <Screen footer={<Button label={t('common.continue')} onPress={() => void submitForm()} />}>

@@ -40,7 +40,9 @@ function FaceDrawing(): ReactNode {
 /** Shows `photo`, a JPEG in Base64, or else a drawing of the expected photo. */
 export function PhotoFrame({ kind, photo }: { kind: PhotoKind; photo: string | null | undefined }): ReactNode {
   const { t } = useTranslation();
-  const frameStyle = { height: useIsCompact() ? 140 : 228, backgroundColor: useTheme().colors.primaryTint };
+  // On a short phone, the drawing leaves room for the tips below it.
+  const compactHeight = photo ? 160 : 104;
+  const frameStyle = { height: useIsCompact() ? compactHeight : 228, backgroundColor: useTheme().colors.primaryTint };
   return (
     <View style={[styles.frame, frameStyle]}>
       {photo ? (

@@ -15,13 +15,15 @@ import { Column, Row } from '../../ui/layout.tsx';
 import { ErrorMessage } from '../../ui/messages.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { Text } from '../../ui/Text.tsx';
+import { useIsCompact } from '../../ui/theme.ts';
 import { PhotoFrame, type PhotoKind } from './PhotoFrame.tsx';
 import { StepProgress } from './StepProgress.tsx';
 
 function PhotoTips({ kind }: { kind: PhotoKind }): ReactNode {
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
   return (
-    <Column gap={12} style={{ paddingVertical: 8 }}>
+    <Column gap={isCompact ? 8 : 12} style={{ paddingVertical: isCompact ? 0 : 8 }}>
       {(['framing', 'lighting', 'clarity'] as const).map((tip) => (
         <Row key={tip} gap={12}>
           <Circle size={24} color="successTint">

@@ -1,7 +1,6 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useErrorMessages } from '../../i18n/use-error-messages.ts';
 import { useAppNavigation } from '../../routes/index.ts';
 import { Button } from '../../ui/Button.tsx';
 import { StatusView } from '../../ui/StatusView.tsx';
@@ -24,7 +23,7 @@ export function PendingItemWarning(): ReactNode {
         icon={Hourglass}
         tone="warning"
         title={t('deletion.pendingTitle')}
-        description={useErrorMessages().describeCode('deletion_has_pending_items')}
+        description={t('deletion.pendingDescription')}
       />
     </WalletScreen>
   );

@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { hasErrorCode } from '@wallet/api';
 import { parseUsername } from '@wallet/domain';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -17,15 +18,25 @@ const formSchema = object({ username: buildParsedField(parseUsername, 'invalid_u
 
 export function ChangeUsernameScreen({ navigation, route }: ScreenProps<'ChangeUsername'>): ReactNode {
   const { t } = useTranslation();
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, formState, setError } = useForm({
     defaultValues: route.params,
     resolver: buildResolver(formSchema),
   });
-  const saving = useMutation({ mutationFn: useApi().changeUsername, onSuccess: useCacheChangedUser() });
+  const saving = useMutation({
+    mutationFn: useApi().changeUsername,
+    onSuccess: useCacheChangedUser(),
+    onError(error) {
+      if (hasErrorCode(error, 'username_taken')) {
+        setError('username', { message: error.code }, { shouldFocus: true });
+      }
+    },
+  });
+  // A taken username is reported beside the field, and any other failure above the button.
+  const footerError = hasErrorCode(saving.error, 'username_taken') ? null : saving.error;
   const submitForm = handleSubmit((form) => saving.mutate(form));
   return (
     <SettingsForm
-      saving={saving}
+      saving={{ ...saving, error: footerError }}
       isDirty={formState.isDirty}
       submitLabel={t('common.save')}
       onSubmit={submitForm}

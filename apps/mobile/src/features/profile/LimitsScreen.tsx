@@ -29,7 +29,6 @@ function LimitCard({
   remainingCents,
 }: WithdrawalLimit & { name: keyof typeof LIMIT_ICONS }): ReactNode {
   const { t } = useTranslation();
-  const usedCents = limitCents - remainingCents;
   return (
     <Card variant="outlined" style={{ paddingTop: 8, gap: 8 }}>
       <ListRow
@@ -37,13 +36,13 @@ function LimitCard({
         title={t(`profile.limits.${name}.title`)}
         subtitle={t(`profile.limits.${name}.description`)}
       />
-      <ProgressBar fraction={limitCents > 0 ? usedCents / limitCents : 1} />
+      <ProgressBar fraction={limitCents > 0 ? remainingCents / limitCents : 0} />
       <Row wraps justify="space-between" style={{ columnGap: 12 }}>
         <Text variant="label" isTabular>
           {t('profile.limits.remaining', { amount: formatAmount(remainingCents, 'USD') })}
         </Text>
-        <Text variant="caption" color="textMuted">
-          {t('profile.limits.used', { used: formatAmount(usedCents, 'USD'), limit: formatAmount(limitCents, 'USD') })}
+        <Text variant="caption" color="textMuted" isTabular>
+          {t('profile.limits.total', { amount: formatAmount(limitCents, 'USD') })}
         </Text>
       </Row>
     </Card>

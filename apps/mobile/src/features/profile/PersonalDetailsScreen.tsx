@@ -5,12 +5,12 @@ import IdCard from 'lucide-react-native/icons/id-card';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QueryFallback } from '../../api/QueryFallback.tsx';
 import { useLanguage } from '../../i18n/language.ts';
 import type { ScreenProps } from '../../routes/index.ts';
 import { useUser } from '../../session/use-user.ts';
 import { Card } from '../../ui/Card.tsx';
 import { DetailRow } from '../../ui/DetailRow.tsx';
+import { LoadFailureCard } from '../../ui/LoadFailureCard.tsx';
 import { Menu, MenuLink } from '../../ui/Menu.tsx';
 import { SafetyNote } from '../../ui/SafetyNote.tsx';
 import { SectionLabel } from '../../ui/SectionLabel.tsx';
@@ -24,7 +24,14 @@ function IdentityDetails(): ReactNode {
   const language = useLanguage();
   const query = usePersonalDetails();
   if (!query.data) {
-    return <QueryFallback query={query} skeleton={<Skeleton width="100%" height={136} color="surface" />} />;
+    if (query.isPaused) {
+      return <SafetyNote message={t('profile.detailsOffline')} />;
+    }
+    return query.isError ? (
+      <LoadFailureCard onRetry={() => void query.refetch()} />
+    ) : (
+      <Skeleton width="100%" height={136} color="surface" />
+    );
   }
   const { fullName, nationalId, dob } = query.data;
   return (

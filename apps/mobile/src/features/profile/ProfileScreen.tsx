@@ -16,16 +16,23 @@ import { KycBadge } from '../identity/index.ts';
 import { WalletScreen } from '../wallet/index.ts';
 import { AccountMenu, MoneyMenu, SecurityMenu } from './ProfileMenus.tsx';
 
+const AVATAR_SIZE = 68;
+
 function ProfileHeader({ user }: { user: User }): ReactNode {
   return (
-    <Row gap={16} style={{ paddingTop: 12 }}>
-      <Avatar name={getPartialName(user.fullName ?? '')} size={68} tone="primary" />
-      <Row fillsWidth wraps gap={4} justify="space-between">
+    <Row gap={16} align="flex-start" style={{ paddingTop: 12 }}>
+      <Avatar name={getPartialName(user.fullName ?? '')} size={AVATAR_SIZE} tone="primary" />
+      <Row fillsWidth wraps gap={8} justify="space-between" style={{ minHeight: AVATAR_SIZE, alignContent: 'center' }}>
         <Column style={{ maxWidth: '100%' }}>
-          <Text variant="subtitle" role="heading">
+          <Text variant="subtitle" role="heading" numberOfLines={2}>
             {user.fullName}
           </Text>
-          <Text color="textMuted">{`@${user.username} · ${formatPhone(user.phone).replaceAll(' ', '\u00A0')}`}</Text>
+          <Row wraps style={{ columnGap: 12 }}>
+            <Text weight="medium" color="textMuted" shrinksToFit style={{ maxWidth: '100%' }}>
+              {`@${user.username}`}
+            </Text>
+            <Text color="textMuted">{formatPhone(user.phone)}</Text>
+          </Row>
         </Column>
         <KycBadge kycStatus={user.kycStatus} />
       </Row>

@@ -55,7 +55,7 @@ it('says that the PIN may have changed when the response is lost', async () => {
   stubRoute('PUT', '/auth/pin', dropConnection);
   await openSetting('Change PIN');
   await enterPin(PIN);
-  await screen.findByText('Create your new PIN');
+  await screen.findByText('Create a new PIN');
   await enterPin('802461');
 
   await enterPin('802461');
@@ -72,7 +72,7 @@ it('opens Withdraw from the balance that blocks a deletion', async () => {
   expect(await findButton(/^At an ATM/)).toBeOnTheScreen();
 });
 
-it('shows today’s usage of a limit', async () => {
+it('shows what remains of a limit today', async () => {
   stubRoute('GET', '/limits', () => ({
     conversion: { limitCents: 1_000_000, remainingCents: 975_000 },
     bitcoinSend: { limitCents: 1_000_000, remainingCents: 1_000_000 },
@@ -80,7 +80,7 @@ it('shows today’s usage of a limit', async () => {
 
   await openSetting('Limits');
 
-  expect(await screen.findByText('$250.00 of $10,000.00 used')).toBeOnTheScreen();
+  expect(await screen.findByText('$9,750.00 left')).toBeOnTheScreen();
 });
 
 describe('signing out', () => {

@@ -15,7 +15,7 @@ export function RecoveryStatus({ type, status, rejectionReason, onResubmit }: Re
   const navigation = useAppNavigation();
   const footers = {
     pending: null,
-    approved: <Button label={t('recovery.pinStep.title')} onPress={() => navigation.navigate('RecoveryPin')} />,
+    approved: <Button label={t('recovery.createPin')} onPress={() => navigation.navigate('RecoveryPin')} />,
     rejected: <Button label={t('common.retry')} onPress={onResubmit} />,
   };
   return (

@@ -1,14 +1,32 @@
 import { useMutation } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import Lock from 'lucide-react-native/icons/lock';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useEffectEvent, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { BiometricType } from '../../device/device-services.ts';
 import { useErrorMessages } from '../../i18n/use-error-messages.ts';
-import { useScreenTitle } from '../../routes/use-screen-title.ts';
+import { useAppNavigation } from '../../routes/index.ts';
 import { BIOMETRIC_ICONS, useBiometrics } from '../../session/use-biometrics.ts';
 import { Button } from '../../ui/Button.tsx';
+import { FactList } from '../../ui/FactList.tsx';
+import { buildHeaderButton } from '../../ui/header-options.tsx';
 import { ErrorMessage } from '../../ui/messages.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { StatusView } from '../../ui/StatusView.tsx';
+
+/** Replaces the header of the PIN step, whose button would sign the user out. */
+function useCloseButton(onClose: () => void): void {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const replaceHeader = useEffectEvent(() =>
+    navigation.setOptions({
+      title: '',
+      ...buildHeaderButton('left', { icon: X, label: t('common.close'), onPress: onClose }),
+    }),
+  );
+  useLayoutEffect(() => replaceHeader(), []);
+}
 
 interface BiometricsOfferProps {
   type: BiometricType;
@@ -23,7 +41,8 @@ export function BiometricsOffer({ type, pin, onDone }: BiometricsOfferProps): Re
     mutationFn: useBiometrics().enableBiometrics,
     onSuccess: (isEnabled) => isEnabled && onDone(),
   });
-  useScreenTitle('');
+  const facts = t('pin.biometrics.facts', { returnObjects: true });
+  useCloseButton(onDone);
 
   const footer = (
     <>
@@ -45,6 +64,13 @@ export function BiometricsOffer({ type, pin, onDone }: BiometricsOfferProps): Re
         icon={BIOMETRIC_ICONS[type]}
         title={t(`pin.biometrics.offerTitle.${type}`)}
         description={t('pin.biometrics.offerDescription')}
+        hasContentBelow
+      />
+      <FactList
+        facts={[
+          { ...facts.privacy, icon: ShieldCheck, tone: 'success' },
+          { ...facts.pin, icon: Lock, tone: 'success' },
+        ]}
       />
     </Screen>
   );

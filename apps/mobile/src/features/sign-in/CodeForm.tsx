@@ -85,18 +85,12 @@ export function CodeForm({ phone, requestCode, verifyCode, describeError }: Code
   }
 
   const rejection = isDefiniteRejection(verification.error) ? verification.error : null;
-  const isComplete = code.length === SIGN_IN_CODE_LENGTH;
+  // The last digit submits the code, so the button only shows that request and repeats it.
+  const footer = code.length === SIGN_IN_CODE_LENGTH && (
+    <Button label={t('common.continue')} onPress={() => handleChange(code)} isBusy={verification.isPending} />
+  );
   return (
-    <Screen
-      footer={
-        <Button
-          label={t('common.continue')}
-          onPress={() => handleChange(code)}
-          isDisabled={!isComplete}
-          isBusy={verification.isPending}
-        />
-      }
-    >
+    <Screen footer={footer}>
       <Heading
         title={t('signIn.codeTitle')}
         description={t('signIn.codeDescription', { phone: formatPhone(phone).replaceAll(' ', '\u00A0') })}

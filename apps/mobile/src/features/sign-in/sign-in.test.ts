@@ -87,6 +87,16 @@ describe('signing in', () => {
     expect(verifyRoute.mock.calls).toMatchObject([[{ body: { phone: '+50370123456', code: '482917' } }]]);
   });
 
+  it('opens Home when the offer of biometrics is closed', async () => {
+    stubRoute('POST', '/auth/unlock', () => ({}));
+    await startAtStep('unlock', { biometricType: 'fingerprint' });
+    await enterPin(PIN);
+
+    await pressControl('Close');
+
+    expect(await screen.findByText('No activity yet')).toBeOnTheScreen();
+  });
+
   it('stores the server’s token when biometrics are accepted', async () => {
     stubRoute('POST', '/auth/unlock', () => ({}));
     stubRoute('POST', '/auth/biometrics', () => ({ biometricToken: 'issued-token' }));

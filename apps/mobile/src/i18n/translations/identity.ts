@@ -6,7 +6,7 @@ export const en = {
   nationalId: 'ID number (DUI)',
   birthDate: 'Date of birth (day, month, year)',
   birthDatePlaceholder: 'DD/MM/YYYY',
-  privacyNote: 'We store your ID number and photos encrypted. Other users see only your first name and last initial.',
+  privacyNote: 'Your ID number and photos are stored encrypted. Other users never see them.',
   idPhoto: {
     title: 'Take a photo of your\u00A0ID\u00A0card',
     description: 'We use it to confirm that this wallet is yours.',
@@ -81,12 +81,12 @@ export const en = {
 export const es: typeof en = {
   step: 'Paso {{step}} de {{total}}',
   detailsTitle: 'Cuéntanos quién eres',
-  detailsDescription: 'Escribe tus datos tal como aparecen en tu DUI.',
+  detailsDescription: 'Usa los datos de tu DUI.',
   fullName: 'Nombre completo',
   nationalId: 'Número de DUI',
   birthDate: 'Fecha de nacimiento',
   birthDatePlaceholder: 'DD/MM/AAAA',
-  privacyNote: 'Guardamos tu DUI y tus fotos cifrados. Otros usuarios solo ven tu nombre y la inicial de tu apellido.',
+  privacyNote: 'Tu DUI y tus fotos se guardan cifrados. Otros usuarios nunca los ven.',
   idPhoto: {
     title: 'Toma una foto de tu DUI',
     description: 'La usamos para confirmar que esta billetera es tuya.',
@@ -97,7 +97,7 @@ export const es: typeof en = {
   },
   selfie: {
     title: 'Ahora tómate una selfi',
-    description: 'La comparamos con la foto de tu DUI.',
+    description: 'La comparamos con la foto de tu\u00A0DUI.',
     label: 'Tu selfi',
     framing: 'Se ve toda tu cara',
     lighting: 'La luz está frente a ti',
@@ -111,7 +111,7 @@ export const es: typeof en = {
     lighting: 'Sin reflejos ni sombras',
     clarity: 'Se leen el nombre y el número',
   },
-  photoCheck: { title: 'Revisa tu foto', description: 'Si se ve bien, no tendrás que repetirla.' },
+  photoCheck: { title: 'Revisa tu foto', description: 'Así no tendrás que repetirla.' },
   takePhoto: 'Tomar foto',
   upload: 'Subir una foto',
   replacePhoto: 'Usar otra foto',
@@ -132,13 +132,13 @@ export const es: typeof en = {
     },
     rejected: {
       badge: 'Sin verificar',
-      title: 'No pudimos verificar tu DUI',
+      title: 'No pudimos verificar tu\u00A0DUI',
       description: 'Revisa tus datos y fotos, y envíalos de nuevo.',
     },
   },
   rejectionReasons: {
     unreadablePhoto: 'La foto de tu DUI no se lee con claridad.',
-    selfieMismatch: 'Tu selfi no coincide con la foto de tu DUI.',
+    selfieMismatch: 'Tu selfi no coincide con la foto de tu\u00A0DUI.',
     detailsMismatch: 'Tus datos no coinciden con tu DUI.',
     duplicateId: 'Otra billetera ya usa este número de DUI.',
   },

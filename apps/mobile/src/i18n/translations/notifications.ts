@@ -14,7 +14,7 @@ export const en = {
   topics: {
     received: { title: 'Money received', description: 'As soon as it’s in your wallet' },
     finished: { title: 'Pending transfers', description: 'When one completes or fails' },
-    account: { title: 'Your account', description: 'New sign-ins and the result of your ID check' },
+    account: { title: 'Your account', description: 'New sign-ins and your ID check' },
     invites: { title: 'Terminal invites', description: 'When a business adds you as a cashier' },
   },
 };
@@ -34,8 +34,8 @@ export const es: typeof en = {
   topicsLabel: 'De qué te avisamos',
   topics: {
     received: { title: 'Dinero recibido', description: 'En cuanto llega a tu billetera' },
-    finished: { title: 'Transferencias pendientes', description: 'Cuando una se completa o falla' },
-    account: { title: 'Tu cuenta', description: 'Sesiones nuevas y el resultado de la revisión de tu DUI' },
+    finished: { title: 'Envíos pendientes', description: 'Cuando se completan o fallan' },
+    account: { title: 'Tu cuenta', description: 'Sesiones nuevas y la revisión de tu DUI' },
     invites: { title: 'Invitaciones a terminales', description: 'Cuando un negocio te invita a cobrar' },
   },
 };

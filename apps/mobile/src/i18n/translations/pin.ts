@@ -1,7 +1,7 @@
 export const en = {
   enterTitle: 'Enter your PIN',
   createTitle: 'Create your PIN',
-  replaceTitle: 'Create your new PIN',
+  replaceTitle: 'Create a new PIN',
   createDescription: 'You’ll use it to confirm every payment.',
   confirmTitle: 'Confirm your PIN',
   confirmDescription: 'Enter the same 6 digits again.',
@@ -23,7 +23,11 @@ export const en = {
       faceId: 'Pay with Face ID',
       fingerprint: 'Pay with your fingerprint',
     },
-    offerDescription: 'Confirm payments faster. Your PIN always works too.',
+    offerDescription: 'Open your wallet and confirm payments without typing.',
+    facts: {
+      privacy: { title: 'It stays on this phone', description: 'We never see your face or fingerprint.' },
+      pin: { title: 'Your PIN still works', description: 'Use it whenever you like.' },
+    },
     skip: 'Not now',
     enableDescription: 'To turn on biometrics',
     savePrompt: 'Confirm that it’s you',
@@ -34,7 +38,7 @@ export const en = {
 export const es: typeof en = {
   enterTitle: 'Ingresa tu PIN',
   createTitle: 'Crea tu PIN',
-  replaceTitle: 'Crea tu PIN nuevo',
+  replaceTitle: 'Crea un PIN nuevo',
   createDescription: 'Lo usarás para confirmar cada pago.',
   confirmTitle: 'Confirma tu PIN',
   confirmDescription: 'Repite los mismos 6 dígitos.',
@@ -56,7 +60,11 @@ export const es: typeof en = {
       faceId: 'Paga con Face ID',
       fingerprint: 'Paga con tu huella',
     },
-    offerDescription: 'Confirma tus pagos más rápido. Tu PIN siempre funcionará.',
+    offerDescription: 'Abre tu billetera y confirma tus pagos sin escribir nada.',
+    facts: {
+      privacy: { title: 'Se queda en tu teléfono', description: 'No vemos tu rostro ni tu huella.' },
+      pin: { title: 'Tu PIN sigue sirviendo', description: 'Úsalo cuando quieras.' },
+    },
     skip: 'Ahora no',
     enableDescription: 'Para activar la biometría',
     savePrompt: 'Confirma que eres tú',

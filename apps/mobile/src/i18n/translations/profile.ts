@@ -12,6 +12,7 @@ export const en = {
   details: 'Personal details',
   fromIdCard: 'From your ID card',
   birthDate: 'Date of birth',
+  detailsOffline: 'We don’t keep these details on your phone. Reconnect to see them.',
   detailsNote:
     'Other people see only your username, first name and last initial. To correct a detail, contact support.',
   username: 'Username',
@@ -37,7 +38,7 @@ export const en = {
     conversion: { title: 'Conversions', description: 'In both directions, per day' },
     bitcoinSend: { title: 'Bitcoin to other wallets', description: 'Lightning and on-chain, per day' },
     remaining: '{{amount}} left',
-    used: '{{used}} of {{limit}} used',
+    total: 'of {{amount}}',
     note: 'Your limits start again every day at midnight, El Salvador time.',
   },
 };
@@ -56,6 +57,7 @@ export const es: typeof en = {
   details: 'Datos personales',
   fromIdCard: 'Según tu DUI',
   birthDate: 'Fecha de nacimiento',
+  detailsOffline: 'No guardamos estos datos en tu teléfono. Conéctate para verlos.',
   detailsNote:
     'Otras personas solo ven tu usuario, tu nombre y la inicial de tu apellido. Para corregir un dato, contacta a soporte.',
   username: 'Usuario',
@@ -80,11 +82,11 @@ export const es: typeof en = {
     title: 'Límites',
     personal: 'Personal',
     business: 'Negocio',
-    withdrawal: { title: 'Retiros', description: 'Bancos y cajeros juntos, por día' },
+    withdrawal: { title: 'Retiros', description: 'En bancos y cajeros, por día' },
     conversion: { title: 'Conversiones', description: 'En ambos sentidos, por día' },
     bitcoinSend: { title: 'Bitcoin a otras billeteras', description: 'Lightning y en cadena, por día' },
     remaining: 'Quedan {{amount}}',
-    used: 'Usaste {{used}} de {{limit}}',
+    total: 'de {{amount}}',
     note: 'Tus límites se reinician cada día a la medianoche, hora de El Salvador.',
   },
 };

@@ -1,7 +1,7 @@
 export const en = {
   title: 'Get help',
   heading: 'We’re here to help',
-  description: 'Call or write to us about anything in your wallet.',
+  description: 'Call or write to us with any question.',
   transactionDescription: 'We add this transaction’s ID to your email. If you call, have it ready.',
   call: 'Call us',
   email: 'Email us',
@@ -39,7 +39,7 @@ export const en = {
 export const es: typeof en = {
   title: 'Obtener ayuda',
   heading: 'Estamos para ayudarte',
-  description: 'Llámanos o escríbenos sobre cualquier tema de tu billetera.',
+  description: 'Llámanos o escríbenos si tienes cualquier duda.',
   transactionDescription: 'Agregamos el ID de esta transacción a tu correo. Si llamas, tenlo a mano.',
   call: 'Llámanos',
   email: 'Escríbenos',
@@ -54,7 +54,7 @@ export const es: typeof en = {
       description: 'No lo envíes de nuevo. Llegará a su destino o volverá a tu saldo.',
     },
     wrongRecipient: {
-      title: 'Le pagué a otra persona',
+      title: 'Pagué a quien no era',
       description: 'Un pago completado no se puede deshacer. Pídele que te lo devuelva.',
     },
     unknownPayment: {
