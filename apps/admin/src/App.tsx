@@ -14,7 +14,7 @@ export function App({ styleNonce }: { styleNonce: string }): ReactNode {
       defaultColorScheme="auto"
       getStyleNonce={() => styleNonce}
     >
-      <Notifications position="bottom-center" limit={3} />
+      <Notifications position="bottom-center" transitionDuration={200} />
       <SessionProvider>
         <RouterProvider router={router} />
       </SessionProvider>

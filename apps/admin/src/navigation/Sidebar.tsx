@@ -2,19 +2,13 @@ import { Box, Stack, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NavLink } from 'react-router';
-import { type PagedSource, usePagedQuery } from '../api/paging.ts';
 import { PATHS } from '../routes/paths.ts';
 import { useOperator } from '../session/SessionProvider.tsx';
 import { RingPattern } from '../ui/artwork.tsx';
 import { Brand } from '../ui/Brand.tsx';
 import { AccountMenu } from './AccountMenu.tsx';
 import classes from './ConsoleLayout.module.css';
-import { SECTIONS } from './sections.ts';
-
-function QueueCount({ queue }: { queue: PagedSource<unknown> }): ReactNode {
-  const { data = [], hasNextPage } = usePagedQuery(queue);
-  return data.length > 0 && <span className={classes.count}>{hasNextPage ? `${data.length}+` : data.length}</span>;
-}
+import { SECTIONS } from './sections.tsx';
 
 interface SidebarProps {
   onNavigate: () => void;
@@ -35,10 +29,10 @@ export function Sidebar({ onNavigate, onChangePassword }: SidebarProps): ReactNo
             <Text fz={12} fw={600} c="var(--color-onGradientMuted)" opacity={0.8} px="sm" mb={4}>
               {t(`sections.${name}`)}
             </Text>
-            {items.map(({ page, icon: Icon, queue }) => (
+            {items.map(({ page, icon: Icon, count }) => (
               <NavLink key={page} to={PATHS[page]} className={classes.link} onClick={onNavigate}>
                 <Icon size={18} />
-                {t(`pages.${page}`)} {queue && <QueueCount queue={queue} />}
+                {t(`pages.${page}`)} {count}
               </NavLink>
             ))}
           </Stack>

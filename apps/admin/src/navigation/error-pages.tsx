@@ -10,19 +10,23 @@ import { StatusView } from '../ui/StatusView.tsx';
 interface ErrorPageProps {
   icon: LucideIcon;
   texts: { title: string; description: string };
+  action?: ReactNode;
 }
 
-function ErrorPage({ icon, texts }: ErrorPageProps): ReactNode {
+function HomeButton(): ReactNode {
   const { t } = useTranslation('navigation');
-  usePageTitle(texts.title);
-  const homeButton = (
+  return (
     <Button component={Link} to="/">
       {t('openHome')}
     </Button>
   );
+}
+
+function ErrorPage({ icon, texts, action = <HomeButton /> }: ErrorPageProps): ReactNode {
+  usePageTitle(texts.title);
   return (
     <Center mih="80dvh">
-      <StatusView icon={icon} {...texts} action={homeButton} />
+      <StatusView icon={icon} {...texts} action={action} />
     </Center>
   );
 }
@@ -40,5 +44,6 @@ export function ForbiddenPage({ requiredRole }: { requiredRole: OperatorRole }):
 
 export function CrashPage(): ReactNode {
   const { t } = useTranslation('navigation');
-  return <ErrorPage icon={TriangleAlert} texts={t('crash', { returnObjects: true })} />;
+  const reloadButton = <Button onClick={() => location.reload()}>{t('reload')}</Button>;
+  return <ErrorPage icon={TriangleAlert} texts={t('crash', { returnObjects: true })} action={reloadButton} />;
 }

@@ -6,7 +6,7 @@ import { SignInPage } from '../features/sign-in/index.ts';
 import { useOperator, useSessionStore } from '../session/SessionProvider.tsx';
 import { ConsoleLayout } from './ConsoleLayout.tsx';
 import { ForbiddenPage } from './error-pages.tsx';
-import { getHomePath } from './sections.ts';
+import { getHomePath } from './sections.tsx';
 
 export function PublicGate(): ReactNode {
   return (

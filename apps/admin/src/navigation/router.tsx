@@ -50,18 +50,18 @@ const ADMINISTRATOR_ROUTES: RouteObject[] = [
   { path: PATHS.auditLog, Component: AuditLogPage },
 ];
 
+const SIGNED_IN_ROUTES: RouteObject[] = [
+  { index: true, Component: HomeRedirect },
+  { element: <RoleGate role="supportOperator" />, children: SUPPORT_ROUTES },
+  { element: <RoleGate role="treasuryOperator" />, children: TREASURY_ROUTES },
+  { element: <RoleGate role="administrator" />, children: ADMINISTRATOR_ROUTES },
+  { path: '*', Component: NotFoundPage },
+];
+
 const ROUTES: RouteObject[] = [
   { Component: PublicGate, children: [{ path: PATHS.activation, Component: ActivationPage }] },
-  {
-    Component: SessionGate,
-    children: [
-      { index: true, Component: HomeRedirect },
-      { element: <RoleGate role="supportOperator" />, children: SUPPORT_ROUTES },
-      { element: <RoleGate role="treasuryOperator" />, children: TREASURY_ROUTES },
-      { element: <RoleGate role="administrator" />, children: ADMINISTRATOR_ROUTES },
-      { path: '*', Component: NotFoundPage },
-    ],
-  },
+  // The inner boundary keeps the sidebar when a page throws, so the other pages and sign-out stay reachable.
+  { Component: SessionGate, children: [{ ErrorBoundary: CrashPage, children: SIGNED_IN_ROUTES }] },
 ];
 
 export const router = createBrowserRouter([{ ErrorBoundary: CrashPage, children: ROUTES }], {

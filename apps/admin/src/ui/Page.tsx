@@ -42,7 +42,7 @@ export function Page({ title, description, parent, badges, actions, children }: 
     <Stack gap="lg">
       <Stack gap={6} mb={4}>
         {parent && <ParentLink {...parent} />}
-        <Group justify="space-between" mih={36}>
+        <Group justify="space-between" align="start" mih={36}>
           <Group gap="sm" flex="1 1 20rem">
             <Title>{title}</Title>
             {badges}

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 interface SegmentedTabsProps<Value extends string> {
   label: string;
-  options: { value: Value; label: string }[];
+  options: { value: Value; label: ReactNode }[];
   value: Value;
   onChange: (value: Value) => void;
 }

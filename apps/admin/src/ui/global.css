@@ -33,6 +33,17 @@ p:not([data-truncate]) {
   line-height: 1.4;
 }
 
+/* An error replaces the hint, which it usually repeats. */
+.mantine-InputWrapper-error + .mantine-InputWrapper-description {
+  display: none;
+}
+
+summary {
+  color: var(--color-primary);
+  font-weight: 500;
+  cursor: pointer;
+}
+
 .mantine-Radio-description {
   margin-top: 1px;
 }
@@ -41,5 +52,19 @@ p:not([data-truncate]) {
 @media (prefers-reduced-motion: reduce) {
   .mantine-Skeleton-root::after {
     animation: none;
+  }
+}
+
+/* A dialog mounts already open, so Mantine runs no transition for it. */
+@media (prefers-reduced-motion: no-preference) {
+  .mantine-Modal-overlay,
+  .mantine-Modal-content {
+    animation: fade-in 160ms ease-out;
+  }
+}
+
+@keyframes fade-in {
+  from {
+    opacity: 0;
   }
 }

@@ -17,7 +17,7 @@ import { StatusView } from '../../ui/StatusView.tsx';
 import { UserLink } from '../../ui/TextLink.tsx';
 import { DateCell, DateOnly, RelativeTime } from '../../ui/time.tsx';
 import { type DeletionAction, DeletionDialog } from './DeletionDialog.tsx';
-import { buildDeletionQueue, type DeletionStatus } from './queues.ts';
+import { DELETION_QUEUES, type DeletionStatus } from './queues.ts';
 
 const STATUSES: DeletionStatus[] = ['open', 'erased'];
 
@@ -75,19 +75,26 @@ function CaseActions({ deletionCase, onSelect }: CaseActionsProps): ReactNode {
   );
 }
 
+function TabLabel({ status }: { status: DeletionStatus }): ReactNode {
+  const { t } = useTranslation('deletions');
+  const { data = [], hasNextPage } = usePagedQuery(DELETION_QUEUES[status]);
+  const label = t(`${status}.tab`);
+  return data.length > 0 ? `${label} · ${data.length}${hasNextPage ? '+' : ''}` : label;
+}
+
 export function DeletionsPage(): ReactNode {
   const { t } = useTranslation(['deletions', 'common']);
   const [status, setStatus] = useState<DeletionStatus>('open');
   const [action, setAction] = useState<DeletionAction | null>(null);
-  const query = usePagedQuery(buildDeletionQueue(status));
+  const query = usePagedQuery(DELETION_QUEUES[status]);
   const columns: Column<DeletionCase>[] = [
     {
       header: t('common:user'),
       width: '30%',
-      renderCell: ({ id, fullName }) => (
+      renderCell: ({ id, fullName, erasedAt }) => (
         <TextCell
           icon={<PersonAvatar name={fullName} />}
-          title={<UserLink userId={id}>{fullName ?? t('common:unnamedUser')}</UserLink>}
+          title={<UserLink userId={id}>{fullName ?? t(erasedAt ? 'erasedAccount' : 'common:unnamedUser')}</UserLink>}
         />
       ),
     },
@@ -108,10 +115,10 @@ export function DeletionsPage(): ReactNode {
   ];
 
   return (
-    <Page title={t('title')} description={t('description')}>
+    <Page title={t('title')} description={t(`${status}.description`)}>
       <SegmentedTabs
         label={t('common:status')}
-        options={STATUSES.map((value) => ({ value, label: t(`${value}.tab`) }))}
+        options={STATUSES.map((value) => ({ value, label: <TabLabel status={value} /> }))}
         value={status}
         onChange={setStatus}
       />

@@ -1,2 +1,2 @@
 export { DeletionsPage } from './DeletionsPage.tsx';
-export { OPEN_DELETIONS } from './queues.ts';
+export { DELETION_QUEUES } from './queues.ts';

@@ -3,7 +3,7 @@ import type { PagedSource } from '../../api/paging.ts';
 
 export type DeletionStatus = NonNullable<DeletionQuery['status']>;
 
-export function buildDeletionQueue(status: DeletionStatus): PagedSource<DeletionCase> {
+function buildDeletionQueue(status: DeletionStatus): PagedSource<DeletionCase> {
   return {
     queryKey: ['deletionCases', status],
     fetchPage: (api, query) => api.listDeletionCases({ ...query, status }),
@@ -11,4 +11,4 @@ export function buildDeletionQueue(status: DeletionStatus): PagedSource<Deletion
   };
 }
 
-export const OPEN_DELETIONS = buildDeletionQueue('open');
+export const DELETION_QUEUES = { open: buildDeletionQueue('open'), erased: buildDeletionQueue('erased') };

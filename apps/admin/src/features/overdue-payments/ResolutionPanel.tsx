@@ -16,6 +16,20 @@ interface ResolutionPanelProps {
   railStatus: RailStatus | undefined;
 }
 
+/** The node has lost its record, so only the recipient's preimage or the expiry of the HTLCs decides the payment. */
+function isLostByNode({ payment, railStatus }: ResolutionPanelProps): boolean {
+  return (
+    payment.rail === 'lightning' && railStatus?.state === 'unknown' && railStatus.allowedActions.includes('settle')
+  );
+}
+
+function getDisabledReasonKey(props: ResolutionPanelProps): 'awaitingRail' | 'awaitingExpiry' | 'actionNotAllowed' {
+  if (!props.railStatus) {
+    return 'awaitingRail';
+  }
+  return isLostByNode(props) ? 'awaitingExpiry' : 'actionNotAllowed';
+}
+
 function ActionChoices({
   payment,
   railStatus,
@@ -36,14 +50,14 @@ function ActionChoices({
               <Text c="dimmed" flex={1} mb="sm">
                 {describeEffect(action)}
               </Text>
+              {!isAllowed && (
+                <Text size="xs" c="warning" fw={500} mb={4}>
+                  {t(getDisabledReasonKey({ payment, railStatus }))}
+                </Text>
+              )}
               <Button variant="light" disabled={!isAllowed} onClick={() => onChoose(action)}>
                 {t(`actions.${action}.propose`)}
               </Button>
-              {!isAllowed && (
-                <Text size="xs" c="dimmed" mt={4}>
-                  {t(railStatus ? 'actionNotAllowed' : 'awaitingRail')}
-                </Text>
-              )}
             </Stack>
           </Paper>
         );
@@ -81,7 +95,7 @@ export function ResolutionPanel({ payment, railStatus }: ResolutionPanelProps): 
           payment={payment}
           action={proposedAction}
           effect={describeEffect(proposedAction)}
-          needsPreimage={proposedAction === 'settle' && payment.rail === 'lightning' && railStatus?.state === 'unknown'}
+          needsPreimage={proposedAction === 'settle' && isLostByNode({ payment, railStatus })}
           onClose={() => setProposedAction(null)}
         />
       )}

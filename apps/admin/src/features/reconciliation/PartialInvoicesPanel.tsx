@@ -12,17 +12,14 @@ import type { Column } from '../../ui/DataTable.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { QueryTable } from '../../ui/QueryTable.tsx';
 import { DateCell } from '../../ui/time.tsx';
+import { PARTIAL_INVOICES } from './queues.ts';
 
 /** Appears only if the node kept part of a payment to a canceled invoice, or the list could not be loaded. */
 export function PartialInvoicesPanel(): ReactNode {
   const { t } = useTranslation(['reconciliation', 'common']);
   const api = useApi();
   const [creditedInvoice, setCreditedInvoice] = useState<PartialInvoice | null>(null);
-  const query = usePagedQuery({
-    queryKey: ['partialInvoices'],
-    fetchPage: ({ listPartialInvoices }, pageQuery) => listPartialInvoices(pageQuery),
-    isPolled: true,
-  });
+  const query = usePagedQuery(PARTIAL_INVOICES);
   if (!query.error && !query.data?.length && !creditedInvoice) {
     return null;
   }

@@ -51,9 +51,12 @@ export function SourcePanel({ result }: { result: SourceSummary }): ReactNode {
       {result.status === 'unreachable' ? (
         <Stack gap="sm">
           <Text c="dimmed">{t('unreachableExplanation')}</Text>
-          <Code lang="en" p="sm" bdrs="md">
-            {result.error}
-          </Code>
+          <details>
+            <summary>{t('technicalDetails')}</summary>
+            <Code lang="en" display="block" mt="xs" p="sm" bdrs="md">
+              {result.error}
+            </Code>
+          </details>
         </Stack>
       ) : (
         <Stack>

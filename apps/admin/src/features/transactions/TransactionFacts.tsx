@@ -14,13 +14,14 @@ export function TransactionFacts({ transaction, isWide }: { transaction: Transac
   const { type, currency, feeAmount, counterparty, note, rateUsdPerBtc, failureReason } = transaction;
   const convertedAmount = transaction.outputAmount ?? transaction.counterAmount;
   const reference = transaction.txid ?? transaction.externalRef;
+  const isFeeReserved = transaction.rail === 'lightning' && transaction.status === 'pending';
   const Facts = isWide ? FactRow : FactList;
   return (
     <Facts>
       <Fact label={t('common:amount')}>
         <TransactionAmount transaction={transaction} />
       </Fact>
-      {feeAmount > 0 && <Fact label={t('fee')}>{formatAmount(feeAmount, currency)}</Fact>}
+      {feeAmount > 0 && <Fact label={t(isFeeReserved ? 'maxFee' : 'fee')}>{formatAmount(feeAmount, currency)}</Fact>}
       {convertedAmount !== undefined && (
         <Fact label={t('convertedAmount')}>{formatAmount(convertedAmount, getOtherCurrency(currency))}</Fact>
       )}

@@ -1,5 +1,6 @@
+import { Button } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
-import type { UserDetails } from '@wallet/api/console';
+import type { UserDetails, UserWallet } from '@wallet/api/console';
 import { formatPhone } from '@wallet/domain';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -49,6 +50,26 @@ function ProfilePanel({ user }: { user: UserDetails }): ReactNode {
   );
 }
 
+interface PartialFreezeNoticeProps {
+  unfrozenWallet: UserWallet;
+  isSelected: boolean;
+  onSelect: () => void;
+}
+
+function PartialFreezeNotice({ unfrozenWallet, isSelected, onSelect }: PartialFreezeNoticeProps): ReactNode {
+  const { t } = useTranslation('users');
+  const selectButton = !isSelected && (
+    <Button variant="default" size="xs" onClick={onSelect}>
+      {t('partialFreeze.select')}
+    </Button>
+  );
+  return (
+    <Notice tone="danger" title={t(`partialFreeze.${unfrozenWallet.ownerType}`)} action={selectButton}>
+      {t('partialFreeze.description')}
+    </Notice>
+  );
+}
+
 function UserContent({ user, parent }: { user: UserDetails; parent: ParentPage }): ReactNode {
   const { t } = useTranslation(['users', 'common']);
   const now = useServerTime();
@@ -84,9 +105,11 @@ function UserContent({ user, parent }: { user: UserDetails; parent: ParentPage }
         </Notice>
       )}
       {unfrozenWallet && (
-        <Notice tone="danger" title={t(`partialFreeze.${unfrozenWallet.ownerType}`)}>
-          {t('partialFreeze.advice')}
-        </Notice>
+        <PartialFreezeNotice
+          unfrozenWallet={unfrozenWallet}
+          isSelected={unfrozenWallet === wallet}
+          onSelect={() => setWalletId(unfrozenWallet.id)}
+        />
       )}
       <PanelColumns aside={aside}>
         {wallet && <WalletPanel wallet={wallet} />}

@@ -122,7 +122,7 @@ export const es: typeof en = {
   description:
     'Cada acción y cada foto vista, desde la más reciente y en hora de El Salvador. Nadie puede modificarla.',
   action: 'Acción',
-  target: 'Objeto',
+  target: 'Registro afectado',
   ipAddress: 'Dirección IP',
   detailLabels: {
     action: 'Acción',
@@ -179,7 +179,7 @@ export const es: typeof en = {
   },
   serverCommand: 'Comando del servidor',
   unknownPerson: 'Persona desconocida',
-  filterByTarget: 'Filtrar por este objeto',
+  filterByTarget: 'Filtrar por este registro',
   empty: { title: 'Ningún evento coincide', description: 'Amplía las fechas o quita un filtro.' },
   filters: {
     any: 'Cualquiera',
@@ -190,7 +190,7 @@ export const es: typeof en = {
     clearAll: 'Quitar filtros',
   },
   actions: {
-    session: { signIn: 'Inició sesión', signInFailure: 'Falló al iniciar sesión', signOut: 'Cerró sesión' },
+    session: { signIn: 'Inició sesión', signInFailure: 'No pudo iniciar sesión', signOut: 'Cerró sesión' },
     operator: {
       invite: 'Invitó a un operador',
       activate: 'Activó su cuenta',

@@ -1,17 +1,19 @@
 export const en = {
   title: 'Deletion requests',
-  description: 'Each request is due in 20 business days. The oldest is first.',
+  erasedAccount: 'Erased account',
   requested: 'Requested',
   overdue: 'Overdue',
   hasBalance: 'Money arrived',
   ready: 'Ready to erase',
   open: {
     tab: 'Open requests',
+    description: 'Each request is due in 20 business days. The oldest is first.',
     dateHeader: 'Due',
     empty: { title: 'No open requests', description: 'A request appears here when a user asks to delete their data.' },
   },
   erased: {
     tab: 'Erased, with money',
+    description: 'Money reached these accounts after their erasure. Return it once its owner has a new account.',
     dateHeader: 'Erased',
     empty: { title: 'Nothing to return', description: 'An erased account appears here if a deposit reaches it later.' },
   },
@@ -38,13 +40,14 @@ export const en = {
 
 export const es: typeof en = {
   title: 'Solicitudes de eliminación',
-  description: 'Cada solicitud vence a los 20 días hábiles. La más antigua va primero.',
+  erasedAccount: 'Cuenta borrada',
   requested: 'Solicitada',
   overdue: 'Vencida',
   hasBalance: 'Recibió dinero',
   ready: 'Lista para borrar',
   open: {
     tab: 'Abiertas',
+    description: 'Cada solicitud vence a los 20 días hábiles. La más antigua va primero.',
     dateHeader: 'Vence',
     empty: {
       title: 'No hay solicitudes abiertas',
@@ -53,6 +56,7 @@ export const es: typeof en = {
   },
   erased: {
     tab: 'Borradas, con dinero',
+    description: 'Estas cuentas recibieron dinero después de borrarse. Devuélvelo cuando su dueño tenga otra cuenta.',
     dateHeader: 'Borrada',
     empty: {
       title: 'Nada que devolver',

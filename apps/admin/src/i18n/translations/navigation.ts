@@ -27,6 +27,7 @@ export const en = {
   changePassword: 'Change password',
   signOut: 'Sign out',
   openHome: 'Go to my start page',
+  reload: 'Reload',
   notFound: { title: 'Page not found', description: 'Check the address, or choose a page from the menu.' },
   forbidden: {
     title: 'This page belongs to another role',
@@ -64,6 +65,7 @@ export const es: typeof en = {
   changePassword: 'Cambiar contraseña',
   signOut: 'Cerrar sesión',
   openHome: 'Ir a mi página de inicio',
+  reload: 'Recargar',
   notFound: { title: 'Página no encontrada', description: 'Revisa la dirección o elige una página del menú.' },
   forbidden: {
     title: 'Esta página es de otro rol',

@@ -19,7 +19,7 @@ export const en = {
   },
   link: {
     title: 'Invitation for {{name}}',
-    description: 'Give them this link privately. It works once, until {{expiry}}',
+    description: 'Give them this link privately. It works once, until {{expiry}}.',
   },
   confirmation: {
     title: 'Confirm the account of {{name}}?',

@@ -9,7 +9,7 @@ export const en = {
   started: 'Started',
   nextStep: 'Next step',
   progress: {
-    unproposed: 'Needs a proposal',
+    unproposed: 'Needs review',
     ownProposal: 'Awaits another operator',
     otherProposal: 'Needs your approval',
   },
@@ -38,6 +38,7 @@ export const en = {
   resolution: 'Resolution',
   resolvedByRail: 'The rail reported its result, so this payment needs nothing more.',
   actionNotAllowed: 'The answer above rules this out.',
+  awaitingExpiry: 'Available 14 days after the payment was sent. Until then, it can still reach the recipient.',
   awaitingRail: 'Available once there’s an answer above.',
   actions: {
     settle: {
@@ -104,7 +105,7 @@ export const es: typeof en = {
   started: 'Iniciado',
   nextStep: 'Siguiente paso',
   progress: {
-    unproposed: 'Necesita propuesta',
+    unproposed: 'Necesita revisión',
     ownProposal: 'Espera a otro operador',
     otherProposal: 'Necesita tu aprobación',
   },
@@ -136,6 +137,7 @@ export const es: typeof en = {
   resolution: 'Resolución',
   resolvedByRail: 'El canal ya dio su resultado y este pago no necesita nada más.',
   actionNotAllowed: 'La respuesta de arriba lo impide.',
+  awaitingExpiry: 'Disponible 14 días después del envío. Hasta entonces, el pago aún puede llegar al destinatario.',
   awaitingRail: 'Disponible cuando haya una respuesta arriba.',
   actions: {
     settle: {

@@ -11,6 +11,7 @@ export const en = {
   statuses: { matched: 'Matches', different: 'Differs', unreachable: 'No answer' },
   sources: { node: 'Bitcoin node', bank: 'Bank', atm: 'ATMs' },
   unreachableExplanation: 'This source didn’t answer, so its balance is unverified. The next run tries again.',
+  technicalDetails: 'Technical details',
   scheduledRun: 'Scheduled run',
   runBy: 'Run by {{name}}',
   source: 'Source',
@@ -76,6 +77,7 @@ export const es: typeof en = {
   sources: { node: 'Nodo bitcoin', bank: 'Banco', atm: 'Cajeros' },
   unreachableExplanation:
     'Esta fuente no respondió y su saldo quedó sin verificar. Se intentará en la próxima ejecución.',
+  technicalDetails: 'Detalles técnicos',
   scheduledRun: 'Ejecución programada',
   runBy: 'Ejecutada por {{name}}',
   source: 'Fuente',

@@ -67,7 +67,8 @@ export const en = {
   partialFreeze: {
     user: 'The personal wallet isn’t frozen',
     business: 'The business wallet isn’t frozen',
-    advice: 'Money can still leave it. Select it above to freeze it too.',
+    description: 'Money can still leave it.',
+    select: 'View that wallet',
   },
   debtCollection: 'What the wallet owes is taken from its balance first.',
 };
@@ -146,7 +147,8 @@ export const es: typeof en = {
   partialFreeze: {
     user: 'La billetera personal no está congelada',
     business: 'La billetera del negocio no está congelada',
-    advice: 'Aún puede salir dinero de ella. Selecciónala arriba para congelarla también.',
+    description: 'Aún puede salir dinero de ella.',
+    select: 'Ver esa billetera',
   },
   debtCollection: 'Primero se descuenta del saldo lo que debe la billetera.',
 };

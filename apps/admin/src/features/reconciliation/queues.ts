@@ -1,4 +1,4 @@
-import type { Difference } from '@wallet/api/console';
+import type { Difference, PartialInvoice } from '@wallet/api/console';
 import type { PagedSource } from '../../api/paging.ts';
 import { fetchLatestReconciliation } from './fetch-latest-reconciliation.ts';
 
@@ -11,5 +11,11 @@ export const OPEN_DIFFERENCES: PagedSource<Difference> = {
       nextCursor: null,
     };
   },
+  isPolled: true,
+};
+
+export const PARTIAL_INVOICES: PagedSource<PartialInvoice> = {
+  queryKey: ['partialInvoices'],
+  fetchPage: (api, query) => api.listPartialInvoices(query),
   isPolled: true,
 };

@@ -15,18 +15,17 @@ import {
   UsersRound,
   Vault,
 } from 'lucide-react';
-import type { PagedSource } from '../api/paging.ts';
-import { OPEN_DELETIONS } from '../features/deletions/index.ts';
+import type { ReactNode } from 'react';
 import { OVERDUE_PAYMENTS, REFUSED_ATM_REPORTS } from '../features/overdue-payments/index.ts';
-import { OPEN_DIFFERENCES } from '../features/reconciliation/index.ts';
 import { BUSINESS_QUEUE, KYC_QUEUE, RECOVERY_QUEUE } from '../features/reviews/index.ts';
 import { PATHS } from '../routes/paths.ts';
+import { DeletionCount, QueueCount, ReconciliationCount } from './queue-counts.tsx';
 
 interface NavigationItem {
   page: Exclude<keyof typeof PATHS, 'activation' | 'atmImport'>;
   icon: LucideIcon;
-  /** Its length is shown beside the link. */
-  queue?: PagedSource<unknown>;
+  /** The number of items that await an operator on the page. */
+  count?: ReactNode;
 }
 
 interface Section {
@@ -39,23 +38,23 @@ export const SECTIONS: Record<OperatorRole, [Section, ...Section[]]> = {
     {
       name: 'reviews',
       items: [
-        { page: 'kycCases', icon: IdCard, queue: KYC_QUEUE },
-        { page: 'recoveryCases', icon: KeyRound, queue: RECOVERY_QUEUE },
-        { page: 'businessCases', icon: Store, queue: BUSINESS_QUEUE },
+        { page: 'kycCases', icon: IdCard, count: <QueueCount queue={KYC_QUEUE} /> },
+        { page: 'recoveryCases', icon: KeyRound, count: <QueueCount queue={RECOVERY_QUEUE} /> },
+        { page: 'businessCases', icon: Store, count: <QueueCount queue={BUSINESS_QUEUE} /> },
       ],
     },
     {
       name: 'accounts',
       items: [
         { page: 'users', icon: UsersRound },
-        { page: 'deletions', icon: UserRoundX, queue: OPEN_DELETIONS },
+        { page: 'deletions', icon: UserRoundX, count: <DeletionCount /> },
       ],
     },
     {
       name: 'payments',
       items: [
-        { page: 'overduePayments', icon: ClockAlert, queue: OVERDUE_PAYMENTS },
-        { page: 'atmReports', icon: FileWarning, queue: REFUSED_ATM_REPORTS },
+        { page: 'overduePayments', icon: ClockAlert, count: <QueueCount queue={OVERDUE_PAYMENTS} /> },
+        { page: 'atmReports', icon: FileWarning, count: <QueueCount queue={REFUSED_ATM_REPORTS} /> },
       ],
     },
   ],
@@ -64,7 +63,7 @@ export const SECTIONS: Record<OperatorRole, [Section, ...Section[]]> = {
       name: 'money',
       items: [
         { page: 'treasury', icon: Vault },
-        { page: 'reconciliation', icon: Scale, queue: OPEN_DIFFERENCES },
+        { page: 'reconciliation', icon: Scale, count: <ReconciliationCount /> },
         { page: 'pauses', icon: CirclePause },
       ],
     },
