@@ -14,21 +14,22 @@ import { OperatorsPanel } from './panels/OperatorsPanel.tsx';
 import { PushesPanel } from './panels/PushesPanel.tsx';
 import { RatePanel } from './panels/RatePanel.tsx';
 import { RemittancePanel } from './panels/RemittancePanel.tsx';
+import { RestorePanel } from './panels/RestorePanel.tsx';
 import { KycReviewPanel, RecoveryReviewPanel } from './panels/review-panels.tsx';
 import { TaxPanel } from './panels/TaxPanel.tsx';
 import { useIsReachable } from './requests.ts';
 
 const SECTIONS = [
   { id: 'sign-in', title: 'Sign-in codes', panels: [MessagesPanel, OperatorsPanel] },
-  {
-    id: 'accounts',
-    title: 'Accounts',
-    panels: [FundsPanel, PushesPanel, KycReviewPanel, RecoveryReviewPanel, DeletionsPanel],
-  },
+  { id: 'accounts', title: 'Accounts', panels: [FundsPanel, PushesPanel, KycReviewPanel, RecoveryReviewPanel] },
   { id: 'bitcoin', title: 'Outside bitcoin wallet', panels: [LightningPanel, ChainPanel, RemittancePanel, LnurlPanel] },
   { id: 'dollars', title: 'Banks and ATMs', panels: [BankPanel, AtmPanel] },
   { id: 'business', title: 'Business', panels: [ChargesPanel, TaxPanel] },
-  { id: 'rate', title: 'Rate and time', panels: [RatePanel, ClockPanel] },
+  {
+    id: 'operations',
+    title: 'Rate, time and operations',
+    panels: [RatePanel, ClockPanel, DeletionsPanel, RestorePanel],
+  },
 ];
 
 function SectionLinks(): ReactNode {

@@ -6,10 +6,7 @@ import { useResource } from '../requests.ts';
 export function OperatorsPanel(): ReactNode {
   const operators = useResource<{ items: { email: string; totpCode: string }[] }>('/operators')?.items ?? [];
   return (
-    <Panel
-      title="Authenticator"
-      description="The console code of each operator. It works once and changes every 30 seconds."
-    >
+    <Panel title="Authenticator" description="Each operator’s code for the console. A code works once.">
       <ScrollArea.Autosize mah={280}>
         {operators.map(({ email, totpCode }) => (
           <Group key={email} justify="space-between" py={4}>
