@@ -7,20 +7,6 @@ delete process.env.NO_COLOR;
 const LIGHT_ENGLISH = { locale: 'en-US' };
 const DARK_SPANISH = { locale: 'es-SV', colorScheme: 'dark' };
 
-const LAUNCH_OPTIONS = { executablePath: findChromium(), args: ['--disable-quic', '--font-render-hinting=none'] };
-
-/**
- * Chromium's startup work for each context and each renderer process costs more than a console flow does. With these
- * options, a worker's tests share one of each, and Playwright resets its storage, routes and page between tests.
- */
-const SHARED_RENDERER = {
-  reuseContext: true,
-  launchOptions: {
-    ...LAUNCH_OPTIONS,
-    args: [...LAUNCH_OPTIONS.args, '--renderer-process-limit=1', '--disable-site-isolation-trials'],
-  },
-};
-
 /** A build that runs only if a selected project depends on it. */
 function defineSetupProject(name) {
   return { name, testDir: 'setup', testMatch: `${name}.ts`, timeout: 0 };
@@ -50,7 +36,7 @@ export default defineConfig({
     actionTimeout: 20_000,
     permissions: ['clipboard-read', 'clipboard-write'],
     contextOptions: { reducedMotion: 'reduce' },
-    launchOptions: LAUNCH_OPTIONS,
+    launchOptions: { executablePath: findChromium(), args: ['--disable-quic', '--font-render-hinting=none'] },
   },
   projects: [
     defineSetupProject('export-preview'),
@@ -58,7 +44,7 @@ export default defineConfig({
     definePhoneProject('screenshots-en', 'screens', { ...LIGHT_ENGLISH, deviceScaleFactor: 2 }),
     definePhoneProject('screenshots-es', 'screens', { ...DARK_SPANISH, deviceScaleFactor: 2 }),
     defineSetupProject('build-console'),
-    defineConsoleProject('console', 'console/flows', { ...LIGHT_ENGLISH, ...SHARED_RENDERER }),
+    defineConsoleProject('console', 'console/flows', LIGHT_ENGLISH),
     defineConsoleProject('screenshots-console-en', 'console/screens', LIGHT_ENGLISH),
     defineConsoleProject('screenshots-console-es', 'console/screens', DARK_SPANISH),
   ],

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { test } from '../support/fixtures.ts';
+import { test } from '../support/flow-fixtures.ts';
 import { createOperator, readTotpCode } from '../support/operators.ts';
 
 const NAVIGATION_LINKS = {
@@ -81,4 +81,14 @@ test.describe('after a session expires during a submission', () => {
     await expect(page.getByRole('heading', { name: 'Treasury' })).toBeVisible();
     await expect(page.getByLabel('Reason')).toHaveCount(0);
   });
+});
+
+test('the sidebar stays usable after a page throws', async ({ app, page }) => {
+  await page.route('**/api/treasury', async (route) => route.fulfill({ response: await route.fetch(), json: {} }));
+  await app.openPageWithRole('treasuryOperator');
+  await app.waitForText('This page stopped working');
+
+  await app.pressLink('Services');
+
+  await expect(page.getByRole('heading', { name: 'Services' })).toBeVisible();
 });

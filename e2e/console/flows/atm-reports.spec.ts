@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { test } from '../support/fixtures.ts';
+import { test } from '../support/flow-fixtures.ts';
 import { createRefusedAtmReport } from '../support/payments.ts';
 
 test('the correction of a withdrawal that dispensed less says that the user gains', async ({ app, page, backend }) => {

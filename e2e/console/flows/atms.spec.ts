@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { test } from '../support/fixtures.ts';
+import { test } from '../support/flow-fixtures.ts';
 
 const SPANISH_HEADER = '\uFEFFNombre;Dirección;Latitud;Longitud;Horario\r\n';
 

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { test } from '../support/fixtures.ts';
+import { test } from '../support/flow-fixtures.ts';
 import { createApprovedUser, createErasedUserWithDeposit } from '../support/users.ts';
 
 test('an erasure removes a deletion request from the queue', async ({ app, backend }) => {
@@ -31,7 +31,7 @@ test("an erased account's late balance returns to the owner's new account", asyn
   const { nationalId } = await createErasedUserWithDeposit(backend);
   const newUser = await createApprovedUser(backend, 'Lidia Portillo', nationalId);
   await app.openPageWithRole('supportOperator', '/deletions');
-  await page.getByText('Erased, with money').click();
+  await page.getByText('Erased, with money · 1').click();
 
   await app.pressButton('Return money');
   await app.submitDialog();

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { test } from '../support/fixtures.ts';
+import { test } from '../support/flow-fixtures.ts';
 import { createOperator, readTotpCode } from '../support/operators.ts';
 
 /** Returns an active support operator whose only sponsor is a new administrator. */

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { test } from '../support/fixtures.ts';
+import { test } from '../support/flow-fixtures.ts';
 import { createOperator } from '../support/operators.ts';
 import { createLostLightningPayment, createOverdueCashCode } from '../support/payments.ts';
 

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { test } from '../support/fixtures.ts';
+import { test } from '../support/flow-fixtures.ts';
 import { resumeAllFeatures } from '../support/operators.ts';
 
 test('users see the message of a paused service until it is resumed', async ({ app, backend }) => {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
 import { createApiClient } from '@wallet/api';
-import { test } from '../support/fixtures.ts';
+import { test } from '../support/flow-fixtures.ts';
 import { createPartialInvoice } from '../support/payments.ts';
 
 test('a reconciliation shows a bank statement entry that the ledger lacks', async ({ app, page, backend }) => {

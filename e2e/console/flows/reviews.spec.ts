@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { drawSelfie, drawTaxCard } from '@wallet/dev/sample-data/draw-photos.ts';
-import { test } from '../support/fixtures.ts';
+import { test } from '../support/flow-fixtures.ts';
 import { createOperator } from '../support/operators.ts';
 import { createApplicant, createApprovedUser } from '../support/users.ts';
 

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { test } from '../support/fixtures.ts';
+import { test } from '../support/flow-fixtures.ts';
 
 test('a funding entry that is retried after a lost response is booked once', async ({ app, page }) => {
   await app.openPageWithRole('treasuryOperator');

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { buildPaymentRequest } from '../../support/create-backend-driver.ts';
-import { test } from '../support/fixtures.ts';
+import { test } from '../support/flow-fixtures.ts';
 
 test('an operator freezes a user who was found by national ID', async ({ app, page, backend }) => {
   const user = await backend.createUser({ fullName: 'Marina Escalante' });

@@ -50,7 +50,7 @@ test('a Lightning payment that the node has lost', async ({ app, backend }) => {
   const { t } = app;
   const { id } = await createLostLightningPayment(backend);
   await app.openPageWithRole('supportOperator', `/overdue-payments/${id}`);
-  await app.waitForText(t('overduePayments:actionNotAllowed'));
+  await app.waitForText(t('overduePayments:awaitingExpiry'));
   await app.captureScreen('overdue-payment-lost-by-node');
   await app.pressButton(t('overduePayments:actions.settle.propose'));
   await app.fillField(t('overduePayments:proposal.preimage'), 'ab'.repeat(32));

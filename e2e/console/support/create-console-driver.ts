@@ -7,10 +7,26 @@ import { createOperator, readTotpCode } from './operators.ts';
 
 const SCREENSHOT_VARIANTS = { en: 'console-light-en', es: 'console-dark-es' };
 
+const SESSION_KEY = 'console.session';
+
+/** Runs in the browser. Stores `session` with the event that a sign-in or sign-out in another tab causes. */
+function storeSession({ key, session }) {
+  const newValue = JSON.stringify(session);
+  localStorage.setItem(key, newValue);
+  dispatchEvent(new StorageEvent('storage', { key, newValue, storageArea: localStorage }));
+}
+
+/** Runs in the browser. Makes the router show `url` without a page load. */
+function navigateInPage(url) {
+  history.pushState(null, '', url);
+  dispatchEvent(new PopStateEvent('popstate'));
+}
+
 export function createConsoleDriver(page, backend, language) {
   const i18n = createInstance();
   void i18n.init({ lng: language, resources: RESOURCES, initAsync: false, interpolation: { escapeValue: false } });
   const t = i18n.t;
+  const consoleUrl = `${backend.apiUrl}/console`;
   const dialog = page.getByRole('dialog');
   /** An open dialog is the last match, so it takes precedence over the page behind it. */
   const activeArea = page.locator('body').or(dialog).last();
@@ -20,14 +36,28 @@ export function createConsoleDriver(page, backend, language) {
     language,
     t,
     dialog,
-    openPage: (pagePath) => page.goto(`${backend.apiUrl}/console${pagePath}`),
+    openPage: (pagePath) => page.goto(consoleUrl + pagePath),
 
-    /** Opens `pagePath` with the existing session of `operator`. */
+    /** Removes the browser's session, and waits until the console has unmounted the operator's pages. */
+    async removeSession() {
+      if (page.url().startsWith(consoleUrl)) {
+        await page.evaluate(storeSession, { key: SESSION_KEY, session: null });
+        await page.locator('nav').waitFor({ state: 'detached' });
+      }
+    },
+
+    /** Opens `pagePath` with the existing session of `operator`. It loads the console only if the page lacks it. */
     async openPageAs({ token, id, email, fullName, role }, pagePath = '/') {
-      const session = JSON.stringify({ token, operator: { id, email, fullName, role } });
-      const script = await page.addInitScript((value) => localStorage.setItem('console.session', value), session);
-      await driver.openPage(pagePath);
-      await script.dispose();
+      const entry = { key: SESSION_KEY, session: { token, operator: { id, email, fullName, role } } };
+      if (page.url().startsWith(consoleUrl)) {
+        await driver.removeSession();
+        await page.evaluate(navigateInPage, consoleUrl + pagePath);
+        await page.evaluate(storeSession, entry);
+      } else {
+        const script = await page.addInitScript(storeSession, entry);
+        await driver.openPage(pagePath);
+        await script.dispose();
+      }
     },
 
     /** Opens `pagePath` as a new operator with `role`, and returns the operator. */

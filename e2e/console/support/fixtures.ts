@@ -8,10 +8,12 @@ export const test = baseTest.extend({
   app: async ({ page, backend, locale }, use) => {
     await backend.callSimulator('PUT', '/kyc', { isAutomatic: false });
     await backend.callSimulator('PUT', '/recoveries', { isAutomatic: false });
-    const errors = [];
-    page.on('pageerror', (error) => errors.push(error));
-    page.on('console', (message) => message.text().includes('Content Security Policy') && errors.push(message.text()));
     await use(createConsoleDriver(page, backend, selectLanguage([locale])));
-    expect(errors).toEqual([]);
+
+    const messages = await page.consoleMessages({ filter: 'all' });
+    expect(
+      messages.map((message) => message.text()).filter((text) => text.includes('Content Security Policy')),
+    ).toEqual([]);
+    expect(await page.pageErrors({ filter: 'all' })).toEqual([]);
   },
 });
