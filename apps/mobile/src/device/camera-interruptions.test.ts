@@ -42,6 +42,15 @@ describe('when the system closes the app during the selfie', () => {
     });
   });
 
+  it('restores the form behind the photo steps', async () => {
+    const { restartApp } = await openSelfieCamera();
+    await restartApp();
+
+    await pressControls('Back', 'Back');
+
+    expect(await screen.findByLabelText('ID number (DUI)')).toHaveDisplayValue(NATIONAL_ID);
+  });
+
   it('keeps the national ID out of the unencrypted storage', async () => {
     const { device } = await openSelfieCamera();
 
