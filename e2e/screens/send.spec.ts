@@ -30,11 +30,16 @@ test('limited contacts', async ({ app, backend }) => {
   await app.captureScreen('send-recipient-contacts-limited');
 });
 
-test('scan before KYC approval', async ({ app, backend }) => {
-  await app.openApp(await backend.createUser({ kycStatus: 'pending' }));
-  await app.pressControl(app.t('scan.title'));
-  await app.waitForText(app.t('wallet.restrictions.kycPending'));
-  await app.captureScreen('scan-kyc-pending');
+test.describe('before KYC approval', () => {
+  test.beforeEach(({ backend }) => backend.callSimulator('PUT', '/kyc', { isAutomatic: false }));
+  test.afterEach(({ backend }) => backend.callSimulator('PUT', '/kyc', { isAutomatic: true }));
+
+  test('scan', async ({ app, backend }) => {
+    await app.openApp(await backend.createUser({ kycStatus: 'pending' }));
+    await app.pressControl(app.t('scan.title'));
+    await app.waitForText(app.t('wallet.restrictions.kycPending'));
+    await app.captureScreen('scan-kyc-pending');
+  });
 });
 
 test('denied permissions', async ({ app, demoUser }) => {

@@ -9,7 +9,7 @@ import { DetailRow } from '../../ui/DetailRow.tsx';
 import { IconCircle } from '../../ui/IconCircle.tsx';
 import { Column } from '../../ui/layout.tsx';
 import { SectionHeader } from '../../ui/SectionHeader.tsx';
-import { useIsCompact } from '../../ui/theme.ts';
+import { useHasLargeText, useIsCompact } from '../../ui/theme.ts';
 import { BalanceOption } from '../payments/index.ts';
 import { useWallet } from '../wallet/index.ts';
 
@@ -31,6 +31,7 @@ export function ChargeSummary({
   onChooseCurrency,
 }: ChargeSummaryProps): ReactNode {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const isCompact = useIsCompact();
   const { walletId, currency } = request;
   const { data: wallet } = useWallet(walletId);
@@ -51,7 +52,7 @@ export function ChargeSummary({
   return (
     <>
       <AmountSummary
-        icon={!isCompact && <IconCircle icon={Store} tone="primary" size={56} />}
+        icon={!isCompact && !hasLargeText && <IconCircle icon={Store} tone="primary" size={56} />}
         amount={formatAmount(usdCents, 'USD')}
         description={t('send.toName', { name: charge.businessName })}
       />

@@ -7,11 +7,10 @@ import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../routes/index.ts';
 import { Card } from '../../ui/Card.tsx';
 import { Icon } from '../../ui/Icon.tsx';
-import { Column } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { FooterNote } from '../../ui/messages.tsx';
+import { RowAmount } from '../../ui/RowAmount.tsx';
 import { Sheet } from '../../ui/Sheet.tsx';
-import { Text } from '../../ui/Text.tsx';
 import { Touchable } from '../../ui/Touchable.tsx';
 import { useDollarValue } from '../payments/index.ts';
 import { formatArrival, selectFeeOption } from './onchain-speed.ts';
@@ -41,18 +40,8 @@ function SpeedOption({ option, currency, isSelected, onPress }: SpeedOptionProps
         }
         title={name}
         subtitle={arrival}
-        trailing={
-          <Column style={{ maxWidth: '40%' }}>
-            <Text variant="label" align="right" isTabular shrinksToFit>
-              {fee}
-            </Text>
-            {dollarFee !== null && (
-              <Text variant="caption" color="textMuted" align="right" isTabular>
-                {dollarFee}
-              </Text>
-            )}
-          </Column>
-        }
+        trailingLabel={fee}
+        trailing={<RowAmount amount={fee} secondaryAmount={dollarFee} />}
       />
     </Touchable>
   );

@@ -14,7 +14,7 @@ import { Banner } from '../../ui/Banner.tsx';
 import { Card, Divider } from '../../ui/Card.tsx';
 import { CurrencyIcon } from '../../ui/CurrencyIcon.tsx';
 import { DetailRow } from '../../ui/DetailRow.tsx';
-import { useIsCompact } from '../../ui/theme.ts';
+import { useHasLargeText, useIsCompact } from '../../ui/theme.ts';
 import { useDollarValue } from '../payments/index.ts';
 import { getBalanceName } from '../wallet/index.ts';
 import { DestinationCard } from './DestinationCard.tsx';
@@ -98,6 +98,7 @@ function FirstPaymentWarning({ username }: { username: string }): ReactNode {
 
 export function TransferSummary(props: TransferSummaryProps): ReactNode {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const isCompact = useIsCompact();
   const { request, preview } = props;
   const { currency } = request;
@@ -108,7 +109,7 @@ export function TransferSummary(props: TransferSummaryProps): ReactNode {
   return (
     <>
       <AmountSummary
-        icon={!isCompact && <CurrencyIcon currency={currency} size={56} />}
+        icon={!isCompact && !hasLargeText && <CurrencyIcon currency={currency} size={56} />}
         amount={formatAmount(amount, currency)}
         secondaryAmount={counterAmount === undefined ? dollarValue : formatAmount(counterAmount, 'BTC')}
       />
