@@ -16,6 +16,12 @@ div:has(> div[style*='max-width'][style*='margin-left: 16px'] > h1) {
   padding: 0 16px !important;
 }
 
+/* A native header truncates a long title before it reaches the buttons. */
+div[style*='max-width'][style*='margin-left: 16px']:has(> h1) {
+  max-width: calc(100vw - 136px) !important;
+  margin-inline: 4px !important;
+}
+
 /* A native field has no focus outline. */
 input,
 textarea {

@@ -29,7 +29,7 @@ function AmountCard({ label, amount, currency, balanceText, isMuted }: AmountCar
   const isCompact = useIsCompact();
   const balanceName = !isCompact && t(`wallet.currencies.${currency}`);
   return (
-    <Card style={[styles.card, { paddingVertical: isCompact ? 12 : 20 }]}>
+    <Card style={[styles.card, { paddingVertical: isCompact ? 16 : 20 }]}>
       <Column accessible fillsWidth gap={2}>
         <Text variant="caption" color="textMuted">
           {label}

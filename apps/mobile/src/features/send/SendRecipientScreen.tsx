@@ -2,6 +2,7 @@ import { CURRENCIES, type Currency, formatAmount, formatPhone, getBalance } from
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { type ReactNode, useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import type { ScreenProps } from '../../routes/index.ts';
 import { Button } from '../../ui/Button.tsx';
 import { buildHeaderButton } from '../../ui/header-options.tsx';
@@ -48,6 +49,8 @@ export function SendRecipientScreen({ navigation, route }: ScreenProps<'SendReci
   }
 
   function submitText(destination: string): void {
+    // On a short phone, the keyboard would hide the error of a rejected destination.
+    Keyboard.dismiss();
     changeText(destination);
     if (restriction === null) {
       openDestination(destination);

@@ -116,7 +116,7 @@ export const es: typeof en = {
     slow: 'Lenta',
   },
   speedExplanation: 'Los tiempos son estimados. Si la red está saturada, puede tardar más.',
-  inMinutes: 'En unos {{minuteCount}} minutos',
+  inMinutes: 'En unos {{minuteCount}} min',
   inOneHour: 'En 1 hora aprox.',
   inHours: 'En unas {{hourCount}} horas',
   cannotSend: 'No podemos enviar esto',
