@@ -1,5 +1,5 @@
 import type { CashCode } from '@wallet/api';
-import { DOLLAR_TRANSACTION_TYPES, formatAmount } from '@wallet/domain';
+import { type CashCodeStatus, DOLLAR_TRANSACTION_TYPES, formatAmount } from '@wallet/domain';
 import type { TFunction } from 'i18next';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import X from 'lucide-react-native/icons/x';
@@ -13,13 +13,14 @@ import { StatusView } from '../../ui/StatusView.tsx';
 import { SummarySkeleton } from '../../ui/SummarySkeleton.tsx';
 import { PauseBanner } from '../availability/index.ts';
 import { useUnconfirmedTransactions } from '../payments/index.ts';
+import { TransferResultButtons } from '../transactions/index.ts';
 import { WalletScreen } from '../wallet/index.ts';
 import { ActiveCashCode } from './ActiveCashCode.tsx';
 import { CancelCashCodeButton } from './CancelCashCodeButton.tsx';
 import { useCashCode } from './cash-code-queries.ts';
 import { CashCodeFreezeBanner } from './CashCodeFreezeBanner.tsx';
 import { CashCodeOutcome } from './CashCodeOutcome.tsx';
-import { CashCodeResultButtons } from './CashCodeResultButtons.tsx';
+import { CashCodeRetryButtons } from './CashCodeRetryButtons.tsx';
 
 /** The state of a request for a code whose response was lost. */
 function UnconfirmedRequest({ isVoid }: { isVoid: boolean }): ReactNode {
@@ -34,6 +35,22 @@ function UnconfirmedRequest({ isVoid }: { isVoid: boolean }): ReactNode {
       description={t('cashCodes.unconfirmed')}
     />
   );
+}
+
+interface ResultFooterProps {
+  cashCodeId: string;
+  status: CashCodeStatus | 'void' | undefined;
+  atmId: string | undefined;
+}
+
+function ResultFooter({ cashCodeId, status, atmId }: ResultFooterProps): ReactNode {
+  if (status === 'expired' || status === 'canceled') {
+    return <CashCodeRetryButtons cashCodeId={cashCodeId} atmId={atmId} />;
+  }
+  if (status === 'failed' || status === 'void') {
+    return <CashCodeRetryButtons cashCodeId={cashCodeId} atmId={undefined} />;
+  }
+  return <TransferResultButtons transactionId={cashCodeId} hasReceipt={status === 'used'} />;
 }
 
 function getTitle({ type, status, usdCents }: CashCode, t: TFunction): string {
@@ -60,14 +77,14 @@ export function CashCodeScreen({ route }: ScreenProps<'CashCode'>): ReactNode {
       </WalletScreen>
     );
   }
+  const isVoid = unconfirmedRequest?.status === 'void';
+  const footer = (
+    <ResultFooter cashCodeId={cashCodeId} status={isVoid ? 'void' : cashCode?.status} atmId={cashCode?.atmId} />
+  );
   const fallback = unconfirmedRequest ? (
-    <UnconfirmedRequest isVoid={unconfirmedRequest.status === 'void'} />
+    <UnconfirmedRequest isVoid={isVoid} />
   ) : (
     <QueryFallback query={query} skeleton={<SummarySkeleton />} />
   );
-  return (
-    <WalletScreen footer={<CashCodeResultButtons cashCodeId={cashCodeId} cashCode={cashCode} />}>
-      {cashCode ? <CashCodeOutcome cashCode={cashCode} /> : fallback}
-    </WalletScreen>
-  );
+  return <WalletScreen footer={footer}>{cashCode ? <CashCodeOutcome cashCode={cashCode} /> : fallback}</WalletScreen>;
 }

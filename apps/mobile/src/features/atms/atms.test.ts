@@ -14,11 +14,11 @@ async function openAtms() {
 }
 
 /** Starts the app with an active code, and waits until the phone has stored what it shows offline. */
-async function startWithCashCode() {
+async function startWithCashCode(options) {
   stubRoute('GET', '/cashcodes', () => buildPage([CASH_CODE]));
   stubRoute('GET', '/cashcodes/:id', () => CASH_CODE);
   stubRoute('GET', '/transactions/:id', () => buildTransaction({ type: 'atmOut', rail: 'atm', status: 'pending' }));
-  const app = await startApp();
+  const app = await startApp(options);
   await waitFor(() => expect(app.services.secureStorage.values.get('cashCodes')).toContain(CASH_CODE.code));
   await waitFor(() => expect(app.device.dumpStorage()).toMatch(/(?=.*Plaza Central)(?=.*\+50370000001)/s));
   return app;
@@ -122,6 +122,14 @@ describe('an active code', () => {
 
     await screen.findByText('If you didn’t use it, the $60.00 goes back to your balance.');
     expect(screen.queryByText('482 917')).toBeNull();
+  });
+
+  it('counts down on the server’s clock when the phone’s is a day ahead', async () => {
+    await startWithCashCode({ getTimeMs: () => Date.parse('2024-06-11T15:41:00Z') });
+
+    await openCashCode();
+
+    expect(await screen.findByText('Expires in 30:00')).toBeOnTheScreen();
   });
 
   it('can be canceled', async () => {

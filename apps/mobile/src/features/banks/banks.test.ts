@@ -1,6 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildErrorResponse, stubRoute } from '../../../test/api-stub.ts';
-import { enterPin, fillField, findButton, pressControl, pressKeys } from '../../../test/app-driver.tsx';
+import {
+  doubleTapControl,
+  enterPin,
+  fillField,
+  findButton,
+  pressControl,
+  pressKeys,
+} from '../../../test/app-driver.tsx';
 import { BANK_ACCOUNT } from '../../../test/dollar-transfer-stubs.ts';
 import { buildPage, buildTransaction, PIN } from '../../../test/records.ts';
 import { startApp } from '../../../test/start-app.ts';
@@ -114,6 +121,20 @@ describe('a withdrawal', () => {
     await pressControl('Review');
 
     expect(await screen.findByLabelText('Total: $120.00')).toBeOnTheScreen();
+  });
+
+  it('is sent once after a double tap on Confirm', async () => {
+    const withdrawal = buildTransaction({ type: 'bankOut', rail: 'bank' });
+    const transferRoute = stubRoute('POST', '/bank/transfers', ({ body }) => ({ ...withdrawal, id: body.id }));
+    stubRoute('GET', '/transactions/:id', ({ params }) => ({ ...withdrawal, id: params.id }));
+    await enterWithdrawal('4');
+    await pressControl('Review');
+
+    await doubleTapControl('Confirm withdrawal');
+    await enterPin(PIN);
+
+    await screen.findByText('Confirmed by your bank');
+    expect(transferRoute).toHaveBeenCalledTimes(1);
   });
 
   it('shows the reason when the bank rejects it', async () => {

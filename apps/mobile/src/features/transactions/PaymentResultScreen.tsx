@@ -38,7 +38,7 @@ export function PaymentResult({ transactionId, secondaryAction }: PaymentResultP
   );
   return (
     <WalletScreen hasHeader={false} footer={footer}>
-      <Column gap={12} style={{ paddingTop: useIsCompact() ? 0 : 40 }}>
+      <Column gap={12} style={{ paddingTop: useIsCompact() ? 12 : 32 }}>
         {transaction ? (
           <ReceiptView transaction={transaction} icon={<OutcomeIcon status={transaction.status} />} />
         ) : (
