@@ -78,6 +78,9 @@ test('refund to an in-app payer', async ({ app, backend }) => {
   await app.pressControl(/^Mesa 4/);
   await app.waitForText('−$2.00');
   await app.captureScreen('sale-detail-refunded');
+  await app.page.context().setOffline(true);
+  await app.waitForText(t('wallet.restrictions.offline'));
+  await app.captureScreen('sale-detail-offline');
 });
 
 test('refund to a Lightning invoice', async ({ app, backend }) => {

@@ -94,6 +94,10 @@ test('failed lookups', async ({ app, backend }) => {
   await app.captureScreen('tax-form-not-found');
   await app.pressControl(t('taxes.checkDetails'));
   await app.captureScreen('tax-lookup');
+  await app.page.context().setOffline(true);
+  await app.waitForText(t('wallet.restrictions.offline'));
+  await app.captureScreen('tax-lookup-offline');
+  await app.page.context().setOffline(false);
   await app.fillField(t('taxes.formNumber'), '1');
   await app.fillField(t('taxes.period'), '13');
   await app.pressControl(t('taxes.lookUp'));

@@ -7,6 +7,7 @@ import { QueryFallback } from '../../api/QueryFallback.tsx';
 import type { ScreenProps } from '../../routes/index.ts';
 import { Button } from '../../ui/Button.tsx';
 import { FactList } from '../../ui/FactList.tsx';
+import { SectionLabel } from '../../ui/SectionLabel.tsx';
 import { StatusView } from '../../ui/StatusView.tsx';
 import { SummarySkeleton } from '../../ui/SummarySkeleton.tsx';
 import { WalletScreen } from '../wallet/index.ts';
@@ -70,6 +71,7 @@ export function BusinessVerificationScreen({ navigation, route }: ScreenProps<'B
         )}
         hasContentBelow={showsBenefits}
       />
+      {status === 'pending' && <SectionLabel label={t('verification.afterApproval')} />}
       {showsBenefits && <VerificationBenefits />}
     </WalletScreen>
   );

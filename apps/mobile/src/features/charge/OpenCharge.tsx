@@ -65,7 +65,7 @@ export function OpenCharge({
         <Button
           fillsWidth
           variant={isPaymentInProgress ? 'secondary' : 'primary'}
-          label={t(isPaymentInProgress ? 'common.cancel' : 'common.retry')}
+          label={t(isPaymentInProgress ? 'charge.cancel' : 'common.retry')}
           onPress={onCancel}
         />
       </Row>

@@ -36,7 +36,7 @@ export function TaxBillLayout({ form, previousAmountCents, children }: TaxBillLa
         </Column>
       )}
       <Column accessible>
-        <Text color="textMuted" align="center">
+        <Text color="textMuted" align="center" shrinksToFit>
           {isCompact
             ? `${t('taxes.amountDue')} · ${formatMonth(form.period, 'shortMonth', language)}`
             : t('taxes.amountDue')}

@@ -33,9 +33,10 @@ export const es: typeof en = {
   qrCode: 'Código QR de este cobro',
   scanWithApp: 'Escanea con Bitcoin Dollar Wallet',
   anyLightningWallet: '{{amount}} · cualquier billetera Lightning',
-  cancel: 'Cancelar cobro',
-  cancelFailed: 'No pudimos cancelarlo; aún se puede pagar.',
-  paymentInProgress: 'Hay un pago en curso. Espera antes de cancelar.',
+  // In El Salvador, "cancelar" also means to pay a bill.
+  cancel: 'Anular cobro',
+  cancelFailed: 'No pudimos anularlo; aún se puede pagar.',
+  paymentInProgress: 'Hay un pago en curso. Espera antes de anular el cobro.',
   paid: 'Pagado',
   newCharge: 'Nuevo cobro',
   expiredTitle: 'Este cobro venció',

@@ -78,6 +78,6 @@ export const es: typeof en = {
   reactivate: 'Reactivar terminal',
   remove: 'Eliminar terminal',
   removeTitle: '¿Eliminar {{name}}?',
-  removeMessage: 'Su empleado pierde el acceso y sus cobros abiertos se cancelan. Sus ventas anteriores se conservan.',
+  removeMessage: 'Su empleado pierde el acceso y sus cobros abiertos se anulan. Sus ventas anteriores se conservan.',
   confirmRemove: 'Eliminar',
 };
