@@ -2,7 +2,7 @@ import { encodeLnurl } from '@wallet/domain';
 import { STUB_API_URL, stubRoute } from './api-stub.ts';
 import { INVOICE } from './bitcoin-records.ts';
 
-// The outside service shares the stub server's host, which is not the wallet's `ownDomain`.
+// The external service shares the stub server's host, which is not the wallet's `ownDomain`.
 const REQUEST_PATH = '/.well-known/lnurlp/maria';
 export const LIGHTNING_ADDRESS = `maria@${new URL(STUB_API_URL).host}`;
 export const SERVICE_URL = STUB_API_URL + REQUEST_PATH;

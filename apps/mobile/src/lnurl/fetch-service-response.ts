@@ -12,7 +12,7 @@ function appendQuery(url: string, query: Record<string, string>): string {
   return pairs.length > 0 ? baseUrl + separator + pairs.join('&') : baseUrl;
 }
 
-/** Bypasses the API client, so that the session token never reaches an outside service. */
+/** Bypasses the API client, so that the session token never reaches an external service. */
 async function fetchText(url: string): Promise<string> {
   const abortController = new AbortController();
   const timeoutId = setTimeout(() => abortController.abort(), TIMEOUT_MS);

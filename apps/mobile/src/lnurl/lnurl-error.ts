@@ -1,6 +1,6 @@
 import type { ErrorCode } from '@wallet/api';
 
-/** A failed exchange with an outside LNURL service. */
+/** A failed exchange with an external LNURL service. */
 export class LnurlError extends Error {
   override readonly name = 'LnurlError';
   readonly code: ErrorCode;

@@ -12,7 +12,7 @@ import { CodeLayout, CodeTitle, SHORT_CODE_QR_SIZE } from './CodeLayout.tsx';
 import { InAppPaymentStatus } from './InAppPaymentStatus.tsx';
 import { ReceiveAsRow } from './ReceiveAsRow.tsx';
 
-/** Builds the content of a wallet's permanent QR code, which this app and outside Lightning wallets can pay. */
+/** Builds the content of a wallet's permanent QR code, which this app and external Lightning wallets can pay. */
 export function buildWalletUri({ lnurl }: Wallet): string {
   return `lightning:${lnurl}`;
 }
