@@ -1,4 +1,4 @@
-import { SERVER_TIME, STUB_API_URL, stubRoute } from './api-stub.ts';
+import { SERVER_TIME, STUB_API_URL, stubRoute, withholdResponse } from './api-stub.ts';
 import { launchApp, storeSession } from './app-driver.tsx';
 import { stubDollarTransferRoutes } from './dollar-transfer-stubs.ts';
 import { createFakeDevice } from './fake-device.ts';
@@ -9,8 +9,10 @@ import { stubTransferRoutes } from './transfer-stubs.ts';
 // Each test starts with these routes, and can replace any of them with `stubRoute`.
 beforeEach(() => {
   stubRoute('GET', '/me', () => buildUser());
+  stubRoute('GET', '/me/details', withholdResponse);
   stubRoute('GET', '/wallet', () => buildWallet());
   stubRoute('GET', '/transactions', () => buildPage([]));
+  stubRoute('GET', '/transactions/:id', withholdResponse);
   stubRoute('POST', '/transactions/:id/resolve', () => ({ transaction: null }));
   stubRoute('POST', '/auth/app-unlock', () => ({}));
   stubRoute('DELETE', '/auth/biometrics', () => ({}));
