@@ -8,6 +8,7 @@ import { useIsBefore, useRemainingSeconds } from '../api/countdown.ts';
 import { useErrorMessages } from '../i18n/use-error-messages.ts';
 import { Button } from '../ui/Button.tsx';
 import type { KeyProps } from '../ui/Keypad.tsx';
+import { Column } from '../ui/layout.tsx';
 import { Screen } from '../ui/Screen.tsx';
 import { StatusView } from '../ui/StatusView.tsx';
 import { Text } from '../ui/Text.tsx';
@@ -15,10 +16,16 @@ import { PinEntry } from './PinEntry.tsx';
 import { useSetRecoveryType } from './session-store.ts';
 
 function LockoutCountdown({ lockedUntil }: { lockedUntil: string }): ReactNode {
+  const { t } = useTranslation();
   return (
-    <Text variant="amount" role="timer" isTabular>
-      {formatCountdown(useRemainingSeconds(lockedUntil))}
-    </Text>
+    <Column align="center">
+      <Text variant="caption" weight="semibold" color="textMuted">
+        {t('pin.retryIn')}
+      </Text>
+      <Text variant="amount" role="timer" isTabular>
+        {formatCountdown(useRemainingSeconds(lockedUntil))}
+      </Text>
+    </Column>
   );
 }
 

@@ -41,7 +41,7 @@ function FaceDrawing(): ReactNode {
 export function PhotoFrame({ kind, photo }: { kind: PhotoKind; photo: string | null | undefined }): ReactNode {
   const { t } = useTranslation();
   // On a short phone, the drawing leaves room for the tips below it.
-  const compactHeight = photo ? 160 : 104;
+  const compactHeight = photo ? 144 : 104;
   const frameStyle = { height: useIsCompact() ? compactHeight : 228, backgroundColor: useTheme().colors.primaryTint };
   return (
     <View style={[styles.frame, frameStyle]}>

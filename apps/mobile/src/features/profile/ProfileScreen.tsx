@@ -24,7 +24,7 @@ function ProfileHeader({ user }: { user: User }): ReactNode {
       <Avatar name={getPartialName(user.fullName ?? '')} size={AVATAR_SIZE} tone="primary" />
       <Row fillsWidth wraps gap={8} justify="space-between" style={{ minHeight: AVATAR_SIZE, alignContent: 'center' }}>
         <Column style={{ maxWidth: '100%' }}>
-          <Text variant="subtitle" role="heading" numberOfLines={2}>
+          <Text variant="subtitle" role="heading" numberOfLines={3}>
             {user.fullName}
           </Text>
           <Row wraps style={{ columnGap: 12 }}>

@@ -131,6 +131,19 @@ describe('Identity', () => {
     });
   });
 
+  it('clears the error about a photo when that photo is replaced', async () => {
+    stubRoute('POST', '/kyc', () => buildErrorResponse('invalid_photo'));
+    await startAtStep('identity');
+    await submitDetails();
+    await pressControls('Take photo', 'Continue', 'Take photo', 'Send for review');
+    await screen.findByText(/^We couldn’t read that photo/);
+
+    await pressControls('Use another photo', 'Take photo');
+
+    await findButton('Send for review');
+    expect(screen.queryByText(/^We couldn’t read that photo/)).toBeNull();
+  });
+
   it('flags a wrong check digit', async () => {
     await startAtStep('identity');
 

@@ -89,7 +89,7 @@ export const es: typeof en = {
   privacyNote: 'Tu DUI y tus fotos se guardan cifrados. Otros usuarios nunca los ven.',
   idPhoto: {
     title: 'Toma una foto de tu DUI',
-    description: 'La usamos para confirmar que esta billetera es tuya.',
+    description: 'Así confirmamos que la billetera es tuya.',
     label: 'Tu DUI',
     framing: 'Se ven las cuatro esquinas',
     lighting: 'Sin reflejos ni sombras',

@@ -72,7 +72,7 @@ export const es: typeof en = {
     conversion: 'Entre dólares y bitcoin',
   },
   alternatives: 'Lo que sigue funcionando',
-  safetyNote: 'Tu dinero está seguro. Esta pantalla se actualiza sola.',
+  safetyNote: 'Tu dinero está seguro. Esta pantalla cambiará cuando vuelva el servicio.',
   payOnchain: 'Pagar en cadena',
   chargeInstead: { internal: 'Cobrar en dólares', lightning: 'Cobrar por Lightning' },
   noChargeRail: 'El teclado vuelve en cuanto puedas cobrar de nuevo.',

@@ -7,6 +7,7 @@ export const en = {
   confirmDescription: 'Enter the same 6 digits again.',
   mismatch: 'The PINs didn’t match. Start again.',
   progress: '{{digitCount}} of {{total}} digits entered',
+  retryIn: 'Try again in',
   lockedTitle: 'Account locked',
   lockedDescription:
     'Too many wrong PINs, so your account is locked for {{minutes}} min. Your money is safe, and you can still get paid.',
@@ -44,9 +45,10 @@ export const es: typeof en = {
   confirmDescription: 'Repite los mismos 6 dígitos.',
   mismatch: 'Los PIN no coinciden. Empieza de nuevo.',
   progress: '{{digitCount}} de {{total}} dígitos ingresados',
+  retryIn: 'Podrás intentarlo en',
   lockedTitle: 'Cuenta bloqueada',
   lockedDescription:
-    'Bloqueamos tu cuenta por {{minutes}} min tras varios PIN incorrectos. Tu dinero está seguro y aún puedes recibir pagos.',
+    'Bloqueamos tu cuenta por {{minutes}}\u00A0min tras varios PIN incorrectos. Tu dinero está seguro y aún puedes recibir pagos.',
   biometrics: {
     name: {
       faceId: 'Face ID',

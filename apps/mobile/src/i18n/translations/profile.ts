@@ -39,7 +39,7 @@ export const en = {
     bitcoinSend: { title: 'Bitcoin to other wallets', description: 'Lightning and on-chain, per day' },
     remaining: '{{amount}} left',
     total: 'of {{amount}}',
-    note: 'Your limits start again every day at midnight, El Salvador time.',
+    note: 'Your limits start again every day at midnight, El\u00A0Salvador time.',
   },
 };
 

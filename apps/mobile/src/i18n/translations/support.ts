@@ -39,7 +39,7 @@ export const en = {
 export const es: typeof en = {
   title: 'Obtener ayuda',
   heading: 'Estamos para ayudarte',
-  description: 'Llámanos o escríbenos si tienes cualquier duda.',
+  description: 'Llámanos o escríbenos si tienes dudas.',
   transactionDescription: 'Agregamos el ID de esta transacción a tu correo. Si llamas, tenlo a mano.',
   call: 'Llámanos',
   email: 'Escríbenos',
