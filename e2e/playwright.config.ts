@@ -44,7 +44,8 @@ export default defineConfig({
     definePhoneProject('screenshots-en', 'screens', { ...LIGHT_ENGLISH, deviceScaleFactor: 2 }),
     definePhoneProject('screenshots-es', 'screens', { ...DARK_SPANISH, deviceScaleFactor: 2 }),
     defineSetupProject('build-console'),
-    defineConsoleProject('console', 'console/flows', LIGHT_ENGLISH),
+    // A second worker would start its own backend and browser, which adds about 40% to the CPU time.
+    { ...defineConsoleProject('console', 'console/flows', LIGHT_ENGLISH), workers: 1 },
     defineConsoleProject('screenshots-console-en', 'console/screens', LIGHT_ENGLISH),
     defineConsoleProject('screenshots-console-es', 'console/screens', DARK_SPANISH),
   ],

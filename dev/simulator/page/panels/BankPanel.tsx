@@ -53,7 +53,7 @@ export function BankPanel(): ReactNode {
       <ActionForm label="Add to statement" onSubmit={addStatementEntry}>
         <NativeSelect name="direction" label="Entry" data={['Debit', 'Credit']} />
         <TextInput name="amount" label="Entry in USD" defaultValue="25.00" w={100} />
-        <TextInput name="description" label="Statement text" defaultValue="Account maintenance fee" flex={1} />
+        <TextInput name="description" label="Statement text" defaultValue="Monthly fee" flex={1} />
       </ActionForm>
       <ActionForm label="Open account" onSubmit={(values) => sendRequest('POST', '/bank/accounts', values)}>
         <TextInput name="holderPhone" label="Holder’s phone" defaultValue="7000 0001" w={130} />
