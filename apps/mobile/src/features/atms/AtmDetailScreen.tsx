@@ -67,7 +67,7 @@ export function AtmDetailScreen({ navigation, route: { params } }: ScreenProps<'
     <WalletScreen footer={footer}>
       <PauseBanner feature="atm" />
       {!isCompact && (
-        <View aria-hidden style={styles.picture}>
+        <View aria-hidden style={[styles.picture, !maps.MapView && styles.withoutMap]}>
           {maps.MapView ? (
             <AtmMap atms={[atm]} focusPoints={[atm]} />
           ) : (
@@ -102,4 +102,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     overflow: 'hidden',
     pointerEvents: 'none',
   },
+  withoutMap: { maxHeight: 180 },
 }));

@@ -17,7 +17,7 @@ import { LayoutTransitionView } from '../../ui/motion.tsx';
 import { SearchField } from '../../ui/SearchField.tsx';
 import { ListSkeleton } from '../../ui/Skeleton.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { createThemedStyles, useIsCompact } from '../../ui/theme.ts';
+import { createThemedStyles, useHasLargeText, useIsCompact } from '../../ui/theme.ts';
 import { SIZES } from '../../ui/tokens.ts';
 import { OfflineBanner } from '../wallet/index.ts';
 import { AtmList } from './AtmList.tsx';
@@ -56,7 +56,10 @@ export function AtmsScreen({ navigation, route }: ScreenProps<'Atms'>): ReactNod
 
   const hasList = query.isLoading || Boolean(query.data?.length);
   const hasMap = useDevice().maps.MapView !== null && hasList;
-  const [isMapHidden, setIsMapHidden] = useState(false);
+  // Large text needs the map's space for the list, so the map starts hidden.
+  const hasLargeText = useHasLargeText();
+  const [isMapToggled, setIsMapToggled] = useState(false);
+  const isMapHidden = isMapToggled ? !hasLargeText : hasLargeText;
   // The panel also covers the map while the keyboard would hide the list.
   const isMapCovered = useKeyboardState((state) => state.isVisible) || isMapHidden;
   const mapHeight = useWindowDimensions().height * (useIsCompact() ? 0.32 : 0.44);
@@ -91,7 +94,7 @@ export function AtmsScreen({ navigation, route }: ScreenProps<'Atms'>): ReactNod
               icon={isMapHidden ? MapIcon : List}
               size={40}
               label={t(isMapHidden ? 'atms.showMap' : 'atms.hideMap')}
-              onPress={() => setIsMapHidden(!isMapHidden)}
+              onPress={() => setIsMapToggled(!isMapToggled)}
             />
           </Row>
         )}

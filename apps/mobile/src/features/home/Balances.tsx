@@ -7,7 +7,7 @@ import { CurrencyIcon } from '../../ui/CurrencyIcon.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
 import { Skeleton } from '../../ui/Skeleton.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { createThemedStyles } from '../../ui/theme.ts';
+import { createThemedStyles, useHasLargeText } from '../../ui/theme.ts';
 import { SIZES, TEXT_VARIANTS } from '../../ui/tokens.ts';
 import { useRate } from '../rates/index.ts';
 import { useIsOffline, useWallet } from '../wallet/index.ts';
@@ -66,8 +66,9 @@ interface BalanceTileProps {
 function BalanceTile({ currency, balance, caption }: BalanceTileProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isStacked = useHasLargeText();
   return (
-    <Column accessible testID={`balance-${currency}`} fillsWidth style={styles.tile}>
+    <Column accessible testID={`balance-${currency}`} fillsWidth={!isStacked} style={styles.tile}>
       <Row gap={6} style={styles.tileHeader}>
         <CurrencyIcon currency={currency} size={18} />
         <Text variant="caption" color="white" shrinksToFit style={styles.tileName}>
@@ -88,15 +89,17 @@ export function BalanceTiles({ walletId }: WalletSelector): ReactNode {
   const { data: wallet } = useWallet(walletId);
   const { centsPerBtc, isUnavailable } = useRate();
   const dollarValue = wallet && centsPerBtc ? maskAmount(formatEquivalent(wallet.btcSats, 'BTC', centsPerBtc)) : '';
+  // Side by side, large text would shrink the amounts to less than their usual size.
+  const Layout = useHasLargeText() ? Column : Row;
   return (
-    <Row gap={12} align="stretch">
+    <Layout gap={12} align="stretch">
       <BalanceTile currency="USD" balance={wallet?.usdCents} caption={t('home.available')} />
       <BalanceTile
         currency="BTC"
         balance={wallet?.btcSats}
         caption={isUnavailable ? t('home.priceUnavailable') : dollarValue}
       />
-    </Row>
+    </Layout>
   );
 }
 

@@ -8,7 +8,7 @@ export const en = {
   clearFilters: 'Clear filters',
   removeFilter: 'Remove filter: {{label}}',
   search: 'Name or note',
-  dates: { title: 'Choose the dates', description: 'You’ll see both days and everything between them.' },
+  dates: { title: 'Choose the dates', description: 'Both days are included.' },
   statement: {
     open: 'Export statement',
     personal: {
@@ -52,7 +52,7 @@ export const es: typeof en = {
   clearFilters: 'Quitar filtros',
   removeFilter: 'Quitar filtro: {{label}}',
   search: 'Nombre o nota',
-  dates: { title: 'Elige las fechas', description: 'Verás esos dos días y todo lo que hay entre ellos.' },
+  dates: { title: 'Elige las fechas', description: 'Se incluyen ambos días.' },
   statement: {
     open: 'Exportar estado de cuenta',
     personal: {

@@ -26,7 +26,7 @@ export const es: typeof en = {
   showBalances: 'Mostrar saldos',
   price: 'Precio de bitcoin',
   priceAsOf: '24 h · {{time}}',
-  priceUpdated: 'Actualizado: {{time}}',
+  priceUpdated: 'Último dato: {{time}}',
   stale: 'Desactualizado',
   chart: 'Precio de bitcoin en las últimas 24 horas',
   recentActivity: 'Actividad reciente',
