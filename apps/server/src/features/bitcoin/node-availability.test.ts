@@ -4,6 +4,7 @@ import { createTestUser, publicApi } from '../../../test/test-server.ts';
 import { waitUntil } from '../../../test/wait-until.ts';
 
 const STATUS_FIELDS = { network: 'regtest', ownDomain: '127.0.0.1:4000' };
+const OTHER_PUBLIC_KEY = `02${'ab'.repeat(32)}`;
 
 it.each([
   ['an invoice', (user) => user.api.createInvoice({ rail: 'lightning' })],
@@ -26,8 +27,10 @@ it('sends sats to a username during an outage', async () => {
 });
 
 async function restartNode(conditions) {
+  // The first connection pins the node's public key.
+  await fakeLnd.gateway.requireSyncedNode();
   await fakeLnd.setOnline(false);
-  await publicApi.getBitcoinStatus();
+  await expect(fakeLnd.gateway.requireSyncedNode()).rejects.toThrow();
   Object.assign(fakeLnd.conditions, conditions);
   await fakeLnd.setOnline(true);
 }
@@ -42,12 +45,17 @@ it('reports a restarted node as available', async () => {
 });
 
 it.each([
-  { network: 'mainnet' },
-  { version: '0.20.1-beta' },
-  { isSynced: false },
-  { publicKey: `02${'ab'.repeat(32)}` },
-])('reports a node that restarts with %o as unavailable', async (conditions) => {
+  { conditions: { network: 'mainnet' }, reason: 'the node has network=mainnet, expected regtest' },
+  { conditions: { version: '0.20.1-beta' }, reason: 'the node has version=0.20.1-beta, expected 0.21 or later' },
+  { conditions: { isSynced: false }, reason: 'the node is not synchronized' },
+  { conditions: { publicKey: OTHER_PUBLIC_KEY }, reason: `the node has publicKey=${OTHER_PUBLIC_KEY}, expected` },
+])('reports a node that restarts with $conditions as unavailable', async ({ conditions, reason }) => {
   await restartNode(conditions);
 
+  // A slow reconnection has the same status, so only the rejection shows the cause.
+  await expect(fakeLnd.gateway.requireSyncedNode()).rejects.toMatchObject({
+    code: 'bitcoin_unavailable',
+    message: expect.stringContaining(reason),
+  });
   expect(await publicApi.getBitcoinStatus()).toEqual({ ...STATUS_FIELDS, isAvailable: false });
 });

@@ -2,7 +2,6 @@ import { sql } from 'kysely';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createRecipient, fakeLnd, parseRegtestDestination } from '../../../test/bitcoin.ts';
 import { startInvoiceWait } from '../../../test/invoice-waits.ts';
-import { setRequestCount } from '../../../test/rate-limits.ts';
 import { countConcurrentOutcomes } from '../../../test/requests.ts';
 import { advanceTime, createTestUser, testContext } from '../../../test/test-server.ts';
 import { waitUntil } from '../../../test/wait-until.ts';
@@ -30,12 +29,11 @@ describe('creation', () => {
   });
 
   it('limits a wallet to 60 addresses an hour', async () => {
-    const { recipient } = await createRecipient({ rail: 'onchain' });
-    await setRequestCount('depositAddress', 59);
+    const user = await createTestUser();
 
-    const outcomes = await countConcurrentOutcomes(2, () => recipient.api.createInvoice({ rail: 'onchain' }));
+    const outcomes = await countConcurrentOutcomes(61, () => user.api.createInvoice({ rail: 'onchain' }));
 
-    expect(outcomes).toEqual({ ok: 1, rate_limited: 1 });
+    expect(outcomes).toEqual({ ok: 60, rate_limited: 1 });
   });
 
   it.each([

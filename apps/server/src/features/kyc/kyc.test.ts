@@ -83,6 +83,7 @@ describe('a submission', () => {
     const photo = await createImage(5001, 5000).jpeg({ optimiseCoding: false }).toBuffer();
 
     await expect(api.submitKyc(buildKycRequest({ idPhoto: photo.toString('base64') }))).rejects.toMatchObject({
+      status: 413,
       code: 'photo_too_large',
     });
   });

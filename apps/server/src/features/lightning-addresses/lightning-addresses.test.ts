@@ -3,7 +3,6 @@ import { beforeEach, expect, it } from 'vitest';
 import { fakeLnd, parseRegtestDestination, previewBitcoin } from '../../../test/bitcoin.ts';
 import { createOwner, payFromOutside } from '../../../test/businesses.ts';
 import { createDollarRecipient, payAtQuote } from '../../../test/either-balance.ts';
-import { setRequestCount } from '../../../test/rate-limits.ts';
 import { advanceTime, createTestUser, testApiUrl, testContext } from '../../../test/test-server.ts';
 import { changeUsername } from '../wallets/index.ts';
 
@@ -117,10 +116,7 @@ it('limits the requests of one IP address', async () => {
 });
 
 it('issues one caller at most 60 invoices for an address', async () => {
-  await requestInvoice();
-  await setRequestCount('addressInvoiceByIp', 59);
-
-  const responses = await Promise.all([requestInvoice(), requestInvoice()]);
+  const responses = await Promise.all(Array.from({ length: 61 }, () => requestInvoice()));
 
   expect(responses.filter(({ pr }) => !pr)).toMatchObject([{ code: 'rate_limited' }]);
 });

@@ -36,6 +36,14 @@ describe('preview', () => {
   });
 
   it('stops probing after 30 previews', async () => {
+    const invoice = await createInvoice();
+    const probeFeeMsat = vi.spyOn(fakeLnd.gateway, 'probeFeeMsat');
+
+    expect(await countConcurrentOutcomes(31, () => previewBitcoin(user, invoice))).toEqual({ ok: 31 });
+    expect(probeFeeMsat).toHaveBeenCalledTimes(30);
+  });
+
+  it('shows the default fee limit once it has stopped probing', async () => {
     const invoice = await createInvoice({ feeMsat: 40_000 });
     await previewBitcoin(user, invoice);
     await setRequestCount('lightningProbe', 29);

@@ -87,7 +87,7 @@ describe('matches', () => {
       return (await runReconciliation(testContext)).status;
     }
 
-    const statuses = await Promise.all(Array.from({ length: 10 }, transferAndReconcile));
+    const statuses = await Promise.all(Array.from({ length: 30 }, transferAndReconcile));
 
     expect(new Set(statuses)).toEqual(new Set(['matched']));
   });
