@@ -27,7 +27,7 @@ export async function removeFreeze(
   return numDeletedRows > 0n;
 }
 
-const findFreeze = batchReads(async (database, walletIds: readonly string[]) => {
+export const findFreeze = batchReads(async (database, walletIds: readonly string[]) => {
   const { rows: freezes } = await preparedSql<{ walletId: string; operationId: string }>`
     select wallet_id, operation_id from wallet_freezes where wallet_id = any(${walletIds})
   `.execute(database);

@@ -23,6 +23,10 @@ export const walletSchema = z.object({
   lightningAddress: z.string().describe('username@domain. It receives once KYC is approved'),
   lnurl: z.string().describe('The same address for a QR code, which this app and outside wallets can pay'),
   isFrozen: z.boolean().describe('A frozen wallet receives, but cannot pay, convert or withdraw'),
+  debt: z
+    .object({ usdCents: z.int(), btcSats: z.int() })
+    .optional()
+    .describe('What the wallet owes after a reversal or correction. Absent if it owes nothing'),
   lastActivityAt: timestampSchema.nullable().describe('When a transaction was last created or changed'),
   pauses: z.array(pauseSchema).optional().describe('The features that are paused for everyone'),
 });

@@ -5,27 +5,10 @@ import { createCashier, createOwner, makeSale } from '../../../test/businesses.t
 import { prepareCashCode } from '../../../test/dollar-transfers.ts';
 import { createIndebtedUser } from '../../../test/overdue-payments.ts';
 import { buildTransferRequest, convertAmount } from '../../../test/requests.ts';
+import { downloadColumns, downloadText, requestStatement } from '../../../test/statements.ts';
 import { advanceTime, createTestClient, createTestUser, testContext } from '../../../test/test-server.ts';
 import { requireSession } from '../../auth/sessions.ts';
 import { createStatement } from './create-statement.ts';
-
-function requestStatement({ api }, query) {
-  const { url, headers } = api.buildStatementRequest(query);
-  return fetch(url, { headers });
-}
-
-async function downloadText(user, query) {
-  return (await requestStatement(user, query)).text();
-}
-
-/** Returns the given columns of each line of a statement that has no quoted cell. */
-async function downloadColumns(user, columnNames, query) {
-  const [headers, ...lines] = (await downloadText(user, query))
-    .trim()
-    .split('\r\n')
-    .map((line) => line.split(','));
-  return lines.map((cells) => columnNames.map((name) => cells[headers.indexOf(name)]));
-}
 
 async function sendPayment(user, overrides) {
   return user.api.createTransfer(buildTransferRequest(await createTestUser(), overrides));

@@ -1,5 +1,5 @@
 import type { Wallet, WalletSelector } from '@wallet/api';
-import { CURRENCIES, TRANSACTION_TYPES } from '@wallet/domain';
+import { type Balances, CURRENCIES, TRANSACTION_TYPES } from '@wallet/domain';
 import { listPauses } from '../../auth/pauses.ts';
 import type { Session } from '../../auth/sessions.ts';
 import { selectWallet } from '../../auth/wallet-access.ts';
@@ -11,6 +11,7 @@ import { buildLightningAddress } from './lightning-address.ts';
 
 interface WalletRow extends Pick<Wallet, 'id' | 'ownerType' | 'ownerId' | 'receiveAs' | 'isFrozen'> {
   username: string;
+  debt: Balances | null;
   lastActivityAt: Date | null;
 }
 
@@ -19,6 +20,13 @@ const getWalletRow = batchReads(async (database, walletIds: readonly string[]) =
   const { rows } = await preparedSql<WalletRow>`
     select id, owner_type, owner_id, username, receive_as,
       (select true from wallet_freezes where wallet_id = wallets.id limit 1) is not null as is_frozen,
+      (
+        select json_build_object(
+          'usdCents', coalesce(sum(amount) filter (where currency = 'USD'), 0),
+          'btcSats', coalesce(sum(amount) filter (where currency = 'BTC'), 0)
+        )
+        from receivables where wallet_id = wallets.id having count(*) > 0
+      ) as debt,
       greatest(
         (select max(updated_at) from transactions where wallet_id = wallets.id and updated_at > created_at),
         (
@@ -52,6 +60,7 @@ export async function getWallet(
     ...balances,
     ...buildLightningAddress(config, username),
     pauses,
+    debt: wallet.debt ?? undefined,
     lastActivityAt: wallet.lastActivityAt?.toISOString() ?? null,
   };
 }
