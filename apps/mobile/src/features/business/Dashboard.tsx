@@ -16,7 +16,7 @@ import { Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { useHasLargeText, useIsCompact } from '../../ui/theme.ts';
 import { SIZES } from '../../ui/tokens.ts';
-import { BalanceTiles, HomeBanner } from '../home/index.ts';
+import { BalanceTiles, DebtBanner, HomeBanner } from '../home/index.ts';
 import { TodaySalesCard } from '../sales/index.ts';
 import { TerminalsSection } from '../terminals/index.ts';
 import { WalletPoller } from '../wallet/index.ts';
@@ -62,6 +62,7 @@ export function Dashboard({ business }: { business: BusinessSummary }): ReactNod
     <>
       <BusinessBar business={business} />
       <HomeBanner walletId={walletId} />
+      <DebtBanner walletId={walletId} />
       <BalanceTiles walletId={walletId} />
       <Row gap={8}>
         <Button

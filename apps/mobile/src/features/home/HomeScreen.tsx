@@ -7,6 +7,7 @@ import { AssignedTerminals } from '../cashier/index.ts';
 import { NotificationsOffer } from '../notifications/index.ts';
 import { PriceCard } from '../rates/index.ts';
 import { BalanceTiles, HeadlineBalance } from './Balances.tsx';
+import { DebtBanner } from './DebtBanner.tsx';
 import { HomeBanner } from './HomeBanner.tsx';
 import { MainActions } from './MainActions.tsx';
 import { RecentActivity } from './RecentActivity.tsx';
@@ -19,6 +20,7 @@ export function HomeScreen(): ReactNode {
     <>
       <UserBar />
       <HomeBanner />
+      <DebtBanner />
       <HeadlineBalance />
       <BalanceTiles />
       <MainActions />

@@ -14,6 +14,11 @@ export const en = {
   recentActivity: 'Recent activity',
   seeAll: 'See all',
   emptyDescription: 'Your payments will show up here.',
+  debt: {
+    USD: 'This wallet owes {{dollars}} for a corrected transaction. We’ll take it from the next dollars it receives.',
+    BTC: 'This wallet owes {{sats}} for a corrected transaction. We’ll take it from the next bitcoin it receives.',
+    both: 'This wallet owes {{dollars}} and {{sats}} for corrected transactions. We’ll take that from the next money it receives in each currency.',
+  },
 };
 
 export const es: typeof en = {
@@ -32,4 +37,9 @@ export const es: typeof en = {
   recentActivity: 'Actividad reciente',
   seeAll: 'Ver todo',
   emptyDescription: 'Tus pagos aparecerán aquí.',
+  debt: {
+    USD: 'Esta billetera debe {{dollars}} por una transacción corregida. Lo descontaremos de los próximos dólares que reciba.',
+    BTC: 'Esta billetera debe {{sats}} por una transacción corregida. Lo descontaremos del próximo bitcoin que reciba.',
+    both: 'Esta billetera debe {{dollars}} y {{sats}} por transacciones corregidas. Lo descontaremos de lo próximo que reciba en cada moneda.',
+  },
 };
