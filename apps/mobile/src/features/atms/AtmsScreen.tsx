@@ -58,8 +58,8 @@ export function AtmsScreen({ navigation, route }: ScreenProps<'Atms'>): ReactNod
   const hasMap = useDevice().maps.MapView !== null && hasList;
   // Large text needs the map's space for the list, so the map starts hidden.
   const hasLargeText = useHasLargeText();
-  const [isMapToggled, setIsMapToggled] = useState(false);
-  const isMapHidden = isMapToggled ? !hasLargeText : hasLargeText;
+  const [isMapHiddenByUser, setIsMapHiddenByUser] = useState<boolean | null>(null);
+  const isMapHidden = isMapHiddenByUser ?? hasLargeText;
   // The panel also covers the map while the keyboard would hide the list.
   const isMapCovered = useKeyboardState((state) => state.isVisible) || isMapHidden;
   const mapHeight = useWindowDimensions().height * (useIsCompact() ? 0.32 : 0.44);
@@ -94,7 +94,7 @@ export function AtmsScreen({ navigation, route }: ScreenProps<'Atms'>): ReactNod
               icon={isMapHidden ? MapIcon : List}
               size={40}
               label={t(isMapHidden ? 'atms.showMap' : 'atms.hideMap')}
-              onPress={() => setIsMapToggled(!isMapToggled)}
+              onPress={() => setIsMapHiddenByUser(!isMapHidden)}
             />
           </Row>
         )}
