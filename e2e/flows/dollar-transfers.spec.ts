@@ -33,7 +33,7 @@ test('a pending deposit completes when the simulator’s bank confirms it', asyn
 
   await page.goto(backend.simulatorUrl);
   const panel = page.getByRole('region', { name: 'Bank' });
-  await panel.getByLabel('Outcome').first().selectOption('Complete transfers');
+  await panel.getByLabel('Outcome').first().selectOption('Complete payments');
   await expect(panel).toContainText('$99,974.50');
   await backend.callSimulator('POST', '/clock', { advanceSeconds: 60 });
 
