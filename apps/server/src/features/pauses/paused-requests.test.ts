@@ -50,6 +50,25 @@ it.each([
   });
 });
 
+describe.each([
+  { state: 'paid', invoiceOverrides: {}, code: 'invoice_already_paid' },
+  { state: 'pending', invoiceOverrides: { outcome: 'hold' }, code: 'invoice_payment_pending' },
+])('a unified URI whose Lightning payment is $state', ({ invoiceOverrides, code }) => {
+  it.each([
+    ['a preview', previewBitcoin],
+    ['a payment', sendBitcoin],
+  ])(`rejects %s with ${code} during a pause of lightning`, async (_name, sendRequest) => {
+    const payer = await createTestUser({ btcSats: 10_000 });
+    const invoice = await fakeLnd.createInvoice({ amountMsat: 1_000_000, ...invoiceOverrides });
+    const uri = `bitcoin:${fakeLnd.createAddress()}?amount=0.00001&lightning=${invoice}`;
+    await sendBitcoin(payer, uri, { maxFeeAmount: 10 });
+
+    await pauseFeature('lightning');
+
+    await expect(sendRequest(payer, uri)).rejects.toMatchObject({ code });
+  });
+});
+
 describe('with a quote from before a pause of conversions', () => {
   it('refuses a conversion', async () => {
     const { id: quoteId } = await user.api.createQuote({ direction: 'usdToBtc', inputAmount: 100 });
