@@ -1,5 +1,5 @@
-import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { type ReactNode, useRef, useState } from 'react';
+import { ScrollView, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ScrollHint } from './ScrollHint.tsx';
@@ -10,7 +10,7 @@ import { useScrollOverflow } from './use-scroll-overflow.ts';
 const MIN_BOTTOM_PADDING = 12;
 /** Keeps a focused field's error message visible above the footer. */
 const FIELD_CLEARANCE = 48;
-/** A footer that would leave less height for the content scrolls with it instead. */
+/** A footer that would leave less height for the content is limited in height and scrolls. */
 const MIN_CONTENT_HEIGHT = 120;
 
 export interface ScreenProps {
@@ -23,6 +23,36 @@ export interface ScreenProps {
   isScrollable?: boolean;
 }
 
+interface FooterProps {
+  maxHeight: number | undefined;
+  bottomPadding: number;
+  onHeightChange: (height: number) => void;
+  children: ReactNode;
+}
+
+/** If it exceeds `maxHeight`, it scrolls and starts at its end, where the main action is. */
+function Footer({ maxHeight, bottomPadding, onHeightChange, children }: FooterProps): ReactNode {
+  const styles = useStyles();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const scrollToEnd = (): void => scrollViewRef.current?.scrollToEnd({ animated: false });
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="always"
+      style={[styles.footer, { maxHeight }]}
+      contentContainerStyle={[styles.footerContent, { paddingBottom: bottomPadding }]}
+      onContentSizeChange={scrollToEnd}
+      onLayout={(event) => {
+        onHeightChange(event.nativeEvent.layout.height);
+        scrollToEnd();
+      }}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
 export function Screen({ children, footer, hasHeader = true, isScrollable = true }: ScreenProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -31,17 +61,8 @@ export function Screen({ children, footer, hasHeader = true, isScrollable = true
   const [footerHeight, setFooterHeight] = useState(0);
   const topPadding = hasHeader ? 0 : insets.top;
   const bottomPadding = Math.max(insets.bottom, MIN_BOTTOM_PADDING);
-  const isFooterTooTall = screenHeight > 0 && screenHeight - topPadding - footerHeight < MIN_CONTENT_HEIGHT;
-  const isFooterPinned = Boolean(footer) && !(isScrollable && isFooterTooTall);
+  const maxFooterHeight = isScrollable && screenHeight > 0 ? screenHeight - topPadding - MIN_CONTENT_HEIGHT : undefined;
 
-  const footerView = Boolean(footer) && (
-    <View
-      style={[styles.footer, !isFooterPinned && styles.scrollingFooter, { paddingBottom: bottomPadding }]}
-      onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-    >
-      {footer}
-    </View>
-  );
   return (
     <View
       style={[styles.screen, { paddingTop: topPadding }]}
@@ -50,20 +71,21 @@ export function Screen({ children, footer, hasHeader = true, isScrollable = true
       {isScrollable ? (
         <KeyboardAwareScrollView
           {...scrollProps}
-          bottomOffset={(isFooterPinned ? footerHeight : 0) + FIELD_CLEARANCE}
+          bottomOffset={(footer ? footerHeight : 0) + FIELD_CLEARANCE}
           keyboardDismissMode="interactive"
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, { paddingBottom: footer ? 4 : bottomPadding }]}
         >
           {children}
-          {!isFooterPinned && footerView}
         </KeyboardAwareScrollView>
       ) : (
         <View style={[styles.content, styles.fixedContent]}>{children}</View>
       )}
-      {isFooterPinned && (
+      {Boolean(footer) && (
         <KeyboardStickyView offset={{ opened: bottomPadding - MIN_BOTTOM_PADDING }}>
-          {footerView}
+          <Footer maxHeight={maxFooterHeight} bottomPadding={bottomPadding} onHeightChange={setFooterHeight}>
+            {footer}
+          </Footer>
           {isScrollable && hasContentBelow && <ScrollHint />}
         </KeyboardStickyView>
       )}
@@ -75,6 +97,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   content: { flexGrow: 1, paddingHorizontal: SIZES.screenPadding, paddingTop: 4, gap: 12 },
   fixedContent: { flexBasis: 0, flexShrink: 1 },
-  footer: { paddingHorizontal: SIZES.screenPadding, paddingTop: 8, gap: 8, backgroundColor: colors.background },
-  scrollingFooter: { marginHorizontal: -SIZES.screenPadding },
+  footer: { flexGrow: 0, flexShrink: 0, backgroundColor: colors.background },
+  footerContent: { paddingHorizontal: SIZES.screenPadding, paddingTop: 8, gap: 8 },
 }));

@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { doubleTapControl, pickDate, pressControl, pressControls } from '../../test/app-driver.tsx';
 import { renderPrimitive } from '../../test/render-primitive.tsx';
 import { Button } from './Button.tsx';
@@ -78,11 +78,15 @@ describe('Screen', () => {
     return screen.container.queryAll(({ type }) => type === 'RCTScrollView')[0];
   }
 
+  function getFooter() {
+    return screen.container.queryAll(({ type }) => type === 'RCTScrollView')[1];
+  }
+
   /** Reports the layout of a screen that is 500 points high. */
   async function renderScreen({ footerHeight, contentHeight }) {
     await renderPrimitive(<Screen footer={<Text>Footer</Text>}>{null}</Screen>);
     await fireEvent.layout(screen.root, { height: 500 });
-    await fireEvent.layout(screen.getByText('Footer').parent, { height: footerHeight });
+    await fireEvent.layout(getFooter(), { height: footerHeight });
     await fireEvent.layout(getScrollView(), { height: 500 - footerHeight });
     await fireEvent(getScrollView(), 'contentSizeChange', 320, contentHeight);
   }
@@ -107,9 +111,18 @@ describe('Screen', () => {
     expect(screen.queryByTestId('scroll-hint')).toBeNull();
   });
 
-  it('scrolls a footer that would leave no room for the content', async () => {
+  it('limits the footer’s height to leave 120 points for the content', async () => {
     await renderScreen({ footerHeight: 400, contentHeight: 260 });
 
-    expect(within(getScrollView()).getByText('Footer')).toBeOnTheScreen();
+    expect(getFooter()).toHaveStyle({ maxHeight: 380 });
+  });
+
+  it('keeps the footer mounted when it reaches its maximum height', async () => {
+    await renderScreen({ footerHeight: 300, contentHeight: 260 });
+    const footerText = screen.getByText('Footer');
+
+    await fireEvent.layout(getFooter(), { height: 400 });
+
+    expect(footerText).toBeOnTheScreen();
   });
 });
