@@ -65,10 +65,11 @@ const config = {
 };
 
 // Expo CLI sets NODE_ENV to production for a release bundle, but only after it has loaded this file, so the check is in
-// the function.
+// the function. `export:embed` keeps a NODE_ENV that is already set, so every value but development counts as a release.
 module.exports = function getAppConfig() {
   const apiUrl = process.env.EXPO_PUBLIC_API_URL;
-  if (process.env.NODE_ENV === 'production' && apiUrl && !/^https:\/\//i.test(apiUrl)) {
+  const isDevelopment = !process.env.NODE_ENV || process.env.NODE_ENV === 'development';
+  if (!isDevelopment && apiUrl && !/^https:\/\//i.test(apiUrl)) {
     throw new Error(`EXPO_PUBLIC_API_URL=${apiUrl} must start with https:// in a release build`);
   }
   return config;

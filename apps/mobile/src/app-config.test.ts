@@ -22,7 +22,16 @@ describe('the API address', () => {
     expect(stderr).toContain(`EXPO_PUBLIC_API_URL=${apiUrl} must start with https://`);
   });
 
+  it.each(['test', 'staging'])('must be HTTPS with NODE_ENV=%s', (nodeEnv) => {
+    const environment = { NODE_ENV: nodeEnv, EXPO_PUBLIC_API_URL: 'http://192.168.1.20:4000' };
+
+    expect(runNode(['--eval', 'require("./app.config.js")()'], environment).stderr).toContain(
+      'must start with https://',
+    );
+  });
+
   it.each([
+    { EXPO_PUBLIC_API_URL: 'http://192.168.1.20:4000' },
     { NODE_ENV: 'production', EXPO_PUBLIC_API_URL: 'https://wallet.example' },
     { NODE_ENV: 'production' },
     { NODE_ENV: 'development', EXPO_PUBLIC_API_URL: 'http://192.168.1.20:4000' },

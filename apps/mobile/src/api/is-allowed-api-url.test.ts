@@ -8,7 +8,6 @@ it.each([
   'http://127.0.0.1:4000',
   'http://172.31.0.5:4000',
   'http://192.168.1.20:4000',
-  'http://100.101.102.103:4000',
 ])('allows %s', (apiUrl) => {
   expect(isAllowedApiUrl(apiUrl)).toBe(true);
 });
@@ -19,7 +18,7 @@ it.each([
   'http://wallet.example',
   'http://203.0.113.7:4000',
   'http://172.32.0.5:4000',
-  'http://100.128.0.1:4000',
+  'http://100.101.102.103:4000',
   'http://192.168.1.20.wallet.example',
   'http://localhost@wallet.example',
 ])('rejects "%s"', (apiUrl) => {

@@ -3,8 +3,6 @@ const LOCAL_HOST_PATTERNS = [
   /^(10|127)(\.\d+){3}$/,
   /^172\.(1[6-9]|2\d|3[01])(\.\d+){2}$/,
   /^192\.168(\.\d+){2}$/,
-  // 100.64.0.0/10, which mesh VPNs use.
-  /^100\.(6[4-9]|[7-9]\d|1[01]\d|12[0-7])(\.\d+){2}$/,
 ];
 
 /** Returns true for HTTPS, and for plain HTTP to a host that cannot be on the internet. */
