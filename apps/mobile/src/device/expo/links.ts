@@ -1,5 +1,6 @@
 import { Linking } from 'react-native';
 import type { DeviceServices } from '../device-services.ts';
+import { clearDenials } from './permissions.ts';
 
 export const links: DeviceServices['links'] = {
   subscribe(listener) {
@@ -7,6 +8,9 @@ export const links: DeviceServices['links'] = {
     const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
     return () => subscription.remove();
   },
-  openSettings: () => Linking.openSettings(),
+  openSettings() {
+    clearDenials();
+    return Linking.openSettings();
+  },
   openUrl: (url) => Linking.openURL(url),
 };

@@ -1,3 +1,4 @@
+import { links } from './links.ts';
 import { createPermissionService } from './permissions.ts';
 
 const GRANTED = { granted: true, canAskAgain: true };
@@ -34,4 +35,13 @@ it('reports a grant in Settings after a denial', async () => {
   await service.requestPermission();
 
   expect(await service.getPermission()).toBe('granted');
+});
+
+it('can ask again after "Ask every time" is selected in Settings', async () => {
+  const service = createService(ASKABLE);
+  await service.requestPermission();
+
+  await links.openSettings();
+
+  expect(await service.getPermission()).toBe('undetermined');
 });
