@@ -99,6 +99,7 @@ export function createFakeDevice({
       takePhoto: jest.fn(async () => btoa('camera photo')),
       pickPhoto: jest.fn(async () => btoa('library photo')),
       getInterruptedPhoto: jest.fn(async () => null),
+      deleteCachedPhotos: jest.fn(),
     },
     random: { generateUuid: randomUUID },
     screenLock: { isEnabled: jest.fn(async () => true), authenticateOwner: jest.fn(async () => true) },

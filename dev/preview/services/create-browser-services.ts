@@ -52,7 +52,7 @@ export function createBrowserServices(): DeviceServices {
       unregisterDevice: () => Promise.resolve(),
       subscribeToTaps: () => () => undefined,
     },
-    photos: { takePhoto: pickPhoto, pickPhoto, getInterruptedPhoto: null },
+    photos: { takePhoto: pickPhoto, pickPhoto, getInterruptedPhoto: null, deleteCachedPhotos: () => {} },
     random: { generateUuid: () => crypto.randomUUID() },
     screenLock: {
       isEnabled: async () => (await tabStorage.getItem('screenLock')) !== 'disabled',

@@ -66,6 +66,23 @@ describe('when the system closes the app during the selfie', () => {
     expect([...services.secureStorage.values.values()].join()).not.toContain(NATIONAL_ID);
   });
 
+  it.each([
+    { elapsedMinutes: 29, expectedDeletionCount: 0 },
+    { elapsedMinutes: 30, expectedDeletionCount: 1 },
+  ])(
+    'deletes the cached photo $expectedDeletionCount times at a restart after $elapsedMinutes minutes',
+    async ({ elapsedMinutes, expectedDeletionCount }) => {
+      const { device, restartApp, services } = await openSelfieCamera();
+      services.photos.deleteCachedPhotos.mockClear();
+      device.advanceClock(elapsedMinutes * 60);
+
+      await restartApp();
+
+      await screen.findAllByRole('button');
+      expect(services.photos.deleteCachedPhotos).toHaveBeenCalledTimes(expectedDeletionCount);
+    },
+  );
+
   it('starts again after 30 minutes', async () => {
     const { device, restartApp } = await openSelfieCamera();
     device.advanceClock(30 * 60);

@@ -17,7 +17,7 @@ export type BiometricType = 'faceId' | 'fingerprint';
 export interface BiometricsService {
   /** Returns null if the device has no enrolled biometrics that can protect a secret. */
   getType: () => Promise<BiometricType | null>;
-  /** Returns false if the user cancels or the device refuses. */
+  /** Returns false if the user cancels or the device denies access. */
   saveToken: (token: string, prompt: string) => Promise<boolean>;
   /** Returns null if a changed enrollment has invalidated the token. Rejects if the user cancels or the check fails. */
   readToken: (prompt: string) => Promise<string | null>;
@@ -30,6 +30,8 @@ export interface PhotosService {
   pickPhoto: () => Promise<string | null>;
   /** Returns, once, the result of a call during which the system closed the app. Null on a system that never does so. */
   getInterruptedPhoto: (() => Promise<string | null>) | null;
+  /** Deletes the files of such a call when its result will not be read. */
+  deleteCachedPhotos: () => void;
 }
 
 export interface AddressBookEntry {

@@ -32,16 +32,27 @@ export function deleteInterruptedFlow({ secureStorage }: DeviceServices): Promis
   return secureStorage.removeItem(STORAGE_KEY);
 }
 
-/** Deletes the saved flow, and returns it if it is recent. A storage failure must not keep the app from starting. */
+async function consumeRecentFlow({ clock, secureStorage }: DeviceServices): Promise<InterruptedFlow | undefined> {
+  const json = await secureStorage.getItem(STORAGE_KEY);
+  if (json === null) {
+    return undefined;
+  }
+  await secureStorage.removeItem(STORAGE_KEY);
+  const { routes, savedAtMs } = JSON.parse(json) as StoredFlow;
+  return clock.getNow().getTime() - savedAtMs < MAX_AGE_MS ? { routes } : undefined;
+}
+
+/**
+ * Deletes the saved flow, and returns it if it is recent. Otherwise it also deletes the photo that no screen will read.
+ * A storage failure must not keep the app from starting.
+ */
 export async function consumeInterruptedFlow(device: DeviceServices): Promise<InterruptedFlow | undefined> {
   try {
-    const json = await device.secureStorage.getItem(STORAGE_KEY);
-    if (json === null) {
-      return undefined;
+    const flow = await consumeRecentFlow(device);
+    if (!flow) {
+      device.photos.deleteCachedPhotos();
     }
-    await deleteInterruptedFlow(device);
-    const { routes, savedAtMs } = JSON.parse(json) as StoredFlow;
-    return device.clock.getNow().getTime() - savedAtMs < MAX_AGE_MS ? { routes } : undefined;
+    return flow;
   } catch {
     return undefined;
   }

@@ -1,4 +1,5 @@
 import { STORED_PHOTO_SIDE_PIXELS } from '@wallet/domain';
+import { Directory, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
   CameraType,
@@ -12,6 +13,8 @@ import type { PhotosService } from '../device-services.ts';
 import { deleteCachedFile } from './delete-cached-file.ts';
 
 const JPEG_QUALITY = 0.85;
+/** The subdirectory of the cache in which expo-image-picker writes its files. */
+const PICKER_CACHE_DIRECTORY = 'ImagePicker';
 
 /** Scales the selected image down and converts it to JPEG, since the server does not accept HEIC. */
 async function encodePhoto({ assets }: ImagePickerResult): Promise<string | null> {
@@ -33,9 +36,21 @@ async function encodePhoto({ assets }: ImagePickerResult): Promise<string | null
   }
 }
 
-async function getInterruptedPhoto(): Promise<string | null> {
-  const result = await getPendingResultAsync();
-  return result && 'assets' in result ? encodePhoto(result) : null;
+function deleteCachedPhotos(): void {
+  const directory = new Directory(Paths.cache, PICKER_CACHE_DIRECTORY);
+  if (directory.exists) {
+    directory.delete();
+  }
+}
+
+export async function getInterruptedPhoto(): Promise<string | null> {
+  try {
+    const result = await getPendingResultAsync();
+    return result && 'assets' in result ? await encodePhoto(result) : null;
+  } finally {
+    // A pending result refers to a copy. The camera's full-resolution original is still in the cache.
+    deleteCachedPhotos();
+  }
 }
 
 export const photos: PhotosService = {
@@ -43,4 +58,5 @@ export const photos: PhotosService = {
   pickPhoto: async () => encodePhoto(await launchImageLibraryAsync({ mediaTypes: 'images' })),
   // On iOS, the camera and the picker are part of the app.
   getInterruptedPhoto: Platform.OS === 'android' ? getInterruptedPhoto : null,
+  deleteCachedPhotos,
 };
