@@ -96,7 +96,7 @@ export function LinkBankAccountScreen({ navigation, route: { params } }: ScreenP
         inputMode="numeric"
         autoComplete="off"
         returnKeyType="done"
-        onSubmitEditing={() => restriction === null && void submitForm()}
+        onSubmitEditing={() => restriction === null && !linking.isPending && void submitForm()}
         onChange={linking.reset}
       />
       <ErrorMessage message={describeError(linking.error)} />

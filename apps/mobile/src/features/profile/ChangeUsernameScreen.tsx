@@ -11,7 +11,7 @@ import { buildParsedField, buildResolver } from '../../ui/form-schemas.ts';
 import { FormField } from '../../ui/FormField.tsx';
 import { Heading } from '../../ui/Heading.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { SettingsForm } from '../wallet/index.ts';
+import { SettingsForm, useReturnKeySubmit } from '../wallet/index.ts';
 import { useCacheChangedUser } from './use-cache-changed-user.ts';
 
 const formSchema = object({ username: buildParsedField(parseUsername, 'invalid_username') });
@@ -34,6 +34,7 @@ export function ChangeUsernameScreen({ navigation, route }: ScreenProps<'ChangeU
   // A taken username is reported beside the field, and any other failure above the button.
   const footerError = hasErrorCode(saving.error, 'username_taken') ? null : saving.error;
   const submitForm = handleSubmit((form) => saving.mutate(form));
+  const submitOnReturnKey = useReturnKeySubmit(saving, submitForm);
   return (
     <SettingsForm
       saving={{ ...saving, error: footerError }}
@@ -53,7 +54,7 @@ export function ChangeUsernameScreen({ navigation, route }: ScreenProps<'ChangeU
         autoComplete="off"
         autoCorrect={false}
         returnKeyType="done"
-        onSubmitEditing={() => void submitForm()}
+        onSubmitEditing={submitOnReturnKey}
       />
     </SettingsForm>
   );

@@ -10,7 +10,7 @@ import { Banner } from '../../ui/Banner.tsx';
 import { buildParsedField, buildResolver } from '../../ui/form-schemas.ts';
 import { FormField } from '../../ui/FormField.tsx';
 import { Heading } from '../../ui/Heading.tsx';
-import { SettingsForm } from '../wallet/index.ts';
+import { SettingsForm, useReturnKeySubmit } from '../wallet/index.ts';
 import { useTerminalMutation } from './queries.ts';
 
 const employeeSchema = object({
@@ -30,6 +30,7 @@ export function AssignTerminalScreen({ navigation, route }: ScreenProps<'AssignT
   });
   const saving = useTerminalMutation((form: EmployeeForm) => api.updateTerminal(id, form));
   const submitForm = handleSubmit((form) => saving.mutate(form));
+  const submitOnReturnKey = useReturnKeySubmit(saving, submitForm);
   useScreenTitle(name);
   return (
     <SettingsForm
@@ -62,7 +63,7 @@ export function AssignTerminalScreen({ navigation, route }: ScreenProps<'AssignT
         autoComplete="off"
         inputMode="tel"
         returnKeyType="send"
-        onSubmitEditing={() => void submitForm()}
+        onSubmitEditing={submitOnReturnKey}
       />
     </SettingsForm>
   );

@@ -9,7 +9,7 @@ import type { ScreenProps } from '../../routes/index.ts';
 import { buildParsedField, buildResolver } from '../../ui/form-schemas.ts';
 import { FormField } from '../../ui/FormField.tsx';
 import { Heading } from '../../ui/Heading.tsx';
-import { SettingsForm } from '../wallet/index.ts';
+import { SettingsForm, useReturnKeySubmit } from '../wallet/index.ts';
 import { useTerminalMutation } from './queries.ts';
 
 const nameSchema = object({ name: buildParsedField(parseDisplayName, 'invalid_display_name') });
@@ -27,6 +27,7 @@ export function TerminalNameScreen({ navigation, route }: ScreenProps<'TerminalN
     terminal ? api.updateTerminal(terminal.id, form) : api.createTerminal(form),
   );
   const submitForm = handleSubmit((form) => saving.mutate(form));
+  const submitOnReturnKey = useReturnKeySubmit(saving, submitForm);
   return (
     <SettingsForm
       saving={saving}
@@ -49,7 +50,7 @@ export function TerminalNameScreen({ navigation, route }: ScreenProps<'TerminalN
         autoFocus
         autoComplete="off"
         returnKeyType="done"
-        onSubmitEditing={() => void submitForm()}
+        onSubmitEditing={submitOnReturnKey}
       />
     </SettingsForm>
   );

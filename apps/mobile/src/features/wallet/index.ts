@@ -4,6 +4,7 @@ export { buildLedgerKey, useIsFrozen, useIsOffline, usePolledQuery, useRefreshLe
 export { useAccountRestriction, usePaymentRestriction } from './restrictions.ts';
 export { SettingsForm } from './SettingsForm.tsx';
 export { useDiscardConfirmation } from './use-discard-confirmation.ts';
+export { useReturnKeySubmit } from './use-return-key-submit.ts';
 export { useWalletSelector } from './use-wallet-selector.ts';
 export { WalletPoller } from './WalletPoller.tsx';
 export { WalletScreen } from './WalletScreen.tsx';
