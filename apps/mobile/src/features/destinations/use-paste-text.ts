@@ -8,7 +8,7 @@ interface ClipboardPaste {
   errorMessage: string | null;
 }
 
-/** Passes the clipboard's text to `onText`. iOS reports a refused paste as an empty clipboard. */
+/** Passes the clipboard's text to `onText`. iOS reports a denied paste as an empty clipboard. */
 export function usePasteText(onText: (text: string) => void): ClipboardPaste {
   const { t } = useTranslation();
   const { clipboard } = useDevice();

@@ -95,7 +95,7 @@ it('shows a rejected payment as pending until its id is voided', async () => {
   expect(screen.getByLabelText('Status: Pending')).toBeOnTheScreen();
 });
 
-describe('after the server refuses the session', () => {
+describe('after the server rejects the session', () => {
   async function loseSession() {
     const app = await sendWithLostResponse();
     const walletRoute = stubRoute('GET', '/wallet', () => buildErrorResponse('invalid_session'));

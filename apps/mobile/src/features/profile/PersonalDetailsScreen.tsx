@@ -54,7 +54,7 @@ export function PersonalDetailsScreen({ navigation }: ScreenProps<'PersonalDetai
     <WalletScreen>
       {user && (
         <Menu>
-          {/* The server refuses a new username until KYC is approved. */}
+          {/* The server rejects a new username until KYC is approved. */}
           {user.kycStatus === 'approved' && (
             <MenuLink
               icon={AtSign}

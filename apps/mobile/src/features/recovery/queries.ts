@@ -9,7 +9,7 @@ export const RECOVERY_QUERY_KEY = ['recovery'];
 
 /**
  * Returns a function that stores the server's status of the session and resolves with true if the recovery is
- * complete, which a lost response can hide. It also ends cashier mode, in which the server refuses a recovery.
+ * complete, which a lost response can hide. It also ends cashier mode, in which the server rejects a recovery.
  */
 export function useRefreshRecoverySession(): () => Promise<boolean> {
   const api = useApi();

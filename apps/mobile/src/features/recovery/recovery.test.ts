@@ -58,7 +58,7 @@ it('ends cashier mode first', async () => {
   expect(exitRoute).toHaveBeenCalled();
 });
 
-it('refuses a new number that already has a wallet', async () => {
+it('rejects a new number that already has a wallet', async () => {
   await startRecovery(null, { recoveryType: 'lostPhone' });
 
   expect(await screen.findByText('This number already has a wallet')).toBeOnTheScreen();

@@ -107,7 +107,7 @@ it('states the limits in sats if no whole cent is between them', async () => {
   expect(await screen.findByText('1 sat to 10 sats')).toBeOnTheScreen();
 });
 
-it('quotes the reason of a service that refuses', async () => {
+it('quotes the reason of a service that rejects the request', async () => {
   stubServiceRequest(() => ({ status: 'ERROR', reason: 'No such user' }));
 
   await pasteText(await startApp(), LIGHTNING_ADDRESS);

@@ -75,7 +75,7 @@ it.each([
   expect(screen.queryAllByText(/^The fee is more than half/)).toHaveLength(warningCount);
 });
 
-it('shows the new fee after the server refuses the approved one', async () => {
+it('shows the new fee after the server rejects the approved one', async () => {
   stubRoute('POST', '/transfers', () => buildErrorResponse('fee_changed'));
   await reviewPayment('0.0002');
   stubRoute('POST', '/transfers/preview', ({ body }) => buildOnchainPreview(body, 2000));

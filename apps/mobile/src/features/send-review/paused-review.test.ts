@@ -13,8 +13,8 @@ function stubPauses(...features) {
   stubWallet({ usdCents: 0, pauses: features.map((feature) => ({ feature, reason: REASON })) });
 }
 
-/** Returns the mock of the preview route, which refuses `INVOICE` because Lightning is paused. */
-function refuseInvoice() {
+/** Returns the mock of the preview route, which rejects `INVOICE` because Lightning is paused. */
+function rejectInvoice() {
   const details = { feature: 'lightning', reasonEn: REASON.en, reasonEs: REASON.es };
   return stubRoute('POST', '/transfers/preview', ({ body }) =>
     body.destination === INVOICE ? buildErrorResponse('feature_paused', details) : buildOnchainPreview(body),
@@ -23,7 +23,7 @@ function refuseInvoice() {
 
 it('offers the address of a unified code while Lightning is paused', async () => {
   stubPauses('lightning');
-  refuseInvoice();
+  rejectInvoice();
   await pasteText(await startApp(), UNIFIED_URI);
 
   await pressControl('Pay on-chain instead');
@@ -33,7 +33,7 @@ it('offers the address of a unified code while Lightning is paused', async () =>
 
 it('offers no rail that is paused too', async () => {
   stubPauses('lightning', 'onchain');
-  refuseInvoice();
+  rejectInvoice();
 
   await pasteText(await startApp(), UNIFIED_URI);
 
@@ -43,7 +43,7 @@ it('offers no rail that is paused too', async () => {
 
 it('shows the payment when the pause ends', async () => {
   stubPauses('lightning');
-  const previewRoute = refuseInvoice();
+  const previewRoute = rejectInvoice();
   await pasteText(await startApp(), INVOICE);
   await screen.findByText(REASON.en);
 
