@@ -21,6 +21,8 @@ export default defineConfig({
           exclude: [...defaultExclude, 'dev/faults/**'],
           globalSetup: 'apps/server/test/global-setup.ts',
           setupFiles: 'apps/server/test/reset-modules.ts',
+          // No test stops PostgreSQL, so a commit need not wait for the disk.
+          env: { PGOPTIONS: '-c synchronous_commit=off' },
         },
       },
       // The simulation runs alone, because its four processes use half of PostgreSQL's default connection limit.
