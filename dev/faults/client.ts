@@ -21,7 +21,7 @@ export interface ApiRequest<Body> {
 }
 
 export type RequestResult<Body> =
-  { type: 'accepted'; body: Body } | { type: 'refused'; code: ErrorCode } | { type: 'unknown' };
+  { type: 'accepted'; body: Body } | { type: 'rejected'; code: ErrorCode } | { type: 'unknown' };
 
 export function isRequestError(error: unknown): error is ApiResponseError | NetworkError {
   return error instanceof ApiResponseError || error instanceof NetworkError;
@@ -55,7 +55,7 @@ export async function sendRequestOnce<Body>(
     if (!isRequestError(error)) {
       throw error;
     }
-    return isDefiniteRejection(error) ? { type: 'refused', code: error.code } : { type: 'unknown' };
+    return isDefiniteRejection(error) ? { type: 'rejected', code: error.code } : { type: 'unknown' };
   }
 }
 
@@ -66,7 +66,7 @@ export async function sendRequestWithRetries<Body>(
 ): Promise<RequestResult<Body>> {
   for (let retryCount = 0; retryCount <= MAX_RETRY_COUNT; retryCount += 1) {
     const result = await sendRequestOnce(simulation, request);
-    if (result.type === 'accepted' || (result.type === 'refused' && result.code !== 'rate_limited')) {
+    if (result.type === 'accepted' || (result.type === 'rejected' && result.code !== 'rate_limited')) {
       return result;
     }
     await waitFor(RETRY_INTERVAL_MS, null, { signal: simulation.signal });
@@ -94,14 +94,14 @@ const REQUEST_FAULTS: Record<string, SendWithFault> = {
       sendRequestOnce(simulation, request, 0),
       sendRequestOnce(simulation, request, 1),
     ]);
-    return first.type === 'refused' || second.type === 'accepted' ? second : first;
+    return first.type === 'rejected' || second.type === 'accepted' ? second : first;
   },
-  /** A refusal leaves the request's id unused, so it is not final while a duplicate is in transit. */
+  /** A rejection leaves the request's id unused, so it is not final while a duplicate is in transit. */
   async lateDuplicate(simulation, request) {
     const result = await sendRequestOnce(simulation, request);
     simulation.scheduler.scheduleTask(simulation.random.pickItem([0, 10, 500]), async () => {
       const laterResult = await sendRequestOnce(simulation, request);
-      if (result.type === 'accepted' && laterResult.type === 'refused' && laterResult.code !== 'rate_limited') {
+      if (result.type === 'accepted' && laterResult.type === 'rejected' && laterResult.code !== 'rate_limited') {
         simulation.record.violations.push(
           `the repeat of an accepted request got code=${laterResult.code} instead of ${JSON.stringify(result.body)}`,
         );

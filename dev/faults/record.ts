@@ -5,7 +5,7 @@ import type { Wallet } from './wallets.ts';
 /** A request with a client-generated id, and what the server has told the client about it. */
 export interface Payment {
   id: string;
-  outcome: 'acknowledged' | 'refused' | 'voided' | 'unknown';
+  outcome: 'acknowledged' | 'rejected' | 'voided' | 'unknown';
   /** The transaction in the acknowledgment. */
   transaction?: Pick<Transaction, 'status' | 'amount'>;
 }

@@ -96,7 +96,7 @@ async function causeConstraintViolation(api) {
   await sql`alter table users drop constraint failure`.execute(testContext.database);
 }
 
-async function sendRefusedRequests(api) {
+async function sendRejectedRequests(api) {
   await expect(api.unlockSession({ pin: secrets.wrongPin })).rejects.toThrow();
   await expect(api.unlockSession({ pin: `${secrets.pin} ` })).rejects.toThrow();
   const headers = { authorization: `Bearer ${secrets.sessionToken}`, 'content-type': 'application/json' };
@@ -122,7 +122,7 @@ beforeAll(async () => {
   await moveMoney(api);
   await runWorkerThroughBankOutage();
   await causeConstraintViolation(api);
-  await sendRefusedRequests(api);
+  await sendRejectedRequests(api);
   await api.changePin({ currentPin: secrets.pin, newPin: secrets.newPin });
   await activateAndSignInOperator();
   // The schema `dev` has the state of the fake bank, which production lacks.

@@ -13,7 +13,7 @@ import type { MethodDefinition } from '@wallet/server/gateways/lnd/protos.ts';
 import { generateTlsCertificate } from '../tls-certificate.ts';
 import { createReliableTransport, type Transport } from '../transport.ts';
 
-/** A request that the fake refuses. gRPC reports `code`, and the simulator responds with `statusCode`. */
+/** A request that the fake rejects. gRPC reports `code`, and the simulator responds with `statusCode`. */
 export class RejectionError extends Error {
   readonly code: status;
   readonly statusCode = 422;

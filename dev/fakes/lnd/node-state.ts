@@ -13,7 +13,7 @@ export interface IssuedInvoice {
   htlcs: { amtMsat: number; state: 'SETTLED' | 'CANCELED' }[];
 }
 
-/** `fail` finds no route, and `reject` reaches a recipient who refuses the payment. */
+/** `fail` finds no route, and `reject` reaches a recipient who rejects the payment. */
 export const PAYMENT_OUTCOMES = ['succeed', 'fail', 'reject', 'hold'] as const;
 
 export interface OutsideInvoice {

@@ -9,7 +9,7 @@ import { type AuditState, OperationAudit } from './operation-audit.ts';
 import { getRailDifferences, type RailTotals } from './rail-totals.ts';
 
 /** `failed`: accepted, but it ended in another way than its kind intends. `notStarted`: a preparatory request failed. */
-type Outcome = 'succeeded' | 'failed' | 'refused' | 'voided' | 'notStarted';
+type Outcome = 'succeeded' | 'failed' | 'rejected' | 'voided' | 'notStarted';
 
 export interface AuditResult {
   violations: string[];
@@ -44,7 +44,7 @@ function auditOperation(state: AuditState, operation: OperationRecord): Outcome 
   if (payments.length === 0 || payments.some(isAcknowledged)) {
     return 'failed';
   }
-  return payments.some(({ outcome }) => outcome === 'voided') ? 'voided' : 'refused';
+  return payments.some(({ outcome }) => outcome === 'voided') ? 'voided' : 'rejected';
 }
 
 function* checkAccounts({ accountsById }: LedgerSnapshot): Generator<string> {
@@ -92,7 +92,7 @@ export async function auditLedger(simulation: Simulation, openingDifferences: Ra
     const counts = (outcomeCounts[operation.kind] ??= {
       succeeded: 0,
       failed: 0,
-      refused: 0,
+      rejected: 0,
       voided: 0,
       notStarted: 0,
     });

@@ -56,8 +56,8 @@ export async function submitPayment(
   const result = await sendRequestWithFaults(operation, { token, send: (api) => send(api, fields) });
   if (result.type === 'accepted') {
     acknowledgePayment(payment, result.body);
-  } else if (result.type === 'refused') {
-    payment.outcome = 'refused';
+  } else if (result.type === 'rejected') {
+    payment.outcome = 'rejected';
   } else {
     operation.scheduler.scheduleTask(0, () => resolvePayment(operation, token, payment));
   }

@@ -25,7 +25,7 @@ export async function createOverdueCashCode(backend, options) {
   return cashCode;
 }
 
-/** Has the ATM `atmName` report that it dispensed $100, and then $60, which the server refuses. */
+/** Has the ATM `atmName` report that it dispensed $100, and then $60, which the server rejects. */
 export async function createRefusedAtmReport(backend, atmName) {
   const cashCode = await claimCashCode(backend, { atmName });
   await cashCode.reportCash(10_000);

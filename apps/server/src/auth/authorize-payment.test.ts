@@ -27,7 +27,7 @@ describe.each([
     await applyRestriction();
   });
 
-  it('refuses a new payment', async () => {
+  it('rejects a new payment', async () => {
     await expect(user.api.createTransfer({ ...request, id: randomUUID() })).rejects.toMatchObject({ code });
   });
 
@@ -35,7 +35,7 @@ describe.each([
     expect(await user.api.createTransfer(request)).toEqual(transaction);
   });
 
-  it('refuses a used id with other parameters', async () => {
+  it('rejects a used id with other parameters', async () => {
     await expect(user.api.createTransfer({ ...request, amount: 1 })).rejects.toMatchObject({ status: 409 });
   });
 });

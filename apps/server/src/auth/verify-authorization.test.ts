@@ -46,7 +46,7 @@ describe('a wrong PIN', () => {
 });
 
 describe('a lockout', () => {
-  it('refuses the correct PIN until 15 minutes have passed', async () => {
+  it('rejects the correct PIN until 15 minutes have passed', async () => {
     const user = await createTestUser({ usdCents: 1000 });
     await enterWrongPins(user, 5);
 

@@ -39,7 +39,7 @@ describe('with 256 sign-ups that wait for the SMS gateway', () => {
     return { ...extraServer, requestCode, finishSignUps };
   }
 
-  it('refuses another before its body arrives', async () => {
+  it('rejects another before its body arrives', async () => {
     const { sendHeaders } = await startSignUps();
 
     const { statusCode, headers } = await sendHeaders('/auth/code', { bodyBytes: 20 }).response;
@@ -90,7 +90,7 @@ describe('with an address that has reached its limit of invalid tokens', () => {
     return { url, sendRequest };
   }
 
-  it('refuses a ninth concurrent request from it', async () => {
+  it('rejects a ninth concurrent request from it', async () => {
     expect((await (await startInvalidRequests()).sendRequest()).statusCode).toBe(503);
   });
 

@@ -120,7 +120,7 @@ it.each([
 
 const pagedRoutes = routes.filter(({ fields }) => fields.some(({ path }) => path === 'query.limit'));
 
-it.each(pagedRoutes.map((route) => [route.name, route]))('%s refuses a page size above 100', async (name, route) => {
+it.each(pagedRoutes.map((route) => [route.name, route]))('%s rejects a page size above 100', async (name, route) => {
   const request = { token: await createToken(route.config), ...(await buildBaseRequest(route)) };
 
   const { text } = await sendToRoute(name, replaceField(request, 'query.limit', 101));

@@ -14,7 +14,7 @@ async function createLimitedUser() {
   return user;
 }
 
-it('refuses a caller’s request above the limit with the time to wait', async () => {
+it('rejects a caller’s request above the limit with the time to wait', async () => {
   const user = await createLimitedUser();
 
   await expect(user.api.getWallet()).rejects.toMatchObject({ status: 429, details: { retryAfterSeconds: 60 } });

@@ -46,7 +46,7 @@ it('accepts an upload while others have only declared their length', async () =>
   expect(await submitKyc(url, await signInWithCode())).toEqual({});
 });
 
-it('refuses an admitted upload whose bytes no longer fit', async () => {
+it('rejects an admitted upload whose bytes no longer fit', async () => {
   const { sendHeaders, waitForAdmissions, sendBodies } = await startUploads([HALF_BUFFER_BYTES, HALF_BUFFER_BYTES]);
   const { clientRequest, response } = sendHeaders('/kyc', { token: (await signInWithCode()).token, bodyBytes: 1000 });
   await waitForAdmissions(3);
@@ -57,7 +57,7 @@ it('refuses an admitted upload whose bytes no longer fit', async () => {
   expect((await response).statusCode).toBe(503);
 });
 
-it('refuses an upload above 15 MiB before its body arrives', async () => {
+it('rejects an upload above 15 MiB before its body arrives', async () => {
   const { sendHeaders } = await startExtraServer();
 
   const { response } = sendHeaders('/kyc', { token: (await signInWithCode()).token, bodyBytes: MAX_BODY_BYTES + 1 });
@@ -65,7 +65,7 @@ it('refuses an upload above 15 MiB before its body arrives', async () => {
   expect((await response).statusCode).toBe(413);
 });
 
-it('refuses an upload before its body arrives if the buffer is full', async () => {
+it('rejects an upload before its body arrives if the buffer is full', async () => {
   const { sendHeaders } = await bufferUploads([HALF_BUFFER_BYTES, HALF_BUFFER_BYTES]);
 
   const { response } = sendHeaders('/kyc', { token: (await signInWithCode()).token, bodyBytes: 1000 });
@@ -74,7 +74,7 @@ it('refuses an upload before its body arrives if the buffer is full', async () =
 });
 
 describe('while one account holds 15 MiB of the buffer', () => {
-  it('refuses another upload from that account', async () => {
+  it('rejects another upload from that account', async () => {
     const { url, uploads } = await bufferUploads([MAX_BODY_BYTES]);
 
     await expect(submitKyc(url, uploads[0])).rejects.toMatchObject({ status: 503 });

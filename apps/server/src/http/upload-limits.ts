@@ -44,7 +44,7 @@ export function registerUploadLimits(server: Server): void {
     if (totalBytes > MAX_BUFFERED_UPLOAD_BYTES) {
       return buildOverloadError(`totalBytes=${totalBytes} exceeds the upload buffer`);
     }
-    // Fastify refuses a single body above the limit with 413.
+    // Fastify rejects a single body above the limit with 413.
     const requestBytes = addedBytes + (receivedBytesByRequest.get(request) ?? 0);
     const { bodyLimit } = request.routeOptions;
     return accountBytes > bodyLimit && requestBytes <= bodyLimit
@@ -73,7 +73,7 @@ export function registerUploadLimits(server: Server): void {
       done();
       return;
     }
-    // Fastify refuses a length above `bodyLimit` with 413 after this hook.
+    // Fastify rejects a length above `bodyLimit` with 413 after this hook.
     const bodyBytes = Math.min(
       Number(request.headers['content-length'] ?? TYPICAL_BODY_BYTES),
       request.routeOptions.bodyLimit,

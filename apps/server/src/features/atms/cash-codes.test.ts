@@ -55,7 +55,7 @@ describe('a new code', () => {
     { overrides: { usdCents: 0 }, code: 'amount_not_positive' },
     { overrides: { usdCents: 32_000 }, code: 'insufficient_balance' },
     { overrides: { authorization: { pin: WRONG_PIN } }, code: 'wrong_pin' },
-  ])('is refused with $overrides', async ({ overrides, code }) => {
+  ])('is rejected with $overrides', async ({ overrides, code }) => {
     await expect(prepareCashCode(overrides)).rejects.toMatchObject({ code });
   });
 });

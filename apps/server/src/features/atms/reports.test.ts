@@ -50,7 +50,7 @@ it('accepts a report two days after the claim', async () => {
   expect(await atm.api.reportClaim(id, { usdCents: 10_000 })).toMatchObject({ status: 'used' });
 });
 
-it('refuses a second report with another amount', async () => {
+it('rejects a second report with another amount', async () => {
   const { atm, redeemCode } = await prepareCashCode();
   const { id } = await redeemCode(10_000);
 

@@ -23,7 +23,7 @@ it('stores no readable account number', async () => {
   expect(await dumpRow('bank_accounts', user.bankAccountId)).not.toContain(user.account.accountNumber);
 });
 
-it('refuses to link another person’s account', async () => {
+it('does not link another person’s account', async () => {
   const account = await openBankAccount(await createTestUser());
   const user = await createTestUser();
 
@@ -37,13 +37,13 @@ it.each([
   { overrides: { accountNumber: '123' }, code: 'invalid_account_number' },
   { overrides: { bankName: 'Banco Inexistente' }, code: 'unknown_bank' },
   { overrides: { authorization: { pin: WRONG_PIN } }, code: 'wrong_pin' },
-])('refuses a link with $overrides', async ({ overrides, code }) => {
+])('rejects a link with $overrides', async ({ overrides, code }) => {
   const user = await createTestUser();
 
   await expect(linkBankAccount(user, await openBankAccount(user), overrides)).rejects.toMatchObject({ code });
 });
 
-it('refuses a link before KYC approval', async () => {
+it('rejects a link before KYC approval', async () => {
   const user = await createTestUser({ kycStatus: 'pending' });
 
   await expect(linkBankAccount(user, await openBankAccount(user))).rejects.toMatchObject({ code: 'kyc_not_approved' });

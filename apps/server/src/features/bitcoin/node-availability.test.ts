@@ -10,7 +10,7 @@ it.each([
   ['an invoice', (user) => user.api.createInvoice({ rail: 'lightning' })],
   ['a Lightning payment', async (user) => sendBitcoin(user, await fakeLnd.createInvoice({ amountMsat: 1000 }))],
   ['an on-chain payment', (user) => sendBitcoin(user, fakeLnd.createAddress(), { amount: 1000 })],
-])('refuses %s during an outage', async (_name, sendRequest) => {
+])('rejects %s during an outage', async (_name, sendRequest) => {
   const user = await createTestUser({ btcSats: 10_000 });
 
   await fakeLnd.setOnline(false);

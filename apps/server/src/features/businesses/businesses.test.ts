@@ -160,7 +160,7 @@ describe('verification', () => {
     expect(await owner.api.updateBusiness(owner.business.id, update)).toMatchObject({ isVerified });
   });
 
-  it('refuses a tax ID other than the one that was reviewed', async () => {
+  it('rejects a tax ID other than the one that was reviewed', async () => {
     await expect(verifyOwner(await createOwner(), '0614-010100-100-0')).rejects.toMatchObject({ code: 'not_found' });
   });
 

@@ -59,7 +59,7 @@ it('keeps the legal name out of the invoice', async () => {
   expect(parseRegtestDestination(bolt11).description).toBe('Mesa 3');
 });
 
-it('refuses a Lightning charge while the rate is stale', async () => {
+it('rejects a Lightning charge while the rate is stale', async () => {
   await advanceTime({ minutes: 5 });
 
   await expect(requestCharge(owner, 'lightning')).rejects.toMatchObject({ code: 'lightning_charge_unavailable' });
@@ -86,7 +86,7 @@ it('does not count a canceled charge against the daily conversion limit', async 
 });
 
 describe('a treasury with too few dollars', () => {
-  it('refuses a new charge', async () => {
+  it('rejects a new charge', async () => {
     await reduceInventoryTo(724);
 
     await expect(requestCharge(owner, 'lightning')).rejects.toMatchObject({ code: 'lightning_charge_limit_exceeded' });

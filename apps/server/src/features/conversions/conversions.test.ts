@@ -176,7 +176,7 @@ describe('limits', () => {
     expect(await convertAmount(user, 'usdToBtc', 10_000)).toMatchObject({ status: 'completed' });
   });
 
-  it('refuses a quote that the inventory no longer covers', async () => {
+  it('rejects a quote that the inventory no longer covers', async () => {
     const { confirmQuote } = await prepareQuote();
 
     await reduceInventoryTo(199_999, 'BTC');

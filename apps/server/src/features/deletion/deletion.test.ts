@@ -76,7 +76,7 @@ describe('a deletion request', () => {
       createUser: async () => (await prepareCashCode({ usdCents: 30_000 })).user,
       code: 'deletion_has_pending_items',
     },
-  ])('is refused with $subject', async ({ createUser, code }) => {
+  ])('is rejected with $subject', async ({ createUser, code }) => {
     await expect(requestDeletion(await createUser())).rejects.toMatchObject({ code });
   });
 

@@ -25,7 +25,7 @@ it('admits exactly $1,000 of concurrent withdrawals across both rails', async ()
   expect(outcomes).toEqual({ ok: 10, withdrawal_limit_exceeded: 14 });
 });
 
-it('names the remaining amount when it refuses a withdrawal', async () => {
+it('names the remaining amount when it rejects a withdrawal', async () => {
   const user = await createBankCustomer({ usdCents: 500_000 });
   await user.requestTransfer('withdraw', 90_000);
 

@@ -22,7 +22,7 @@ describe('creation', () => {
     });
   });
 
-  it('removes the characters that LND refuses from the memo', async () => {
+  it('removes the characters that LND rejects from the memo', async () => {
     const { invoice } = await createRecipient({ rail: 'lightning', note: '👩\u200d🍳' });
 
     expect(parseRegtestDestination(invoice.paymentRequest)).toMatchObject({ description: '👩🍳' });

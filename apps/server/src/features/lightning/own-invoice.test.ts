@@ -76,7 +76,7 @@ it('completes after the response to the cancellation is lost', async () => {
   expect(await getSats(recipient)).toBe(1000);
 });
 
-it('refuses an invoice that has our hash and another amount', async () => {
+it('rejects an invoice that has our hash and another amount', async () => {
   const fields = {
     paymentHash,
     amountMsat: 1000,
@@ -90,7 +90,7 @@ it('refuses an invoice that has our hash and another amount', async () => {
   await expect(response).rejects.toMatchObject({ code: 'invoice_not_payable' });
 });
 
-it('refuses an invoice of our node that no wallet issued', async () => {
+it('rejects an invoice of our node that no wallet issued', async () => {
   const { paymentRequest } = await fakeLnd.gateway.addInvoice({ amountMsat: 1000n, memo: '', expirySeconds: 900 });
 
   await expect(previewBitcoin(payer, paymentRequest)).rejects.toMatchObject({ code: 'invoice_not_payable' });
@@ -99,13 +99,13 @@ it('refuses an invoice of our node that no wallet issued', async () => {
 it.each([
   ['expired', () => advanceTime({ minutes: 15 })],
   ['canceled', () => fakeLnd.gateway.cancelInvoice(paymentHash)],
-])('refuses an invoice that is %s', async (_name, closeInvoice) => {
+])('rejects an invoice that is %s', async (_name, closeInvoice) => {
   await closeInvoice();
   await reconcileInvoice(testContext, paymentHash);
 
   await expect(sendBitcoin(payer, invoice.bolt11)).rejects.toMatchObject({ code: 'invoice_expired' });
 });
 
-it('refuses the wallet that issued the invoice', async () => {
+it('rejects the wallet that issued the invoice', async () => {
   await expect(sendBitcoin(recipient, invoice.bolt11)).rejects.toMatchObject({ code: 'self_transfer' });
 });

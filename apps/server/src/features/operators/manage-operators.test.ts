@@ -89,7 +89,7 @@ describe('createAdministrator', () => {
     expect(await activateOperator(invitation)).toMatchObject({ id });
   });
 
-  it('refuses the email of an operator with another role', async () => {
+  it('rejects the email of an operator with another role', async () => {
     const { email, fullName } = await createTestOperator('supportOperator');
 
     await expect(createAdministrator(testContext, { email, fullName })).rejects.toThrow('the email is in use');
@@ -107,7 +107,7 @@ describe('management', () => {
     await expect(operator.api.getSession()).rejects.toMatchObject({ status: 401 });
   });
 
-  it.each(CHANGE_METHODS)('%s refuses the administrator’s own account', async (method) => {
+  it.each(CHANGE_METHODS)('%s rejects the administrator’s own account', async (method) => {
     const { api, id } = await createTestOperator('administrator');
 
     await expect(api[method](id, { role: 'supportOperator' })).rejects.toMatchObject({ code: 'own_operator_account' });

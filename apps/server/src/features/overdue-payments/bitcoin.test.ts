@@ -23,7 +23,7 @@ describe('Lightning payment', () => {
     vi.spyOn(fakeLnd.gateway, 'findPayment').mockResolvedValue(null);
   }
 
-  it.each(['settle', 'release'])('in flight refuses %s', async (action) => {
+  it.each(['settle', 'release'])('in flight rejects %s', async (action) => {
     const { id } = await prepareHeldPayment();
 
     await expect(proposeResolution(id, action)).rejects.toMatchObject({ code: 'rail_can_still_pay' });

@@ -42,7 +42,7 @@ describe('queue', () => {
     expect(await findOverduePayment(cashCode.id)).toBeUndefined();
   });
 
-  it('refuses a proposal for an unclaimed code', async () => {
+  it('rejects a proposal for an unclaimed code', async () => {
     const { cashCode } = await prepareCashCode();
     await advanceTime({ minutes: 20 });
 
@@ -95,7 +95,7 @@ describe('resolution', () => {
     { action: 'settle', evidence: { usdCents: 10_001 }, code: 'invalid_settlement_amount' },
     { action: 'release', evidence: { usdCents: 4000 }, code: 'invalid_request' },
     { action: 'release', evidence: { reason: ' \n' }, code: 'invalid_reason' },
-  ])('refuses to $action with $evidence', async ({ action, evidence, code }) => {
+  ])('does not $action with $evidence', async ({ action, evidence, code }) => {
     const { id } = await prepareOverdueCashCode();
 
     await expect(proposeResolution(id, action, evidence)).rejects.toMatchObject({ code });

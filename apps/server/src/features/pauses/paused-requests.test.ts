@@ -40,7 +40,7 @@ it.each([
   ['conversion', 'a preview of bitcoin from dollars', () => prepareTransfer(user, outsideInvoice)],
   ['conversion', 'a preview of a dollar charge from bitcoin', () => previewBitcoin(user, dollarCharge.paymentRequest)],
   ['conversion', 'a new Lightning charge kept as dollars', () => requestCharge(owner, 'lightning')],
-])('a pause of %s refuses %s with its reason', async (feature, _name, sendRequest) => {
+])('a pause of %s rejects %s with its reason', async (feature, _name, sendRequest) => {
   await pauseFeature(feature);
 
   await expect(sendRequest()).rejects.toMatchObject({
@@ -70,7 +70,7 @@ describe.each([
 });
 
 describe('with a quote from before a pause of conversions', () => {
-  it('refuses a conversion', async () => {
+  it('rejects a conversion', async () => {
     const { id: quoteId } = await user.api.createQuote({ direction: 'usdToBtc', inputAmount: 100 });
 
     await pauseFeature('conversion');
@@ -80,7 +80,7 @@ describe('with a quote from before a pause of conversions', () => {
     });
   });
 
-  it('refuses a bitcoin payment from dollars', async () => {
+  it('rejects a bitcoin payment from dollars', async () => {
     const request = await prepareTransfer(user, outsideInvoice);
 
     await pauseFeature('conversion');
@@ -89,7 +89,7 @@ describe('with a quote from before a pause of conversions', () => {
   });
 });
 
-it('refuses a machine’s claim of an earlier cash code', async () => {
+it('rejects a machine’s claim of an earlier cash code', async () => {
   const { claimCode } = await prepareCashCode();
 
   await pauseFeature('atm');

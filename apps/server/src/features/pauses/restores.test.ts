@@ -91,7 +91,7 @@ describe('resuming after a restore', () => {
     await pauseAfterRestore(testContext);
   });
 
-  it('is refused with only an earlier reconciliation', async () => {
+  it('is rejected with only an earlier reconciliation', async () => {
     await expect(resumeFeature('bank')).rejects.toMatchObject({ code: 'reconciliation_required' });
   });
 
@@ -109,7 +109,7 @@ describe('resuming after a restore', () => {
     expect(await listPausedFeatures()).toEqual(['atm', 'lightning', 'onchain', 'tax']);
   });
 
-  it('is refused with a difference', async () => {
+  it('is rejected with a difference', async () => {
     await addStatementEntry(-2500);
     await api.runReconciliation();
 

@@ -44,7 +44,7 @@ it('shows a second report with another amount, with its machine and transaction'
   ]);
 });
 
-it('refuses a correction of a report that belongs to a user’s cash code', async () => {
+it('rejects a correction of a report that belongs to a user’s cash code', async () => {
   const { atm, redeemCode } = await prepareCashCode({ type: 'deposit' });
   await sendRefusedReport(atm, (await redeemCode(0)).id, 10_000);
   const [difference] = (await reconcileSource('atm')).differences;

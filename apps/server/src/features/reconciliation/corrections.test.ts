@@ -51,7 +51,7 @@ it.each(['bank', 'node'])('books one of several concurrent corrections at the %s
   expect(outcomes).toEqual({ ok: 1, difference_changed: 4 });
 });
 
-it.each([2500, -2499, 0])('refuses amount=%i for a difference of -2500', async (amount) => {
+it.each([2500, -2499, 0])('rejects amount=%i for a difference of -2500', async (amount) => {
   const correction = await prepareCorrection('bank', -2500);
 
   await expect(api.bookCorrection({ ...correction, amount })).rejects.toMatchObject({
@@ -59,7 +59,7 @@ it.each([2500, -2499, 0])('refuses amount=%i for a difference of -2500', async (
   });
 });
 
-it('refuses a correction with no difference', async () => {
+it('rejects a correction with no difference', async () => {
   await api.runReconciliation();
 
   await expect(api.bookCorrection(buildCorrection('node', { id: 'balance', amount: 1000 }))).rejects.toMatchObject({
@@ -67,7 +67,7 @@ it('refuses a correction with no difference', async () => {
   });
 });
 
-it('refuses a correction of a difference that a funding has since cleared', async () => {
+it('rejects a correction of a difference that a funding has since cleared', async () => {
   const correction = await prepareCorrection('node', 1000);
 
   await treasuryApi.recordFunding({ id: randomUUID(), type: 'deposit', currency: 'BTC', amount: 1000 });

@@ -60,7 +60,7 @@ describe.each([
       return { ...session, nationalId: user.nationalId };
     }
 
-    it('refuses the new PIN', async () => {
+    it('rejects the new PIN', async () => {
       const { api } = await prepareExpiredApproval();
 
       await expect(api.completeRecovery({ pin: NEW_PIN })).rejects.toMatchObject({ code: 'recovery_not_approved' });
@@ -99,13 +99,13 @@ describe.each([
     );
   });
 
-  it('refuses a new PIN before the decision', async () => {
+  it('rejects a new PIN before the decision', async () => {
     const { api } = await requestRecovery(await createTestUser());
 
     await expect(api.completeRecovery({ pin: NEW_PIN })).rejects.toMatchObject({ code: 'recovery_not_approved' });
   });
 
-  it('refuses a new PIN from another session of the same number', async () => {
+  it('rejects a new PIN from another session of the same number', async () => {
     const { recovery, phone } = await requestRecovery(await createTestUser());
     await decideRecovery(testContext, recovery.id, APPROVAL);
 
@@ -197,7 +197,7 @@ it('detaches the lost number from the account', async () => {
   expect(await signInWithCode(user.phone)).toMatchObject({ nextStep: 'identity' });
 });
 
-it('refuses to move an account to a number that has one', async () => {
+it('does not move an account to a number that has one', async () => {
   const { phone } = await createTestUser();
 
   await expect(requestLostPhone(await createTestUser(), phone)).rejects.toMatchObject({ code: 'phone_in_use' });
@@ -209,7 +209,7 @@ it('does not reveal that a national ID is unknown', async () => {
   expect(recovery).toMatchObject({ status: 'pending' });
 });
 
-it('refuses to approve an unknown national ID', async () => {
+it('does not approve an unknown national ID', async () => {
   const { recovery } = await requestLostPhone({ nationalId: generateNationalId() });
 
   await expect(decideRecovery(testContext, recovery.id, APPROVAL)).rejects.toMatchObject({

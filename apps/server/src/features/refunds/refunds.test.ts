@@ -46,7 +46,7 @@ describe('a sale to an in-app payer', () => {
     await expect(refundSale(1, { authorization: { pin: WRONG_PIN } })).rejects.toMatchObject({ code: 'wrong_pin' });
   });
 
-  it('refuses another destination', async () => {
+  it('rejects another destination', async () => {
     const destination = await fakeLnd.createInvoice({});
 
     await expect(refundSale(100, { destination })).rejects.toMatchObject({ code: 'refund_invoice_not_allowed' });

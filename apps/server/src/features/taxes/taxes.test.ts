@@ -103,13 +103,13 @@ it('requires the PIN', async () => {
 it.each([
   [{ isPaid: true }, 'tax_form_already_paid'],
   [{ amountDueCents: 41_780 }, 'tax_amount_changed'],
-])('refuses a form that has changed to %j', async (changes, code) => {
+])('rejects a form that has changed to %j', async (changes, code) => {
   await updateForm(changes);
 
   await expect(payForm()).rejects.toMatchObject({ status: 409, code });
 });
 
-it('refuses a payment while the authority is unavailable', async () => {
+it('rejects a payment while the authority is unavailable', async () => {
   startOutage(authority);
 
   await expect(payForm()).rejects.toMatchObject({ status: 503, code: 'tax_authority_unavailable' });

@@ -6,7 +6,7 @@ function sendToPhone(user, phone) {
   return user.api.createTransfer(buildTransferRequest({}, { destination: phone, amount: 1 }));
 }
 
-it('refuses a registered phone number after 100 unknown ones', async () => {
+it('rejects a registered phone number after 100 unknown ones', async () => {
   const [user, recipient] = [await createTestUser({ usdCents: 100 }), await createTestUser()];
 
   await countConcurrentOutcomes(100, () => sendToPhone(user, '+12025550123'));

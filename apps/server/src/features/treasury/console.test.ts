@@ -71,7 +71,7 @@ describe('prices', () => {
     ['a plausible price', (api) => api.setStandingPrice({ usdPerBtc: 50_000 })],
     ['another large step', (api) => api.setStandingPrice({ usdPerBtc: 40_401 })],
     ['five minutes', () => advanceTime({ minutes: 5 })],
-  ])('refuses a confirmation after %s', async (_name, supersedeInput) => {
+  ])('rejects a confirmation after %s', async (_name, supersedeInput) => {
     const api = await createTreasuryApi();
     const { id } = await api.setStandingPrice({ usdPerBtc: 40_000 });
 
@@ -101,7 +101,7 @@ describe('funding entries', () => {
     expect(await api.recordFundingEntry(funding)).toMatchObject({ usdCents: usdCents + 5000 });
   });
 
-  it('refuses a withdrawal beyond the inventory', async () => {
+  it('rejects a withdrawal beyond the inventory', async () => {
     const amount = (await treasuryApi.getInventory()).usdCents + 1;
 
     const response = (await createTreasuryApi()).recordFundingEntry(buildFunding({ type: 'withdraw', amount }));

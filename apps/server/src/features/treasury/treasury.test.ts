@@ -59,7 +59,7 @@ it('books a repeated trade once', async () => {
   expect(await treasuryApi.getInventory()).toEqual({ usdCents: usdCents - 2_550_000, btcSats: btcSats + 50_000_000 });
 });
 
-it('refuses to withdraw more than the inventory', async () => {
+it('does not withdraw more than the inventory', async () => {
   const { usdCents } = await treasuryApi.getInventory();
 
   const response = treasuryApi.recordFunding({

@@ -25,7 +25,7 @@ async function startSmtpServer(options) {
       done();
     },
   });
-  // A client that refuses the certificate closes the socket, which the server reports as an error.
+  // A client that rejects the certificate closes the socket, which the server reports as an error.
   server.on('error', () => {});
   await once(server.listen(0, '127.0.0.1'), 'listening');
   onTestFinished(() => new Promise((resolve) => server.close(resolve)));
@@ -59,7 +59,7 @@ it('sends nothing to a server without TLS', async () => {
   expect(mails).toEqual([]);
 });
 
-it('refuses an untrusted certificate', async () => {
+it('rejects an untrusted certificate', async () => {
   const { config } = await startSmtpServer();
 
   const gateway = createSmtpSmsGateway({ ...config, certificateAuthority: undefined });

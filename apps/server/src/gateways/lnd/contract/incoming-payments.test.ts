@@ -62,7 +62,7 @@ it('accepts a repeated cancellation', async () => {
   expect(await gateway.cancelInvoice(paymentHash)).toBe('canceled');
 });
 
-it('refuses to cancel a settled invoice', async () => {
+it('does not cancel a settled invoice', async () => {
   const paymentHash = await network.payInvoice({ invoice: (await addInvoice()).paymentRequest });
 
   expect(await gateway.cancelInvoice(paymentHash)).toBe('alreadySettled');
