@@ -64,7 +64,7 @@ export function registerUploadLimits(server: Server): void {
         }
         done(error, chunk);
       },
-      // Fastify handles this stream's error while it reads the body. It has no listener after an earlier refusal.
+      // Fastify handles this stream's error while it reads the body. It has no listener after an earlier rejection.
     }).on('error', () => receivedBytesByRequest.delete(request));
   }
 
