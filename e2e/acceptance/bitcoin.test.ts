@@ -63,7 +63,7 @@ it('credits an on-chain deposit at its second confirmation', async () => {
 it('charges only the routing fee that a Lightning payment used', async () => {
   await payExternalInvoice({ feeSats: 2 });
 
-  await screen.findByLabelText(/^Proof \(preimage\)/);
+  await screen.findByLabelText(/^Proof of payment/);
   await pressControl('Done');
   expect(await findBalance('BTC', '3,998 sats')).toBeOnTheScreen();
 });

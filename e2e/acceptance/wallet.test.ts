@@ -113,7 +113,7 @@ it('check 8: airplane mode disables Send and shows cached balances', async () =>
   await pressControl('Send');
 
   expect(await screen.findByText(/^Offline, last updated/)).toBeOnTheScreen();
-  expect(screen.getByText('Dollars · $12.34')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Dollars · $12.34')).toBeOnTheScreen();
   expect(await findButton('Continue')).toBeDisabled();
 });
 

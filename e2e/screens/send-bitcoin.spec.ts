@@ -82,7 +82,7 @@ test('on-chain payment', async ({ app, backend }) => {
 test('high fee', async ({ app, backend }) => {
   await app.openApp(await backend.createUser({ btcSats: 244_480 }));
   await reviewTransfer(app, EXTERNAL_ADDRESS, '300');
-  await app.waitForText(app.t('send.highFee'));
+  await app.waitForText(app.t('send.feeAboveAmount'));
   await app.captureScreen('send-onchain-high-fee');
 });
 

@@ -87,6 +87,7 @@ export function Screen({ children, footer, hasHeader = true, isScrollable = true
             {footer}
           </Footer>
           {isScrollable && hasContentBelow && <ScrollHint />}
+          {!isScrollable && <View style={styles.footerDivider} />}
         </KeyboardStickyView>
       )}
     </View>
@@ -98,5 +99,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   content: { flexGrow: 1, paddingHorizontal: SIZES.screenPadding, paddingTop: 4, gap: 12 },
   fixedContent: { flexBasis: 0, flexShrink: 1 },
   footer: { flexGrow: 0, flexShrink: 0, backgroundColor: colors.background },
+  footerDivider: { position: 'absolute', top: 0, left: 0, right: 0, height: 1, backgroundColor: colors.border },
   footerContent: { paddingHorizontal: SIZES.screenPadding, paddingTop: 8, gap: 8 },
 }));

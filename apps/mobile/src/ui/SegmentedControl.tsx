@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useDevice } from '../device/device-services.ts';
 import { Text } from './Text.tsx';
-import { createThemedStyles } from './theme.ts';
+import { createThemedStyles, useHasLargeText } from './theme.ts';
 import { MOTION_DURATION_MS, SIZES } from './tokens.ts';
 import { Touchable } from './Touchable.tsx';
 
@@ -16,8 +16,27 @@ function SelectionIndicator({ index, segmentCount }: { index: number; segmentCou
   return <Animated.View style={[useStyles().indicator, { width: `${widthPercent}%` }, positionStyle]} />;
 }
 
+interface SegmentText {
+  label: string;
+  /** Follows `label`, on a second line at a large text size. */
+  detail?: string;
+}
+
+function formatSegmentText({ label, detail }: SegmentText): string {
+  return detail ? `${label} · ${detail}` : label;
+}
+
+function SegmentLabel({ text, isSelected }: { text: SegmentText; isSelected: boolean }): ReactNode {
+  const lines = useHasLargeText() && text.detail ? [text.label, text.detail] : [formatSegmentText(text)];
+  return lines.map((line) => (
+    <Text key={line} variant="segment" color={isSelected ? 'text' : 'textMuted'} align="center" shrinksToFit>
+      {line}
+    </Text>
+  ));
+}
+
 interface SegmentedControlProps<Value extends string> {
-  options: { value: Value; label: string }[];
+  options: (SegmentText & { value: Value })[];
   /** No segment is selected if no option has this value. */
   selectedValue: Value;
   onChange: (value: Value) => void;
@@ -41,18 +60,16 @@ export function SegmentedControl<Value extends string>({
     <View style={styles.track}>
       <View role="radiogroup" style={styles.segments}>
         {selectedIndex >= 0 && <SelectionIndicator index={selectedIndex} segmentCount={options.length} />}
-        {options.map(({ value, label }, index) => (
+        {options.map(({ value, ...text }, index) => (
           <Touchable
             key={value}
             role="radio"
             aria-checked={index === selectedIndex}
-            label={label}
+            label={formatSegmentText(text)}
             onPress={() => selectValue(value)}
             style={styles.segment}
           >
-            <Text variant="segment" color={index === selectedIndex ? 'text' : 'textMuted'} align="center" shrinksToFit>
-              {label}
-            </Text>
+            <SegmentLabel text={text} isSelected={index === selectedIndex} />
           </Touchable>
         ))}
       </View>
@@ -63,7 +80,7 @@ export function SegmentedControl<Value extends string>({
 const useStyles = createThemedStyles(({ colors }) => ({
   track: { paddingHorizontal: 4, borderRadius: SIZES.pillRadius, backgroundColor: colors.surface },
   segments: { flexDirection: 'row' },
-  segment: { flex: 1, minHeight: SIZES.touchTarget, paddingHorizontal: 8, justifyContent: 'center' },
+  segment: { flex: 1, minHeight: SIZES.touchTarget, padding: 8, justifyContent: 'center' },
   indicator: {
     position: 'absolute',
     top: 4,

@@ -137,6 +137,18 @@ describe('a withdrawal', () => {
     expect(transferRoute).toHaveBeenCalledTimes(1);
   });
 
+  it.each(['withdrawal_limit_exceeded', 'insufficient_balance'])('returns to the amount after %s', async (code) => {
+    stubRoute('POST', '/bank/transfers', () => buildErrorResponse(code));
+    await enterWithdrawal('4');
+    await pressControl('Review');
+    await pressControl('Confirm withdrawal');
+    await enterPin(PIN);
+
+    await pressControl('Change amount');
+
+    expect(await findButton('Review')).toBeEnabled();
+  });
+
   it('shows the reason when the bank rejects it', async () => {
     await submitRejectedWithdrawal();
 

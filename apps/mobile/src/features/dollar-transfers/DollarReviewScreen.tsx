@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { hasErrorCode } from '@wallet/api';
 import { CASH_CODE_LIFETIME_SECONDS, DOLLAR_TRANSACTION_TYPES, formatAmount } from '@wallet/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,7 +19,7 @@ import { BankAccountRow } from '../banks/index.ts';
 import { getBalanceName, usePaymentRestriction, WalletScreen } from '../wallet/index.ts';
 import { useSubmitDollarTransfer } from './use-submit-dollar-transfer.ts';
 
-export function DollarReviewScreen({ route: { params: draft } }: ScreenProps<'DollarReview'>): ReactNode {
+export function DollarReviewScreen({ navigation, route: { params: draft } }: ScreenProps<'DollarReview'>): ReactNode {
   const { t } = useTranslation();
   const { describeError } = useErrorMessages();
   const restriction = usePaymentRestriction({ isDebit: draft.type === 'withdraw' });
@@ -26,6 +27,7 @@ export function DollarReviewScreen({ route: { params: draft } }: ScreenProps<'Do
   const isCompact = useIsCompact();
   const submission = useMutation({ mutationFn: useSubmitDollarTransfer(draft) });
   const errorMessage = describeError(submission.error);
+  const isAmountRejected = hasErrorCode(submission.error, 'withdrawal_limit_exceeded', 'insufficient_balance');
   const { type, target } = draft;
   const amount = formatAmount(draft.usdCents, 'USD');
 
@@ -33,13 +35,17 @@ export function DollarReviewScreen({ route: { params: draft } }: ScreenProps<'Do
     <>
       <ErrorMessage message={errorMessage && t('dollarTransfers.rejected', { reason: errorMessage })} isCentered />
       <FooterNote message={restriction} />
-      <Button
-        icon={biometricIcon}
-        label={target.rail === 'atm' ? t('dollarTransfers.getCode') : t(`dollarTransfers.${type}.confirm`)}
-        onPress={() => submission.mutate()}
-        isDisabled={restriction !== null}
-        isBusy={submission.isPending}
-      />
+      {isAmountRejected ? (
+        <Button label={t('convert.changeAmount')} onPress={() => navigation.goBack()} />
+      ) : (
+        <Button
+          icon={biometricIcon}
+          label={target.rail === 'atm' ? t('dollarTransfers.getCode') : t(`dollarTransfers.${type}.confirm`)}
+          onPress={() => submission.mutate()}
+          isDisabled={restriction !== null}
+          isBusy={submission.isPending}
+        />
+      )}
     </>
   );
   return (

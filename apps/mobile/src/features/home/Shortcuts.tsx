@@ -14,7 +14,7 @@ import { Text } from '../../ui/Text.tsx';
 import { SIZES } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
 import { useRate } from '../rates/index.ts';
-import { useIsOffline } from '../wallet/index.ts';
+import { useAccountRestriction, useIsOffline } from '../wallet/index.ts';
 
 interface ShortcutProps {
   icon: LucideIcon;
@@ -52,6 +52,7 @@ export function Shortcuts(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isOffline = useIsOffline();
+  const isRestricted = useAccountRestriction() !== null;
   // Offline, every screen still opens and disables its own money action.
   const isConvertPaused = useRate().isUnavailable && !isOffline;
   return (
@@ -59,7 +60,7 @@ export function Shortcuts(): ReactNode {
       <Shortcut
         icon={ArrowLeftRight}
         label={t('convert.title')}
-        isUnavailable={isConvertPaused}
+        isUnavailable={isConvertPaused || isRestricted}
         onPress={() => navigation.navigate('ConvertAmount', {})}
       />
       <Shortcut
@@ -70,6 +71,7 @@ export function Shortcuts(): ReactNode {
       <Shortcut
         icon={Landmark}
         label={t('dollarTransfers.withdraw.title')}
+        isUnavailable={isRestricted}
         onPress={() => navigation.navigate('DollarMethod', { type: 'withdraw' })}
       />
       <Shortcut icon={MapPin} label={t('atms.title')} onPress={() => navigation.navigate('Atms', {})} />

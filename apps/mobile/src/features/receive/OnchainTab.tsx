@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useErrorMessages } from '../../i18n/use-error-messages.ts';
 import { AddressCard } from '../../ui/AddressCard.tsx';
 import { Banner } from '../../ui/Banner.tsx';
 import { ShareButtons } from '../../ui/ShareButtons.tsx';
 import { useIsCompact } from '../../ui/theme.ts';
+import { useOpenTransaction } from '../transactions/index.ts';
 import { WalletScreen } from '../wallet/index.ts';
 import { CodeLayout, CodeTitle, SHORT_CODE_QR_SIZE } from './CodeLayout.tsx';
 import { InvoiceCurrencyCard } from './InvoiceCurrencyCard.tsx';
@@ -16,7 +16,7 @@ import { WaitingStatus } from './WaitingStatus.tsx';
 /** An address is credited even after its invoice has expired, so this tab has no countdown and no expired state. */
 export function OnchainTab({ invoice, creation, renewInvoice }: TrackedInvoice): ReactNode {
   const { t } = useTranslation();
-  const { describeCode } = useErrorMessages();
+  const openTransaction = useOpenTransaction();
   const isCompact = useIsCompact();
   if (!invoice?.address) {
     return <InvoiceFallback creation={creation} />;
@@ -29,7 +29,9 @@ export function OnchainTab({ invoice, creation, renewInvoice }: TrackedInvoice):
   }
   return (
     <WalletScreen footer={<ShareButtons text={address} />}>
-      {transaction?.failureReason && <Banner message={describeCode(transaction.failureReason)} />}
+      {transaction?.failureReason && (
+        <Banner message={t('receive.lastPaymentFailed')} onPress={() => openTransaction(transaction)} />
+      )}
       <CodeLayout
         title={!isCompact && <CodeTitle text={t('receive.onchainTitle')} />}
         description={t('receive.onchainDescription')}

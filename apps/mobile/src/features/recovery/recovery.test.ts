@@ -64,11 +64,11 @@ it('rejects a new number that already has a wallet', async () => {
   expect(await screen.findByText('This number already has a wallet')).toBeOnTheScreen();
 });
 
-it('disables Send until the end of the payment block', async () => {
+it.each(['Send', 'Convert', 'Withdraw'])('disables %s until the end of the payment block', async (buttonName) => {
   stubRoute('GET', '/me', () => buildUser({ paymentsBlockedUntil: '2024-06-11T15:00:00Z' }));
 
   await startApp();
 
   await screen.findByText(/payments are paused until Jun 11, 2024, 9:00 AM$/);
-  expect(await findButton('Send')).toBeDisabled();
+  expect(await findButton(buttonName)).toBeDisabled();
 });

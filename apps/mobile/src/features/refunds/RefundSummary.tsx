@@ -38,7 +38,7 @@ export function RefundSummary({ sale, preview }: { sale: Sale; preview: RefundPr
         <DetailRow label={t('refunds.originalSale')} value={formatAmount(sale.usdCents, 'USD')} />
         <DetailRow label={t('refunds.remaining')} value={formatAmount(sale.refundableCents - usdCents, 'USD')} />
       </Card>
-      {quote ? (
+      {quote && (
         <Banner
           icon={ArrowLeftRight}
           tone="primary"
@@ -47,9 +47,8 @@ export function RefundSummary({ sale, preview }: { sale: Sale; preview: RefundPr
             output: formatAmount(quote.outputAmount, 'BTC'),
           })}
         />
-      ) : (
-        <SafetyNote message={t('refunds.finalNote')} />
       )}
+      <SafetyNote message={t('refunds.finalNote')} />
     </>
   );
 }

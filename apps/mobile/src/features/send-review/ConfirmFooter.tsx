@@ -1,5 +1,5 @@
 import type { TransferPreview, TransferPreviewRequest } from '@wallet/api';
-import { type Currency, formatAmount, getBalance, validateNote } from '@wallet/domain';
+import { type Currency, formatAmount, getBalance, MAX_NOTE_LENGTH, validateNote } from '@wallet/domain';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -60,8 +60,9 @@ export function ConfirmFooter({
   const biometricIcon = useBiometricIcon();
   const validationMessage = useValidationMessage(request, transfer.preview);
   const reason = useErrorMessages().describeError(error);
+  const noteError = validateNote(transfer.note);
   // The note's own error can be scrolled out of view.
-  const blockReason = restriction ?? (validateNote(transfer.note) && t('send.fixNote'));
+  const blockReason = restriction ?? (noteError && t(`send.fixNote.${noteError}`, { maxLength: MAX_NOTE_LENGTH }));
   const isBlocked = blockReason !== null || validationMessage !== null;
   const { quoteExpiresAt, rateUsdPerBtc } = transfer.preview;
   // Once the payment is submitted, only the server decides whether it was in time.

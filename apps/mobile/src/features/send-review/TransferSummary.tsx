@@ -1,6 +1,6 @@
 import { useRoute } from '@react-navigation/native';
 import type { TransferPreview } from '@wallet/api';
-import { type Currency, formatAmount, isHighFee } from '@wallet/domain';
+import { formatAmount, formatEquivalent, isHighFee } from '@wallet/domain';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import Info from 'lucide-react-native/icons/info';
@@ -16,8 +16,10 @@ import { CurrencyIcon } from '../../ui/CurrencyIcon.tsx';
 import { DetailRow } from '../../ui/DetailRow.tsx';
 import { useHasLargeText, useIsCompact } from '../../ui/theme.ts';
 import { useDollarValue } from '../payments/index.ts';
+import { useRate } from '../rates/index.ts';
 import { getBalanceName } from '../wallet/index.ts';
 import { DestinationCard } from './DestinationCard.tsx';
+import { formatFeeValue } from './format-fee-value.ts';
 import { formatArrival, selectFeeOption } from './onchain-speed.ts';
 import type { ReviewRequest } from './preview-transfer.ts';
 
@@ -76,17 +78,27 @@ function ArrivalRow({ request: { currency, speed }, preview }: TransferSummaryPr
   );
 }
 
-interface CostRowProps {
-  label: string;
-  amount: number;
-  currency: Currency;
-  showsDollarValue: boolean;
-}
-
-function CostRow({ label, amount, currency, showsDollarValue }: CostRowProps): ReactNode {
-  const dollarValue = useDollarValue(amount, currency);
-  const value = formatAmount(amount, currency);
-  return <DetailRow label={label} value={showsDollarValue && dollarValue ? `${value} · ${dollarValue}` : value} />;
+function CostRows({ request: { currency }, preview }: TransferSummaryProps): ReactNode {
+  const { t } = useTranslation();
+  const { centsPerBtc } = useRate();
+  const { amount, feeAmount } = preview;
+  const feeType = feeAmount === 0 ? 'internal' : preview.rail;
+  const fee = formatAmount(feeAmount, currency);
+  const total = formatAmount(amount + feeAmount, currency);
+  const showsDollarValues = currency === 'BTC' && feeAmount > 0 && centsPerBtc;
+  return (
+    <>
+      <DetailRow
+        label={t(`send.feeLabels.${feeType}`)}
+        value={showsDollarValues ? `${fee} · ${formatFeeValue(preview, centsPerBtc)}` : fee}
+      />
+      <Divider />
+      <DetailRow
+        label={t(feeType === 'lightning' ? 'send.maximumTotal' : 'transactions.fields.total')}
+        value={showsDollarValues ? `${total} · ${formatEquivalent(amount + feeAmount, currency, centsPerBtc)}` : total}
+      />
+    </>
+  );
 }
 
 /** Renders nothing for a transfer between the user's own wallets. */
@@ -104,8 +116,6 @@ export function TransferSummary(props: TransferSummaryProps): ReactNode {
   const { currency } = request;
   const { amount, feeAmount, counterAmount } = preview;
   const dollarValue = useDollarValue(amount, currency);
-  const feeType = feeAmount === 0 ? 'internal' : preview.rail;
-  const costProps = { currency, showsDollarValue: feeAmount > 0 };
   return (
     <>
       <AmountSummary
@@ -113,7 +123,9 @@ export function TransferSummary(props: TransferSummaryProps): ReactNode {
         amount={formatAmount(amount, currency)}
         secondaryAmount={counterAmount === undefined ? dollarValue : formatAmount(counterAmount, 'BTC')}
       />
-      {preview.rail === 'onchain' && isHighFee(preview) && <Banner message={t('send.highFee')} />}
+      {preview.rail === 'onchain' && isHighFee(preview) && (
+        <Banner message={t(feeAmount > amount ? 'send.feeAboveAmount' : 'send.highFee')} />
+      )}
       <DestinationCard preview={preview} payRequest={request.payRequest} />
       {preview.rail === 'internal' && preview.recipient.isFirstPayment && (
         <FirstPaymentWarning username={preview.recipient.username} />
@@ -125,13 +137,7 @@ export function TransferSummary(props: TransferSummaryProps): ReactNode {
         <BalanceRow {...props} />
         <ArrivalRow {...props} />
         <CommentRow {...props} />
-        <CostRow {...costProps} label={t(`send.feeLabels.${feeType}`)} amount={feeAmount} />
-        <Divider />
-        <CostRow
-          {...costProps}
-          label={t(feeType === 'lightning' ? 'send.maximumTotal' : 'transactions.fields.total')}
-          amount={amount + feeAmount}
-        />
+        <CostRows {...props} />
       </Card>
     </>
   );

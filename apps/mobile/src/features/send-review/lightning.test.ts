@@ -101,7 +101,7 @@ describe('the receipt', () => {
     stubBitcoinTransfer({ preimage });
     const { services } = await payInvoice();
 
-    await pressControl(/^Proof \(preimage\)/);
+    await pressControl(/^Proof of payment/);
 
     expect(await services.clipboard.readText()).toBe(preimage);
   });
@@ -112,6 +112,14 @@ describe('the receipt', () => {
     await payInvoice();
 
     expect(screen.getByText(/^We couldn’t find a Lightning route/)).toBeOnTheScreen();
+  });
+
+  it('says that the money of a failed payment was returned', async () => {
+    stubBitcoinTransfer({ status: 'failed', failureReason: 'lightning_no_route' });
+
+    await payInvoice();
+
+    expect(screen.getByText('The money is back in your balance.')).toBeOnTheScreen();
   });
 
   it('reopens Review for a retry after a routing failure', async () => {

@@ -75,6 +75,12 @@ it.each([
   expect(screen.queryAllByText(/^The fee is more than half/)).toHaveLength(warningCount);
 });
 
+it('warns that an 800-sat fee exceeds an amount of 799 sats', async () => {
+  await reviewPayment('0.00000799');
+
+  expect(screen.getByText(/^The fee is more than the amount/)).toBeOnTheScreen();
+});
+
 it('shows the new fee after the server rejects the approved one', async () => {
   stubRoute('POST', '/transfers', () => buildErrorResponse('fee_changed'));
   await reviewPayment('0.0002');
@@ -103,7 +109,7 @@ it('shows the chain’s record of a payment in its detail', async () => {
 
   await pressControl(/^Bitcoin payment, /);
 
-  expect(await screen.findByLabelText('Bitcoin txid: cdcdcd…cdcd')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Bitcoin network ID: cdcdcd…cdcd')).toBeOnTheScreen();
   expect(screen.getByLabelText('Confirmations: 3')).toBeOnTheScreen();
   expect(screen.getByText(/^bcrt 1qmq xfh7 /)).toBeOnTheScreen();
 });

@@ -17,7 +17,7 @@ import { usePaymentRestriction, useWallet, WalletScreen } from '../wallet/index.
 import { DestinationField } from './DestinationField.tsx';
 import { RecentRecipients } from './RecentRecipients.tsx';
 
-function useCurrencyOptions(walletId: string | undefined): { value: Currency; label: string }[] {
+function useCurrencyOptions(walletId: string | undefined): { value: Currency; label: string; detail?: string }[] {
   const { t } = useTranslation();
   const { data: wallet } = useWallet(walletId);
   const isCompact = useIsCompact();
@@ -27,7 +27,7 @@ function useCurrencyOptions(walletId: string | undefined): { value: Currency; la
       return { value, label: name };
     }
     const balance = formatAmount(getBalance(wallet, value), value);
-    return { value, label: isCompact ? balance : `${name} · ${balance}` };
+    return isCompact ? { value, label: balance } : { value, label: name, detail: balance };
   });
 }
 

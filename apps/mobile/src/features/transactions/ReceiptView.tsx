@@ -21,8 +21,8 @@ export function ReceiptView({ transaction, icon }: { transaction: DisplayedTrans
       icon={icon}
       amountColor={isCredit ? 'success' : neutralColor}
     >
-      <StatusNotice transaction={transaction} />
       <ConversionNotice transaction={transaction} />
+      <StatusNotice transaction={transaction} />
     </ReceiptDetails>
   );
 }

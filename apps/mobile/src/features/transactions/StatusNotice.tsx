@@ -13,10 +13,17 @@ import { isDollarTransfer } from './describe-transaction.ts';
 export function StatusNotice({ transaction }: { transaction: DisplayedTransaction }): ReactNode {
   const { t } = useTranslation();
   const { describeCode } = useErrorMessages();
-  const { type, status, rail, currency, failureReason } = transaction;
+  const { type, status, rail, currency, failureReason, returnedSats } = transaction;
 
   if (failureReason) {
-    return <Banner tone="danger" message={describeCode(failureReason)} />;
+    // ConversionNotice explains money that was returned as bitcoin.
+    const isReturned = !isIncomingType(type) && !returnedSats;
+    return (
+      <>
+        {isReturned && <Banner icon={Info} tone="primary" message={t('transactions.moneyReturned')} />}
+        <Banner tone="danger" message={describeCode(failureReason)} />
+      </>
+    );
   }
   if (status === 'void') {
     const message = t(isDollarTransfer(transaction) ? 'dollarTransfers.void' : 'transactions.void');

@@ -12,7 +12,10 @@ export const en = {
   arrives: 'Arrives',
   instantly: 'Instantly',
   addNote: 'Add a note',
-  fixNote: 'Fix the note to continue.',
+  fixNote: {
+    note_too_long: 'Shorten the note to {{maxLength}} characters.',
+    invalid_note: 'The note has a hidden character. Type it again.',
+  },
   irreversible: 'Payments can’t be reversed.',
   confirm: 'Confirm and send',
   authorize: {
@@ -33,6 +36,7 @@ export const en = {
   maximumTotal: 'Maximum total',
   sendAllHint: 'The fee will come out of this amount',
   insufficientBalance: 'Insufficient balance. You have {{amount}}.',
+  feeAboveAmount: 'The fee is more than the amount you’re sending. Lightning usually costs much less.',
   highFee: 'The fee is more than half of the amount. Lightning usually costs much less.',
   inApp: 'The recipient uses this wallet too, so it’s instant and free.',
   speedTitle: 'Choose a speed',
@@ -86,7 +90,10 @@ export const es: typeof en = {
   arrives: 'Llega',
   instantly: 'Al instante',
   addNote: 'Agregar una nota',
-  fixNote: 'Corrige la nota para continuar.',
+  fixNote: {
+    note_too_long: 'Acorta la nota a {{maxLength}} caracteres.',
+    invalid_note: 'La nota tiene un carácter oculto. Escríbela de nuevo.',
+  },
   irreversible: 'Los pagos no se pueden revertir.',
   confirm: 'Confirmar y enviar',
   authorize: {
@@ -107,6 +114,7 @@ export const es: typeof en = {
   maximumTotal: 'Total máx.',
   sendAllHint: 'La comisión se descontará de este monto',
   insufficientBalance: 'Saldo insuficiente. Tienes {{amount}}.',
+  feeAboveAmount: 'La comisión es mayor que el monto que envías. Lightning suele costar mucho menos.',
   highFee: 'La comisión supera la mitad del monto. Lightning suele costar mucho menos.',
   inApp: 'El destinatario también usa esta billetera: es al instante y gratis.',
   speedTitle: 'Elige la velocidad',

@@ -24,7 +24,7 @@ export const en = {
   assign: 'Assign an employee',
   reassign: 'Assign to someone else',
   assignTitle: 'Who will use it?',
-  assignDescription: 'We’ll text them an invite. They can only charge, and never see your balance.',
+  assignDescription: 'We’ll text an invite. They can charge, but not see your balance.',
   reassignWarning: '{{name}} loses access as soon as you invite someone else.',
   employeeName: 'Employee’s name',
   employeeNamePlaceholder: 'Shown on receipts',

@@ -54,8 +54,8 @@ export const en = {
     reference: 'Reference',
     confirmations: 'Confirmations',
     paymentHash: 'Payment hash',
-    preimage: 'Proof (preimage)',
-    txid: 'Bitcoin txid',
+    preimage: 'Proof of payment',
+    txid: 'Bitcoin network ID',
     id: 'Transaction ID',
   },
   unconfirmed:
@@ -123,8 +123,8 @@ export const es: typeof en = {
     reference: 'Referencia',
     confirmations: 'Confirmaciones',
     paymentHash: 'Hash del pago',
-    preimage: 'Preimagen',
-    txid: 'Txid de bitcoin',
+    preimage: 'Prueba de pago',
+    txid: 'ID en la red Bitcoin',
     id: 'ID de transacción',
   },
   unconfirmed:
