@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useDevice } from '../device/device-services.ts';
 import { Text } from './Text.tsx';
-import { createThemedStyles, useHasLargeText } from './theme.ts';
+import { createThemedStyles } from './theme.ts';
 import { MOTION_DURATION_MS, SIZES } from './tokens.ts';
 import { Touchable } from './Touchable.tsx';
 
@@ -16,27 +16,23 @@ function SelectionIndicator({ index, segmentCount }: { index: number; segmentCou
   return <Animated.View style={[useStyles().indicator, { width: `${widthPercent}%` }, positionStyle]} />;
 }
 
-interface SegmentText {
+interface SegmentOption<Value extends string> {
+  value: Value;
   label: string;
-  /** Follows `label`, on a second line at a large text size. */
+  /** A second line below `label`. */
   detail?: string;
 }
 
-function formatSegmentText({ label, detail }: SegmentText): string {
-  return detail ? `${label} · ${detail}` : label;
-}
-
-function SegmentLabel({ text, isSelected }: { text: SegmentText; isSelected: boolean }): ReactNode {
-  const lines = useHasLargeText() && text.detail ? [text.label, text.detail] : [formatSegmentText(text)];
-  return lines.map((line) => (
-    <Text key={line} variant="segment" color={isSelected ? 'text' : 'textMuted'} align="center" shrinksToFit>
-      {line}
+function SegmentLabel({ text, isSelected }: { text: string; isSelected: boolean }): ReactNode {
+  return (
+    <Text variant="segment" color={isSelected ? 'text' : 'textMuted'} align="center" shrinksToFit>
+      {text}
     </Text>
-  ));
+  );
 }
 
 interface SegmentedControlProps<Value extends string> {
-  options: (SegmentText & { value: Value })[];
+  options: SegmentOption<Value>[];
   /** No segment is selected if no option has this value. */
   selectedValue: Value;
   onChange: (value: Value) => void;
@@ -60,16 +56,17 @@ export function SegmentedControl<Value extends string>({
     <View style={styles.track}>
       <View role="radiogroup" style={styles.segments}>
         {selectedIndex >= 0 && <SelectionIndicator index={selectedIndex} segmentCount={options.length} />}
-        {options.map(({ value, ...text }, index) => (
+        {options.map(({ value, label, detail }, index) => (
           <Touchable
             key={value}
             role="radio"
             aria-checked={index === selectedIndex}
-            label={formatSegmentText(text)}
+            label={detail ? `${label} · ${detail}` : label}
             onPress={() => selectValue(value)}
             style={styles.segment}
           >
-            <SegmentLabel text={text} isSelected={index === selectedIndex} />
+            <SegmentLabel text={label} isSelected={index === selectedIndex} />
+            {detail !== undefined && <SegmentLabel text={detail} isSelected={index === selectedIndex} />}
           </Touchable>
         ))}
       </View>

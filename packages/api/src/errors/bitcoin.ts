@@ -39,7 +39,7 @@ export const BITCOIN_ERRORS = {
   lightning_no_route: {
     status: 422,
     en: 'We couldn’t find a Lightning route to the recipient within the fee. Try again later, or ask for a bitcoin address.',
-    es: 'No encontramos una ruta Lightning al destinatario con esa comisión. Inténtalo más tarde o pide una dirección bitcoin.',
+    es: 'No encontramos una ruta Lightning al destinatario con esa comisión. Inténtalo más tarde o pide una dirección de bitcoin.',
   },
   lightning_payment_rejected: {
     status: 422,

@@ -97,7 +97,7 @@ export const es: typeof en = {
   },
   selfie: {
     title: 'Ahora tómate una selfi',
-    description: 'La comparamos con la foto de tu\u00A0DUI.',
+    description: 'La compararemos con la foto de tu\u00A0DUI.',
     label: 'Tu selfi',
     framing: 'Se ve toda tu cara',
     lighting: 'La luz está frente a ti',

@@ -57,7 +57,7 @@ export const es: typeof en = {
   addressQrCode: 'Código QR de tu dirección de bitcoin',
   newAddress: 'Otra dirección',
   confirming: 'Viene en camino',
-  paid: { BTC: 'Pagado a tu saldo en bitcoin', USD: 'Pagado a tu saldo en dólares' },
+  paid: { BTC: 'Se sumó a tu saldo en bitcoin', USD: 'Se sumó a tu saldo en dólares' },
   viewReceipt: 'Ver comprobante',
   invoiceQrCode: 'Código QR de tu factura Lightning',
   addAmount: 'Agregar monto',

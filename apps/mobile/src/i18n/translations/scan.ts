@@ -19,7 +19,7 @@ export const es: typeof en = {
   title: 'Escanear',
   instruction: 'Apunta a un código QR',
   permissionTitle: 'Escanea un código para pagar',
-  permissionExplanation: 'Necesitamos la cámara para leer códigos QR. No guarda imágenes.',
+  permissionExplanation: 'Necesitamos la cámara para leer códigos QR. No guardamos imágenes.',
   allowCamera: 'Activar cámara',
   deniedTitle: 'La cámara está desactivada',
   deniedDescription: 'Pega un código, elige una foto o activa la cámara en Ajustes.',

@@ -23,7 +23,7 @@ export const es: typeof en = {
   tagline: 'Paga gratis a cualquiera en el país. Recibe dinero desde todo el mundo.',
   start: 'Continuar con mi teléfono',
   phoneTitle: '¿Cuál es tu número de teléfono?',
-  phoneDescription: 'Te enviaremos un código para entrar o para abrir tu billetera.',
+  phoneDescription: 'Te enviaremos un código para entrar o crear tu billetera.',
   phoneLabel: 'Número de teléfono',
   foreignNumberHint: '¿Es de otro país? Empieza con + y el código de país.',
   sendCode: 'Enviar código',
@@ -33,7 +33,7 @@ export const es: typeof en = {
   resend: 'Enviar otro código',
   resendIn: 'Podrás pedir otro código en {{countdown}}',
   resent: 'Te enviamos un código nuevo.',
-  unreachable: 'No se pudo iniciar sesión, reintenta',
+  unreachable: 'No se pudo iniciar sesión. Inténtalo de nuevo.',
   unlockDescription: 'Para abrir tu billetera en este teléfono',
   leaveMessage: 'Puedes volver cuando quieras con tu número de teléfono.',
 };

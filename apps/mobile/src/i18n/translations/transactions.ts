@@ -97,7 +97,7 @@ export const es: typeof en = {
   },
   returnedAsBitcoin: 'Falló · devuelto en bitcoin',
   keptAsBitcoin: 'Quedó en bitcoin',
-  convertedReceipt: 'Convertido gratis de {{amount}}.',
+  convertedReceipt: 'Convertido gratis desde {{amount}}.',
   convertedPayment: 'Convertido gratis a {{amount}}.',
   statuses: {
     pending: 'Pendiente',
