@@ -5,7 +5,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { Icon } from './Icon.tsx';
 import { Text } from './Text.tsx';
-import { useTheme } from './theme.ts';
+import { useHasLargeText, useTheme } from './theme.ts';
 import { PRESS_DURATION_MS, SIZES, TONES } from './tokens.ts';
 import { Touchable } from './Touchable.tsx';
 
@@ -41,7 +41,7 @@ interface ButtonProps {
   isDisabled?: boolean;
   /** Shows a spinner and ignores presses. */
   isBusy?: boolean;
-  /** Shares a row equally with its siblings. */
+  /** Shares a row with its siblings: equally, or at large text by label width, so that the labels keep one size. */
   fillsWidth?: boolean;
 }
 
@@ -56,6 +56,7 @@ export function Button({
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
   const { foreground, background } = VARIANT_COLORS[variant][isDisabled ? 'disabled' : 'enabled'];
+  const rowStyle = useHasLargeText() ? styles.proportionalWidth : styles.equalWidth;
   const scale = useSharedValue(1);
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   return (
@@ -66,7 +67,7 @@ export function Button({
       onPressOut={() => scale.set(withTiming(1, { duration: PRESS_DURATION_MS }))}
       disabled={isDisabled || isBusy}
       aria-busy={isBusy}
-      style={[styles.button, { backgroundColor: colors[background] }, fillsWidth && styles.inRow, scaleStyle]}
+      style={[styles.button, { backgroundColor: colors[background] }, fillsWidth && rowStyle, scaleStyle]}
       pressedStyle={styles.pressed}
     >
       {isBusy ? <ActivityIndicator color={colors[foreground]} /> : icon && <Icon icon={icon} color={foreground} />}
@@ -88,6 +89,7 @@ const styles = StyleSheet.create({
     gap: 8,
   },
   pressed: { opacity: 0.8 },
-  inRow: { flex: 1, paddingHorizontal: 12 },
+  equalWidth: { flex: 1, paddingHorizontal: 12 },
+  proportionalWidth: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 12 },
   label: { flexShrink: 1 },
 });

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Icon } from './Icon.tsx';
 import { Row } from './layout.tsx';
 import { Text } from './Text.tsx';
@@ -14,6 +14,8 @@ interface ChipProps {
   accessibleName?: string;
   icon?: LucideIcon;
   tone?: Tone;
+  /** `segment` limits the scaling, so that the labels of equally wide chips keep one size. */
+  textVariant?: 'label' | 'segment';
   onPress: () => void;
 }
 
@@ -22,13 +24,16 @@ export const Chip = memo(function Chip({
   accessibleName = label,
   icon,
   tone = 'neutral',
+  textVariant = 'label',
   onPress,
 }: ChipProps): ReactNode {
   const { foreground, background } = TONES[tone];
+  // A row that scrolls sideways does not limit the width of its chips.
+  const maxWidth = useWindowDimensions().width - 2 * SIZES.screenPadding;
   return (
     <Touchable label={accessibleName} onPress={onPress} style={styles.target}>
-      <Row gap={4} justify="center" style={[styles.chip, { backgroundColor: useTheme().colors[background] }]}>
-        <Text variant="label" color={foreground} shrinksToFit style={styles.label}>
+      <Row gap={4} justify="center" style={[styles.chip, { maxWidth, backgroundColor: useTheme().colors[background] }]}>
+        <Text variant={textVariant} color={foreground} shrinksToFit style={styles.label}>
           {label}
         </Text>
         {icon && <Icon icon={icon} size={16} color={foreground} />}

@@ -1,5 +1,5 @@
 import { type ReactNode, useRef, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ScrollHint } from './ScrollHint.tsx';
@@ -56,6 +56,7 @@ function Footer({ maxHeight, bottomPadding, onHeightChange, children }: FooterPr
 export function Screen({ children, footer, hasHeader = true, isScrollable = true }: ScreenProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
   const { hasContentBelow, scrollProps } = useScrollOverflow();
   const [screenHeight, setScreenHeight] = useState(0);
   const [footerHeight, setFooterHeight] = useState(0);
@@ -71,7 +72,7 @@ export function Screen({ children, footer, hasHeader = true, isScrollable = true
       {isScrollable ? (
         <KeyboardAwareScrollView
           {...scrollProps}
-          bottomOffset={(footer ? footerHeight : 0) + FIELD_CLEARANCE}
+          bottomOffset={(footer ? footerHeight : 0) + FIELD_CLEARANCE * fontScale}
           keyboardDismissMode="interactive"
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, { paddingBottom: footer ? 4 : bottomPadding }]}

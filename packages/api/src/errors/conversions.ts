@@ -12,7 +12,7 @@ export const CONVERSION_ERRORS = {
   rate_unavailable: {
     status: 503,
     en: 'No bitcoin price right now. Convert is paused.',
-    es: 'No hay precio de bitcoin ahora. Convertir está en pausa.',
+    es: 'No hay precio de bitcoin ahora. Conversiones en pausa.',
   },
   rate_step_too_large: {
     status: 422,

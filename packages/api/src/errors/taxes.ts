@@ -6,7 +6,7 @@ export const TAX_ERRORS = {
   invalid_tax_id: {
     status: 400,
     en: 'That tax ID isn’t valid. Enter a 14-digit NIT or a 9-digit DUI.',
-    es: 'Ese número no es válido. Escribe un NIT de 14 dígitos o un DUI de 9.',
+    es: 'Escribe un NIT válido de 14 dígitos o un DUI de 9.',
   },
   tax_id_in_use: {
     status: 409,

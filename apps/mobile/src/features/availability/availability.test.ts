@@ -219,6 +219,15 @@ describe('a pause', () => {
     expect(await findButton('Withdraw here')).toBeDisabled();
   });
 
+  it('of Lightning limits the wallet’s code to this app', async () => {
+    stubPauses('lightning');
+    await startApp();
+
+    await pressControl('Receive');
+
+    expect(await screen.findByText('From this app only, for now')).toBeOnTheScreen();
+  });
+
   it('of Lightning offers the address of a unified code', async () => {
     stubPauses('lightning');
     const previewRoute = stubRoute('POST', '/transfers/preview', ({ body }) => buildOnchainPreview(body));

@@ -9,6 +9,7 @@ import { useScreenTitle } from '../../routes/use-screen-title.ts';
 import { AmountSummary } from '../../ui/AmountSummary.tsx';
 import { SafetyNote } from '../../ui/SafetyNote.tsx';
 import { SummarySkeleton } from '../../ui/SummarySkeleton.tsx';
+import { useHasLargeText } from '../../ui/theme.ts';
 import { useAnnouncement } from '../../ui/use-announcement.ts';
 import { type DisplayedTransaction, useTransaction } from '../payments/index.ts';
 import { isUnsuccessful, OutcomeIcon, StatusNotice, TransferResultButtons } from '../transactions/index.ts';
@@ -30,12 +31,14 @@ function TransferStatus({ transaction, type }: TransferStatusProps): ReactNode {
     isUnconfirmed && status === 'pending'
       ? t('banks.unconfirmed')
       : t(`banks.transfer.${type}.${outcome}`, { account: transaction.counterparty });
+  // Large text would push the reason for a failure and the location of the money off the screen.
+  const isCondensed = useHasLargeText() && outcome === 'failed';
   useAnnouncement(description);
 
   return (
     <>
       <AmountSummary
-        icon={<OutcomeIcon status={status} pendingIcon={Landmark} />}
+        icon={!isCondensed && <OutcomeIcon status={status} pendingIcon={Landmark} />}
         amount={amount}
         description={description}
       />
@@ -43,7 +46,7 @@ function TransferStatus({ transaction, type }: TransferStatusProps): ReactNode {
         <StatusNotice transaction={transaction} />
       ) : (
         <>
-          <TransferTimeline transaction={transaction} type={type} outcome={outcome} />
+          <TransferTimeline transaction={transaction} type={type} outcome={outcome} omitsRequest={isCondensed} />
           {status === 'pending' && <SafetyNote message={t(`banks.transfer.${type}.safety`, { amount })} />}
         </>
       )}

@@ -68,6 +68,7 @@ export function LinkBankAccountScreen({ navigation, route: { params } }: ScreenP
 
   const footer = (
     <>
+      <ErrorMessage message={describeError(linking.error)} isCentered />
       <FooterNote message={restriction} />
       <Button
         label={t('banks.confirmLink')}
@@ -99,7 +100,6 @@ export function LinkBankAccountScreen({ navigation, route: { params } }: ScreenP
         onSubmitEditing={() => restriction === null && !linking.isPending && void submitForm()}
         onChange={linking.reset}
       />
-      <ErrorMessage message={describeError(linking.error)} />
     </WalletScreen>
   );
 }

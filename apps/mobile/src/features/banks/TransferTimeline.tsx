@@ -12,10 +12,12 @@ interface TransferTimelineProps {
   transaction: DisplayedTransaction;
   type: DollarTransferType;
   outcome: 'pending' | 'completed' | 'failed';
+  /** Starts at the bank's decision. */
+  omitsRequest: boolean;
 }
 
 /** The three steps of a bank transfer: the request, the bank's decision, and where the money ends up. */
-export function TransferTimeline({ transaction, type, outcome }: TransferTimelineProps): ReactNode {
+export function TransferTimeline({ transaction, type, outcome, omitsRequest }: TransferTimelineProps): ReactNode {
   const { t } = useTranslation();
   const { describeCode } = useErrorMessages();
   const language = useLanguage();
@@ -40,5 +42,5 @@ export function TransferTimeline({ transaction, type, outcome }: TransferTimelin
       description: isPending ? t('banks.canLeave') : decisionTime,
     },
   ];
-  return <Timeline steps={steps} />;
+  return <Timeline steps={omitsRequest ? steps.slice(1) : steps} />;
 }

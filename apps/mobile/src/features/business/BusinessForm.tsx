@@ -10,6 +10,7 @@ import { BUSINESS_QUERY_KEY } from '../../session/use-business.ts';
 import { buildParsedField, buildResolver } from '../../ui/form-schemas.ts';
 import { FormField } from '../../ui/FormField.tsx';
 import { Column } from '../../ui/layout.tsx';
+import { FooterNote } from '../../ui/messages.tsx';
 import { SectionLabel } from '../../ui/SectionLabel.tsx';
 import { BalanceOption } from '../payments/index.ts';
 import { SettingsForm } from '../wallet/index.ts';
@@ -116,6 +117,7 @@ export function BusinessForm({ business, onSaved, children }: BusinessFormProps)
         />
       </Column>
       <SettlementField control={control} />
+      <FooterNote message={business && t('business.settlementScope')} />
     </SettingsForm>
   );
 }

@@ -43,20 +43,21 @@ export function BusinessVerificationScreen({ navigation, route }: ScreenProps<'B
 
   const { status, rejectionReason } = query.data;
   const showsBenefits = status !== 'rejected';
+  const hasWrongDetails = rejectionReason === 'detailsMismatch';
   const footer =
     status === 'none' || status === 'rejected' ? (
       <>
-        {rejectionReason === 'detailsMismatch' && (
+        <Button
+          variant={hasWrongDetails ? 'secondary' : 'primary'}
+          label={t(`verification.${status}.action`)}
+          onPress={() => navigation.navigate('TaxCardPhoto', route.params)}
+        />
+        {hasWrongDetails && (
           <Button
-            variant="secondary"
             label={t('verification.correctDetails')}
             onPress={() => navigation.popTo('BusinessSettings', route.params)}
           />
         )}
-        <Button
-          label={t(`verification.${status}.action`)}
-          onPress={() => navigation.navigate('TaxCardPhoto', route.params)}
-        />
       </>
     ) : (
       <Button label={t('common.done')} onPress={() => navigation.goBack()} />

@@ -58,19 +58,24 @@ export function Dashboard({ business }: { business: BusinessSummary }): ReactNod
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { walletId } = business;
+  const hasLargeText = useHasLargeText();
+  const chargeButton = (
+    <Button
+      fillsWidth={!hasLargeText}
+      variant="onGradient"
+      label={t('charge.title')}
+      onPress={() => navigation.navigate('OwnerCharge', { business })}
+    />
+  );
   const header = (
     <>
       <BusinessBar business={business} />
       <HomeBanner walletId={walletId} />
       <DebtBanner walletId={walletId} />
       <BalanceTiles walletId={walletId} />
+      {hasLargeText && chargeButton}
       <Row gap={8}>
-        <Button
-          fillsWidth
-          variant="onGradient"
-          label={t('charge.title')}
-          onPress={() => navigation.navigate('OwnerCharge', { business })}
-        />
+        {!hasLargeText && chargeButton}
         <Button
           fillsWidth
           variant="secondaryOnGradient"

@@ -6,7 +6,8 @@ import { toString as renderQrCode } from 'qrcode';
 import { buildWalletUri } from '../receive/index.ts';
 
 const { colors } = LIGHT_THEME;
-const CONTENT_WIDTH = 496;
+/** The page's width without the paddings and borders of `STYLESHEET`. */
+const CONTENT_WIDTH = 'min(496px, 100vw - 116px)';
 
 // Print engines can omit backgrounds, so the design uses only borders. It fits 612 by 792 px, the smallest page they use.
 const STYLESHEET = `
@@ -25,12 +26,13 @@ const STYLESHEET = `
 /** Builds the one-page poster with the QR code of a business's `wallet`. */
 export async function buildPosterHtml(businessName: string, wallet: Wallet, t: TFunction): Promise<string> {
   // A character is about 0.62 em wide, and an address that wraps is easy to mistype.
-  const addressFontSize = Math.min(22, Math.floor(CONTENT_WIDTH / (0.62 * wallet.lightningAddress.length)));
+  const addressWidthEm = Math.ceil(0.62 * wallet.lightningAddress.length);
+  const addressFontSize = `min(22px, ${CONTENT_WIDTH} / ${addressWidthEm})`;
   return [
     `<!doctype html><html><head><meta charset="utf-8"><style>${STYLESHEET}</style></head><body><main>`,
     htmlEscape`<h1>${t('business.poster.headline')}</h1><h2>${businessName}</h2>`,
     await renderQrCode(buildWalletUri(wallet), { type: 'svg', width: 340 }),
-    htmlEscape`<strong style="font-size: ${addressFontSize}px">${wallet.lightningAddress}</strong><p>${t('business.poster.instruction')}</p>`,
+    htmlEscape`<strong style="font-size: ${addressFontSize}">${wallet.lightningAddress}</strong><p>${t('business.poster.instruction')}</p>`,
     '<footer>Bitcoin Dollar Wallet</footer></main></body></html>',
   ].join('\n');
 }

@@ -14,7 +14,7 @@ import { Row } from '../../ui/layout.tsx';
 import { ErrorMessage } from '../../ui/messages.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { useIsCompact } from '../../ui/theme.ts';
+import { useHasLargeText, useIsCompact } from '../../ui/theme.ts';
 import { TitleBar } from '../../ui/TitleBar.tsx';
 import { useAnnouncement } from '../../ui/use-announcement.ts';
 import { useCopyText } from '../../ui/use-copy-text.ts';
@@ -49,6 +49,7 @@ export function OpenCharge({
   const { isCopied, copyText } = useCopyText(paymentRequest);
   const isLightning = charge.rail === 'lightning' && amountSats !== null;
   const isPaymentInProgress = cancelFailure === 'paymentInProgress';
+  const hasTallFooter = useHasLargeText() && cancelFailure !== null;
   useKeepAwake();
   usePreventRemove(true, onCancel);
   useAnnouncement(t('receive.waiting'));
@@ -101,6 +102,7 @@ export function OpenCharge({
         qrValue={isLightning ? `lightning:${paymentRequest.toUpperCase()}` : paymentRequest}
         qrLabel={t('charge.qrCode')}
         minQrSize={MIN_QR_SIZE}
+        maxQrSize={hasTallFooter ? MIN_QR_SIZE : undefined}
       >
         {!cancelFailure && <InvoiceCountdown invoice={charge} />}
       </CodeLayout>

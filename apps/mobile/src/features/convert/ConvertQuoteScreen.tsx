@@ -8,10 +8,12 @@ import type { ScreenProps } from '../../routes/index.ts';
 import { useBiometricIcon } from '../../session/use-biometrics.ts';
 import { Button } from '../../ui/Button.tsx';
 import { ErrorMessage, FooterNote } from '../../ui/messages.tsx';
+import { useHasLargeText } from '../../ui/theme.ts';
 import { PaymentGate } from '../availability/index.ts';
 import { usePaymentRestriction, WalletScreen } from '../wallet/index.ts';
 import { convertMachine } from './convert-machine.ts';
 import { ExpiredQuoteFooter } from './ExpiredQuoteFooter.tsx';
+import { LockedRateNote } from './LockedRateNote.tsx';
 import { QuoteCountdown } from './QuoteCountdown.tsx';
 import { QuoteFailure } from './QuoteFailure.tsx';
 import { QuoteSkeleton } from './QuoteSkeleton.tsx';
@@ -26,6 +28,7 @@ export function ConvertQuoteScreen({ route }: ScreenProps<'ConvertQuote'>): Reac
   const api = useApi();
   const restriction = usePaymentRestriction();
   const biometricIcon = useBiometricIcon();
+  const hasLargeText = useHasLargeText();
   const submitConversion = useSubmitConversion(request.walletId);
   const [state, sendEvent] = useMachine(convertMachine, {
     input: {
@@ -52,7 +55,9 @@ export function ConvertQuoteScreen({ route }: ScreenProps<'ConvertQuote'>): Reac
     <ExpiredQuoteFooter onRefresh={refreshQuote} />
   ) : (
     <>
-      {quote && !isOutdated && <QuoteCountdown expiresAt={quote.expiresAt} />}
+      {quote &&
+        !isOutdated &&
+        (hasLargeText ? <LockedRateNote {...quote} /> : <QuoteCountdown expiresAt={quote.expiresAt} />)}
       <ErrorMessage message={describeError(error)} isCentered />
       <FooterNote message={restriction} />
       <Button

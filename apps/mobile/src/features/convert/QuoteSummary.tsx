@@ -12,7 +12,7 @@ import { IconCircle } from '../../ui/IconCircle.tsx';
 import { Column } from '../../ui/layout.tsx';
 import { FadeInView } from '../../ui/motion.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { useIsCompact } from '../../ui/theme.ts';
+import { useHasLargeText, useIsCompact } from '../../ui/theme.ts';
 import { formatRate } from '../transactions/index.ts';
 import { useWallet } from '../wallet/index.ts';
 
@@ -27,9 +27,11 @@ interface AmountCardProps {
 function AmountCard({ label, amount, currency, balanceText, isMuted }: AmountCardProps): ReactNode {
   const { t } = useTranslation();
   const isCompact = useIsCompact();
-  const balanceName = !isCompact && t(`wallet.currencies.${currency}`);
+  const hasLargeText = useHasLargeText();
+  const isDense = isCompact || hasLargeText;
+  const balanceName = !isDense && t(`wallet.currencies.${currency}`);
   return (
-    <Card style={[styles.card, { paddingVertical: isCompact ? 16 : 20 }]}>
+    <Card style={[styles.card, { paddingVertical: isDense ? 16 : 20 }]}>
       <Column accessible fillsWidth gap={2}>
         <Text variant="caption" color="textMuted">
           {label}

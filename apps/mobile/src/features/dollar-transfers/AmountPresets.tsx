@@ -14,7 +14,12 @@ interface PresetProps {
 const Preset = memo(function Preset({ usdCents, isSelected, onSelect }: PresetProps): ReactNode {
   return (
     <Column fillsWidth>
-      <Chip label={`$${usdCents / 100}`} tone={isSelected ? 'solid' : 'neutral'} onPress={() => onSelect(usdCents)} />
+      <Chip
+        label={`$${usdCents / 100}`}
+        textVariant="segment"
+        tone={isSelected ? 'solid' : 'neutral'}
+        onPress={() => onSelect(usdCents)}
+      />
     </Column>
   );
 });

@@ -20,6 +20,7 @@ export function ReceiveAsSettingScreen({ navigation, route }: ScreenProps<'Recei
     onSuccess: () => walletQuery.refetch(),
   });
   const errorMessage = useErrorMessages().describeError(settingUpdate.error);
+  const scopeNote = t(walletId ? 'receive.receiveAs.businessScope' : 'receive.receiveAs.settingScope');
 
   function saveCurrency(currency: Currency): void {
     if (!settingUpdate.isPending) {
@@ -33,7 +34,7 @@ export function ReceiveAsSettingScreen({ navigation, route }: ScreenProps<'Recei
       onSelect={saveCurrency}
     >
       <ErrorMessage message={errorMessage} isCentered />
-      <FooterNote message={errorMessage ? null : t('receive.receiveAs.settingScope')} />
+      <FooterNote message={errorMessage ? null : scopeNote} />
     </ReceiveAsSheet>
   );
 }

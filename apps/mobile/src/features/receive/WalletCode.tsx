@@ -6,8 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../routes/index.ts';
 import { Card } from '../../ui/Card.tsx';
 import { DetailRow } from '../../ui/DetailRow.tsx';
+import { FooterNote } from '../../ui/messages.tsx';
 import { useCopyText } from '../../ui/use-copy-text.ts';
-import { PauseSummary } from '../availability/index.ts';
+import { PauseSummary, usePause } from '../availability/index.ts';
 import { CodeLayout, CodeTitle, SHORT_CODE_QR_SIZE } from './CodeLayout.tsx';
 import { InAppPaymentStatus } from './InAppPaymentStatus.tsx';
 import { ReceiveAsRow } from './ReceiveAsRow.tsx';
@@ -22,11 +23,12 @@ export function WalletCode({ wallet, name }: { wallet: Wallet; name: string }): 
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { isCopied, copyText } = useCopyText(wallet.lightningAddress);
+  const lightningPause = usePause('lightning');
   const walletId = wallet.ownerType === 'business' ? wallet.id : undefined;
   return (
     <CodeLayout
       title={<CodeTitle text={name} />}
-      description={t('receive.description')}
+      description={t(lightningPause ? 'receive.appOnlyDescription' : 'receive.description')}
       qrValue={buildWalletUri(wallet)}
       qrLabel={t('receive.qrCode', { name })}
       maxQrSize={SHORT_CODE_QR_SIZE}
@@ -45,6 +47,7 @@ export function WalletCode({ wallet, name }: { wallet: Wallet; name: string }): 
           onPress={() => navigation.navigate('ReceiveAsSetting', { walletId })}
         />
       </Card>
+      <FooterNote message={walletId && t('receive.receiveAs.businessScope')} />
     </CodeLayout>
   );
 }

@@ -18,6 +18,7 @@ export const en = {
   tradeNamePlaceholder: 'What customers see',
   taxId: 'Tax ID (NIT or DUI)',
   settlement: 'Keep Lightning sales as',
+  settlementScope: 'For charges. The counter poster has its own setting.',
   settlementDescriptions: {
     USD: 'You get exactly what you charged.',
     BTC: 'You keep the sats, whose value can change. Dollar payments stay in dollars.',
@@ -56,13 +57,14 @@ export const es: typeof en = {
   needsKyc: 'Podrás crear un negocio cuando aprobemos tu DUI.',
   create: 'Crear negocio',
   createTitle: 'Sobre tu negocio',
-  createDescription: 'Podrás empezar a cobrar de inmediato.',
+  createDescription: 'Podrás cobrar de inmediato.',
   legalName: 'Nombre o razón social',
   legalNamePlaceholder: 'Como aparece en el NIT',
   tradeName: 'Nombre comercial (opcional)',
   tradeNamePlaceholder: 'El que ven tus clientes',
   taxId: 'NIT o DUI',
   settlement: 'Guardar las ventas por Lightning en',
+  settlementScope: 'Para los cobros. El cartel tiene su propio ajuste.',
   settlementDescriptions: {
     USD: 'Recibes exactamente lo que cobraste.',
     BTC: 'Conservas los sats, cuyo valor puede cambiar. Los pagos en dólares quedan en dólares.',

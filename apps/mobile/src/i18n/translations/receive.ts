@@ -1,6 +1,7 @@
 export const en = {
   title: 'Receive',
   description: 'From this app or any Lightning wallet',
+  appOnlyDescription: 'From this app only, for now',
   qrCode: 'QR code to pay {{name}}',
   shareMessage: 'Pay me from any Lightning wallet at {{address}}, or with Bitcoin Dollar Wallet: {{link}}',
   waiting: 'Waiting for payment',
@@ -36,6 +37,7 @@ export const en = {
     title: 'Receive bitcoin as',
     descriptions: { BTC: 'Its value follows the price', USD: 'Converted on arrival, with no fee' },
     settingScope: 'Applies to the Lightning address and to every code.',
+    businessScope: 'Applies to the poster and Lightning address. For charges, see Business settings.',
     overrideScope: 'Only for a new code. Your default is in Profile.',
   },
 };
@@ -43,6 +45,7 @@ export const en = {
 export const es: typeof en = {
   title: 'Recibir',
   description: 'Desde esta app o una billetera Lightning',
+  appOnlyDescription: 'Por ahora, solo desde esta app',
   qrCode: 'Código QR para pagar a {{name}}',
   shareMessage: 'Págame desde cualquier billetera Lightning a {{address}}, o con Bitcoin Dollar Wallet: {{link}}',
   waiting: 'Esperando el pago',
@@ -78,6 +81,7 @@ export const es: typeof en = {
     title: 'Recibir bitcoin como',
     descriptions: { BTC: 'Su valor cambia con el precio', USD: 'Se convierte al llegar, sin comisión' },
     settingScope: 'Se aplica a la dirección Lightning y a todos los códigos.',
+    businessScope: 'Se aplica al cartel y a la dirección Lightning. Para los cobros, ve a Datos del negocio.',
     overrideScope: 'Solo para un código nuevo. Tu preferencia está en Perfil.',
   },
 };

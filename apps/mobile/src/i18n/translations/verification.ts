@@ -3,7 +3,8 @@ export const en = {
   none: {
     banner: 'Verify your business to give it its own withdrawal limit.',
     title: 'Verify your business',
-    description: 'It takes one photo of its tax ID card. Until then, its withdrawals count toward your personal limit.',
+    description:
+      'It takes one photo of its tax ID card. Until it’s verified, its withdrawals count toward your personal limit.',
     action: 'Verify my business',
   },
   pending: {
@@ -41,7 +42,8 @@ export const es: typeof en = {
   none: {
     banner: 'Verifica tu negocio para que tenga su propio límite de retiro.',
     title: 'Verifica tu negocio',
-    description: 'Basta una foto de su tarjeta de NIT. Mientras tanto, sus retiros cuentan para tu límite personal.',
+    description:
+      'Basta una foto de su tarjeta de NIT. Hasta que esté verificado, sus retiros cuentan para tu límite personal.',
     action: 'Verificar mi negocio',
   },
   pending: {
