@@ -100,7 +100,7 @@ describe('check 5: a 31-second-old quote', () => {
 
     await pressControl('Refresh quote');
 
-    expect(await screen.findByText(/^Rate locked/)).toBeOnTheScreen();
+    expect(await screen.findByText('Rate locked')).toBeOnTheScreen();
   });
 });
 

@@ -111,12 +111,7 @@ describe('a countdown tick', () => {
   }
 
   it.each([
-    {
-      name: 'a quote',
-      path: ['Convert', '5', 'Review'],
-      text: 'Rate locked · 30 s left',
-      nextText: 'Rate locked · 29 s left',
-    },
+    { name: 'a quote', path: ['Convert', '5', 'Review'], text: '30 s left', nextText: '29 s left' },
     { name: 'Review', pastedText: INVOICE, text: 'Rate locked · 30 s left', nextText: 'Rate locked · 29 s left' },
     { name: 'an invoice', path: ['Receive', 'Lightning'], text: 'Expires in 15:00', nextText: 'Expires in 14:59' },
     {

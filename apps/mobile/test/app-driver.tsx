@@ -155,7 +155,7 @@ export async function requestQuote(amountKeys) {
   await pressControl('Convert');
   await pressKeys(amountKeys);
   await pressControl('Review');
-  await screen.findByText(/^Rate locked/);
+  await screen.findByText('Rate locked');
 }
 
 /** Waits until Home shows `text` in the tile of `currency`. */

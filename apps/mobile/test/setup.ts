@@ -1,4 +1,5 @@
 import { configure } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 // This import installs a `requestAnimationFrame`, so it must precede the one below.
 import 'react-native-worklets';
@@ -19,6 +20,10 @@ performance.now = Date.now;
 Response.prototype.json = async function parseJson() {
   return JSON.parse(await this.text());
 };
+
+// React Native's Jest preset reports a font scale of 2, which selects the layouts for large text.
+const display = { ...Dimensions.get('window'), fontScale: 1 };
+Dimensions.set({ window: display, screen: display });
 
 setUpTests();
 configure({ asyncUtilTimeout: 40_000 });

@@ -47,7 +47,7 @@ describe('the amount', () => {
 
     await pressControls('Bitcoin to dollars', 'Review');
 
-    await screen.findByText(/^Rate locked/);
+    await screen.findByText('Rate locked');
     expect(quoteRoute.mock.lastCall[0].body).toEqual({ direction: 'btcToUsd', inputAmount: 10_000 });
   });
 
@@ -82,7 +82,7 @@ describe('the quote', () => {
 
     await requestQuote('5');
 
-    expect(screen.getByText('60,000 sats after')).toBeOnTheScreen();
+    expect(screen.getByText('Bitcoin · 60,000 sats after')).toBeOnTheScreen();
   });
 
   it('converts once on a double tap', async () => {
@@ -103,7 +103,7 @@ describe('the quote', () => {
     device.advanceClock(6);
     advanceServerTime(6);
 
-    expect(await screen.findByText(/\b24 s left$/)).toBeOnTheScreen();
+    expect(await screen.findByText('24 s left')).toBeOnTheScreen();
   });
 
   it('can be confirmed again after the PIN prompt is closed', async () => {
@@ -134,6 +134,6 @@ describe('the quote', () => {
 
     await pressControl('Try again');
 
-    expect(await screen.findByText(/^Rate locked/)).toBeOnTheScreen();
+    expect(await screen.findByText('Rate locked')).toBeOnTheScreen();
   });
 });
