@@ -48,7 +48,7 @@ export const es: typeof en = {
   money: 'Dinero',
   security: 'Seguridad',
   account: 'Cuenta',
-  identity: 'Identidad',
+  identity: 'Documento',
   language: 'Idioma',
   theme: 'Tema',
   themes: { light: 'Claro', dark: 'Oscuro' },
