@@ -1,5 +1,5 @@
 import { EventEmitter } from 'node:events';
-import { run, type Runner, type RunnerOptions, type WorkerEvents } from 'graphile-worker';
+import { run, type Runner, type RunnerOptions, type WorkerEvents, type WorkerPool } from 'graphile-worker';
 import pg from 'pg';
 import type { Context } from '../context.ts';
 import { createWorkerLogger } from '../database/worker-logger.ts';
@@ -44,20 +44,33 @@ export async function startJobRunner(
       firstPollStatus = 'failed';
     }
   });
+  // A failed runner's shutdown can hang forever, so its start is the signal. A replaced runner's events are ignored.
+  let currentPool: WorkerPool | undefined;
+  let isRunning = false;
+  events.on('pool:create', ({ workerPool }) => {
+    currentPool = workerPool;
+    firstPollStatus = 'pending';
+    isRunning = true;
+  });
+  events.on('pool:gracefulShutdown', ({ workerPool }) => {
+    if (workerPool === currentPool) {
+      isRunning = false;
+    }
+  });
   let runner = await run({ ...runnerOptions });
-  let isRunning = true;
-  events.on('stop', () => (isRunning = false));
+
+  /** Ends the runner's crontab without waiting for its jobs. `stop` rejects if the runner has stopped itself. */
+  function discardRunner(): void {
+    isRunning = false;
+    runner.stop().catch(() => undefined);
+  }
 
   async function restartIfFailed(): Promise<void> {
     // The first poll registers the task names. If it fails, as on a standby, that error is cached for every later poll.
-    if (isRunning && firstPollStatus === 'failed') {
-      await runner.stop();
-    }
-    if (!isRunning) {
-      firstPollStatus = 'pending';
+    if (!isRunning || firstPollStatus === 'failed') {
+      discardRunner();
       // The copy keeps the new runner from sharing the caches that are keyed by the options object.
       runner = await run({ ...runnerOptions });
-      isRunning = true;
     }
   }
   const stopRestarting = startInterval(restartIfFailed, RESTART_INTERVAL_MS, logger);
@@ -69,6 +82,8 @@ export async function startJobRunner(
       await stopRestarting();
       if (isRunning) {
         await runner.stop();
+      } else {
+        discardRunner();
       }
       await pgPool.end();
     },
