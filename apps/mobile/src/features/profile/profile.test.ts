@@ -1,7 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
-import { buildErrorResponse, dropConnection, stubRoute } from '../../../test/api-stub.ts';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { buildErrorResponse, dropConnection, stubRoute, withholdResponse } from '../../../test/api-stub.ts';
 import { enterPin, fillField, findButton, pressControl } from '../../../test/app-driver.tsx';
-import { buildUser, PIN } from '../../../test/records.ts';
+import { completePoll } from '../../../test/polls.ts';
+import { buildUser, buildWallet, PIN } from '../../../test/records.ts';
 import { startApp } from '../../../test/start-app.ts';
 
 async function openSetting(name) {
@@ -32,6 +33,18 @@ it('shows a changed username', async () => {
   await submitUsername(' @Anita ');
 
   expect(await screen.findByLabelText('Username, @anita')).toBeOnTheScreen();
+});
+
+it('ignores the return key while a username is being saved', async () => {
+  const usernameRoute = stubRoute('PUT', '/me/username', withholdResponse);
+  await submitUsername('anita');
+  await screen.findByRole('button', { name: 'Save', busy: true });
+
+  await fireEvent(screen.getByLabelText('Username'), 'submitEditing');
+
+  // A later response shows that the stub has received every earlier request.
+  await completePoll(stubRoute('GET', '/wallet', () => buildWallet()));
+  expect(usernameRoute).toHaveBeenCalledTimes(1);
 });
 
 it('reports a username that is taken', async () => {
