@@ -55,5 +55,7 @@ function buildProject(platform, testDirectories) {
 module.exports = {
   testTimeout: 120_000,
   maxWorkers: '100%',
+  // A worker retains memory from each test file, and a large process can need more than Jest's 500 ms to exit.
+  workerIdleMemoryLimit: '700MB',
   projects: [buildProject('ios', ['apps/mobile/src', 'e2e/acceptance']), buildProject('android', ['e2e/acceptance'])],
 };
