@@ -2,6 +2,7 @@ import type { ErrorCode, PaymentRequest } from '@wallet/api';
 import type { DollarTransferType, PausableFeature } from '@wallet/domain';
 import type { Context } from '../context.ts';
 import { ApiError } from '../http/api-error.ts';
+import { collectWalletDebts } from '../ledger/collect-wallet-debts.ts';
 import { isIdUsed } from '../ledger/idempotency.ts';
 import { assertWalletNotFrozen } from '../ledger/wallet-freezes.ts';
 import { assertNotPaused } from './pauses.ts';
@@ -21,7 +22,8 @@ const RESTRICTION_CODES: ErrorCode[] = [
 
 /**
  * The check that precedes every debit: KYC status, wallet ownership, lockout, PIN, freezes, the block after a
- * recovery, and a pause of `feature`. Returns the wallet's id.
+ * recovery, and a pause of `feature`. It then collects the wallet's debts, which rank before the payment.
+ * Returns the wallet's id.
  * `feature` is null if the destination selects the rail. The caller then checks its pause inside `replayOnError`.
  * The caller must debit through `executeOnce` with `request.id`: a repeat passes a restriction, to get its result.
  */
@@ -47,5 +49,6 @@ export async function authorizePayment(
       throw error;
     }
   }
+  await collectWalletDebts(context, walletId);
   return walletId;
 }

@@ -79,6 +79,26 @@ it.each([
   expect(await getSupportView(user)).toMatchObject(expected);
 });
 
+describe('a payment before the next worker run', () => {
+  async function sendCents(user, amount) {
+    return user.api.createTransfer(buildTransferRequest(await createTestUser(), { amount }));
+  }
+
+  it('cannot spend the money that is owed', async () => {
+    const user = await createUnfrozenDebtor(8000);
+
+    await expect(sendCents(user, 3001)).rejects.toMatchObject({ code: 'insufficient_balance' });
+  });
+
+  it('can spend what remains after the debt', async () => {
+    const user = await createUnfrozenDebtor(8000);
+
+    await sendCents(user, 3000);
+
+    expect(await getSupportView(user)).toMatchObject({ usdCents: 0, owedCents: 0 });
+  });
+});
+
 it('collects nothing while the wallet is frozen', async () => {
   const user = await createIndebtedUser();
   await payUser(user, 8000);
