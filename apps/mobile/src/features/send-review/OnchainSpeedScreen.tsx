@@ -12,7 +12,8 @@ import { FooterNote } from '../../ui/messages.tsx';
 import { RowAmount } from '../../ui/RowAmount.tsx';
 import { Sheet } from '../../ui/Sheet.tsx';
 import { Touchable } from '../../ui/Touchable.tsx';
-import { useDollarValue } from '../payments/index.ts';
+import { useRate } from '../rates/index.ts';
+import { formatFeeValue } from './format-fee-value.ts';
 import { formatArrival, selectFeeOption } from './onchain-speed.ts';
 
 interface SpeedOptionProps {
@@ -27,7 +28,8 @@ function SpeedOption({ option, currency, isSelected, onPress }: SpeedOptionProps
   const name = t(`send.speeds.${option.speed}`);
   const arrival = formatArrival(option, t);
   const fee = formatAmount(option.feeAmount, currency);
-  const dollarFee = useDollarValue(option.feeAmount, currency);
+  const { centsPerBtc } = useRate();
+  const dollarFee = currency === 'BTC' && centsPerBtc ? formatFeeValue(option, centsPerBtc) : null;
   return (
     <Touchable role="radio" aria-checked={isSelected} label={`${name}, ${arrival}, ${fee}`} onPress={onPress}>
       <ListRow

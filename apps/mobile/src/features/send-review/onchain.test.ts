@@ -34,6 +34,17 @@ it('sends the fee of the chosen speed', async () => {
   expect(transferRoute.mock.calls).toMatchObject([[{ body: { amount: 20_000, speed: 'fast', feeAmount: 1600 } }]]);
 });
 
+it('shows the same dollar fee among the speeds as on Review', async () => {
+  // At $50,000, the fee alone is worth 40.6 cents, and it adds 41 cents to the total.
+  stubRoute('POST', '/transfers/preview', ({ body }) => buildOnchainPreview(body, 812));
+  await reviewPayment('0.0002001');
+  await screen.findByText('812 sats · $0.41');
+
+  await pressControl('Arrives: In about 30 minutes');
+
+  expect(await screen.findByText('$0.41')).toBeOnTheScreen();
+});
+
 it('takes the chosen fee out of the amount for Send all', async () => {
   const transferRoute = stubBitcoinTransfer({ rail: 'onchain' });
   await pasteText(await startApp(), ADDRESS);
