@@ -1,3 +1,4 @@
+import Store from 'lucide-react-native/icons/store';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { Circle } from './Circle.tsx';
@@ -9,12 +10,16 @@ const AVATAR_TONES: Tone[] = ['primary', 'warning', 'success'];
 
 interface AvatarProps {
   name: string;
+  isBusiness?: boolean;
   size?: number;
   /** By default it derives from the initials, so one person has one color everywhere. */
   tone?: Tone;
 }
 
-export function Avatar({ name, size = SIZES.avatar, tone }: AvatarProps): ReactNode {
+export function Avatar({ name, isBusiness, size = SIZES.avatar, tone }: AvatarProps): ReactNode {
+  if (isBusiness) {
+    return <IconCircle icon={Store} size={size} tone="primary" />;
+  }
   const initials = name
     .split(' ')
     .flatMap((word) => /\p{L}/u.exec(word.toUpperCase())?.[0] ?? [])

@@ -30,6 +30,10 @@ export const transactionSchema = z.object({
   status: z.enum(TRANSACTION_STATUSES),
   counterparty: z.string(),
   counterpartyUsername: z.string().nullable(),
+  isCounterpartyBusiness: z
+    .literal(true)
+    .optional()
+    .describe('Set by GET /transactions and GET /transactions/{id} if the other party is a business'),
   note: z.string(),
   rateUsdPerBtc: z.number().nullable().describe('The rate of a conversion, or the rate when sats moved'),
   externalRef: z.string().nullable().describe('The rail’s own reference, such as a payment hash or a txid'),

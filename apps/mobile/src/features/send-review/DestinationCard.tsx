@@ -1,6 +1,5 @@
 import type { Recipient, TransferPreview } from '@wallet/api';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
-import Store from 'lucide-react-native/icons/store';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,7 +20,7 @@ function RecipientRow({ recipient }: { recipient: Recipient }): ReactNode {
   if (recipient.isBusiness) {
     return (
       <ListRow
-        leading={<IconCircle icon={Store} tone="primary" />}
+        leading={<Avatar name={recipient.displayName} isBusiness />}
         title={title}
         subtitle={`${t('business.title')} · @${recipient.username}`}
       />

@@ -40,7 +40,7 @@ export function RecentRecipients({ walletId, searchText, onSelect }: RecentRecip
             onPress={() => onSelect(recipient)}
             style={styles.recipient}
           >
-            <Avatar name={recipient.displayName} size={56} />
+            <Avatar name={recipient.displayName} isBusiness={recipient.isBusiness} size={56} />
             <Text variant="caption" numberOfLines={1}>
               {recipient.displayName}
             </Text>

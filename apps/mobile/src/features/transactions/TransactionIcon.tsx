@@ -35,7 +35,7 @@ export function TransactionIcon({
     return <IconCircle icon={Undo2} size={size} />;
   }
   if (transaction.rail === 'internal') {
-    return <Avatar name={transaction.counterparty} size={size} />;
+    return <Avatar name={transaction.counterparty} isBusiness={transaction.isCounterpartyBusiness} size={size} />;
   }
   return <IconCircle {...RAIL_ICONS[transaction.rail]} size={size} />;
 }

@@ -4,6 +4,7 @@ import { selectWallet } from '../../auth/wallet-access.ts';
 import type { Context } from '../../context.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { findTransaction } from '../../ledger/transactions.ts';
+import { flagBusinessCounterparties } from './flag-business-counterparties.ts';
 
 /** Returns null if the transaction does not exist. Throws `not_found` if it belongs to another user. */
 export async function findOwnTransaction(
@@ -23,5 +24,6 @@ export async function getTransaction(context: Context, session: Session, transac
   if (!transaction) {
     throw new ApiError('not_found', `transactionId=${transactionId} does not exist`);
   }
-  return transaction;
+  const [flaggedTransaction] = await flagBusinessCounterparties(context.database, [transaction]);
+  return flaggedTransaction as Transaction;
 }

@@ -1,4 +1,5 @@
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
+import { createOwner } from '../../../test/businesses.ts';
 import { buildTransferRequest, convertAmount } from '../../../test/requests.ts';
 import { advanceTime, createTestUser, testContext } from '../../../test/test-server.ts';
 
@@ -19,6 +20,30 @@ it('lists transactions with equal timestamps newest first', async () => {
   await sendAmounts(user, [1, 2, 3]);
 
   expect(await listAmounts(user)).toEqual([3, 2, 1, 1000]);
+});
+
+describe('isCounterpartyBusiness', () => {
+  async function payBusiness() {
+    const user = await createTestUser({ usdCents: 1000 });
+    const { business } = await createOwner();
+    const { id } = await user.api.createTransfer(buildTransferRequest(business, { amount: 1 }));
+    return { user, id };
+  }
+
+  it('is set only on the payment to a business in the list', async () => {
+    const { user } = await payBusiness();
+    await sendAmounts(user, [2]);
+
+    const { items } = await user.api.listTransactions();
+
+    expect(items.map((item) => item.isCounterpartyBusiness)).toEqual([undefined, true, undefined]);
+  });
+
+  it('is set on the detail of a payment to a business', async () => {
+    const { user, id } = await payBusiness();
+
+    expect(await user.api.getTransaction(id)).toMatchObject({ isCounterpartyBusiness: true });
+  });
 });
 
 it('continues after the cursor when a newer transaction arrives', async () => {

@@ -4,6 +4,7 @@ import { selectWallet } from '../../auth/wallet-access.ts';
 import type { Context } from '../../context.ts';
 import { buildPage, DEFAULT_PAGE_SIZE } from '../../http/build-page.ts';
 import { toTransaction } from '../../ledger/transactions.ts';
+import { flagBusinessCounterparties } from './flag-business-counterparties.ts';
 import { queryHistory } from './query-history.ts';
 import { searchHistory } from './search-history.ts';
 
@@ -16,5 +17,5 @@ export async function listTransactions(
   const pageSize = query.limit ?? DEFAULT_PAGE_SIZE;
   const readRows = query.search ? searchHistory : queryHistory;
   const rows = await readRows(database, walletId, query, pageSize + 1);
-  return buildPage(rows.map(toTransaction), pageSize);
+  return buildPage(await flagBusinessCounterparties(database, rows.map(toTransaction)), pageSize);
 }
