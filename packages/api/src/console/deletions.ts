@@ -18,6 +18,8 @@ export const deletionCaseSchema = z.object({
   dueAt: timestampSchema.describe('20 business days after the request'),
   erasedAt: timestampSchema.nullable(),
   hasBalance: z.boolean().describe('Whether money, such as an on-chain deposit, has arrived since the request'),
+  usdCents: z.int().describe('The sum of the personal and business wallets'),
+  btcSats: z.int().describe('The sum of the personal and business wallets'),
 });
 export type DeletionCase = z.infer<typeof deletionCaseSchema>;
 

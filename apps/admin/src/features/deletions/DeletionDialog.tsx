@@ -1,4 +1,5 @@
 import type { DeletionCase } from '@wallet/api/console';
+import { CURRENCIES, formatAmount, getBalance } from '@wallet/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/use-api.ts';
@@ -13,7 +14,10 @@ export function DeletionDialog({ type, deletionCase, onClose }: DeletionAction &
   const { t } = useTranslation(['deletions', 'common']);
   const api = useApi();
   const { id, fullName } = deletionCase;
-  const texts = t(type, { returnObjects: true, name: fullName ?? t('common:unnamedUser') });
+  const amount = CURRENCIES.filter((currency) => getBalance(deletionCase, currency) > 0)
+    .map((currency) => formatAmount(getBalance(deletionCase, currency), currency))
+    .join(' + ');
+  const texts = t(type, { returnObjects: true, name: fullName ?? t('common:unnamedUser'), amount });
   switch (type) {
     case 'erasure':
       return <ConfirmDialog texts={texts} isDestructive sendRequest={() => api.eraseUser(id)} onClose={onClose} />;

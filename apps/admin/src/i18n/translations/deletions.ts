@@ -31,7 +31,7 @@ export const en = {
     success: 'Account reopened',
   },
   balanceReturn: {
-    title: 'Return this money?',
+    title: 'Return {{amount}}?',
     description: 'The whole balance moves to the approved account that has the same national ID.',
     submit: 'Return money',
     success: 'Money returned',
@@ -77,7 +77,7 @@ export const es: typeof en = {
     success: 'Cuenta reabierta',
   },
   balanceReturn: {
-    title: '¿Devolver este dinero?',
+    title: '¿Devolver {{amount}}?',
     description: 'Todo el saldo pasa a la cuenta aprobada que tiene el mismo DUI.',
     submit: 'Devolver dinero',
     success: 'Dinero devuelto',

@@ -211,7 +211,7 @@ describe('a later on-chain deposit', () => {
     await depositOnchain(invoice);
 
     const { items } = await listDeletionCases(testContext, { status: 'erased' });
-    expect(items).toMatchObject([{ id: recipient.userId, hasBalance: true }]);
+    expect(items).toMatchObject([{ id: recipient.userId, hasBalance: true, usdCents: 0, btcSats: 50_000 }]);
   });
 });
 

@@ -1,7 +1,7 @@
 import type { Page } from '@wallet/api';
 import type { DeletionCase, DeletionQuery } from '@wallet/api/console';
-import { getPartialName } from '@wallet/domain';
-import { type NotNull, sql } from 'kysely';
+import { type Currency, getPartialName } from '@wallet/domain';
+import { type NotNull, type RawBuilder, sql } from 'kysely';
 import type { Context } from '../../context.ts';
 import type { DbTransaction } from '../../database/create-database.ts';
 import { ApiError } from '../../http/api-error.ts';
@@ -11,11 +11,16 @@ import { type Actor, COMMAND_ACTOR, executeAudited } from '../audit/index.ts';
 import { publishDisplayName } from '../businesses/index.ts';
 import { getErasureDeadline } from './request-deletion.ts';
 
-/** Builds the ids of `getWalletAccount`, because `accounts` has no index on its wallet. */
-const HAS_BALANCE = sql<boolean>`exists (
-  select from wallets join accounts on accounts.id in (wallets.id || ':available:USD', wallets.id || ':available:BTC')
-  where wallets.user_id = users.id and balance > 0
-)`;
+/** Sums the user's wallets. It builds the id of `getWalletAccount`, because `accounts` has no index on its wallet. */
+function selectUserBalance(currency: Currency): RawBuilder<number> {
+  return sql`(
+    select coalesce(sum(balance), 0)::bigint
+    from wallets join accounts on accounts.id = wallets.id || ':available:' || ${currency}
+    where wallets.user_id = users.id
+  )`;
+}
+
+const HAS_BALANCE = sql<boolean>`${selectUserBalance('USD')} + ${selectUserBalance('BTC')} > 0`;
 
 /** Returns the open requests, or the erased accounts that have since received money, oldest request first. */
 export async function listDeletionCases(
@@ -25,6 +30,7 @@ export async function listDeletionCases(
   const rows = await database
     .selectFrom('users')
     .select(['id', 'fullName', 'deletionRequestedAt as requestedAt', 'erasedAt', HAS_BALANCE.as('hasBalance')])
+    .select([selectUserBalance('USD').as('usdCents'), selectUserBalance('BTC').as('btcSats')])
     .where('deletionRequestedAt', 'is not', null)
     .where(status === 'open' ? sql<boolean>`erased_at is null` : sql<boolean>`erased_at is not null and ${HAS_BALANCE}`)
     .where(buildQueueCondition('users', 'deletionRequestedAt', cursor))
