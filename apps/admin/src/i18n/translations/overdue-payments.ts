@@ -1,3 +1,5 @@
+import { MAX_HTLC_LIFETIME_DAYS } from '@wallet/domain';
+
 export const en = {
   title: 'Overdue payments',
   description: 'Payments that are still pending long after they should have ended. Closing one takes two operators.',
@@ -38,7 +40,7 @@ export const en = {
   resolution: 'Resolution',
   resolvedByRail: 'The rail reported its result, so this payment needs nothing more.',
   actionNotAllowed: 'The answer above rules this out.',
-  awaitingExpiry: 'Available 14 days after the payment was sent. Until then, it can still reach the recipient.',
+  awaitingExpiry: `Available ${MAX_HTLC_LIFETIME_DAYS} days after the payment was sent. Until then, it can still reach the recipient.`,
   awaitingRail: 'Available once there’s an answer above.',
   actions: {
     settle: {
@@ -137,7 +139,7 @@ export const es: typeof en = {
   resolution: 'Resolución',
   resolvedByRail: 'El canal ya dio su resultado y este pago no necesita nada más.',
   actionNotAllowed: 'La respuesta de arriba lo impide.',
-  awaitingExpiry: 'Disponible 14 días después del envío. Hasta entonces, el pago aún puede llegar al destinatario.',
+  awaitingExpiry: `Disponible ${MAX_HTLC_LIFETIME_DAYS} días después del envío. Hasta entonces, el pago aún puede llegar al destinatario.`,
   awaitingRail: 'Disponible cuando haya una respuesta arriba.',
   actions: {
     settle: {

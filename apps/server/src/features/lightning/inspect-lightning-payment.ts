@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { MSAT_PER_SAT } from '@wallet/domain';
+import { MAX_HTLC_LIFETIME_DAYS, MSAT_PER_SAT } from '@wallet/domain';
 import { addHours } from 'date-fns/addHours';
 import { addSeconds } from 'date-fns/addSeconds';
 import type { Context } from '../../context.ts';
@@ -12,9 +12,6 @@ import {
 } from '../../jobs/rail-inspection.ts';
 import { getLightningPayment, type LightningPayment, recordFailure } from './lightning-payments.ts';
 import { findDispatchRecord, getResolveTime, recordSuccess } from './track-payment.ts';
-
-/** Twice the expected duration of the route's timelock limit. After it, no HTLC of the payment can settle. */
-const MAX_HTLC_LIFETIME_HOURS = 14 * 24;
 
 function buildRelease(payment: LightningPayment, resolvedAt?: Date): ClosePayment {
   return (dbTransaction, closedAt) =>
@@ -36,7 +33,7 @@ function inspectLostPayment(payment: LightningPayment, dispatchedAt: Date, now: 
     assertEvidence: (evidence) => void requirePreimage(payment, evidence),
     settle: (dbTransaction, closedAt, evidence) =>
       recordSuccess(dbTransaction, payment, { ...amounts, preimage: requirePreimage(payment, evidence) }, closedAt),
-    release: now >= addHours(dispatchedAt, MAX_HTLC_LIFETIME_HOURS) ? buildRelease(payment, now) : undefined,
+    release: now >= addHours(dispatchedAt, MAX_HTLC_LIFETIME_DAYS * 24) ? buildRelease(payment, now) : undefined,
   };
 }
 
