@@ -1,5 +1,5 @@
 import type { KycRequest } from '@wallet/api';
-import type { Balances } from '@wallet/domain';
+import type { Balances, KycRejectionReason } from '@wallet/domain';
 import { createSession, requireSession } from '@wallet/server/auth/sessions.ts';
 import type { Context } from '@wallet/server/context.ts';
 import { decideKyc, submitKyc } from '@wallet/server/features/kyc/index.ts';
@@ -17,6 +17,7 @@ export interface SampleUserOptions extends Partial<Balances> {
   fullName?: string;
   username?: string;
   kycStatus?: 'pending' | 'approved' | 'rejected';
+  kycRejectionReason?: KycRejectionReason;
   identity?: KycRequest;
 }
 
@@ -55,7 +56,10 @@ export async function createSampleUser(context: DevContext, options: SampleUserO
   if (kycStatus === 'approved') {
     await decideKyc(context, submissionId, { status: 'approved' });
   } else if (kycStatus === 'rejected') {
-    await decideKyc(context, submissionId, { status: 'rejected', reason: 'unreadablePhoto' });
+    await decideKyc(context, submissionId, {
+      status: 'rejected',
+      reason: options.kycRejectionReason ?? 'unreadablePhoto',
+    });
   }
   if (options.username) {
     await changeUsername(context, walletId, options.username);

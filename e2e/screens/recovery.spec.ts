@@ -95,6 +95,45 @@ test('lost number', async ({ app, backend }) => {
   await app.captureScreen('recovery-national-id');
 });
 
+test('sign-up with a duplicate ID', async ({ app, backend }) => {
+  const { t } = app;
+  const newPin = '802461';
+  const { nationalId } = await backend.createUser({ usdCents: 2450 });
+  await app.openApp(await backend.createUser({ kycStatus: 'rejected', kycRejectionReason: 'duplicateId' }));
+  await app.pressControl(t('profile.title'), 'tab');
+  await app.pressControl(t('profile.details'));
+  await app.pressControl(new RegExp(`^${t('profile.identity')}`));
+  await app.captureScreen('identity-status-duplicate-id');
+  await app.pressControl(t('recovery.lostPhone.action'));
+  await app.captureScreen('recovery-cancel-sign-up');
+
+  await app.pressControl(t('common.continue'));
+  await app.fillField(t('identity.nationalId'), nationalId);
+  await app.pressControl(t('common.continue'));
+  await app.chooseImage(t('identity.upload'), SAMPLE_PHOTO);
+  await app.pressControl(t('common.continue'));
+  await submitSelfie(app);
+  await decideRecovery(app, backend, { status: 'approved' });
+  await app.pressControl(t('recovery.createPin'));
+  await app.enterPin(newPin);
+  await app.enterPin(newPin);
+  await app.pressControl(t('pin.biometrics.skip'));
+  await app.waitForText('$24.50');
+});
+
+test('recovery without a response', async ({ app, backend }) => {
+  const phone = generatePhone();
+  await app.interceptRequests('/recovery', () => {});
+  await openLostPhone(app);
+  await app.pressControl(app.t('common.continue'));
+  await submitPhone(app, phone);
+  await enterCode(app, backend, phone);
+  await app.findControl(app.t('common.signOut')).waitFor();
+  await app.captureScreen('recovery-loading');
+  await app.page.context().setOffline(true);
+  await app.captureScreen('recovery-offline');
+});
+
 test('new number with a wallet', async ({ app, backend }) => {
   const { phone } = await backend.createUser();
   await openLostPhone(app);

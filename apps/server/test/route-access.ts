@@ -33,7 +33,10 @@ export const ROUTE_ACCESS = [
   { roles: ['newUser'], routes: ['POST /auth/pin'] },
   { roles: ['newUser', 'lockedUser'], routes: ['POST /recovery', 'POST /recovery/pin'] },
   { roles: ['newUser', 'lockedUser', 'user'], routes: ['GET /recovery'] },
-  { roles: ['newUser', 'user'], routes: ['POST /kyc', 'GET /me', 'GET /wallet', 'GET /transactions'] },
+  {
+    roles: ['newUser', 'user'],
+    routes: ['POST /kyc', 'POST /recovery/cancel-sign-up', 'GET /me', 'GET /wallet', 'GET /transactions'],
+  },
   { roles: ['lockedUser', 'user'], routes: ['POST /auth/unlock'] },
   {
     roles: ['user', 'cashier'],

@@ -116,6 +116,7 @@ export const SAMPLE_REQUESTS = {
     token: (await signInWithCode()).token,
     body: { type: 'lostPhone', nationalId, idPhoto: PHOTO, selfie: PHOTO },
   }),
+  'POST /recovery/cancel-sign-up': async () => ({ token: (await createTestUser({ kycStatus: 'rejected' })).token }),
   'POST /businesses': async () => ({ token: (await createTestUser()).token, body: BUSINESS_REQUEST }),
   'GET /.well-known/lnurlp/:name/callback': ({ username }) => ({ params: { name: username }, query: { amount: 1000 } }),
 };

@@ -1,5 +1,5 @@
 import { phoneSchema, usernameRequestSchema } from '@wallet/api/schemas';
-import { MAX_AMOUNT } from '@wallet/domain';
+import { KYC_REJECTION_REASONS, MAX_AMOUNT } from '@wallet/domain';
 import type { Server } from '@wallet/server/http/server.ts';
 import { z } from 'zod';
 import type { DevContext } from '../../dev-context.ts';
@@ -15,6 +15,7 @@ const userOptionsSchema = fundsSchema.extend({
   fullName: z.string().optional(),
   username: usernameRequestSchema.shape.username.optional(),
   kycStatus: z.enum(['pending', 'approved', 'rejected']).optional(),
+  kycRejectionReason: z.enum(KYC_REJECTION_REASONS).optional(),
 });
 
 export function registerUserRoutes(simulator: Server, context: DevContext): void {

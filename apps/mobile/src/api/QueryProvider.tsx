@@ -23,7 +23,7 @@ function createQueryClient(): QueryClient {
   });
 }
 
-/** Renders `children` once the cache is restored, and erases the wallet's data at sign-out and in cashier mode. */
+/** Renders `children` once the cache is restored, and erases the wallet's data when the session loses access to it. */
 function RestoredCache({
   persistOptions,
   children,
@@ -33,7 +33,8 @@ function RestoredCache({
 }): ReactNode {
   const queryClient = useQueryClient();
   const isRestoring = useIsRestoring();
-  const isSignedOut = useSession() === null;
+  const session = useSession();
+  const isSignedOut = session === null;
 
   useEffect(() => {
     if (isSignedOut && !isRestoring) {
@@ -42,14 +43,16 @@ function RestoredCache({
     }
   }, [isRestoring, isSignedOut, persistOptions, queryClient]);
 
-  // Other people handle a phone in cashier mode. Only the cashier's screens are mounted, so every wallet query is inactive.
+  // Other people handle a phone in cashier mode, and another wallet replaces that of a canceled sign-up.
+  // No wallet screen is mounted in either case, so every wallet query is inactive.
   const isCashier = useIsCashier();
+  const hasNoWallet = isCashier || session?.nextStep === 'identity';
   useEffect(() => {
-    if (isCashier && !isRestoring) {
+    if (hasNoWallet && !isRestoring) {
       void persistOptions.persister.removeClient();
       queryClient.removeQueries({ type: 'inactive' });
     }
-  }, [isCashier, isRestoring, persistOptions, queryClient]);
+  }, [hasNoWallet, isCashier, isRestoring, persistOptions, queryClient]);
 
   return isRestoring ? null : children;
 }

@@ -21,8 +21,9 @@ export function RecoveryNavigator({ type }: Pick<Recovery, 'type'>): ReactNode {
   const { t } = useTranslation();
   const setRecoveryType = useSetRecoveryType();
   const signOut = useSignOut(t('recovery.leaveMessage'));
+  const isUnlockedSession = useSession()?.nextStep === 'home';
   const exitAction =
-    type === 'forgotPin'
+    type === 'forgotPin' || isUnlockedSession
       ? { label: t('common.close'), onPress: () => setRecoveryType(undefined) }
       : { label: t('common.signOut'), onPress: signOut };
   return (
@@ -34,7 +35,7 @@ export function RecoveryNavigator({ type }: Pick<Recovery, 'type'>): ReactNode {
         options={buildHeaderButton('left', { icon: X, ...exitAction })}
       />
       {/* The verified code replaces the session, which removes this screen. */}
-      {useSession()?.nextStep === 'home' && <Stack.Screen name="SignInCode" component={SignInCodeScreen} />}
+      {isUnlockedSession && <Stack.Screen name="SignInCode" component={SignInCodeScreen} />}
       <Stack.Screen name="RecoveryNationalId" component={RecoveryNationalIdScreen} />
       <Stack.Screen name="RecoveryIdPhoto" component={RecoveryIdPhotoScreen} />
       <Stack.Screen name="RecoverySelfie" component={RecoverySelfieScreen} />

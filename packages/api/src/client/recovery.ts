@@ -9,6 +9,8 @@ export interface RecoveryClient {
    * with the new number, which has no PIN. A rejected request can be submitted again.
    */
   submitRecovery: (body: RecoveryRequest) => Promise<Recovery>;
+  /** Removes the PIN of a user whose identity was rejected, so that this session can submit `lostPhone`. */
+  cancelSignUp: () => Promise<SessionStatus>;
   getRecovery: () => Promise<RecoveryState>;
   /**
    * Sets the new PIN after an approval, unlocks this session and revokes the others. The token stays valid; after
@@ -20,6 +22,7 @@ export interface RecoveryClient {
 export function createRecoveryClient(sendRequest: SendRequest): RecoveryClient {
   return {
     submitRecovery: (body) => sendRequest('POST', '/recovery', { body, timeoutMs: UPLOAD_TIMEOUT_MS }),
+    cancelSignUp: () => sendRequest('POST', '/recovery/cancel-sign-up'),
     getRecovery: () => sendRequest('GET', '/recovery'),
     completeRecovery: (body) => sendRequest('POST', '/recovery/pin', { body }),
   };

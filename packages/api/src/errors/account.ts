@@ -12,6 +12,11 @@ export const ACCOUNT_ERRORS = {
     en: 'That number already has a wallet. Use another number or contact support.',
     es: 'Ese número ya tiene una billetera. Usa otro número o contacta a soporte.',
   },
+  sign_up_not_rejected: {
+    status: 409,
+    en: 'This sign-up is in review or approved, so it can’t be canceled.',
+    es: 'Este registro está en revisión o aprobado, así que no se puede cancelar.',
+  },
   recovery_already_submitted: {
     status: 409,
     en: 'We already have your request. You don’t need to send it again.',

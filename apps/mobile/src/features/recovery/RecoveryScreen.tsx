@@ -11,8 +11,9 @@ import { ErrorMessage } from '../../ui/messages.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { SummarySkeleton } from '../../ui/SummarySkeleton.tsx';
 import { useHelpHeaderButton } from '../support/index.ts';
+import { CancelSignUpFooter } from './CancelSignUpFooter.tsx';
 import { PhoneInUse } from './PhoneInUse.tsx';
-import { useNeedsCode, useRecovery } from './queries.ts';
+import { useIsUnlockedSession, useRecovery } from './queries.ts';
 import { RecoveryIntroduction } from './RecoveryIntroduction.tsx';
 import { RecoveryStatus } from './RecoveryStatus.tsx';
 
@@ -39,7 +40,7 @@ function SendCodeButton(): ReactNode {
 export function RecoveryScreen({ navigation, route }: ScreenProps<'Recovery'>): ReactNode {
   const { t } = useTranslation();
   const { type } = route.params;
-  const needsCode = useNeedsCode();
+  const isUnlockedSession = useIsUnlockedSession();
   const hasPin = useSession()?.nextStep === 'unlock';
   const query = useRecovery();
   useHelpHeaderButton();
@@ -52,7 +53,11 @@ export function RecoveryScreen({ navigation, route }: ScreenProps<'Recovery'>): 
     }
   }
 
-  if (needsCode) {
+  if (isUnlockedSession && type === 'lostPhone') {
+    const footer = <CancelSignUpFooter onCanceled={startRequest} />;
+    return <RecoveryIntroduction type={type} isCodeVerified footer={footer} />;
+  }
+  if (isUnlockedSession) {
     return <RecoveryIntroduction type={type} footer={<SendCodeButton />} />;
   }
   if (type === 'lostPhone' && hasPin) {

@@ -23,8 +23,8 @@ export function useRefreshRecoverySession(): () => Promise<boolean> {
   };
 }
 
-/** Returns true for a session that has passed the PIN before. A recovery needs a new one, from a one-time code. */
-export function useNeedsCode(): boolean {
+/** Returns true for a session that has passed the PIN before, from which the server accepts no recovery request. */
+export function useIsUnlockedSession(): boolean {
   return useSession()?.nextStep === 'home';
 }
 
@@ -32,11 +32,11 @@ export function useNeedsCode(): boolean {
 export function useRecovery(): UseQueryResult<Recovery | null> {
   const api = useApi();
   const refreshSession = useRefreshRecoverySession();
-  const needsCode = useNeedsCode();
+  const isUnlockedSession = useIsUnlockedSession();
   return useQuery({
     queryKey: RECOVERY_QUERY_KEY,
     queryFn: async () => ((await refreshSession()) ? null : (await api.getRecovery()).recovery),
-    enabled: useIsFocused() && !needsCode,
+    enabled: useIsFocused() && !isUnlockedSession,
     refetchInterval: ({ state }) => state.data?.status === 'pending' && POLL_INTERVAL_MS,
     gcTime: 0,
   });

@@ -1,6 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildErrorResponse, dropConnection, stubRoute } from '../../../test/api-stub.ts';
-import { enterPin, findButton, pressControl } from '../../../test/app-driver.tsx';
+import { enterPin, findButton, pressControl, pressControls } from '../../../test/app-driver.tsx';
 import { buildUser } from '../../../test/records.ts';
 import { startApp } from '../../../test/start-app.ts';
 
@@ -62,6 +62,48 @@ it('rejects a new number that already has a wallet', async () => {
   await startRecovery(null, { recoveryType: 'lostPhone' });
 
   expect(await screen.findByText('This number already has a wallet')).toBeOnTheScreen();
+});
+
+describe('after a sign-up with a duplicate ID', () => {
+  const CANCELED_SESSION = { userId: 'user-id', role: 'user', nextStep: 'identity' };
+
+  async function openRecovery() {
+    stubRoute('GET', '/me', () => buildUser({ kycStatus: 'rejected', kycRejectionReason: 'duplicateId' }));
+    stubRoute('GET', '/me/details', () => ({ fullName: 'Ana Mejía', nationalId: '12345678-4', dob: '1991-04-03' }));
+    stubRoute('GET', '/auth/session', () => CANCELED_SESSION);
+    stubRoute('GET', '/recovery', () => ({ recovery: null }));
+    const app = await startApp();
+    await pressControls('Profile', 'Personal details', 'Identity, Not verified', 'Recover my wallet');
+    await screen.findByText('This cancels your new sign-up and its PIN.');
+    return app;
+  }
+
+  it('asks for the national ID once the sign-up is canceled', async () => {
+    stubRoute('POST', '/recovery/cancel-sign-up', () => CANCELED_SESSION);
+    await openRecovery();
+
+    await pressControl('Continue');
+
+    expect(await screen.findByText('What’s your ID number?')).toBeOnTheScreen();
+  });
+
+  it('erases the cached wallet of the canceled sign-up', async () => {
+    stubRoute('POST', '/recovery/cancel-sign-up', () => CANCELED_SESSION);
+    const { device } = await openRecovery();
+    await waitFor(() => expect(device.dumpStorage()).toContain('btcSats'));
+
+    await pressControl('Continue');
+
+    await waitFor(() => expect(device.dumpStorage()).not.toContain('btcSats'));
+  });
+
+  it('returns to Home when it is closed', async () => {
+    await openRecovery();
+
+    await pressControl('Close');
+
+    expect(await screen.findByText('Recent activity')).toBeOnTheScreen();
+  });
 });
 
 it.each(['Send', 'Convert', 'Withdraw'])('disables %s until the end of the payment block', async (buttonName) => {

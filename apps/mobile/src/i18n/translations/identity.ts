@@ -66,7 +66,7 @@ export const en = {
     unreadablePhoto: 'Take it again in good light, with no glare.',
     selfieMismatch: 'Take a new selfie with your whole face visible.',
     detailsMismatch: 'Type them exactly as your ID card shows them.',
-    duplicateId: 'Check the number. If it’s right, contact us.',
+    duplicateId: 'If that wallet is yours, recover it. If not, check the number or contact us.',
   },
   submission: 'Your details, ID photo and selfie',
   review: {
@@ -146,7 +146,7 @@ export const es: typeof en = {
     unreadablePhoto: 'Tómala de nuevo con buena luz y sin reflejos.',
     selfieMismatch: 'Tómate otra selfi en la que se vea toda tu cara.',
     detailsMismatch: 'Escríbelos tal como aparecen en tu DUI.',
-    duplicateId: 'Revisa el número. Si está bien, contáctanos.',
+    duplicateId: 'Si esa billetera es tuya, recupérala. Si no, revisa el número o contáctanos.',
   },
   submission: 'Tus datos, tu DUI y tu selfi',
   review: {

@@ -10,6 +10,7 @@ export const en = {
   },
   lostPhone: {
     link: 'Lost your number?',
+    action: 'Recover my wallet',
     title: 'Move your wallet to a new number',
     codeStep: { title: 'Confirm your new number', description: 'We’ll text you a code.' },
     photoStep: { title: 'Send your ID and a selfie', description: 'Our team checks that they match.' },
@@ -22,6 +23,7 @@ export const en = {
     'To protect you, sending, converting and withdrawing pause for 24 hours afterwards. You can still get paid.',
   blockedUntil: 'To protect your recovered account, payments are paused until {{time}}',
   newPhoneDescription: 'We’ll text it a code. Your wallet moves there after our review.',
+  cancelSignUpNote: 'This cancels your new sign-up and its PIN.',
   nationalIdTitle: 'What’s your ID number?',
   nationalIdDescription: 'We use it to find your wallet.',
   leaveMessage: 'If you already sent your photos, you’ll have to send them again.',
@@ -54,6 +56,7 @@ export const es: typeof en = {
   },
   lostPhone: {
     link: '¿Perdiste tu número?',
+    action: 'Recuperar mi billetera',
     title: 'Pasa tu billetera a un número nuevo',
     codeStep: { title: 'Confirma el número nuevo', description: 'Te enviaremos un código.' },
     photoStep: { title: 'Envía tu DUI y una selfi', description: 'Revisaremos que coincidan.' },
@@ -65,6 +68,7 @@ export const es: typeof en = {
   blockNote: 'Para protegerte, después no podrás enviar, convertir ni retirar por 24 horas. Sí podrás recibir pagos.',
   blockedUntil: 'Para proteger tu cuenta recuperada, los pagos están en pausa hasta el {{time}}',
   newPhoneDescription: 'Te enviaremos un código. Tu billetera pasará a ese número después de nuestra revisión.',
+  cancelSignUpNote: 'Esto cancela tu registro nuevo y su PIN.',
   nationalIdTitle: '¿Cuál es tu número de DUI?',
   nationalIdDescription: 'Lo usamos para encontrar tu billetera.',
   leaveMessage: 'Si ya enviaste tus fotos, tendrás que enviarlas de nuevo.',

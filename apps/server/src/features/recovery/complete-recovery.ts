@@ -57,6 +57,8 @@ export async function completeRecovery(context: Context, session: Session, pin: 
       .execute();
     if (type === 'lostPhone') {
       await assignPhone(dbTransaction, userId, phone);
+      // The number's former user becomes unreachable, so no deletion request could erase these photos.
+      await dbTransaction.deleteFrom('kycSubmissions').where('userId', '=', session.userId).execute();
     }
     await storeNewPin(dbTransaction, { ...session, userId }, newPin, now);
     await dbTransaction

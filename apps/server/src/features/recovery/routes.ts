@@ -10,6 +10,7 @@ import type { Context } from '../../context.ts';
 import type { Server } from '../../http/server.ts';
 import { PHOTO_BODY_LIMIT_BYTES } from '../kyc/index.ts';
 import { reloadSessionStatus } from '../sign-in/index.ts';
+import { cancelSignUp } from './cancel-sign-up.ts';
 import { completeRecovery } from './complete-recovery.ts';
 import { findRecovery } from './recoveries.ts';
 import { submitRecovery } from './submit-recovery.ts';
@@ -24,6 +25,18 @@ export function registerRecoveryRoutes(server: Server, context: Context): void {
       response: { 200: recoverySchema },
     },
     handler: (request) => submitRecovery(context, getSession(request), request.body),
+  });
+
+  server.post('/recovery/cancel-sign-up', {
+    config: { roles: ['newUser', 'user'] },
+    schema: {
+      summary: 'Cancel a rejected sign-up, so that an account can move to this number',
+      response: { 200: sessionStatusSchema },
+    },
+    handler: async (request) => {
+      await cancelSignUp(context, getSession(request));
+      return reloadSessionStatus(context, getSession(request));
+    },
   });
 
   server.get('/recovery', {
