@@ -99,7 +99,8 @@ test('sign-up with a duplicate ID', async ({ app, backend }) => {
   const { t } = app;
   const newPin = '802461';
   const { nationalId } = await backend.createUser({ usdCents: 2450 });
-  await app.openApp(await backend.createUser({ kycStatus: 'rejected', kycRejectionReason: 'duplicateId' }));
+  const user = await backend.createUser({ kycStatus: 'rejected', kycRejectionReason: 'duplicateId' });
+  await app.openApp(user);
   await app.pressControl(t('profile.title'), 'tab');
   await app.pressControl(t('profile.details'));
   await app.pressControl(new RegExp(`^${t('profile.identity')}`));
@@ -108,6 +109,7 @@ test('sign-up with a duplicate ID', async ({ app, backend }) => {
   await app.captureScreen('recovery-cancel-sign-up');
 
   await app.pressControl(t('common.continue'));
+  await app.enterPin(user.pin);
   await app.fillField(t('identity.nationalId'), nationalId);
   await app.pressControl(t('common.continue'));
   await app.chooseImage(t('identity.upload'), SAMPLE_PHOTO);

@@ -116,7 +116,10 @@ export const SAMPLE_REQUESTS = {
     token: (await signInWithCode()).token,
     body: { type: 'lostPhone', nationalId, idPhoto: PHOTO, selfie: PHOTO },
   }),
-  'POST /recovery/cancel-sign-up': async () => ({ token: (await createTestUser({ kycStatus: 'rejected' })).token }),
+  'POST /recovery/cancel-sign-up': async () => {
+    const { token, pin } = await createTestUser({ kycStatus: 'rejected' });
+    return { token, body: { authorization: { pin } } };
+  },
   'POST /businesses': async () => ({ token: (await createTestUser()).token, body: BUSINESS_REQUEST }),
   'GET /.well-known/lnurlp/:name/callback': ({ username }) => ({ params: { name: username }, query: { amount: 1000 } }),
 };

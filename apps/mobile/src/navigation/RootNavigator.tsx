@@ -7,6 +7,7 @@ import { useEraseCashCodesAtSignOut } from '../features/atms/index.ts';
 import type { RouteParams } from '../routes/index.ts';
 import type { InterruptedFlow } from '../routes/interrupted-flow.ts';
 import { useAppLock } from '../session/app-lock.tsx';
+import { PinPromptProvider } from '../session/PinPromptProvider.tsx';
 import { useSession } from '../session/session-store.ts';
 import { useTheme } from '../ui/theme.ts';
 import { CashierNavigator } from './CashierNavigator.tsx';
@@ -43,7 +44,11 @@ function RoleNavigator({ allowsScreenshots }: { allowsScreenshots: boolean }): R
     return <SignedOutNavigator />;
   }
   if (session.recoveryType) {
-    return <RecoveryNavigator type={session.recoveryType} />;
+    return (
+      <PinPromptProvider key={session.recoveryType}>
+        <RecoveryNavigator type={session.recoveryType} />
+      </PinPromptProvider>
+    );
   }
   if (session.role === 'cashier') {
     return <CashierNavigator />;

@@ -77,7 +77,7 @@ export async function requireSession({ database, clock }: Context, token: string
   }
   const { keyIndex, expiresAt, isCashier, ...session } = row;
   const roleBeforePin = session.hasPin ? 'lockedUser' : 'newUser';
-  const walletRole = session.pinVerifier ? 'user' : roleBeforePin;
+  const walletRole = session.hasPin && session.pinVerifier ? 'user' : roleBeforePin;
   return { ...session, token, role: isCashier ? 'cashier' : walletRole };
 }
 

@@ -1,4 +1,11 @@
-import type { PinRequest, Recovery, RecoveryRequest, RecoveryState, SessionStatus } from '../schemas/index.ts';
+import type {
+  AuthorizationRequest,
+  PinRequest,
+  Recovery,
+  RecoveryRequest,
+  RecoveryState,
+  SessionStatus,
+} from '../schemas/index.ts';
 import { UPLOAD_TIMEOUT_MS } from './kyc.ts';
 import type { SendRequest } from './send-request.ts';
 
@@ -10,7 +17,7 @@ export interface RecoveryClient {
    */
   submitRecovery: (body: RecoveryRequest) => Promise<Recovery>;
   /** Removes the PIN of a user whose identity was rejected, so that this session can submit `lostPhone`. */
-  cancelSignUp: () => Promise<SessionStatus>;
+  cancelSignUp: (body: AuthorizationRequest) => Promise<SessionStatus>;
   getRecovery: () => Promise<RecoveryState>;
   /**
    * Sets the new PIN after an approval, unlocks this session and revokes the others. The token stays valid; after
@@ -22,7 +29,7 @@ export interface RecoveryClient {
 export function createRecoveryClient(sendRequest: SendRequest): RecoveryClient {
   return {
     submitRecovery: (body) => sendRequest('POST', '/recovery', { body, timeoutMs: UPLOAD_TIMEOUT_MS }),
-    cancelSignUp: () => sendRequest('POST', '/recovery/cancel-sign-up'),
+    cancelSignUp: (body) => sendRequest('POST', '/recovery/cancel-sign-up', { body }),
     getRecovery: () => sendRequest('GET', '/recovery'),
     completeRecovery: (body) => sendRequest('POST', '/recovery/pin', { body }),
   };

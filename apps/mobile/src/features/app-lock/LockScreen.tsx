@@ -1,4 +1,4 @@
-import { isDefiniteRejection } from '@wallet/api';
+import { hasErrorCode, isDefiniteRejection } from '@wallet/api';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +9,7 @@ import { useDevice } from '../../device/device-services.ts';
 import { useAppLock } from '../../session/app-lock.tsx';
 import { PinChallenge } from '../../session/PinChallenge.tsx';
 import { useAuthorizationAttempts } from '../../session/use-authorization-attempts.ts';
+import { useRefreshNextStep } from '../../session/use-refresh-next-step.ts';
 import { useSignOut } from '../../session/use-sign-out.ts';
 import { FullScreenPrompt } from '../../ui/FullScreenPrompt.tsx';
 import { OfflineUnlock } from './OfflineUnlock.tsx';
@@ -18,6 +19,19 @@ function OnlineUnlock({ onUnreachable }: { onUnreachable: () => void }): ReactNo
   const api = useApi();
   const { haptics } = useDevice();
   const { setLockStatus } = useAppLock();
+  const refreshNextStep = useRefreshNextStep();
+
+  function handleFailure(error: Error): void {
+    if (!isDefiniteRejection(error)) {
+      onUnreachable();
+    } else if (hasErrorCode(error, 'forbidden')) {
+      // The session's role has changed through a request whose response was lost.
+      refreshNextStep();
+    } else {
+      haptics.playFeedback('failure');
+    }
+  }
+
   const { challengeProps } = useAuthorizationAttempts(
     {
       description: t('appLock.description'),
@@ -26,7 +40,7 @@ function OnlineUnlock({ onUnreachable }: { onUnreachable: () => void }): ReactNo
         setLockStatus('unlocked');
       },
     },
-    (error) => (isDefiniteRejection(error) ? haptics.playFeedback('failure') : onUnreachable()),
+    handleFailure,
   );
   return <PinChallenge {...challengeProps} />;
 }

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildErrorResponse, dropConnection, stubRoute } from '../../../test/api-stub.ts';
 import { enterPin, findButton, pressControl, pressControls } from '../../../test/app-driver.tsx';
-import { buildUser } from '../../../test/records.ts';
+import { buildUser, PIN } from '../../../test/records.ts';
 import { startApp } from '../../../test/start-app.ts';
 
 function startRecovery(recovery, session) {
@@ -78,11 +78,19 @@ describe('after a sign-up with a duplicate ID', () => {
     return app;
   }
 
-  it('asks for the national ID once the sign-up is canceled', async () => {
-    stubRoute('POST', '/recovery/cancel-sign-up', () => CANCELED_SESSION);
+  async function cancelSignUp() {
+    await pressControl('Continue');
+    await enterPin(PIN);
+  }
+
+  it.each([
+    { response: 'received', handleRequest: () => CANCELED_SESSION },
+    { response: 'lost', handleRequest: dropConnection },
+  ])('asks for the national ID when the response to the cancellation is $response', async ({ handleRequest }) => {
+    stubRoute('POST', '/recovery/cancel-sign-up', handleRequest);
     await openRecovery();
 
-    await pressControl('Continue');
+    await cancelSignUp();
 
     expect(await screen.findByText('What’s your ID number?')).toBeOnTheScreen();
   });
@@ -92,9 +100,19 @@ describe('after a sign-up with a duplicate ID', () => {
     const { device } = await openRecovery();
     await waitFor(() => expect(device.dumpStorage()).toContain('btcSats'));
 
-    await pressControl('Continue');
+    await cancelSignUp();
 
     await waitFor(() => expect(device.dumpStorage()).not.toContain('btcSats'));
+  });
+
+  it('leaves the lock screen if the server has canceled the sign-up', async () => {
+    stubRoute('POST', '/auth/app-unlock', () => buildErrorResponse('forbidden'));
+    stubRoute('GET', '/auth/session', () => CANCELED_SESSION);
+    await startApp({ isLocked: true });
+
+    await enterPin(PIN);
+
+    expect(await screen.findByLabelText('Full name')).toBeOnTheScreen();
   });
 
   it('returns to Home when it is closed', async () => {

@@ -42,9 +42,9 @@ export async function submitKyc(context: Context, session: Session, request: Kyc
   };
 
   return database.transaction().execute(async (dbTransaction) => {
-    const { kycStatus } = await dbTransaction
+    const { kycStatus, pinHash } = await dbTransaction
       .selectFrom('users')
-      .select('kycStatus')
+      .select(['kycStatus', 'pinHash'])
       .where('id', '=', session.userId)
       .forNoKeyUpdate()
       .executeTakeFirstOrThrow();
@@ -61,7 +61,8 @@ export async function submitKyc(context: Context, session: Session, request: Kyc
       .values(draft)
       .returning('id')
       .executeTakeFirstOrThrow();
-    if (session.role === 'user') {
+    // A cancellation of the sign-up can have removed the PIN during the upload.
+    if (session.role === 'user' && pinHash !== null) {
       await startKycReview(dbTransaction, session, now);
     }
     return id;

@@ -58,7 +58,11 @@ export async function completeRecovery(context: Context, session: Session, pin: 
     if (type === 'lostPhone') {
       await assignPhone(dbTransaction, userId, phone);
       // The number's former user becomes unreachable, so no deletion request could erase these photos.
-      await dbTransaction.deleteFrom('kycSubmissions').where('userId', '=', session.userId).execute();
+      await dbTransaction
+        .deleteFrom('kycSubmissions')
+        .where('userId', '=', session.userId)
+        .where('status', '=', 'rejected')
+        .execute();
     }
     await storeNewPin(dbTransaction, { ...session, userId }, newPin, now);
     await dbTransaction

@@ -1,4 +1,5 @@
 import {
+  authorizationRequestSchema,
   pinRequestSchema,
   recoveryRequestSchema,
   recoverySchema,
@@ -31,10 +32,11 @@ export function registerRecoveryRoutes(server: Server, context: Context): void {
     config: { roles: ['newUser', 'user'] },
     schema: {
       summary: 'Cancel a rejected sign-up, so that an account can move to this number',
+      body: authorizationRequestSchema,
       response: { 200: sessionStatusSchema },
     },
     handler: async (request) => {
-      await cancelSignUp(context, getSession(request));
+      await cancelSignUp(context, getSession(request), request.body.authorization);
       return reloadSessionStatus(context, getSession(request));
     },
   });
