@@ -52,7 +52,7 @@ describe('a conversion', () => {
     expect(await user.api.getWallet()).toMatchObject({ usdCents: 2, btcSats: 0 });
   });
 
-  it('is refused above the balance', async () => {
+  it('is rejected above the balance', async () => {
     const user = await createTestUser({ usdCents: 99 });
 
     await expect(convertAmount(user, 'usdToBtc', 100)).rejects.toMatchObject({ code: 'insufficient_balance' });
@@ -118,13 +118,13 @@ describe('a quote', () => {
     });
   });
 
-  it('is refused for an output of zero', async () => {
+  it('is rejected for an output of zero', async () => {
     const user = await createTestUser({ btcSats: 19 });
 
     await expect(convertAmount(user, 'btcToUsd', 19)).rejects.toMatchObject({ code: 'conversion_too_small' });
   });
 
-  it('is refused while the rate is stale', async () => {
+  it('is rejected while the rate is stale', async () => {
     await advanceTime({ minutes: 5 });
 
     await expect(prepareQuote()).rejects.toMatchObject({ status: 503, code: 'rate_unavailable' });

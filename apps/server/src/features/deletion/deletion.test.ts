@@ -80,7 +80,7 @@ describe('a deletion request', () => {
     await expect(requestDeletion(await createUser())).rejects.toMatchObject({ code });
   });
 
-  it('changes nothing when it is refused', async () => {
+  it('changes nothing when it is rejected', async () => {
     const user = await createTestUser({ usdCents: 1 });
     const invoice = await user.api.createInvoice({ rail: 'lightning', amountSats: 1000 });
 

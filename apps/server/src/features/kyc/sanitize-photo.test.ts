@@ -16,7 +16,7 @@ describe.each([
     expect(await sharp(await sanitizeImage(2000, 2000)).metadata()).toMatchObject({ format: 'jpeg', width: 2000 });
   });
 
-  it('is refused above 4 megapixels', async () => {
+  it('is rejected above 4 megapixels', async () => {
     await expect(sanitizeImage(2001, 2000)).rejects.toMatchObject({ code: 'photo_too_large_for_format' });
   });
 });

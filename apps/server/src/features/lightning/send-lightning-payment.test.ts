@@ -140,14 +140,14 @@ describe('a failed payment', () => {
     expect(await payInvoice(invoice)).toMatchObject({ status: 'completed', feeAmount: 3 });
   });
 
-  it('is refused if the invoice has expired', async () => {
+  it('is rejected if the invoice has expired', async () => {
     const invoice = await createInvoice({ expirySeconds: 60 });
     await advanceTime({ seconds: 60 });
 
     await expect(payInvoice(invoice)).rejects.toMatchObject({ code: 'invoice_expired' });
   });
 
-  it('is refused if the balance does not cover the fee limit', async () => {
+  it('is rejected if the balance does not cover the fee limit', async () => {
     const invoice = await createInvoice({ amountMsat: 9_991_000 });
 
     await expect(payInvoice(invoice)).rejects.toMatchObject({ code: 'insufficient_balance' });

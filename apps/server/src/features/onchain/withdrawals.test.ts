@@ -77,7 +77,7 @@ describe('fee', () => {
     expect(await sendWithdrawal({ feeAmount: undefined, maxFeeAmount: 5000 })).toMatchObject({ feeAmount: 846 });
   });
 
-  it.each([845, undefined])('is refused if the user approved %s', async (feeAmount) => {
+  it.each([845, undefined])('is rejected if the user approved %s', async (feeAmount) => {
     await expect(sendWithdrawal({ feeAmount })).rejects.toMatchObject({ code: 'fee_changed' });
   });
 
@@ -230,7 +230,7 @@ describe('a deposit address of this ledger', () => {
     expect(outcomes).toEqual({ ok: 20 });
   });
 
-  it('is refused to its own wallet', async () => {
+  it('is rejected for its own wallet', async () => {
     const invoice = await user.api.createInvoice({ rail: 'onchain' });
 
     await expect(sendBitcoin(user, invoice.address, { amount: 1000 })).rejects.toMatchObject({ code: 'self_transfer' });

@@ -63,7 +63,7 @@ describe('invitation', () => {
     expect((await activateOperator(invitation)).totpSecret).not.toBe(totpSecret);
   });
 
-  it('is refused for an email that is in use', async () => {
+  it('is rejected for an email that is in use', async () => {
     const { api, email } = await createTestOperator('administrator');
 
     const response = api.inviteOperator({ email: email.toUpperCase(), fullName: 'Ana Paz', role: 'supportOperator' });
@@ -162,7 +162,7 @@ describe('confirmation', () => {
     expect(await api.confirmOperator(operator.id)).toMatchObject({ sponsorName: null });
   });
 
-  it('is refused to the sponsor', async () => {
+  it('is rejected for the sponsor', async () => {
     const { administrator, operator } = await createManagedOperator();
 
     const response = administrator.api.confirmOperator(operator.id);
@@ -186,7 +186,7 @@ describe('confirmation', () => {
     await expect(inviteOperator(operator)).rejects.toMatchObject({ code: 'administrator_not_confirmed' });
   });
 
-  it('is refused before the activation', async () => {
+  it('is rejected before the activation', async () => {
     const { invitation } = await createInvitation();
     const { api } = await createTestOperator('administrator');
 

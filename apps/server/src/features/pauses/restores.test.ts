@@ -95,7 +95,7 @@ describe('resuming after a restore', () => {
     await expect(resumeFeature('bank')).rejects.toMatchObject({ code: 'reconciliation_required' });
   });
 
-  it('is still refused after an operator changes the reason', async () => {
+  it('is still rejected after an operator changes the reason', async () => {
     await pauseFeature('bank');
 
     await expect(resumeFeature('bank')).rejects.toMatchObject({ code: 'reconciliation_required' });
@@ -124,7 +124,7 @@ describe('resuming after a restore', () => {
     expect(await listPausedFeatures()).not.toContain('bank');
   });
 
-  it('is refused if the acknowledged reconciliation is not the latest', async () => {
+  it('is rejected if the acknowledged reconciliation is not the latest', async () => {
     const request = buildAcknowledgement(await api.runReconciliation());
     await addStatementEntry(-2500);
     await api.runReconciliation();
@@ -132,7 +132,7 @@ describe('resuming after a restore', () => {
     await expect(resumeFeature('bank', request)).rejects.toMatchObject({ code: 'difference_not_acknowledged' });
   });
 
-  it('is refused despite an acknowledgement while the rail is unreachable', async () => {
+  it('is rejected despite an acknowledgement while the rail is unreachable', async () => {
     startBankOutage();
 
     const request = buildAcknowledgement(await api.runReconciliation());
