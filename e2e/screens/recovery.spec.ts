@@ -125,7 +125,8 @@ test('sign-up with a duplicate ID', async ({ app, backend }) => {
 
 test('recovery without a response', async ({ app, backend }) => {
   const phone = generatePhone();
-  await app.interceptRequests('/recovery', () => {});
+  const pendingRoute = Promise.withResolvers();
+  await app.interceptRequests('/recovery', pendingRoute.resolve);
   await openLostPhone(app);
   await app.pressControl(app.t('common.continue'));
   await submitPhone(app, phone);
@@ -133,6 +134,8 @@ test('recovery without a response', async ({ app, backend }) => {
   await app.findControl(app.t('common.signOut')).waitFor();
   await app.captureScreen('recovery-loading');
   await app.page.context().setOffline(true);
+  await (await pendingRoute.promise).abort();
+  await app.waitForText(app.t('common.offlineTitle'));
   await app.captureScreen('recovery-offline');
 });
 
