@@ -4,6 +4,7 @@ import Check from 'lucide-react-native/icons/check';
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { allowAddressWrap } from './allow-address-wrap.ts';
 import { Icon } from './Icon.tsx';
 import { Row } from './layout.tsx';
 import { Text } from './Text.tsx';
@@ -28,7 +29,7 @@ export function DetailRow({ label, value, valueColor, icon, onPress }: DetailRow
       </Text>
       <Row gap={8} style={styles.value}>
         <Text variant="label" color={valueColor} style={styles.value}>
-          {value}
+          {allowAddressWrap(value)}
         </Text>
         {icon && <Icon icon={icon} size={16} color={valueColor} />}
       </Row>

@@ -1,6 +1,7 @@
 import type { ColorName } from '@wallet/presentation';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { allowAddressWrap } from './allow-address-wrap.ts';
 import { Column, Row } from './layout.tsx';
 import { Text } from './Text.tsx';
 import { useHasLargeText } from './theme.ts';
@@ -36,7 +37,7 @@ export function ListRow({
         <Text weight="semibold">{title}</Text>
         {Boolean(subtitle) && (
           <Text variant="caption" color={subtitleColor} numberOfLines={onPress && 3}>
-            {subtitle}
+            {subtitle && allowAddressWrap(subtitle)}
           </Text>
         )}
         {isStacked && <Row style={styles.stackedTrailing}>{trailing}</Row>}

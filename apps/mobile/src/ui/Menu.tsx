@@ -4,6 +4,7 @@ import CircleOutline from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
+import { allowAddressWrap } from './allow-address-wrap.ts';
 import { Card } from './Card.tsx';
 import { Icon } from './Icon.tsx';
 import { Row } from './layout.tsx';
@@ -24,17 +25,19 @@ interface MenuLabelProps {
   icon?: LucideIcon;
   label: string;
   value?: string;
+  /** Keeps a value that cannot wrap, such as a username, on one line. */
+  shrinksValue?: boolean;
 }
 
-function MenuLabel({ icon, label, value }: MenuLabelProps): ReactNode {
+function MenuLabel({ icon, label, value = '', shrinksValue }: MenuLabelProps): ReactNode {
   return (
     <>
       {icon && <Icon icon={icon} color="textMuted" />}
       <Row fillsWidth wraps justify="space-between" style={styles.texts}>
         <Text weight="medium">{label}</Text>
         {Boolean(value) && (
-          <Text variant="label" weight="regular" color="textMuted" style={styles.value}>
-            {value}
+          <Text variant="label" weight="regular" color="textMuted" shrinksToFit={shrinksValue} style={styles.value}>
+            {allowAddressWrap(value)}
           </Text>
         )}
       </Row>

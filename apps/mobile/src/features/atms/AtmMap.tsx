@@ -6,6 +6,7 @@ import type { Coordinates, MapViewProps } from '../../device/map-services.ts';
 import { Circle } from '../../ui/Circle.tsx';
 import { Icon } from '../../ui/Icon.tsx';
 import { usePosition } from './queries.ts';
+import { useHasCashNow } from './use-atm-description.ts';
 
 /** About one kilometer. */
 const MIN_SPAN_DEGREES = 0.01;
@@ -27,9 +28,10 @@ function computeRegion(points: Coordinates[]): MapViewProps['region'] {
 }
 
 function AtmMarker({ atm, isDot }: { atm: Atm; isDot: boolean }): ReactNode {
+  const hasCashNow = useHasCashNow(atm);
   return (
     <Circle size={isDot ? 20 : 44} color="background">
-      <Circle size={isDot ? 14 : 38} color={atm.cashAvailable ? 'primary' : 'textMuted'}>
+      <Circle size={isDot ? 14 : 38} color={hasCashNow ? 'primary' : 'textMuted'}>
         {!isDot && <Icon icon={Banknote} color="onPrimary" />}
       </Circle>
     </Circle>

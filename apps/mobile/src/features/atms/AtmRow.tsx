@@ -8,7 +8,7 @@ import { Text } from '../../ui/Text.tsx';
 import { useHasLargeText } from '../../ui/theme.ts';
 import { SIZES } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
-import { useAtmDescription } from './use-atm-description.ts';
+import { useAtmDescription, useHasCashNow } from './use-atm-description.ts';
 
 interface AtmRowProps {
   atm: Atm;
@@ -18,6 +18,7 @@ interface AtmRowProps {
 
 export function AtmRow({ atm, position, onSelect }: AtmRowProps): ReactNode {
   const { availability, availabilityColor, hours, distance } = useAtmDescription(atm, position);
+  const hasCashNow = useHasCashNow(atm);
   const hasLargeText = useHasLargeText();
   const details = hasLargeText ? `\n${[distance, hours].filter(Boolean).join(' · ')}` : ` · ${hours}`;
   return (
@@ -26,7 +27,7 @@ export function AtmRow({ atm, position, onSelect }: AtmRowProps): ReactNode {
       onPress={() => onSelect(atm)}
     >
       <Row gap={12} style={{ minHeight: SIZES.rowHeight, paddingVertical: 8 }}>
-        <IconCircle icon={Banknote} tone={atm.cashAvailable ? 'primary' : 'neutral'} />
+        <IconCircle icon={Banknote} tone={hasCashNow ? 'primary' : 'neutral'} />
         <Column fillsWidth>
           <Row gap={12} align="baseline">
             <Text weight="semibold" style={{ flex: 1 }}>

@@ -34,6 +34,11 @@ function getAvailability(atm: Atm, now: Date): keyof typeof AVAILABILITY_COLORS 
   return atm.cashAvailable ? 'cashAvailable' : 'depositsOnly';
 }
 
+/** Returns true if the machine can dispense cash now. */
+export function useHasCashNow(atm: Atm): boolean {
+  return getAvailability(atm, useServerClock().getNow()) === 'cashAvailable';
+}
+
 function formatDistance(meters: number): string {
   const roundedMeters = Math.ceil(meters / 10) * 10;
   return roundedMeters < 1000

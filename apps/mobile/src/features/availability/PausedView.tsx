@@ -19,7 +19,7 @@ const ALTERNATIVES: Record<PausableFeature, PausableFeature[]> = {
   bank: ['atm'],
   atm: ['bank'],
   tax: [],
-  conversion: ['internal'],
+  conversion: ['internal', 'lightning', 'onchain'],
 };
 
 /** Names what is paused and gives the operator's reason. */

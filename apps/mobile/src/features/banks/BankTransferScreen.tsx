@@ -63,7 +63,7 @@ export function BankTransferScreen({ route }: ScreenProps<'BankTransfer'>): Reac
   useScreenTitle(t(`banks.transfer.${type}.title`));
 
   const retryAction = {
-    label: t('common.retry'),
+    label: t(transaction?.failureReason === 'bank_account_closed' ? 'banks.otherAccount' : 'common.retry'),
     onPress: (): void => replaceFlow('DollarMethod', { ...walletSelector, type }),
   };
   const footer = (

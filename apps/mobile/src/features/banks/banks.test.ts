@@ -159,7 +159,7 @@ describe('a withdrawal', () => {
   it('can be started again after a rejection', async () => {
     await submitRejectedWithdrawal();
 
-    await pressControl('Try again');
+    await pressControl('Other account');
 
     expect(await screen.findByText('To your bank')).toBeOnTheScreen();
   });

@@ -57,6 +57,8 @@ interface QuoteSummaryProps extends WalletSelector {
 export function QuoteSummary({ quote, walletId, isOutdated }: QuoteSummaryProps): ReactNode {
   const { t } = useTranslation();
   const { data: wallet } = useWallet(walletId);
+  // At large text this summary scrolls, so the screen's footer has the rate.
+  const hasRateRow = !useHasLargeText();
   const inputCurrency = getInputCurrency(quote.direction);
   const outputCurrency = getOtherCurrency(inputCurrency);
   const availableText =
@@ -89,7 +91,7 @@ export function QuoteSummary({ quote, walletId, isOutdated }: QuoteSummaryProps)
         />
       </Column>
       <Column style={styles.details}>
-        <DetailRow label={t('transactions.fields.rate')} value={formatRate(quote.rate)} />
+        {hasRateRow && <DetailRow label={t('transactions.fields.rate')} value={formatRate(quote.rate)} />}
         <DetailRow label={t('transactions.fields.fee')} value={formatAmount(0, 'USD')} />
       </Column>
     </FadeInView>

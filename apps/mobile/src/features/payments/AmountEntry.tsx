@@ -72,7 +72,8 @@ export function AmountEntry({
           <TypedAmount
             input={input}
             errorMessage={amountError}
-            hint={amount === 0 ? (emptyHint ?? t('wallet.enterAmount')) : hint}
+            hint={amount === 0 ? emptyHint : hint}
+            placeholderHint={amount === 0 ? t('wallet.enterAmount') : null}
           />
           <BalanceSelector
             currency={currency}

@@ -1,6 +1,7 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Chip } from '../../ui/Chip.tsx';
 import { Column } from '../../ui/layout.tsx';
 import { ErrorMessage, FooterNote } from '../../ui/messages.tsx';
@@ -15,10 +16,12 @@ interface TypedAmountProps {
   errorMessage?: string | null;
   /** Shown while there is no error. */
   hint?: string | null;
+  /** Replaces a missing `hint`, except on a short phone that shows the unit switch. */
+  placeholderHint?: string | null;
 }
 
 /** The amount being typed, with its unit switch and its error. On a short phone the error replaces the switch. */
-export function TypedAmount({ input, errorMessage, hint }: TypedAmountProps): ReactNode {
+export function TypedAmount({ input, errorMessage, hint, placeholderHint }: TypedAmountProps): ReactNode {
   const { t } = useTranslation();
   const isCompact = useIsCompact();
   const { secondaryAmount, needsRate } = input;
@@ -32,14 +35,26 @@ export function TypedAmount({ input, errorMessage, hint }: TypedAmountProps): Re
       onPress={input.switchUnit}
     />
   );
-  const defaultLastLine = isCompact && unitSwitch ? unitSwitch : <FooterNote message={hint} />;
+  const defaultLastLine =
+    isCompact && unitSwitch ? (
+      <>
+        {unitSwitch}
+        <FooterNote message={hint} />
+      </>
+    ) : (
+      <FooterNote message={hint ?? placeholderHint} />
+    );
   return (
     <Column fillsHeight align="center" justify="center">
       <AmountDisplay text={input.text} unit={input.unit} />
       {!isCompact && unitSwitch}
-      <Column align="center" justify="center" style={{ minHeight: SIZES.touchTarget, alignSelf: 'stretch' }}>
+      <Column align="center" justify="center" gap={4} style={styles.lastLine}>
         {errorMessage ? <ErrorMessage message={errorMessage} isCentered /> : defaultLastLine}
       </Column>
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  lastLine: { minHeight: SIZES.touchTarget, paddingVertical: 4, alignSelf: 'stretch' },
+});

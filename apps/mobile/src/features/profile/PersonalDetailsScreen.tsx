@@ -60,6 +60,7 @@ export function PersonalDetailsScreen({ navigation }: ScreenProps<'PersonalDetai
               icon={AtSign}
               label={t('profile.username')}
               value={`@${user.username}`}
+              shrinksValue
               onPress={() => navigation.navigate('ChangeUsername', { username: user.username })}
             />
           )}

@@ -11,15 +11,13 @@ import { formatConfirmationProgress } from './describe-transaction.ts';
 /** The progress of a pending on-chain transaction. */
 export function ConfirmationProgress({ transaction }: { transaction: DisplayedTransaction }): ReactNode {
   const { t } = useTranslation();
-  const { type, txid, confirmationCount = 0, requiredConfirmationCount = 0 } = transaction;
+  const { type, confirmationCount = 0, requiredConfirmationCount = 1 } = transaction;
   const progress = formatConfirmationProgress(transaction, t) ?? t('transactions.broadcasting');
   useAnnouncement(progress);
-  // Reaching the network is the first step, and each confirmation is another.
-  const fraction = txid ? (1 + confirmationCount) / (1 + requiredConfirmationCount) : 0;
   return (
     <Card variant="outlined" style={{ gap: 8 }}>
       <Text variant="label">{progress}</Text>
-      <ProgressBar fraction={fraction} />
+      <ProgressBar fraction={confirmationCount / requiredConfirmationCount} />
       <Text variant="caption" color="textMuted">
         {t(isIncomingType(type) ? 'transactions.depositPending' : 'transactions.withdrawalPending')}
       </Text>

@@ -19,6 +19,7 @@ export const en = {
   usualDuration: 'Usually a few minutes',
   canLeave: 'You can follow it in History',
   unconfirmed: 'Checking your transfer',
+  otherAccount: 'Other account',
   decisions: {
     pending: 'Waiting for your bank',
     completed: 'Confirmed by your bank',
@@ -69,6 +70,7 @@ export const es: typeof en = {
   usualDuration: 'Suele tardar unos minutos',
   canLeave: 'Puedes verlo en el Historial',
   unconfirmed: 'Revisando tu transferencia',
+  otherAccount: 'Otra cuenta',
   decisions: {
     pending: 'Esperando a tu banco',
     completed: 'Tu banco lo confirmó',

@@ -50,7 +50,7 @@ export const es: typeof en = {
   done: 'Listo',
   insecureApi: {
     title: 'Esta versión no tiene conexión segura',
-    description: 'No ha enviado nada y tu dinero está seguro. Instala la billetera de nuevo desde la tienda de apps.',
+    description: 'No se envió nada y tu dinero está seguro. Instala la billetera de nuevo desde la tienda de apps.',
     cause: 'Se creó sin una dirección de servidor HTTPS.',
   },
   keepEditing: 'Seguir editando',

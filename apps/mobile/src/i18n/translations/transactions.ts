@@ -59,7 +59,7 @@ export const en = {
     id: 'Transaction ID',
   },
   unconfirmed:
-    'The connection dropped before we heard back. We’ll check this payment when you’re back online, and never send it twice.',
+    'The connection dropped before we heard back. We’ll check this transaction when you’re back online, and never send it twice.',
   void: 'This payment never reached us, so the money is still in your balance. You can send it again.',
   moneyReturned: 'The money is back in your balance.',
   balanceUnchanged: 'Your balance didn’t change.',
@@ -97,7 +97,7 @@ export const es: typeof en = {
   },
   returnedAsBitcoin: 'Falló · devuelto en bitcoin',
   keptAsBitcoin: 'Quedó en bitcoin',
-  convertedReceipt: 'Convertido gratis desde {{amount}}.',
+  convertedReceipt: 'Convertimos {{amount}} sin comisión.',
   convertedPayment: 'Convertido gratis a {{amount}}.',
   statuses: {
     pending: 'Pendiente',
@@ -128,7 +128,7 @@ export const es: typeof en = {
     id: 'ID de transacción',
   },
   unconfirmed:
-    'Se perdió la conexión antes de la respuesta. Revisaremos este pago cuando te conectes y nunca lo enviaremos dos veces.',
+    'Se perdió la conexión antes de la respuesta. Revisaremos esta transacción cuando te conectes y nunca la haremos dos veces.',
   void: 'Este pago nunca nos llegó, así que el dinero sigue en tu saldo. Puedes enviarlo de nuevo.',
   moneyReturned: 'El dinero volvió a tu saldo.',
   balanceUnchanged: 'Tu saldo no cambió.',
