@@ -154,5 +154,7 @@ for (const rail of ['internal', 'lightning']) {
     await app.enterPin(customer.pin);
     await app.waitForText(t('transactions.shareReceipt'));
     await app.captureScreen(`charge-customer-result-${rail}`);
+    await app.pressControl(t('common.done'));
+    await app.captureScreen(`charge-customer-home-${rail}`);
   });
 }

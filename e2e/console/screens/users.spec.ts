@@ -72,4 +72,6 @@ test('deletions', async ({ app, page, backend }) => {
   await page.getByText(app.t('deletions:erased.tab')).click();
   await app.waitForText(app.t('deletions:balanceReturn.submit'));
   await app.captureScreen('deletions-erased-with-money');
+  await app.pressButton(app.t('deletions:balanceReturn.submit'));
+  await app.captureScreen('deletions-balance-return');
 });

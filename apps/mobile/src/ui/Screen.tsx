@@ -8,6 +8,7 @@ import { SIZES } from './tokens.ts';
 import { useScrollOverflow } from './use-scroll-overflow.ts';
 
 const MIN_BOTTOM_PADDING = 12;
+const PADDING_ABOVE_FOOTER = 4;
 /** Keeps a focused field's error message visible above the footer. */
 const FIELD_CLEARANCE = 48;
 /** A footer that would leave less height for the content is limited in height and scrolls. */
@@ -57,7 +58,7 @@ export function Screen({ children, footer, hasHeader = true, isScrollable = true
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { fontScale } = useWindowDimensions();
-  const { hasContentBelow, scrollProps } = useScrollOverflow();
+  const { hasContentBelow, scrollProps } = useScrollOverflow(PADDING_ABOVE_FOOTER);
   const [screenHeight, setScreenHeight] = useState(0);
   const [footerHeight, setFooterHeight] = useState(0);
   const topPadding = hasHeader ? 0 : insets.top;
@@ -75,7 +76,7 @@ export function Screen({ children, footer, hasHeader = true, isScrollable = true
           bottomOffset={(footer ? footerHeight : 0) + FIELD_CLEARANCE * fontScale}
           keyboardDismissMode="interactive"
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, { paddingBottom: footer ? 4 : bottomPadding }]}
+          contentContainerStyle={[styles.content, { paddingBottom: footer ? PADDING_ABOVE_FOOTER : bottomPadding }]}
         >
           {children}
         </KeyboardAwareScrollView>

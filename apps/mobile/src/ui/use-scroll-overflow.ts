@@ -8,16 +8,14 @@ interface ScrollOverflow {
   scrollProps: Pick<ScrollViewProps, 'onLayout' | 'onContentSizeChange' | 'onScroll' | 'scrollEventThrottle'>;
 }
 
-/** A smaller overflow is only padding. */
-const MIN_OVERFLOW = 12;
-
-export function useScrollOverflow(): ScrollOverflow {
+/** An overflow of at most `bottomPadding` hides no content. */
+export function useScrollOverflow(bottomPadding: number): ScrollOverflow {
   const [hasContentBelow, setHasContentBelow] = useState(false);
   const metricsRef = useRef({ viewportHeight: Infinity, contentHeight: 0, offset: 0 });
 
   function updateMetrics(changes: Partial<typeof metricsRef.current>): void {
     const { viewportHeight, contentHeight, offset } = Object.assign(metricsRef.current, changes);
-    setHasContentBelow(contentHeight - offset - viewportHeight > MIN_OVERFLOW);
+    setHasContentBelow(Math.floor(contentHeight - offset - viewportHeight) > bottomPadding);
   }
 
   return {

@@ -14,7 +14,7 @@ export const en = {
   remaining: 'Left after this refund',
   finalNote: 'A refund can’t be reversed. Check the amount before you confirm.',
   debits: { USD: 'Total from dollars', BTC: 'Total from bitcoin' },
-  conversion: 'To cover it, we’ll convert {{input}} of the business’s dollars to {{output}}. Converting is free.',
+  conversion: 'To cover it, we’ll convert {{input}} to {{output}}. Converting is free.',
   confirm: 'Refund {{amount}}',
   authorize: 'To refund {{amount}}',
   authorizeWithConversion: 'To refund {{amount}}, converting {{convertedAmount}} of the business’s dollars',
