@@ -70,9 +70,10 @@ export function verifyLedger(database: Database): Promise<string[]> {
     .execute(async (dbTransaction) => {
       const violations: string[] = [];
       for (const [description, query] of Object.entries(VIOLATION_QUERIES)) {
-        const { rows } = await sql<{ id: string }>`${query} limit ${MAX_VIOLATIONS_PER_INVARIANT}`.execute(
-          dbTransaction,
-        );
+        // A limit on `query` itself makes the planner expect early matches and choose a quadratic nested loop.
+        const { rows } = await sql<{ id: string }>`
+          with violations as materialized (${query}) select id from violations limit ${MAX_VIOLATIONS_PER_INVARIANT}
+        `.execute(dbTransaction);
         violations.push(...rows.map(({ id }) => `${description}: id=${id}`));
       }
       return violations;
